@@ -1,0 +1,3 @@
+<resources>
+  <string name="app_name">Whisky Journal</string>
+</resources>

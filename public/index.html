@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data:"
+    />
+    <title>Whisky Journal</title>
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      @font-face {
+        font-family: Cabin-Regular;
+        src: url(/fonts/Cabin-Regular.ttf);
+      }
+      @font-face {
+        font-family: Cabin-SemiBold;
+        src: url(/fonts/Cabin-SemiBold.ttf);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f4eee2, #1c1619);
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Whisky Journal needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
