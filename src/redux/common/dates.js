@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** @typedef {string} Day A local calendar day, `YYYY-MM-DD`. */
+
+/** @param {Date} date */
+export const toDay = (date) => format(date, 'yyyy-MM-dd');
+
+export const today = () => toDay(new Date());
+
+/**
+ * Local noon, which no daylight-saving change skips.
+ * @param {Day} day
+ */
+export const toDate = (day) => parseISO(`${day}T12:00`);
+
+/** @param {Day} day */
+export const formatDay = (day) => format(toDate(day), 'd MMM yyyy');
+
+const DAY = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+
+/**
+ * @param {unknown} value
+ * @returns {value is Day}
+ */
+export const isDay = (value) =>
+  typeof value === 'string' &&
+  DAY.test(value) &&
+  // Every month has 28 days, so most records skip the slow calendar check at launch.
+  (value.slice(8) <= '28' || new Date(value).getUTCDate() === Number(value.slice(8)));

@@ -1,0 +1,57 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+// A slice of records is a sorted array. Copying one is far cheaper than copying an object of
+// 20,000 keys or passing it through Immer, and lists can show it as it is.
+
+/** Ids sort by time, so storage returns records almost in order. */
+export const newId = () => Date.now().toString(36).padStart(9, '0') + nanoid(9);
+
+/**
+ * @template {{id: string}} T
+ * @param {T[]} records
+ * @param {string | null | undefined} id
+ */
+export const findRecord = (records, id) => records.find((record) => record.id === id);
+
+/**
+ * Adds the record at its place, or replaces the one with its id.
+ * @template {{id: string}} T
+ * @param {T[]} records
+ * @param {T} record
+ * @param {(a: T, b: T) => number} compare
+ */
+export function putRecord(records, record, compare) {
+  const next = records.slice();
+  const old = records.findIndex(({ id }) => id === record.id);
+  if (old >= 0) next.splice(old, 1);
+  let low = 0;
+  let high = next.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (compare(next[middle], record) < 0) low = middle + 1;
+    else high = middle;
+  }
+  next.splice(low, 0, record);
+  return next;
+}
+
+/**
+ * Returns the same array if nothing matches.
+ * @template T
+ * @param {T[]} records
+ * @param {(record: T) => boolean} matches
+ */
+export const removeRecords = (records, matches) =>
+  records.some(matches) ? records.filter((record) => !matches(record)) : records;
+
+/**
+ * Returns the same array if nothing matches. The change must not affect the order.
+ * @template T
+ * @param {T[]} records
+ * @param {(record: T) => boolean} matches
+ * @param {(record: T) => T} change
+ */
+export const changeRecords = (records, matches, change) =>
+  records.some(matches)
+    ? records.map((record) => (matches(record) ? change(record) : record))
+    : records;

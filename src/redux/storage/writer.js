@@ -1,0 +1,57 @@
+import { changesBetween } from './changes.js';
+import { FORMAT_KEY, SET_ASIDE_PREFIX, TOMBSTONE } from './format.js';
+import { CHUNK_SIZE } from './load.js';
+
+/** @import { Journal } from '../journal.js' */
+/** @import { Database, Entries } from './format.js' */
+/** @import { Loaded } from './load.js' */
+
+/**
+ * Makes the function that saves. It can only be made from a journal that has loaded, which is
+ * what keeps a failed launch from overwriting anything. Calls must not overlap.
+ * @param {Database} database
+ * @param {Loaded} loaded
+ * @param {number} format
+ */
+export function createWriter(database, loaded, format) {
+  const { unreadable } = loaded;
+  let { journal: attempted, stamped } = loaded;
+  const tombstones = new Set(loaded.tombstones);
+  /** @type {Entries} The batch of a failed save, which the next one carries along. */
+  let unconfirmed = {};
+
+  async function sweep() {
+    const keys = [...tombstones];
+    tombstones.clear();
+    try {
+      for (let start = 0; start < keys.length; start += CHUNK_SIZE) {
+        await database.removeMany(keys.slice(start, start + CHUNK_SIZE));
+      }
+    } catch {
+      // A tombstone reads as deleted, and the next launch finds it again.
+    }
+  }
+
+  /** @param {Journal} journal */
+  return async function write(journal) {
+    const batch = { ...unconfirmed, ...changesBetween(attempted, journal) };
+    attempted = journal;
+    if (Object.keys(batch).length === 0) return;
+    if (!stamped) batch[FORMAT_KEY] = String(format);
+    for (const [key, text] of unreadable) {
+      if (key in batch) batch[SET_ASIDE_PREFIX + key] = text;
+    }
+
+    unconfirmed = batch;
+    await database.setMany(batch);
+    unconfirmed = {};
+    stamped = true;
+
+    for (const [key, text] of Object.entries(batch)) {
+      unreadable.delete(key);
+      if (text === TOMBSTONE) tombstones.add(key);
+      else tombstones.delete(key);
+    }
+    await sweep();
+  };
+}

@@ -1,0 +1,151 @@
+import { fold } from '../common/text.js';
+
+export const SENSES = /** @type {const} */ (['nose', 'palate', 'finish']);
+
+/** @typedef {typeof SENSES[number]} Sense */
+
+/** Color names from pale to dark, each with the shade of its swatch. */
+export const COLORS = {
+  Clear: '#F8F6EC',
+  'White wine': '#F6EFC0',
+  'Pale straw': '#F4E49A',
+  'Pale gold': '#F2D771',
+  Gold: '#EDC244',
+  'Old gold': '#E2AA2E',
+  Amber: '#D68F1E',
+  Copper: '#C4721C',
+  Tawny: '#AC581A',
+  Auburn: '#923F16',
+  Mahogany: '#6F2A13',
+  Treacle: '#42190E',
+};
+
+/**
+ * The swatch for a color, picked or typed, if it has one.
+ * @param {string} color
+ */
+export const shadeOf = (color) =>
+  Object.entries(COLORS).find(([name]) => fold(name) === fold(color))?.[1];
+
+/** @type {Record<Sense, Record<string, string[]>>} Descriptors, by group. */
+export const DESCRIPTORS = {
+  nose: {
+    'Fresh fruit': [
+      'green apple',
+      'pear drops',
+      'apricot',
+      'lemon zest',
+      'orange peel',
+      'pineapple',
+      'banana',
+    ],
+    'Dried fruit': ['raisin', 'fig', 'date', 'prune', 'fruitcake'],
+    'Flowers and herbs': ['heather', 'rose', 'violet', 'elderflower', 'cut grass', 'hay', 'mint'],
+    Sweet: ['honey', 'vanilla pod', 'toffee', 'butterscotch', 'marzipan', 'coconut'],
+    Grain: ['malted barley', 'porridge', 'shortbread', 'rye bread', 'sweetcorn'],
+    'Wood and spice': ['cedar', 'sandalwood', 'pencil shavings', 'cinnamon', 'clove', 'nutmeg'],
+    'Smoke and sea': [
+      'peat smoke',
+      'bonfire',
+      'iodine',
+      'tar',
+      'smoked bacon',
+      'seaweed',
+      'sea spray',
+    ],
+    'Age and earth': ['leather', 'pipe tobacco', 'beeswax', 'dunnage', 'farmyard', 'struck match'],
+  },
+  palate: {
+    Texture: ['oily', 'waxy', 'creamy', 'silky', 'chewy', 'thin', 'prickly'],
+    Fruit: [
+      'baked apple',
+      'poached pear',
+      'peach',
+      'mango',
+      'grapefruit',
+      'marmalade',
+      'black cherry',
+      'bramble',
+      'sultana',
+    ],
+    Sweet: [
+      'heather honey',
+      'caramel',
+      'fudge',
+      'custard',
+      'maple syrup',
+      'brown sugar',
+      'treacle',
+    ],
+    'Nuts and roast': [
+      'almond',
+      'hazelnut',
+      'walnut',
+      'milk chocolate',
+      'dark chocolate',
+      'espresso',
+    ],
+    Grain: ['barley sugar', 'malt loaf', 'oatcake', 'buttered toast'],
+    'Wood and spice': ['black pepper', 'ginger', 'chili', 'allspice', 'licorice', 'toasted oak'],
+    'Smoke and savory': [
+      'earthy peat',
+      'soot',
+      'kippers',
+      'brine',
+      'olive',
+      'cured ham',
+      'soy sauce',
+    ],
+  },
+  finish: {
+    Length: ['short', 'medium', 'long', 'lingering'],
+    Feel: ['warming', 'drying', 'mouthwatering', 'tannic', 'clean', 'hot', 'chalky'],
+    'Sweet and fruit': [
+      'burnt sugar',
+      'golden syrup',
+      'candied peel',
+      'stewed plum',
+      'passion fruit',
+      'apple skin',
+    ],
+    'Bitter and spice': [
+      'cocoa',
+      'black tea',
+      'citrus pith',
+      'white pepper',
+      'aniseed',
+      'menthol',
+      'charred oak',
+    ],
+    'Smoke and mineral': ['ash', 'embers', 'cigar leaf', 'medicinal', 'sea salt', 'wet stone'],
+  },
+};
+
+// Captured, so that splitting a note keeps its separators at the odd positions.
+const SEPARATOR = /([,;.\n]+[ \t]*)/;
+
+/**
+ * The folded phrases of a note. A descriptor counts as picked only where it stands alone, so a
+ * chip never cuts words out of a sentence.
+ * @param {string} note
+ */
+export const phrasesOf = (note) => new Set(note.split(SEPARATOR).map(fold));
+
+/**
+ * Adds a descriptor to the end of a note, or takes it out if it is there.
+ * @param {string} note
+ * @param {string} term
+ */
+export function toggleDescriptor(note, term) {
+  const parts = note.split(SEPARATOR);
+  const at = parts.findIndex((part) => fold(part) === term);
+  if (at < 0) {
+    if (!note.trim()) return term;
+    if (note.endsWith('\n')) return note + term;
+    return `${note.trimEnd()}${/[,;.:!?]$/.test(note.trimEnd()) ? '' : ','} ${term}`;
+  }
+  // A comma goes with the term, but a full stop stays with the sentence that it ends.
+  const commaBefore = at > 0 && /^[,;]/.test(parts[at - 1]);
+  parts.splice(commaBefore ? at - 1 : at, 2);
+  return parts.join('');
+}
