@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { KeyboardProvider } from './src/components/keyboard';
+import { Root } from './src/navigation/Root';
+
+/** @param {{journal: ReturnType<typeof import('./src/redux/store').openJournal>}} props */
+export function App({ journal: { store, retryLoad, saveNow } }) {
+  // The background may be the last chance to save, and the foreground a new one.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', saveNow);
+    return () => subscription.remove();
+  }, [saveNow]);
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <Root onRetryLoad={retryLoad} onRetrySave={saveNow} />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,84 @@
+import { StyleSheet } from 'react-native';
+import { Text } from './Text';
+import { radius, space, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+/** @import { Icon } from './icons' */
+/** @import { Tone } from './theme' */
+
+/** @satisfies {Record<string, {fill?: Tone, tone: Tone}>} */
+const KINDS = {
+  primary: { fill: 'accent', tone: 'onAccent' },
+  secondary: { fill: 'accentSoft', tone: 'accent' },
+  quiet: { fill: undefined, tone: 'accent' },
+  danger: { fill: 'badSoft', tone: 'bad' },
+  quietDanger: { fill: undefined, tone: 'bad' },
+};
+
+/**
+ * @typedef {object} ButtonProps
+ * @property {string} label
+ * @property {() => void} onPress
+ * @property {string} [about] Tells a screen reader which of several like buttons this is.
+ * @property {keyof typeof KINDS} [kind]
+ * @property {Icon} [icon]
+ * @property {boolean} [grow]
+ * @property {boolean} [disabled]
+ */
+
+/** @param {ButtonProps} props */
+export function Button({ label, about, kind = 'primary', icon: Glyph, grow, onPress, disabled }) {
+  const colors = useColors();
+  const { fill, tone } = KINDS[kind];
+  return (
+    <Touchable
+      aria-label={about ? `${label}: ${about}` : label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[
+        styles.button,
+        fill ? { backgroundColor: colors[fill] } : styles.quiet,
+        grow && styles.grow,
+      ]}
+    >
+      {Glyph && <Glyph size={20} color={colors[tone]} style={styles.glyph} />}
+      <Text variant="strong" tone={tone} center>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** @param {Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> & {icon: Icon, filled?: boolean}} props */
+export function IconButton({ label, icon: Glyph, filled, onPress, disabled }) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.icon, filled && [styles.filled, { backgroundColor: colors.accentSoft }]]}
+    >
+      <Glyph size={22} color={colors.accent} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: 50,
+    maxWidth: '100%',
+    paddingHorizontal: 20,
+    paddingVertical: space.sm,
+    borderRadius: 25,
+  },
+  quiet: { paddingHorizontal: space.sm },
+  grow: { flexGrow: 1 },
+  glyph: { flexShrink: 0 },
+  icon: { alignItems: 'center', justifyContent: 'center' },
+  filled: { width: 56, height: 56, borderRadius: radius.round },
+});

@@ -1,0 +1,81 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { radius, space, useColors, useIsWide } from './theme';
+
+/** @import { ReactNode } from 'react' */
+/** @import { ViewProps } from 'react-native' */
+
+/** @typedef {ViewProps & {gap?: keyof typeof space, grow?: boolean}} BoxProps */
+
+/** @param {BoxProps} props */
+export function Stack({ gap = 'md', grow, style, ...rest }) {
+  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+}
+
+/** @param {BoxProps & {wrap?: boolean, top?: boolean, spread?: boolean}} props */
+export function Row({ gap = 'sm', wrap, top, spread, style, ...rest }) {
+  const look = [styles.row, wrap && styles.wrap, top && styles.top, spread && styles.spread];
+  return <Stack gap={gap} style={[look, style]} {...rest} />;
+}
+
+/**
+ * Side by side on a tablet, one under the other on a phone.
+ * @param {{children: ReactNode, tiles?: boolean}} props Tiles sit close, and are equally tall.
+ */
+export function Columns({ children, tiles }) {
+  const wide = useIsWide();
+  return (
+    <Stack gap={tiles ? 'sm' : wide ? 'xl' : 'lg'} style={wide && styles.columns}>
+      {Children.toArray(children).map((column, index) => (
+        <Stack key={index} grow={wide}>
+          {tiles ? column : <View>{column}</View>}
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+/**
+ * Two short fields on one line.
+ * @param {{children: ReactNode}} props
+ */
+export function Pair({ children }) {
+  return (
+    <Row top gap="md">
+      {Children.map(children, (field) => (
+        <Stack grow>{field}</Stack>
+      ))}
+    </Row>
+  );
+}
+
+/** @param {BoxProps & {title?: string}} props */
+export function Card({ title, children, style, ...rest }) {
+  const colors = useColors();
+  return (
+    <Stack style={[styles.card, { backgroundColor: colors.surface }, style]} {...rest}>
+      {title ? <Heading>{title}</Heading> : null}
+      {children}
+    </Stack>
+  );
+}
+
+/** @param {{children: ReactNode}} props */
+export function Heading({ children }) {
+  return (
+    <Text variant="heading" role="heading" aria-level={2}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  columns: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  top: { alignItems: 'flex-start' },
+  spread: { justifyContent: 'space-between' },
+  card: { borderRadius: radius.card, padding: space.lg },
+});

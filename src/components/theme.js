@@ -1,0 +1,71 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+const light = {
+  ground: '#F4EEE2',
+  surface: '#FDFAF3',
+  line: '#E0D5C2',
+  outline: '#8C7F80',
+  ink: '#2B2126',
+  muted: '#665860',
+  accent: '#69335F',
+  onAccent: '#FDFAF3',
+  accentSoft: '#EADBE3',
+  /** Behind a checkbox's mark, which is always white. */
+  tick: '#69335F',
+  spirit: '#B8701A',
+  good: '#3D6435',
+  warn: '#7D5200',
+  bad: '#A3281F',
+  badSoft: '#F8DFD8',
+  scrim: 'rgba(28, 22, 25, 0.6)',
+};
+
+/** @type {typeof light} */
+const dark = {
+  ground: '#1C1619',
+  surface: '#2A2226',
+  line: '#40343A',
+  outline: '#8F8188',
+  ink: '#F3EADC',
+  muted: '#BCAEB0',
+  accent: '#DDA9D2',
+  onAccent: '#2A1226',
+  accentSoft: '#46303F',
+  tick: '#A56899',
+  spirit: '#E3A23C',
+  good: '#A5CD96',
+  warn: '#EBC06A',
+  bad: '#FFAA9E',
+  badSoft: '#4A2420',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+};
+
+/** @typedef {keyof typeof light} Tone */
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radius = { field: 14, card: 22, round: 999 };
+
+/** The least size of anything that can be tapped. */
+export const TOUCH = 44;
+export const MAX_TEXT_SCALE = 2;
+
+const fonts = { regular: 'Cabin-Regular', strong: 'Cabin-SemiBold' };
+
+export const type = {
+  display: { fontFamily: fonts.strong, fontSize: 34, lineHeight: 42 },
+  title: { fontFamily: fonts.strong, fontSize: 24, lineHeight: 30 },
+  heading: { fontFamily: fonts.strong, fontSize: 19, lineHeight: 25 },
+  strong: { fontFamily: fonts.strong, fontSize: 17, lineHeight: 23 },
+  body: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24 },
+  label: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 20 },
+  small: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
+};
+
+const WIDE_FROM = 840;
+
+export const useIsDark = () => useColorScheme() === 'dark';
+
+export const useColors = () => (useIsDark() ? dark : light);
+
+/** Whether there is room for two columns. */
+export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;

@@ -1,0 +1,29 @@
+import { Row } from '../../components/layout';
+import { LevelBar } from '../../components/LevelBar';
+import { Text } from '../../components/Text';
+import { isLow } from '../../redux/bottles/bottle';
+import { useAppSelector } from '../../redux/hooks';
+import { selectSettings } from '../../redux/settings/slice';
+
+/** @import { Bottle } from '../../redux/bottles/bottle' */
+
+/**
+ * The level as a bar and in words.
+ * @param {{bottle: Bottle, large?: boolean}} props
+ */
+export function BottleLevel({ bottle, large }) {
+  const low = useAppSelector((state) => isLow(bottle, selectSettings(state).lowLevelPct));
+  const open = `${low ? 'Low' : 'Open'} · ${bottle.levelPct}%`;
+  return (
+    <Row wrap>
+      <LevelBar percent={bottle.levelPct} low={low} height={large ? 14 : 6} />
+      <Text
+        variant={large ? 'strong' : low ? 'label' : 'small'}
+        tone={low ? 'bad' : large ? 'ink' : 'muted'}
+        style={{ minWidth: 84, textAlign: 'right' }}
+      >
+        {{ sealed: 'Sealed', open, empty: 'Empty' }[bottle.status]}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Dialog } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { Stack } from '../../components/layout';
+import { Slider } from '../../components/Slider';
+import { readLevel } from '../../redux/bottles/form';
+import { levelSet } from '../../redux/bottles/slice';
+
+/**
+ * Sets a bottle's level, by slider or by typing.
+ * @param {object} props
+ * @param {string} props.bottleId
+ * @param {number} props.preset
+ * @param {string} props.title
+ * @param {() => void} props.onClose
+ * @param {string} [props.message]
+ * @param {string} [props.cancelLabel]
+ */
+export function LevelDialog({ bottleId, preset, ...dialog }) {
+  const dispatch = useDispatch();
+  const [text, setText] = useState(String(preset));
+  const [refused, setRefused] = useState(false);
+  const { value, error } = readLevel(text);
+  const level = value ?? preset;
+
+  const allowed = () => {
+    setRefused(Boolean(error));
+    return !error;
+  };
+  return (
+    <Dialog
+      {...dialog}
+      actions={[
+        { label: 'Save level', allowed, onPress: () => dispatch(levelSet(bottleId, level)) },
+      ]}
+    >
+      <Stack gap="xs">
+        <Field
+          label="Level (%)"
+          large
+          inputMode="numeric"
+          selectTextOnFocus
+          value={text}
+          onChangeText={setText}
+          error={text || refused ? error : undefined}
+        />
+        <Slider
+          label="Slide to the level"
+          value={level}
+          max={100}
+          onChange={(next) => setText(String(next))}
+        />
+      </Stack>
+    </Dialog>
+  );
+}

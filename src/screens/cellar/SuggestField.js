@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import { Stack } from '../../components/layout';
+import { space } from '../../components/theme';
+import { valuesInUse } from '../../redux/bottles/search';
+import { selectBottles } from '../../redux/bottles/selectors';
+import { suggest } from '../../redux/bottles/suggestions';
+import { useAppSelector } from '../../redux/hooks';
+
+/**
+ * Free text, with completions from the cellar and from common values.
+ * @param {Parameters<typeof Field>[0] & {source: 'region' | 'caskType', value: string,
+ *   onChangeText: (text: string) => void}} props
+ */
+export function SuggestField({ source, ...field }) {
+  const bottles = useAppSelector(selectBottles);
+  const inUse = useMemo(() => valuesInUse(bottles, source), [bottles, source]);
+  return (
+    <Stack gap="sm">
+      <Field {...field} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap: space.sm }}
+      >
+        {suggest(source, inUse, field.value).map((text) => (
+          <Chip
+            key={text}
+            label={text}
+            name={`Use ${text}`}
+            onPress={() => field.onChangeText(text)}
+          />
+        ))}
+      </ScrollView>
+    </Stack>
+  );
+}

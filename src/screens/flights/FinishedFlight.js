@@ -1,0 +1,56 @@
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Columns, Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { selectBottlesById } from '../../redux/bottles/selectors';
+import { notesFor, reasonsFor } from '../../redux/flights/advice';
+import { planOf } from '../../redux/flights/flight';
+import { flightSaved } from '../../redux/flights/slice';
+import { THEMES } from '../../redux/flights/themes';
+import { useAppSelector } from '../../redux/hooks';
+import { joinFacts } from '../shared/joinFacts';
+import { DeletePlan } from './DeletePlan';
+import { PourCard } from './PourCard';
+import { PourTasting } from './PourTasting';
+import { Lines } from './ReviewCards';
+
+/**
+ * A flight as it was poured. It is no longer scored against the cellar.
+ * @param {object} props
+ * @param {import('../../redux/flights/flight').Flight} props.flight
+ * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
+ */
+export function FinishedFlight({ flight, navigation }) {
+  const dispatch = useDispatch();
+  const bottlesById = useAppSelector(selectBottlesById);
+  const pours = planOf(flight).pours.map((pour) => ({
+    ...pour,
+    deleted: !bottlesById.has(pour.id),
+  }));
+  const reasons = reasonsFor(pours, flight.theme);
+
+  return (
+    <Screen title={flight.name} onBack={navigation.goBack}>
+      <Text tone="muted">{joinFacts('Done', THEMES[flight.theme].title)}</Text>
+      <Columns>
+        <Stack gap="sm">
+          {pours.map((pour, index) => (
+            <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]} past>
+              <PourTasting pour={pour} flightId={flight.id} navigation={navigation} />
+            </PourCard>
+          ))}
+        </Stack>
+        <Stack>
+          <Lines title="Planner notes" lines={notesFor(pours, flight.theme)} />
+          <Button
+            label="Reopen plan"
+            kind="secondary"
+            onPress={() => dispatch(flightSaved({ ...flight, status: 'draft' }))}
+          />
+          <DeletePlan flight={flight} onDeleted={navigation.goBack} />
+        </Stack>
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import {
+  ArrowDownIcon,
+  ArrowRightLeftIcon,
+  ArrowUpIcon,
+  PlusIcon,
+  XIcon,
+} from '../../components/icons';
+import { Row, Stack } from '../../components/layout';
+import { space } from '../../components/theme';
+import { inPourOrder, isInPourOrder, withPour, withPourMoved } from '../../redux/flights/lineup';
+import { MOST_POURS } from '../../redux/flights/pour';
+import { PourCard } from './PourCard';
+import { SwapSheet } from './SwapSheet';
+
+/** @import { Pour } from '../../redux/flights/pour' */
+
+/**
+ * The pours of a plan, with the controls that swap, move, remove and add them.
+ * @param {object} props
+ * @param {import('../../redux/flights/flight').Plan} props.plan
+ * @param {string[]} props.reasons
+ * @param {(pours: Pour[]) => void} props.onChange
+ * @param {(pour: Pour) => import('react').ReactNode} props.renderTasting
+ */
+export function Lineup({ plan, reasons, onChange, renderTasting }) {
+  const { pours, theme } = plan;
+  const [slot, setSlot] = useState(/** @type {number | null} */ (null));
+
+  return (
+    <Stack gap="sm">
+      {pours.map((pour, index) => (
+        <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]}>
+          {renderTasting(pour)}
+          <Row wrap spread style={{ margin: -space.sm }}>
+            <Button
+              label="Swap"
+              about={pour.name}
+              kind="quiet"
+              icon={ArrowRightLeftIcon}
+              onPress={() => setSlot(index)}
+            />
+            <Row gap="xs">
+              <IconButton
+                label={`Pour earlier: ${pour.name}`}
+                icon={ArrowUpIcon}
+                disabled={index === 0}
+                onPress={() => onChange(withPourMoved(pours, index, index - 1))}
+              />
+              <IconButton
+                label={`Pour later: ${pour.name}`}
+                icon={ArrowDownIcon}
+                disabled={index === pours.length - 1}
+                onPress={() => onChange(withPourMoved(pours, index, index + 1))}
+              />
+              <IconButton
+                label={`Remove: ${pour.name}`}
+                icon={XIcon}
+                onPress={() => onChange(pours.filter((other) => other !== pour))}
+              />
+            </Row>
+          </Row>
+        </PourCard>
+      ))}
+      <Row wrap spread>
+        {pours.length < MOST_POURS && (
+          <Button
+            label="Add a pour"
+            kind="quiet"
+            icon={PlusIcon}
+            onPress={() => setSlot(pours.length)}
+          />
+        )}
+        {!isInPourOrder(pours, theme) && (
+          <Button
+            label="Use the theme’s order"
+            kind="quiet"
+            onPress={() => onChange(inPourOrder(pours, theme))}
+          />
+        )}
+      </Row>
+      {slot !== null && (
+        <SwapSheet
+          plan={plan}
+          slot={slot}
+          onClose={() => setSlot(null)}
+          onPick={(bottle) => {
+            setSlot(null);
+            onChange(withPour(pours, slot, bottle, theme));
+          }}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { Dialog } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { nameProblem } from '../../redux/flights/flight';
+
+/** @param {{preset: string, onSave: (name: string) => void, onClose: () => void}} props */
+export function NameDialog({ preset, onSave, onClose }) {
+  const [name, setName] = useState(preset);
+  const error = nameProblem(name);
+  return (
+    <Dialog
+      title="Name this plan"
+      actions={[{ label: 'Save', allowed: () => !error, onPress: () => onSave(name.trim()) }]}
+      onClose={onClose}
+    >
+      <Field label="Name" selectTextOnFocus value={name} onChangeText={setName} error={error} />
+    </Dialog>
+  );
+}

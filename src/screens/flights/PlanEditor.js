@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { Choice } from '../../components/Chip';
+import { PencilIcon } from '../../components/icons';
+import { Columns, Row, Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Select } from '../../components/Select';
+import { Text } from '../../components/Text';
+import { formatDay, today } from '../../redux/common/dates';
+import { THEME_IDS, THEMES } from '../../redux/flights/themes';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { DeletePlan } from './DeletePlan';
+import { Lineup } from './Lineup';
+import { NameDialog } from './NameDialog';
+import { PourTasting } from './PourTasting';
+import { Lines, ReviewCards } from './ReviewCards';
+import { usePlan } from './usePlan';
+import { Verdict } from './Verdict';
+
+const THEME_OPTIONS = THEME_IDS.map((value) => ({ value, title: THEMES[value].title }));
+const SIZES = [2, 3, 4, 5, 6];
+
+/**
+ * @param {object} props
+ * @param {string} props.id
+ * @param {import('../../redux/flights/flight').Flight | undefined} props.flight
+ * @param {import('../../redux/flights/themes').ThemeId} props.firstTheme
+ * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
+ */
+export function PlanEditor({ id, flight, firstTheme, navigation }) {
+  const { plan, review, changed, propose, setPours, tick, save } = usePlan(id, flight, firstTheme);
+  const { leave, question } = useLeaveGuard(changed);
+  const [naming, setNaming] = useState(false);
+  const { theme, size } = plan;
+  const ready = review.status === 'ready';
+
+  const footer = review.readiness !== null && (
+    <>
+      <Stack grow accessible aria-live="polite" style={{ minWidth: 104 }}>
+        <Verdict
+          result={ready ? 'pass' : 'warn'}
+          label={`${ready ? 'Ready' : 'Draft'} · ${review.readiness}`}
+          large
+        />
+      </Stack>
+      {!flight ? (
+        <Button label="Save plan" grow onPress={() => setNaming(true)} />
+      ) : changed ? (
+        <Button label="Save changes" grow onPress={save} />
+      ) : (
+        <Button label="Mark done" kind="secondary" grow onPress={() => save({ status: 'done' })} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={flight?.name ?? 'New plan'}
+      onBack={navigation.goBack}
+      actions={
+        flight &&
+        footer && (
+          <IconButton label="Rename plan" icon={PencilIcon} onPress={() => setNaming(true)} />
+        )
+      }
+      footer={footer}
+    >
+      <Columns>
+        <Stack>
+          <Stack gap="xs">
+            <Row>
+              <Select
+                label="Theme"
+                options={THEME_OPTIONS}
+                value={theme}
+                onChange={(next) => propose(next, size)}
+              />
+            </Row>
+            <Text variant="small" tone="muted">
+              {THEMES[theme].teaches}
+            </Text>
+          </Stack>
+          <Choice
+            label="Pours"
+            options={SIZES}
+            value={size}
+            onChange={(next) => next !== size && propose(theme, next)}
+          />
+          <Lines title="Gaps" lines={review.gaps} tone="warn" />
+          <Lineup
+            plan={plan}
+            reasons={review.reasons}
+            onChange={setPours}
+            renderTasting={(pour) =>
+              flight?.bottleIds.includes(pour.id) && (
+                <PourTasting pour={pour} flightId={id} navigation={navigation} />
+              )
+            }
+          />
+        </Stack>
+        <ReviewCards review={review} onTick={tick} />
+      </Columns>
+      {flight && <DeletePlan flight={flight} onDeleted={() => leave()} />}
+      {naming && (
+        <NameDialog
+          preset={flight?.name ?? `${THEMES[theme].title}, ${formatDay(today())}`}
+          onSave={(name) => save({ name })}
+          onClose={() => setNaming(false)}
+        />
+      )}
+      {question}
+    </Screen>
+  );
+}

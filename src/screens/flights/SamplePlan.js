@@ -1,0 +1,31 @@
+import { Button } from '../../components/Button';
+import { PlusIcon } from '../../components/icons';
+import { Card, Columns, Stack } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { reviewPlan } from '../../redux/flights/review';
+import { SAMPLE_PLAN } from '../../redux/flights/sample';
+import { THEMES } from '../../redux/flights/themes';
+import { PourCard } from './PourCard';
+import { ReviewCards } from './ReviewCards';
+
+/**
+ * What a plan looks like, for a cellar with no bottles.
+ * @param {{onAddBottle: () => void}} props
+ */
+export function SamplePlan({ onAddBottle }) {
+  const review = reviewPlan(SAMPLE_PLAN, []);
+  return (
+    <Columns>
+      <Stack gap="sm">
+        <Card title={`Sample plan: ${THEMES[SAMPLE_PLAN.theme].title}`}>
+          <Text tone="muted">The planner builds flights like this one from your own bottles.</Text>
+          <Button label="Add your first bottle" icon={PlusIcon} onPress={onAddBottle} />
+        </Card>
+        {SAMPLE_PLAN.pours.map((pour, index) => (
+          <PourCard key={pour.id} pour={pour} index={index} reason={review.reasons[index]} />
+        ))}
+      </Stack>
+      <ReviewCards review={review} />
+    </Columns>
+  );
+}

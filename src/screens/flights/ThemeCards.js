@@ -1,0 +1,36 @@
+import { Columns, Stack } from '../../components/layout';
+import { LinkCard } from '../../components/LinkCard';
+import { Text } from '../../components/Text';
+import { FEWEST_POURS, USUAL_POURS } from '../../redux/flights/pour';
+import { selectThemeReach } from '../../redux/flights/selectors';
+import { THEMES } from '../../redux/flights/themes';
+import { useAppSelector } from '../../redux/hooks';
+import { Verdict } from './Verdict';
+
+/** @param {{onPick: (theme: import('../../redux/flights/themes').ThemeId) => void}} props */
+export function ThemeCards({ onPick }) {
+  const cards = useAppSelector(selectThemeReach).map(({ theme, pours }) => (
+    <LinkCard key={theme} onPress={() => onPick(theme)}>
+      <Text variant="heading">{THEMES[theme].title}</Text>
+      <Text variant="small" tone="muted">
+        {THEMES[theme].teaches}
+      </Text>
+      {pours >= USUAL_POURS ? (
+        <Verdict result="pass" label={`Your cellar fills up to ${pours} pours`} />
+      ) : pours >= FEWEST_POURS ? (
+        <Verdict result="warn" label={`Your cellar fills only ${pours} pours`} />
+      ) : (
+        <Verdict result="fail" label="Your cellar can’t fill it yet" />
+      )}
+    </LinkCard>
+  ));
+  return (
+    <Stack gap="sm">
+      {[0, 2, 4].map((start) => (
+        <Columns key={start} tiles>
+          {cards.slice(start, start + 2)}
+        </Columns>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { settingsChanged } from '../../redux/settings/slice';
+
+export function AgeGateScreen() {
+  const dispatch = useDispatch();
+  const [declined, setDeclined] = useState(false);
+  return (
+    <Screen modal>
+      {declined ? (
+        <Message
+          title="Come back when you are of age"
+          text="Whisky Journal is for adults of legal drinking age. You can close the app now."
+        />
+      ) : (
+        <Message
+          title="Are you of legal drinking age where you live?"
+          text="Whisky Journal keeps your bottles and notes on this device, and nowhere else."
+        >
+          <Button
+            label="Yes, I am"
+            onPress={() => dispatch(settingsChanged({ ageConfirmed: true }))}
+          />
+          <Button label="No" kind="secondary" onPress={() => setDeclined(true)} />
+        </Message>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { useColors } from '../../components/theme';
+import { useAppSelector } from '../../redux/hooks';
+import { selectStorage } from '../../redux/storage/status';
+
+/**
+ * Stands in for the whole app until the journal has loaded.
+ * @param {{onRetry: () => void}} props
+ */
+export function LoadingScreen({ onRetry }) {
+  const { accent } = useColors();
+  const { phase, loadError } = useAppSelector(selectStorage);
+  return (
+    <Screen modal>
+      {phase === 'failed' ? (
+        <Message
+          title="Your journal could not be opened"
+          text={`Nothing in it has been changed. The cause: ${loadError}`}
+        >
+          <Button label="Retry" onPress={onRetry} />
+        </Message>
+      ) : phase === 'newer' ? (
+        <Message
+          title="Update the app to open your journal"
+          text="It was saved by a newer version of Whisky Journal. Nothing in it has been changed."
+        />
+      ) : (
+        <Message title="Opening your journal">
+          <ActivityIndicator aria-label="Loading" color={accent} />
+        </Message>
+      )}
+    </Screen>
+  );
+}

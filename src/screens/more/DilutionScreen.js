@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Field } from '../../components/Field';
+import { Card, Columns, Pair, Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { formatVolume, fromMl, POUR_ML } from '../../redux/common/volume';
+import { useAppSelector } from '../../redux/hooks';
+import { selectUnit } from '../../redux/settings/slice';
+import { dilute } from '../../redux/tastings/dilution';
+
+/** @param {import('../../navigation/routes').ScreenProps<'Dilution'>} props */
+export function DilutionScreen({ navigation }) {
+  const unit = useAppSelector(selectUnit);
+  const [typed, setTyped] = useState({
+    pour: String(Math.round(fromMl(POUR_ML, unit))),
+    current: '',
+    target: '',
+  });
+  const { waterMl, totalMl, errors } = dilute(typed, unit);
+
+  /** @param {keyof typeof typed} name */
+  const numberProps = (name) => ({
+    inputMode: /** @type {const} */ ('decimal'),
+    selectTextOnFocus: true,
+    value: typed[name],
+    error: errors[name],
+    onChangeText: (/** @type {string} */ text) => setTyped({ ...typed, [name]: text }),
+  });
+
+  return (
+    <Screen title="Dilution calculator" onBack={navigation.goBack}>
+      <Columns>
+        {/* The answer comes first, where the keyboard can't cover it. */}
+        <Card
+          gap="xs"
+          accessible
+          aria-live="polite"
+          style={{ minHeight: 126, justifyContent: 'center' }}
+        >
+          {waterMl && totalMl ? (
+            <>
+              <Text variant="label" tone="muted" center>
+                Water to add
+              </Text>
+              <Text variant="display" tone="accent" center>
+                {formatVolume(waterMl, unit)}
+              </Text>
+              <Text tone="muted" center>
+                {formatVolume(waterMl, 'drops')}, for {formatVolume(totalMl, unit)} in the glass
+              </Text>
+            </>
+          ) : (
+            <Text tone="muted" center>
+              Enter the pour and both strengths to see how much water to add.
+            </Text>
+          )}
+        </Card>
+        <Stack gap="lg">
+          <Field label={`Pour (${unit})`} {...numberProps('pour')} />
+          <Pair>
+            <Field label="Current ABV (%)" {...numberProps('current')} />
+            <Field label="Target ABV (%)" {...numberProps('target')} />
+          </Pair>
+        </Stack>
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { TrashIcon } from '../../components/icons';
+
+/**
+ * Deletes only after a question.
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string} props.question
+ * @param {string} props.message
+ * @param {{label: string, onPress: () => void}[]} props.answers
+ */
+export function DeleteButton({ label, question, message, answers }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button label={label} kind="quietDanger" icon={TrashIcon} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title={question}
+          message={message}
+          actions={answers.map((answer) => ({ ...answer, kind: 'danger' }))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

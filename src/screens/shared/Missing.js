@@ -1,0 +1,17 @@
+import { Button } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+
+/**
+ * In place of a screen whose record has been deleted elsewhere.
+ * @param {{what: string, onBack: () => void}} props
+ */
+export function Missing({ what, onBack }) {
+  return (
+    <Screen>
+      <Message title={`This ${what} has been deleted`}>
+        <Button label="Go back" onPress={onBack} />
+      </Message>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+
+/** @import { FormikValues } from 'formik' */
+/** @import { TextInput } from 'react-native' */
+
+/**
+ * Formik, with the wiring that both forms need.
+ * @template {FormikValues} Values
+ * @param {Values} initialValues
+ * @param {import('yup').AnyObjectSchema} schema Its fields in the order of the screen.
+ */
+export function useForm(initialValues, schema) {
+  const formik = useFormik({ initialValues, validationSchema: schema, onSubmit: () => {} });
+  const [inputs] = useState(() => /** @type {Map<string, TextInput | null>} */ (new Map()));
+  const [refused, setRefused] = useState(false);
+  const { values, errors, touched } = formik;
+
+  /** @typedef {keyof Values & string} Name */
+
+  /** @param {Partial<Values>} changes */
+  const change = (changes) => void formik.setValues((current) => ({ ...current, ...changes }));
+
+  /**
+   * A field is not corrected while it is first typed in, nor for being passed over.
+   * @param {Name} name
+   */
+  const errorOf = (name) =>
+    refused || (touched[name] && values[name])
+      ? /** @type {string | undefined} */ (errors[name])
+      : undefined;
+
+  return {
+    values,
+    change,
+    errorOf,
+
+    /** @param {Name} name */
+    textProps: (name) => ({
+      ref: (/** @type {TextInput | null} */ input) => void inputs.set(name, input),
+      value: /** @type {string} */ (values[name]),
+      error: errorOf(name),
+      onChangeText: (/** @type {string} */ text) => void formik.setFieldValue(name, text),
+      onBlur: () => void formik.setFieldTouched(name, true, false),
+    }),
+
+    /** Shows every error, and goes to the first. Resolves to its field, if there is one. */
+    async firstProblem() {
+      const found = await formik.validateForm();
+      const name = Object.keys(schema.fields).find((key) => found[key]);
+      if (name) {
+        setRefused(true);
+        inputs.get(name)?.focus();
+      }
+      return name;
+    },
+  };
+}

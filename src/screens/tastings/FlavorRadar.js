@@ -1,0 +1,7 @@
+import { Radar } from '../../components/Radar';
+import { WHEEL_AXES, WHEEL_MAX } from '../../redux/tastings/tasting';
+
+/** @param {{wheel: number[]}} props */
+export function FlavorRadar({ wheel }) {
+  return <Radar name="Flavor wheel" axes={WHEEL_AXES} values={wheel} max={WHEEL_MAX} />;
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { Field } from '../../../components/Field';
+import { Columns, Row } from '../../../components/layout';
+import { COLORS, shadeOf } from '../../../redux/tastings/vocabulary';
+import { Swatch } from '../Swatch';
+
+/** @param {import('./steps').StepProps} props */
+export function ColorStep({ form: { values, change, textProps } }) {
+  const picked = shadeOf(values.color);
+  return (
+    <Columns>
+      <Row wrap role="radiogroup" aria-label="Swatches">
+        {Object.entries(COLORS).map(([name, shade]) => (
+          <View key={name} style={styles.swatch}>
+            <Chip
+              role="radio"
+              label={name}
+              selected={shade === picked}
+              before={<Swatch shade={shade} />}
+              onPress={() => change({ color: shade === picked ? '' : name })}
+            />
+          </View>
+        ))}
+      </Row>
+      <Field label="Color" placeholder="Or in your own words" {...textProps('color')} />
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({ swatch: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });

@@ -1,0 +1,44 @@
+import { Chip } from '../../../components/Chip';
+import { Field } from '../../../components/Field';
+import { Columns, Row, Stack } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { capitalize } from '../../../redux/common/text';
+import { DESCRIPTORS, phrasesOf, toggleDescriptor } from '../../../redux/tastings/vocabulary';
+
+/** @param {import('./steps').StepProps & {sense: import('../../../redux/tastings/vocabulary').Sense}} props */
+export function SenseStep({ sense, form: { values, change, textProps } }) {
+  const picked = phrasesOf(values[sense]);
+  const groups = Object.entries(DESCRIPTORS[sense]).map(([group, terms]) => (
+    <Stack key={group} gap="xs">
+      <Text variant="label" tone="muted">
+        {group}
+      </Text>
+      <Row wrap role="group" aria-label={group}>
+        {terms.map((term) => (
+          <Chip
+            key={term}
+            role="checkbox"
+            label={term}
+            selected={picked.has(term)}
+            onPress={() => change({ [sense]: toggleDescriptor(values[sense], term) })}
+          />
+        ))}
+      </Row>
+    </Stack>
+  ));
+  const half = Math.floor(groups.length / 2);
+  return (
+    <>
+      <Field
+        label={capitalize(sense)}
+        placeholder="Type, or tap the words below"
+        multiline
+        {...textProps(sense)}
+      />
+      <Columns>
+        <Stack gap="lg">{groups.slice(0, half)}</Stack>
+        <Stack gap="lg">{groups.slice(half)}</Stack>
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { selectBottle } from '../../redux/bottles/selectors';
+import { useAppSelector } from '../../redux/hooks';
+
+/**
+ * The bottle of a tasting or a draft, if it still exists, and the name to show either way.
+ * @param {import('../../redux/tastings/form').Subject} note
+ */
+export function useBottleOf({ bottleId, bottleNameSnapshot }) {
+  const bottle = useAppSelector((state) => selectBottle(state, bottleId));
+  return { bottle, name: bottle?.name ?? bottleNameSnapshot };
+}
