@@ -6,6 +6,9 @@ import { Touchable } from './Touchable';
 
 /** @import { ReactNode } from 'react' */
 
+/** The gap between chips, as a share of the narrowest row. */
+const GAP_PCT = 3.2;
+
 /**
  * @param {object} props
  * @param {string} props.label
@@ -13,7 +16,7 @@ import { Touchable } from './Touchable';
  * @param {string} [props.name] For screen readers, where the label says too little.
  * @param {'button' | 'checkbox' | 'radio' | 'tab'} [props.role]
  * @param {boolean} [props.selected]
- * @param {boolean} [props.grow]
+ * @param {number} [props.perRow] Shares a wrapping row evenly, unless its text needs more.
  * @param {ReactNode} [props.before] Lines the content up at the start, as in a list.
  * @param {ReactNode} [props.after]
  */
@@ -22,7 +25,7 @@ export function Chip({
   name,
   role = 'button',
   selected = false,
-  grow,
+  perRow,
   before,
   after,
   onPress,
@@ -37,7 +40,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
-        grow && styles.grow,
+        perRow ? { flexGrow: 1, minWidth: `${(100 + GAP_PCT) / perRow - GAP_PCT}%` } : null,
         Boolean(before) && styles.start,
         selected
           ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -65,6 +68,7 @@ export function Chip({
  * @param {string} [props.hint]
  */
 export function Choice({ label, options, value, onChange, titleOf = String, hint }) {
+  const perRow = typeof options[0] === 'number' ? options.length : Math.min(3, options.length);
   return (
     <Stack gap="xs">
       <Text variant="label" tone="muted">
@@ -75,7 +79,7 @@ export function Choice({ label, options, value, onChange, titleOf = String, hint
           <Chip
             key={option}
             role="radio"
-            grow
+            perRow={perRow}
             label={titleOf(option)}
             name={typeof option === 'number' ? `${label} ${option}` : undefined}
             selected={option === value}
@@ -99,6 +103,6 @@ const styles = StyleSheet.create({
     borderRadius: TOUCH / 2,
     borderWidth: 1.5,
   },
-  grow: { flexGrow: 1 },
+
   start: { justifyContent: 'flex-start', paddingLeft: space.sm },
 });

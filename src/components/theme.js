@@ -28,7 +28,7 @@ const dark = {
   outline: '#8F8188',
   ink: '#F3EADC',
   muted: '#BCAEB0',
-  accent: '#DDA9D2',
+  accent: '#D3B0C8',
   onAccent: '#2A1226',
   accentSoft: '#46303F',
   tick: '#A56899',
@@ -61,7 +61,7 @@ export const type = {
   small: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
 };
 
-const WIDE_FROM = 840;
+const WIDE_FROM = 740;
 
 export const useIsDark = () => useColorScheme() === 'dark';
 

@@ -108,7 +108,7 @@ export function tasksFor(pours, theme) {
   if (pours.length < FEWEST_POURS) return [];
   const needsPipette = pours.some(({ abv }) => abv > WANTS_WATER_ABV);
   return [
-    { id: `glasses:${pours.length}`, text: `Set out ${pours.length} glasses a person` },
+    { id: `glasses:${pours.length}`, text: `Set out ${pours.length} glasses per person` },
     { id: 'water', text: 'Fill a jug with still water' },
     ...(needsPipette ? [{ id: 'pipette', text: 'Lay out a water pipette' }] : []),
     { id: theme, text: THEME_TASKS[theme] },

@@ -95,6 +95,5 @@ export const ABV = {
   decimals: 2,
   range: 'between 1 and 80%',
   missing: 'Enter the ABV from the label.',
-  hint: (value) =>
-    value > 80 && value <= 160 ? ` If that is US proof, ${value} proof is ${value / 2}%.` : '',
+  hint: (value) => (value > 80 && value <= 160 ? ` ${value} US proof is ${value / 2}%.` : ''),
 };

@@ -1,3 +1,4 @@
+import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
 import { NotebookPenIcon, PencilIcon } from '../../components/icons';
 import { Heading, Row, Stack } from '../../components/layout';
@@ -53,23 +54,26 @@ export function BottleScreen({ navigation, route }) {
         render={render}
         header={
           <Stack gap="lg">
-            <Stack gap="xs">
-              <Text variant="title" role="heading">
-                {bottle.name}
-              </Text>
-              {bottle.distillery ? <Text tone="muted">{bottle.distillery}</Text> : null}
-            </Stack>
-            <BottleSummary bottle={bottle} />
-            <Row wrap spread>
-              <Heading>
-                {tastings.length ? plural(tastings.length, 'tasting') : 'Not tasted yet'}
-              </Heading>
-              {tastings.length > 0 && (
-                <Text variant="strong" tone="accent">
-                  Average rating {averageRating(tastings)}
+            <Row gap="md">
+              <Stack gap="xs" grow>
+                <Text variant="title" role="heading">
+                  {bottle.name}
                 </Text>
+                {bottle.distillery ? <Text tone="muted">{bottle.distillery}</Text> : null}
+              </Stack>
+              {tastings.length > 0 && (
+                <Stack gap="xs" style={{ alignItems: 'center' }}>
+                  <Badge name="Average rating" value={averageRating(tastings)} />
+                  <Text variant="small" tone="muted" aria-hidden>
+                    average
+                  </Text>
+                </Stack>
               )}
             </Row>
+            <BottleSummary bottle={bottle} />
+            <Heading>
+              {tastings.length ? plural(tastings.length, 'tasting') : 'Not tasted yet'}
+            </Heading>
           </Stack>
         }
         footer={<DeleteBottle bottle={bottle} onDeleted={navigation.goBack} />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Choice } from '../../components/Chip';
-import { PencilIcon } from '../../components/icons';
+import { CheckIcon, PencilIcon } from '../../components/icons';
 import { Columns, Row, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Select } from '../../components/Select';
@@ -34,21 +34,21 @@ export function PlanEditor({ id, flight, firstTheme, navigation }) {
   const { theme, size } = plan;
   const ready = review.status === 'ready';
 
-  const footer = review.readiness !== null && (
+  const scored = review.readiness !== null;
+
+  const footer = scored && (
     <>
-      <Stack grow accessible aria-live="polite" style={{ minWidth: 104 }}>
+      <Stack accessible aria-live="polite" style={{ flexGrow: 1 }}>
         <Verdict
           result={ready ? 'pass' : 'warn'}
           label={`${ready ? 'Ready' : 'Draft'} · ${review.readiness}`}
           large
         />
       </Stack>
-      {!flight ? (
-        <Button label="Save plan" grow onPress={() => setNaming(true)} />
-      ) : changed ? (
-        <Button label="Save changes" grow onPress={save} />
+      {flight ? (
+        <Button label={changed ? 'Save changes' : 'Saved'} disabled={!changed} onPress={save} />
       ) : (
-        <Button label="Mark done" kind="secondary" grow onPress={() => save({ status: 'done' })} />
+        <Button label="Save plan" onPress={() => setNaming(true)} />
       )}
     </>
   );
@@ -59,7 +59,7 @@ export function PlanEditor({ id, flight, firstTheme, navigation }) {
       onBack={navigation.goBack}
       actions={
         flight &&
-        footer && (
+        scored && (
           <IconButton label="Rename plan" icon={PencilIcon} onPress={() => setNaming(true)} />
         )
       }
@@ -98,9 +98,19 @@ export function PlanEditor({ id, flight, firstTheme, navigation }) {
             }
           />
         </Stack>
-        <ReviewCards review={review} onTick={tick} />
+        <Stack>
+          <ReviewCards review={review} onTick={tick} />
+          {flight && scored && (
+            <Button
+              label="Mark done"
+              kind="secondary"
+              icon={CheckIcon}
+              onPress={() => save({ status: 'done' })}
+            />
+          )}
+          {flight && <DeletePlan flight={flight} onDeleted={() => leave()} />}
+        </Stack>
       </Columns>
-      {flight && <DeletePlan flight={flight} onDeleted={() => leave()} />}
       {naming && (
         <NameDialog
           preset={flight?.name ?? `${THEMES[theme].title}, ${formatDay(today())}`}

@@ -22,7 +22,7 @@ export function ReviewCards({
         <Text variant="small" tone="muted">
           {deductions.length
             ? `Out of 100. A flight is ready from ${READY_FROM}.`
-            : 'Nothing is taken off.'}
+            : 'Full marks: nothing stands in the way.'}
         </Text>
         {deductions.map(({ points, reason }, index) => (
           <Row key={index} top spread accessible>

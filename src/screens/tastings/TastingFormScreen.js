@@ -5,6 +5,7 @@ import { Chip } from '../../components/Chip';
 import { Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useIsWide } from '../../components/theme';
 import { levelAfterPour } from '../../redux/bottles/bottle';
 import { formatVolume, POUR_ML } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
@@ -17,6 +18,7 @@ import { useTastingForm } from './useTastingForm';
 
 /** @param {import('../../navigation/routes').ScreenProps<'TastingForm'>} props */
 export function TastingFormScreen({ navigation, route }) {
+  const wide = useIsWide();
   const unit = useAppSelector(selectUnit);
   const { bottle, name } = useBottleOf(route.params);
   const { form, step, setStep, changed, isNew, discard, save } = useTastingForm(route.params);
@@ -53,7 +55,7 @@ export function TastingFormScreen({ navigation, route }) {
             key={title}
             role="tab"
             label={title}
-            grow
+            perRow={wide ? STEPS.length : 4}
             selected={index === step}
             onPress={() => setStep(index)}
           />

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Columns, Row } from '../../../components/layout';
@@ -12,20 +11,18 @@ export function ColorStep({ form: { values, change, textProps } }) {
     <Columns>
       <Row wrap role="radiogroup" aria-label="Swatches">
         {Object.entries(COLORS).map(([name, shade]) => (
-          <View key={name} style={styles.swatch}>
-            <Chip
-              role="radio"
-              label={name}
-              selected={shade === picked}
-              before={<Swatch shade={shade} />}
-              onPress={() => change({ color: shade === picked ? '' : name })}
-            />
-          </View>
+          <Chip
+            key={name}
+            perRow={2}
+            role="radio"
+            label={name}
+            selected={shade === picked}
+            before={<Swatch shade={shade} />}
+            onPress={() => change({ color: shade === picked ? '' : name })}
+          />
         ))}
       </Row>
       <Field label="Color" placeholder="Or in your own words" {...textProps('color')} />
     </Columns>
   );
 }
-
-const styles = StyleSheet.create({ swatch: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });

@@ -39,7 +39,7 @@ export function RatingStep({ form: { values, change, textProps, errorOf } }) {
                     key={mark}
                     label={String(mark)}
                     name={`${mark} points`}
-                    grow
+                    perRow={3}
                     selected={mark === rating}
                     onPress={() => set(mark)}
                   />

@@ -38,7 +38,7 @@ export const STEPS = [
   { title: 'Glass', prompt: 'How did you take it?', fields: ['water'], Step: GlassStep },
   {
     title: 'Rating',
-    prompt: 'The only step that a note needs.',
+    prompt: 'All in all, how good is it?',
     fields: ['rating', 'date'],
     Step: RatingStep,
   },

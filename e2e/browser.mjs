@@ -1,0 +1,99 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { serveDist } from '../scripts/server.mjs';
+
+export const PHONE = { width: 390, height: 844 };
+
+function findChromium() {
+  const onPath = ['chromium', 'chromium-browser', 'google-chrome']
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
+  const path = process.env.CHROMIUM ?? onPath;
+  if (!path) throw new Error('Install Chromium, or set CHROMIUM to the path of its binary.');
+  return path;
+}
+
+/** Writes entries into the database that AsyncStorage will open. */
+async function seed(page, url, entries) {
+  await page.route('**/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="/icon.svg">' }),
+  );
+  await page.goto(`${url}blank`);
+  await page.evaluate(async (json) => {
+    const request = indexedDB.open('journal', 1);
+    request.onupgradeneeded = () => request.result.createObjectStore('entries');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const batch = request.result.transaction('entries', 'readwrite');
+    for (const [key, value] of Object.entries(JSON.parse(json)))
+      batch.objectStore('entries').put(value, key);
+    await new Promise((resolve) => (batch.oncomplete = resolve));
+    request.result.close();
+  }, JSON.stringify(entries));
+}
+
+/** Serves dist/ and starts Chromium. */
+export async function startBrowser() {
+  const { server, url } = await serveDist(0);
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+  });
+
+  /** Opens the app in a fresh profile. `problems` collects errors and foreign requests. */
+  async function open({ entries, ...options } = {}) {
+    const context = await browser.newContext({ viewport: PHONE, ...options });
+    context.setDefaultTimeout(15000);
+    const problems = [];
+    context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    context.on('weberror', (error) => problems.push(String(error.error())));
+    context.on('request', (request) => {
+      const address = request.url().replace(/^blob:/, '');
+      if (!address.startsWith(url) && !address.startsWith('data:')) problems.push(address);
+    });
+    const page = await context.newPage();
+    if (entries) await seed(page, url, entries);
+    await page.goto(url);
+    return { page, context, problems, url };
+  }
+
+  async function stop() {
+    await browser.close();
+    server.close();
+  }
+  return { open, stop, version: browser.version() };
+}
+
+/** Names match from their start, as the app's accessible names promise. */
+const startingWith = (name) => new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+
+/** What a user does, by the names that a screen reader gives. */
+export function userOf(page) {
+  const find = (role, name) => page.getByRole(role, { name: startingWith(name) });
+  return {
+    find,
+    // The last match is the one in a dialog, if one is open.
+    tap: (name, role = 'button') => find(role, name).last().click(),
+    tab: (name) => find('tab', name).click(),
+    type: (name, text) => find('textbox', name).fill(text),
+    see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    pours: () => page.getByTestId('pour-name').filter({ visible: true }).allTextContents(),
+  };
+}
+
+/** Resolves once the page's database holds a value with this text in it. */
+export async function stored(page, text) {
+  for (let tries = 0; tries < 100; tries += 1) {
+    const found = await page.evaluate(async (wanted) => {
+      const done = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await done(indexedDB.open('journal'));
+      const values = await done(database.transaction('entries').objectStore('entries').getAll());
+      database.close();
+      return values.some((value) => value.includes(wanted));
+    }, text);
+    if (found) return;
+    await page.waitForTimeout(50);
+  }
+  throw new Error(`Never stored: ${text}`);
+}
