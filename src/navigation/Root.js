@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useColors, useIsDark } from '../components/theme';
 import { useAppSelector } from '../redux/hooks';
@@ -17,7 +17,7 @@ import { stackOf } from './stack';
 import { Tabs } from './Tabs';
 
 // Already on for phones. In a browser it takes hidden tabs out of the keyboard's reach.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 // Forms cover the tabs, so no tap on a tab can leave one half done.
 const MainStack = stackOf({

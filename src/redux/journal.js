@@ -1,12 +1,11 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import { combineReducers, createAction } from '@reduxjs/toolkit';
 import { bottlesReducer } from './bottles/slice.js';
 import { flightsReducer } from './flights/slice.js';
 import { settingsReducer } from './settings/slice.js';
 import { draftsReducer } from './tastings/drafts.js';
 import { tastingsReducer } from './tastings/slice.js';
 
-/** Everything that is stored. */
-export const journalReducer = combineReducers({
+const slicesReducer = combineReducers({
   bottles: bottlesReducer,
   tastings: tastingsReducer,
   flights: flightsReducer,
@@ -14,4 +13,11 @@ export const journalReducer = combineReducers({
   settings: settingsReducer,
 });
 
-/** @typedef {ReturnType<typeof journalReducer>} Journal */
+/** @typedef {ReturnType<typeof slicesReducer>} Journal Everything that is stored. */
+
+/** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<Journal>} */
+export const otherWindowMerged = createAction('journal/otherWindowMerged');
+
+/** @type {import('@reduxjs/toolkit').Reducer<Journal>} */
+export const journalReducer = (journal, action) =>
+  otherWindowMerged.match(action) ? action.payload : slicesReducer(journal, action);

@@ -1,11 +1,13 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { journalReducer } from './journal.js';
+import { journalReducer, otherWindowMerged } from './journal.js';
 import { createEngine } from './storage/engine.js';
 import { MIGRATIONS } from './storage/format.js';
+import { mergerOf } from './storage/merge.js';
 import { storageReducer } from './storage/status.js';
 
 /** @import { Database, Migration } from './storage/format.js' */
+/** @import { OtherWindows } from './storage/otherWindows.js' */
 
 const rootReducer = combineReducers({ journal: journalReducer, storage: storageReducer });
 
@@ -14,12 +16,12 @@ const rootReducer = combineReducers({ journal: journalReducer, storage: storageR
 /**
  * Makes the store and starts to load it.
  * @param {Database} database
- * @param {Migration[]} [migrations]
+ * @param {{migrations?: Migration[], otherWindows?: OtherWindows}} [options]
  */
-export function openJournal(database, migrations = MIGRATIONS) {
-  const engine = createEngine(database, migrations, (action) => {
-    store.dispatch(action);
-  });
+export function openJournal(database, { migrations = MIGRATIONS, otherWindows } = {}) {
+  /** @type {(action: import('@reduxjs/toolkit').UnknownAction) => void} */
+  const report = (action) => void store.dispatch(action);
+  const engine = createEngine(database, migrations, report, otherWindows?.tell);
   const config = {
     key: 'journal',
     storage: engine,
@@ -36,7 +38,19 @@ export function openJournal(database, migrations = MIGRATIONS) {
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     devTools: false,
   });
-  const persistor = persistStore(store);
+  let onLoaded = () => {};
+  const loaded = new Promise((resolve) => (onLoaded = () => resolve(undefined)));
+  const persistor = persistStore(store, null, onLoaded);
+
+  // Without this, a window would write its stale copy of a record over the other's edit.
+  otherWindows?.listen(async (batch) => {
+    await loaded;
+    const merge = mergerOf(batch);
+    engine.absorb(merge);
+    report(otherWindowMerged(merge(store.getState().journal)));
+    // The store may hold a newer journal than the one that redux-persist has staged.
+    persistor.flush();
+  });
 
   return {
     store,

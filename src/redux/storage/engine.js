@@ -5,17 +5,18 @@ import { createWriter } from './writer.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 /** @import { Journal } from '../journal.js' */
-/** @import { Database, Migration } from './format.js' */
+/** @import { Database, Entries, Migration } from './format.js' */
 
 /**
  * The storage engine behind redux-persist.
  * @param {Database} database
  * @param {Migration[]} migrations
  * @param {(action: UnknownAction) => void} report
+ * @param {(batch: Entries) => void} [onStored]
  */
-export function createEngine(database, migrations, report) {
-  /** @type {((journal: Journal) => Promise<void>) | undefined} Missing until a load succeeds. */
-  let write;
+export function createEngine(database, migrations, report, onStored) {
+  /** @type {ReturnType<typeof createWriter> | undefined} Missing until a load succeeds. */
+  let writer;
   /** @type {Journal} */
   let latest;
   let queue = Promise.resolve();
@@ -24,7 +25,7 @@ export function createEngine(database, migrations, report) {
   /** Saves whatever is not stored yet, after any save that is under way. Never rejects. */
   function save() {
     queue = queue
-      .then(() => write?.(latest))
+      .then(() => writer?.write(latest))
       .then(
         () => report(saveSucceeded()),
         (error) => report(saveFailed(causeOf(error))),
@@ -42,7 +43,7 @@ export function createEngine(database, migrations, report) {
         try {
           const loaded = await loadJournal(database, migrations);
           latest = loaded.journal;
-          write = createWriter(database, loaded, migrations.length + 1);
+          writer = createWriter(database, loaded, migrations.length + 1, onStored);
           report(unreadableCounted(loaded.unreadable.size));
           return { journal: latest };
         } catch (error) {
@@ -66,6 +67,12 @@ export function createEngine(database, migrations, report) {
 
     /** Only redux-persist's `purge` calls this. */
     removeItem: () => Promise.reject(new Error('The journal is never purged.')),
+
+    /** @param {(journal: Journal) => Journal} merge A change that another window has stored. */
+    absorb(merge) {
+      latest = merge(latest);
+      writer?.absorb(merge);
+    },
 
     retryLoad: () => wake(),
     save,

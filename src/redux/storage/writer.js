@@ -7,13 +7,14 @@ import { CHUNK_SIZE } from './load.js';
 /** @import { Loaded } from './load.js' */
 
 /**
- * Makes the function that saves. It can only be made from a journal that has loaded, which is
- * what keeps a failed launch from overwriting anything. Calls must not overlap.
+ * Saves journals. It can only be made from one that has loaded, which is what keeps a failed
+ * launch from overwriting anything.
  * @param {Database} database
  * @param {Loaded} loaded
  * @param {number} format
+ * @param {(batch: Entries) => void} [onStored]
  */
-export function createWriter(database, loaded, format) {
+export function createWriter(database, loaded, format, onStored) {
   const { unreadable } = loaded;
   let { journal: attempted, stamped } = loaded;
   const tombstones = new Set(loaded.tombstones);
@@ -32,8 +33,11 @@ export function createWriter(database, loaded, format) {
     }
   }
 
-  /** @param {Journal} journal */
-  return async function write(journal) {
+  /**
+   * Calls must not overlap.
+   * @param {Journal} journal
+   */
+  async function write(journal) {
     const batch = { ...unconfirmed, ...changesBetween(attempted, journal) };
     attempted = journal;
     if (Object.keys(batch).length === 0) return;
@@ -46,6 +50,7 @@ export function createWriter(database, loaded, format) {
     await database.setMany(batch);
     unconfirmed = {};
     stamped = true;
+    onStored?.(batch);
 
     for (const [key, text] of Object.entries(batch)) {
       unreadable.delete(key);
@@ -53,5 +58,13 @@ export function createWriter(database, loaded, format) {
       else tombstones.delete(key);
     }
     await sweep();
+  }
+
+  return {
+    write,
+    /** @param {(journal: Journal) => Journal} merge A change that is stored already. */
+    absorb(merge) {
+      attempted = merge(attempted);
+    },
   };
 }

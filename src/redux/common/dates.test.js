@@ -1,0 +1,58 @@
+import { execFileSync } from 'node:child_process';
+
+// A process has one time zone, so each case runs in its own.
+const SCRIPT = `
+  import { mock } from 'node:test';
+  import { bottlesReducer, levelSet } from './src/redux/bottles/slice.js';
+  import { formatDay, toDate, toDay, today } from './src/redux/common/dates.js';
+  import { dayProblem } from './src/redux/input/fields.js';
+
+  const [now, stored] = process.argv.slice(1);
+  mock.timers.enable({ apis: ['Date'], now: new Date(now) });
+  const sealed = { id: 'b', status: 'sealed', levelPct: 100, openedAt: null };
+  console.log(JSON.stringify({
+    today: today(),
+    openedAt: bottlesReducer([sealed], levelSet('b', 70))[0].openedAt,
+    shown: formatDay(stored),
+    roundTrip: toDay(toDate(stored)),
+    editable: !dayProblem(stored, stored),
+  }));`;
+
+test.each([
+  ['UTC−11', 'Pacific/Pago_Pago', '2026-01-01T10:30Z', '2025-12-31', '2026-01-02', '2 Jan 2026'],
+  ['UTC+14', 'Pacific/Kiritimati', '2026-01-01T10:30Z', '2026-01-02', '2025-12-31', '31 Dec 2025'],
+  [
+    'the night clocks go forward',
+    'Europe/London',
+    '2026-03-29T23:30Z',
+    '2026-03-30',
+    '2026-03-29',
+    '29 Mar 2026',
+  ],
+  [
+    'the night clocks go back',
+    'America/New_York',
+    '2026-11-02T04:30Z',
+    '2026-11-01',
+    '2026-11-01',
+    '1 Nov 2026',
+  ],
+  [
+    'a day with no midnight',
+    'America/Santiago',
+    '2026-09-06T04:00Z',
+    '2026-09-06',
+    '2026-09-06',
+    '6 Sep 2026',
+  ],
+])('days are local and stable: %s', (_, TZ, now, today, stored, shown) => {
+  const args = ['--no-warnings', '--input-type=module', '--eval', SCRIPT, now, stored];
+  const output = execFileSync(process.execPath, args, { env: { ...process.env, TZ } });
+  expect(JSON.parse(output)).toEqual({
+    today,
+    openedAt: today,
+    shown,
+    roundTrip: stored,
+    editable: true,
+  });
+});

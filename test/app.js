@@ -1,0 +1,81 @@
+// Drives the whole app, through the real navigator and store, as a user would.
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { App } from '../App';
+import { openJournal } from '../src/redux/store';
+import { memoryDatabase } from './database';
+import { entriesOf } from './records';
+
+/** Lets promises, effects and saves run. */
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function launch(database = memoryDatabase(), migrations) {
+  const journal = openJournal(database, { migrations });
+  const view = render(<App journal={journal} />);
+  await settle();
+  return {
+    database,
+    store: journal.store,
+    journal: () => journal.store.getState().journal,
+    /** Kills the app, with no chance to save, and starts it on what is stored. */
+    async restart() {
+      const next = memoryDatabase(database.entries());
+      view.unmount();
+      return launch(next);
+    },
+  };
+}
+
+export const launchWith = (records) => launch(memoryDatabase(entriesOf(records)));
+
+const startingWith = (name) =>
+  name instanceof RegExp ? name : new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+
+/** What a finger can reach: a dialog if one is open, else the screen. */
+function front() {
+  const dialog = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return dialog ? within(dialog) : screen;
+}
+
+export const control = (name, role = 'button') =>
+  front().getAllByRole(role, { name: startingWith(name) })[0];
+
+export const isOffered = (name, role = 'button') =>
+  front().queryAllByRole(role, { name: startingWith(name) }).length > 0;
+
+export const input = (name) =>
+  front()
+    .getAllByLabelText(startingWith(name))
+    .find((element) => element.type === 'TextInput');
+
+export async function tap(name, role) {
+  fireEvent.press(control(name, role));
+  await settle();
+}
+
+export const tab = (name) => tap(name, 'tab');
+
+export async function type(name, text) {
+  fireEvent.changeText(input(name), text);
+  await settle();
+}
+
+export async function fill(fields) {
+  for (const [name, text] of Object.entries(fields)) await type(name, text);
+}
+
+export async function pickDate(name, date) {
+  await tap(name);
+  const nativeEvent = { timestamp: date.getTime() };
+  fireEvent(screen.getByTestId('date-picker'), 'change', { nativeEvent });
+  await settle();
+}
+
+export const shows = (text) => screen.queryAllByText(text, { exact: false }).length > 0;
+
+export const pours = () => screen.queryAllByTestId('pour-name').map((text) => text.props.children);
+
+export const TODAY = '2026-03-14';
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 14, 20, 30) }));
+afterEach(() => jest.restoreAllMocks());
