@@ -33,7 +33,9 @@ function doubleText() {
 function layoutFaults() {
   const faults = [];
   const shown = (selector) =>
-    [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+    [...document.querySelectorAll(selector)].filter((element) =>
+      element.checkVisibility({ visibilityProperty: true }),
+    );
   const nameOf = (element) => element.getAttribute('aria-label') ?? element.textContent;
   const scrollsSideways = (element) =>
     element !== null &&

@@ -31,6 +31,11 @@
       #root {
         display: flex;
       }
+      /* The navigators hide covered screens this way. A list that loses its size loses its place. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

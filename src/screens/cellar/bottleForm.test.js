@@ -1,0 +1,173 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  control,
+  fill,
+  input,
+  isOffered,
+  launchWith,
+  pickDate,
+  settle,
+  shows,
+  tap,
+  TODAY,
+  type,
+} from '../../../test/app';
+import { aBottle, aTasting } from '../../../test/records';
+
+async function newBottle(fields, records) {
+  const app = await launchWith(records);
+  await tap('Add bottle');
+  await fill(fields);
+  return app;
+}
+
+async function editBottle(fields, settings) {
+  const bottle = aBottle({ name: 'Oban 14', ...fields });
+  const app = await launchWith({ bottles: [bottle], tastings: [aTasting(bottle)], settings });
+  await tap('Oban 14');
+  await tap('Edit bottle');
+  return app;
+}
+
+test('a name and an ABV are enough', async () => {
+  const app = await newBottle({ Name: ' Oban 14 ', ABV: '46,3 %' });
+  await tap('Save');
+  expect(isOffered('Oban 14')).toBe(true);
+  expect((await app.restart()).journal().bottles).toMatchObject([
+    {
+      name: 'Oban 14',
+      abv: 46.3,
+      spiritType: 'whisky',
+      volumeMl: 700,
+      status: 'sealed',
+      levelPct: 100,
+      peatLevel: 0,
+      ageYears: null,
+      openedAt: null,
+    },
+  ]);
+});
+
+test('every field is stored, with suggestions from the cellar and from common values', async () => {
+  const app = await newBottle(
+    {
+      Name: 'Hampden 8',
+      ABV: '46',
+      Age: '8',
+      Distillery: 'Hampden',
+      Region: 'trel',
+      Cask: 'bour',
+      Volume: '750',
+      Level: '60',
+      Notes: 'Funk\nand fruit',
+    },
+    { bottles: [aBottle({ name: 'Long Pond', region: 'Trelawny' })] },
+  );
+  await tap('Use Trelawny');
+  await tap('Use Ex-bourbon');
+  await tap('Rum', 'radio');
+  await tap('Peat 1', 'radio');
+  await tap('Favorite', 'checkbox');
+  await pickDate('Opened on', new Date(2025, 11, 24));
+  await tap('Save');
+  expect(app.journal().bottles[0]).toMatchObject({
+    ageYears: 8,
+    distillery: 'Hampden',
+    region: 'Trelawny',
+    caskType: 'Ex-bourbon',
+    spiritType: 'rum',
+    peatLevel: 1,
+    volumeMl: 750,
+    levelPct: 60,
+    status: 'open',
+    openedAt: '2025-12-24',
+    notes: 'Funk\nand fruit',
+    favorite: true,
+  });
+});
+
+test('acceptance 2: an ABV of 92 is refused with a hint, and all that was typed stays', async () => {
+  const app = await newBottle({ Name: 'Weller', ABV: '92', Volume: '1,000', Notes: 'A gift' });
+  await tap('Save');
+  expect(shows('ABV must be between 1 and 80%. 92 US proof is 46%.')).toBe(true);
+  expect(shows('“1,000” is ambiguous')).toBe(true);
+  expect(app.journal().bottles).toEqual([]);
+  expect(['Name', 'ABV', 'Volume', 'Notes'].map((name) => input(name).props.value)).toEqual([
+    'Weller',
+    '92',
+    '1,000',
+    'A gift',
+  ]);
+});
+
+test('typing 100 by way of 1 and 10 leaves a bottle sealed', async () => {
+  const app = await newBottle({ Name: 'Oban 14', ABV: '43' });
+  for (const text of ['', '1', '10']) await type('Level', text);
+  expect(control('Open', 'radio')).toBeChecked();
+  await type('Level', '100');
+  await tap('Save');
+  expect(app.journal().bottles[0]).toMatchObject({ status: 'sealed', openedAt: null });
+});
+
+test.each([
+  [{ status: 'sealed' }, ['Open'], { status: 'open', levelPct: 100, openedAt: TODAY }],
+  [{ levelPct: 40 }, ['Sealed'], { status: 'sealed', levelPct: 100, openedAt: null }],
+  [{ levelPct: 40 }, ['Empty'], { status: 'empty', levelPct: 0, openedAt: '2025-03-01' }],
+  [{ levelPct: 40 }, ['Sealed', 'Open'], { status: 'open', levelPct: 40, openedAt: '2025-03-01' }],
+])('%j set to %j becomes %j', async (before, taps, after) => {
+  const app = await editBottle(before);
+  for (const status of taps) await tap(status, 'radio');
+  expect(input('Level').props.value).toBe(String(after.levelPct));
+  await tap('Save');
+  expect(app.journal().bottles[0]).toMatchObject(after);
+});
+
+test('saving in ounces leaves an untouched volume alone', async () => {
+  const app = await editBottle({ volumeMl: 700 }, { volumeUnit: 'oz' });
+  expect(input('Volume (oz)').props.value).toBe('23.7');
+  await type('Name', 'Oban Little Bay');
+  await tap('Save');
+  expect(app.journal().bottles).toMatchObject([{ name: 'Oban Little Bay', volumeMl: 700 }]);
+  expect(shows('23.7 oz')).toBe(true);
+});
+
+test('Save tapped twice makes one bottle', async () => {
+  const app = await newBottle({ Name: 'Oban 14', ABV: '43' });
+  const save = control('Save');
+  fireEvent.press(save);
+  fireEvent.press(save);
+  await settle();
+  expect(app.journal().bottles).toHaveLength(1);
+  expect(isOffered('Oban 14')).toBe(true);
+});
+
+test('Cancel asks before it discards, and only then', async () => {
+  const app = await newBottle({});
+  await tap('Cancel');
+  await tap('Add bottle');
+  await type('Name', 'Oban');
+  await tap('Cancel');
+  await tap('Keep editing');
+  expect(input('Name').props.value).toBe('Oban');
+  await tap('Cancel');
+  await tap('Discard');
+  expect(shows('Your cellar is empty')).toBe(true);
+  expect(app.database.batches).toEqual([]);
+});
+
+test('a swipe back asks too', async () => {
+  await newBottle({ Name: 'Oban' });
+  const form = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true }).at(-1);
+  fireEvent(form, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+  await settle();
+  expect(shows('Discard your changes?')).toBe(true);
+});
+
+test('deleting from the form returns to the cellar', async () => {
+  const app = await editBottle({});
+  await type('Name', 'Changed');
+  await tap('Delete bottle');
+  await tap('Delete with 1 tasting');
+  expect(shows('Your cellar is empty')).toBe(true);
+  expect(app.journal()).toMatchObject({ bottles: [], tastings: [] });
+});

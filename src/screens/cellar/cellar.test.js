@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import { isOffered, launchWith, shows, tab, tap, TODAY, type } from '../../../test/app';
+import { aBottle, aTasting, realCellar } from '../../../test/records';
+
+const stars = () => screen.queryAllByLabelText(/^Favorite: /);
+const listed = () =>
+  stars()
+    .map((star) => star.props.accessibilityLabel.slice(10))
+    .sort();
+
+test('search and filters narrow the list together', async () => {
+  await launchWith({ bottles: realCellar() });
+  await type('Search', '  OLOROSO   islay ');
+  expect(listed()).toEqual(['Ardbeg Uigeadail', 'Ardbeg Wee Beastie', 'Octomore 15.3']);
+  await tap('Status');
+  await tap('Open');
+  expect(listed()).toEqual(['Ardbeg Uigeadail', 'Octomore 15.3']);
+  await tap('Favorite: Octomore', 'checkbox');
+  await tap('Favorites', 'checkbox');
+  expect(listed()).toEqual(['Octomore 15.3']);
+  await tap('Region');
+  await tap('Kentucky');
+  expect(shows('No bottle matches')).toBe(true);
+  await tap('Show all bottles');
+  expect(screen.getByText('30 bottles')).toBeOnTheScreen();
+});
+
+test('starring one of 2,000 bottles renders that row and no other', async () => {
+  const bottles = Array.from({ length: 2000 }, (_, at) => aBottle({ name: `Cask ${at}` }));
+  await launchWith({ bottles });
+  // A component that renders again gets new props.
+  const propsOfRows = () => screen.getAllByText(/^Cask \d+$/).map((name) => name.props);
+  const before = propsOfRows();
+  await tap(/^Favorite: Cask 3$/, 'checkbox');
+  expect(before.length).toBeGreaterThan(5);
+  expect(propsOfRows().filter((props) => !before.includes(props))).toMatchObject([
+    { children: 'Cask 3' },
+  ]);
+});
+
+describe('a bottle', () => {
+  const oban = aBottle({ name: 'Oban 14', status: 'sealed' });
+  const other = aBottle({ name: 'Talisker 10' });
+  const tastings = [
+    aTasting(oban, { rating: 84 }),
+    aTasting(oban, { rating: 89 }),
+    aTasting(other),
+  ];
+
+  async function openOban() {
+    const app = await launchWith({ bottles: [oban, other], tastings });
+    await tap('Oban 14');
+    return app;
+  }
+
+  test('shows its history and average rating', async () => {
+    await openOban();
+    expect(shows('2 tastings')).toBe(true);
+    expect(screen.getByLabelText('Average rating 86.5')).toBeOnTheScreen();
+    expect(shows('NAS')).toBe(true);
+  });
+
+  test('acceptance 3: a sealed bottle set to 70 is open from today', async () => {
+    const app = await openOban();
+    await tap('Adjust level');
+    await type('Level', '170');
+    await tap('Save level');
+    expect(shows('Level must be between 0 and 100')).toBe(true);
+    await type('Level', '70');
+    await tap('Save level');
+    expect(shows('Opened 14 Mar 2026')).toBe(true);
+    expect(app.journal().bottles[0]).toMatchObject({
+      status: 'open',
+      levelPct: 70,
+      openedAt: TODAY,
+    });
+  });
+
+  test('acceptance 11: deleted with its tastings kept, they show "deleted bottle"', async () => {
+    const app = await openOban();
+    await tap('Delete bottle');
+    await tap('Delete, keep 2 tastings');
+    expect(listed()).toEqual(['Talisker 10']);
+    await app.restart();
+    await tab('Tastings');
+    expect(screen.getAllByText('Oban 14')).toHaveLength(2);
+    expect(screen.getAllByText(/deleted bottle/)).toHaveLength(2);
+  });
+
+  test('deleted with its tastings, it leaves the others', async () => {
+    const app = await openOban();
+    await tap('Delete bottle');
+    await tap('Cancel');
+    expect(app.journal().bottles).toHaveLength(2);
+    await tap('Delete bottle');
+    await tap('Delete with 2 tastings');
+    expect((await app.restart()).journal().tastings).toEqual([tastings[2]]);
+  });
+
+  test('deleted from another tab, it leaves a message and a way back', async () => {
+    await openOban();
+    await tab('Tastings');
+    await tap('Oban 14');
+    await tap('View bottle');
+    await tap('Delete bottle');
+    await tap('Delete with');
+    expect(shows('This tasting has been deleted')).toBe(true);
+    await tab('Cellar');
+    expect(shows('This bottle has been deleted')).toBe(true);
+    await tap('Go back');
+    expect(isOffered('Talisker 10')).toBe(true);
+  });
+});
