@@ -17,7 +17,11 @@ export const toDate = (day) => parseISO(`${day}T12:00`);
 /** @param {Day} day */
 export const formatDay = (day) => format(toDate(day), 'd MMM yyyy');
 
-const DAY = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const DAY = /^\d{4}-\d\d-\d\d$/;
+
+/** Days that every year has, which spares nearly all records the calendar check at launch. */
+const COMMON_DAY =
+  /^\d{4}-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30))$/;
 
 /**
  * @param {unknown} value
@@ -25,6 +29,5 @@ const DAY = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
  */
 export const isDay = (value) =>
   typeof value === 'string' &&
-  DAY.test(value) &&
-  // Every month has 28 days, so most records skip the slow calendar check at launch.
-  (value.slice(8) <= '28' || new Date(value).getUTCDate() === Number(value.slice(8)));
+  (COMMON_DAY.test(value) ||
+    (DAY.test(value) && new Date(value).getUTCDate() === Number(value.slice(8))));

@@ -18,6 +18,9 @@ export const CHUNK_SIZE = 500;
 
 export class NewerFormatError extends Error {}
 
+/** @param {string} key */
+const tableOf = (key) => TABLES.find(({ prefix }) => key.startsWith(prefix));
+
 /** @param {string} text */
 function parse(text) {
   try {
@@ -34,9 +37,8 @@ function parse(text) {
 async function readEach(database, visit) {
   const keys = await database.getAllKeys();
   for (let start = 0; start < keys.length; start += CHUNK_SIZE) {
-    const chunk = keys.slice(start, start + CHUNK_SIZE);
-    const values = await database.getMany(chunk);
-    for (const key of chunk) {
+    const values = await database.getMany(keys.slice(start, start + CHUNK_SIZE));
+    for (const key in values) {
       const text = values[key];
       if (typeof text === 'string') visit(key, text);
     }
@@ -84,8 +86,11 @@ export async function loadJournal(database, migrations) {
   /** @type {Loaded} */
   const loaded = { journal, unreadable: new Map(), tombstones: [], stamped };
 
+  /** @type {typeof TABLES[number] | undefined} */
+  let table;
   await readEach(database, (key, text) => {
-    const table = TABLES.find(({ prefix }) => key.startsWith(prefix));
+    // Keys come in runs of one kind.
+    if (!table || !key.startsWith(table.prefix)) table = tableOf(key);
     if (table) {
       const record = parse(text);
       if (record?.id === key.slice(table.prefix.length) && table.isValid(record)) {
