@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from './theme';
@@ -25,7 +26,7 @@ export const contourPath = (radii) =>
 const HILL = contourPath([14, 32, 52, 74, 98, 124, 152]);
 
 /** Decoration for the top corner of a screen. */
-export function Contours() {
+export const Contours = memo(function Contours() {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.corner}>
@@ -34,7 +35,7 @@ export function Contours() {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },

@@ -44,3 +44,12 @@ export const TABLES = [
   { slice: 'flights', prefix: 'flight:', isValid: isFlight, order: latestPlanFirst },
   { slice: 'drafts', prefix: 'draft:', isValid: isDraft, order: latestFirst },
 ];
+
+/** SQLite limits the variables of one query. */
+const CHUNK_SIZE = 500;
+
+/** @param {string[]} keys */
+export const chunksOf = (keys) =>
+  Array.from({ length: Math.ceil(keys.length / CHUNK_SIZE) }, (_, index) =>
+    keys.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+  );

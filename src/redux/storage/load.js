@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '../settings/slice.js';
-import { FORMAT_KEY, SETTINGS_KEY, TABLES, TOMBSTONE } from './format.js';
+import { chunksOf, FORMAT_KEY, SETTINGS_KEY, TABLES, TOMBSTONE } from './format.js';
 import { isSettings } from './shapes.js';
 
 /** @import { Journal } from '../journal.js' */
@@ -12,9 +12,6 @@ import { isSettings } from './shapes.js';
  * @property {string[]} tombstones
  * @property {boolean} stamped Whether the format's number is stored.
  */
-
-/** SQLite limits the variables of one query. */
-export const CHUNK_SIZE = 500;
 
 export class NewerFormatError extends Error {}
 
@@ -35,9 +32,8 @@ function parse(text) {
  * @param {(key: string, text: string) => void} visit
  */
 async function readEach(database, visit) {
-  const keys = await database.getAllKeys();
-  for (let start = 0; start < keys.length; start += CHUNK_SIZE) {
-    const values = await database.getMany(keys.slice(start, start + CHUNK_SIZE));
+  for (const chunk of chunksOf(await database.getAllKeys())) {
+    const values = await database.getMany(chunk);
     for (const key in values) {
       const text = values[key];
       if (typeof text === 'string') visit(key, text);

@@ -1,6 +1,5 @@
 import { changesBetween } from './changes.js';
-import { FORMAT_KEY, SET_ASIDE_PREFIX, TOMBSTONE } from './format.js';
-import { CHUNK_SIZE } from './load.js';
+import { chunksOf, FORMAT_KEY, SET_ASIDE_PREFIX, TOMBSTONE } from './format.js';
 
 /** @import { Journal } from '../journal.js' */
 /** @import { Database, Entries } from './format.js' */
@@ -25,9 +24,7 @@ export function createWriter(database, loaded, format, onStored) {
     const keys = [...tombstones];
     tombstones.clear();
     try {
-      for (let start = 0; start < keys.length; start += CHUNK_SIZE) {
-        await database.removeMany(keys.slice(start, start + CHUNK_SIZE));
-      }
+      for (const chunk of chunksOf(keys)) await database.removeMany(chunk);
     } catch {
       // A tombstone reads as deleted, and the next launch finds it again.
     }

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /** @import { FormikValues } from 'formik' */
 /** @import { TextInput } from 'react-native' */
@@ -14,12 +14,18 @@ export function useForm(initialValues, schema) {
   const formik = useFormik({ initialValues, validationSchema: schema, onSubmit: () => {} });
   const [inputs] = useState(() => /** @type {Map<string, TextInput | null>} */ (new Map()));
   const [refused, setRefused] = useState(false);
-  const { values, errors, touched } = formik;
+  const { values, errors, touched, setValues } = formik;
 
   /** @typedef {keyof Values & string} Name */
 
-  /** @param {Partial<Values>} changes */
-  const change = (changes) => void formik.setValues((current) => ({ ...current, ...changes }));
+  const change = useCallback(
+    (/** @type {Partial<Values> | ((current: Values) => Partial<Values>)} */ changes) =>
+      void setValues((current) => ({
+        ...current,
+        ...(typeof changes === 'function' ? changes(current) : changes),
+      })),
+    [setValues],
+  );
 
   /**
    * A field is not corrected while it is first typed in, nor for being passed over.

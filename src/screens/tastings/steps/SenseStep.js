@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Columns, Row, Stack } from '../../../components/layout';
@@ -5,9 +6,22 @@ import { Text } from '../../../components/Text';
 import { capitalize } from '../../../redux/common/text';
 import { DESCRIPTORS, phrasesOf, toggleDescriptor } from '../../../redux/tastings/vocabulary';
 
+// Memoized, so that a keystroke in the note does not render fifty chips.
+const Descriptor = memo(
+  /** @param {{term: string, picked: boolean, onToggle: (term: string) => void}} props */
+  function Descriptor({ term, picked, onToggle }) {
+    return <Chip role="checkbox" label={term} selected={picked} onPress={() => onToggle(term)} />;
+  },
+);
+
 /** @param {import('./steps').StepProps & {sense: import('../../../redux/tastings/vocabulary').Sense}} props */
 export function SenseStep({ sense, form: { values, change, textProps } }) {
   const picked = phrasesOf(values[sense]);
+  const toggle = useCallback(
+    (/** @type {string} */ term) =>
+      change((form) => ({ [sense]: toggleDescriptor(form[sense], term) })),
+    [change, sense],
+  );
   const groups = Object.entries(DESCRIPTORS[sense]).map(([group, terms]) => (
     <Stack key={group} gap="xs">
       <Text variant="label" tone="muted">
@@ -15,13 +29,7 @@ export function SenseStep({ sense, form: { values, change, textProps } }) {
       </Text>
       <Row wrap role="group" aria-label={group}>
         {terms.map((term) => (
-          <Chip
-            key={term}
-            role="checkbox"
-            label={term}
-            selected={picked.has(term)}
-            onPress={() => change({ [sense]: toggleDescriptor(values[sense], term) })}
-          />
+          <Descriptor key={term} term={term} picked={picked.has(term)} onToggle={toggle} />
         ))}
       </Row>
     </Stack>
