@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { KeyboardProvider } from './src/components/keyboard';
+import { ThemeProvider } from './src/components/theme';
 import { Root } from './src/navigation/Root';
 
 /** @param {{journal: ReturnType<typeof import('./src/redux/store').openJournal>}} props */
@@ -17,7 +18,9 @@ export function App({ journal: { store, retryLoad, saveNow } }) {
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <Root onRetryLoad={retryLoad} onRetrySave={saveNow} />
+          <ThemeProvider>
+            <Root onRetryLoad={retryLoad} onRetrySave={saveNow} />
+          </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </Provider>

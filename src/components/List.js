@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Stack } from './layout';
 import { useGutter } from './Screen';
 import { space, useIsWide } from './theme';
@@ -44,6 +44,7 @@ export function List({ items, render, header, footer, action }) {
         numColumns={columns}
         maintainVisibleContentPosition={KEEP_POSITION}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={{
           paddingHorizontal: gutter - HALF_GAP,
           paddingBottom: space.xl + (action ? actionHeight : 0),

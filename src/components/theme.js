@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 const light = {
@@ -63,9 +64,19 @@ export const type = {
 
 const WIDE_FROM = 740;
 
-export const useIsDark = () => useColorScheme() === 'dark';
+const Colors = createContext(light);
 
-export const useColors = () => (useIsDark() ? dark : light);
+/**
+ * Follows the system's light or dark setting once, rather than in every piece of text.
+ * @param {{children: import('react').ReactNode}} props
+ */
+export function ThemeProvider({ children }) {
+  return <Colors value={useColorScheme() === 'dark' ? dark : light}>{children}</Colors>;
+}
+
+export const useColors = () => useContext(Colors);
+
+export const useIsDark = () => useColors() === dark;
 
 /** Whether there is room for two columns. */
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;

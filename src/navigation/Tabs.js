@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottleWineIcon, EllipsisIcon, NotebookPenIcon, RouteIcon } from '../components/icons';
 import { useIsWide } from '../components/theme';
 import { BottleScreen } from '../screens/cellar/BottleScreen';
@@ -40,11 +41,17 @@ const TABS = [
 /** @param {import('./routes').ScreenProps<'Tabs'>} props */
 export function Tabs({ navigation }) {
   const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
   return (
     <>
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: wide ? 'left' : 'bottom',
+          // With the tabs at the side, nothing else keeps a screen off the home bar.
+          sceneStyle: { paddingBottom: wide ? bottom : 0 },
+        }}
       >
         {TABS.map(({ title, Icon, stack }) => (
           <Tab.Screen

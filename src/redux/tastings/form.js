@@ -99,8 +99,9 @@ export const readRating = (text) =>
  */
 function readWater(text, measure, original) {
   // The field shows a rounded figure, which must not replace the exact one.
-  if (original && measure !== 'drops' && text === String(fromMl(original.waterMl, measure))) {
-    return { value: original.waterMl };
+  if (original && measure !== 'drops') {
+    const shown = tastingToForm(original, measure);
+    if (text === shown.water && measure === shown.waterMeasure) return { value: original.waterMl };
   }
   const example = measure === 'oz' ? '0.1' : '3';
   return readVolume(text, measure, { name: 'Water', example, minMl: 0, maxMl: 500 });

@@ -1,5 +1,6 @@
 import { Button } from '../../components/Button';
 import { PlusIcon } from '../../components/icons';
+import { Stack } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
 import { List } from '../../components/List';
 import { Message } from '../../components/Message';
@@ -30,13 +31,13 @@ export function TastingsScreen({ navigation }) {
     <Button label="Add bottle" icon={PlusIcon} onPress={() => navigation.navigate('BottleForm')} />
   );
   const header = (
-    <>
+    <Stack>
       <TabTitle
         title="Tastings"
         subtitle={tastings.length ? plural(tastings.length, 'note') : undefined}
       />
       <Drafts onContinue={(subject) => navigation.navigate('TastingForm', subject)} />
-    </>
+    </Stack>
   );
 
   return tastings.length ? (
