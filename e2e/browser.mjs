@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { serveDist } from '../scripts/server.mjs';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 
 function findChromium() {
   const onPath = ['chromium', 'chromium-browser', 'google-chrome']

@@ -11,7 +11,7 @@ import { longestLineup, poolFor, THEME_IDS } from './themes.js';
 /** @import { ThemeId } from './themes.js' */
 
 /** @param {State} state */
-export const selectFlights = (state) => state.journal.flights;
+const selectFlights = (state) => state.journal.flights;
 
 /** @type {(state: State, id: string | null | undefined) => ReturnType<typeof selectFlights>[number] | undefined} */
 export const selectFlight = (state, id) => findRecord(selectFlights(state), id);
