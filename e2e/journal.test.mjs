@@ -151,6 +151,22 @@ inBrowser(
   },
 );
 
+inBrowser(
+  'a double tap on Save makes one tasting and does not answer the level offer',
+  { entries: entriesOf({ bottles }) },
+  async ({ find, tap, tab, type, see }) => {
+    await tap('山崎');
+    await tap('Start tasting');
+    await find('tab', 'Rating').press('Space');
+    await type('Rating', '80');
+    await find('button', 'Save').dblclick({ delay: 20 });
+    await tap('Save level');
+    await see('Open · 45%');
+    await tab('Tastings');
+    await see('1 note');
+  },
+);
+
 const many = Array.from({ length: 700 }, (_, at) => aBottle({ name: `Cask ${at + 1}` }));
 
 inBrowser(

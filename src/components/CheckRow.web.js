@@ -1,9 +1,8 @@
-import { Checkbox } from 'expo-checkbox';
 import { Text } from './Text';
 import { space, TOUCH, useColors } from './theme';
 
 /**
- * In a browser the checkbox is a real input, which only a label around it can name.
+ * The browser's own checkbox. The library's web version stays white in dark mode.
  * @param {import('./CheckRow').CheckRowProps} props
  */
 export function CheckRow({ label, checked, onToggle }) {
@@ -18,11 +17,11 @@ export function CheckRow({ label, checked, onToggle }) {
         cursor: 'pointer',
       }}
     >
-      <Checkbox
-        value={checked}
-        onValueChange={onToggle}
-        color={colors.tick}
-        style={{ width: 24, height: 24 }}
+      <input
+        type="checkbox"
+        checked={checked}
+        onChange={onToggle}
+        style={{ width: 24, height: 24, margin: 0, flexShrink: 0, accentColor: colors.accent }}
       />
       <Text>{label}</Text>
     </label>

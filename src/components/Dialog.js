@@ -15,6 +15,8 @@ import { radius, space, useColors, useIsWide } from './theme';
 /** @type {('portrait' | 'landscape')[]} An iOS modal is portrait only unless told otherwise. */
 export const ANY_ORIENTATION = ['portrait', 'landscape'];
 
+const DOUBLE_TAP_MS = 300;
+
 /**
  * A question, shown for as long as it is mounted. The chosen action runs once, after the dialog
  * has left the screen, so it is free to navigate. `onClose` follows every way out.
@@ -42,6 +44,13 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
   useEffect(() => {
     if (answer) finish();
   }, [answer]);
+
+  // The second half of a double tap must not answer a question that the first half raised.
+  const [shielded, setShielded] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (answer) return null;
   return (
@@ -86,6 +95,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
           </ScrollView>
         </View>
       </AboveKeyboard>
+      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Modal>
   );
 }

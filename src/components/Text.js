@@ -10,7 +10,12 @@ export function Text({ variant = 'body', tone = 'ink', center, style, ...rest })
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[type[variant], { color, flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      style={[
+        type[variant],
+        { color, flexShrink: 1, minWidth: 0 },
+        center && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );

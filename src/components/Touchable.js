@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+import { SPACE_KEY_PROPS } from './spaceKey';
 import { TOUCH } from './theme';
 
 /** @import { PressableProps, StyleProp, ViewStyle } from 'react-native' */
@@ -13,9 +14,15 @@ export function Touchable({ style, disabled, ...rest }) {
       role="button"
       disabled={disabled}
       style={({ pressed }) => [
-        { minHeight: TOUCH, minWidth: TOUCH, opacity: disabled ? 0.35 : pressed ? 0.6 : 1 },
+        {
+          minHeight: TOUCH,
+          minWidth: TOUCH,
+          userSelect: 'none',
+          opacity: disabled ? 0.35 : pressed ? 0.6 : 1,
+        },
         style,
       ]}
+      {...SPACE_KEY_PROPS}
       {...rest}
     />
   );

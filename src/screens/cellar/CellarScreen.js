@@ -20,6 +20,12 @@ const NO_FILTER = { query: '' };
 export function CellarScreen({ navigation }) {
   const bottles = useAppSelector(selectBottles);
   const [filter, setFilter] = useState(NO_FILTER);
+  // A filter would hide the bottle that was just added.
+  const [count, setCount] = useState(bottles.length);
+  if (bottles.length !== count) {
+    setCount(bottles.length);
+    if (bottles.length > count) setFilter(NO_FILTER);
+  }
   const found = useMemo(() => filterBottles(bottles, filter), [bottles, filter]);
   const regions = useMemo(() => valuesInUse(bottles, 'region'), [bottles]);
 

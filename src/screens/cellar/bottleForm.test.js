@@ -1,4 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
   control,
   fill,
@@ -120,6 +122,22 @@ test.each([
   expect(input('Level').props.value).toBe(String(after.levelPct));
   await tap('Save');
   expect(app.journal().bottles[0]).toMatchObject(after);
+});
+
+test('on Android the opening day comes from a dialog, and opens a sealed bottle', async () => {
+  const app = await editBottle({ status: 'sealed' });
+  jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(({ onValueChange }) => onValueChange({}, new Date(2025, 11, 24, 23, 59)));
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  await tap('Opened on');
+  android.restore();
+  await tap('Save');
+  expect(app.journal().bottles[0]).toMatchObject({
+    status: 'open',
+    levelPct: 100,
+    openedAt: '2025-12-24',
+  });
 });
 
 test('saving in ounces leaves an untouched volume alone', async () => {

@@ -25,6 +25,16 @@ test('search and filters narrow the list together', async () => {
   expect(screen.getByText('30 bottles')).toBeOnTheScreen();
 });
 
+test('a new bottle is listed even if a search was on', async () => {
+  await launchWith({ bottles: [aBottle({ name: 'Talisker' })] });
+  await type('Search', 'talisker');
+  await tap('Add bottle');
+  await type('Name', 'Oban');
+  await type('ABV', '43');
+  await tap('Save');
+  expect(listed()).toEqual(['Oban', 'Talisker']);
+});
+
 test('starring one of 2,000 bottles renders that row and no other', async () => {
   const bottles = Array.from({ length: 2000 }, (_, at) => aBottle({ name: `Cask ${at}` }));
   await launchWith({ bottles });
