@@ -167,6 +167,20 @@ inBrowser(
   },
 );
 
+inBrowser(
+  'a cleared level and a cleared opening day each get their message',
+  { entries: entriesOf({ bottles }) },
+  async ({ tap, type, see }) => {
+    await tap('山崎');
+    await tap('Edit bottle');
+    await type('Level', '');
+    await type('Opened on', '');
+    await tap('Save');
+    await see('Enter the level');
+    await see('Pick a full date');
+  },
+);
+
 const many = Array.from({ length: 700 }, (_, at) => aBottle({ name: `Cask ${at + 1}` }));
 
 inBrowser(

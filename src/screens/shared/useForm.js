@@ -1,8 +1,25 @@
-import { useFormik } from 'formik';
+import { useFormik, yupToFormErrors } from 'formik';
 import { useCallback, useState } from 'react';
+import { ValidationError } from 'yup';
 
 /** @import { FormikValues } from 'formik' */
 /** @import { TextInput } from 'react-native' */
+
+/**
+ * In place of Formik's `validationSchema`, which turns empty text into undefined before the rules
+ * see it.
+ * @param {FormikValues} form
+ * @param {import('yup').AnyObjectSchema} schema
+ */
+async function errorsIn(form, schema) {
+  try {
+    await schema.validate(form, { abortEarly: false });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return yupToFormErrors(error);
+  }
+}
 
 /**
  * Formik, with the wiring that both forms need.
@@ -11,7 +28,11 @@ import { useCallback, useState } from 'react';
  * @param {import('yup').AnyObjectSchema} schema Its fields in the order of the screen.
  */
 export function useForm(initialValues, schema) {
-  const formik = useFormik({ initialValues, validationSchema: schema, onSubmit: () => {} });
+  const formik = useFormik({
+    initialValues,
+    validate: (form) => errorsIn(form, schema),
+    onSubmit: () => {},
+  });
   const [inputs] = useState(() => /** @type {Map<string, TextInput | null>} */ (new Map()));
   const [refused, setRefused] = useState(false);
   const { values, errors, touched, setValues } = formik;
