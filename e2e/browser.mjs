@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { serveDist } from '../scripts/server.mjs';
+import { startingWith } from '../test/names.js';
 
 const PHONE = { width: 390, height: 844 };
 
@@ -63,9 +64,6 @@ export async function startBrowser() {
   }
   return { open, stop, version: browser.version() };
 }
-
-/** Names match from their start, as the app's accessible names promise. */
-const startingWith = (name) => new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
 /** What a user does, by the names that a screen reader gives. */
 export function userOf(page) {

@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { App } from '../App';
 import { openJournal } from '../src/redux/store';
 import { memoryDatabase } from './database';
+import { startingWith } from './names';
 import { entriesOf } from './records';
 
 /** Lets promises, effects and saves run. */
@@ -27,9 +28,6 @@ export async function launch(database = memoryDatabase(), migrations) {
 }
 
 export const launchWith = (records) => launch(memoryDatabase(entriesOf(records)));
-
-const startingWith = (name) =>
-  name instanceof RegExp ? name : new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
 /** What a finger can reach: a dialog if one is open, else the screen. */
 function front() {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Row, Stack } from './layout';
+import { FieldFrame } from './FieldFrame';
+import { Row } from './layout';
 import { Text } from './Text';
 import { space, TOUCH, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -70,10 +71,7 @@ export function Chip({
 export function Choice({ label, options, value, onChange, titleOf = String, hint }) {
   const perRow = typeof options[0] === 'number' ? options.length : Math.min(3, options.length);
   return (
-    <Stack gap="xs">
-      <Text variant="label" tone="muted">
-        {hint ? `${label}: ${hint}` : label}
-      </Text>
+    <FieldFrame label={hint ? `${label}: ${hint}` : label}>
       <Row wrap role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Chip
@@ -87,7 +85,7 @@ export function Choice({ label, options, value, onChange, titleOf = String, hint
           />
         ))}
       </Row>
-    </Stack>
+    </FieldFrame>
   );
 }
 

@@ -10,7 +10,8 @@ import { space, useIsWide } from './theme';
 /** FlashList lays out every item that it is given, so a long list is handed over as it scrolls. */
 const PAGE = 100;
 const HALF_GAP = space.xs;
-const KEEP_POSITION = { disabled: true };
+/** Holding the first row in place would hide a record that is added above it. */
+const NO_ANCHORING = { disabled: true };
 const keyOf = (/** @type {{id: string}} */ { id }) => id;
 
 /**
@@ -42,7 +43,7 @@ export function List({ items, render, header, footer, action }) {
         keyExtractor={keyOf}
         renderItem={renderItem}
         numColumns={columns}
-        maintainVisibleContentPosition={KEEP_POSITION}
+        maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={{

@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { today } from '../common/dates.js';
 import { fromMl } from '../common/volume.js';
 import { dayProblem, field, lineField, noteField, numberField } from '../input/fields.js';
-import { ABV, PERCENT, readNumber, readVolume } from '../input/numbers.js';
+import { ABV, LEVEL_LIMITS, readNumber, readVolume } from '../input/numbers.js';
 import { withLevel, withStatus } from './bottle.js';
 
 /** @import { VolumeUnit } from '../common/volume.js' */
@@ -41,10 +41,7 @@ export const readLevel = (text) =>
   readNumber(text, {
     name: 'Level',
     example: '70',
-    unit: PERCENT,
-    min: 0,
-    max: 100,
-    decimals: 0,
+    ...LEVEL_LIMITS,
     missing: 'Enter the level, from 0 to 100.',
   });
 

@@ -5,6 +5,9 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 /** @param {State} state */
 export const selectBottles = (state) => state.journal.bottles;
 
+/** @param {State} state */
+export const selectHasBottles = (state) => selectBottles(state).length > 0;
+
 export const selectBottlesById = createSelector(
   [selectBottles],
   (bottles) => new Map(bottles.map((bottle) => [bottle.id, bottle])),

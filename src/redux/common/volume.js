@@ -1,6 +1,8 @@
 import { plural } from './text.js';
 
-/** @typedef {'ml' | 'oz'} VolumeUnit */
+export const VOLUME_UNITS = /** @type {const} */ (['ml', 'oz']);
+
+/** @typedef {typeof VOLUME_UNITS[number]} VolumeUnit */
 /** @typedef {VolumeUnit | 'drops'} Measure */
 
 /** @type {Record<Measure, number>} */

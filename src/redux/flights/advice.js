@@ -1,11 +1,14 @@
 import { PEAT_NAMES } from '../bottles/bottle.js';
-import { capitalize, fold, listWords } from '../common/text.js';
+import { capitalize, fold, listWords, plural } from '../common/text.js';
 import { readCask } from './casks.js';
-import { FEWEST_POURS, isGone, namesOf, strengthOf, WANTS_WATER_ABV } from './pour.js';
+import { FEWEST_POURS, isGone, namesOf, strengthOf } from './pour.js';
 import { THEMES } from './themes.js';
 
 /** @import { Pour } from './pour.js' */
 /** @import { ThemeId } from './themes.js' */
+
+/** @param {Pour} pour */
+const wantsWater = ({ abv }) => abv > 55;
 
 /** @type {Record<ThemeId, (pour: Pour, before: Pour | undefined) => string>} */
 const REASONS = {
@@ -20,7 +23,7 @@ const REASONS = {
     if (!before) return 'Sets the baseline';
     const step = (strengthOf(pour) - strengthOf(before)) / 100;
     if (step === 0) return 'As strong as the pour before';
-    return `${Math.abs(step)} ${Math.abs(step) === 1 ? 'point' : 'points'} ${step > 0 ? 'stronger' : 'weaker'}`;
+    return `${plural(Math.abs(step), 'point')} ${step > 0 ? 'stronger' : 'weaker'}`;
   },
   openBottleRescue: ({ status, levelPct }) =>
     ({
@@ -78,7 +81,7 @@ export function notesFor(pours, theme) {
       notes.push(`${pour.name} may seem thin after ${before.name}. Sip water between them.`);
     }
   });
-  const strong = pours.filter(({ abv }) => abv > WANTS_WATER_ABV);
+  const strong = pours.filter(wantsWater);
   if (strong.length) notes.push(`Try ${listWords(namesOf(strong))} neat, then with water.`);
   const distilleries = new Set(pours.map(({ distillery }) => fold(distillery)));
   if (distilleries.size === 1 && pours[0].distillery) {
@@ -106,7 +109,7 @@ const THEME_TASKS = {
  */
 export function tasksFor(pours, theme) {
   if (pours.length < FEWEST_POURS) return [];
-  const needsPipette = pours.some(({ abv }) => abv > WANTS_WATER_ABV);
+  const needsPipette = pours.some(wantsWater);
   return [
     { id: `glasses:${pours.length}`, text: `Set out ${pours.length} glasses per person` },
     { id: 'water', text: 'Fill a jug with still water' },

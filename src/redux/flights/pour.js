@@ -15,9 +15,6 @@ export const PENALTY = { fail: 15, warn: 5, mayNotPour: 10, short: 10 };
 
 const POURABLE_FROM_PCT = 10;
 
-/** Above this ABV, a pour wants water beside it. */
-export const WANTS_WATER_ABV = 55;
-
 /** @param {Pour} pour */
 export const isGone = (pour) => pour.deleted === true || pour.status === 'empty';
 

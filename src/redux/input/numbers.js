@@ -24,7 +24,8 @@ const NUMBER_THEN_REST = /^([-+]?(?:\d+[.,]?\d*|[.,]\d+))\s*(.*)$/;
 const MAYBE_THOUSANDS = /^\s*([1-9]\d{0,2})[.,](\d{3})(?![\d.,])/;
 const LONGEST_NUMBER = 40;
 
-export const PERCENT = /^%$/;
+/** The limits of a bottle's level, and of the setting that is compared with it. */
+export const LEVEL_LIMITS = { unit: /^%$/, min: 0, max: 100, decimals: 0 };
 
 /**
  * Reads a number as people type it: with a comma or a point, spaces around it and its unit.

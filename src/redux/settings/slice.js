@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { PERCENT, readNumber } from '../input/numbers.js';
+import { LEVEL_LIMITS, readNumber } from '../input/numbers.js';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { VolumeUnit } from '../common/volume.js' */
@@ -34,9 +34,6 @@ export const readLowLevel = (text) =>
   readNumber(text, {
     name: 'Low level',
     example: '20',
-    unit: PERCENT,
-    min: 0,
-    max: 100,
-    decimals: 0,
+    ...LEVEL_LIMITS,
     missing: 'Enter a level from 0 to 100.',
   });

@@ -1,5 +1,7 @@
 import { SPIRIT_TYPES, STATUSES } from '../bottles/bottle.js';
 import { isDay } from '../common/dates.js';
+import { VOLUME_UNITS } from '../common/volume.js';
+import { MOST_POURS } from '../flights/pour.js';
 import { THEME_IDS } from '../flights/themes.js';
 import { GLASSWARE, WHEEL_AXES, WHEEL_MAX } from '../tastings/tasting.js';
 
@@ -80,14 +82,14 @@ export const isDraft = (draft) =>
   isCount(draft.step, Infinity) &&
   isNote(draft.form) &&
   [draft.form.date, draft.form.water, draft.form.rating].every(isText) &&
-  ['drops', 'ml', 'oz'].includes(draft.form.waterMeasure);
+  ['drops', ...VOLUME_UNITS].includes(draft.form.waterMeasure);
 
 /** @type {Shape} */
 export const isFlight = (flight) =>
   flight.kind === 'planned' &&
   THEME_IDS.includes(flight.theme) &&
   isText(flight.name) &&
-  isCount(flight.size, 6) &&
+  isCount(flight.size, MOST_POURS) &&
   isListOf(flight.bottleIds, isText) &&
   isListOf(flight.bottleSnapshots, isPour) &&
   flight.bottleSnapshots.length === flight.bottleIds.length &&
@@ -100,5 +102,5 @@ export const isFlight = (flight) =>
 /** @type {Shape} */
 export const isSettings = (settings) =>
   typeof settings?.ageConfirmed === 'boolean' &&
-  ['ml', 'oz'].includes(settings.volumeUnit) &&
+  VOLUME_UNITS.includes(settings.volumeUnit) &&
   isCount(settings.lowLevelPct, 100);

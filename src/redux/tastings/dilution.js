@@ -8,6 +8,12 @@ import { ABV, readNumber, readVolume } from '../input/numbers.js';
 const WEAKEST_TARGET = 20;
 
 /**
+ * One pour as it would be typed: 30 in ml, 1 in ounces.
+ * @param {VolumeUnit} unit
+ */
+export const usualPour = (unit) => String(Math.round(fromMl(POUR_ML, unit)));
+
+/**
  * The water that brings a pour down to a target strength. An empty field is no error, since the
  * answer follows the typing.
  * @param {Typed} typed
@@ -15,7 +21,7 @@ const WEAKEST_TARGET = 20;
  * @returns {{waterMl?: number, totalMl?: number, errors: Partial<Typed>}}
  */
 export function dilute(typed, unit) {
-  const example = String(Math.round(fromMl(POUR_ML, unit)));
+  const example = usualPour(unit);
   const pour = readVolume(typed.pour, unit, { name: 'Pour', example, minMl: 1, maxMl: 30000 });
   const current = readNumber(typed.current, { ...ABV, name: 'Current ABV', missing: undefined });
   const target = readNumber(typed.target, {

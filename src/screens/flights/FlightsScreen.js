@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Heading, Row } from '../../components/layout';
 import { List } from '../../components/List';
 import { Screen, TabTitle } from '../../components/Screen';
-import { selectBottles } from '../../redux/bottles/selectors';
+import { selectHasBottles } from '../../redux/bottles/selectors';
 import { newId } from '../../redux/common/records';
 import { selectSavedPlans } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -18,7 +18,7 @@ const PLANS_AT_FIRST = 2;
 
 /** @param {import('../../navigation/routes').ScreenProps<'Flights'>} props */
 export function FlightsScreen({ navigation }) {
-  const hasBottles = useAppSelector((state) => selectBottles(state).length > 0);
+  const hasBottles = useAppSelector(selectHasBottles);
   const plans = useAppSelector(selectSavedPlans);
   const [showAll, setShowAll] = useState(false);
   const render = useCallback(

@@ -3,16 +3,16 @@ import { Field } from '../../components/Field';
 import { Card, Columns, Pair, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { formatVolume, fromMl, POUR_ML } from '../../redux/common/volume';
+import { formatVolume } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnit } from '../../redux/settings/slice';
-import { dilute } from '../../redux/tastings/dilution';
+import { dilute, usualPour } from '../../redux/tastings/dilution';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Dilution'>} props */
 export function DilutionScreen({ navigation }) {
   const unit = useAppSelector(selectUnit);
   const [typed, setTyped] = useState({
-    pour: String(Math.round(fromMl(POUR_ML, unit))),
+    pour: usualPour(unit),
     current: '',
     target: '',
   });

@@ -3,10 +3,9 @@ import { useDispatch } from 'react-redux';
 import { Choice } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Card } from '../../components/layout';
+import { VOLUME_UNITS } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
 import { readLowLevel, selectSettings, settingsChanged } from '../../redux/settings/slice';
-
-const UNITS = /** @type {const} */ (['ml', 'oz']);
 
 export function SettingsCard() {
   const dispatch = useDispatch();
@@ -26,7 +25,7 @@ export function SettingsCard() {
     <Card title="Settings" gap="lg">
       <Choice
         label="Volume unit"
-        options={UNITS}
+        options={VOLUME_UNITS}
         value={volumeUnit}
         onChange={(unit) => dispatch(settingsChanged({ volumeUnit: unit }))}
       />

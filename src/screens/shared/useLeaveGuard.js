@@ -36,5 +36,5 @@ export function useLeaveGuard(changed, onDiscard) {
       onClose={() => setHeld(null)}
     />
   );
-  return { leave, leaving: exit !== null, question };
+  return { leave, question };
 }

@@ -22,7 +22,7 @@ export function TastingFormScreen({ navigation, route }) {
   const unit = useAppSelector(selectUnit);
   const { bottle, name } = useBottleOf(route.params);
   const { form, step, setStep, changed, isNew, discard, save } = useTastingForm(route.params);
-  const { leave, leaving, question } = useLeaveGuard(changed, discard);
+  const { leave, question } = useLeaveGuard(changed, discard);
   const [offering, setOffering] = useState(false);
   const { prompt, Step } = STEPS[step];
   const next = STEPS[step + 1];
@@ -64,7 +64,7 @@ export function TastingFormScreen({ navigation, route }) {
       <Text variant="heading">{prompt}</Text>
       <Step form={form} />
       {question}
-      {offering && !leaving && bottle && (
+      {offering && bottle && (
         <LevelDialog
           title="Lower the level?"
           message={`Your tasting is in the journal. The bottle was at ${bottle.levelPct}% before this ${formatVolume(POUR_ML, unit)} pour.`}

@@ -6,7 +6,7 @@ import { List } from '../../components/List';
 import { Message } from '../../components/Message';
 import { Screen, TabTitle } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { selectBottles } from '../../redux/bottles/selectors';
+import { selectHasBottles } from '../../redux/bottles/selectors';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { subjectOf } from '../../redux/tastings/form';
@@ -18,7 +18,7 @@ import { useTastingRows } from './TastingRow';
 /** @param {import('../../navigation/routes').ScreenProps<'Tastings'>} props */
 export function TastingsScreen({ navigation }) {
   const tastings = useAppSelector(selectTastings);
-  const hasBottles = useAppSelector((state) => selectBottles(state).length > 0);
+  const hasBottles = useAppSelector(selectHasBottles);
   const render = useTastingRows(navigation, true);
 
   const next = hasBottles ? (

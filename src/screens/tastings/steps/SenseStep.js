@@ -1,8 +1,8 @@
 import { memo, useCallback } from 'react';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
+import { FieldFrame } from '../../../components/FieldFrame';
 import { Columns, Row, Stack } from '../../../components/layout';
-import { Text } from '../../../components/Text';
 import { capitalize } from '../../../redux/common/text';
 import { DESCRIPTORS, phrasesOf, toggleDescriptor } from '../../../redux/tastings/vocabulary';
 
@@ -23,16 +23,13 @@ export function SenseStep({ sense, form: { values, change, textProps } }) {
     [change, sense],
   );
   const groups = Object.entries(DESCRIPTORS[sense]).map(([group, terms]) => (
-    <Stack key={group} gap="xs">
-      <Text variant="label" tone="muted">
-        {group}
-      </Text>
+    <FieldFrame key={group} label={group}>
       <Row wrap role="group" aria-label={group}>
         {terms.map((term) => (
           <Descriptor key={term} term={term} picked={picked.has(term)} onToggle={toggle} />
         ))}
       </Row>
-    </Stack>
+    </FieldFrame>
   ));
   const half = Math.floor(groups.length / 2);
   return (
