@@ -56,7 +56,7 @@ export const realCellar = () =>
 
 /** The stored entries of a journal whose owner has passed the age gate. */
 export function entriesOf({ settings, ...records } = {}) {
-  const empty = { bottles: [], tastings: [], flights: [], drafts: [] };
+  const empty = { bottles: [], tastings: [], flights: [], unfinishedNotes: [] };
   return {
     format: '1',
     ...changesBetween(empty, {

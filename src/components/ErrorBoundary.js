@@ -1,6 +1,6 @@
 import { Component } from 'react';
 import { Button } from './Button';
-import { Message } from './Message';
+import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 /**
@@ -19,14 +19,14 @@ export class ErrorBoundary extends Component {
     if (!this.state.failed) return children;
     return (
       <Screen>
-        <Message title="This screen ran into a problem" text="Your journal has not been harmed.">
+        <EmptyState title="This screen ran into a problem" text="Your journal has not been harmed.">
           {onBack && <Button label="Go back" onPress={onBack} />}
           <Button
             label="Try again"
             kind="secondary"
             onPress={() => this.setState({ failed: false })}
           />
-        </Message>
+        </EmptyState>
       </Screen>
     );
   }

@@ -8,7 +8,7 @@ import { FlightsScreen } from '../screens/flights/FlightsScreen';
 import { PlanScreen } from '../screens/flights/PlanScreen';
 import { DilutionScreen } from '../screens/more/DilutionScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { DraftOffer } from '../screens/tastings/DraftOffer';
+import { UnfinishedNoteOffer } from '../screens/tastings/UnfinishedNoteOffer';
 import { TastingScreen } from '../screens/tastings/TastingScreen';
 import { TastingsScreen } from '../screens/tastings/TastingsScreen';
 import { stackOf } from './stack';
@@ -62,7 +62,7 @@ export function Tabs({ navigation }) {
           />
         ))}
       </Tab.Navigator>
-      <DraftOffer onContinue={(subject) => navigation.navigate('TastingForm', subject)} />
+      <UnfinishedNoteOffer onContinue={(links) => navigation.navigate('TastingForm', links)} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 /** @import { NavigatorScreenParams } from '@react-navigation/native' */
 /** @import { NativeStackScreenProps } from '@react-navigation/native-stack' */
-/** @import { ThemeId } from '../redux/flights/themes' */
-/** @import { Subject } from '../redux/tastings/form' */
+/** @import { ThemeId } from '../redux/planner/themes' */
+/** @import { NoteLinks } from '../redux/tastings/form' */
 
 /**
  * Every screen and its parameters. One list serves all stacks, since a screen that its own stack
@@ -14,7 +14,7 @@
  * @property {undefined} Tastings
  * @property {{id: string}} Tasting
  * @property {undefined} ChooseBottle
- * @property {Subject} TastingForm
+ * @property {NoteLinks} TastingForm
  * @property {undefined} Flights
  * @property {{id: string, theme?: ThemeId}} Plan With a theme, a proposal that is not saved yet.
  * @property {undefined} More

@@ -1,15 +1,15 @@
 import { combineReducers, createAction } from '@reduxjs/toolkit';
-import { bottlesReducer } from './bottles/slice.js';
-import { flightsReducer } from './flights/slice.js';
+import { bottlesReducer } from './bottles/kind.js';
+import { flightsReducer } from './flights/kind.js';
 import { settingsReducer } from './settings/slice.js';
-import { draftsReducer } from './tastings/drafts.js';
-import { tastingsReducer } from './tastings/slice.js';
+import { draftsReducer } from './unfinishedNotes/kind.js';
+import { tastingsReducer } from './tastings/kind.js';
 
 const slicesReducer = combineReducers({
   bottles: bottlesReducer,
   tastings: tastingsReducer,
   flights: flightsReducer,
-  drafts: draftsReducer,
+  unfinishedNotes: draftsReducer,
   settings: settingsReducer,
 });
 

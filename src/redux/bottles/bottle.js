@@ -40,14 +40,14 @@ export const PEAT_NAMES = ['unpeated', 'a trace of peat', 'medium peat', 'peaty'
  * @property {string} updatedAt
  */
 
-/** @typedef {Pick<Bottle, 'levelPct' | 'status' | 'openedAt'>} Fill */
+/** @typedef {Pick<Bottle, 'levelPct' | 'status' | 'openedAt'>} Stock */
 
 /**
  * Sets the level, and the status and opening day that follow from it.
- * @param {Fill} fill
+ * @param {Stock} stock
  * @param {number} levelPct
  * @param {Day} today
- * @returns {Fill}
+ * @returns {Stock}
  */
 export function withLevel({ status, openedAt }, levelPct, today) {
   if (levelPct === 0) return { levelPct, status: 'empty', openedAt };
@@ -57,14 +57,14 @@ export function withLevel({ status, openedAt }, levelPct, today) {
 
 /**
  * Sets the status, and the level and opening day that follow from it.
- * @param {Fill} fill
+ * @param {Stock} stock
  * @param {Status} status
  * @param {Day} today
- * @returns {Fill}
+ * @returns {Stock}
  */
-export function withStatus(fill, status, today) {
-  const levelPct = { sealed: 100, open: fill.levelPct || 100, empty: 0 }[status];
-  return withLevel({ ...fill, status }, levelPct, today);
+export function withStatus(stock, status, today) {
+  const levelPct = { sealed: 100, open: stock.levelPct || 100, empty: 0 }[status];
+  return withLevel({ ...stock, status }, levelPct, today);
 }
 
 /** @param {Pick<Bottle, 'levelPct' | 'volumeMl'>} bottle */

@@ -5,26 +5,26 @@ import { suggest } from './suggestions.js';
 
 const TODAY = '2026-03-14';
 const EARLIER = '2024-05-01';
-const fill = (status, levelPct, openedAt = null) => ({ status, levelPct, openedAt });
+const stock = (status, levelPct, openedAt = null) => ({ status, levelPct, openedAt });
 
 test.each([
-  [fill('sealed', 100), 99, fill('open', 99, TODAY)],
-  [fill('sealed', 100), 1, fill('open', 1, TODAY)],
-  [fill('sealed', 100), 100, fill('sealed', 100)],
-  [fill('sealed', 100), 0, fill('empty', 0)],
-  [fill('open', 40, EARLIER), 0, fill('empty', 0, EARLIER)],
-  [fill('open', 40, EARLIER), 100, fill('open', 100, EARLIER)],
-  [fill('empty', 0, EARLIER), 20, fill('open', 20, EARLIER)],
-  [fill('empty', 0), 100, fill('open', 100, TODAY)],
+  [stock('sealed', 100), 99, stock('open', 99, TODAY)],
+  [stock('sealed', 100), 1, stock('open', 1, TODAY)],
+  [stock('sealed', 100), 100, stock('sealed', 100)],
+  [stock('sealed', 100), 0, stock('empty', 0)],
+  [stock('open', 40, EARLIER), 0, stock('empty', 0, EARLIER)],
+  [stock('open', 40, EARLIER), 100, stock('open', 100, EARLIER)],
+  [stock('empty', 0, EARLIER), 20, stock('open', 20, EARLIER)],
+  [stock('empty', 0), 100, stock('open', 100, TODAY)],
 ])('%j set to level %d', (before, level, after) => {
   expect(withLevel(before, level, TODAY)).toEqual(after);
 });
 
 test.each([
-  [fill('sealed', 100), 'open', fill('open', 100, TODAY)],
-  [fill('empty', 0, EARLIER), 'open', fill('open', 100, EARLIER)],
-  [fill('open', 40, EARLIER), 'sealed', fill('sealed', 100)],
-  [fill('open', 40, EARLIER), 'empty', fill('empty', 0, EARLIER)],
+  [stock('sealed', 100), 'open', stock('open', 100, TODAY)],
+  [stock('empty', 0, EARLIER), 'open', stock('open', 100, EARLIER)],
+  [stock('open', 40, EARLIER), 'sealed', stock('sealed', 100)],
+  [stock('open', 40, EARLIER), 'empty', stock('empty', 0, EARLIER)],
 ])('%j set to %s', (before, status, after) => {
   expect(withStatus(before, status, TODAY)).toEqual(after);
 });

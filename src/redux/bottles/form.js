@@ -7,7 +7,7 @@ import { withLevel, withStatus } from './bottle.js';
 
 /** @import { VolumeUnit } from '../common/volume.js' */
 /** @import { Reading } from '../input/numbers.js' */
-/** @import { Bottle, Fill, Status } from './bottle.js' */
+/** @import { Bottle, Stock, Status } from './bottle.js' */
 
 /** @typedef {ReturnType<typeof bottleToForm>} BottleForm */
 
@@ -79,8 +79,8 @@ function readBottleVolume(text, original, unit) {
     : { value };
 }
 
-/** @param {Fill} fill */
-const fillToForm = ({ status, levelPct, openedAt }) => ({
+/** @param {Stock} stock */
+const stockToForm = ({ status, levelPct, openedAt }) => ({
   status,
   levelPct: String(levelPct),
   openedAt,
@@ -102,16 +102,16 @@ export const bottleToForm = (bottle, unit) => ({
   peatLevel: bottle.peatLevel,
   favorite: bottle.favorite,
   notes: bottle.notes,
-  ...fillToForm(bottle),
+  ...stockToForm(bottle),
 });
 
 /**
- * The fill that the form stands for. It is derived rather than written back, so that typing
+ * The stock that the form stands for. It is derived rather than written back, so that typing
  * "100" does not open a sealed bottle on the way through "1".
  * @param {BottleForm} form
- * @returns {Fill}
+ * @returns {Stock}
  */
-export function fillOf({ status, levelPct, openedAt }) {
+export function stockOf({ status, levelPct, openedAt }) {
   const level = readLevel(levelPct).value ?? (status === 'empty' ? 0 : 100);
   return withLevel({ status, openedAt, levelPct: level }, level, today());
 }
@@ -124,10 +124,10 @@ export function fillOf({ status, levelPct, openedAt }) {
  * @returns {BottleForm}
  */
 export function formWithStatus(form, status, original) {
-  const fill = fillOf(form);
-  if (status === fill.status) return form;
-  const next = status === original.status ? original : withStatus(fill, status, today());
-  return { ...form, ...fillToForm(next) };
+  const stock = stockOf(form);
+  if (status === stock.status) return form;
+  const next = status === original.status ? original : withStatus(stock, status, today());
+  return { ...form, ...stockToForm(next) };
 }
 
 /**
@@ -158,7 +158,7 @@ export const bottleSchema = (original, unit) =>
     levelPct: numberField(readLevel),
     openedAt: field((day, form) =>
       // Null is a day never given, which becomes today. One that was cleared must be given again.
-      day || (form.openedAt !== null && fillOf(form).status === 'open')
+      day || (form.openedAt !== null && stockOf(form).status === 'open')
         ? dayProblem(day, original.openedAt)
         : undefined,
     ),
@@ -183,7 +183,7 @@ export function formToBottle(form, original, unit) {
     ageYears: readAge(form.ageYears).value ?? null,
     abv: Number(readNumber(form.abv, ABV).value),
     volumeMl: Number(readBottleVolume(form.volume, original, unit).value),
-    ...fillOf({ ...form, openedAt: form.openedAt || null }),
+    ...stockOf({ ...form, openedAt: form.openedAt || null }),
     peatLevel: form.peatLevel,
     favorite: form.favorite,
     notes: form.notes.trim(),

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 // A process has one time zone, so each case runs in its own.
 const SCRIPT = `
   import { mock } from 'node:test';
-  import { bottlesReducer, levelSet } from './src/redux/bottles/slice.js';
+  import { bottlesReducer, levelSet } from './src/redux/bottles/kind.js';
   import { formatDay, toDate, toDay, today } from './src/redux/common/dates.js';
   import { dayProblem } from './src/redux/input/fields.js';
 

@@ -1,10 +1,10 @@
 import { compareText } from '../common/text.js';
 import { lineProblem } from '../input/fields.js';
-import { tasksFor } from './advice.js';
-import { snapshotOf } from './pour.js';
+import { tasksFor } from '../planner/advice.js';
+import { snapshotOf } from '../planner/pour.js';
 
-/** @import { Pour } from './pour.js' */
-/** @import { ThemeId } from './themes.js' */
+/** @import { Pour } from '../planner/pour.js' */
+/** @import { ThemeId } from '../planner/themes.js' */
 
 /**
  * @typedef {object} Flight

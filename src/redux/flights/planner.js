@@ -1,3 +1,3 @@
 // The planner's two pure functions. Nothing they import needs React Native.
-export { assessLineup } from './assess.js';
-export { proposeLineup } from './propose.js';
+export { assessLineup } from '../planner/readiness.js';
+export { proposeLineup } from '../planner/propose.js';

@@ -1,6 +1,6 @@
 import { aBottle, realCellar } from '../../../test/records.js';
-import { notesFor, tasksFor } from './advice.js';
-import { cellarGap } from './gaps.js';
+import { notesFor, tasksFor } from '../planner/advice.js';
+import { cellarGap } from '../planner/gaps.js';
 import { assessLineup, proposeLineup } from './planner.js';
 
 const having = (key, ...values) => values.map((value) => aBottle({ [key]: value }));

@@ -4,11 +4,11 @@ import { findRecord } from '../common/records.js';
 import { selectLastTasted } from '../tastings/selectors.js';
 import { planOf, poursToday } from './flight.js';
 import { assessLineup, proposeLineup } from './planner.js';
-import { MOST_POURS } from './pour.js';
-import { longestLineup, poolFor, THEME_IDS } from './themes.js';
+import { MOST_POURS } from '../planner/pour.js';
+import { longestLineup, poolFor, THEME_IDS } from '../planner/themes.js';
 
 /** @import { State } from '../store.js' */
-/** @import { ThemeId } from './themes.js' */
+/** @import { ThemeId } from '../planner/themes.js' */
 
 /** @param {State} state */
 const selectFlights = (state) => state.journal.flights;

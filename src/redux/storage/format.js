@@ -1,6 +1,6 @@
 import { byName } from '../bottles/bottle.js';
 import { latestPlanFirst } from '../flights/flight.js';
-import { latestFirst } from '../tastings/drafts.js';
+import { latestFirst } from '../unfinishedNotes/kind.js';
 import { newestFirst } from '../tastings/tasting.js';
 import { isBottle, isDraft, isFlight, isTasting } from './shapes.js';
 
@@ -35,14 +35,14 @@ export const SET_ASIDE_PREFIX = 'damaged:';
 export const TOMBSTONE = '"deleted"';
 
 /**
- * @type {{slice: 'tastings' | 'bottles' | 'flights' | 'drafts', prefix: string,
+ * @type {{slice: 'tastings' | 'bottles' | 'flights' | 'unfinishedNotes', prefix: string,
  *   isValid: (record: any) => boolean, order: (a: any, b: any) => number}[]}
  */
 export const TABLES = [
   { slice: 'tastings', prefix: 'tasting:', isValid: isTasting, order: newestFirst },
   { slice: 'bottles', prefix: 'bottle:', isValid: isBottle, order: byName },
   { slice: 'flights', prefix: 'flight:', isValid: isFlight, order: latestPlanFirst },
-  { slice: 'drafts', prefix: 'draft:', isValid: isDraft, order: latestFirst },
+  { slice: 'unfinishedNotes', prefix: 'draft:', isValid: isDraft, order: latestFirst },
 ];
 
 /** SQLite limits the variables of one query. */

@@ -76,7 +76,7 @@ export async function loadJournal(database, migrations) {
     bottles: [],
     tastings: [],
     flights: [],
-    drafts: [],
+    unfinishedNotes: [],
     settings: DEFAULT_SETTINGS,
   };
   /** @type {Loaded} */

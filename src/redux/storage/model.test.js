@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 import { memoryDatabase } from '../../../test/database.js';
 import { aBottle, aTasting } from '../../../test/records.js';
-import { bottleDeleted, bottleSaved, favoriteToggled, levelSet } from '../bottles/slice.js';
+import { bottleDeleted, bottleSaved, favoriteToggled, levelSet } from '../bottles/kind.js';
 import { flightOf } from '../flights/flight.js';
-import { flightDeleted, flightSaved } from '../flights/slice.js';
+import { flightDeleted, flightSaved } from '../flights/kind.js';
 import { settingsChanged } from '../settings/slice.js';
 import { openJournal } from '../store.js';
-import { draftChanged, draftDiscarded } from '../tastings/drafts.js';
-import { blankTastingForm, subjectOf } from '../tastings/form.js';
-import { tastingDeleted, tastingSaved } from '../tastings/slice.js';
+import { unfinishedNoteKept, unfinishedNoteDiscarded } from '../unfinishedNotes/kind.js';
+import { blankTastingForm, linksOf } from '../tastings/form.js';
+import { tastingDeleted, tastingSaved } from '../tastings/kind.js';
 
 // The model is the list of journals that the user has seen since the last one reported as saved.
 // After a kill the app must open one of them: nothing older, and no mixture.
@@ -30,8 +30,8 @@ const ACTIONS = {
   saveTasting: (slot, n) => tastingSaved(tasting(slot, n)),
   deleteTasting: (slot) => tastingDeleted(`t${slot}`),
   draft: (slot, n) =>
-    draftChanged({ ...subjectOf(tasting(slot, n)), step: n % 7, form: blankTastingForm() }),
-  discardDraft: (slot) => draftDiscarded(`t${slot}`),
+    unfinishedNoteKept({ ...linksOf(tasting(slot, n)), step: n % 7, form: blankTastingForm() }),
+  discardDraft: (slot) => unfinishedNoteDiscarded(`t${slot}`),
   saveFlight: (slot, n) =>
     flightSaved(
       flightOf(

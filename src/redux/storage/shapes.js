@@ -1,8 +1,8 @@
 import { SPIRIT_TYPES, STATUSES } from '../bottles/bottle.js';
 import { isDay } from '../common/dates.js';
 import { VOLUME_UNITS } from '../common/volume.js';
-import { MOST_POURS } from '../flights/pour.js';
-import { THEME_IDS } from '../flights/themes.js';
+import { MOST_POURS } from '../planner/pour.js';
+import { THEME_IDS } from '../planner/themes.js';
 import { GLASSWARE, WHEEL_AXES, WHEEL_MAX } from '../tastings/tasting.js';
 
 // Whether a stored record is safe to show. These run on every record at launch, where a schema
@@ -53,10 +53,8 @@ export const isBottle = (bottle) =>
   isText(bottle.updatedAt);
 
 /** @type {Shape} */
-const isSubject = (subject) =>
-  isTextOrNull(subject.bottleId) &&
-  isText(subject.bottleNameSnapshot) &&
-  isTextOrNull(subject.flightId);
+const hasLinks = (links) =>
+  isTextOrNull(links.bottleId) && isText(links.bottleNameSnapshot) && isTextOrNull(links.flightId);
 
 /** @type {Shape} What a tasting and its form have in common. */
 const isNote = (note) =>
@@ -70,7 +68,7 @@ const isNote = (note) =>
 
 /** @type {Shape} */
 export const isTasting = (tasting) =>
-  isSubject(tasting) &&
+  hasLinks(tasting) &&
   isNote(tasting) &&
   isDay(tasting.date) &&
   isWithin(tasting.waterMl, 0, Infinity) &&
@@ -78,7 +76,7 @@ export const isTasting = (tasting) =>
 
 /** @type {Shape} */
 export const isDraft = (draft) =>
-  isSubject(draft) &&
+  hasLinks(draft) &&
   isCount(draft.step, Infinity) &&
   isNote(draft.form) &&
   [draft.form.date, draft.form.water, draft.form.rating].every(isText) &&

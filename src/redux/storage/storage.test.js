@@ -1,12 +1,12 @@
 import { memoryDatabase, settled } from '../../../test/database.js';
 import formatOne from '../../../test/fixtures/format-1.json';
 import { aBottle, aTasting, entriesOf } from '../../../test/records.js';
-import { bottleDeleted, bottleSaved, favoriteToggled } from '../bottles/slice.js';
+import { bottleDeleted, bottleSaved, favoriteToggled } from '../bottles/kind.js';
 import { settingsChanged } from '../settings/slice.js';
 import { openJournal } from '../store.js';
-import { draftChanged } from '../tastings/drafts.js';
-import { blankTastingForm, newSubject } from '../tastings/form.js';
-import { tastingDeleted, tastingSaved } from '../tastings/slice.js';
+import { unfinishedNoteKept } from '../unfinishedNotes/kind.js';
+import { blankTastingForm, newNoteLinks } from '../tastings/form.js';
+import { tastingDeleted, tastingSaved } from '../tastings/kind.js';
 
 async function open(database, options) {
   const { store, saveNow } = openJournal(database, options);
@@ -34,9 +34,10 @@ test('format 1 opens whole', async () => {
     const stored = Object.entries(formatOne)
       .filter(([key, text]) => key.startsWith(`${kind}:`) && text !== '"deleted"')
       .map(([, text]) => JSON.parse(text));
-    expect(journal[`${kind}s`]).toHaveLength(count);
+    const records = journal[kind === 'draft' ? 'unfinishedNotes' : `${kind}s`];
+    expect(records).toHaveLength(count);
     for (const record of stored) {
-      expect(journal[`${kind}s`].find(({ id }) => id === record.id)).toMatchObject(record);
+      expect(records.find(({ id }) => id === record.id)).toMatchObject(record);
     }
   }
 });
@@ -180,9 +181,13 @@ test('migrations run in order, once, and are stored in one batch with their numb
 test('a huge paste does not reach the stored draft', async () => {
   const database = memoryDatabase(entriesOf());
   const app = await open(database);
-  const subject = newSubject(oban);
+  const links = newNoteLinks(oban);
   for (const nose of ['fig', 'x'.repeat(3e6)]) {
-    await app.save(draftChanged({ ...subject, step: 1, form: { ...blankTastingForm(), nose } }));
+    await app.save(
+      unfinishedNoteKept({ ...links, step: 1, form: { ...blankTastingForm(), nose } }),
+    );
   }
-  expect((await journalIn(database.entries())).drafts).toMatchObject([{ form: { nose: 'fig' } }]);
+  expect((await journalIn(database.entries())).unfinishedNotes).toMatchObject([
+    { form: { nose: 'fig' } },
+  ]);
 });

@@ -17,15 +17,15 @@ import { WHEEL_AXES } from './tasting.js';
 
 /**
  * Which tasting a form is for.
- * @typedef {Pick<Tasting, 'id' | 'bottleId' | 'bottleNameSnapshot' | 'flightId'>} Subject
+ * @typedef {Pick<Tasting, 'id' | 'bottleId' | 'bottleNameSnapshot' | 'flightId'>} NoteLinks
  */
 
 /**
  * @param {{id: string, name: string}} bottle
  * @param {string | null} [flightId]
- * @returns {Subject}
+ * @returns {NoteLinks}
  */
-export const newSubject = (bottle, flightId = null) => ({
+export const newNoteLinks = (bottle, flightId = null) => ({
   id: newId(),
   bottleId: bottle.id,
   bottleNameSnapshot: bottle.name,
@@ -33,10 +33,10 @@ export const newSubject = (bottle, flightId = null) => ({
 });
 
 /**
- * @param {Subject} note A tasting or a draft.
- * @returns {Subject}
+ * @param {NoteLinks} note A tasting or an unfinished note.
+ * @returns {NoteLinks}
  */
-export const subjectOf = ({ id, bottleId, bottleNameSnapshot, flightId }) => ({
+export const linksOf = ({ id, bottleId, bottleNameSnapshot, flightId }) => ({
   id,
   bottleId,
   bottleNameSnapshot,
@@ -121,12 +121,12 @@ export const tastingSchema = (original) =>
 
 /**
  * @param {TastingForm} form One that passed {@link tastingSchema}.
- * @param {Subject} subject
+ * @param {NoteLinks} links
  * @param {Tasting | undefined} original
  * @returns {Tasting}
  */
-export const formToTasting = (form, subject, original) => ({
-  ...subject,
+export const formToTasting = (form, links, original) => ({
+  ...links,
   date: form.date,
   color: form.color.trim(),
   nose: form.nose.trim(),

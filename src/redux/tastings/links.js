@@ -1,13 +1,13 @@
-import { bottleDeleted } from '../bottles/slice.js';
+import { bottleDeleted } from '../bottles/kind.js';
 import { changeRecords } from '../common/records.js';
-import { flightDeleted } from '../flights/slice.js';
+import { flightDeleted } from '../flights/kind.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
-/** @import { Subject } from './form.js' */
+/** @import { NoteLinks } from './form.js' */
 
 /**
- * Cuts the links of tastings or drafts to a bottle or a flight that the action deletes.
- * @template {Subject} T
+ * Cuts the links of tastings or unfinishedNotes to a bottle or a flight that the action deletes.
+ * @template {NoteLinks} T
  * @param {T[]} notes
  * @param {UnknownAction} action
  */

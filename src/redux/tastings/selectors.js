@@ -9,7 +9,7 @@ import { findRecord } from '../common/records.js';
 export const selectTastings = (state) => state.journal.tastings;
 
 /** @param {State} state */
-export const selectDrafts = (state) => state.journal.drafts;
+export const selectUnfinishedNotes = (state) => state.journal.unfinishedNotes;
 
 /** @type {(state: State, id: MaybeId) => MaybeId} */
 const givenId = (_state, id) => id;

@@ -1,10 +1,10 @@
-import { CheckRow } from '../../components/CheckRow';
-import { Choice } from '../../components/Chip';
-import { DateField } from '../../components/DateField';
-import { Field } from '../../components/Field';
+import { CheckRow } from '../../components/forms/CheckRow';
+import { Choice } from '../../components/forms/Chip';
+import { DateField } from '../../components/forms/DateField';
+import { Field } from '../../components/forms/Field';
 import { Columns, Pair, Stack } from '../../components/layout';
 import { PEAT_NAMES, SPIRIT_TYPES, STATUSES } from '../../redux/bottles/bottle';
-import { fillOf, formWithOpeningDay, formWithStatus } from '../../redux/bottles/form';
+import { stockOf, formWithOpeningDay, formWithStatus } from '../../redux/bottles/form';
 import { capitalize } from '../../redux/common/text';
 import { SuggestField } from './SuggestField';
 
@@ -19,7 +19,7 @@ const PEAT_LEVELS = [...PEAT_NAMES.keys()];
  * @param {import('../../redux/common/volume').VolumeUnit} props.unit
  */
 export function BottleFields({ form: { values, change, textProps, errorOf }, original, unit }) {
-  const fill = fillOf(values);
+  const stock = stockOf(values);
   return (
     <Columns>
       <Stack gap="lg">
@@ -61,7 +61,7 @@ export function BottleFields({ form: { values, change, textProps, errorOf }, ori
           label="Status"
           options={STATUSES}
           titleOf={capitalize}
-          value={fill.status}
+          value={stock.status}
           onChange={(status) => change(formWithStatus(values, status, original))}
         />
         <Pair>
@@ -75,7 +75,7 @@ export function BottleFields({ form: { values, change, textProps, errorOf }, ori
         </Pair>
         <DateField
           label="Opened on"
-          value={values.openedAt ?? fill.openedAt ?? ''}
+          value={values.openedAt ?? stock.openedAt ?? ''}
           error={errorOf('openedAt')}
           onChange={(day) => change(formWithOpeningDay(values, day))}
         />

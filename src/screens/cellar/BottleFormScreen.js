@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { blankBottle, bottleSchema, bottleToForm, formToBottle } from '../../redux/bottles/form';
 import { selectBottle } from '../../redux/bottles/selectors';
-import { bottleSaved } from '../../redux/bottles/slice';
+import { bottleSaved } from '../../redux/bottles/kind';
 import { newId } from '../../redux/common/records';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnit } from '../../redux/settings/slice';

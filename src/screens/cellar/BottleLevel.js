@@ -1,5 +1,5 @@
 import { Row } from '../../components/layout';
-import { LevelBar } from '../../components/LevelBar';
+import { LevelBar } from '../../components/charts/LevelBar';
 import { Text } from '../../components/Text';
 import { isLow } from '../../redux/bottles/bottle';
 import { useAppSelector } from '../../redux/hooks';

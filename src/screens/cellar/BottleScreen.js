@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { selectBottle } from '../../redux/bottles/selectors';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
-import { newSubject } from '../../redux/tastings/form';
+import { newNoteLinks } from '../../redux/tastings/form';
 import { selectTastingsOfBottle } from '../../redux/tastings/selectors';
 import { averageRating } from '../../redux/tastings/tasting';
 import { Missing } from '../shared/Missing';
@@ -45,7 +45,7 @@ export function BottleScreen({ navigation, route }) {
           label="Start tasting"
           icon={NotebookPenIcon}
           grow
-          onPress={() => navigation.navigate('TastingForm', newSubject(bottle))}
+          onPress={() => navigation.navigate('TastingForm', newNoteLinks(bottle))}
         />
       }
     >

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SearchField } from '../../components/Field';
+import { SearchField } from '../../components/forms/Field';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { filterBottles } from '../../redux/bottles/search';

@@ -1,7 +1,7 @@
-import { Chip } from '../../components/Chip';
-import { SearchField } from '../../components/Field';
+import { Chip } from '../../components/forms/Chip';
+import { SearchField } from '../../components/forms/Field';
 import { Columns, Row } from '../../components/layout';
-import { Select } from '../../components/Select';
+import { Select } from '../../components/forms/Select';
 import { STATUSES } from '../../redux/bottles/bottle';
 import { capitalize, fold } from '../../redux/common/text';
 

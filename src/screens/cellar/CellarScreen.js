@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { PlusIcon } from '../../components/icons';
 import { List } from '../../components/List';
-import { Message } from '../../components/Message';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen, TabTitle } from '../../components/Screen';
 import { filterBottles, valuesInUse } from '../../redux/bottles/search';
 import { selectBottles } from '../../redux/bottles/selectors';
@@ -45,12 +45,12 @@ export function CellarScreen({ navigation }) {
     return (
       <Screen>
         <TabTitle title="Cellar" />
-        <Message
+        <EmptyState
           title="Your cellar is empty"
           text="Start with the bottle in your hand. A name and an ABV will do."
         >
           {add}
-        </Message>
+        </EmptyState>
       </Screen>
     );
   }
@@ -73,13 +73,13 @@ export function CellarScreen({ navigation }) {
         }
         footer={
           found.length === 0 && (
-            <Message title="No bottle matches">
+            <EmptyState title="No bottle matches">
               <Button
                 label="Show all bottles"
                 kind="secondary"
                 onPress={() => setFilter(NO_FILTER)}
               />
-            </Message>
+            </EmptyState>
           )
         }
       />

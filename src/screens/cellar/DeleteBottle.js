@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { bottleDeleted } from '../../redux/bottles/slice';
+import { bottleDeleted } from '../../redux/bottles/kind';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTastingsOfBottle } from '../../redux/tastings/selectors';

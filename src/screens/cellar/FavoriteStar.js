@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import { StarIcon } from '../../components/icons';
 import { useColors } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { favoriteToggled } from '../../redux/bottles/slice';
+import { favoriteToggled } from '../../redux/bottles/kind';
 
 /** @param {{bottle: import('../../redux/bottles/bottle').Bottle}} props */
 export function FavoriteStar({ bottle: { id, name, favorite } }) {

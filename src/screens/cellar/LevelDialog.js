@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Dialog } from '../../components/Dialog';
-import { Field } from '../../components/Field';
+import { Dialog } from '../../components/overlays/Dialog';
+import { Field } from '../../components/forms/Field';
 import { Stack } from '../../components/layout';
-import { Slider } from '../../components/Slider';
+import { Slider } from '../../components/forms/Slider';
 import { readLevel } from '../../redux/bottles/form';
-import { levelSet } from '../../redux/bottles/slice';
+import { levelSet } from '../../redux/bottles/kind';
 
 /**
  * Sets a bottle's level, by slider or by typing.

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { Field } from '../../components/Field';
+import { Chip } from '../../components/forms/Chip';
+import { Field } from '../../components/forms/Field';
 import { Stack } from '../../components/layout';
 import { space } from '../../components/theme';
 import { valuesInUse } from '../../redux/bottles/search';

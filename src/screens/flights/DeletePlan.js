@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { flightDeleted } from '../../redux/flights/slice';
+import { flightDeleted } from '../../redux/flights/kind';
 import { DeleteButton } from '../shared/DeleteButton';
 
 /** @param {{flight: import('../../redux/flights/flight').Flight, onDeleted: () => void}} props */

@@ -4,16 +4,16 @@ import { Columns, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { selectBottlesById } from '../../redux/bottles/selectors';
-import { notesFor, reasonsFor } from '../../redux/flights/advice';
+import { notesFor, reasonsFor } from '../../redux/planner/advice';
 import { planOf } from '../../redux/flights/flight';
-import { flightSaved } from '../../redux/flights/slice';
-import { THEMES } from '../../redux/flights/themes';
+import { flightSaved } from '../../redux/flights/kind';
+import { THEMES } from '../../redux/planner/themes';
 import { useAppSelector } from '../../redux/hooks';
 import { joinFacts } from '../shared/joinFacts';
 import { DeletePlan } from './DeletePlan';
 import { PourCard } from './PourCard';
 import { PourTasting } from './PourTasting';
-import { Lines } from './ReviewCards';
+import { Lines } from './ReportCards';
 
 /**
  * A flight as it was poured. It is no longer scored against the cellar.

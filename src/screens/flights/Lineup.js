@@ -9,12 +9,12 @@ import {
 } from '../../components/icons';
 import { Row, Stack } from '../../components/layout';
 import { space } from '../../components/theme';
-import { inPourOrder, isInPourOrder, withPour, withPourMoved } from '../../redux/flights/lineup';
-import { MOST_POURS } from '../../redux/flights/pour';
+import { inPourOrder, isInPourOrder, withPour, withPourMoved } from '../../redux/planner/lineup';
+import { MOST_POURS } from '../../redux/planner/pour';
 import { PourCard } from './PourCard';
 import { SwapSheet } from './SwapSheet';
 
-/** @import { Pour } from '../../redux/flights/pour' */
+/** @import { Pour } from '../../redux/planner/pour' */
 
 /**
  * The pours of a plan, with the controls that swap, move, remove and add them.

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Dialog } from '../../components/Dialog';
-import { Field } from '../../components/Field';
+import { Dialog } from '../../components/overlays/Dialog';
+import { Field } from '../../components/forms/Field';
 import { nameProblem } from '../../redux/flights/flight';
 
 /** @param {{preset: string, onSave: (name: string) => void, onClose: () => void}} props */

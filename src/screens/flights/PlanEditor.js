@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
-import { Choice } from '../../components/Chip';
+import { Choice } from '../../components/forms/Chip';
 import { CheckIcon, PencilIcon } from '../../components/icons';
 import { Columns, Row, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { Select } from '../../components/Select';
+import { Select } from '../../components/forms/Select';
 import { Text } from '../../components/Text';
 import { formatDay, today } from '../../redux/common/dates';
-import { THEME_IDS, THEMES } from '../../redux/flights/themes';
+import { THEME_IDS, THEMES } from '../../redux/planner/themes';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { DeletePlan } from './DeletePlan';
 import { Lineup } from './Lineup';
 import { NameDialog } from './NameDialog';
 import { PourTasting } from './PourTasting';
-import { Lines, ReviewCards } from './ReviewCards';
+import { Lines, ReportCards } from './ReportCards';
 import { usePlan } from './usePlan';
 import { Verdict } from './Verdict';
 
@@ -24,24 +24,24 @@ const SIZES = [2, 3, 4, 5, 6];
  * @param {object} props
  * @param {string} props.id
  * @param {import('../../redux/flights/flight').Flight | undefined} props.flight
- * @param {import('../../redux/flights/themes').ThemeId} props.firstTheme
+ * @param {import('../../redux/planner/themes').ThemeId} props.firstTheme
  * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
  */
 export function PlanEditor({ id, flight, firstTheme, navigation }) {
-  const { plan, review, changed, propose, setPours, tick, save } = usePlan(id, flight, firstTheme);
+  const { plan, report, changed, propose, setPours, tick, save } = usePlan(id, flight, firstTheme);
   const { leave, question } = useLeaveGuard(changed);
   const [naming, setNaming] = useState(false);
   const { theme, size } = plan;
-  const ready = review.status === 'ready';
+  const ready = report.status === 'ready';
 
-  const scored = review.readiness !== null;
+  const scored = report.readiness !== null;
 
   const footer = scored && (
     <>
       <Stack accessible aria-live="polite" style={{ flexGrow: 1 }}>
         <Verdict
           result={ready ? 'pass' : 'warn'}
-          label={`${ready ? 'Ready' : 'Draft'} · ${review.readiness}`}
+          label={`${ready ? 'Ready' : 'Draft'} · ${report.readiness}`}
           large
         />
       </Stack>
@@ -86,10 +86,10 @@ export function PlanEditor({ id, flight, firstTheme, navigation }) {
             value={size}
             onChange={(next) => next !== size && propose(theme, next)}
           />
-          <Lines title="Gaps" lines={review.gaps} tone="warn" />
+          <Lines title="Gaps" lines={report.gaps} tone="warn" />
           <Lineup
             plan={plan}
-            reasons={review.reasons}
+            reasons={report.reasons}
             onChange={setPours}
             renderTasting={(pour) =>
               flight?.bottleIds.includes(pour.id) && (
@@ -99,7 +99,7 @@ export function PlanEditor({ id, flight, firstTheme, navigation }) {
           />
         </Stack>
         <Stack>
-          <ReviewCards review={review} onTick={tick} />
+          <ReportCards report={report} onTick={tick} />
           {flight && scored && (
             <Button
               label="Mark done"

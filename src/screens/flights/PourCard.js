@@ -3,7 +3,7 @@ import { Card, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { joinFacts } from '../shared/joinFacts';
 
-/** @import { Pour } from '../../redux/flights/pour' */
+/** @import { Pour } from '../../redux/planner/pour' */
 
 /** @param {Pour} pour */
 const stockOf = ({ deleted, status, levelPct }) =>

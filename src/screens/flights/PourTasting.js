@@ -2,13 +2,13 @@ import { Button } from '../../components/Button';
 import { NotebookPenIcon } from '../../components/icons';
 import { tastingOfPour } from '../../redux/flights/flight';
 import { useAppSelector } from '../../redux/hooks';
-import { newSubject } from '../../redux/tastings/form';
+import { newNoteLinks } from '../../redux/tastings/form';
 import { selectTastingsOfFlight } from '../../redux/tastings/selectors';
 
 /**
  * Starts a pour's tasting or, once there is one, shows its rating and leads to it.
  * @param {object} props
- * @param {import('../../redux/flights/pour').Pour} props.pour
+ * @param {import('../../redux/planner/pour').Pour} props.pour
  * @param {string} props.flightId
  * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
  */
@@ -32,7 +32,7 @@ export function PourTasting({ pour, flightId, navigation }) {
       about={pour.name}
       kind="secondary"
       icon={NotebookPenIcon}
-      onPress={() => navigation.navigate('TastingForm', newSubject(pour, flightId))}
+      onPress={() => navigation.navigate('TastingForm', newNoteLinks(pour, flightId))}
     />
   );
 }

@@ -2,18 +2,18 @@ import { Button } from '../../components/Button';
 import { PlusIcon } from '../../components/icons';
 import { Card, Columns, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { reviewPlan } from '../../redux/flights/review';
+import { reportOnPlan } from '../../redux/flights/planReport';
 import { SAMPLE_PLAN } from '../../redux/flights/sample';
-import { THEMES } from '../../redux/flights/themes';
+import { THEMES } from '../../redux/planner/themes';
 import { PourCard } from './PourCard';
-import { ReviewCards } from './ReviewCards';
+import { ReportCards } from './ReportCards';
 
 /**
  * What a plan looks like, for a cellar with no bottles.
  * @param {{onAddBottle: () => void}} props
  */
 export function SamplePlan({ onAddBottle }) {
-  const review = reviewPlan(SAMPLE_PLAN, []);
+  const report = reportOnPlan(SAMPLE_PLAN, []);
   return (
     <Columns>
       <Stack gap="sm">
@@ -22,10 +22,10 @@ export function SamplePlan({ onAddBottle }) {
           <Button label="Add your first bottle" icon={PlusIcon} onPress={onAddBottle} />
         </Card>
         {SAMPLE_PLAN.pours.map((pour, index) => (
-          <PourCard key={pour.id} pour={pour} index={index} reason={review.reasons[index]} />
+          <PourCard key={pour.id} pour={pour} index={index} reason={report.reasons[index]} />
         ))}
       </Stack>
-      <ReviewCards review={review} />
+      <ReportCards report={report} />
     </Columns>
   );
 }

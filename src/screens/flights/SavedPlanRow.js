@@ -2,8 +2,8 @@ import { Badge } from '../../components/Badge';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { capitalize } from '../../redux/common/text';
-import { namesOf } from '../../redux/flights/pour';
-import { THEMES } from '../../redux/flights/themes';
+import { namesOf } from '../../redux/planner/pour';
+import { THEMES } from '../../redux/planner/themes';
 import { joinFacts } from '../shared/joinFacts';
 
 /** @param {{plan: import('../../redux/flights/selectors').SavedPlan, onPress: () => void}} props */

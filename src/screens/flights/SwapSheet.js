@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { selectBottles } from '../../redux/bottles/selectors';
-import { swapChoices } from '../../redux/flights/lineup';
+import { swapChoices } from '../../redux/planner/lineup';
 import { useAppSelector } from '../../redux/hooks';
 import { BottleRow } from '../cellar/BottleRow';
 import { BottleSearchList } from '../cellar/BottleSearchList';

@@ -1,13 +1,13 @@
 import { Columns, Stack } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
-import { FEWEST_POURS, USUAL_POURS } from '../../redux/flights/pour';
+import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
 import { selectThemeReach } from '../../redux/flights/selectors';
-import { THEMES } from '../../redux/flights/themes';
+import { THEMES } from '../../redux/planner/themes';
 import { useAppSelector } from '../../redux/hooks';
 import { Verdict } from './Verdict';
 
-/** @param {{onPick: (theme: import('../../redux/flights/themes').ThemeId) => void}} props */
+/** @param {{onPick: (theme: import('../../redux/planner/themes').ThemeId) => void}} props */
 export function ThemeCards({ onPick }) {
   const cards = useAppSelector(selectThemeReach).map(({ theme, pours }) => (
     <LinkCard key={theme} onPress={() => onPick(theme)}>

@@ -2,15 +2,15 @@ import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { selectBottles, selectBottlesById } from '../../redux/bottles/selectors';
 import { flightOf, planOf, poursToday } from '../../redux/flights/flight';
-import { FEWEST_POURS, USUAL_POURS } from '../../redux/flights/pour';
-import { reviewPlan } from '../../redux/flights/review';
+import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
+import { reportOnPlan } from '../../redux/flights/planReport';
 import { selectProposal } from '../../redux/flights/selectors';
-import { flightSaved } from '../../redux/flights/slice';
+import { flightSaved } from '../../redux/flights/kind';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 
 /** @import { Flight, Plan } from '../../redux/flights/flight' */
-/** @import { Pour } from '../../redux/flights/pour' */
-/** @import { ThemeId } from '../../redux/flights/themes' */
+/** @import { Pour } from '../../redux/planner/pour' */
+/** @import { ThemeId } from '../../redux/planner/themes' */
 
 /**
  * A plan as it is being worked on. Changes wait for Save, except that a saved plan with no other
@@ -42,7 +42,7 @@ export function usePlan(id, flight, firstTheme) {
     () => ({ ...working, pours: poursToday(working.pours, bottlesById) }),
     [working, bottlesById],
   );
-  const review = useMemo(() => reviewPlan(plan, bottles), [plan, bottles]);
+  const report = useMemo(() => reportOnPlan(plan, bottles), [plan, bottles]);
 
   /** @type {(next: Plan, changes?: Partial<Flight>) => void} */
   const write = (next, changes) => {
@@ -59,7 +59,7 @@ export function usePlan(id, flight, firstTheme) {
 
   return {
     plan,
-    review,
+    report,
     changed,
 
     /** @type {(theme: ThemeId, size: number) => void} */

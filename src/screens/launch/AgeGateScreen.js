@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
-import { Message } from '../../components/Message';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { settingsChanged } from '../../redux/settings/slice';
 
@@ -11,12 +11,12 @@ export function AgeGateScreen() {
   return (
     <Screen modal>
       {declined ? (
-        <Message
+        <EmptyState
           title="Come back when you are of age"
           text="Whisky Journal is for adults of legal drinking age. You can close the app now."
         />
       ) : (
-        <Message
+        <EmptyState
           title="Are you of legal drinking age where you live?"
           text="Whisky Journal keeps your bottles and notes on this device, and nowhere else."
         >
@@ -25,7 +25,7 @@ export function AgeGateScreen() {
             onPress={() => dispatch(settingsChanged({ ageConfirmed: true }))}
           />
           <Button label="No" kind="secondary" onPress={() => setDeclined(true)} />
-        </Message>
+        </EmptyState>
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
-import { Message } from '../../components/Message';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useColors } from '../../components/theme';
 import { useAppSelector } from '../../redux/hooks';
@@ -16,21 +16,21 @@ export function LoadingScreen({ onRetry }) {
   return (
     <Screen modal>
       {phase === 'failed' ? (
-        <Message
+        <EmptyState
           title="Your journal could not be opened"
           text={`Nothing in it has been changed. The cause: ${loadError}`}
         >
           <Button label="Retry" onPress={onRetry} />
-        </Message>
+        </EmptyState>
       ) : phase === 'newer' ? (
-        <Message
+        <EmptyState
           title="Update the app to open your journal"
           text="It was saved by a newer version of Whisky Journal. Nothing in it has been changed."
         />
       ) : (
-        <Message title="Opening your journal">
+        <EmptyState title="Opening your journal">
           <ActivityIndicator aria-label="Loading" color={accent} />
-        </Message>
+        </EmptyState>
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { Stack } from '../../components/layout';
-import { Notice } from '../../components/Notice';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { space } from '../../components/theme';
 import { useCloseWarning } from '../../components/useCloseWarning';
 import { plural } from '../../redux/common/text';
@@ -21,13 +21,13 @@ export function StorageNotices({ onRetrySave }) {
   return (
     <Stack gap="sm" style={{ padding: space.sm }}>
       {unsaved && (
-        <Notice
+        <ErrorBanner
           text={`Your latest changes are not saved yet, so keep the app open. The cause: ${saveError}`}
           action={{ label: 'Retry', onPress: onRetrySave }}
         />
       )}
       {unreadable > 0 && (
-        <Notice
+        <ErrorBanner
           text={`${plural(unreadable, 'stored record')} could not be read and will be left untouched. The rest of your journal is here.`}
           action={{ label: 'Dismiss', onPress: () => dispatch(unreadableNoticeRead()) }}
         />

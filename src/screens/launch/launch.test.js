@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { isOffered, launch, launchWith, settle, shows, tab, tap } from '../../../test/app';
 import { memoryDatabase } from '../../../test/database';
 import { aBottle, entriesOf } from '../../../test/records';
-import { bottleSaved } from '../../redux/bottles/slice';
+import { bottleSaved } from '../../redux/bottles/kind';
 
 const oban = aBottle({ name: 'Oban 14' });
 const storedJournal = () => memoryDatabase(entriesOf({ bottles: [oban] }));

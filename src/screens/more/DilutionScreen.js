@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Field } from '../../components/Field';
+import { Field } from '../../components/forms/Field';
 import { Card, Columns, Pair, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ShareIcon } from '../../components/icons';
 import { Card } from '../../components/layout';
-import { Notice } from '../../components/Notice';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Text } from '../../components/Text';
 import { causeOf } from '../../redux/common/text';
 import { journalToCsv } from '../../redux/export/csv';
@@ -40,7 +40,7 @@ export function ExportCard() {
         two spreadsheet files to keep a copy.
       </Text>
       <Button label="Export CSV" icon={ShareIcon} disabled={busy} onPress={exportCsv} />
-      {error ? <Notice text={error} /> : null}
+      {error ? <ErrorBanner text={error} /> : null}
     </Card>
   );
 }

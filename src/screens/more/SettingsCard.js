@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Choice } from '../../components/Chip';
-import { Field } from '../../components/Field';
+import { Choice } from '../../components/forms/Chip';
+import { Field } from '../../components/forms/Field';
 import { Card } from '../../components/layout';
 import { VOLUME_UNITS } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { Dialog } from '../../components/overlays/Dialog';
 import { TrashIcon } from '../../components/icons';
 
 /**

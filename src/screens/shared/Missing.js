@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { Message } from '../../components/Message';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 
 /**
@@ -9,9 +9,9 @@ import { Screen } from '../../components/Screen';
 export function Missing({ what, onBack }) {
   return (
     <Screen>
-      <Message title={`This ${what} has been deleted`}>
+      <EmptyState title={`This ${what} has been deleted`}>
         <Button label="Go back" onPress={onBack} />
-      </Message>
+      </EmptyState>
     </Screen>
   );
 }

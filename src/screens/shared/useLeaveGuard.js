@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Dialog } from '../../components/Dialog';
+import { Dialog } from '../../components/overlays/Dialog';
 import { useCloseWarning } from '../../components/useCloseWarning';
 
 /** @import { NavigationAction } from '@react-navigation/native' */

@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { Screen } from '../../components/Screen';
 import { selectBottles } from '../../redux/bottles/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { newSubject } from '../../redux/tastings/form';
+import { newNoteLinks } from '../../redux/tastings/form';
 import { BottleRow } from '../cellar/BottleRow';
 import { BottleSearchList } from '../cellar/BottleSearchList';
 
@@ -18,7 +18,7 @@ export function ChooseBottleScreen({ navigation }) {
     [all],
   );
   const choose = useCallback(
-    (/** @type {Bottle} */ bottle) => navigation.replace('TastingForm', newSubject(bottle)),
+    (/** @type {Bottle} */ bottle) => navigation.replace('TastingForm', newNoteLinks(bottle)),
     [navigation],
   );
   const render = useCallback(

@@ -1,4 +1,4 @@
-import { Radar } from '../../components/Radar';
+import { Radar } from '../../components/charts/Radar';
 import { WHEEL_AXES, WHEEL_MAX } from '../../redux/tastings/tasting';
 
 /** @param {{wheel: number[]}} props */

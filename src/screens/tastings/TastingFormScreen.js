@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { Chip } from '../../components/forms/Chip';
 import { Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';

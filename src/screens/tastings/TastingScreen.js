@@ -13,10 +13,10 @@ import { formatVolume, waterMeasure } from '../../redux/common/volume';
 import { selectFlight } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnit } from '../../redux/settings/slice';
-import { subjectOf } from '../../redux/tastings/form';
+import { linksOf } from '../../redux/tastings/form';
 import { selectTasting } from '../../redux/tastings/selectors';
-import { tastingDeleted } from '../../redux/tastings/slice';
-import { SENSES, shadeOf } from '../../redux/tastings/vocabulary';
+import { tastingDeleted } from '../../redux/tastings/kind';
+import { SENSES, shadeOf } from '../../redux/vocabulary/descriptors';
 import { DeleteButton } from '../shared/DeleteButton';
 import { joinFacts } from '../shared/joinFacts';
 import { Missing } from '../shared/Missing';
@@ -59,7 +59,7 @@ function TastingDetail({ tasting, navigation }) {
         <IconButton
           label="Edit tasting"
           icon={PencilIcon}
-          onPress={() => navigation.navigate('TastingForm', subjectOf(tasting))}
+          onPress={() => navigation.navigate('TastingForm', linksOf(tasting))}
         />
       }
     >

@@ -3,17 +3,17 @@ import { PlusIcon } from '../../components/icons';
 import { Stack } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
 import { List } from '../../components/List';
-import { Message } from '../../components/Message';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen, TabTitle } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { selectHasBottles } from '../../redux/bottles/selectors';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
-import { subjectOf } from '../../redux/tastings/form';
-import { selectDrafts, selectTastings } from '../../redux/tastings/selectors';
+import { linksOf } from '../../redux/tastings/form';
+import { selectUnfinishedNotes, selectTastings } from '../../redux/tastings/selectors';
 import { useTastingRows } from './TastingRow';
 
-/** @import { Subject } from '../../redux/tastings/form' */
+/** @import { NoteLinks } from '../../redux/tastings/form' */
 
 /** @param {import('../../navigation/routes').ScreenProps<'Tastings'>} props */
 export function TastingsScreen({ navigation }) {
@@ -36,7 +36,7 @@ export function TastingsScreen({ navigation }) {
         title="Tastings"
         subtitle={tastings.length ? plural(tastings.length, 'note') : undefined}
       />
-      <Drafts onContinue={(subject) => navigation.navigate('TastingForm', subject)} />
+      <UnfinishedNotes onContinue={(links) => navigation.navigate('TastingForm', links)} />
     </Stack>
   );
 
@@ -47,7 +47,7 @@ export function TastingsScreen({ navigation }) {
   ) : (
     <Screen>
       {header}
-      <Message
+      <EmptyState
         title="No tastings yet"
         text={
           hasBottles
@@ -56,22 +56,22 @@ export function TastingsScreen({ navigation }) {
         }
       >
         {next}
-      </Message>
+      </EmptyState>
     </Screen>
   );
 }
 
 /**
  * Tastings that were interrupted and put off.
- * @param {{onContinue: (subject: Subject) => void}} props
+ * @param {{onContinue: (links: NoteLinks) => void}} props
  */
-function Drafts({ onContinue }) {
-  return useAppSelector(selectDrafts).map((draft) => (
-    <LinkCard key={draft.id} onPress={() => onContinue(subjectOf(draft))}>
+function UnfinishedNotes({ onContinue }) {
+  return useAppSelector(selectUnfinishedNotes).map((unfinished) => (
+    <LinkCard key={unfinished.id} onPress={() => onContinue(linksOf(unfinished))}>
       <Text variant="label" tone="accent">
         Unfinished
       </Text>
-      <Text variant="strong">{draft.bottleNameSnapshot}</Text>
+      <Text variant="strong">{unfinished.bottleNameSnapshot}</Text>
     </LinkCard>
   ));
 }

@@ -44,7 +44,7 @@ test('acceptance 4: a rating-only note in six taps, and the level goes from 50 t
   await tab('Tastings');
   expect(isOffered('Oban 14')).toBe(true);
   expect(app.journal()).toMatchObject({
-    drafts: [],
+    unfinishedNotes: [],
     tastings: [{ rating: 85, date: TODAY, glassware: null }],
   });
 });
@@ -127,7 +127,7 @@ test('Save tapped twice makes one tasting, which stays when the level offer is d
   expect((await app.restart()).journal()).toMatchObject({
     bottles: [{ levelPct: 50 }],
     tastings: [{ rating: 80 }],
-    drafts: [],
+    unfinishedNotes: [],
   });
 });
 
@@ -179,7 +179,7 @@ describe('an interrupted tasting', () => {
     await tap('Save');
     await tap('Leave it');
     expect((await app.restart()).journal()).toMatchObject({
-      drafts: [],
+      unfinishedNotes: [],
       tastings: [{ palate: 'Salt and oranges' }],
     });
   });
@@ -203,14 +203,14 @@ describe('an interrupted tasting', () => {
   test('can be discarded', async () => {
     const app = await interrupt();
     await tap('Discard');
-    expect((await app.restart()).journal().drafts).toEqual([]);
+    expect((await app.restart()).journal().unfinishedNotes).toEqual([]);
   });
 
   test('is not offered once Cancel has been confirmed', async () => {
     const app = await interrupt();
     await tap('Continue');
     await tap('Cancel');
-    expect(app.journal().drafts).toHaveLength(1);
+    expect(app.journal().unfinishedNotes).toHaveLength(1);
     await tap('Discard');
     await app.restart();
     expect(shows('Finish your tasting?')).toBe(false);

@@ -2,8 +2,8 @@ import { selectBottle } from '../../redux/bottles/selectors';
 import { useAppSelector } from '../../redux/hooks';
 
 /**
- * The bottle of a tasting or a draft, if it still exists, and the name to show either way.
- * @param {import('../../redux/tastings/form').Subject} note
+ * The bottle of a tasting or an unfinished note, if it still exists, and the name to show either way.
+ * @param {import('../../redux/tastings/form').NoteLinks} note
  */
 export function useBottleOf({ bottleId, bottleNameSnapshot }) {
   const bottle = useAppSelector((state) => selectBottle(state, bottleId));

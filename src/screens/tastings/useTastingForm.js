@@ -3,21 +3,21 @@ import { useDispatch } from 'react-redux';
 import { findRecord } from '../../redux/common/records';
 import { useAppStore } from '../../redux/hooks';
 import { selectUnit } from '../../redux/settings/slice';
-import { draftChanged, draftDiscarded } from '../../redux/tastings/drafts';
+import { unfinishedNoteKept, unfinishedNoteDiscarded } from '../../redux/unfinishedNotes/kind';
 import {
   blankTastingForm,
   formToTasting,
   tastingSchema,
   tastingToForm,
 } from '../../redux/tastings/form';
-import { selectDrafts, selectTasting } from '../../redux/tastings/selectors';
-import { tastingSaved } from '../../redux/tastings/slice';
+import { selectUnfinishedNotes, selectTasting } from '../../redux/tastings/selectors';
+import { tastingSaved } from '../../redux/tastings/kind';
 import { isSame } from '../shared/isSame';
 import { useForm } from '../shared/useForm';
 import { STEPS } from './steps/steps';
 
 /** @import { State } from '../../redux/store' */
-/** @import { Subject } from '../../redux/tastings/form' */
+/** @import { NoteLinks } from '../../redux/tastings/form' */
 
 /**
  * @param {State} state
@@ -26,31 +26,33 @@ import { STEPS } from './steps/steps';
 function startingPoint(state, id) {
   const original = selectTasting(state, id);
   const pristine = original ? tastingToForm(original, selectUnit(state)) : blankTastingForm();
-  return { original, pristine, draft: findRecord(selectDrafts(state), id) };
+  return { original, pristine, unfinished: findRecord(selectUnfinishedNotes(state), id) };
 }
 
 /**
- * The guided form's values and step, with a stored draft that follows them.
- * @param {Subject} subject
+ * The guided form's values and step, with an unfinished note that follows them.
+ * @param {NoteLinks} links
  */
-export function useTastingForm(subject) {
+export function useTastingForm(links) {
   const dispatch = useDispatch();
   const store = useAppStore();
-  const [{ original, pristine, draft }] = useState(() =>
-    startingPoint(store.getState(), subject.id),
+  const [{ original, pristine, unfinished }] = useState(() =>
+    startingPoint(store.getState(), links.id),
   );
   const schema = useMemo(() => tastingSchema(original), [original]);
-  const form = useForm(draft?.form ?? pristine, schema);
-  const [step, setStep] = useState(Math.min(draft?.step ?? 0, STEPS.length - 1));
+  const form = useForm(unfinished?.form ?? pristine, schema);
+  const [step, setStep] = useState(Math.min(unfinished?.step ?? 0, STEPS.length - 1));
   const [saved, setSaved] = useState(false);
   const { values } = form;
   const changed = !saved && !isSame(values, pristine);
 
   useEffect(() => {
     dispatch(
-      changed ? draftChanged({ ...subject, form: values, step }) : draftDiscarded(subject.id),
+      changed
+        ? unfinishedNoteKept({ ...links, form: values, step })
+        : unfinishedNoteDiscarded(links.id),
     );
-  }, [changed, dispatch, step, subject, values]);
+  }, [changed, dispatch, step, links, values]);
 
   return {
     form,
@@ -58,7 +60,7 @@ export function useTastingForm(subject) {
     setStep,
     changed,
     isNew: !original,
-    discard: () => dispatch(draftDiscarded(subject.id)),
+    discard: () => dispatch(unfinishedNoteDiscarded(links.id)),
 
     /** Saves, or goes to the step that is in the way. Resolves to whether it saved. */
     async save() {
@@ -68,7 +70,7 @@ export function useTastingForm(subject) {
         return false;
       }
       setSaved(true);
-      dispatch(tastingSaved(formToTasting(values, subject, original)));
+      dispatch(tastingSaved(formToTasting(values, links, original)));
       return true;
     },
   };

@@ -1,7 +1,7 @@
-import { Chip } from '../../../components/Chip';
-import { Field } from '../../../components/Field';
+import { Chip } from '../../../components/forms/Chip';
+import { Field } from '../../../components/forms/Field';
 import { Columns, Row } from '../../../components/layout';
-import { COLORS, shadeOf } from '../../../redux/tastings/vocabulary';
+import { COLORS, shadeOf } from '../../../redux/vocabulary/descriptors';
 import { Swatch } from '../Swatch';
 
 /** @param {import('./steps').StepProps} props */

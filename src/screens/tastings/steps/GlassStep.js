@@ -1,5 +1,5 @@
-import { Choice } from '../../../components/Chip';
-import { Field } from '../../../components/Field';
+import { Choice } from '../../../components/forms/Chip';
+import { Field } from '../../../components/forms/Field';
 import { Columns, Stack } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
 import { useAppSelector } from '../../../redux/hooks';
@@ -9,7 +9,7 @@ import { GLASSWARE } from '../../../redux/tastings/tasting';
 /** @param {import('./steps').StepProps} props */
 export function GlassStep({ form: { values, change, textProps } }) {
   const unit = useAppSelector(selectUnit);
-  // A draft may be in a unit that has since been switched off.
+  // An unfinished note may be in a unit that has since been switched off.
   const measures = [...new Set(/** @type {const} */ (['drops', unit, values.waterMeasure]))];
   return (
     <Columns>

@@ -1,7 +1,7 @@
 import { IconButton } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { DateField } from '../../../components/DateField';
-import { Field } from '../../../components/Field';
+import { Chip } from '../../../components/forms/Chip';
+import { DateField } from '../../../components/forms/DateField';
+import { Field } from '../../../components/forms/Field';
 import { MinusIcon, PlusIcon } from '../../../components/icons';
 import { Columns, Row, Stack } from '../../../components/layout';
 import { readRating } from '../../../redux/tastings/form';

@@ -1,10 +1,10 @@
 import { memo, useCallback } from 'react';
-import { Chip } from '../../../components/Chip';
-import { Field } from '../../../components/Field';
-import { FieldFrame } from '../../../components/FieldFrame';
+import { Chip } from '../../../components/forms/Chip';
+import { Field } from '../../../components/forms/Field';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { Columns, Row, Stack } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
-import { DESCRIPTORS, phrasesOf, toggleDescriptor } from '../../../redux/tastings/vocabulary';
+import { DESCRIPTORS, phrasesOf, toggleDescriptor } from '../../../redux/vocabulary/descriptors';
 
 // Memoized, so that a keystroke in the note does not render fifty chips.
 const Descriptor = memo(
@@ -14,7 +14,7 @@ const Descriptor = memo(
   },
 );
 
-/** @param {import('./steps').StepProps & {sense: import('../../../redux/tastings/vocabulary').Sense}} props */
+/** @param {import('./steps').StepProps & {sense: import('../../../redux/vocabulary/descriptors').Sense}} props */
 export function SenseStep({ sense, form: { values, change, textProps } }) {
   const picked = phrasesOf(values[sense]);
   const toggle = useCallback(

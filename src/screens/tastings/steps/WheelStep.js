@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Columns, Row } from '../../../components/layout';
-import { Slider } from '../../../components/Slider';
+import { Slider } from '../../../components/forms/Slider';
 import { Text } from '../../../components/Text';
 import { capitalize } from '../../../redux/common/text';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/tastings/tasting';

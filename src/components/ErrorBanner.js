@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { Button } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+import { radius, space, useColors } from './theme';
+
+/**
+ * Something that went wrong, and what can be done about it.
+ * @param {{text: string, action?: {label: string, onPress: () => void}}} props
+ */
+export function ErrorBanner({ text, action }) {
+  const { badSoft } = useColors();
+  return (
+    <Row wrap style={[styles.notice, { backgroundColor: badSoft }]}>
+      <Text variant="small" role="alert" aria-live="assertive" style={styles.text}>
+        {text}
+      </Text>
+      {action && <Button kind="quiet" {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { justifyContent: 'flex-end', padding: space.md, borderRadius: radius.field },
+  text: { flexGrow: 1, flexBasis: 180 },
+});

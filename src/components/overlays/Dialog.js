@@ -1,0 +1,120 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../Button';
+import { AboveKeyboard } from '../keyboard';
+import { Stack } from '../layout';
+import { Text } from '../Text';
+import { radius, space, useColors, useIsWide } from '../theme';
+
+/** @import { ReactNode } from 'react' */
+/** @import { ButtonProps } from '../Button' */
+
+/** @typedef {ButtonProps & {allowed?: () => boolean}} Action `allowed` can keep the dialog open. */
+
+/** @type {('portrait' | 'landscape')[]} An iOS modal is portrait only unless told otherwise. */
+export const ANY_ORIENTATION = ['portrait', 'landscape'];
+
+const DOUBLE_TAP_MS = 300;
+
+/**
+ * A question, shown for as long as it is mounted. The chosen action runs once, after the dialog
+ * has left the screen, so it is free to navigate. `onClose` follows every way out.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {Action[]} props.actions
+ * @param {() => void} props.onClose
+ * @param {string} [props.message]
+ * @param {string} [props.cancelLabel]
+ * @param {ReactNode} [props.children]
+ */
+export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClose, children }) {
+  const colors = useColors();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const [answer, setAnswer] = useState(/** @type {{run?: () => void} | null} */ (null));
+  const close = (/** @type {(() => void) | undefined} */ run) =>
+    setAnswer((first) => first ?? { run });
+  const cancel = () => close(undefined);
+
+  const finish = useEffectEvent(() => {
+    answer?.run?.();
+    onClose();
+  });
+  useEffect(() => {
+    if (answer) finish();
+  }, [answer]);
+
+  // The second half of a double tap must not answer a question that the first half raised.
+  const [shielded, setShielded] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (answer) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ANY_ORIENTATION}
+      aria-label={title}
+      onRequestClose={cancel}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={cancel}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <AboveKeyboard style={[styles.frame, wide && styles.centered, { paddingTop: insets.top }]}>
+        <View
+          onAccessibilityEscape={cancel}
+          style={[
+            styles.panel,
+            { backgroundColor: colors.surface, marginBottom: insets.bottom + space.sm },
+          ]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {message ? <Text tone="muted">{message}</Text> : null}
+            {children}
+            <Stack gap="sm">
+              {actions.map(({ allowed, onPress, ...button }, index) => (
+                <Button
+                  key={index}
+                  {...button}
+                  onPress={() => (allowed?.() ?? true) && close(onPress)}
+                />
+              ))}
+              <Button label={cancelLabel} kind="quiet" onPress={cancel} />
+            </Stack>
+          </ScrollView>
+        </View>
+      </AboveKeyboard>
+      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
+  centered: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    marginTop: space.sm,
+    borderRadius: radius.card,
+  },
+  content: { gap: space.lg, padding: 20, paddingBottom: space.sm },
+});

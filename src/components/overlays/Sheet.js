@@ -1,0 +1,37 @@
+import { Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANY_ORIENTATION } from './Dialog';
+import { AboveKeyboard } from '../keyboard';
+import { Screen } from '../Screen';
+import { useColors } from '../theme';
+
+/**
+ * A list that covers the whole screen for as long as it is mounted.
+ * @param {{title: string, onClose: () => void, children: import('react').ReactNode}} props
+ */
+export function Sheet({ title, onClose, children }) {
+  const { ground } = useColors();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ANY_ORIENTATION}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard
+        style={[
+          styles.sheet,
+          { backgroundColor: ground, paddingTop: top, paddingLeft: left, paddingRight: right },
+        ]}
+      >
+        <Screen modal title={title} onBack={onClose} scroll={false}>
+          {children}
+        </Screen>
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ sheet: { flex: 1 } });

@@ -1,0 +1,134 @@
+import { compareText } from '../common/text.js';
+import { readCask } from '../bottles/casks.js';
+import { cheapestSet } from './cheapestSet.js';
+import { bestLadders } from './ladder.js';
+import { mayNotPour, PENALTY, strengthOf } from './pour.js';
+import { PROOF_STEP, THEMES } from './themes.js';
+
+/** @import { Pour } from './pour.js' */
+/** @import { ThemeId } from './themes.js' */
+
+// An outline is the shape of a lineup before its bottles are picked, such as "one each at peat 0,
+// 2 and 4". Each theme sorts its pool into groups and says how many pours each group may give.
+
+/** @typedef {string | number} Key */
+/** @typedef {Map<Key, Pour[]>} Groups */
+/** @typedef {Map<Key, number>} Outline */
+
+const EFFORT = 3000;
+
+/** @param {Key[]} keys */
+function tally(keys) {
+  /** @type {Outline} */
+  const outline = new Map();
+  for (const key of keys) outline.set(key, (outline.get(key) ?? 0) + 1);
+  return outline;
+}
+
+/** @param {Groups} groups */
+const oneOfEach = (groups) => tally([...groups.keys()]);
+
+/** @param {Groups} groups */
+const ascending = (groups) => [...groups.keys()].map(Number).sort((a, b) => a - b);
+
+/**
+ * @param {Groups} groups
+ * @param {number} copies How many rungs one value may give.
+ */
+function rungsOf(groups, copies) {
+  const rungs = [];
+  for (const value of ascending(groups)) {
+    const bottles = groups.get(value) ?? [];
+    const pourable = bottles.reduce((count, bottle) => count + Number(!mayNotPour(bottle)), 0);
+    for (let copy = 0; copy < copies && copy < bottles.length; copy += 1) {
+      rungs.push({ value, low: copy >= pourable });
+    }
+  }
+  return rungs;
+}
+
+/** @type {(groups: Groups, length: number) => Outline[]} */
+function proofOutlines(groups, length) {
+  const clean = bestLadders(rungsOf(groups, 1), length, PROOF_STEP);
+  if (clean.lows === 0) return clean.ladders.map(tally);
+  // A warning costs less than a low bottle, so a ladder with a short step can be the readier one.
+  const warned = bestLadders(rungsOf(groups, length), length, 0);
+  const saving = (clean.lows - warned.lows) * PENALTY.mayNotPour;
+  return (saving > PENALTY.warn ? warned : clean).ladders.map(tally);
+}
+
+/**
+ * How many of the chosen casks share a family with this one.
+ * @param {{mask: number}} cask
+ * @param {{mask: number}[]} chosen
+ */
+export function overlaps(cask, chosen) {
+  let count = 0;
+  for (const other of chosen) if (other.mask & cask.mask) count += 1;
+  return count;
+}
+
+/**
+ * Any casks, and also the set that overlaps least, which a search among bottles may not reach.
+ * @type {(groups: Groups, length: number) => Outline[]}
+ */
+function caskOutlines(groups, length) {
+  const casks = [...groups]
+    .map(([group, bottles]) => {
+      const { mask, families } = readCask(bottles[0].caskType);
+      // Six pours have 15 pairs, so one low bottle outweighs every overlap.
+      return {
+        group,
+        room: 1,
+        mask,
+        breadth: families.length,
+        cost: bottles.every(mayNotPour) ? 16 : 0,
+      };
+    })
+    .sort(
+      (a, b) => a.cost - b.cost || a.breadth - b.breadth || compareText(`${a.group}`, `${b.group}`),
+    );
+  const { chosen } = cheapestSet(casks, length, overlaps, EFFORT);
+  return [oneOfEach(groups), tally(chosen.map(({ group }) => group))];
+}
+
+/** @type {(groups: Groups, length: number) => Outline[]} */
+function lowestLevels(groups, length) {
+  const levels = rungsOf(groups, length).slice(0, length);
+  return [tally(levels.map(({ value }) => value))];
+}
+
+/**
+ * @type {Record<ThemeId, {groupOf?: (pour: Pour) => Key,
+ *   outlines: (groups: Groups, length: number) => Outline[]}>}
+ */
+const PLANS = {
+  regionContrast: { outlines: (groups) => [oneOfEach(groups)] },
+  caskContrast: { outlines: caskOutlines },
+  peatLadder: {
+    outlines: (groups, length) => bestLadders(rungsOf(groups, 1), length, 1).ladders.map(tally),
+  },
+  proofLadder: { groupOf: strengthOf, outlines: proofOutlines },
+  openBottleRescue: { groupOf: (pour) => pour.levelPct, outlines: lowestLevels },
+  gentleIntro: { groupOf: () => 'all', outlines: (_, length) => [new Map([['all', length]])] },
+};
+
+/**
+ * The outlines among which a theme's best lineup is found.
+ * @template {Pour} T
+ * @param {T[]} pool
+ * @param {ThemeId} theme
+ * @param {number} length
+ */
+export function outlinesFor(pool, theme, length) {
+  const { groupOf = THEMES[theme].distinct, outlines } = PLANS[theme];
+  /** @type {Map<Key, T[]>} */
+  const groups = new Map();
+  for (const bottle of pool) {
+    const key = /** @type {Key} */ (groupOf?.(bottle));
+    const group = groups.get(key);
+    if (group) group.push(bottle);
+    else groups.set(key, [bottle]);
+  }
+  return { groups, outlines: outlines(groups, length) };
+}

@@ -1,0 +1,134 @@
+import { foldLabel } from '../bottles/search.js';
+import { compareText, fold } from '../common/text.js';
+import { readCask } from '../bottles/casks.js';
+import { cheapestSet } from './cheapestSet.js';
+import { outlinesFor, overlaps } from './outlines.js';
+import { mayNotPour, MOST_POURS, USUAL_POURS } from './pour.js';
+import { longestLineup, poolFor, THEMES } from './themes.js';
+
+/** @import { Day } from '../common/dates.js' */
+/** @import { Pour } from './pour.js' */
+/** @import { ThemeId } from './themes.js' */
+
+/**
+ * @template T
+ * @typedef {{bottle: T, cost: number, name: string, distillery: string, mask: number}} Candidate
+ */
+
+// What a lineup is charged for. Each weight is more than six pours can run up below it.
+const VAGUE_CASK = 1;
+const DAY_LAST_TASTED = 2 ** 4;
+const SAME_DISTILLERY = 2 ** 26;
+const SEALED = 2 ** 29;
+const SAME_BOTTLING = 2 ** 32;
+const CASK_OVERLAP = 2 ** 35;
+const MAY_NOT_POUR = 2 ** 39;
+
+/** Bounds the search among equally ready lineups. Length and readiness never depend on it. */
+const EFFORT = 6000;
+
+const BEFORE_ANY_TASTING = Date.UTC(1899, 0);
+
+/** @param {Day | undefined} day */
+const dayNumber = (day) => (day ? (Date.parse(day) - BEFORE_ANY_TASTING) / 86400000 : 0);
+
+/**
+ * One family shows a cask best, a mix less well, and text that names none hardly at all.
+ * @param {Pour} bottle
+ */
+const vaguenessOf = (bottle) => [2, 0][readCask(bottle.caskType).families.length] ?? 1;
+
+/** @type {(a: Candidate<Pour>, b: Candidate<Pour>) => boolean} */
+const sameBottling = (a, b) =>
+  a.name === b.name && (a.distillery === b.distillery || !a.distillery || !b.distillery);
+
+/** @type {(candidate: Candidate<Pour>, chosen: Candidate<Pour>[]) => number} */
+function surcharge(candidate, chosen) {
+  let distillery = 0;
+  let bottling = 0;
+  for (const other of chosen) {
+    if (candidate.distillery && candidate.distillery === other.distillery) {
+      distillery = SAME_DISTILLERY;
+    }
+    if (sameBottling(candidate, other)) bottling = SAME_BOTTLING;
+  }
+  return distillery + bottling + CASK_OVERLAP * overlaps(candidate, chosen);
+}
+
+/** @type {(a: {bottle: Pour, cost: number}, b: {bottle: Pour, cost: number}) => number} */
+const cheapestFirst = (a, b) =>
+  a.cost - b.cost ||
+  compareText(a.bottle.name, b.bottle.name) ||
+  compareText(a.bottle.id, b.bottle.id);
+
+/**
+ * The bottles of one group that can be in the best lineup. The other pours can clash with only
+ * so many distilleries and bottlings, so past that many a cheaper bottle is always free.
+ * @template {Pour} T
+ * @param {T[]} bottles
+ * @param {number} length
+ * @param {(bottle: T) => number} costOf
+ */
+function shortlist(bottles, length, costOf) {
+  const ranked = bottles.map((bottle) => ({ bottle, cost: costOf(bottle) })).sort(cheapestFirst);
+  /** @type {Map<string, Set<string>>} */
+  const bottlings = new Map();
+  const names = new Set();
+  const kept = [];
+  for (const { bottle, cost } of ranked) {
+    if (bottlings.size > length && names.size >= length) break;
+    const distillery = foldLabel(bottle.distillery);
+    const own = bottlings.get(distillery) ?? new Set();
+    if (own.size >= length) continue;
+    const name = fold(bottle.name);
+    bottlings.set(distillery, own.add(name));
+    names.add(name);
+    kept.push({ bottle, cost, name, distillery });
+  }
+  return kept;
+}
+
+/**
+ * The best lineup that the cellar allows, in pour order. docs/planner.md says what "best" means.
+ * @template {Pour} T
+ * @param {T[]} bottles
+ * @param {ThemeId} theme
+ * @param {number} [size]
+ * @param {Map<string, Day>} [lastTasted] By bottle id.
+ * @returns {T[]}
+ */
+export function proposeLineup(bottles, theme, size = USUAL_POURS, lastTasted = new Map()) {
+  const pool = poolFor(bottles, theme);
+  const length = Math.min(size, MOST_POURS, longestLineup(pool, theme));
+  if (length < 1) return [];
+
+  const casksMatter = theme === 'caskContrast';
+  /** @param {T} bottle */
+  const costOf = (bottle) =>
+    (mayNotPour(bottle) ? MAY_NOT_POUR : 0) +
+    (bottle.status === 'sealed' ? SEALED : 0) +
+    DAY_LAST_TASTED * dayNumber(lastTasted.get(bottle.id)) +
+    (casksMatter ? VAGUE_CASK * vaguenessOf(bottle) : 0);
+  /** @param {T} bottle */
+  const maskOf = (bottle) => (casksMatter ? readCask(bottle.caskType).mask : 0);
+
+  const { groups, outlines } = outlinesFor(pool, theme, length);
+  const wanted = new Set(outlines.flatMap((outline) => [...outline.keys()]));
+  const candidates = [...wanted]
+    .flatMap((group) =>
+      shortlist(groups.get(group) ?? [], length, costOf).map(
+        ({ bottle, cost, name, distillery }) => {
+          return { bottle, cost, name, distillery, group, mask: maskOf(bottle), room: 0 };
+        },
+      ),
+    )
+    .sort(cheapestFirst);
+
+  const lineups = outlines.map((outline) => {
+    for (const candidate of candidates) candidate.room = outline.get(candidate.group) ?? 0;
+    const options = candidates.filter(({ room }) => room > 0);
+    return cheapestSet(options, length, surcharge, EFFORT / outlines.length);
+  });
+  const { chosen } = lineups.reduce((best, lineup) => (lineup.cost < best.cost ? lineup : best));
+  return chosen.map(({ bottle }) => bottle).sort(THEMES[theme].order);
+}

@@ -1,0 +1,157 @@
+import { foldLabel } from '../bottles/search.js';
+import { listWords } from '../common/text.js';
+import { readCask } from '../bottles/casks.js';
+import { isGone, namesOf, strengthOf } from './pour.js';
+
+/** @import { Pour } from './pour.js' */
+
+/** @typedef {{result: 'pass' | 'warn' | 'fail', text: string}} Check */
+
+/**
+ * @typedef {object} Theme
+ * @property {string} title
+ * @property {string} teaches
+ * @property {(pour: Pour) => boolean} admits
+ * @property {(pour: Pour) => string | number} [distinct] What no two pours may share.
+ * @property {(a: Pour, b: Pour) => number} order
+ * @property {(pours: Pour[]) => Check} check
+ */
+
+export const THEME_IDS = /** @type {const} */ ([
+  'regionContrast',
+  'caskContrast',
+  'peatLadder',
+  'proofLadder',
+  'openBottleRescue',
+  'gentleIntro',
+]);
+
+/** @typedef {typeof THEME_IDS[number]} ThemeId */
+
+/** Two points of ABV, in hundredths. */
+export const PROOF_STEP = 200;
+
+/** @type {Theme['order']} */
+const byStrength = (a, b) => a.abv - b.abv || a.peatLevel - b.peatLevel;
+
+/** @type {(text: string) => Check} */
+const pass = (text) => ({ result: 'pass', text });
+
+/**
+ * The rules of a theme in which every pour differs in one respect.
+ * @param {string} noun
+ * @param {(pour: Pour) => string} keyOf Empty if the bottle does not say.
+ * @returns {Omit<Theme, 'title' | 'teaches'>}
+ */
+const contrast = (noun, keyOf) => ({
+  admits: (pour) => keyOf(pour) !== '',
+  distinct: keyOf,
+  order: byStrength,
+  check(pours) {
+    const keys = pours.map(keyOf);
+    const shared = keys.find((key, index) => key && keys.indexOf(key) < index);
+    if (shared) {
+      const alike = pours.filter((_, index) => keys[index] === shared);
+      return { result: 'fail', text: `${listWords(namesOf(alike))} share a ${noun}.` };
+    }
+    const blank = pours.filter((_, index) => !keys[index]);
+    return blank.length
+      ? { result: 'warn', text: `No ${noun} is recorded for ${listWords(namesOf(blank))}.` }
+      : pass(`Every pour has a different ${noun}.`);
+  },
+});
+
+/**
+ * The first pour that does not climb from the one before, with that one.
+ * @param {Pour[]} pours
+ * @param {(before: Pour, pour: Pour) => boolean} climbs
+ */
+function firstStumble(pours, climbs) {
+  const at = pours.findIndex((pour, index) => index > 0 && !climbs(pours[index - 1], pour));
+  return at < 0 ? undefined : { before: pours[at - 1].name, name: pours[at].name };
+}
+
+/** @param {Pour} pour */
+const isGentle = (pour) => pour.abv <= 46 && pour.peatLevel <= 1;
+
+/** @type {Record<ThemeId, Theme>} */
+export const THEMES = {
+  regionContrast: {
+    title: 'Region Contrast',
+    teaches: 'How place shapes a spirit.',
+    ...contrast('region', (pour) => foldLabel(pour.region)),
+  },
+  caskContrast: {
+    title: 'Cask Contrast',
+    teaches: 'What each kind of wood brings.',
+    ...contrast('cask type', (pour) => readCask(pour.caskType).key),
+  },
+  peatLadder: {
+    title: 'Peat Ladder',
+    teaches: 'How smoke builds, one rung at a time.',
+    admits: () => true,
+    distinct: (pour) => pour.peatLevel,
+    order: (a, b) => a.peatLevel - b.peatLevel,
+    check(pours) {
+      const step = firstStumble(pours, (before, pour) => pour.peatLevel > before.peatLevel);
+      return step
+        ? { result: 'fail', text: `${step.name} is no peatier than ${step.before}.` }
+        : pass('Each pour is peatier than the one before.');
+    },
+  },
+  proofLadder: {
+    title: 'Proof Ladder',
+    teaches: 'What strength does to flavor and texture.',
+    admits: () => true,
+    order: byStrength,
+    check(pours) {
+      const step = firstStumble(pours, (a, b) => strengthOf(b) - strengthOf(a) >= PROOF_STEP);
+      return step
+        ? { result: 'warn', text: `${step.name} is not 2 points stronger than ${step.before}.` }
+        : pass('Each pour is at least 2 points stronger.');
+    },
+  },
+  openBottleRescue: {
+    title: 'Open Bottle Rescue',
+    teaches: 'What air does to your lowest bottles.',
+    admits: (pour) => pour.status === 'open',
+    order: byStrength,
+    check(pours) {
+      const sealed = pours.filter((pour) => pour.status === 'sealed');
+      return sealed.length
+        ? { result: 'fail', text: `Still sealed: ${listWords(namesOf(sealed))}.` }
+        : pass('No pour needs a new bottle opened.');
+    },
+  },
+  gentleIntro: {
+    title: 'Gentle Intro',
+    teaches: 'A soft first flight for a newcomer.',
+    admits: isGentle,
+    order: byStrength,
+    check(pours) {
+      const bold = pours.filter((pour) => !isGentle(pour));
+      return bold.length
+        ? { result: 'fail', text: `Above 46% or peat 1: ${listWords(namesOf(bold))}.` }
+        : pass('Nothing is above 46% or peat 1.');
+    },
+  },
+};
+
+/**
+ * The bottles that a theme draws from.
+ * @template {Pour} T
+ * @param {T[]} bottles
+ * @param {ThemeId} theme
+ */
+export const poolFor = (bottles, theme) =>
+  bottles.filter((bottle) => !isGone(bottle) && THEMES[theme].admits(bottle));
+
+/**
+ * The length of the longest lineup from a pool that fails no check.
+ * @param {Pour[]} pool
+ * @param {ThemeId} theme
+ */
+export function longestLineup(pool, theme) {
+  const { distinct } = THEMES[theme];
+  return distinct ? new Set(pool.map(distinct)).size : pool.length;
+}

@@ -1,0 +1,72 @@
+import { CheckRow } from '../../components/forms/CheckRow';
+import { Card, Heading, Row, Stack } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { READY_FROM } from '../../redux/planner/readiness';
+import { Verdict } from './Verdict';
+
+/** @import { PlanReport } from '../../redux/flights/planReport' */
+
+/**
+ * The score, checks, notes and checklist of a lineup. Without `onTick` it is read-only.
+ * @param {{report: PlanReport, onTick?: (id: string) => void}} props
+ */
+export function ReportCards({
+  report: { readiness, deductions, checks, notes, checklist },
+  onTick,
+}) {
+  if (readiness === null) return null;
+  return (
+    <Stack gap="sm">
+      <Card>
+        <Heading>Readiness {readiness}</Heading>
+        <Text variant="small" tone="muted">
+          {deductions.length
+            ? `Out of 100. A flight is ready from ${READY_FROM}.`
+            : 'Full marks: nothing stands in the way.'}
+        </Text>
+        {deductions.map(({ points, reason }, index) => (
+          <Row key={index} top spread accessible>
+            <Text>{reason}</Text>
+            <Text variant="strong" tone="bad" style={{ flexShrink: 0 }}>
+              −{points}
+            </Text>
+          </Row>
+        ))}
+      </Card>
+      <Card title="Checks">
+        {checks.map(({ result, text }) => (
+          <Stack key={text} accessible style={{ gap: 2 }}>
+            <Verdict result={result} />
+            <Text>{text}</Text>
+          </Stack>
+        ))}
+      </Card>
+      <Lines title="Planner notes" lines={notes} />
+      <Card title="Checklist" gap="xs">
+        {checklist.map(({ id, text, done }) =>
+          onTick ? (
+            <CheckRow key={id} label={text} checked={done} onToggle={() => onTick(id)} />
+          ) : (
+            <Text key={id}>{text}</Text>
+          ),
+        )}
+      </Card>
+    </Stack>
+  );
+}
+
+/**
+ * A card of sentences, or nothing if there are none.
+ * @param {{title: string, lines: string[], tone?: import('../../components/theme').Tone}} props
+ */
+export function Lines({ title, lines, tone }) {
+  return lines.length ? (
+    <Card title={title} gap="sm">
+      {lines.map((line, index) => (
+        <Text key={index} tone={tone}>
+          {line}
+        </Text>
+      ))}
+    </Card>
+  ) : null;
+}
