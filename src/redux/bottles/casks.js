@@ -1,62 +1,71 @@
 import { perText } from '../common/memo.js';
 import { fold } from '../common/text.js';
+import { searchForm, singular, wordsOf } from '../common/words.js';
+import { FALSE_FRIENDS, FAMILY_WORDS, JAPANESE_WORDS, OTHER_WOOD_WORDS } from './caskWords.js';
 
-/** @param {string} alternatives */
-const words = (alternatives) => new RegExp(`\\b(?:${alternatives})(?:s|wood|casks?)?\\b`);
+/** @param {string} list */
+function anyOf(list) {
+  const alternatives = list.replace(/,\s+|\|\s+/g, '|');
+  return new RegExp(`\\b(?:ex)?(?:${alternatives})(?:s|wood|casks?|fass|fasser|finish)?\\b`);
+}
 
-const OAK_QUALITY = 'american|french|european|spanish|hungarian|white|charred|toasted|heavily';
+export const CASK_FAMILIES = Object.keys(FAMILY_WORDS);
 
-/** Each family, and the words that name it in folded text without punctuation. */
-const FAMILIES = Object.entries({
-  bourbon: words('(?:ex)?bourbon'),
-  sherry: words(
-    '(?:ex)?sherry|sherried|oloroso|px|p x|pedro [xj]imene[sz]|fino|manzanilla|amontillado|' +
-      'amoroso|palo cortado|jerez',
-  ),
-  port: words('port|porto|tawny|ruby|colheita'),
-  Madeira: words('madeira|malmsey'),
-  wine: words(
-    'wine|vin|vino|vinho|str|pinot|cabernet|merlot|shiraz|syrah|malbec|zinfandel|tempranillo|' +
-      'sangiovese|chardonnay|sauvignon|riesling|bordeaux|claret|burgundy|bourgogne|pauillac|' +
-      'margaux|saint emilion|sauternes?|barolo|amarone|chianti|rioja|marsala|tokaji|tokay|' +
-      'moscatel|muscat|champagne',
-  ),
-  rum: words('rum|rhum'),
-  brandy: words('brandy|cognac|armagnac|calvados'),
-  beer: words('beer|ale|ipa|stout|porter|lager'),
-  'new oak': words(`virgin|new(?: (?:${OAK_QUALITY}))* (?:oak|barrel|cask|wood)`),
-  Mizunara: words('mizunara|japanese oak'),
-});
+const FAMILY_PATTERNS = Object.values(FAMILY_WORDS).map(anyOf);
+const OTHER_WOOD = anyOf(OTHER_WOOD_WORDS);
 
-/** @type {[RegExp, string][]} Phrases in which a family's word means something else. */
-const FALSE_FRIENDS = [
-  [/\bport (?:charlotte|ellen|askaig|dundas|mourant)\b/g, ''],
-  [/\b(port|porto|sherry|oloroso|px|ximenez|madeira) wine\b/g, '$1'],
-  [/\b(?:moscatel|muscat) sherry\b/g, 'sherry'],
-  [/\bvinho do porto\b/g, 'port'],
-  [/\b(?:vino|vinho) d[ae] (jerez|madeira)\b/g, '$1'],
-  [/\bbarley ?wine\b/g, 'beer'],
-  [/\b(?:grande|petite|fine) champagne\b/g, 'cognac'],
-  [/\b(?:brandy de jerez|sherry brandy)\b/g, 'brandy'],
-];
+/** Words that tell no cask from another. */
+const FILLERS = new Set([
+  'cask',
+  'wood',
+  'ex',
+  'and',
+  'in',
+  'the',
+  'matured',
+  'finish',
+  'finished',
+]);
+
+/** @param {string} form */
+function inEnglish(form) {
+  if (!/[\u3040-\u9fff]/.test(form)) return form;
+  return Object.entries(JAPANESE_WORDS).reduce(
+    (rest, [word, meaning]) => rest.split(searchForm(word)).join(` ${meaning} `),
+    form,
+  );
+}
+
+/**
+ * Text of no family, without what only differs in spelling: "Re-fill butts" and "refill butt".
+ * @param {string} form
+ */
+const ownWords = (form) =>
+  wordsOf(form.replace(/\bre +(?=fill|char)/g, 're'))
+    .map(singular)
+    .filter((word) => !FILLERS.has(word))
+    .sort()
+    .join(' ');
 
 /**
  * What a cask's text names. Two casks are the same if their keys are, and overlap if their masks
- * share a bit. Text that names no family is its own key.
+ * share a bit. Text that names no family is compared by its own words. It may still name a wood
+ * ("Acacia"), or none at all ("Undisclosed casks", "Hogshead").
  */
 export const readCask = perText((text) => {
-  const folded = fold(text);
+  const form = inEnglish(searchForm(text));
   const plain = FALSE_FRIENDS.reduce(
     (rest, [phrase, meaning]) => rest.replace(phrase, meaning),
-    folded.replace(/[^a-z]+/g, ' '),
+    form.replace(/[^a-z]+/g, ' '),
   );
   /** @type {string[]} */
   const families = [];
   let mask = 0;
-  FAMILIES.forEach(([family, pattern], bit) => {
+  FAMILY_PATTERNS.forEach((pattern, bit) => {
     if (!pattern.test(plain)) return;
-    families.push(family);
+    families.push(CASK_FAMILIES[bit]);
     mask |= 1 << bit;
   });
-  return { families, mask, key: families.join(' + ') || folded };
+  const key = families.join(' + ') || ownWords(form) || singular(fold(text));
+  return { families, mask, key, namesWood: mask !== 0 || OTHER_WOOD.test(key) };
 });

@@ -1,5 +1,5 @@
 import { realCellar } from '../../../test/records.js';
-import { readCask } from './casks.js';
+import { CASK_FAMILIES, readCask } from './casks.js';
 
 const IN_THE_CELLAR = {
   'Ex-bourbon casks': 'bourbon',
@@ -56,6 +56,29 @@ test.each([
   ['Virgin oak', 'new oak'],
   ['Charred new American white oak barrels', 'new oak'],
   ['New Zealand pinot noir in French oak', 'wine'],
+  ['Bourbon + Côte Rôtie finish', 'bourbon wine'],
+  ['Rivesaltes', 'wine'],
+  ['Redwine', 'wine'],
+  ['Sassicaia', 'wine'],
+  ['Châteauneuf-du-Pape', 'wine'],
+  ['St. Émilion', 'wine'],
+  ['Rotweinfass', 'wine'],
+  ['Pineau des Charentes', 'wine'],
+  ['Moscatel de Setúbal', 'wine'],
+  ['xérès', 'sherry'],
+  ['Pedro Ximinez', 'sherry'],
+  ['Olorosso', 'sherry'],
+  ['Sherryfässer', 'sherry'],
+  ['シェリー樽とミズナラ', 'sherry Mizunara'],
+  ['Portwein', 'port'],
+  ['Ruby port wine', 'port'],
+  ['Madeira fortified wine', 'Madeira'],
+  ['Château de Laubade Armagnac', 'brandy'],
+  ['Ruby ale', 'beer'],
+  ['New charred 53-gallon American oak', 'new oak'],
+  ['New, heavily charred barrels', 'new oak'],
+  ['New Zealand oak', ''],
+  ['New York rye barrels', ''],
   ['Japanese oak', 'Mizunara'],
   ['Refill American oak hogshead', ''],
 ])('%s names "%s"', (text, families) => expect(familiesOf(text)).toBe(families));
@@ -67,4 +90,23 @@ test('casks compare by their set of families, or else as text', () => {
   expect(same('Bourbon + Oloroso', 'Bourbon')).toBe(false);
   expect(same('Acácia  wood', ' acacia wood')).toBe(true);
   expect(same('Acacia', 'Chestnut')).toBe(false);
+  expect(same('Hogshead', 'Hogsheads')).toBe(true);
+  expect(same('Refill butts', 'Re-fill butt')).toBe(true);
+  expect(same('Acacia casks', 'Acacia')).toBe(true);
+  expect(same('Casks', null)).toBe(false);
+});
+
+test.each([
+  ['Undisclosed casks (secret recipe)', false],
+  ['Refill hogsheads', false],
+  ['Oak', false],
+  [null, false],
+  ['Somerset Pomona casks', true],
+  ['French oak', true],
+  ['PX', true],
+])('%s names a wood: %s', (text, named) => expect(readCask(text).namesWood).toBe(named));
+
+test('each of the ten families is read from its own name', () => {
+  expect(CASK_FAMILIES).toHaveLength(10);
+  expect(CASK_FAMILIES.map(familiesOf)).toEqual(CASK_FAMILIES);
 });

@@ -1,5 +1,7 @@
 import { perRecord, perText } from '../common/memo.js';
 import { compareText, fold } from '../common/text.js';
+import { matchesWords, searchForm } from '../common/words.js';
+import { regionKey, regionNames } from './regions.js';
 
 /** @import { Bottle, Status } from './bottle.js' */
 
@@ -14,35 +16,58 @@ import { compareText, fold } from '../common/text.js';
 /** {@link fold} for a region, cask or distillery. */
 export const foldLabel = perText(fold);
 
-const searchText = perRecord(
-  (/** @type {Bottle} */ { name, distillery, region, caskType }) =>
-    `${fold(name)} ${foldLabel(distillery)} ${foldLabel(region)} ${foldLabel(caskType)}`,
+/** The search form of a region: as it was typed, and under its usual names. */
+export const regionSearchForm = perText((text) =>
+  searchForm([text, ...regionNames(text)].join('\n')),
+);
+
+/** @type {Record<string, string>} Where a spirit type is not simply searched by its name. */
+const SPIRIT_WORDS = { whisky: 'whisky\nwhiskey', other: '' };
+
+const labelSearchForm = perText(searchForm);
+
+/** @typedef {{bottler?: string | null, vintage?: number | null, location?: string | null}} Extras */
+
+/** Everything by which a bottle can be found, for `matchesWords`. */
+export const bottleSearchForm = perRecord((/** @type {Bottle & Extras} */ bottle) =>
+  [
+    searchForm(bottle.name),
+    labelSearchForm(bottle.distillery),
+    regionSearchForm(bottle.region),
+    labelSearchForm(bottle.caskType),
+    bottle.ageYears,
+    SPIRIT_WORDS[bottle.spiritType] ?? bottle.spiritType,
+    labelSearchForm(bottle.bottler ?? null),
+    bottle.vintage,
+    labelSearchForm(bottle.location ?? null),
+    searchForm(bottle.notes),
+  ].join('\n'),
 );
 
 /**
- * A test for folded text that holds every word of the query, in any order.
- * @param {string} query
- */
-export function matchesWords(query) {
-  const words = fold(query).split(' ');
-  return (/** @type {string} */ folded) => words.every((word) => folded.includes(word));
-}
-
-/**
- * @param {Bottle[]} bottles
+ * @template {Bottle} T
+ * @param {T[]} bottles
  * @param {CellarFilter} filter
  */
 export function filterBottles(bottles, { query, status, region, favorites }) {
   const matches = matchesWords(query);
-  const wantedRegion = fold(region);
+  const wantedRegion = regionKey(region ?? null);
+  const queriedRegion = regionKey(query);
+  /** @param {T} bottle */
+  const isFound = (bottle) =>
+    matches(bottleSearchForm(bottle)) ||
+    (queriedRegion !== '' && regionKey(bottle.region) === queriedRegion);
   return bottles.filter(
     (bottle) =>
       (!status || bottle.status === status) &&
       (!favorites || bottle.favorite) &&
-      (!wantedRegion || foldLabel(bottle.region) === wantedRegion) &&
-      (!query || matches(searchText(bottle))),
+      (!wantedRegion || regionKey(bottle.region) === wantedRegion) &&
+      (!query || isFound(bottle)),
   );
 }
+
+/** What two values of a field share if they are one value. Oloroso and PX stay two casks here. */
+export const VALUE_KEYS = { region: regionKey, caskType: foldLabel };
 
 /**
  * The values that a field takes in the cellar, most used first, each in one spelling.
@@ -50,14 +75,15 @@ export function filterBottles(bottles, { query, status, region, favorites }) {
  * @param {'region' | 'caskType'} key
  */
 export function valuesInUse(bottles, key) {
+  const keyOf = VALUE_KEYS[key];
   /** @type {Map<string, {text: string, count: number}>} */
   const seen = new Map();
   for (const bottle of bottles) {
     const text = bottle[key];
     if (!text) continue;
-    const entry = seen.get(foldLabel(text));
+    const entry = seen.get(keyOf(text));
     if (entry) entry.count += 1;
-    else seen.set(foldLabel(text), { text, count: 1 });
+    else seen.set(keyOf(text), { text, count: 1 });
   }
   return [...seen.values()]
     .sort((a, b) => b.count - a.count || compareText(a.text, b.text))

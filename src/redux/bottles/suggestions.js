@@ -1,23 +1,10 @@
 import { fold } from '../common/text.js';
-import { foldLabel, matchesWords } from './search.js';
+import { matchesWords, searchForm } from '../common/words.js';
+import { COMMON_REGIONS } from './regions.js';
+import { regionSearchForm, VALUE_KEYS } from './search.js';
 
 const COMMON = {
-  region: [
-    'Speyside',
-    'Islay',
-    'Highlands',
-    'Islands',
-    'Campbeltown',
-    'Lowlands',
-    'Kentucky',
-    'Tennessee',
-    'Ireland',
-    'Japan',
-    'Canada',
-    'Taiwan',
-    'India',
-    'Australia',
-  ],
+  region: COMMON_REGIONS,
   caskType: [
     'Ex-bourbon',
     'Oloroso sherry',
@@ -44,11 +31,12 @@ const MOST_SUGGESTIONS = 6;
  */
 export function suggest(key, inUse, typed) {
   const matches = matchesWords(typed);
-  const seen = new Set([fold(typed)]);
+  const keyOf = VALUE_KEYS[key];
+  const formOf = key === 'region' ? regionSearchForm : searchForm;
+  const seen = new Set();
   return [...inUse, ...COMMON[key]]
-    .filter((text) => {
-      const folded = foldLabel(text);
-      return matches(folded) && !seen.has(folded) && seen.add(folded);
-    })
+    .filter((text) => !seen.has(keyOf(text)) && seen.add(keyOf(text)))
+    .filter((text) => matches(formOf(text)) || keyOf(text) === keyOf(typed))
+    .filter((text) => fold(text) !== fold(typed))
     .slice(0, MOST_SUGGESTIONS);
 }

@@ -1,7 +1,22 @@
 const NEEDS_MORE_THAN_LOWER_CASE = /[^ -~]| {2}/;
 
-/** @type {Record<string, string>} Letters and marks that Unicode does not decompose. */
-const PLAIN_FORMS = { ø: 'o', æ: 'ae', œ: 'oe', ß: 'ss', ł: 'l', '’': "'", '‘': "'" };
+/** @type {Record<string, string>} Letters that Unicode does not decompose. */
+const PLAIN_LETTERS = { ø: 'o', æ: 'ae', œ: 'oe', ß: 'ss', ł: 'l', đ: 'd', ð: 'd', ı: 'i' };
+
+/**
+ * Text in lower case without accents, with straight quotes and hyphens. It is slow on phones, so
+ * callers keep plain ASCII away from it.
+ * @param {string} text
+ */
+export const plainLetters = (text) =>
+  text
+    .replace(/[‘’‛ʼ´′]/g, "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\u00ad]/g, '')
+    .replace(/[øæœßłđðı]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/[“”„]/g, '"')
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
 
 /**
  * The form in which text is compared: no case, accents or extra spaces.
@@ -11,11 +26,7 @@ export function fold(text) {
   if (!text) return '';
   const lower = text.toLowerCase().trim();
   if (!NEEDS_MORE_THAN_LOWER_CASE.test(lower)) return lower;
-  return lower
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øæœßł’‘]/g, (letter) => PLAIN_FORMS[letter])
-    .replace(/\s+/g, ' ');
+  return plainLetters(lower).replace(/\s+/g, ' ');
 }
 
 /**

@@ -9,6 +9,11 @@ test.each([
   ['regionContrast', having('region', 'Islay', 'Jura', 'Japan'), 'pass', 100],
   ['regionContrast', having('region', 'Islay', null, null), 'warn', 95],
   ['regionContrast', having('region', 'Islay', ' ISLÁY', null), 'fail', 85],
+  ['regionContrast', having('region', 'Highland', 'Highlands', 'Islay'), 'fail', 85],
+  ['regionContrast', having('region', 'Ireland', 'Irish', 'Islay'), 'fail', 85],
+  ['caskContrast', having('caskType', 'Hogshead', 'Hogsheads', 'PX'), 'fail', 85],
+  ['caskContrast', having('caskType', 'Bourbon', 'PX', 'Undisclosed casks'), 'warn', 95],
+  ['caskContrast', having('caskType', 'Bourbon', 'PX', 'Acacia'), 'pass', 100],
   ['caskContrast', having('caskType', 'Bourbon', 'PX', 'Bourbon and PX'), 'pass', 100],
   ['caskContrast', having('caskType', 'Bourbon', 'PX', null), 'warn', 95],
   ['caskContrast', having('caskType', 'Oloroso', 'PX', 'Fino'), 'fail', 85],
@@ -55,6 +60,33 @@ test('Cask Contrast finds separate casks behind hundreds of open mixed ones', ()
       .map(({ caskType }) => caskType)
       .sort(),
   ).toEqual([...woods].sort());
+});
+
+test('Cask Contrast takes an overlap and a sealed bottle before a cask that names no wood', () => {
+  const bottles = [
+    ...having('caskType', 'Undisclosed casks', 'Bourbon', 'Sherry'),
+    aBottle({ caskType: 'Bourbon and sherry', status: 'sealed' }),
+  ];
+  expect(proposeLineup(bottles, 'caskContrast', 3)).not.toContain(bottles[0]);
+  expect(proposeLineup(bottles, 'caskContrast', 4)).toContain(bottles[0]);
+});
+
+test.each([
+  ['Port', 'No cask family appears twice'],
+  ['Undisclosed casks', 'No cask family is known for Third'],
+  [null, 'No cask family is known for Third'],
+])('beside bourbon and sherry, %s gives the note "%s"', (caskType, note) => {
+  const pours = [...having('caskType', 'Bourbon', 'PX'), aBottle({ name: 'Third', caskType })];
+  expect(notesFor(pours, 'caskContrast')[0]).toMatch(note);
+});
+
+test('a gap counts each region and cask once, in the user’s words', () => {
+  expect(cellarGap(having('region', 'Irish', 'Ireland'), 'regionContrast', 2)).toBe(
+    'Needs 1 more region: the cellar has only Irish.',
+  );
+  expect(cellarGap(having('caskType', 'Hogsheads', 'hogshead', 'PX'), 'caskContrast', 3)).toBe(
+    'Needs 1 more cask type: the cellar has only Hogsheads and sherry.',
+  );
 });
 
 test('between equal bottles, Cask Contrast pours casks of one named family', () => {

@@ -50,8 +50,12 @@ const THEME_NOTES = {
   caskContrast(_first, _last, pours) {
     const families = pours.flatMap(({ caskType }) => readCask(caskType).families);
     const shared = new Set(families.filter((family, index) => families.indexOf(family) < index));
-    return shared.size
-      ? `More than one pour has seen ${listWords([...shared])}, so look for what the other wood adds.`
+    if (shared.size) {
+      return `More than one pour has seen ${listWords([...shared])}, so look for what the other wood adds.`;
+    }
+    const unknown = pours.filter(({ caskType }) => !readCask(caskType).families.length);
+    return unknown.length
+      ? `No cask family is known for ${listWords(namesOf(unknown))}, so let your nose judge the wood.`
       : 'No cask family appears twice, so each glass shows its own wood.';
   },
   peatLadder: (first, last) =>

@@ -17,8 +17,12 @@ const needsAnother = (noun, have, missing) =>
 const WHAT_IS_MISSING = {
   regionContrast: (pool, missing) => needsAnother('region', valuesInUse(pool, 'region'), missing),
   caskContrast(pool, missing) {
-    const casks = new Set(pool.map(({ caskType }) => readCask(caskType).key));
-    return needsAnother('cask type', [...casks], missing);
+    const casks = new Map();
+    for (const { caskType } of pool) {
+      const { key, families } = readCask(caskType);
+      if (!casks.has(key)) casks.set(key, families.length ? key : caskType);
+    }
+    return needsAnother('cask type', [...casks.values()], missing);
   },
   peatLadder(pool, _, size) {
     const levels = [...PEAT_NAMES.keys()];

@@ -75,14 +75,15 @@ export function overlaps(cask, chosen) {
 function caskOutlines(groups, length) {
   const casks = [...groups]
     .map(([group, bottles]) => {
-      const { mask, families } = readCask(bottles[0].caskType);
-      // Six pours have 15 pairs, so one low bottle outweighs every overlap.
+      const { mask, families, namesWood } = readCask(bottles[0].caskType);
+      // Six pours have 15 pairs, so one unnamed wood outweighs every overlap, and one low
+      // bottle outweighs both.
       return {
         group,
         room: 1,
         mask,
         breadth: families.length,
-        cost: bottles.every(mayNotPour) ? 16 : 0,
+        cost: (bottles.every(mayNotPour) ? 128 : 0) + (namesWood ? 0 : 16),
       };
     })
     .sort(

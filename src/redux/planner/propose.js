@@ -22,7 +22,8 @@ const SAME_DISTILLERY = 2 ** 26;
 const SEALED = 2 ** 29;
 const SAME_BOTTLING = 2 ** 32;
 const CASK_OVERLAP = 2 ** 35;
-const MAY_NOT_POUR = 2 ** 39;
+const NO_WOOD_NAMED = 2 ** 39;
+const MAY_NOT_POUR = 2 ** 42;
 
 /** Bounds the search among equally ready lineups. Length and readiness never depend on it. */
 const EFFORT = 6000;
@@ -33,10 +34,13 @@ const BEFORE_ANY_TASTING = Date.UTC(1899, 0);
 const dayNumber = (day) => (day ? (Date.parse(day) - BEFORE_ANY_TASTING) / 86400000 : 0);
 
 /**
- * One family shows a cask best, a mix less well, and text that names none hardly at all.
+ * One family shows a cask best, a mix less well, then another wood, and last text that names none.
  * @param {Pour} bottle
  */
-const vaguenessOf = (bottle) => [2, 0][readCask(bottle.caskType).families.length] ?? 1;
+function caskCost({ caskType }) {
+  const { families, namesWood } = readCask(caskType);
+  return namesWood ? VAGUE_CASK * ([2, 0][families.length] ?? 1) : NO_WOOD_NAMED;
+}
 
 /** @type {(a: Candidate<Pour>, b: Candidate<Pour>) => boolean} */
 const sameBottling = (a, b) =>
@@ -108,7 +112,7 @@ export function proposeLineup(bottles, theme, size = USUAL_POURS, lastTasted = n
     (mayNotPour(bottle) ? MAY_NOT_POUR : 0) +
     (bottle.status === 'sealed' ? SEALED : 0) +
     DAY_LAST_TASTED * dayNumber(lastTasted.get(bottle.id)) +
-    (casksMatter ? VAGUE_CASK * vaguenessOf(bottle) : 0);
+    (casksMatter ? caskCost(bottle) : 0);
   /** @param {T} bottle */
   const maskOf = (bottle) => (casksMatter ? readCask(bottle.caskType).mask : 0);
 

@@ -23,6 +23,8 @@ function* subsets(items, size, start = 0) {
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const repeats = (values) => values.length - new Set(values).size;
 
+const namesNoWood = ({ caskType }) => /^(Refill|Hogshead|Undisclosed)/.test(caskType);
+
 /** Lower is better, and earlier places count first. */
 function rank(pours, theme, lastTasted) {
   const rungs = pours.map((pour) =>
@@ -36,6 +38,7 @@ function rank(pours, theme, lastTasted) {
     unreadiness: 100 - (assessLineup(pours, theme).readiness ?? 100),
     narrowness: 0 - sum(steps),
     unevenness: sum(steps.map((step) => step ** 2)),
+    woodless: theme === 'caskContrast' ? pours.filter(namesNoWood).length : 0,
     overlaps: [...subsets(casks, 2)].filter(([a, b]) => a.some((family) => b.includes(family)))
       .length,
     bottlings: repeats(pours.map((pour) => pour.name)),
@@ -91,6 +94,7 @@ const cellars = fc
         'Jura',
         'Japan',
         'Wales',
+        'Welsh',
         'Kentucky',
       ),
       caskType: fc.constantFrom(
@@ -103,6 +107,9 @@ const cellars = fc
         'Port and rum',
         'Rum',
         'Refill',
+        'Hogshead',
+        'Hogsheads',
+        'Acacia',
       ),
       abv: fc.oneof(
         fc.constantFrom(40, 43, 46, 62.1, 64.1),

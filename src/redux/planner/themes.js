@@ -1,4 +1,4 @@
-import { foldLabel } from '../bottles/search.js';
+import { regionKey } from '../bottles/regions.js';
 import { listWords } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
 import { isGone, namesOf, strengthOf } from './pour.js';
@@ -61,6 +61,8 @@ const contrast = (noun, keyOf) => ({
   },
 });
 
+const differentCasks = contrast('cask type', (pour) => readCask(pour.caskType).key);
+
 /**
  * The first pour that does not climb from the one before, with that one.
  * @param {Pour[]} pours
@@ -79,12 +81,19 @@ export const THEMES = {
   regionContrast: {
     title: 'Region Contrast',
     teaches: 'How place shapes a spirit.',
-    ...contrast('region', (pour) => foldLabel(pour.region)),
+    ...contrast('region', (pour) => regionKey(pour.region)),
   },
   caskContrast: {
     title: 'Cask Contrast',
     teaches: 'What each kind of wood brings.',
-    ...contrast('cask type', (pour) => readCask(pour.caskType).key),
+    ...differentCasks,
+    check(pours) {
+      const check = differentCasks.check(pours);
+      const unnamed = pours.filter((pour) => !readCask(pour.caskType).namesWood);
+      return check.result === 'pass' && unnamed.length
+        ? { result: 'warn', text: `No wood is named for ${listWords(namesOf(unnamed))}.` }
+        : check;
+    },
   },
   peatLadder: {
     title: 'Peat Ladder',

@@ -1,0 +1,34 @@
+import { COMMON_REGIONS, regionKey } from './regions.js';
+
+const MEANINGS = [
+  ['Highlands', 'Highland', 'The Scottish Highlands', 'highland region', 'Highlands, Scotland, UK'],
+  ['Islay', ' ISLÁY', 'Islay, Scotland', 'Isle of Islay', 'Scotland / Islay', 'アイラ'],
+  ['Islands', 'Island', 'The Isles', 'Highlands (Islands)'],
+  ['Skye', 'Isle of Skye', 'Islands – Skye'],
+  ['Speyside', 'Spey-side', 'Highland (Speyside)', 'Speyside single malt Scotch whisky'],
+  ['Campbeltown', 'Campbletown', 'Campbelltown'],
+  ['Scotland', 'Scotch', 'Écosse'],
+  ['Ireland', 'Irish', 'Éire', 'Irish whiskey', 'Republic of Ireland'],
+  ['Northern Ireland', 'Northern Irish'],
+  ['USA', 'U.S.A.', 'American', 'United States of America'],
+  ['Kentucky', 'Kentucky, USA', 'KY'],
+  ['Japan', 'Japanese', '日本'],
+  ['India', 'Indian'],
+  ['Indiana'],
+  ['Wales', 'Welsh'],
+  ['New South Wales'],
+  ['Jalisco Highlands', 'Highlands, Jalisco, Mexico'],
+  ['Trelawny', 'trelawny '],
+  ['?'],
+];
+
+test.each(MEANINGS.map((spellings) => [spellings]))('%j are one region', (spellings) => {
+  expect(new Set(spellings.map(regionKey)).size).toBe(1);
+});
+
+test('different regions have different keys, and only no region has none', () => {
+  for (const regions of [MEANINGS.map(([first]) => first), COMMON_REGIONS]) {
+    expect(new Set(['', ...regions.map(regionKey)]).size).toBe(regions.length + 1);
+  }
+  expect([null, '', '  '].map(regionKey)).toEqual(['', '', '']);
+});

@@ -1,0 +1,175 @@
+import { plainLetters } from './text.js';
+
+// The one matcher behind every search. A query matches if each of its words does, in any order:
+// - A word matches inside a word ("fiddich"). A number or a word of up to three Latin letters must
+//   begin one, so that "rum" is not in "crumble" and "16" is not in "2016".
+// - A word also matches several in a row, from the start of the first ("glengrant", "wl").
+// - No word matches across a line break, so callers put "\n" between the fields of a record.
+
+const NOT_ASCII = /[^\n -~]/;
+const PUNCTUATION = /[\t\r!-+\-/:-@[-`{-~¡-¿\u2000-\u206f\u3001-\u3004\u3008-\u3020・]|[.,](?!\d)/g;
+const AGE_UNIT =
+  /(\d) *(?:y *o|yrs?|y(?:e(?:a(?:rs?)?)?)?|ans|anos|anni|jahre|年)(?: +o(?:ld?)?)?(?![a-z])/g;
+const FILLERS = new Set(['the', 'and']);
+const SHORT_WORD = /^[a-z]{1,3}$/;
+const KATAKANA_TO_HIRAGANA = -0x60;
+
+/** After this many letters of whole words, the last word of a run may be unfinished: "glengr". */
+const SURE_START = 4;
+
+/**
+ * The step that changes a text's length. It treats each character on its own.
+ * @param {string} text
+ */
+function spell(text) {
+  const lower = NOT_ASCII.test(text)
+    ? plainLetters(text).replace(/[ァ-ヶ]/g, (kana) =>
+        String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA),
+      )
+    : text.toLowerCase();
+  return lower.replace(/['`&]/g, (mark) => (mark === '&' ? ' and ' : ''));
+}
+
+/**
+ * The step that keeps a text's length: punctuation becomes spaces, but for a decimal point.
+ * @param {string} spelled
+ */
+const blankPunctuation = (spelled) =>
+  spelled
+    .replace(PUNCTUATION, ' ')
+    .replace(/[.,]/g, (_, at, all) => (isDigit(all[at - 1]) ? '.' : ' '));
+
+/** @param {string | undefined} char */
+const isDigit = (char = '') => char >= '0' && char <= '9';
+
+/** @param {string | undefined} char */
+const isLetter = (char = '') => char >= 'a' && char <= 'z';
+
+/**
+ * The form of a text to keep for searching: plain words with white space between them.
+ * @param {string | null | undefined} text
+ */
+export const searchForm = (text) => (text ? blankPunctuation(spell(text)) : '');
+
+/**
+ * Every word of a search form.
+ * @param {string} form
+ * @returns {string[]}
+ */
+export const wordsOf = (form) => form.match(/\d+(?:\.\d+)*|[^\s\d]+/g) ?? [];
+
+/**
+ * A word without its plural s, for comparing: it need not be a real word.
+ * @param {string} word
+ */
+export const singular = (word) => word.replace(/^(.{2,}[^s])s$/, '$1');
+
+/**
+ * The words that a query asks for: "The Glenlivet 12yo" gives "glenlivet" and "12".
+ * @param {string} query
+ */
+export function queryWords(query) {
+  const words = wordsOf(searchForm(query).replace(AGE_UNIT, '$1 '));
+  const telling = words.filter((word) => !FILLERS.has(word));
+  return telling.length ? telling : words;
+}
+
+/**
+ * Where a word ends that is spelled, across spaces, from `start` on. 0 if it is not.
+ * @type {(form: string, word: string, start: number) => number}
+ */
+function endOfRun(form, word, start) {
+  let at = start;
+  let whole = 0;
+  for (let index = 0; index < word.length; index += 1, at += 1) {
+    for (; form[at] === ' '; at += 1) whole = index;
+    if (form[at] !== word[index]) return 0;
+  }
+  return whole >= SURE_START || !isLetter(form[at]) ? at : 0;
+}
+
+/**
+ * Reports a match, and returns true to end the search.
+ * @typedef {(start: number, end: number) => boolean} OnMatch
+ */
+
+/**
+ * @param {string} word
+ * @returns {(form: string, onMatch: OnMatch) => boolean} Whether `onMatch` ended the search.
+ */
+function finderOf(word) {
+  const isNumber = isDigit(word[0]);
+  const mayNotFollow = isNumber ? isDigit : SHORT_WORD.test(word) ? isLetter : () => false;
+  const first = word[0];
+  return (form, onMatch) => {
+    for (let at = form.indexOf(word); at >= 0; at = form.indexOf(word, at + 1)) {
+      if (!mayNotFollow(form[at - 1]) && onMatch(at, at + word.length)) return true;
+    }
+    if (isNumber) return false;
+    for (let at = form.indexOf(first); at >= 0; at = form.indexOf(first, at + 1)) {
+      const end = isLetter(form[at - 1]) ? 0 : endOfRun(form, word, at);
+      if (end && onMatch(at, end)) return true;
+    }
+    return false;
+  };
+}
+
+/**
+ * For each word of a query, the ways to find it. A short word is also found joined to the one
+ * before it, as "caol ila" is in "Caolila".
+ * @param {string} query
+ */
+const findersOf = (query) =>
+  queryWords(query).map((word, at, words) =>
+    at > 0 && SHORT_WORD.test(word)
+      ? [finderOf(word), finderOf(words[at - 1] + word)]
+      : [finderOf(word)],
+  );
+
+const stop = () => true;
+
+/**
+ * A test for a {@link searchForm} that holds every word of the query. An empty query passes all.
+ * @param {string} query
+ * @returns {(form: string) => boolean}
+ */
+export function matchesWords(query) {
+  const finders = findersOf(query);
+  return (form) => finders.every((ways) => ways.some((find) => find(form, stop)));
+}
+
+/**
+ * Where any word of the query stands in the text as it was typed: [start, end) ranges, in order
+ * and apart.
+ * @param {string} text
+ * @param {string} query
+ */
+export function findMatches(text, query) {
+  let spelled = '';
+  /** @type {[number, number][]} Where in the text each unit of `spelled` comes from. */
+  const origins = [];
+  // A letter is taken with its combining accents, so that no range parts them.
+  for (const { 0: char, index = 0 } of text.matchAll(/[^][\u0300-\u036f\udc00-\udfff]*/g)) {
+    spelled += spell(char);
+    while (origins.length < spelled.length) origins.push([index, index + char.length]);
+  }
+  const form = blankPunctuation(spelled);
+
+  /** @type {[number, number][]} */
+  const found = [];
+  for (const find of findersOf(query).flat()) {
+    find(form, (start, end) => {
+      found.push([origins[start][0], origins[end - 1][1]]);
+      return false;
+    });
+  }
+
+  /** @type {[number, number][]} */
+  const ranges = [];
+  for (const range of found.sort((a, b) => a[0] - b[0])) {
+    const last = ranges.at(-1);
+    if (last && range[0] <= last[1]) last[1] = Math.max(last[1], range[1]);
+    else ranges.push(range);
+  }
+  return ranges;
+}
