@@ -1,5 +1,9 @@
+const { readdirSync } = require('node:fs');
+const { basename } = require('node:path');
+
 const SHIPPED_AS_SOURCE = [
   '(jest-)?react-native',
+  '@exodus/bytes',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
@@ -10,12 +14,24 @@ const SHIPPED_AS_SOURCE = [
   'standard-navigation',
 ];
 
+/** Each file in test/native stands in for the package that it is named after. */
+const STAND_INS = Object.fromEntries(
+  readdirSync(`${__dirname}/test/native`).map((file) => [
+    `^${basename(file, '.js')}$`,
+    `<rootDir>/test/native/${file}`,
+  ]),
+);
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transform: {
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', { plugins: [require.resolve('./test/importAsRequire')] }],
+  },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
   moduleNameMapper: {
+    ...STAND_INS,
     // Jest would pick the .mjs build, which the preset does not transform.
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

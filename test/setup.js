@@ -1,4 +1,5 @@
 // Stand-ins for native modules. Everything else in a test is the real app.
+// jest.config.js puts each file of test/native in the place of the package that it is named after.
 import '@shopify/flash-list/jestSetup';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -8,5 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('expo-file-system', () => require('./fileSystem'));
+
+// Loaded here, since a stand-in that is first imported inside a test could not add its `beforeEach`.
+const { readdirSync } = require('node:fs');
+for (const file of readdirSync(`${__dirname}/native`)) require(`./native/${file}`);

@@ -6,7 +6,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Text } from '../../components/Text';
 import { causeOf } from '../../redux/common/text';
 import { journalToCsv } from '../../redux/export/csv';
-import { shareFiles } from '../../redux/export/shareFiles';
+import { shareFiles } from '../../redux/files/shareFiles';
 import { useAppStore } from '../../redux/hooks';
 
 /** Lets the button show that it is busy before a large journal holds up the thread. */

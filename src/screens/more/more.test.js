@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import Share from 'react-native-share';
 import { fill, launchWith, shows, tab, tap, type } from '../../../test/app';
-import { File, files } from '../../../test/fileSystem';
+import { File, files } from '../../../test/native/expo-file-system';
 import { aBottle, aTasting } from '../../../test/records';
 
 const bottles = [aBottle({ name: 'Oban', levelPct: 25 }), aBottle({ name: 'Talisker' })];
@@ -54,8 +54,6 @@ test('the low level marks bottles in the cellar, and a refused one changes nothi
 });
 
 describe('export', () => {
-  beforeEach(() => Share.open.mockReset());
-
   test('acceptance 10: one share sheet gets a header and 3 tastings, and the 2 bottles', async () => {
     await openMore();
     await tap('Export CSV');

@@ -1,0 +1,35 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { deleteIfThere } from './deleteIfThere.js';
+
+/**
+ * @typedef {object} PickedFile
+ * @property {string} name
+ * @property {number} size In bytes, known before anything is read.
+ * @property {() => Promise<Uint8Array>} bytes
+ * @property {() => void} dispose Deletes the app's copy. The user's own file is never touched.
+ * @property {string} [uri] On a phone.
+ * @property {Blob} [blob] In a browser.
+ */
+
+/**
+ * @param {{types: string[]}} options
+ * @returns {Promise<PickedFile | null>} Null if the user cancels.
+ */
+export async function pickFile({ types }) {
+  const { assets } = await getDocumentAsync({
+    type: types.filter((type) => !type.startsWith('.')),
+    copyToCacheDirectory: true,
+  });
+  if (!assets) return null;
+  const [{ name, uri }] = assets;
+  const copy = new File(uri);
+  return {
+    name,
+    uri,
+    // Some Android providers tell the picker no size.
+    size: copy.size,
+    bytes: () => copy.bytes(),
+    dispose: () => deleteIfThere(copy),
+  };
+}

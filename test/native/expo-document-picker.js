@@ -1,0 +1,34 @@
+import { extname } from 'node:path';
+import { Paths, putFile } from './expo-file-system';
+
+/** `next` is what the user picks: `{name, content, mimeType?}`, null to cancel, or an Error. */
+export const documentPicker = { next: null };
+
+const USUAL_TYPES = { '.csv': 'text/comma-separated-values', '.zip': 'application/zip' };
+
+let picks = 0;
+let open = false;
+
+beforeEach(() => {
+  documentPicker.next = null;
+  open = false;
+});
+
+export async function getDocumentAsync({ type = '*/*' } = {}) {
+  const types = [type].flat();
+  if (types.length === 0) throw new Error('The list of types is empty');
+  if (open) throw new Error('Different document picking in progress');
+  open = true;
+  const picked = await documentPicker.next;
+  open = false;
+  if (picked instanceof Error) throw picked;
+  if (!picked) return { canceled: true, assets: null };
+
+  const { name, content } = picked;
+  const mimeType = picked.mimeType ?? USUAL_TYPES[extname(name)] ?? 'application/octet-stream';
+  const offered = ['*/*', mimeType, mimeType.replace(/\/.*/, '/*')];
+  if (!types.some((one) => offered.includes(one))) throw new Error(`${name} is greyed out`);
+  const uri = putFile(`${Paths.cache.uri}DocumentPicker/${++picks}${extname(name)}`, content);
+  // Android providers need not tell the size.
+  return { canceled: false, assets: [{ name, uri, mimeType, size: null }] };
+}

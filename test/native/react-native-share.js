@@ -1,0 +1,27 @@
+import { File, Paths } from './expo-file-system';
+
+/** `shared` has each file that reached another app, as `{name, type, bytes}`. */
+export const shareSheet = { dismissed: false, shared: [] };
+
+async function open({ urls, type, failOnCancel = true }) {
+  const handed = urls.map((url) => {
+    // Android's file provider serves only the cache.
+    if (!url.startsWith(Paths.cache.uri)) throw new Error(`Failed to find a root for ${url}`);
+    const file = new File(url);
+    return { name: file.name, type, bytes: file.read() };
+  });
+  if (shareSheet.dismissed) {
+    if (failOnCancel) throw new Error('User did not share');
+    return { success: false, dismissedAction: true };
+  }
+  shareSheet.shared.push(...handed);
+  return { success: true };
+}
+
+const Share = { open: jest.fn() };
+export default Share;
+
+beforeEach(() => {
+  Object.assign(shareSheet, { dismissed: false, shared: [] });
+  Share.open.mockReset().mockImplementation(open);
+});
