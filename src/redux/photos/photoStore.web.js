@@ -1,0 +1,79 @@
+import { openDB } from 'idb';
+import { encode } from './encode.web.js';
+import { assertPhotoName } from './photo.js';
+
+/** @import { PhotoSize } from './photo.js' */
+
+const SIZES = ['full', 'thumb'];
+
+/** @type {Promise<import('idb').IDBPDatabase> | undefined} */
+let connection;
+
+/** The browser may close a connection at any time, and the next use then opens another. */
+function database() {
+  connection ??= openDB('photos', 1, {
+    upgrade: (fresh) => SIZES.forEach((size) => fresh.createObjectStore(size)),
+    terminated: () => (connection = undefined),
+    blocking() {
+      void connection?.then((open) => open.close());
+      connection = undefined;
+    },
+  }).catch((error) => {
+    connection = undefined;
+    throw error;
+  });
+  return connection;
+}
+
+export const listPhotos = async () =>
+  /** @type {string[]} */ (await (await database()).getAllKeys('full'));
+
+/** @param {string} name */
+export const hasPhoto = async (name) => (await (await database()).count('full', name)) > 0;
+
+/**
+ * @param {string} name
+ * @param {PhotoSize} size
+ * @returns {Promise<Blob | null>} Null if it is missing.
+ */
+export const photoFile = async (name, size) => (await (await database()).get(size, name)) ?? null;
+
+/** @type {typeof import('./photoStore.js').photoDataUri} */
+export async function photoDataUri(name, size) {
+  const blob = await photoFile(name, size);
+  if (!blob) return null;
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+/** @param {string[]} names */
+export async function removePhotos(names) {
+  const transaction = (await database()).transaction(SIZES, 'readwrite');
+  await Promise.all([
+    ...SIZES.flatMap((size) => names.map((name) => transaction.objectStore(size).delete(name))),
+    transaction.done,
+  ]);
+}
+
+/** A file out of a zip has no type. */
+const asJpeg = (/** @type {Blob} */ blob) => blob.slice(0, blob.size, 'image/jpeg');
+
+/**
+ * Stores finished files as they are, both or neither. The thumbnail is made if none is given.
+ * @param {string} name
+ * @param {{full: Blob, thumb?: Blob | null}} blobs
+ */
+export async function adoptPhoto(name, { full, thumb }) {
+  assertPhotoName(name);
+  const small = thumb ?? (await encode(full, 'thumb'));
+  const transaction = (await database()).transaction(SIZES, 'readwrite');
+  await Promise.all([
+    transaction.objectStore('full').put(asJpeg(full), name),
+    transaction.objectStore('thumb').put(asJpeg(small), name),
+    transaction.done,
+  ]);
+}
