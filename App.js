@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { KeyboardProvider } from './src/components/keyboard';
+import { ToastProvider } from './src/components/overlays/Toast';
+import { TapShieldProvider } from './src/components/TapShield';
 import { ThemeProvider } from './src/components/theme';
 import { Root } from './src/navigation/Root';
 
@@ -19,7 +21,11 @@ export function App({ journal: { store, retryLoad, saveNow } }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider>
-            <Root onRetryLoad={retryLoad} onRetrySave={saveNow} />
+            <TapShieldProvider>
+              <ToastProvider>
+                <Root onRetryLoad={retryLoad} onRetrySave={saveNow} />
+              </ToastProvider>
+            </TapShieldProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

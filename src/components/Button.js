@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -24,24 +24,42 @@ const KINDS = {
  * @property {Icon} [icon]
  * @property {boolean} [grow]
  * @property {boolean} [disabled]
+ * @property {boolean} [busy] Its work is under way, so it spins and takes no press.
+ * @property {boolean} [instant] Counts every tap, however quick, as a stepper must.
  */
 
 /** @param {ButtonProps} props */
-export function Button({ label, about, kind = 'primary', icon: Glyph, grow, onPress, disabled }) {
+export function Button({
+  label,
+  about,
+  kind = 'primary',
+  icon: Glyph,
+  grow,
+  onPress,
+  disabled,
+  busy,
+  instant,
+}) {
   const colors = useColors();
   const { fill, tone } = KINDS[kind];
   return (
     <Touchable
       aria-label={about ? `${label}: ${about}` : label}
-      onPress={() => onPress()}
+      aria-busy={busy}
+      onPress={() => !busy && onPress()}
       disabled={disabled}
+      instant={instant}
       style={[
         styles.button,
         fill ? { backgroundColor: colors[fill] } : styles.quiet,
         grow && styles.grow,
       ]}
     >
-      {Glyph && <Glyph size={20} color={colors[tone]} style={styles.glyph} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        Glyph && <Glyph size={20} color={colors[tone]} style={styles.glyph} />
+      )}
       <Text variant="strong" tone={tone} center>
         {label}
       </Text>
@@ -49,14 +67,15 @@ export function Button({ label, about, kind = 'primary', icon: Glyph, grow, onPr
   );
 }
 
-/** @param {Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> & {icon: Icon, filled?: boolean}} props */
-export function IconButton({ label, icon: Glyph, filled, onPress, disabled }) {
+/** @param {Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'instant'> & {icon: Icon, filled?: boolean}} props */
+export function IconButton({ label, icon: Glyph, filled, onPress, disabled, instant }) {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      instant={instant}
       style={[styles.icon, filled && [styles.filled, { backgroundColor: colors.accentSoft }]]}
     >
       <Glyph size={22} color={colors.accent} />

@@ -1,48 +1,79 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Stack } from './layout';
+import { Heading, Stack } from './layout';
+import { ToastClearance } from './overlays/Toast';
 import { useGutter } from './Screen';
+import { TopOnTabPress } from './scrolling';
 import { space, useIsWide } from './theme';
+import { SectionTitle, useListRows } from './useListRows';
 
 /** @import { ReactElement, ReactNode } from 'react' */
+/** @import { FlashListRef } from '@shopify/flash-list' */
 
-/** FlashList lays out every item that it is given, so a long list is handed over as it scrolls. */
-const PAGE = 100;
 const HALF_GAP = space.xs;
 /** Holding the first row in place would hide a record that is added above it. */
 const NO_ANCHORING = { disabled: true };
 const keyOf = (/** @type {{id: string}} */ { id }) => id;
+const typeOf = (/** @type {object} */ row) => (row instanceof SectionTitle ? 'title' : 'item');
+
+/** @type {(layout: {span?: number}, row: object, index: number, columns: number) => void} */
+function spanTitles(layout, row, _, columns) {
+  layout.span = row instanceof SectionTitle ? columns : 1;
+}
+
+/**
+ * @template {{id: string}} T
+ * @typedef {object} ListProps
+ * @property {T[]} items
+ * @property {(item: T) => ReactElement} render Keep it stable, or every row renders again.
+ * @property {ReactNode} [pinned] Stays above the rows while they scroll.
+ * @property {ReactNode} [header]
+ * @property {ReactNode} [footer]
+ * @property {ReactNode} [action] Floats over the bottom corner.
+ * @property {(item: T) => string | null} [sectionOf] A heading stands wherever this changes. Keep
+ *   it stable too.
+ * @property {number} [columns]
+ * @property {unknown} [resetKey] A new value starts the list from its top.
+ * @property {string | null} [revealId] Scrolled to once, as soon as it is among the items.
+ */
 
 /**
  * A screen-high list of cards, in two columns on a tablet.
  * @template {{id: string}} T
- * @param {object} props
- * @param {T[]} props.items
- * @param {(item: T) => ReactElement} props.render Keep it stable, or every row renders again.
- * @param {ReactNode} [props.header]
- * @param {ReactNode} [props.footer]
- * @param {ReactNode} [props.action] Floats over the bottom corner.
+ * @param {ListProps<T>} props
  */
-export function List({ items, render, header, footer, action }) {
-  const columns = useIsWide() ? 2 : 1;
+export function List({ render, pinned, header, footer, action, columns, ...content }) {
+  const wide = useIsWide();
   const gutter = useGutter();
-  const [shown, setShown] = useState(PAGE);
+  const list = useRef(/** @type {FlashListRef<T | SectionTitle> | null} */ (null));
+  const rows = useListRows(list, content);
   const [actionHeight, setActionHeight] = useState(0);
   const renderItem = useCallback(
-    (/** @type {{item: T}} */ { item }) => <View style={styles.cell}>{render(item)}</View>,
+    (/** @type {{item: T | SectionTitle}} */ { item }) =>
+      item instanceof SectionTitle ? (
+        <View style={styles.section}>
+          <Heading>{item.title}</Heading>
+        </View>
+      ) : (
+        <View style={styles.cell}>{render(item)}</View>
+      ),
     [render],
   );
 
   return (
     <View style={styles.list}>
+      {pinned && <Stack style={[styles.pinned, { paddingHorizontal: gutter }]}>{pinned}</Stack>}
+      <TopOnTabPress of={list} />
       <FlashList
-        data={items.length > shown ? items.slice(0, shown) : items}
-        onEndReached={() => items.length > shown && setShown(shown * 2)}
+        ref={list}
+        {...rows}
+        getItemType={typeOf}
+        overrideItemLayout={spanTitles}
         onEndReachedThreshold={4}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        numColumns={columns}
+        numColumns={columns ?? (wide ? 2 : 1)}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
@@ -50,7 +81,7 @@ export function List({ items, render, header, footer, action }) {
           paddingHorizontal: gutter - HALF_GAP,
           paddingBottom: space.xl + (action ? actionHeight : 0),
         }}
-        ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
+        ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
         ListFooterComponent={footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
       />
       {action && (
@@ -59,6 +90,7 @@ export function List({ items, render, header, footer, action }) {
           style={[styles.action, { paddingHorizontal: gutter }]}
         >
           {action}
+          <ToastClearance height={actionHeight + space.md} />
         </View>
       )}
     </View>
@@ -68,6 +100,8 @@ export function List({ items, render, header, footer, action }) {
 const styles = StyleSheet.create({
   list: { flex: 1 },
   cell: { flexGrow: 1, padding: HALF_GAP },
+  pinned: { paddingVertical: space.xs },
+  section: { padding: HALF_GAP, paddingTop: space.md },
   header: { padding: HALF_GAP, paddingBottom: space.sm },
   footer: { padding: HALF_GAP, paddingTop: space.md },
   action: {

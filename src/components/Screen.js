@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -6,10 +6,13 @@ import { Contours } from './Contours';
 import { ArrowLeftIcon, XIcon } from './icons';
 import { FieldScrollView, OnKeyboard } from './keyboard';
 import { Row } from './layout';
+import { ToastClearance } from './overlays/Toast';
+import { Scroller, TopOnTabPress } from './scrolling';
 import { Text } from './Text';
 import { space, useColors, useIsWide } from './theme';
 
 /** @import { ReactNode } from 'react' */
+/** @import { ScrollView } from 'react-native' */
 
 /** Room under a focused field for its error or its suggestions. */
 const FIELD_CLEARANCE = 72;
@@ -34,6 +37,7 @@ export function Screen({ title, onBack, modal, actions, footer, scroll = true, p
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const homeBar = modal ? insets.bottom : 0;
 
   return (
@@ -55,6 +59,7 @@ export function Screen({ title, onBack, modal, actions, footer, scroll = true, p
       {scroll ? (
         <FieldScrollView
           key={page}
+          ref={scroller}
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -62,13 +67,15 @@ export function Screen({ title, onBack, modal, actions, footer, scroll = true, p
             { paddingHorizontal: gutter, paddingBottom: space.xl + (footer ? 0 : homeBar) },
           ]}
         >
-          {children}
+          <Scroller value={scroller}>{children}</Scroller>
+          {!onBack && <TopOnTabPress of={scroller} />}
         </FieldScrollView>
       ) : (
         children
       )}
       {footer && (
         <OnKeyboard>
+          <ToastClearance height={footerHeight - homeBar} coversTabs={modal} />
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[

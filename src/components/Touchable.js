@@ -1,25 +1,28 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { SPACE_KEY_PROPS } from './spaceKey';
+import { useRaiseShield } from './TapShield';
 import { TOUCH } from './theme';
 
 /** @import { PressableProps, StyleProp, ViewStyle } from 'react-native' */
 
 /**
- * The base of all that can be tapped: large enough for a thumb, and dimmed while pressed.
- * @param {Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>}} props
+ * The base of all that can be tapped: large enough for a thumb, and dimmed while pressed. A double
+ * tap acts once, unless the control is `instant`.
+ * @param {Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>, instant?: boolean}} props
  */
-export function Touchable({ style, disabled, ...rest }) {
+export function Touchable({ style, disabled, instant, onPress, ...rest }) {
+  const raiseShield = useRaiseShield();
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => {
+        if (!instant) raiseShield(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
-        {
-          minHeight: TOUCH,
-          minWidth: TOUCH,
-          userSelect: 'none',
-          opacity: disabled ? 0.35 : pressed ? 0.6 : 1,
-        },
+        styles.touchable,
+        disabled ? styles.disabled : pressed && styles.pressed,
         style,
       ]}
       {...SPACE_KEY_PROPS}
@@ -27,3 +30,9 @@ export function Touchable({ style, disabled, ...rest }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  touchable: { minHeight: TOUCH, minWidth: TOUCH, userSelect: 'none' },
+  disabled: { opacity: 0.35 },
+  pressed: { opacity: 0.6 },
+});

@@ -11,7 +11,7 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 
 /**
  * Keeps the focused field `bottomOffset` clear of the keyboard.
- * @param {ScrollViewProps & {bottomOffset: number}} props
+ * @param {ScrollViewProps & {bottomOffset: number, ref?: import('react').Ref<any>}} props
  */
 export function FieldScrollView(props) {
   return <KeyboardAwareScrollView keyboardDismissMode="interactive" {...props} />;

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { radius, space, useColors, useIsWide } from './theme';
+import { InPane, radius, space, useColors, useIsWide } from './theme';
 
 /** @import { ReactNode } from 'react' */
 /** @import { ViewProps } from 'react-native' */
@@ -33,6 +33,18 @@ export function Columns({ children, tiles }) {
         </Stack>
       ))}
     </Stack>
+  );
+}
+
+/**
+ * One side of a tablet's screen, laid out as a phone is. Without a width it takes the room left.
+ * @param {{width?: import('react-native').DimensionValue, children: ReactNode}} props
+ */
+export function Pane({ width, children }) {
+  return (
+    <View style={[styles.pane, width ? { width } : styles.grow]}>
+      <InPane value>{children}</InPane>
+    </View>
   );
 }
 
@@ -73,6 +85,7 @@ export function Heading({ children }) {
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  pane: { alignSelf: 'stretch' },
   columns: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   top: { alignItems: 'flex-start' },

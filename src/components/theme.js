@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
-const light = {
+export const light = {
   ground: '#F4EEE2',
   surface: '#FDFAF3',
   line: '#E0D5C2',
@@ -14,6 +14,10 @@ const light = {
   /** Behind a checkbox's mark, which is always white. */
   tick: '#69335F',
   spirit: '#B8701A',
+  /** With `spirit` and `accent`, the colors of a chart's series. */
+  loch: '#1F6B8C',
+  moss: '#4C7A2E',
+  rust: '#B5402F',
   good: '#3D6435',
   warn: '#7D5200',
   bad: '#A3281F',
@@ -34,6 +38,9 @@ const dark = {
   accentSoft: '#46303F',
   tick: '#A56899',
   spirit: '#E3A23C',
+  loch: '#6DBBDD',
+  moss: '#9BCB74',
+  rust: '#F08672',
   good: '#A5CD96',
   warn: '#EBC06A',
   bad: '#FFAA9E',
@@ -65,18 +72,33 @@ export const type = {
 const WIDE_FROM = 740;
 
 const Colors = createContext(light);
+const WideWindow = createContext(false);
+
+/** True inside a part of a wide window that has only a phone's room. */
+export const InPane = createContext(false);
 
 /**
- * Follows the system's light or dark setting once, rather than in every piece of text.
+ * Follows the system's light or dark setting and the window's width once, rather than in every piece of text.
  * @param {{children: import('react').ReactNode}} props
  */
 export function ThemeProvider({ children }) {
-  return <Colors value={useColorScheme() === 'dark' ? dark : light}>{children}</Colors>;
+  const colors = useColorScheme() === 'dark' ? dark : light;
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  return (
+    <Colors value={colors}>
+      <WideWindow value={wide}>{children}</WideWindow>
+    </Colors>
+  );
 }
 
 export const useColors = () => useContext(Colors);
 
 export const useIsDark = () => useColors() === dark;
 
+export const useIsWideWindow = () => useContext(WideWindow);
+
 /** Whether there is room for two columns. */
-export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
+export function useIsWide() {
+  const inPane = useContext(InPane);
+  return useIsWideWindow() && !inPane;
+}

@@ -14,6 +14,7 @@ export function CheckRow({ label, checked, onToggle }) {
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
+      instant
       onPress={onToggle}
       style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}
     >

@@ -20,6 +20,7 @@ const GAP_PCT = 3.2;
  * @param {number} [props.perRow] Shares a wrapping row evenly, unless its text needs more.
  * @param {ReactNode} [props.before] Lines the content up at the start, as in a list.
  * @param {ReactNode} [props.after]
+ * @param {boolean} [props.instant] False if a tap opens or moves something, so a double tap acts once.
  */
 export function Chip({
   label,
@@ -29,6 +30,7 @@ export function Chip({
   perRow,
   before,
   after,
+  instant = true,
   onPress,
 }) {
   const colors = useColors();
@@ -38,6 +40,7 @@ export function Chip({
       aria-label={name ?? label}
       aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
+      instant={instant}
       onPress={() => onPress()}
       style={[
         styles.chip,
@@ -67,11 +70,13 @@ export function Chip({
  * @param {(value: T) => void} props.onChange
  * @param {(value: T) => string} [props.titleOf]
  * @param {string} [props.hint]
+ * @param {string} [props.error]
+ * @param {object} [props.wanted]
  */
-export function Choice({ label, options, value, onChange, titleOf = String, hint }) {
+export function Choice({ label, options, value, onChange, titleOf = String, hint, error, wanted }) {
   const perRow = typeof options[0] === 'number' ? options.length : Math.min(3, options.length);
   return (
-    <FieldFrame label={hint ? `${label}: ${hint}` : label}>
+    <FieldFrame label={hint ? `${label}: ${hint}` : label} error={error} wanted={wanted}>
       <Row wrap role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Chip

@@ -1,7 +1,10 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../Button';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 import { SearchIcon, XIcon } from '../icons';
+import { Text } from '../Text';
+import { LINE_LIMIT, NOTE_LIMIT, useLengthGuard } from './useLengthGuard';
 import { MAX_TEXT_SCALE, radius, space, TOUCH, type, useColors } from '../theme';
 
 /** @import { Ref } from 'react' */
@@ -25,17 +28,33 @@ function Input({ style, ...rest }) {
   );
 }
 
-/** @param {FieldFrameProps & TextInputProps & {large?: boolean, ref?: Ref<TextInput>}} props */
-export function Field({ label, hint, error, large, ...rest }) {
+/**
+ * @param {FieldFrameProps & TextInputProps & {large?: boolean, limit?: number, ref?: Ref<TextInput>}} props
+ *   `limit` is the most characters that the form accepts.
+ */
+export function Field({ label, hint, error: formError, wanted, large, limit, ref, ...rest }) {
+  const { refusal, guarded } = useLengthGuard(
+    rest,
+    limit ?? (rest.multiline ? NOTE_LIMIT : LINE_LIMIT),
+  );
+  const error = refusal ?? formError;
   const box = useFieldBox(error);
+  const input = useRef(/** @type {TextInput | null} */ (null));
+  useImperativeHandle(ref, () => /** @type {TextInput} */ (input.current), []);
+  useEffect(() => {
+    if (wanted) input.current?.focus();
+  }, [wanted]);
+
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} wanted={wanted}>
       <Input
+        ref={input}
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
         style={[box, rest.multiline && styles.multiline, large && styles.large]}
         {...rest}
+        {...guarded}
       />
     </FieldFrame>
   );
@@ -44,26 +63,38 @@ export function Field({ label, hint, error, large, ...rest }) {
 /** @param {{label: string, value: string, onChangeText: (text: string) => void}} props */
 export function SearchField({ label, value, onChangeText }) {
   const colors = useColors();
-  const box = useFieldBox();
+  const { refusal, guarded } = useLengthGuard({ value, onChangeText }, LINE_LIMIT);
+  const box = useFieldBox(refusal);
   return (
-    <View style={styles.searchFrame}>
-      <Input
-        aria-label={label}
-        placeholder={label}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        value={value}
-        onChangeText={onChangeText}
-        style={[box, styles.search]}
-      />
-      <View style={styles.searchIcon}>
-        <SearchIcon size={20} color={colors.muted} />
-      </View>
-      {value ? (
-        <View style={styles.clear}>
-          <IconButton label="Clear search" icon={XIcon} onPress={() => onChangeText('')} />
+    <View style={styles.searchBlock}>
+      <View style={styles.searchFrame}>
+        <Input
+          aria-label={label}
+          placeholder={label}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          value={value}
+          {...guarded}
+          style={[box, styles.search]}
+        />
+        <View style={styles.searchIcon}>
+          <SearchIcon size={20} color={colors.muted} />
         </View>
-      ) : null}
+        {value ? (
+          <View style={styles.clear}>
+            <IconButton
+              label="Clear search"
+              icon={XIcon}
+              onPress={() => guarded.onChangeText('')}
+            />
+          </View>
+        ) : null}
+      </View>
+      {refusal && (
+        <Text variant="label" tone="bad" role="alert" aria-live="polite">
+          {refusal}
+        </Text>
+      )}
     </View>
   );
 }
@@ -81,6 +112,7 @@ const styles = StyleSheet.create({
     fontSize: type.display.fontSize,
     textAlign: 'center',
   },
+  searchBlock: { gap: space.xs },
   searchFrame: { justifyContent: 'center' },
   search: { borderRadius: radius.round, paddingHorizontal: TOUCH },
   searchIcon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },

@@ -1,18 +1,26 @@
-import { Stack } from '../layout';
+import { StyleSheet, View } from 'react-native';
+import { useScrollIntoView } from '../scrolling';
 import { Text } from '../Text';
 import { radius, space, useColors } from '../theme';
 
 /** @import { ReactNode } from 'react' */
 
-/** @typedef {{label: string, hint?: string, error?: string}} FieldFrameProps */
+/**
+ * @typedef {object} FieldFrameProps
+ * @property {string} label
+ * @property {string} [hint]
+ * @property {string} [error]
+ * @property {object} [wanted] Each new object brings the field into view, as does mounting with one.
+ */
 
 /**
  * A field's label above it, and its error or hint below.
  * @param {FieldFrameProps & {children: ReactNode}} props
  */
-export function FieldFrame({ label, hint, error, children }) {
+export function FieldFrame({ label, hint, error, wanted, children }) {
+  const frame = useScrollIntoView(wanted);
   return (
-    <Stack gap="xs">
+    <View ref={frame} collapsable={false} style={styles.frame}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
@@ -26,7 +34,7 @@ export function FieldFrame({ label, hint, error, children }) {
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </View>
   );
 }
 
@@ -38,6 +46,8 @@ export function useFieldBox(error) {
   const { surface, outline, bad } = useColors();
   return { ...box, backgroundColor: surface, borderColor: error ? bad : outline };
 }
+
+const styles = StyleSheet.create({ frame: { gap: space.xs } });
 
 const box = {
   minHeight: 50,

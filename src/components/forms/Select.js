@@ -12,20 +12,30 @@ import { useColors } from '../theme';
  * @param {{value: T, title: string}[]} props.options
  * @param {T} props.value
  * @param {(value: T) => void} props.onChange
+ * @param {boolean} [props.neutral] Never looks like a filter that is on, as for a sort order.
+ * @param {import('../icons').Icon} [props.icon] Stands in for the chevron.
  */
-export function Select({ label, options, value, onChange }) {
+export function Select({
+  label,
+  options,
+  value,
+  onChange,
+  neutral,
+  icon: Glyph = ChevronDownIcon,
+}) {
   const colors = useColors();
   const [open, setOpen] = useState(false);
   const title = options.find((option) => option.value === value)?.title;
-  // A filter that is switched off shows only its name.
-  const active = value !== null;
+  const active = value !== null && !neutral;
   return (
     <>
       <Chip
-        label={(active && title) || label}
+        // A filter that is switched off shows only its name.
+        label={(value !== null && title) || label}
         name={`${label}: ${title}`}
         selected={active}
-        after={<ChevronDownIcon size={16} color={active ? colors.onAccent : colors.muted} />}
+        after={<Glyph size={16} color={active ? colors.onAccent : colors.muted} />}
+        instant={false}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -1,21 +1,18 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
 import { AboveKeyboard } from '../keyboard';
 import { Stack } from '../layout';
+import { useRaiseShield } from '../TapShield';
 import { Text } from '../Text';
-import { radius, space, useColors, useIsWide } from '../theme';
+import { radius, space, useColors, useIsWideWindow } from '../theme';
+import { Layer } from './Layer';
 
 /** @import { ReactNode } from 'react' */
 /** @import { ButtonProps } from '../Button' */
 
 /** @typedef {ButtonProps & {allowed?: () => boolean}} Action `allowed` can keep the dialog open. */
-
-/** @type {('portrait' | 'landscape')[]} An iOS modal is portrait only unless told otherwise. */
-export const ANY_ORIENTATION = ['portrait', 'landscape'];
-
-const DOUBLE_TAP_MS = 300;
 
 /**
  * A question, shown for as long as it is mounted. The chosen action runs once, after the dialog
@@ -30,7 +27,8 @@ const DOUBLE_TAP_MS = 300;
  */
 export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClose, children }) {
   const colors = useColors();
-  const wide = useIsWide();
+  const wide = useIsWideWindow();
+  const raiseShield = useRaiseShield();
   const insets = useSafeAreaInsets();
   const [answer, setAnswer] = useState(/** @type {{run?: () => void} | null} */ (null));
   const close = (/** @type {(() => void) | undefined} */ run) =>
@@ -45,27 +43,16 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
     if (answer) finish();
   }, [answer]);
 
-  // The second half of a double tap must not answer a question that the first half raised.
-  const [shielded, setShielded] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   if (answer) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ANY_ORIENTATION}
-      aria-label={title}
-      onRequestClose={cancel}
-    >
+    <Layer transparent title={title} onClose={cancel}>
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={cancel}
+        onPress={(event) => {
+          raiseShield(event);
+          cancel();
+        }}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <AboveKeyboard style={[styles.frame, wide && styles.centered, { paddingTop: insets.top }]}>
@@ -95,8 +82,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
           </ScrollView>
         </View>
       </AboveKeyboard>
-      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-    </Modal>
+    </Layer>
   );
 }
 

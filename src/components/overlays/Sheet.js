@@ -1,6 +1,6 @@
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ANY_ORIENTATION } from './Dialog';
+import { Layer } from './Layer';
 import { AboveKeyboard } from '../keyboard';
 import { Screen } from '../Screen';
 import { useColors } from '../theme';
@@ -13,13 +13,7 @@ export function Sheet({ title, onClose, children }) {
   const { ground } = useColors();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ANY_ORIENTATION}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer title={title} onClose={onClose}>
       <AboveKeyboard
         style={[
           styles.sheet,
@@ -30,7 +24,7 @@ export function Sheet({ title, onClose, children }) {
           {children}
         </Screen>
       </AboveKeyboard>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -3,7 +3,6 @@ import { useCallback, useState } from 'react';
 import { ValidationError } from 'yup';
 
 /** @import { FormikValues } from 'formik' */
-/** @import { TextInput } from 'react-native' */
 
 /**
  * In place of Formik's `validationSchema`, which turns empty text into undefined before the rules
@@ -22,7 +21,7 @@ async function errorsIn(form, schema) {
 }
 
 /**
- * Formik, with the wiring that both forms need.
+ * Formik, with the wiring that every form needs.
  * @template {FormikValues} Values
  * @param {Values} initialValues
  * @param {import('yup').AnyObjectSchema} schema Its fields in the order of the screen.
@@ -33,18 +32,21 @@ export function useForm(initialValues, schema) {
     validate: (form) => errorsIn(form, schema),
     onSubmit: () => {},
   });
-  const [inputs] = useState(() => /** @type {Map<string, TextInput | null>} */ (new Map()));
+  // Kept until the next edit, so that a field on another step hears of it when it mounts.
+  const [problem, setProblem] = useState(/** @type {{name: string} | null} */ (null));
   const [refused, setRefused] = useState(false);
   const { values, errors, touched, setValues } = formik;
 
   /** @typedef {keyof Values & string} Name */
 
   const change = useCallback(
-    (/** @type {Partial<Values> | ((current: Values) => Partial<Values>)} */ changes) =>
+    (/** @type {Partial<Values> | ((current: Values) => Partial<Values>)} */ changes) => {
+      setProblem(null);
       void setValues((current) => ({
         ...current,
         ...(typeof changes === 'function' ? changes(current) : changes),
-      })),
+      }));
+    },
     [setValues],
   );
 
@@ -57,18 +59,40 @@ export function useForm(initialValues, schema) {
       ? /** @type {string | undefined} */ (errors[name])
       : undefined;
 
+  /**
+   * For any kind of field: its error, and the call into view when it is the first in the way.
+   * @param {Name} name
+   */
+  const problemProps = (name) => ({
+    error: errorOf(name),
+    wanted: problem?.name === name ? problem : undefined,
+  });
+
+  /** @type {(name: Name, text: string) => void} */
+  function enter(name, text) {
+    setProblem(null);
+    void formik.setFieldValue(name, text);
+  }
+
   return {
     values,
     change,
     errorOf,
+    problemProps,
 
     /** @param {Name} name */
     textProps: (name) => ({
-      ref: (/** @type {TextInput | null} */ input) => void inputs.set(name, input),
+      ...problemProps(name),
       value: /** @type {string} */ (values[name]),
-      error: errorOf(name),
-      onChangeText: (/** @type {string} */ text) => void formik.setFieldValue(name, text),
+      onChangeText: (/** @type {string} */ text) => enter(name, text),
       onBlur: () => void formik.setFieldTouched(name, true, false),
+    }),
+
+    /** @param {Name} name */
+    dateProps: (name) => ({
+      ...problemProps(name),
+      value: /** @type {string} */ (values[name]),
+      onChange: (/** @type {string} */ day) => enter(name, day),
     }),
 
     /** Shows every error, and goes to the first. Resolves to its field, if there is one. */
@@ -77,7 +101,7 @@ export function useForm(initialValues, schema) {
       const name = Object.keys(schema.fields).find((key) => found[key]);
       if (name) {
         setRefused(true);
-        inputs.get(name)?.focus();
+        setProblem({ name });
       }
       return name;
     },
