@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { after, test } from 'node:test';
 import { chromium } from 'playwright-core';
 import { serveDist } from '../scripts/server.mjs';
 import { startingWith } from '../test/names.js';
@@ -65,15 +67,50 @@ export async function startBrowser() {
   return { open, stop, version: browser.version() };
 }
 
+/**
+ * Starts one browser for a test file. Its `inBrowser` runs a test in a fresh profile, and fails it
+ * on any console error or foreign request.
+ */
+export async function browserTests() {
+  const browser = await startBrowser();
+  after(browser.stop);
+  const inBrowser = (name, options, steps) =>
+    test(name, async () => {
+      const session = await browser.open(options);
+      try {
+        await steps({ ...session, ...userOf(session.page) });
+        assert.deepEqual(session.problems, []);
+      } finally {
+        await session.context.close();
+      }
+    });
+  return { browser, inBrowser };
+}
+
+const tapsOn = new WeakMap();
+
 /** What a user does, by the names that a screen reader gives. */
 export function userOf(page) {
+  const taps = () => tapsOn.get(page) ?? 0;
+  const counted =
+    (step) =>
+    (...given) => {
+      tapsOn.set(page, taps() + 1);
+      return step(...given);
+    };
   const find = (role, name) => page.getByRole(role, { name: startingWith(name) });
   return {
     find,
+    /** How many taps the steps took on this page. A typed field counts as one. */
+    async countTaps(steps) {
+      const before = taps();
+      await steps();
+      return taps() - before;
+    },
     // The last match is the one in a dialog, if one is open.
-    tap: (name, role = 'button') => find(role, name).last().click(),
-    tab: (name) => find('tab', name).click(),
-    type: (name, text) => find('textbox', name).fill(text),
+    tap: counted((name, role = 'button') => find(role, name).last().click()),
+    tab: counted((name) => find('tab', name).click()),
+    type: counted((name, text) => find('textbox', name).fill(text)),
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     pours: () => page.getByTestId('pour-name').filter({ visible: true }).allTextContents(),
   };

@@ -1,6 +1,6 @@
 // Drives the whole app, through the real navigator and store, as a user would.
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { BackHandler, Modal } from 'react-native';
 import { App } from '../App';
 import { openJournal } from '../src/redux/store';
 import { memoryDatabase } from './database';
@@ -69,11 +69,32 @@ export async function pickDate(name, date) {
   await settle();
 }
 
+/** Those who listen for Android's Back button, which asks the latest first. */
+let backListeners = [];
+
+/** Presses Android's Back button. Resolves to false if it would leave the app. */
+export async function pressBack() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  let handled = true;
+  act(() => {
+    if (modal) modal.props.onRequestClose();
+    else handled = backListeners.some((listener) => listener());
+  });
+  await settle();
+  return handled;
+}
+
 export const shows = (text) => screen.queryAllByText(text, { exact: false }).length > 0;
 
 export const pours = () => screen.queryAllByTestId('pour-name').map((text) => text.props.children);
 
 export const TODAY = '2026-03-14';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 14, 20, 30) }));
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2026, 2, 14, 20, 30) });
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    backListeners = [listener, ...backListeners];
+    return { remove: () => (backListeners = backListeners.filter((other) => other !== listener)) };
+  });
+});
 afterEach(() => jest.restoreAllMocks());
