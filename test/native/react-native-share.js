@@ -3,11 +3,11 @@ import { File, Paths } from './expo-file-system';
 /** `shared` has each file that reached another app, as `{name, type, bytes}`. */
 export const shareSheet = { dismissed: false, shared: [] };
 
-async function open({ urls, type, failOnCancel = true }) {
-  const handed = urls.map((url) => {
+async function open({ url, urls = [url], type, failOnCancel = true }) {
+  const handed = urls.map((uri) => {
     // Android's file provider serves only the cache.
-    if (!url.startsWith(Paths.cache.uri)) throw new Error(`Failed to find a root for ${url}`);
-    const file = new File(url);
+    if (!uri.startsWith(Paths.cache.uri)) throw new Error(`Failed to find a root for ${uri}`);
+    const file = new File(uri);
     return { name: file.name, type, bytes: file.read() };
   });
   if (shareSheet.dismissed) {

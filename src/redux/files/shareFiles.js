@@ -32,6 +32,8 @@ export async function shareFiles(files) {
     else file.write(text);
     urls.push(file.uri);
   }
-  const { success } = await Share.open({ urls, type, failOnCancel: false });
+  // On Android a list of one is still sent as several, which fewer apps accept.
+  const what = urls.length === 1 ? { url: urls[0] } : { urls };
+  const { success } = await Share.open({ ...what, type, failOnCancel: false });
   return success;
 }
