@@ -7,6 +7,16 @@ const zone = (target, ...from) => ({
   from: from.map((folder) => `src/${folder}`),
 });
 
+const NOT_IN_HERMES = 'Hermes, which runs the app on phones, does not have this.';
+
+const lacking = (object, ...properties) =>
+  properties.map((property) => ({ object, property, message: NOT_IN_HERMES }));
+
+/** A method of arrays called straight on an iterator, as in `map.values().filter(…)`. */
+const ITERATOR_HELPER =
+  'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
+  ' > CallExpression.object:matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name=matchAll])';
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'dist', 'build', '.expo']),
   expo,
@@ -28,6 +38,30 @@ module.exports = defineConfig([
   {
     files: ['App.js', 'src/**'],
     rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'] },
+  },
+  {
+    // Node and browsers have these, so no test would notice.
+    files: ['App.js', 'index.js', 'src/**'],
+    ignores: ['**/*.test.js', '**/*.web.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: NOT_IN_HERMES },
+        ...lacking('Object', 'groupBy'),
+        ...lacking('Map', 'groupBy'),
+        ...lacking('Array', 'fromAsync'),
+        ...lacking('Iterator', 'from'),
+        ...lacking(
+          'Intl',
+          'Segmenter',
+          'ListFormat',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'DisplayNames',
+        ),
+      ],
+      'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER, message: NOT_IN_HERMES }],
+    },
   },
   {
     files: ['src/components/**'],

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
+import { ESLint } from 'eslint';
 
 const OUT = 'build/native';
 const HERMESC = {
@@ -23,6 +24,10 @@ const nativeLibraries = Object.keys(dependencies).filter(
   (name) => name !== 'react-native' && packageOf(name).codegenConfig,
 );
 
+const expoModules = Object.keys(dependencies).filter((name) =>
+  existsSync(`node_modules/${name}/expo-module.config.json`),
+);
+
 /** The libraries that autolinking adds to a platform's build. */
 function linked(platform) {
   const autolink = (...args) => JSON.parse(node('expo/bin/autolinking', ...args, '--json'));
@@ -32,6 +37,10 @@ function linked(platform) {
   const { modules } = autolink('resolve', '--platform', platform === 'ios' ? 'apple' : platform);
   return [...libraries, ...modules.map(({ packageName }) => packageName)];
 }
+
+const browserOnly = readdirSync('src', { recursive: true })
+  .filter((path) => path.endsWith('.web.js'))
+  .map((path) => `src/${path.replaceAll('\\', '/')}`);
 
 rmSync(OUT, { recursive: true, force: true });
 
@@ -49,9 +58,15 @@ for (const platform of ['android', 'ios']) {
       'index.js',
       '--bundle-output',
       bundle,
+      '--sourcemap-output',
+      `${bundle}.map`,
     );
-    assert.ok(read(bundle).includes('Your cellar is empty'));
-    assert.ok(!read(bundle).includes('new BroadcastChannel'), 'a browser-only file is bundled');
+    const ownFiles = JSON.parse(read(`${bundle}.map`))
+      .sources.map((path) => path.replaceAll('\\', '/'))
+      .filter((path) => !path.includes('node_modules'));
+    const bundled = (path) => ownFiles.some((own) => own.endsWith(path));
+    assert.ok(bundled('src/navigation/Root.js'));
+    assert.deepEqual(browserOnly.filter(bundled), []);
     run(
       `node_modules/hermes-compiler/hermesc/${HERMESC}`,
       '-O',
@@ -84,7 +99,7 @@ for (const platform of ['android', 'ios']) {
   test(`${platform}: autolinking finds every native library`, () => {
     const found = linked(platform);
     assert.deepEqual(
-      [...nativeLibraries, 'expo-file-system'].filter((name) => !found.includes(name)),
+      [...nativeLibraries, ...expoModules].filter((name) => !found.includes(name)),
       [],
     );
   });
@@ -96,22 +111,107 @@ const permissionsIn = (manifest, { removed = false } = {}) =>
     .map(([, name]) => name);
 const appManifest = (variant) => `android/app/src/${variant}/AndroidManifest.xml`;
 
-test('android: the release asks for no permission, and debug can reach Metro', () => {
-  const asked = linked('android')
+const libraryManifests = () =>
+  linked('android')
     .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
-    .filter(existsSync)
-    .concat(appManifest('main'), appManifest('release'))
-    .flatMap((manifest) => permissionsIn(manifest));
-  assert.deepEqual(
-    new Set(asked),
-    new Set(permissionsIn(appManifest('release'), { removed: true })),
-  );
+    .filter(existsSync);
+
+test('android: the release asks only for the camera, and debug can reach Metro', () => {
+  const removed = permissionsIn(appManifest('release'), { removed: true });
+  const asked = [...libraryManifests(), appManifest('main'), appManifest('release')]
+    .flatMap((manifest) => permissionsIn(manifest))
+    .filter((permission) => !removed.includes(permission));
+  assert.deepEqual(new Set(asked), new Set(['android.permission.CAMERA']));
   assert.ok(permissionsIn(appManifest('debug')).includes('android.permission.INTERNET'));
 });
 
-test('both apps keep the journal out of backups, and carry the package’s version', () => {
+test('android: the camera is optional, and no library’s service is left', () => {
+  const main = read(appManifest('main'));
+  for (const feature of ['camera', 'camera.autofocus']) {
+    assert.ok(main.includes(`"android.hardware.${feature}" android:required="false"`), feature);
+  }
+  const services = libraryManifests()
+    .flatMap((manifest) => [...read(manifest).matchAll(/<service\s[^>]*?android:name="([^"]+)"/g)])
+    .map(([, name]) => name);
+  assert.deepEqual(
+    services.filter((name) => !main.includes(`"${name}" tools:node="remove"`)),
+    [],
+  );
+});
+
+test('android: the share sheet can read the whole cache, where shared files are put', () => {
+  const paths = 'node_modules/react-native-share/android/src/main/res/xml/share_download_paths.xml';
+  assert.match(read(paths), /<cache-path [^>]*path="\/"/);
+});
+
+const appDelegate = read('ios/WhiskyJournal/AppDelegate.swift');
+const project = read('ios/WhiskyJournal.xcodeproj/project.pbxproj');
+const plistText = (key) =>
+  read('ios/WhiskyJournal/Info.plist').match(`<key>${key}</key>\\s*<string>(.+)</string>`)?.[1];
+const buildSetting = (name) =>
+  new Set([...project.matchAll(`${name} = (.+);`)].map(([, value]) => value));
+
+test('ios: Expo’s scene delegate starts the app', () => {
+  const sceneDelegate = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+  assert.ok(sceneDelegate.includes(`@objc(${plistText('UISceneDelegateClassName')})`));
+  assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative|UIWindow\(/);
+});
+
+test('ios: the camera and the photo library are explained', () => {
+  assert.match(plistText('NSCameraUsageDescription'), /^Take a photo/);
+  assert.match(plistText('NSPhotoLibraryUsageDescription'), /^Choose a photo/);
+});
+
+test('ios: no library needs a later system than the app', () => {
+  const [target, ...others] = buildSetting('IPHONEOS_DEPLOYMENT_TARGET');
+  assert.deepEqual(others, []);
+  assert.ok(read('ios/Podfile').includes(`|| '${target}'`));
+  const needed = linked('ios')
+    .flatMap((name) => [`node_modules/${name}`, `node_modules/${name}/ios`])
+    .filter(existsSync)
+    .flatMap((folder) => readdirSync(folder).map((file) => `${folder}/${file}`))
+    .filter((path) => path.endsWith('.podspec'))
+    .flatMap((path) => read(path).match(/(?<=:ios(?:,| =>) ['"])\d+\.\d+/g) ?? []);
+  assert.ok(needed.length > 0);
+  assert.deepEqual(
+    needed.filter((least) => Number(least) > Number(target)),
+    [],
+  );
+});
+
+test('both apps keep the journal and its photos out of backups', () => {
   assert.match(read(appManifest('main')), /allowBackup="false" android:dataExtractionRules=/);
-  assert.match(read('ios/WhiskyJournal/AppDelegate.swift'), /isExcludedFromBackup = true/);
-  assert.ok(read('android/app/build.gradle').includes(`versionName "${version}"`));
-  assert.ok(read('ios/WhiskyJournal/Info.plist').includes(`<string>${version}</string>`));
+  assert.match(appDelegate, /= \[\.applicationSupportDirectory, \.documentDirectory\]/);
+  assert.match(appDelegate, /isExcludedFromBackup = true/);
+  assert.doesNotMatch(appDelegate, /appendingPathComponent/);
+});
+
+test('both apps carry the package’s version, and the same build number', () => {
+  const gradle = read('android/app/build.gradle');
+  const [, build] = gradle.match(/versionCode (\d+)/);
+  assert.ok(gradle.includes(`versionName "${version}"`));
+  assert.equal(plistText('CFBundleShortVersionString'), version);
+  assert.equal(plistText('CFBundleVersion'), build);
+  assert.deepEqual(buildSetting('MARKETING_VERSION'), new Set([version]));
+  assert.deepEqual(buildSetting('CURRENT_PROJECT_VERSION'), new Set([build]));
+});
+
+test('ESLint refuses what Hermes lacks', async () => {
+  const eslint = new ESLint();
+  async function isRefused(code) {
+    const [{ messages }] = await eslint.lintText(code, { filePath: 'src/redux/store.js' });
+    return messages.some(({ message }) => message.includes('Hermes'));
+  }
+  for (const code of [
+    '[].toSorted()',
+    'Object.groupBy([], String)',
+    'new Map().values().map(String)',
+    '"".matchAll(/a/g).toArray()',
+    'new Intl.Segmenter()',
+    'new Intl.ListFormat()',
+  ]) {
+    assert.ok(await isRefused(code), code);
+  }
+  assert.ok(!(await isRefused('Object.values({}).map(String); [...new Map().keys()].map(String)')));
 });
