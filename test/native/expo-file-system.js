@@ -14,7 +14,7 @@ beforeEach(() => {
   disk.full = false;
   files.clear();
   folders.clear();
-  folders.add(`${APP}/cache`).add(`${APP}/documents`);
+  folders.add(`${APP}/cache`).add(`${APP}/documents`).add(`${APP}/bundle`);
 });
 
 const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
@@ -235,6 +235,9 @@ export const FileMode = {
 };
 
 export const Paths = {
+  get bundle() {
+    return new Directory(APP, 'bundle');
+  },
   get cache() {
     return new Directory(APP, 'cache');
   },

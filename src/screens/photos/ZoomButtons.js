@@ -33,6 +33,7 @@ export function ZoomButtons({ position, reach, frame, onMove }) {
     <Row gap="xs" style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
       <IconButton
         filled
+        instant
         label="Zoom out"
         icon={ZoomOutIcon}
         disabled={position.zoom === 1}
@@ -42,12 +43,14 @@ export function ZoomButtons({ position, reach, frame, onMove }) {
         <IconButton
           key={button.label}
           {...button}
+          instant
           disabled={x ? x * position.x >= reach.x : y * position.y >= reach.y}
           onPress={() => onMove({ to: { x: (x * frame.width) / 2, y: (y * frame.height) / 2 } })}
         />
       ))}
       <IconButton
         filled
+        instant
         label="Zoom in"
         icon={ZoomInIcon}
         disabled={position.zoom === MAX_ZOOM}
