@@ -23,10 +23,17 @@ export function Photo({ name, label }) {
         onPress={() => setOpen(true)}
         style={[styles.frame, { backgroundColor: surface }]}
       >
-        <StoredImage key={name} name={name} size="full" whenMissing={<MissingPhoto />} />
-        <View style={[styles.hint, { backgroundColor: accentSoft }]}>
-          <ZoomInIcon size={20} color={accent} />
-        </View>
+        <StoredImage
+          key={name}
+          name={name}
+          size="full"
+          fit="contain"
+          whenMissing={<MissingPhoto />}
+        >
+          <View style={[styles.hint, { backgroundColor: accentSoft }]}>
+            <ZoomInIcon size={20} color={accent} />
+          </View>
+        </StoredImage>
       </Touchable>
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
@@ -38,7 +45,7 @@ export function Photo({ name, label }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: 220, borderRadius: radius.card, overflow: 'hidden' },
+  frame: { minHeight: 240, borderRadius: radius.card, overflow: 'hidden' },
   hint: {
     position: 'absolute',
     right: space.md,

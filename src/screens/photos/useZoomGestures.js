@@ -11,7 +11,7 @@ const WHEEL_PER_DOUBLING = 250;
 
 /**
  * The props of a view that answers dragging, pinching, a double tap and a mouse wheel. Its
- * children must take no touches, so that every touch is measured from its own corner.
+ * children must take no touches, so that the first touch is measured from its own corner.
  * @param {Size} frame
  * @param {(move: Move) => void} onMove
  * @param {(at: Point) => void} onDoubleTap
@@ -27,7 +27,13 @@ export function useZoomGestures(frame, onMove, onDoubleTap) {
       y: pageY - middle.current.y,
     }));
 
+  const noteFingers = (/** @type {GestureResponderEvent} */ event) => {
+    fingers.current = fingersOf(event);
+  };
+
   return {
+    onResponderStart: noteFingers,
+    onResponderEnd: noteFingers,
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
 
@@ -36,7 +42,6 @@ export function useZoomGestures(frame, onMove, onDoubleTap) {
       const { pageX, pageY, locationX, locationY } = event.nativeEvent;
       const at = { x: locationX - frame.width / 2, y: locationY - frame.height / 2 };
       middle.current = { x: pageX - at.x, y: pageY - at.y };
-      fingers.current = fingersOf(event);
 
       const time = Date.now();
       const again =
@@ -49,7 +54,6 @@ export function useZoomGestures(frame, onMove, onDoubleTap) {
     /** @param {GestureResponderEvent} event */
     onResponderMove(event) {
       const now = fingersOf(event);
-      // A finger that lands or lifts moves nothing.
       if (now.length > 0 && now.length === fingers.current.length) {
         onMove(moveBetween(fingers.current, now));
       }
