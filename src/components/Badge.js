@@ -1,20 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { radius, space, useColors } from './theme';
+import { radius, space, usePaint } from './theme';
 
 /**
  * A number in a disc: a rating, a score or a place.
  * @param {{value: number, name: string, small?: boolean}} props
  */
 export function Badge({ value, name, small }) {
-  const { accentSoft } = useColors();
-  const size = small ? 32 : 50;
+  const { fill } = usePaint();
   return (
     <View
       accessible
       role="img"
       aria-label={`${name} ${value}`}
-      style={[styles.badge, { backgroundColor: accentSoft, minWidth: size, minHeight: size }]}
+      style={[styles.badge, fill.accentSoft, small && styles.small]}
     >
       <Text variant={small ? 'label' : 'heading'} tone="accent">
         {value}
@@ -25,9 +24,12 @@ export function Badge({ value, name, small }) {
 
 const styles = StyleSheet.create({
   badge: {
+    minWidth: 50,
+    minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: radius.round,
   },
+  small: { minWidth: 32, minHeight: 32 },
 });

@@ -1,10 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Text } from './Text';
-import { radius, space, useColors } from './theme';
+import { radius, space, useColors, usePaint } from './theme';
 import { Touchable } from './Touchable';
 
 /** @import { Icon } from './icons' */
 /** @import { Tone } from './theme' */
+
+export const BUTTON_HEIGHT = 50;
 
 /** @satisfies {Record<string, {fill?: Tone, tone: Tone}>} */
 const KINDS = {
@@ -41,6 +43,7 @@ export function Button({
   instant,
 }) {
   const colors = useColors();
+  const paint = usePaint();
   const { fill, tone } = KINDS[kind];
   return (
     <Touchable
@@ -49,11 +52,7 @@ export function Button({
       onPress={() => !busy && onPress()}
       disabled={disabled}
       instant={instant}
-      style={[
-        styles.button,
-        fill ? { backgroundColor: colors[fill] } : styles.quiet,
-        grow && styles.grow,
-      ]}
+      style={[styles.button, fill ? paint.fill[fill] : styles.quiet, grow && styles.grow]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
@@ -89,11 +88,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    minHeight: 50,
+    minHeight: BUTTON_HEIGHT,
     maxWidth: '100%',
     paddingHorizontal: 20,
     paddingVertical: space.sm,
-    borderRadius: 25,
+    borderRadius: BUTTON_HEIGHT / 2,
   },
   quiet: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1 },

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ChevronRightIcon } from './icons';
-import { Stack } from './layout';
-import { radius, space, useColors } from './theme';
+import { radius, space, useColors, usePaint } from './theme';
 import { Touchable } from './Touchable';
 
 /** @import { ReactNode } from 'react' */
@@ -13,18 +12,17 @@ import { Touchable } from './Touchable';
  */
 export function LinkCard({ onPress, before, after, selected, children }) {
   const colors = useColors();
+  const { fill } = usePaint();
   return (
     <Touchable
       aria-current={selected || undefined}
       accessibilityState={{ selected }}
       onPress={() => onPress()}
-      style={[styles.card, { backgroundColor: selected ? colors.accentSoft : colors.surface }]}
+      style={[styles.card, selected ? fill.accentSoft : fill.surface]}
     >
       {selected && <View style={[styles.edge, { borderColor: colors.accent }]} />}
       {before}
-      <Stack grow style={styles.text}>
-        {children}
-      </Stack>
+      <View style={styles.text}>{children}</View>
       {after ?? <ChevronRightIcon size={20} color={colors.muted} />}
     </Touchable>
   );
@@ -47,5 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     pointerEvents: 'none',
   },
-  text: { gap: 2 },
+  text: { flex: 1, minWidth: 0, gap: 2 },
 });

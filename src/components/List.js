@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BUTTON_HEIGHT } from './Button';
 import { Heading, Stack } from './layout';
 import { ToastClearance } from './overlays/Toast';
 import { useGutter } from './Screen';
@@ -14,6 +15,10 @@ import { SectionTitle, useListRows } from './useListRows';
 const HALF_GAP = space.xs;
 /** Holding the first row in place would hide a record that is added above it. */
 const NO_ANCHORING = { disabled: true };
+/** A screenful at once: each pass of FlashList's first draw costs a layout, and it takes two rows. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+/** In a browser it would also draw another screenful unseen, which can wait for the first scroll. */
+const DRAW_DISTANCE = Platform.select({ web: { atRest: 60, scrolled: 500 } });
 const keyOf = (/** @type {{id: string}} */ { id }) => id;
 const typeOf = (/** @type {object} */ row) => (row instanceof SectionTitle ? 'title' : 'item');
 
@@ -48,7 +53,8 @@ export function List({ render, pinned, header, footer, action, columns, ...conte
   const gutter = useGutter();
   const list = useRef(/** @type {FlashListRef<T | SectionTitle> | null} */ (null));
   const rows = useListRows(list, content);
-  const [actionHeight, setActionHeight] = useState(0);
+  const [actionHeight, setActionHeight] = useState(BUTTON_HEIGHT);
+  const [scrolled, setScrolled] = useState(false);
   const renderItem = useCallback(
     (/** @type {{item: T | SectionTitle}} */ { item }) =>
       item instanceof SectionTitle ? (
@@ -68,6 +74,9 @@ export function List({ render, pinned, header, footer, action, columns, ...conte
       <FlashList
         ref={list}
         {...rows}
+        overrideProps={FIRST_DRAW}
+        drawDistance={DRAW_DISTANCE?.[scrolled ? 'scrolled' : 'atRest']}
+        onScroll={DRAW_DISTANCE && !scrolled ? () => setScrolled(true) : undefined}
         getItemType={typeOf}
         overrideItemLayout={spanTitles}
         onEndReachedThreshold={4}

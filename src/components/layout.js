@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { InPane, radius, space, useColors, useIsWide } from './theme';
+import { InPane, radius, space, useIsWide, usePaint } from './theme';
 
 /** @import { ReactNode } from 'react' */
 /** @import { ViewProps } from 'react-native' */
@@ -10,13 +10,13 @@ import { InPane, radius, space, useColors, useIsWide } from './theme';
 
 /** @param {BoxProps} props */
 export function Stack({ gap = 'md', grow, style, ...rest }) {
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 /** @param {BoxProps & {wrap?: boolean, top?: boolean, spread?: boolean}} props */
-export function Row({ gap = 'sm', wrap, top, spread, style, ...rest }) {
+export function Row({ gap = 'sm', grow, wrap, top, spread, style, ...rest }) {
   const look = [styles.row, wrap && styles.wrap, top && styles.top, spread && styles.spread];
-  return <Stack gap={gap} style={[look, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, look, style]} {...rest} />;
 }
 
 /**
@@ -64,9 +64,9 @@ export function Pair({ children }) {
 
 /** @param {BoxProps & {title?: string}} props */
 export function Card({ title, children, style, ...rest }) {
-  const colors = useColors();
+  const { fill } = usePaint();
   return (
-    <Stack style={[styles.card, { backgroundColor: colors.surface }, style]} {...rest}>
+    <Stack style={[styles.card, fill.surface, style]} {...rest}>
       {title ? <Heading>{title}</Heading> : null}
       {children}
     </Stack>
@@ -81,6 +81,14 @@ export function Heading({ children }) {
     </Text>
   );
 }
+
+const gaps = StyleSheet.create({
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 export const light = {
   ground: '#F4EEE2',
@@ -59,7 +59,7 @@ export const MAX_TEXT_SCALE = 2;
 
 const fonts = { regular: 'Cabin-Regular', strong: 'Cabin-SemiBold' };
 
-export const type = {
+export const type = StyleSheet.create({
   display: { fontFamily: fonts.strong, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: fonts.strong, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: fonts.strong, fontSize: 19, lineHeight: 25 },
@@ -67,7 +67,7 @@ export const type = {
   body: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24 },
   label: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 20 },
   small: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
-};
+});
 
 const WIDE_FROM = 740;
 
@@ -92,6 +92,28 @@ export function ThemeProvider({ children }) {
 }
 
 export const useColors = () => useContext(Colors);
+
+/**
+ * A palette as ready styles, by tone. A browser turns each into a class once, whereas it works out
+ * an inline color again for every element.
+ * @param {typeof light} colors
+ */
+function paintOf(colors) {
+  const as = (/** @type {string} */ property) =>
+    /** @type {Record<Tone, {}>} */ (
+      StyleSheet.create(
+        Object.fromEntries(
+          Object.entries(colors).map(([tone, color]) => [tone, { [property]: color }]),
+        ),
+      )
+    );
+  return { text: as('color'), fill: as('backgroundColor') };
+}
+
+const PAINTS = { light: paintOf(light), dark: paintOf(dark) };
+
+/** For the parts of which a screen holds dozens. */
+export const usePaint = () => PAINTS[useIsDark() ? 'dark' : 'light'];
 
 export const useIsDark = () => useColors() === dark;
 

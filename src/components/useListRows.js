@@ -43,7 +43,8 @@ function withTitles(items, sectionOf) {
 export function useListRows(list, { items, sectionOf, resetKey, revealId }) {
   const [page, setPage] = useState({ resetKey, size: FIRST_PAGE });
   const [revealed, setRevealed] = useState(/** @type {string | null | undefined} */ (null));
-  const [loaded, setLoaded] = useState(false);
+  // Only a list that opens on an item has to wait for its first layout.
+  const [loaded, setLoaded] = useState(!revealId);
   if (revealed && revealed !== revealId) setRevealed(null);
 
   const wanted = revealId && !revealed ? items.findIndex(({ id }) => id === revealId) : -1;
