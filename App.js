@@ -8,8 +8,9 @@ import { TapShieldProvider } from './src/components/TapShield';
 import { ThemeProvider } from './src/components/theme';
 import { Root } from './src/navigation/Root';
 
-/** @param {{journal: ReturnType<typeof import('./src/redux/store').openJournal>}} props */
-export function App({ journal: { store, retryLoad, saveNow } }) {
+/** @param {{journal: import('./src/redux/store').OpenJournal}} props */
+export function App({ journal }) {
+  const { store, saveNow } = journal;
   // The background may be the last chance to save, and the foreground a new one.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', saveNow);
@@ -23,7 +24,7 @@ export function App({ journal: { store, retryLoad, saveNow } }) {
           <ThemeProvider>
             <TapShieldProvider>
               <ToastProvider>
-                <Root onRetryLoad={retryLoad} onRetrySave={saveNow} />
+                <Root journal={journal} />
               </ToastProvider>
             </TapShieldProvider>
           </ThemeProvider>

@@ -1,11 +1,9 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { otherWindows } from './src/redux/storage/otherWindows';
-import { openJournal } from './src/redux/store';
+import { launchJournal } from './src/redux/launch';
 
 // Outside React, so that one store outlives an Android activity that is made again.
-const journal = openJournal(createAsyncStorage('journal'), { otherWindows });
+const journal = launchJournal();
 
 registerRootComponent(function WhiskyJournal() {
   return <App journal={journal} />;

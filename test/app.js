@@ -2,16 +2,18 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { BackHandler, Modal } from 'react-native';
 import { App } from '../App';
+import { phoneDatabase } from '../src/redux/storage/phoneDatabase';
 import { openJournal } from '../src/redux/store';
-import { memoryDatabase } from './database';
+import { freezeRecords, memoryDatabase } from './database';
 import { startingWith } from './names';
 import { entriesOf } from './records';
 
 /** Lets promises, effects and saves run. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function launch(database = memoryDatabase(), migrations) {
-  const journal = openJournal(database, { migrations });
+export async function launch(database = memoryDatabase()) {
+  const journal = openJournal(phoneDatabase(database));
+  freezeRecords(journal.store);
   const view = render(<App journal={journal} />);
   await settle();
   return {

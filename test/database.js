@@ -1,4 +1,25 @@
-/** A stand-in for AsyncStorage: a map whose batches are all or nothing, and which can be made to fail. */
+import { phoneDatabase } from '../src/redux/storage/phoneDatabase.js';
+import { openJournal } from '../src/redux/store.js';
+
+/** SQLite's, up to Android 11. */
+const MOST_VARIABLES = 999;
+const ROW_BYTES = 2 * 2 ** 20;
+
+function checkVariables(keys) {
+  if (keys.length > MOST_VARIABLES) throw new Error('too many SQL variables');
+}
+
+function checkRow(text) {
+  if (text?.length > ROW_BYTES / 3 && Buffer.byteLength(text) > ROW_BYTES) {
+    throw new Error('Row too big to fit into CursorWindow');
+  }
+  return text;
+}
+
+/**
+ * A stand-in for AsyncStorage with a phone's limits: a map whose batches are all or nothing, and
+ * which can be made to fail.
+ */
 export function memoryDatabase(entries = {}) {
   const database = {
     data: new Map(Object.entries(entries)),
@@ -12,15 +33,20 @@ export function memoryDatabase(entries = {}) {
     },
     async getMany(keys) {
       await database.before('getMany', keys);
-      return Object.fromEntries(keys.map((key) => [key, database.data.get(key) ?? null]));
+      checkVariables(keys);
+      return Object.fromEntries(keys.map((key) => [key, checkRow(database.data.get(key)) ?? null]));
     },
     async setMany(batch) {
       await database.before('setMany', batch);
+      // The library reads a batch back before it commits.
+      checkVariables(Object.keys(batch));
+      Object.values(batch).forEach(checkRow);
       database.batches.push(batch);
       for (const [key, value] of Object.entries(batch)) database.data.set(key, value);
     },
     async removeMany(keys) {
       await database.before('removeMany', keys);
+      checkVariables(keys);
       for (const key of keys) database.data.delete(key);
     },
 
@@ -46,3 +72,28 @@ export const settled = (store) =>
       resolve(store.getState());
     });
   });
+
+function freeze(value) {
+  if (typeof value !== 'object' || value === null || Object.isFrozen(value)) return;
+  Object.values(Object.freeze(value)).forEach(freeze);
+}
+
+/** Saving compares references, so a record that is changed in place would never be stored. */
+export const freezeRecords = (store) => store.subscribe(() => freeze(store.getState().journal));
+
+/** Opens a journal without its screens, and waits for the launch to store what it has to. */
+export async function openOn(database, options) {
+  const app = openJournal(phoneDatabase(database), options);
+  freezeRecords(app.store);
+  await settled(app.store);
+  await app.saveNow();
+  return {
+    ...app,
+    state: app.store.getState,
+    journal: () => app.store.getState().journal,
+    async save(action) {
+      app.store.dispatch(action);
+      await app.saveNow();
+    },
+  };
+}

@@ -7,38 +7,33 @@ import { useColors, useIsDark } from '../components/theme';
 import { useAppSelector } from '../redux/hooks';
 import { selectSettings } from '../redux/settings/slice';
 import { selectStorage } from '../redux/storage/status';
-import { BottleFormScreen } from '../screens/cellar/BottleFormScreen';
 import { AgeGateScreen } from '../screens/launch/AgeGateScreen';
 import { LoadingScreen } from '../screens/launch/LoadingScreen';
 import { StorageNotices } from '../screens/launch/StorageNotices';
-import { ChooseBottleScreen } from '../screens/tastings/ChooseBottleScreen';
-import { TastingFormScreen } from '../screens/tastings/TastingFormScreen';
+import { FORMS } from './routes';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
+import { useBrowserHistory } from './useBrowserHistory';
 
 // Already on for phones. In a browser it takes hidden tabs out of the keyboard's reach.
 if (!screensEnabled()) enableScreens();
 
 // Forms cover the tabs, so no tap on a tab can leave one half done.
-const MainStack = stackOf({
-  Tabs,
-  BottleForm: BottleFormScreen,
-  ChooseBottle: ChooseBottleScreen,
-  TastingForm: TastingFormScreen,
-});
+const MainStack = stackOf('Tabs', { Tabs: () => Tabs, ...FORMS });
 
 const DOCUMENT_TITLE = { enabled: false };
 
 /**
  * Waits for the journal, then shows the age gate or the app.
- * @param {{onRetryLoad: () => void, onRetrySave: () => void}} props
+ * @param {{journal: import('../redux/store').OpenJournal}} props
  */
-export function Root({ onRetryLoad, onRetrySave }) {
+export function Root({ journal }) {
   const { ground } = useColors();
   const dark = useIsDark();
   const { top, left, right } = useSafeAreaInsets();
   const loaded = useAppSelector((state) => selectStorage(state).phase === 'ready');
   const adult = useAppSelector((state) => selectSettings(state).ageConfirmed);
+  const history = useBrowserHistory();
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } };
 
   return (
@@ -52,12 +47,12 @@ export function Root({ onRetryLoad, onRetrySave }) {
       }}
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      {loaded && <StorageNotices onRetrySave={onRetrySave} />}
+      {loaded && <StorageNotices onRetrySave={journal.saveNow} onWriteBack={journal.writeBack} />}
       <ErrorBoundary>
         {!loaded ? (
-          <LoadingScreen onRetry={onRetryLoad} />
+          <LoadingScreen onRetry={journal.retryLoad} onUseHere={journal.takeOver} />
         ) : adult ? (
-          <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+          <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} {...history}>
             <MainStack />
           </NavigationContainer>
         ) : (

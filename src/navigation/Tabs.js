@@ -2,40 +2,24 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottleWineIcon, EllipsisIcon, NotebookPenIcon, RouteIcon } from '../components/icons';
 import { useIsWide } from '../components/theme';
-import { BottleScreen } from '../screens/cellar/BottleScreen';
-import { CellarScreen } from '../screens/cellar/CellarScreen';
-import { FlightsScreen } from '../screens/flights/FlightsScreen';
-import { PlanScreen } from '../screens/flights/PlanScreen';
-import { DilutionScreen } from '../screens/more/DilutionScreen';
-import { MoreScreen } from '../screens/more/MoreScreen';
 import { UnfinishedNoteOffer } from '../screens/tastings/UnfinishedNoteOffer';
-import { TastingScreen } from '../screens/tastings/TastingScreen';
-import { TastingsScreen } from '../screens/tastings/TastingsScreen';
+import { PAGES } from './routes';
 import { stackOf } from './stack';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-// In each stack that links to them, so that Back returns to where the user came from.
-const DETAILS = { Bottle: BottleScreen, Tasting: TastingScreen };
+/**
+ * @param {keyof import('./routes').Routes} title Also the name of its first screen.
+ * @param {import('../components/icons').Icon} Icon
+ */
+const tabOf = (title, Icon) => ({ title, Icon, stack: stackOf(title, PAGES) });
 
 const TABS = [
-  { title: 'Cellar', Icon: BottleWineIcon, stack: stackOf({ Cellar: CellarScreen, ...DETAILS }) },
-  {
-    title: 'Tastings',
-    Icon: NotebookPenIcon,
-    stack: stackOf({ Tastings: TastingsScreen, ...DETAILS }),
-  },
-  {
-    title: 'Flights',
-    Icon: RouteIcon,
-    stack: stackOf({ Flights: FlightsScreen, Plan: PlanScreen, ...DETAILS }),
-  },
-  {
-    title: 'More',
-    Icon: EllipsisIcon,
-    stack: stackOf({ More: MoreScreen, Dilution: DilutionScreen }),
-  },
+  tabOf('Cellar', BottleWineIcon),
+  tabOf('Tastings', NotebookPenIcon),
+  tabOf('Flights', RouteIcon),
+  tabOf('More', EllipsisIcon),
 ];
 
 /** @param {import('./routes').ScreenProps<'Tabs'>} props */

@@ -1,31 +1,68 @@
+import { routes as backup } from '../screens/backup/routes';
+import { routes as blind } from '../screens/blind/routes';
+import { routes as cellar } from '../screens/cellar/routes';
+import { routes as dashboard } from '../screens/dashboard/routes';
+import { routes as flights } from '../screens/flights/routes';
+import { routes as importing } from '../screens/import/routes';
+import { routes as more } from '../screens/more/routes';
+import { routes as pairings } from '../screens/pairings/routes';
+import { routes as reference } from '../screens/reference/routes';
+import { routes as tastings } from '../screens/tastings/routes';
+import { routes as vocabulary } from '../screens/vocabulary/routes';
+import { routes as wishes } from '../screens/wishes/routes';
+
 /** @import { NavigatorScreenParams } from '@react-navigation/native' */
-/** @import { NativeStackScreenProps } from '@react-navigation/native-stack' */
-/** @import { ThemeId } from '../redux/planner/themes' */
-/** @import { NoteLinks } from '../redux/tastings/form' */
+/** @import { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack' */
+
+// Each feature lists its own screens. They are given as functions, so that a screen's code is not
+// run before it is first opened.
+const FEATURES = [
+  backup,
+  blind,
+  cellar,
+  dashboard,
+  flights,
+  importing,
+  more,
+  pairings,
+  reference,
+  tastings,
+  vocabulary,
+  wishes,
+];
+
+/** In every tab's stack, so that Back always returns to where the user came from. */
+export const PAGES = Object.assign({}, ...FEATURES.map(({ pages }) => pages));
+
+/** Above the tabs. */
+export const FORMS = Object.assign({}, ...FEATURES.map(({ forms }) => forms));
 
 /**
- * Every screen and its parameters. One list serves all stacks, since a screen that its own stack
- * lacks is looked up in the stacks around it.
- * @typedef {object} Routes
- * @property {NavigatorScreenParams<TabRoutes> | undefined} Tabs
- * @property {undefined} Cellar
- * @property {{id: string}} Bottle
- * @property {{id: string} | undefined} BottleForm
- * @property {undefined} Tastings
- * @property {{id: string}} Tasting
- * @property {undefined} ChooseBottle
- * @property {NoteLinks} TastingForm
- * @property {undefined} Flights
- * @property {{id: string, theme?: ThemeId}} Plan With a theme, a proposal that is not saved yet.
- * @property {undefined} More
- * @property {undefined} Dilution
+ * Every screen's parameters.
+ * @typedef {{Tabs: NavigatorScreenParams<TabRoutes> | undefined}
+ *   & import('../screens/backup/routes').Params
+ *   & import('../screens/blind/routes').Params
+ *   & import('../screens/cellar/routes').Params
+ *   & import('../screens/dashboard/routes').Params
+ *   & import('../screens/flights/routes').Params
+ *   & import('../screens/import/routes').Params
+ *   & import('../screens/more/routes').Params
+ *   & import('../screens/pairings/routes').Params
+ *   & import('../screens/reference/routes').Params
+ *   & import('../screens/tastings/routes').Params
+ *   & import('../screens/vocabulary/routes').Params
+ *   & import('../screens/wishes/routes').Params
+ * } Routes
  */
 
-/** @typedef {Record<'CellarTab' | 'TastingsTab' | 'FlightsTab' | 'MoreTab', {screen: string, pop?: boolean} | undefined>} TabRoutes */
+/**
+ * @typedef {Record<`${'Cellar' | 'Tastings' | 'Flights' | 'Dashboard' | 'More'}Tab`,
+ *   {screen: string, params?: object, pop?: boolean, initial?: boolean} | undefined>} TabRoutes
+ */
+
+/** @typedef {NativeStackNavigationProp<Routes>} Navigation */
 
 /**
  * @template {keyof Routes} Name
  * @typedef {NativeStackScreenProps<Routes, Name>} ScreenProps
  */
-
-export {};

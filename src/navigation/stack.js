@@ -7,13 +7,15 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 const Stack = createNativeStackNavigator();
 
 /**
- * A stack of the given screens, starting at the first. A screen that throws gets a way back.
- * @param {Partial<Record<keyof Routes, ComponentType<any>>>} screens
+ * A stack of the given screens. A screen that throws gets a way back.
+ * @param {keyof Routes} first
+ * @param {Record<string, () => ComponentType<any>>} screens
  */
-export const stackOf = (screens) =>
+export const stackOf = (first, screens) =>
   function ScreenStack() {
     return (
       <Stack.Navigator
+        initialRouteName={first}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, navigation }) => (
           <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
@@ -21,8 +23,8 @@ export const stackOf = (screens) =>
           </ErrorBoundary>
         )}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     );

@@ -1,27 +1,75 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { journalReducer, otherWindowMerged } from './journal.js';
+import { journalReducer } from './journal.js';
+import { isSettings } from './settings/slice.js';
+import { differencesBetween } from './storage/changes.js';
 import { createEngine } from './storage/engine.js';
 import { MIGRATIONS } from './storage/format.js';
-import { mergerOf } from './storage/merge.js';
 import { storageReducer } from './storage/status.js';
 
+/** @import { ThunkAction, UnknownAction } from '@reduxjs/toolkit' */
+/** @import { Journal } from './journal.js' */
 /** @import { Database, Migration } from './storage/format.js' */
-/** @import { OtherWindows } from './storage/otherWindows.js' */
 
-const rootReducer = combineReducers({ journal: journalReducer, storage: storageReducer });
+const slicesReducer = combineReducers({ journal: journalReducer, storage: storageReducer });
 
-/** @typedef {ReturnType<typeof rootReducer>} State */
+/** @typedef {ReturnType<typeof slicesReducer>} State */
+/** @typedef {{saveNow: () => Promise<void>}} Saver */
+/**
+ * @template Result
+ * @typedef {ThunkAction<Result, State, Saver, UnknownAction>} Thunk
+ */
+/** @typedef {ReturnType<typeof openJournal> & {takeOver?: () => void}} OpenJournal */
+
+/**
+ * The noun of the first changed thing that the next launch would call damaged.
+ * @param {Journal} before
+ * @param {Journal} after
+ */
+function firstInvalid(before, after) {
+  if (after.settings !== before.settings && !isSettings(after.settings)) return 'setting';
+  return differencesBetween(before, after).find(({ kind, written }) => !written.every(kind.isValid))
+    ?.kind.noun;
+}
+
+/** @type {import('@reduxjs/toolkit').Reducer<State>} */
+function rootReducer(state, action) {
+  const next = slicesReducer(state, action);
+  const noun = state && next.journal !== state.journal && firstInvalid(state.journal, next.journal);
+  return noun ? { ...state, storage: { ...state.storage, refused: { noun } } } : next;
+}
+
+/**
+ * Makes a change and saves it at once. Resolves to whether it is on disk; if not, a notice says why.
+ * @param {UnknownAction} action
+ * @returns {Thunk<Promise<boolean>>}
+ */
+export const saved =
+  (action) =>
+  async (dispatch, getState, { saveNow }) => {
+    const { refused } = getState().storage;
+    dispatch(action);
+    if (getState().storage.refused !== refused) return false;
+    await saveNow();
+    return getState().storage.saveError === null;
+  };
 
 /**
  * Makes the store and starts to load it.
  * @param {Database} database
- * @param {{migrations?: Migration[], otherWindows?: OtherWindows}} [options]
+ * @param {{migrations?: Migration[], waitToStart?: boolean}} [options]
  */
-export function openJournal(database, { migrations = MIGRATIONS, otherWindows } = {}) {
-  /** @type {(action: import('@reduxjs/toolkit').UnknownAction) => void} */
+export function openJournal(database, { migrations = MIGRATIONS, waitToStart = false } = {}) {
+  /** @type {(action: UnknownAction) => void} */
   const report = (action) => void store.dispatch(action);
-  const engine = createEngine(database, migrations, report, otherWindows?.tell);
+  const engine = createEngine(database, migrations, report);
+
+  /** @type {Saver['saveNow']} Saves at once, or tries again. The outcome is in `state.storage`. */
+  const saveNow = () => {
+    persistor.flush();
+    return engine.save();
+  };
+
   const config = {
     key: 'journal',
     storage: engine,
@@ -34,31 +82,23 @@ export function openJournal(database, { migrations = MIGRATIONS, otherWindows } 
   };
   const store = configureStore({
     reducer: persistReducer(config, rootReducer),
-    // Both checks walk the whole journal on every action.
-    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { saveNow } },
+        // Both checks walk the whole journal on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
     devTools: false,
   });
-  let onLoaded = () => {};
-  const loaded = new Promise((resolve) => (onLoaded = () => resolve(undefined)));
-  const persistor = persistStore(store, null, onLoaded);
-
-  // Without this, a window would write its stale copy of a record over the other's edit.
-  otherWindows?.listen(async (batch) => {
-    await loaded;
-    const merge = mergerOf(batch);
-    engine.absorb(merge);
-    report(otherWindowMerged(merge(store.getState().journal)));
-    // The store may hold a newer journal than the one that redux-persist has staged.
-    persistor.flush();
-  });
+  // The library's types lack this option.
+  const persistor = persistStore(store, /** @type {{}} */ ({ manualPersist: waitToStart }));
 
   return {
     store,
+    start: persistor.persist,
     retryLoad: engine.retryLoad,
-    /** Saves at once, or tries a failed save again. The outcome is in `state.storage`. */
-    async saveNow() {
-      persistor.flush();
-      await engine.save();
-    },
+    writeBack: engine.writeBack,
+    saveNow,
   };
 }

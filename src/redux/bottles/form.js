@@ -2,59 +2,16 @@ import { object } from 'yup';
 import { today } from '../common/dates.js';
 import { fromMl } from '../common/volume.js';
 import { dayProblem, field, lineField, noteField, numberField } from '../input/fields.js';
-import { ABV, LEVEL_LIMITS, readNumber, readVolume } from '../input/numbers.js';
-import { withLevel, withStatus } from './bottle.js';
+import { readNumber } from '../input/numbers.js';
+import { ABV, readAge, readBottleVolume, readLevel } from './fields.js';
+import { shownLevel, withLevel, withStatus } from './level.js';
 
 /** @import { VolumeUnit } from '../common/volume.js' */
 /** @import { Reading } from '../input/numbers.js' */
-/** @import { Bottle, Stock, Status } from './bottle.js' */
+/** @import { Bottle, Status } from './kind.js' */
+/** @import { Stock } from './level.js' */
 
 /** @typedef {ReturnType<typeof bottleToForm>} BottleForm */
-
-/**
- * What a new bottle's form starts from. Its name and ABV are yet to be typed.
- * @param {string} id
- * @returns {Bottle}
- */
-export const blankBottle = (id) => ({
-  id,
-  name: '',
-  distillery: null,
-  spiritType: 'whisky',
-  region: null,
-  caskType: null,
-  ageYears: null,
-  abv: 0,
-  volumeMl: 700,
-  levelPct: 100,
-  status: 'sealed',
-  peatLevel: 0,
-  openedAt: null,
-  favorite: false,
-  notes: '',
-  createdAt: '',
-  updatedAt: '',
-});
-
-/** @param {string} text */
-export const readLevel = (text) =>
-  readNumber(text, {
-    name: 'Level',
-    example: '70',
-    ...LEVEL_LIMITS,
-    missing: 'Enter the level, from 0 to 100.',
-  });
-
-/** @param {string} text */
-const readAge = (text) =>
-  readNumber(text.replace(/^\s*nas\s*$/i, ''), {
-    name: 'Age',
-    example: '12',
-    unit: /^(y|yo|y\.o\.|yrs?|years?( old)?)$/i,
-    min: 0,
-    max: 60,
-    decimals: 0,
-  });
 
 /**
  * @param {string} text
@@ -62,27 +19,16 @@ const readAge = (text) =>
  * @param {VolumeUnit} unit
  * @returns {Reading}
  */
-function readBottleVolume(text, original, unit) {
+const readSize = (text, original, unit) =>
   // The field shows a rounded figure, which must not replace the exact one.
-  if (text === String(fromMl(original.volumeMl, unit))) return { value: original.volumeMl };
-  const reading = readVolume(text, unit, {
-    name: 'Volume',
-    example: String(fromMl(700, unit)),
-    minMl: 5,
-    maxMl: 30000,
-    missing: 'Enter the size of the bottle.',
-  });
-  if (!reading.value) return reading;
-  const value = Math.round(reading.value);
-  return unit === 'ml' && value !== reading.value
-    ? { error: 'Volume must be a whole number of ml.' }
-    : { value };
-}
+  text === String(fromMl(original.volumeMl, unit))
+    ? { value: original.volumeMl }
+    : readBottleVolume(text, unit);
 
 /** @param {Stock} stock */
 const stockToForm = ({ status, levelPct, openedAt }) => ({
   status,
-  levelPct: String(levelPct),
+  levelPct: String(shownLevel(levelPct)),
   openedAt,
 });
 
@@ -154,7 +100,7 @@ export const bottleSchema = (original, unit) =>
     distillery: lineField('Distillery'),
     region: lineField('Region'),
     caskType: lineField('Cask'),
-    volume: numberField((text) => readBottleVolume(text, original, unit)),
+    volume: numberField((text) => readSize(text, original, unit)),
     levelPct: numberField(readLevel),
     openedAt: field((day, form) =>
       // Null is a day never given, which becomes today. One that was cleared must be given again.
@@ -169,12 +115,9 @@ export const bottleSchema = (original, unit) =>
  * @param {BottleForm} form One that passed {@link bottleSchema}.
  * @param {Bottle} original
  * @param {VolumeUnit} unit
- * @returns {Bottle}
  */
 export function formToBottle(form, original, unit) {
-  const now = new Date().toISOString();
   return {
-    ...original,
     name: form.name.trim(),
     distillery: form.distillery.trim() || null,
     spiritType: form.spiritType,
@@ -182,12 +125,10 @@ export function formToBottle(form, original, unit) {
     caskType: form.caskType.trim() || null,
     ageYears: readAge(form.ageYears).value ?? null,
     abv: Number(readNumber(form.abv, ABV).value),
-    volumeMl: Number(readBottleVolume(form.volume, original, unit).value),
+    volumeMl: Number(readSize(form.volume, original, unit).value),
     ...stockOf({ ...form, openedAt: form.openedAt || null }),
     peatLevel: form.peatLevel,
     favorite: form.favorite,
     notes: form.notes.trim(),
-    createdAt: original.createdAt || now,
-    updatedAt: now,
   };
 }

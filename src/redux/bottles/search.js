@@ -3,7 +3,7 @@ import { compareText, fold } from '../common/text.js';
 import { matchesWords, searchForm } from '../common/words.js';
 import { regionKey, regionNames } from './regions.js';
 
-/** @import { Bottle, Status } from './bottle.js' */
+/** @import { Bottle, Status } from './kind.js' */
 
 /**
  * @typedef {object} CellarFilter
@@ -26,10 +26,8 @@ const SPIRIT_WORDS = { whisky: 'whisky\nwhiskey', other: '' };
 
 const labelSearchForm = perText(searchForm);
 
-/** @typedef {{bottler?: string | null, vintage?: number | null, location?: string | null}} Extras */
-
 /** Everything by which a bottle can be found, for `matchesWords`. */
-export const bottleSearchForm = perRecord((/** @type {Bottle & Extras} */ bottle) =>
+export const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
   [
     searchForm(bottle.name),
     labelSearchForm(bottle.distillery),
@@ -37,9 +35,9 @@ export const bottleSearchForm = perRecord((/** @type {Bottle & Extras} */ bottle
     labelSearchForm(bottle.caskType),
     bottle.ageYears,
     SPIRIT_WORDS[bottle.spiritType] ?? bottle.spiritType,
-    labelSearchForm(bottle.bottler ?? null),
-    bottle.vintage,
-    labelSearchForm(bottle.location ?? null),
+    labelSearchForm(bottle.bottler),
+    labelSearchForm(bottle.vintage),
+    labelSearchForm(bottle.location),
     searchForm(bottle.notes),
   ].join('\n'),
 );

@@ -12,7 +12,7 @@ const bottles = [
   aBottle({ name: '山崎 12', distillery: 'Høst', region: ' SPEYSIDE', notes: 'A gift from Mei' }),
   aBottle({ name: 'Oban (14)', region: 'Highland' }),
   aBottle({ name: 'Lagavulin', ageYears: 16, bottler: 'Gordon & MacPhail', location: 'Attic' }),
-  aBottle({ name: 'Hampden', spiritType: 'rum', vintage: 2016 }),
+  aBottle({ name: 'Hampden', spiritType: 'rum', vintage: '2016' }),
   aBottle({ name: 'Redbreast', region: 'Ireland' }),
 ];
 

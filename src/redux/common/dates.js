@@ -17,11 +17,27 @@ export const toDate = (day) => parseISO(`${day}T12:00`);
 /** @param {Day} day */
 export const formatDay = (day) => format(toDate(day), 'd MMM yyyy');
 
-const DAY = /^\d{4}-\d\d-\d\d$/;
+/** The moment, as records are stamped with it. */
+export const now = () => new Date().toISOString();
 
-/** Days that every year has, which spares nearly all records the calendar check at launch. */
-const COMMON_DAY =
-  /^\d{4}-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30))$/;
+/** The `updatedAt` of a record that was last changed before such stamps were kept. */
+export const NEVER_STAMPED = '1970-01-01T00:00:00.000Z';
+
+/**
+ * The stamp for an edit made `at`. It is later than the record's last one even if the clock has
+ * gone back, so that a restore never prefers the older copy.
+ * @param {string} last
+ * @param {string} at
+ */
+export const stampAfter = (last, at) =>
+  Date.parse(last) >= Date.parse(at) ? new Date(Date.parse(last) + 1).toISOString() : at;
+
+/** Every day but 29 February. Hermes' `Date` takes a month of 13, so it can't be asked. */
+const YEARLY_DAY =
+  /^\d{4}-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31)$/;
+
+/** @param {number} year */
+const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
 /**
  * @param {unknown} value
@@ -29,5 +45,7 @@ const COMMON_DAY =
  */
 export const isDay = (value) =>
   typeof value === 'string' &&
-  (COMMON_DAY.test(value) ||
-    (DAY.test(value) && new Date(value).getUTCDate() === Number(value.slice(8))));
+  (YEARLY_DAY.test(value) || (/^\d{4}-02-29$/.test(value) && isLeapYear(parseInt(value, 10))));
+
+/** @param {unknown} value */
+export const isDayOrNull = (value) => value === null || isDay(value);

@@ -1,18 +1,19 @@
 import { execFileSync } from 'node:child_process';
+import { isDay, stampAfter } from './dates.js';
 
 // A process has one time zone, so each case runs in its own.
 const SCRIPT = `
   import { mock } from 'node:test';
-  import { bottlesReducer, levelSet } from './src/redux/bottles/kind.js';
+  import { bottles, levelSet } from './src/redux/bottles/kind.js';
   import { formatDay, toDate, toDay, today } from './src/redux/common/dates.js';
   import { dayProblem } from './src/redux/input/fields.js';
 
   const [now, stored] = process.argv.slice(1);
   mock.timers.enable({ apis: ['Date'], now: new Date(now) });
-  const sealed = { id: 'b', status: 'sealed', levelPct: 100, openedAt: null };
+  const sealed = bottles.create({ id: 'b' });
   console.log(JSON.stringify({
     today: today(),
-    openedAt: bottlesReducer([sealed], levelSet('b', 70))[0].openedAt,
+    openedAt: bottles.reducer([sealed], levelSet('b', 70))[0].openedAt,
     shown: formatDay(stored),
     roundTrip: toDay(toDate(stored)),
     editable: !dayProblem(stored, stored),
@@ -55,4 +56,23 @@ test.each([
     roundTrip: stored,
     editable: true,
   });
+});
+
+test('isDay knows the calendar without asking Date', () => {
+  const pad = (number) => String(number).padStart(2, '0');
+  const texts = [1900, 2000, 2023, 2024].flatMap((year) =>
+    Array.from(
+      { length: 14 * 33 },
+      (_, at) => `${year}-${pad(at % 14)}-${pad(Math.floor(at / 14))}`,
+    ),
+  );
+  const real = texts.filter((text) => new Date(text).toJSON()?.startsWith(text));
+  expect(real).toHaveLength(365 + 366 + 365 + 366);
+  expect(texts.filter(isDay)).toEqual(real);
+});
+
+test('a stamp never goes back, even if the clock does', () => {
+  const [early, late] = ['2025-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z'];
+  expect(stampAfter(early, late)).toBe(late);
+  expect(stampAfter(late, early)).toBe('2026-01-01T00:00:00.001Z');
 });

@@ -55,3 +55,37 @@ export const changeRecords = (records, matches, change) =>
   records.some(matches)
     ? records.map((record) => (matches(record) ? change(record) : record))
     : records;
+
+/**
+ * The fields of `after` that differ from those of `before`.
+ * @template {object} T
+ * @param {T} before
+ * @param {Partial<T>} after
+ */
+export const changedFields = (before, after) =>
+  /** @type {Partial<T>} */ (
+    Object.fromEntries(
+      Object.entries(after).filter(
+        ([name, value]) =>
+          JSON.stringify(value) !== JSON.stringify(before[/** @type {keyof T} */ (name)]),
+      ),
+    )
+  );
+
+/**
+ * Adds, replaces and removes any number of records. Returns the same array if there are none.
+ * @template {{id: string}} T
+ * @param {T[]} records
+ * @param {T[] | undefined} put
+ * @param {string[] | undefined} remove
+ * @param {(a: T, b: T) => number} compare
+ */
+export function patchRecords(records, put = [], remove = [], compare) {
+  if (put.length + remove.length === 0) return records;
+  const incoming = new Map(put.map((record) => [record.id, record]));
+  const removed = new Set(remove);
+  return records
+    .filter(({ id }) => !incoming.has(id) && !removed.has(id))
+    .concat([...incoming.values()])
+    .sort(compare);
+}

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
-import { WHEEL_AXES } from '../tastings/tasting.js';
+import { WHEEL_AXES } from '../tastings/kind.js';
 
-/** @import { Bottle } from '../bottles/bottle.js' */
-/** @import { Tasting } from '../tastings/tasting.js' */
+/** @import { Bottle } from '../bottles/kind.js' */
+/** @import { Tasting } from '../tastings/kind.js' */
 
 /** @typedef {{name: string, text: string}} ExportFile */
 

@@ -3,7 +3,7 @@ import { assessLineup } from '../planner/readiness.js';
 import { checklistOf } from './flight.js';
 import { cellarGap } from '../planner/gaps.js';
 
-/** @import { Bottle } from '../bottles/bottle.js' */
+/** @import { OwnedBottle } from '../bottles/kind.js' */
 /** @import { Plan } from './flight.js' */
 
 /** @typedef {ReturnType<typeof reportOnPlan>} PlanReport */
@@ -11,7 +11,7 @@ import { cellarGap } from '../planner/gaps.js';
 /**
  * All that the planner has to say about a plan.
  * @param {Plan} plan
- * @param {Bottle[]} bottles
+ * @param {OwnedBottle[]} bottles
  */
 export function reportOnPlan(plan, bottles) {
   const { pours, theme, size } = plan;

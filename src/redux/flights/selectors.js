@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { selectBottles, selectBottlesById } from '../bottles/selectors.js';
+import { selectCellar, selectBottlesById } from '../bottles/selectors.js';
 import { findRecord } from '../common/records.js';
 import { selectLastTasted } from '../tastings/selectors.js';
 import { planOf, poursToday } from './flight.js';
@@ -22,11 +22,11 @@ export const selectFlight = (state, id) => findRecord(selectFlights(state), id);
  * @param {number} size
  */
 export const selectProposal = (state, theme, size) =>
-  proposeLineup(selectBottles(state), theme, size, selectLastTasted(state));
+  proposeLineup(selectCellar(state), theme, size, selectLastTasted(state));
 
 /** How many pours the cellar can give each theme. */
 export const selectThemeReach = createSelector(
-  [selectBottles],
+  [selectCellar],
   (bottles) =>
     THEME_IDS.map((theme) => ({
       theme,
@@ -43,11 +43,11 @@ export const selectSavedPlans = createSelector(
   (flights, bottlesById) =>
     flights
       .map((flight) => {
-        const { pours } = planOf(flight);
+        const { pours, theme } = planOf(flight);
         if (flight.status === 'done')
           return { id: flight.id, flight, pours, status: flight.status, readiness: null };
         const current = poursToday(pours, bottlesById);
-        const { status, readiness } = assessLineup(current, flight.theme);
+        const { status, readiness } = assessLineup(current, theme);
         return { id: flight.id, flight, pours: current, status, readiness };
       })
       .sort((a, b) => Number(a.status === 'done') - Number(b.status === 'done')),

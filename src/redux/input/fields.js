@@ -1,10 +1,9 @@
 import { string } from 'yup';
 import { isDay, today } from '../common/dates.js';
+import { LINE_LIMIT, NOTE_LIMIT } from '../common/shapes.js';
 
 /** @import { Reading } from './numbers.js' */
 
-const LINE_LIMIT = 120;
-export const NOTE_LIMIT = 20000;
 const EARLIEST_DAY = '1900-01-01';
 
 /**
@@ -50,8 +49,11 @@ export const lineProblem = (text, name, missing) =>
  */
 export const lineField = (name, missing) => field((text) => lineProblem(text, name, missing));
 
+/** @type {(text: string, name: string) => string | undefined} */
+export const noteProblem = (text, name) => lengthProblem(text, name, NOTE_LIMIT);
+
 /** @param {string} name */
-export const noteField = (name) => field((text) => lengthProblem(text, name, NOTE_LIMIT));
+export const noteField = (name) => field((text) => noteProblem(text, name));
 
 /**
  * @param {string} day

@@ -1,10 +1,10 @@
-import { round, toMl } from '../common/volume.js';
-
-/** @import { Measure } from '../common/volume.js' */
+import { round } from '../common/volume.js';
 
 /**
- * What a field's text means: a value (null when the field is empty), or why it has none.
- * @typedef {{value: number | null, error?: undefined} | {value?: undefined, error: string}} Reading
+ * What a field's text means: a value (null when the field is empty), or why it has none. `offers`
+ * are texts that the user may have meant, since a number pad can't type a unit.
+ * @typedef {{value: number | null, error?: undefined, offers?: undefined}
+ *   | {value?: undefined, error: string, offers?: string[]}} Reading
  */
 
 /**
@@ -21,11 +21,7 @@ import { round, toMl } from '../common/volume.js';
  */
 
 const NUMBER_THEN_REST = /^([-+]?(?:\d+[.,]?\d*|[.,]\d+))\s*(.*)$/;
-const MAYBE_THOUSANDS = /^\s*([1-9]\d{0,2})[.,](\d{3})(?![\d.,])/;
-const LONGEST_NUMBER = 40;
-
-/** The limits of a bottle's level, and of the setting that is compared with it. */
-export const LEVEL_LIMITS = { unit: /^%$/, min: 0, max: 100, decimals: 0 };
+export const LONGEST_NUMBER = 40;
 
 /**
  * Reads a number as people type it: with a comma or a point, spaces around it and its unit.
@@ -53,48 +49,3 @@ export function readNumber(text, rule) {
   }
   return { value };
 }
-
-/** @type {Record<Measure, RegExp>} */
-const MEASURE_WORDS = { ml: /^ml\.?$/i, oz: /^(fl\.? ?)?oz\.?$/i, drops: /^drops?$/i };
-
-/**
- * Reads a volume typed in the given measure. The value is in ml.
- * @param {string} text
- * @param {Measure} measure
- * @param {{name: string, example: string, minMl: number, maxMl: number, missing?: string}} rule
- * @returns {Reading}
- */
-export function readVolume(text, measure, { minMl, maxMl, ...rule }) {
-  const grouped = MAYBE_THOUSANDS.exec(text);
-  if (grouped) {
-    const [typed, whole, rest] = grouped;
-    const asDecimal = round(Number(`${whole}.${rest}`), 2);
-    return { error: `“${typed.trim()}” is ambiguous. Type ${whole}${rest} or ${asDecimal}.` };
-  }
-  const hundredths = (/** @type {number} */ ml) => round((ml / toMl(1, measure)) * 100, 4);
-  const min = Math.ceil(hundredths(minMl)) / 100;
-  const max = Math.floor(hundredths(maxMl)) / 100;
-  const reading = readNumber(text, {
-    ...rule,
-    example: `${rule.example} ${measure}`,
-    unit: MEASURE_WORDS[measure],
-    min,
-    max,
-    range: `between ${min} and ${max} ${measure}`,
-    decimals: measure === 'drops' ? 0 : 3,
-  });
-  return reading.value ? { value: toMl(reading.value, measure) } : reading;
-}
-
-/** @type {NumberRule} */
-export const ABV = {
-  name: 'ABV',
-  example: '46.3',
-  unit: /^%? ?(abv|vol\.?)?$/i,
-  min: 1,
-  max: 80,
-  decimals: 2,
-  range: 'between 1 and 80%',
-  missing: 'Enter the ABV from the label.',
-  hint: (value) => (value > 80 && value <= 160 ? ` ${value} US proof is ${value / 2}%.` : ''),
-};

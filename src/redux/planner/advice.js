@@ -1,8 +1,8 @@
-import { PEAT_NAMES } from '../bottles/bottle.js';
+import { PEAT_NAMES } from '../bottles/kind.js';
 import { capitalize, fold, listWords, plural } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
 import { FEWEST_POURS, isGone, namesOf, strengthOf } from './pour.js';
-import { THEMES } from './themes.js';
+import { isBold } from './themes.js';
 
 /** @import { Pour } from './pour.js' */
 /** @import { ThemeId } from './themes.js' */
@@ -18,7 +18,10 @@ const REASONS = {
     if (!families.length) return caskType ?? 'No cask recorded';
     return `Shows ${listWords(families)} ${families.length > 1 ? 'casks together' : 'casks'}`;
   },
-  peatLadder: ({ peatLevel }) => `${capitalize(PEAT_NAMES[peatLevel])}: peat ${peatLevel} of 4`,
+  peatLadder: ({ peatLevel }) =>
+    peatLevel === null
+      ? 'No peat level recorded'
+      : `${capitalize(PEAT_NAMES[peatLevel])}: peat ${peatLevel} of 4`,
   proofLadder(pour, before) {
     if (!before) return 'Sets the baseline';
     const step = (strengthOf(pour) - strengthOf(before)) / 100;
@@ -32,7 +35,9 @@ const REASONS = {
       empty: 'Finished',
     })[status],
   gentleIntro: (pour) =>
-    `${THEMES.gentleIntro.admits(pour) ? 'Easy' : 'Bold'} at ${pour.abv}%, ${PEAT_NAMES[pour.peatLevel]}`,
+    pour.peatLevel === null
+      ? `${pour.abv}%, with no peat level recorded`
+      : `${isBold(pour) ? 'Bold' : 'Easy'} at ${pour.abv}%, ${PEAT_NAMES[pour.peatLevel]}`,
 };
 
 /**
@@ -79,7 +84,7 @@ export function notesFor(pours, theme) {
   const notes = [THEME_NOTES[theme](pours[0], pours[pours.length - 1], pours)];
   pours.slice(1).forEach((pour, index) => {
     const before = pours[index];
-    if (before.peatLevel - pour.peatLevel >= 2) {
+    if (pour.peatLevel !== null && Number(before.peatLevel) - pour.peatLevel >= 2) {
       notes.push(`The smoke of ${before.name} will linger. Take a break before ${pour.name}.`);
     } else if (before.abv - pour.abv >= 8) {
       notes.push(`${pour.name} may seem thin after ${before.name}. Sip water between them.`);

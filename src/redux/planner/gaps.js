@@ -1,10 +1,10 @@
-import { PEAT_NAMES } from '../bottles/bottle.js';
+import { PEAT_NAMES } from '../bottles/kind.js';
 import { valuesInUse } from '../bottles/search.js';
 import { listWords, plural } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
 import { longestLineup, poolFor } from './themes.js';
 
-/** @import { Bottle } from '../bottles/bottle.js' */
+/** @import { OwnedBottle } from '../bottles/kind.js' */
 /** @import { ThemeId } from './themes.js' */
 
 /** @type {(noun: string, have: string[], missing: number) => string} */
@@ -13,7 +13,7 @@ const needsAnother = (noun, have, missing) =>
     ? `Needs ${plural(missing, `more ${noun}`)}: the cellar has only ${listWords(have)}.`
     : `Needs ${plural(missing, noun)}: no bottle that can be poured has one recorded.`;
 
-/** @type {Record<ThemeId, (pool: Bottle[], missing: number, size: number) => string>} */
+/** @type {Record<ThemeId, (pool: OwnedBottle[], missing: number, size: number) => string>} */
 const WHAT_IS_MISSING = {
   regionContrast: (pool, missing) => needsAnother('region', valuesInUse(pool, 'region'), missing),
   caskContrast(pool, missing) {
@@ -43,7 +43,7 @@ const WHAT_IS_MISSING = {
 
 /**
  * What the cellar lacks for a flight of this size, if anything.
- * @param {Bottle[]} bottles
+ * @param {OwnedBottle[]} bottles
  * @param {ThemeId} theme
  * @param {number} size
  */

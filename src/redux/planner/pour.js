@@ -1,9 +1,9 @@
-/** @import { Bottle } from '../bottles/bottle.js' */
+/** @import { Bottle } from '../bottles/kind.js' */
 
 /**
  * What the planner needs of a bottle, and what a saved plan keeps of it.
- * @typedef {Pick<Bottle, 'id' | 'name' | 'distillery' | 'region' | 'caskType' | 'abv' | 'peatLevel'
- *   | 'levelPct' | 'status'> & {deleted?: boolean}} Pour
+ * @typedef {Pick<Bottle, 'id' | 'name' | 'distillery' | 'region' | 'caskType' | 'peatLevel'
+ *   | 'levelPct' | 'status'> & {abv: number, deleted?: boolean}} Pour
  */
 
 export const FEWEST_POURS = 2;

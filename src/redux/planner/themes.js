@@ -1,3 +1,4 @@
+import { PEAT_NAMES } from '../bottles/kind.js';
 import { regionKey } from '../bottles/regions.js';
 import { listWords } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
@@ -31,8 +32,11 @@ export const THEME_IDS = /** @type {const} */ ([
 /** Two points of ABV, in hundredths. */
 export const PROOF_STEP = 200;
 
+/** @type {Theme['order']} Unknown peat goes last, where any smoke does least harm. */
+const byPeat = (a, b) => (a.peatLevel ?? PEAT_NAMES.length) - (b.peatLevel ?? PEAT_NAMES.length);
+
 /** @type {Theme['order']} */
-const byStrength = (a, b) => a.abv - b.abv || a.peatLevel - b.peatLevel;
+const byStrength = (a, b) => a.abv - b.abv || byPeat(a, b);
 
 /** @type {(text: string) => Check} */
 const pass = (text) => ({ result: 'pass', text });
@@ -74,7 +78,18 @@ function firstStumble(pours, climbs) {
 }
 
 /** @param {Pour} pour */
-const isGentle = (pour) => pour.abv <= 46 && pour.peatLevel <= 1;
+const hasKnownPeat = (pour) => pour.peatLevel !== null;
+
+/** @param {Pour} pour */
+export const isBold = ({ abv, peatLevel }) => abv > 46 || (peatLevel !== null && peatLevel > 1);
+
+/** @type {(pours: Pour[], text: string) => Check} */
+function passIfPeatIsKnown(pours, text) {
+  const unknown = pours.filter((pour) => !hasKnownPeat(pour));
+  return unknown.length
+    ? { result: 'warn', text: `No peat level is recorded for ${listWords(namesOf(unknown))}.` }
+    : pass(text);
+}
 
 /** @type {Record<ThemeId, Theme>} */
 export const THEMES = {
@@ -98,14 +113,14 @@ export const THEMES = {
   peatLadder: {
     title: 'Peat Ladder',
     teaches: 'How smoke builds, one rung at a time.',
-    admits: () => true,
-    distinct: (pour) => pour.peatLevel,
-    order: (a, b) => a.peatLevel - b.peatLevel,
+    admits: hasKnownPeat,
+    distinct: (pour) => Number(pour.peatLevel),
+    order: byPeat,
     check(pours) {
-      const step = firstStumble(pours, (before, pour) => pour.peatLevel > before.peatLevel);
+      const step = firstStumble(pours.filter(hasKnownPeat), (a, b) => byPeat(a, b) < 0);
       return step
         ? { result: 'fail', text: `${step.name} is no peatier than ${step.before}.` }
-        : pass('Each pour is peatier than the one before.');
+        : passIfPeatIsKnown(pours, 'Each pour is peatier than the one before.');
     },
   },
   proofLadder: {
@@ -135,13 +150,13 @@ export const THEMES = {
   gentleIntro: {
     title: 'Gentle Intro',
     teaches: 'A soft first flight for a newcomer.',
-    admits: isGentle,
+    admits: (pour) => hasKnownPeat(pour) && !isBold(pour),
     order: byStrength,
     check(pours) {
-      const bold = pours.filter((pour) => !isGentle(pour));
+      const bold = pours.filter(isBold);
       return bold.length
         ? { result: 'fail', text: `Above 46% or peat 1: ${listWords(namesOf(bold))}.` }
-        : pass('Nothing is above 46% or peat 1.');
+        : passIfPeatIsKnown(pours, 'Nothing is above 46% or peat 1.');
     },
   },
 };

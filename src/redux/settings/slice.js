@@ -1,14 +1,50 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { LEVEL_LIMITS, readNumber } from '../input/numbers.js';
+import { BOTTLE_LIMITS } from '../bottles/kind.js';
+import { isFlag, isLineOrNull, isWhole, isWithin } from '../common/shapes.js';
+import { POUR_LIMITS, POUR_ML, VOLUME_UNITS } from '../common/volume.js';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { VolumeUnit } from '../common/volume.js' */
 /** @import { State } from '../store.js' */
 
-/** @typedef {{ageConfirmed: boolean, volumeUnit: VolumeUnit, lowLevelPct: number}} Settings */
+export const CELLAR_SORTS = /** @type {const} */ ([
+  'name',
+  'rating',
+  'level',
+  'abv',
+  'age',
+  'lastTasted',
+  'added',
+]);
+
+/**
+ * @typedef {object} Settings
+ * @property {boolean} ageConfirmed
+ * @property {VolumeUnit} volumeUnit
+ * @property {number} lowLevelPct
+ * @property {number} pourMl The usual pour.
+ * @property {typeof CELLAR_SORTS[number]} cellarSort
+ * @property {string | null} lastBackupAt
+ */
 
 /** @type {Settings} */
-export const DEFAULT_SETTINGS = { ageConfirmed: false, volumeUnit: 'ml', lowLevelPct: 20 };
+export const DEFAULT_SETTINGS = {
+  ageConfirmed: false,
+  volumeUnit: 'ml',
+  lowLevelPct: 20,
+  pourMl: POUR_ML,
+  cellarSort: 'name',
+  lastBackupAt: null,
+};
+
+/** @param {any} settings */
+export const isSettings = (settings) =>
+  isFlag(settings?.ageConfirmed) &&
+  VOLUME_UNITS.includes(settings.volumeUnit) &&
+  isWhole(settings.lowLevelPct, BOTTLE_LIMITS.levelPct) &&
+  isWithin(settings.pourMl, POUR_LIMITS) &&
+  CELLAR_SORTS.includes(settings.cellarSort) &&
+  isLineOrNull(settings.lastBackupAt);
 
 const slice = createSlice({
   name: 'settings',
@@ -28,12 +64,3 @@ export const selectSettings = (state) => state.journal.settings;
 
 /** @param {State} state */
 export const selectUnit = (state) => selectSettings(state).volumeUnit;
-
-/** @param {string} text */
-export const readLowLevel = (text) =>
-  readNumber(text, {
-    name: 'Low level',
-    example: '20',
-    ...LEVEL_LIMITS,
-    missing: 'Enter a level from 0 to 100.',
-  });

@@ -1,7 +1,9 @@
-import { SETTINGS_KEY, TABLES, TOMBSTONE } from './format.js';
+import { KINDS } from '../journal.js';
+import { SETTINGS_KEY } from './format.js';
 
-/** @import { Journal } from '../journal.js' */
-/** @import { Entries } from './format.js' */
+/** @import { Stored } from '../common/defineKind.js' */
+/** @import { Journal, Kind } from '../journal.js' */
+/** @import { Changes } from './format.js' */
 
 /**
  * The two lists without the runs of identical records at their ends.
@@ -24,27 +26,35 @@ function differingParts(before, after) {
 }
 
 /**
- * The writes that turn one journal into another. Records are immutable, so references tell.
+ * For each kind that differs, the records that are new or changed, and the former versions of those
+ * that were changed or deleted. Records are immutable, so references tell.
+ * @param {Journal} before
+ * @param {Journal} after
+ * @returns {{kind: Kind, written: any[], replaced: any[]}[]}
+ */
+export const differencesBetween = (before, after) =>
+  KINDS.filter(({ list }) => before[list] !== after[list]).map((kind) => {
+    const [old, current] = differingParts(
+      /** @type {Stored[]} */ (before[kind.list]),
+      after[kind.list],
+    );
+    const replaced = new Set(old);
+    const written = current.filter((record) => !replaced.delete(record));
+    return { kind, written, replaced: [...replaced] };
+  });
+
+/**
+ * The writes that turn one journal into another.
  * @param {Journal} before
  * @param {Journal} after
  */
 export function changesBetween(before, after) {
-  /** @type {Entries} */
-  const changes = {};
-  if (before.settings !== after.settings) changes[SETTINGS_KEY] = JSON.stringify(after.settings);
-  for (const { slice, prefix } of TABLES) {
-    if (before[slice] === after[slice]) continue;
-    /** @type {{id: string}[][]} */
-    const [old, current] = differingParts(
-      /** @type {{id: string}[]} */ (before[slice]),
-      after[slice],
-    );
-    const missing = new Map(old.map((record) => [record.id, record]));
-    for (const record of current) {
-      if (missing.get(record.id) !== record) changes[prefix + record.id] = JSON.stringify(record);
-      missing.delete(record.id);
-    }
-    for (const id of missing.keys()) changes[prefix + id] = TOMBSTONE;
+  /** @type {Changes} */
+  const changes = new Map();
+  if (before.settings !== after.settings) changes.set(SETTINGS_KEY, after.settings);
+  for (const { kind, written, replaced } of differencesBetween(before, after)) {
+    for (const { id } of replaced) changes.set(kind.prefix + id, null);
+    for (const record of written) changes.set(kind.prefix + record.id, record);
   }
   return changes;
 }

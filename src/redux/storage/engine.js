@@ -1,20 +1,26 @@
 import { causeOf } from '../common/text.js';
+import { StoreClearedError } from './format.js';
 import { loadJournal, NewerFormatError } from './load.js';
-import { loadFailed, loadStarted, saveFailed, saveSucceeded, unreadableCounted } from './status.js';
-import { createWriter } from './writer.js';
+import { loadFailed, loadStarted, loadSucceeded, saveFailed, saveSucceeded } from './status.js';
+import { createWriter, isQuotaError } from './writer.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 /** @import { Journal } from '../journal.js' */
-/** @import { Database, Entries, Migration } from './format.js' */
+/** @import { Database, Migration } from './format.js' */
+
+/** @param {unknown} error A browser's quota error has no message. */
+const whyNotSaved = (error) =>
+  isQuotaError(error)
+    ? 'The storage is full. Free some space, or delete something.'
+    : causeOf(error);
 
 /**
  * The storage engine behind redux-persist.
  * @param {Database} database
  * @param {Migration[]} migrations
  * @param {(action: UnknownAction) => void} report
- * @param {(batch: Entries) => void} [onStored]
  */
-export function createEngine(database, migrations, report, onStored) {
+export function createEngine(database, migrations, report) {
   /** @type {ReturnType<typeof createWriter> | undefined} Missing until a load succeeds. */
   let writer;
   /** @type {Journal} */
@@ -22,16 +28,20 @@ export function createEngine(database, migrations, report, onStored) {
   let queue = Promise.resolve();
   let wake = () => {};
 
-  /** Saves whatever is not stored yet, after any save that is under way. Never rejects. */
-  function save() {
-    queue = queue
-      .then(() => writer?.write(latest))
-      .then(
-        () => report(saveSucceeded()),
-        (error) => report(saveFailed(causeOf(error))),
+  async function writeLatest() {
+    if (!writer) return;
+    const stored = latest;
+    try {
+      report(saveSucceeded({ stored, damaged: await writer.write(stored) }));
+    } catch (error) {
+      report(
+        saveFailed({ cause: whyNotSaved(error), cleared: error instanceof StoreClearedError }),
       );
-    return queue;
+    }
   }
+
+  /** Saves whatever is not stored yet, after any save that is under way. Never rejects. */
+  const save = () => (queue = queue.then(writeLatest));
 
   return {
     /**
@@ -43,8 +53,8 @@ export function createEngine(database, migrations, report, onStored) {
         try {
           const loaded = await loadJournal(database, migrations);
           latest = loaded.journal;
-          writer = createWriter(database, loaded, migrations.length + 1, onStored);
-          report(unreadableCounted(loaded.unreadable.size));
+          writer = createWriter(database, loaded, migrations.length + 1);
+          report(loadSucceeded({ stored: latest, damaged: loaded.damaged, empty: loaded.empty }));
           return { journal: latest };
         } catch (error) {
           await new Promise((resolve) => {
@@ -68,10 +78,10 @@ export function createEngine(database, migrations, report, onStored) {
     /** Only redux-persist's `purge` calls this. */
     removeItem: () => Promise.reject(new Error('The journal is never purged.')),
 
-    /** @param {(journal: Journal) => Journal} merge A change that another window has stored. */
-    absorb(merge) {
-      latest = merge(latest);
-      writer?.absorb(merge);
+    /** Writes the whole journal into a store that was cleared under it. */
+    writeBack() {
+      queue = queue.then(() => writer?.startOver());
+      return save();
     },
 
     retryLoad: () => wake(),

@@ -1,29 +1,30 @@
-import { byName } from '../bottles/bottle.js';
-import { latestPlanFirst } from '../flights/flight.js';
-import { latestFirst } from '../unfinishedNotes/kind.js';
-import { newestFirst } from '../tastings/tasting.js';
-import { isBottle, isDraft, isFlight, isTasting } from './shapes.js';
+import { toFormat2 } from './migrations/format2.js';
 
 // The stored layout, which docs/formats.md describes.
 
-/** @typedef {Record<string, string>} Entries Stored values by key. */
-
 /**
- * The part of AsyncStorage that the journal uses.
- * @typedef {object} Database
- * @property {() => Promise<string[]>} getAllKeys
- * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
- * @property {(entries: Entries) => Promise<void>} setMany Writes all or nothing.
- * @property {(keys: string[]) => Promise<void>} removeMany
+ * What to write, by key. Null deletes, text is stored as it is, and a record as JSON.
+ * @typedef {Map<string, object | string | null>} Changes
  */
 
 /**
- * Takes every entry of one format, and returns those that differ in the next.
- * @typedef {(entries: Entries) => Entries} Migration
+ * A store of text by key. Calls never overlap.
+ * @typedef {object} Database
+ * @property {(key: string) => Promise<string | null>} read
+ * @property {(visit: (key: string, text: string) => void) => Promise<void>} readAll
+ * @property {(changes: Changes) => Promise<void>} write Whole or absent, whatever its size.
+ */
+
+/**
+ * Leads from one format to the next: for each list of the journal and for its settings, a function
+ * from one parsed record to the new one. A list that it leaves out stays as it is.
+ * @typedef {Record<string, (record: any) => object>} Migration
  */
 
 /** @type {Migration[]} The first leads from format 1 to 2, and so on. */
-export const MIGRATIONS = [];
+export const MIGRATIONS = [toFormat2];
+
+export const FORMAT = MIGRATIONS.length + 1;
 
 export const FORMAT_KEY = 'format';
 export const SETTINGS_KEY = 'settings';
@@ -31,25 +32,23 @@ export const SETTINGS_KEY = 'settings';
 /** Where an unreadable value is put if its key has to be written again. */
 export const SET_ASIDE_PREFIX = 'damaged:';
 
-/** Stands for a deleted record, since a batch can only write. */
+/** A deleted record that is still to be swept, since a phone's batch can only write. */
 export const TOMBSTONE = '"deleted"';
 
+/** The store was emptied while the app was open, as "Clear site data" does in a browser. */
+export class StoreClearedError extends Error {}
+
+/** @param {object | string} value */
+export const textOf = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
+
 /**
- * @type {{slice: 'tastings' | 'bottles' | 'flights' | 'unfinishedNotes', prefix: string,
- *   isValid: (record: any) => boolean, order: (a: any, b: any) => number}[]}
+ * Undefined for text that is no JSON.
+ * @param {string} text
  */
-export const TABLES = [
-  { slice: 'tastings', prefix: 'tasting:', isValid: isTasting, order: newestFirst },
-  { slice: 'bottles', prefix: 'bottle:', isValid: isBottle, order: byName },
-  { slice: 'flights', prefix: 'flight:', isValid: isFlight, order: latestPlanFirst },
-  { slice: 'unfinishedNotes', prefix: 'draft:', isValid: isDraft, order: latestFirst },
-];
-
-/** SQLite limits the variables of one query. */
-const CHUNK_SIZE = 500;
-
-/** @param {string[]} keys */
-export const chunksOf = (keys) =>
-  Array.from({ length: Math.ceil(keys.length / CHUNK_SIZE) }, (_, index) =>
-    keys.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
-  );
+export function parse(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

@@ -1,107 +1,69 @@
-import { DEFAULT_SETTINGS } from '../settings/slice.js';
-import { chunksOf, FORMAT_KEY, SETTINGS_KEY, TABLES, TOMBSTONE } from './format.js';
-import { isSettings } from './shapes.js';
+import { emptyJournal, KINDS } from '../journal.js';
+import { FORMAT_KEY, parse, SET_ASIDE_PREFIX, SETTINGS_KEY, TOMBSTONE } from './format.js';
+import { SETTINGS, upgrade } from './upgrade.js';
 
-/** @import { Journal } from '../journal.js' */
-/** @import { Database, Entries, Migration } from './format.js' */
+/** @import { Journal, Kind } from '../journal.js' */
+/** @import { Changes, Database, Migration } from './format.js' */
 
 /**
  * @typedef {object} Loaded
  * @property {Journal} journal
- * @property {Map<string, string>} unreadable The values that were left out, by key.
- * @property {string[]} tombstones
- * @property {boolean} stamped Whether the format's number is stored.
+ * @property {Record<string, string>} damaged Values left out, and those set aside earlier, by key.
+ * @property {Changes} migrated What a migration has changed, which is still to be stored.
+ * @property {boolean} stamped Whether today's format number is stored.
+ * @property {boolean} empty Whether the database had no entry at all.
  */
 
 export class NewerFormatError extends Error {}
 
-/** @param {string} key */
-const tableOf = (key) => TABLES.find(({ prefix }) => key.startsWith(prefix));
-
-/** @param {string} text */
-function parse(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /**
- * @param {Database} database
- * @param {(key: string, text: string) => void} visit
- */
-async function readEach(database, visit) {
-  for (const chunk of chunksOf(await database.getAllKeys())) {
-    const values = await database.getMany(chunk);
-    for (const key in values) {
-      const text = values[key];
-      if (typeof text === 'string') visit(key, text);
-    }
-  }
-}
-
-/**
- * Runs the migrations in memory, then stores their result and its number in one batch.
- * @param {Database} database
- * @param {Migration[]} steps
- * @param {number} format
- */
-async function migrate(database, steps, format) {
-  /** @type {Entries} */
-  const stored = {};
-  await readEach(database, (key, text) => (stored[key] = text));
-  /** @type {Entries} */
-  const changes = {};
-  for (const step of steps) Object.assign(changes, step({ ...stored, ...changes }));
-  await database.setMany({ ...changes, [FORMAT_KEY]: String(format) });
-}
-
-/**
- * Reads the whole journal. Rejects if it can't, rather than return a part of it.
+ * Reads the whole journal, in today's format. Rejects if it can't, rather than return a part of it.
  * @param {Database} database
  * @param {Migration[]} migrations
  * @returns {Promise<Loaded>}
  */
 export async function loadJournal(database, migrations) {
   const format = migrations.length + 1;
-  const stamp = (await database.getMany([FORMAT_KEY]))[FORMAT_KEY];
-  const stamped = /^[1-9]\d*$/.test(stamp ?? '');
-  const found = stamped ? Number(stamp) : format;
+  const stamp = await database.read(FORMAT_KEY);
+  const readable = /^[1-9]\d*$/.test(stamp ?? '');
+  const found = readable ? Number(stamp) : format;
   if (found > format) throw new NewerFormatError(`The journal is in format ${found}.`);
-  if (found < format) await migrate(database, migrations.slice(found - 1), format);
 
-  /** @type {Journal} */
-  const journal = {
-    bottles: [],
-    tastings: [],
-    flights: [],
-    unfinishedNotes: [],
-    settings: DEFAULT_SETTINGS,
-  };
-  /** @type {Loaded} */
-  const loaded = { journal, unreadable: new Map(), tombstones: [], stamped };
+  const journal = emptyJournal();
+  /** @type {Loaded['damaged']} */
+  const damaged = {};
+  /** @type {Changes} */
+  const migrated = new Map(found < format ? [[FORMAT_KEY, String(format)]] : []);
+  let empty = true;
 
-  /** @type {typeof TABLES[number] | undefined} */
-  let table;
-  await readEach(database, (key, text) => {
+  /** @type {(key: string, text: string, kind: import('./upgrade.js').Upgradable, id?: string) => any} */
+  function take(key, text, kind, id) {
+    const stored = parse(text);
+    const record = stored?.id === id ? upgrade(stored, kind, found, migrations) : undefined;
+    if (!record) damaged[key] = text;
+    else if (record !== stored) migrated.set(key, record);
+    return record;
+  }
+
+  /** @type {Kind | undefined} */
+  let kind;
+  await database.readAll((key, text) => {
+    empty = false;
     // Keys come in runs of one kind.
-    if (!table || !key.startsWith(table.prefix)) table = tableOf(key);
-    if (table) {
-      const record = parse(text);
-      if (record?.id === key.slice(table.prefix.length) && table.isValid(record)) {
-        journal[table.slice].push(record);
-      } else if (text === TOMBSTONE) loaded.tombstones.push(key);
-      else loaded.unreadable.set(key, text);
+    if (!kind || !key.startsWith(kind.prefix)) {
+      kind = KINDS.find(({ prefix }) => key.startsWith(prefix));
+    }
+    if (kind) {
+      const record = text !== TOMBSTONE && take(key, text, kind, key.slice(kind.prefix.length));
+      if (record) journal[kind.list].push(record);
     } else if (key === SETTINGS_KEY) {
-      const settings = parse(text);
-      const readable = isSettings(settings);
       // Settings are first stored by the age gate, so even damaged ones show that it was passed.
-      journal.settings = readable ? settings : { ...DEFAULT_SETTINGS, ageConfirmed: true };
-      if (!readable) loaded.unreadable.set(key, text);
-    } else if (key === FORMAT_KEY && !stamped) loaded.unreadable.set(key, text);
+      journal.settings = take(key, text, SETTINGS) ?? { ...journal.settings, ageConfirmed: true };
+    } else if (key.startsWith(SET_ASIDE_PREFIX) || (key === FORMAT_KEY && !readable)) {
+      damaged[key] = text;
+    }
   });
 
-  for (const { slice, order } of TABLES) journal[slice].sort(order);
-  return loaded;
+  for (const { list, order } of KINDS) journal[list].sort(order);
+  return { journal, damaged, migrated, stamped: stamp === String(format), empty };
 }

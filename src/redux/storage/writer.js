@@ -1,9 +1,17 @@
+import { emptyJournal } from '../journal.js';
 import { changesBetween } from './changes.js';
-import { chunksOf, FORMAT_KEY, SET_ASIDE_PREFIX, TOMBSTONE } from './format.js';
+import { FORMAT_KEY, SET_ASIDE_PREFIX } from './format.js';
 
 /** @import { Journal } from '../journal.js' */
-/** @import { Database, Entries } from './format.js' */
+/** @import { Changes, Database } from './format.js' */
 /** @import { Loaded } from './load.js' */
+
+/** @param {any} error */
+export const isQuotaError = (error) => error?.name === 'QuotaExceededError';
+
+/** @param {Changes} changes */
+const onlyDeletes = (changes) =>
+  changes.size > 0 && [...changes.values()].every((value) => value === null);
 
 /**
  * Saves journals. It can only be made from one that has loaded, which is what keeps a failed
@@ -11,57 +19,54 @@ import { chunksOf, FORMAT_KEY, SET_ASIDE_PREFIX, TOMBSTONE } from './format.js';
  * @param {Database} database
  * @param {Loaded} loaded
  * @param {number} format
- * @param {(batch: Entries) => void} [onStored]
  */
-export function createWriter(database, loaded, format, onStored) {
-  const { unreadable } = loaded;
-  let { journal: attempted, stamped } = loaded;
-  const tombstones = new Set(loaded.tombstones);
-  /** @type {Entries} The batch of a failed save, which the next one carries along. */
-  let unconfirmed = {};
+export function createWriter(database, loaded, format) {
+  let { journal: attempted, damaged, stamped } = loaded;
+  /** What is not stored yet: at first a migration's result, later the batch of a failed save. */
+  let pending = loaded.migrated;
 
-  async function sweep() {
-    const keys = [...tombstones];
-    tombstones.clear();
-    try {
-      for (const chunk of chunksOf(keys)) await database.removeMany(chunk);
-    } catch {
-      // A tombstone reads as deleted, and the next launch finds it again.
+  /** Keeps each damaged value whose key is about to be written, under a key that is free. */
+  function setAside() {
+    for (const [key, text] of Object.entries(damaged)) {
+      if (!pending.has(key) || pending.get(key) === text) continue;
+      let free = SET_ASIDE_PREFIX + key;
+      while (free in damaged) free = SET_ASIDE_PREFIX + free;
+      const { [key]: _moved, ...rest } = damaged;
+      damaged = { ...rest, [free]: text };
+      pending.set(free, text);
     }
-  }
-
-  /**
-   * Calls must not overlap.
-   * @param {Journal} journal
-   */
-  async function write(journal) {
-    const batch = { ...unconfirmed, ...changesBetween(attempted, journal) };
-    attempted = journal;
-    if (Object.keys(batch).length === 0) return;
-    if (!stamped) batch[FORMAT_KEY] = String(format);
-    for (const [key, text] of unreadable) {
-      if (key in batch) batch[SET_ASIDE_PREFIX + key] = text;
-    }
-
-    unconfirmed = batch;
-    await database.setMany(batch);
-    unconfirmed = {};
-    stamped = true;
-    onStored?.(batch);
-
-    for (const [key, text] of Object.entries(batch)) {
-      unreadable.delete(key);
-      if (text === TOMBSTONE) tombstones.add(key);
-      else tombstones.delete(key);
-    }
-    await sweep();
   }
 
   return {
-    write,
-    /** @param {(journal: Journal) => Journal} merge A change that is stored already. */
-    absorb(merge) {
-      attempted = merge(attempted);
+    /**
+     * Calls must not overlap. Resolves to the damaged values as they now stand.
+     * @param {Journal} journal
+     */
+    async write(journal) {
+      const changes = changesBetween(attempted, journal);
+      attempted = journal;
+      changes.forEach((value, key) => pending.set(key, value));
+      if (pending.size > 0 && !stamped) pending.set(FORMAT_KEY, String(format));
+      setAside();
+      try {
+        await database.write(pending);
+      } catch (error) {
+        // Deleting is the user's way out of a full quota, so it may pass a save that is stuck.
+        if (!isQuotaError(error) || !onlyDeletes(changes)) throw error;
+        await database.write(changes);
+        await database.write(pending);
+      }
+      stamped ||= pending.size > 0;
+      pending = new Map();
+      return damaged;
+    },
+
+    /** Makes the next save write everything, for a store that has been cleared. */
+    startOver() {
+      attempted = emptyJournal();
+      // The damaged values go back as they were.
+      pending = new Map(Object.entries(damaged));
+      stamped = false;
     },
   };
 }

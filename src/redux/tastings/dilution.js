@@ -1,17 +1,14 @@
-import { fromMl, POUR_ML } from '../common/volume.js';
-import { ABV, readNumber, readVolume } from '../input/numbers.js';
+import { ABV } from '../bottles/fields.js';
+import { BOTTLE_LIMITS } from '../bottles/kind.js';
+import { fromMl, POUR_LIMITS, POUR_ML } from '../common/volume.js';
+import { readNumber } from '../input/numbers.js';
+import { readVolume } from '../input/volumes.js';
 
 /** @import { VolumeUnit } from '../common/volume.js' */
 
 /** @typedef {{pour: string, current: string, target: string}} Typed */
 
 const WEAKEST_TARGET = 20;
-
-/**
- * One pour as it would be typed: 30 in ml, 1 in ounces.
- * @param {VolumeUnit} unit
- */
-export const usualPour = (unit) => String(Math.round(fromMl(POUR_ML, unit)));
 
 /**
  * The water that brings a pour down to a target strength. An empty field is no error, since the
@@ -21,8 +18,12 @@ export const usualPour = (unit) => String(Math.round(fromMl(POUR_ML, unit)));
  * @returns {{waterMl?: number, totalMl?: number, errors: Partial<Typed>}}
  */
 export function dilute(typed, unit) {
-  const example = usualPour(unit);
-  const pour = readVolume(typed.pour, unit, { name: 'Pour', example, minMl: 1, maxMl: 30000 });
+  const pour = readVolume(typed.pour, unit, {
+    name: 'Pour',
+    example: String(fromMl(POUR_ML, unit)),
+    min: POUR_LIMITS.min,
+    max: BOTTLE_LIMITS.volumeMl.max,
+  });
   const current = readNumber(typed.current, { ...ABV, name: 'Current ABV', missing: undefined });
   const target = readNumber(typed.target, {
     ...ABV,

@@ -1,23 +1,27 @@
 import { object } from 'yup';
+import { linkTo } from '../bottles/link.js';
 import { today } from '../common/dates.js';
-import { newId } from '../common/records.js';
-import { fromMl, waterMeasure } from '../common/volume.js';
+import { changedFields, newId } from '../common/records.js';
+import { fromMl, MEASURES } from '../common/volume.js';
 import { dayProblem, field, lineField, noteField, numberField } from '../input/fields.js';
-import { readNumber, readVolume } from '../input/numbers.js';
-import { WHEEL_AXES } from './tasting.js';
+import { readNumber } from '../input/numbers.js';
+import { readVolume, splitVolume } from '../input/volumes.js';
+import { TASTING_LIMITS, WHEEL_AXES } from './kind.js';
+import { measureOf } from './water.js';
 
 /** @import { Measure, VolumeUnit } from '../common/volume.js' */
-/** @import { Reading } from '../input/numbers.js' */
-/** @import { Tasting } from './tasting.js' */
+/** @import { Tasting } from './kind.js' */
 
 /**
- * @typedef {Pick<Tasting, 'date' | 'color' | 'nose' | 'palate' | 'finish' | 'wheel' | 'glassware'>
- *   & {water: string, waterMeasure: Measure, rating: string}} TastingForm
+ * @typedef {Pick<Tasting, 'date' | 'color' | 'nose' | 'palate' | 'finish' | 'comment' | 'wheel'
+ *   | 'glassware' | 'photoName'> & {place: string, water: string, waterMeasure: Measure, rating: string}} TastingForm
  */
 
 /**
- * Which tasting a form is for.
- * @typedef {Pick<Tasting, 'id' | 'bottleId' | 'bottleNameSnapshot' | 'flightId'>} NoteLinks
+ * Which tasting a form is for. With a `glass` letter it is for a blind pour, whose bottle is not
+ * known yet. With `newDram`, saving also adds the dram, under the id in `pourId`.
+ * @typedef {Pick<Tasting, 'id' | 'bottleId' | 'bottleNameSnapshot' | 'pourId' | 'flightId'>
+ *   & {glass: string | null, newDram: boolean}} NoteLinks
  */
 
 /**
@@ -27,20 +31,32 @@ import { WHEEL_AXES } from './tasting.js';
  */
 export const newNoteLinks = (bottle, flightId = null) => ({
   id: newId(),
-  bottleId: bottle.id,
-  bottleNameSnapshot: bottle.name,
+  ...linkTo(bottle),
   flightId,
+  glass: null,
+  newDram: false,
 });
 
 /**
- * @param {NoteLinks} note A tasting or an unfinished note.
+ * @param {Omit<NoteLinks, 'glass' | 'newDram'> & Partial<NoteLinks>} note A tasting or an unfinished note.
  * @returns {NoteLinks}
  */
-export const linksOf = ({ id, bottleId, bottleNameSnapshot, flightId }) => ({
+export const linksOf = ({
   id,
   bottleId,
   bottleNameSnapshot,
+  pourId,
   flightId,
+  glass = null,
+  newDram = false,
+}) => ({
+  id,
+  bottleId,
+  bottleNameSnapshot,
+  pourId,
+  flightId,
+  glass,
+  newDram,
 });
 
 /** @returns {TastingForm} */
@@ -50,11 +66,14 @@ export const blankTastingForm = () => ({
   nose: '',
   palate: '',
   finish: '',
+  comment: '',
+  place: '',
   wheel: WHEEL_AXES.map(() => 0),
   glassware: null,
   water: '',
   waterMeasure: 'drops',
   rating: '',
+  photoName: null,
 });
 
 /**
@@ -63,19 +82,23 @@ export const blankTastingForm = () => ({
  * @returns {TastingForm}
  */
 export function tastingToForm(tasting, unit) {
-  const { date, color, nose, palate, finish, wheel, glassware, waterMl, rating } = tasting;
-  const measure = waterMeasure(waterMl, unit);
+  const { date, color, nose, palate, finish, comment, wheel, glassware, waterMl, photoName } =
+    tasting;
+  const measure = measureOf(tasting, unit);
   return {
     date,
     color,
     nose,
     palate,
     finish,
+    comment,
+    place: tasting.place ?? '',
     wheel,
     glassware,
-    water: String(fromMl(waterMl, measure) || ''),
+    water: waterMl || tasting.waterMeasure ? String(fromMl(waterMl, measure)) : '',
     waterMeasure: measure,
-    rating: String(rating),
+    rating: String(tasting.rating),
+    photoName,
   };
 }
 
@@ -85,8 +108,7 @@ export const readRating = (text) =>
     name: 'Rating',
     example: '86',
     unit: /^(points?|pts?|\/ ?100)$/i,
-    min: 0,
-    max: 100,
+    ...TASTING_LIMITS.rating,
     decimals: 0,
     missing: 'Give it a rating from 0 to 100.',
   });
@@ -94,18 +116,13 @@ export const readRating = (text) =>
 /**
  * @param {string} text
  * @param {Measure} measure
- * @param {Tasting | undefined} original
- * @returns {Reading}
  */
-function readWater(text, measure, original) {
-  // The field shows a rounded figure, which must not replace the exact one.
-  if (original && measure !== 'drops') {
-    const shown = tastingToForm(original, measure);
-    if (text === shown.water && measure === shown.waterMeasure) return { value: original.waterMl };
-  }
-  const example = measure === 'oz' ? '0.1' : '3';
-  return readVolume(text, measure, { name: 'Water', example, minMl: 0, maxMl: 500 });
-}
+export const readWater = (text, measure) =>
+  readVolume(text, measure, {
+    name: 'Water',
+    example: measure === 'oz' ? '0.1' : '3',
+    ...TASTING_LIMITS.waterMl,
+  });
 
 /** @param {Tasting | undefined} original */
 export const tastingSchema = (original) =>
@@ -114,26 +131,50 @@ export const tastingSchema = (original) =>
     nose: noteField('The nose note'),
     palate: noteField('The palate note'),
     finish: noteField('The finish note'),
-    water: numberField((text, form) => readWater(text, form.waterMeasure, original)),
+    water: numberField((text, form) => readWater(text, form.waterMeasure)),
     rating: numberField(readRating),
+    comment: noteField('The comment'),
+    place: lineField('Place'),
     date: field((day) => dayProblem(day, original?.date)),
   });
 
 /**
+ * The fields of a tasting that a form gives.
  * @param {TastingForm} form One that passed {@link tastingSchema}.
- * @param {NoteLinks} links
- * @param {Tasting | undefined} original
- * @returns {Tasting}
  */
-export const formToTasting = (form, links, original) => ({
-  ...links,
-  date: form.date,
-  color: form.color.trim(),
-  nose: form.nose.trim(),
-  palate: form.palate.trim(),
-  finish: form.finish.trim(),
-  wheel: form.wheel,
-  glassware: form.glassware,
-  waterMl: readWater(form.water, form.waterMeasure, original).value ?? 0,
-  rating: Number(readRating(form.rating).value),
-});
+export function formToTasting(form) {
+  const water = readWater(form.water, form.waterMeasure).value ?? null;
+  const typedIn = MEASURES.find((measure) => measure === splitVolume(form.water).unit);
+  return {
+    date: form.date,
+    color: form.color.trim(),
+    nose: form.nose.trim(),
+    palate: form.palate.trim(),
+    finish: form.finish.trim(),
+    comment: form.comment.trim(),
+    place: form.place.trim() || null,
+    wheel: form.wheel,
+    glassware: form.glassware,
+    waterMl: water ?? 0,
+    waterMeasure:
+      water === null
+        ? null
+        : (typedIn ?? (splitVolume(form.water).unit ? 'ml' : form.waterMeasure)),
+    rating: Number(readRating(form.rating).value),
+    photoName: form.photoName,
+  };
+}
+
+/**
+ * The fields that the user changed. A form shows rounded water, which must not replace the exact.
+ * @param {TastingForm} first
+ * @param {TastingForm} form
+ */
+export function tastingChanges(first, form) {
+  const fields = formToTasting(form);
+  const changes = changedFields(formToTasting(first), fields);
+  const { waterMl, waterMeasure } = fields;
+  return 'waterMl' in changes || 'waterMeasure' in changes
+    ? { ...changes, waterMl, waterMeasure }
+    : changes;
+}

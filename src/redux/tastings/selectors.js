@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { findRecord } from '../common/records.js';
 
+/** @import { Day } from '../common/dates.js' */
 /** @import { State } from '../store.js' */
 
 /** @typedef {string | null | undefined} MaybeId */
@@ -25,16 +26,30 @@ const selectLinkedBy = (link) =>
 export const selectTastingsOfBottle = selectLinkedBy('bottleId');
 export const selectTastingsOfFlight = selectLinkedBy('flightId');
 
-/** The day on which each bottle was last tasted, by bottle id. */
-export const selectLastTasted = createSelector(
+/** @typedef {{count: number, sum: number, lastDay: Day, lastRating: number}} Ratings */
+
+/** Each tasted bottle's ratings, by its id, from one pass over the tastings. */
+export const selectRatingsByBottle = createSelector(
   [selectTastings],
   (tastings) => {
-    /** @type {Map<string, string>} */
-    const days = new Map();
-    for (const { bottleId, date } of tastings) {
-      if (bottleId && !days.has(bottleId)) days.set(bottleId, date);
+    /** @type {Map<string, Ratings>} */
+    const byBottle = new Map();
+    for (const { bottleId, date, rating } of tastings) {
+      if (!bottleId) continue;
+      const ratings = byBottle.get(bottleId);
+      if (ratings) {
+        ratings.count += 1;
+        ratings.sum += rating;
+      } else byBottle.set(bottleId, { count: 1, sum: rating, lastDay: date, lastRating: rating });
     }
-    return days;
+    return byBottle;
   },
+  { memoize: lruMemoize },
+);
+
+/** The day on which each bottle was last tasted, by bottle id. */
+export const selectLastTasted = createSelector(
+  [selectRatingsByBottle],
+  (byBottle) => new Map([...byBottle].map(([id, { lastDay }]) => [id, lastDay])),
   { memoize: lruMemoize },
 );

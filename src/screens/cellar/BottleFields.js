@@ -3,7 +3,7 @@ import { Choice } from '../../components/forms/Chip';
 import { DateField } from '../../components/forms/DateField';
 import { Field } from '../../components/forms/Field';
 import { Columns, Pair, Stack } from '../../components/layout';
-import { PEAT_NAMES, SPIRIT_TYPES, STATUSES } from '../../redux/bottles/bottle';
+import { PEAT_NAMES, SPIRIT_TYPES, STATUSES } from '../../redux/bottles/kind';
 import { stockOf, formWithOpeningDay, formWithStatus } from '../../redux/bottles/form';
 import { capitalize } from '../../redux/common/text';
 import { SuggestField } from './SuggestField';
@@ -15,7 +15,7 @@ const PEAT_LEVELS = [...PEAT_NAMES.keys()];
 /**
  * @param {object} props
  * @param {ReturnType<typeof import('../shared/useForm').useForm<BottleForm>>} props.form
- * @param {import('../../redux/bottles/bottle').Bottle} props.original
+ * @param {import('../../redux/bottles/kind').Bottle} props.original
  * @param {import('../../redux/common/volume').VolumeUnit} props.unit
  */
 export function BottleFields({ form: { values, change, textProps, errorOf }, original, unit }) {
@@ -43,7 +43,7 @@ export function BottleFields({ form: { values, change, textProps, errorOf }, ori
         <SuggestField label="Cask" source="caskType" {...textProps('caskType')} />
         <Choice
           label="Peat"
-          hint={PEAT_NAMES[values.peatLevel]}
+          hint={values.peatLevel === null ? 'unknown' : PEAT_NAMES[values.peatLevel]}
           options={PEAT_LEVELS}
           value={values.peatLevel}
           onChange={(peatLevel) => change({ peatLevel })}

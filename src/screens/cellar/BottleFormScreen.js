@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { blankBottle, bottleSchema, bottleToForm, formToBottle } from '../../redux/bottles/form';
+import { bottleSchema, bottleToForm, formToBottle } from '../../redux/bottles/form';
 import { selectBottle } from '../../redux/bottles/selectors';
-import { bottleSaved } from '../../redux/bottles/kind';
-import { newId } from '../../redux/common/records';
+import { bottleAdded, bottleEdited, bottles } from '../../redux/bottles/kind';
+import { changedFields, newId } from '../../redux/common/records';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnit } from '../../redux/settings/slice';
 import { isSame } from '../shared/isSame';
@@ -20,7 +20,7 @@ export function BottleFormScreen({ navigation, route }) {
   const unit = useAppSelector(selectUnit);
   const stored = useAppSelector((state) => selectBottle(state, route.params?.id));
   // The id is fixed when the form opens, so a second tap on Save makes no second bottle.
-  const [original] = useState(() => stored ?? blankBottle(newId()));
+  const [original] = useState(() => stored ?? bottles.create({ id: newId() }));
   const initial = useMemo(() => bottleToForm(original, unit), [original, unit]);
   const schema = useMemo(() => bottleSchema(original, unit), [original, unit]);
   const form = useForm(initial, schema);
@@ -28,7 +28,13 @@ export function BottleFormScreen({ navigation, route }) {
 
   async function save() {
     if (await form.firstProblem()) return;
-    dispatch(bottleSaved(formToBottle(form.values, original, unit)));
+    const { id } = original;
+    const fields = formToBottle(form.values, original, unit);
+    dispatch(
+      route.params
+        ? bottleEdited(id, changedFields(formToBottle(initial, original, unit), fields))
+        : bottleAdded({ id, owned: true, ...fields }),
+    );
     leave();
   }
   const toCellar = () =>

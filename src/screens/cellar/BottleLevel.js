@@ -1,11 +1,11 @@
 import { Row } from '../../components/layout';
 import { LevelBar } from '../../components/charts/LevelBar';
 import { Text } from '../../components/Text';
-import { isLow } from '../../redux/bottles/bottle';
+import { isLow } from '../../redux/bottles/level';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/settings/slice';
 
-/** @import { Bottle } from '../../redux/bottles/bottle' */
+/** @import { Bottle } from '../../redux/bottles/kind' */
 
 /**
  * The level as a bar and in words.

@@ -7,7 +7,7 @@ import { joinFacts } from '../shared/joinFacts';
 import { BottleLevel } from './BottleLevel';
 import { FavoriteStar } from './FavoriteStar';
 
-/** @import { Bottle } from '../../redux/bottles/bottle' */
+/** @import { Bottle } from '../../redux/bottles/kind' */
 
 export const BottleRow = memo(
   /**

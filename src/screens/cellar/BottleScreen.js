@@ -10,7 +10,7 @@ import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { newNoteLinks } from '../../redux/tastings/form';
 import { selectTastingsOfBottle } from '../../redux/tastings/selectors';
-import { averageRating } from '../../redux/tastings/tasting';
+import { averageRating } from '../../redux/tastings/rating';
 import { Missing } from '../shared/Missing';
 import { useTastingRows } from '../tastings/TastingRow';
 import { BottleSummary } from './BottleSummary';

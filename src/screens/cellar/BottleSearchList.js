@@ -5,7 +5,7 @@ import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { filterBottles } from '../../redux/bottles/search';
 
-/** @import { Bottle } from '../../redux/bottles/bottle' */
+/** @import { Bottle } from '../../redux/bottles/kind' */
 
 /**
  * Bottles to pick from, with a search. It reaches the bottom of the screen.

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { Card, Columns, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { PEAT_NAMES } from '../../redux/bottles/bottle';
+import { PEAT_NAMES } from '../../redux/bottles/kind';
 import { formatDay } from '../../redux/common/dates';
 import { capitalize, plural } from '../../redux/common/text';
 import { formatVolume } from '../../redux/common/volume';
@@ -15,7 +15,7 @@ import { LevelDialog } from './LevelDialog';
 
 /**
  * A bottle's level, with the control that sets it, and all its other fields.
- * @param {{bottle: import('../../redux/bottles/bottle').Bottle}} props
+ * @param {{bottle: import('../../redux/bottles/kind').Bottle}} props
  */
 export function BottleSummary({ bottle }) {
   const unit = useAppSelector(selectUnit);
@@ -53,7 +53,7 @@ export function BottleSummary({ bottle }) {
               Spirit: capitalize(bottle.spiritType),
               Volume: formatVolume(volumeMl, unit),
               Region: bottle.region,
-              Peat: `${peatLevel}, ${PEAT_NAMES[peatLevel]}`,
+              Peat: peatLevel !== null && `${peatLevel}, ${PEAT_NAMES[peatLevel]}`,
               Cask: bottle.caskType,
             }}
           />

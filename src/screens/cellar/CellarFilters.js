@@ -2,7 +2,7 @@ import { Chip } from '../../components/forms/Chip';
 import { SearchField } from '../../components/forms/Field';
 import { Columns, Row } from '../../components/layout';
 import { Select } from '../../components/forms/Select';
-import { STATUSES } from '../../redux/bottles/bottle';
+import { STATUSES } from '../../redux/bottles/kind';
 import { capitalize, fold } from '../../redux/common/text';
 
 /** @import { CellarFilter } from '../../redux/bottles/search' */

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { BottleRow } from './BottleRow';
 import { CellarFilters } from './CellarFilters';
 
-/** @import { Bottle } from '../../redux/bottles/bottle' */
+/** @import { Bottle } from '../../redux/bottles/kind' */
 
 /** @type {import('../../redux/bottles/search').CellarFilter} */
 const NO_FILTER = { query: '' };

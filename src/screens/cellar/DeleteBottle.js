@@ -5,7 +5,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectTastingsOfBottle } from '../../redux/tastings/selectors';
 import { DeleteButton } from '../shared/DeleteButton';
 
-/** @param {{bottle: import('../../redux/bottles/bottle').Bottle, onDeleted: () => void}} props */
+/** @param {{bottle: import('../../redux/bottles/kind').Bottle, onDeleted: () => void}} props */
 export function DeleteBottle({ bottle, onDeleted }) {
   const dispatch = useDispatch();
   const count = useAppSelector((state) => selectTastingsOfBottle(state, bottle.id).length);

@@ -4,7 +4,7 @@ import { useColors } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { favoriteToggled } from '../../redux/bottles/kind';
 
-/** @param {{bottle: import('../../redux/bottles/bottle').Bottle}} props */
+/** @param {{bottle: import('../../redux/bottles/kind').Bottle}} props */
 export function FavoriteStar({ bottle: { id, name, favorite } }) {
   const dispatch = useDispatch();
   const { accent, outline } = useColors();

@@ -4,7 +4,8 @@ import { Dialog } from '../../components/overlays/Dialog';
 import { Field } from '../../components/forms/Field';
 import { Stack } from '../../components/layout';
 import { Slider } from '../../components/forms/Slider';
-import { readLevel } from '../../redux/bottles/form';
+import { readLevel } from '../../redux/bottles/fields';
+import { shownLevel } from '../../redux/bottles/level';
 import { levelSet } from '../../redux/bottles/kind';
 
 /**
@@ -19,7 +20,7 @@ import { levelSet } from '../../redux/bottles/kind';
  */
 export function LevelDialog({ bottleId, preset, ...dialog }) {
   const dispatch = useDispatch();
-  const [text, setText] = useState(String(preset));
+  const [text, setText] = useState(String(shownLevel(preset)));
   const [refused, setRefused] = useState(false);
   const { value, error } = readLevel(text);
   const level = value ?? preset;

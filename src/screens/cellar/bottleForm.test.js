@@ -43,7 +43,7 @@ test('a name and an ABV are enough', async () => {
       volumeMl: 700,
       status: 'sealed',
       levelPct: 100,
-      peatLevel: 0,
+      peatLevel: null,
       ageYears: null,
       openedAt: null,
     },
@@ -91,7 +91,9 @@ test('every field is stored, with suggestions from the cellar and from common va
 test('acceptance 2: an ABV of 92 is refused with a hint, and all that was typed stays', async () => {
   const app = await newBottle({ Name: 'Weller', ABV: '92', Volume: '1,000', Notes: 'A gift' });
   await tap('Save');
-  expect(shows('ABV must be between 1 and 80%. 92 US proof is 46%.')).toBe(true);
+  expect(shows('ABV must be between 1 and 80%. If the label says 92 US proof, that is 46%.')).toBe(
+    true,
+  );
   expect(shows('“1,000” is ambiguous')).toBe(true);
   expect(app.journal().bottles).toEqual([]);
   expect(['Name', 'ABV', 'Volume', 'Notes'].map((name) => input(name).props.value)).toEqual([

@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import { flightDeleted } from '../../redux/flights/kind';
 import { DeleteButton } from '../shared/DeleteButton';
 
-/** @param {{flight: import('../../redux/flights/flight').Flight, onDeleted: () => void}} props */
+/** @param {{flight: import('../../redux/flights/kind').Flight, onDeleted: () => void}} props */
 export function DeletePlan({ flight, onDeleted }) {
   const dispatch = useDispatch();
   const remove = () => {

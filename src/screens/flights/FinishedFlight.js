@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { selectBottlesById } from '../../redux/bottles/selectors';
 import { notesFor, reasonsFor } from '../../redux/planner/advice';
 import { planOf } from '../../redux/flights/flight';
-import { flightSaved } from '../../redux/flights/kind';
+import { flightEdited } from '../../redux/flights/kind';
 import { THEMES } from '../../redux/planner/themes';
 import { useAppSelector } from '../../redux/hooks';
 import { joinFacts } from '../shared/joinFacts';
@@ -18,21 +18,22 @@ import { Lines } from './ReportCards';
 /**
  * A flight as it was poured. It is no longer scored against the cellar.
  * @param {object} props
- * @param {import('../../redux/flights/flight').Flight} props.flight
+ * @param {import('../../redux/flights/kind').Flight} props.flight
  * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
  */
 export function FinishedFlight({ flight, navigation }) {
   const dispatch = useDispatch();
   const bottlesById = useAppSelector(selectBottlesById);
+  const { theme } = planOf(flight);
   const pours = planOf(flight).pours.map((pour) => ({
     ...pour,
     deleted: !bottlesById.has(pour.id),
   }));
-  const reasons = reasonsFor(pours, flight.theme);
+  const reasons = reasonsFor(pours, theme);
 
   return (
     <Screen title={flight.name} onBack={navigation.goBack}>
-      <Text tone="muted">{joinFacts('Done', THEMES[flight.theme].title)}</Text>
+      <Text tone="muted">{joinFacts('Done', THEMES[theme].title)}</Text>
       <Columns>
         <Stack gap="sm">
           {pours.map((pour, index) => (
@@ -42,11 +43,11 @@ export function FinishedFlight({ flight, navigation }) {
           ))}
         </Stack>
         <Stack>
-          <Lines title="Planner notes" lines={notesFor(pours, flight.theme)} />
+          <Lines title="Planner notes" lines={notesFor(pours, theme)} />
           <Button
             label="Reopen plan"
             kind="secondary"
-            onPress={() => dispatch(flightSaved({ ...flight, status: 'draft' }))}
+            onPress={() => dispatch(flightEdited(flight.id, { status: 'draft' }))}
           />
           <DeletePlan flight={flight} onDeleted={navigation.goBack} />
         </Stack>

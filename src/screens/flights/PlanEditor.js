@@ -23,7 +23,7 @@ const SIZES = [2, 3, 4, 5, 6];
 /**
  * @param {object} props
  * @param {string} props.id
- * @param {import('../../redux/flights/flight').Flight | undefined} props.flight
+ * @param {import('../../redux/flights/kind').Flight | undefined} props.flight
  * @param {import('../../redux/planner/themes').ThemeId} props.firstTheme
  * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
  */

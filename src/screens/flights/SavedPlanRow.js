@@ -15,7 +15,7 @@ export function SavedPlanRow({ plan: { flight, pours, status, readiness }, onPre
     >
       <Text variant="strong">{flight.name}</Text>
       <Text variant="small" tone="muted">
-        {joinFacts(capitalize(status), THEMES[flight.theme].title)}
+        {joinFacts(capitalize(status), flight.theme && THEMES[flight.theme].title)}
       </Text>
       <Text variant="small" numberOfLines={2}>
         {namesOf(pours).join(', ')}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
-import { selectBottles } from '../../redux/bottles/selectors';
+import { selectCellar } from '../../redux/bottles/selectors';
 import { swapChoices } from '../../redux/planner/lineup';
 import { useAppSelector } from '../../redux/hooks';
 import { BottleRow } from '../cellar/BottleRow';
@@ -9,7 +9,7 @@ import { BottleSearchList } from '../cellar/BottleSearchList';
 import { joinFacts } from '../shared/joinFacts';
 import { Verdict } from './Verdict';
 
-/** @import { Bottle } from '../../redux/bottles/bottle' */
+/** @import { OwnedBottle } from '../../redux/bottles/kind' */
 
 const EFFECTS = {
   pass: 'Keeps the theme',
@@ -22,21 +22,21 @@ const EFFECTS = {
  * @param {object} props
  * @param {import('../../redux/flights/flight').Plan} props.plan
  * @param {number} props.slot
- * @param {(bottle: Bottle) => void} props.onPick
+ * @param {(bottle: OwnedBottle) => void} props.onPick
  * @param {() => void} props.onClose
  */
 export function SwapSheet({ plan: { pours, theme }, slot, onPick, onClose }) {
-  const cellar = useAppSelector(selectBottles);
+  const cellar = useAppSelector(selectCellar);
   const { bottles, results } = useMemo(
     () => swapChoices(cellar, pours, slot, theme),
     [cellar, pours, slot, theme],
   );
 
-  /** @param {Bottle} bottle */
+  /** @param {import('../../redux/bottles/kind').Bottle} bottle */
   const render = (bottle) => {
     const result = results.get(bottle.id) ?? 'pass';
     return (
-      <BottleRow bottle={bottle} onPress={onPick}>
+      <BottleRow bottle={bottle} onPress={() => onPick(/** @type {OwnedBottle} */ (bottle))}>
         <Text variant="small" tone="muted" numberOfLines={2}>
           {joinFacts(`Peat ${bottle.peatLevel}`, bottle.region, bottle.caskType)}
         </Text>

@@ -1,14 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { selectBottles, selectBottlesById } from '../../redux/bottles/selectors';
-import { flightOf, planOf, poursToday } from '../../redux/flights/flight';
+import { selectCellar, selectBottlesById } from '../../redux/bottles/selectors';
+import { planFields, planOf, poursToday } from '../../redux/flights/flight';
 import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
 import { reportOnPlan } from '../../redux/flights/planReport';
 import { selectProposal } from '../../redux/flights/selectors';
-import { flightSaved } from '../../redux/flights/kind';
+import { flightAdded } from '../../redux/flights/kind';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 
-/** @import { Flight, Plan } from '../../redux/flights/flight' */
+/** @import { Plan } from '../../redux/flights/flight' */
+/** @import { Flight } from '../../redux/flights/kind' */
 /** @import { Pour } from '../../redux/planner/pour' */
 /** @import { ThemeId } from '../../redux/planner/themes' */
 
@@ -22,7 +23,7 @@ import { useAppSelector, useAppStore } from '../../redux/hooks';
 export function usePlan(id, flight, firstTheme) {
   const dispatch = useDispatch();
   const store = useAppStore();
-  const bottles = useAppSelector(selectBottles);
+  const bottles = useAppSelector(selectCellar);
   const bottlesById = useAppSelector(selectBottlesById);
 
   /** @type {(theme: ThemeId, size: number) => Omit<Plan, 'ticked'>} */
@@ -46,8 +47,7 @@ export function usePlan(id, flight, firstTheme) {
 
   /** @type {(next: Plan, changes?: Partial<Flight>) => void} */
   const write = (next, changes) => {
-    const identity = flight ?? { id, name: '', createdAt: new Date().toISOString() };
-    dispatch(flightSaved({ ...flightOf(next, identity), ...changes }));
+    dispatch(flightAdded({ id, ...planFields(next), ...changes }));
     setWorking(next);
     setChanged(false);
   };

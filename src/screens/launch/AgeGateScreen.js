@@ -14,7 +14,9 @@ export function AgeGateScreen() {
         <EmptyState
           title="Come back when you are of age"
           text="Whisky Journal is for adults of legal drinking age. You can close the app now."
-        />
+        >
+          <Button label="Go back" kind="quiet" onPress={() => setDeclined(false)} />
+        </EmptyState>
       ) : (
         <EmptyState
           title="Are you of legal drinking age where you live?"

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/Screen';
 import { useColors } from '../../components/theme';
 import { useAppSelector } from '../../redux/hooks';
@@ -8,9 +9,9 @@ import { selectStorage } from '../../redux/storage/status';
 
 /**
  * Stands in for the whole app until the journal has loaded.
- * @param {{onRetry: () => void}} props
+ * @param {{onRetry: () => void, onUseHere?: () => void}} props
  */
-export function LoadingScreen({ onRetry }) {
+export function LoadingScreen({ onRetry, onUseHere }) {
   const { accent } = useColors();
   const { phase, loadError } = useAppSelector(selectStorage);
   return (
@@ -21,6 +22,14 @@ export function LoadingScreen({ onRetry }) {
           text={`Nothing in it has been changed. The cause: ${loadError}`}
         >
           <Button label="Retry" onPress={onRetry} />
+        </EmptyState>
+      ) : phase === 'elsewhere' && onUseHere ? (
+        <EmptyState
+          title="Your journal is open in another window"
+          text="One window at a time holds it, so that no edit is lost. That window saves before it lets go."
+        >
+          {loadError ? <ErrorBanner text={loadError} /> : null}
+          <Button label="Use here" onPress={onUseHere} />
         </EmptyState>
       ) : phase === 'newer' ? (
         <EmptyState

@@ -2,25 +2,34 @@ import { useDispatch } from 'react-redux';
 import { Stack } from '../../components/layout';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { space } from '../../components/theme';
-import { useCloseWarning } from '../../components/useCloseWarning';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
-import { selectStorage, unreadableNoticeRead } from '../../redux/storage/status';
+import { refusalRead, selectStorage, unreadableNoticeRead } from '../../redux/storage/status';
 
 /**
  * Above every screen, for as long as a change is unsaved or a notice is unread.
- * @param {{onRetrySave: () => void}} props
+ * @param {{onRetrySave: () => void, onWriteBack: () => void}} props
  */
-export function StorageNotices({ onRetrySave }) {
+export function StorageNotices({ onRetrySave, onWriteBack }) {
   const dispatch = useDispatch();
-  const { saveError, unreadable } = useAppSelector(selectStorage);
-  const unsaved = saveError !== null;
-  useCloseWarning(unsaved);
+  const { saveError, cleared, refused, unreadable } = useAppSelector(selectStorage);
 
-  if (!unsaved && !unreadable) return null;
+  if (saveError === null && !refused && !unreadable) return null;
   return (
     <Stack gap="sm" style={{ padding: space.sm }}>
-      {unsaved && (
+      {cleared && (
+        <ErrorBanner
+          text="This browser’s copy of your journal has been cleared. This window still has every record, but no photo, until it is closed."
+          action={{ label: 'Write it back', onPress: onWriteBack }}
+        />
+      )}
+      {refused && (
+        <ErrorBanner
+          text={`That change was not made: the ${refused.noun} would have been unreadable. Your journal is as it was.`}
+          action={{ label: 'Dismiss', onPress: () => dispatch(refusalRead()) }}
+        />
+      )}
+      {saveError !== null && !cleared && (
         <ErrorBanner
           text={`Your latest changes are not saved yet, so keep the app open. The cause: ${saveError}`}
           action={{ label: 'Retry', onPress: onRetrySave }}

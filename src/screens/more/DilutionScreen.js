@@ -3,16 +3,16 @@ import { Field } from '../../components/forms/Field';
 import { Card, Columns, Pair, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { formatVolume } from '../../redux/common/volume';
+import { formatVolume, fromMl } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
-import { selectUnit } from '../../redux/settings/slice';
-import { dilute, usualPour } from '../../redux/tastings/dilution';
+import { selectSettings } from '../../redux/settings/slice';
+import { dilute } from '../../redux/tastings/dilution';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Dilution'>} props */
 export function DilutionScreen({ navigation }) {
-  const unit = useAppSelector(selectUnit);
+  const { volumeUnit: unit, pourMl } = useAppSelector(selectSettings);
   const [typed, setTyped] = useState({
-    pour: usualPour(unit),
+    pour: String(fromMl(pourMl, unit)),
     current: '',
     target: '',
   });

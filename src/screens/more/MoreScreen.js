@@ -1,32 +1,62 @@
-import { DropletIcon } from '../../components/icons';
-import { Columns, Stack } from '../../components/layout';
-import { LinkCard } from '../../components/LinkCard';
+import {
+  BookOpenIcon,
+  DropletIcon,
+  HeartIcon,
+  TagIcon,
+  UtensilsIcon,
+} from '../../components/icons';
+import { Card, Columns, Stack } from '../../components/layout';
+import { MenuRow } from '../../components/MenuRow';
 import { Screen, TabTitle } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useColors } from '../../components/theme';
 import { ExportCard } from './ExportCard';
 import { SettingsCard } from './SettingsCard';
 
 /** @param {import('../../navigation/routes').ScreenProps<'More'>} props */
 export function MoreScreen({ navigation }) {
-  const { accent } = useColors();
   return (
     <Screen>
       <TabTitle title="More" />
       <Columns>
         <Stack gap="lg">
-          <LinkCard
-            before={<DropletIcon size={26} color={accent} />}
-            onPress={() => navigation.navigate('Dilution')}
-          >
-            <Text variant="heading">Dilution calculator</Text>
-            <Text variant="small" tone="muted">
-              How much water a strong pour needs.
-            </Text>
-          </LinkCard>
-          <ExportCard />
+          <Card title="Lists" gap="xs">
+            <MenuRow
+              icon={HeartIcon}
+              title="Wishlist"
+              note="Bottles to look out for"
+              onPress={() => navigation.navigate('Wishlist')}
+            />
+            <MenuRow
+              icon={UtensilsIcon}
+              title="Pairings"
+              note="Food, cigars and music"
+              onPress={() => navigation.navigate('Pairings')}
+            />
+            <MenuRow
+              icon={TagIcon}
+              title="Vocabulary"
+              note="Words for your notes"
+              onPress={() => navigation.navigate('Vocabulary')}
+            />
+          </Card>
+          <Card title="Tools" gap="xs">
+            <MenuRow
+              icon={DropletIcon}
+              title="Dilution calculator"
+              note="How much water a strong pour needs"
+              onPress={() => navigation.navigate('Dilution')}
+            />
+            <MenuRow
+              icon={BookOpenIcon}
+              title="Cask reference"
+              note="Wood, sizes and maturation"
+              onPress={() => navigation.navigate('Reference')}
+            />
+          </Card>
         </Stack>
-        <SettingsCard />
+        <Stack gap="lg">
+          <ExportCard />
+          <SettingsCard />
+        </Stack>
       </Columns>
     </Screen>
   );

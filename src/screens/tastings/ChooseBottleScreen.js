@@ -6,7 +6,7 @@ import { newNoteLinks } from '../../redux/tastings/form';
 import { BottleRow } from '../cellar/BottleRow';
 import { BottleSearchList } from '../cellar/BottleSearchList';
 
-/** @import { Bottle } from '../../redux/bottles/bottle' */
+/** @import { Bottle } from '../../redux/bottles/kind' */
 
 const LIKELIEST_FIRST = ['open', 'sealed', 'empty'];
 

@@ -1,5 +1,5 @@
 import { Radar } from '../../components/charts/Radar';
-import { WHEEL_AXES, WHEEL_MAX } from '../../redux/tastings/tasting';
+import { WHEEL_AXES, WHEEL_MAX } from '../../redux/tastings/kind';
 
 /** @param {{wheel: number[]}} props */
 export function FlavorRadar({ wheel }) {

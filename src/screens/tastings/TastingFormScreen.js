@@ -6,7 +6,7 @@ import { Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsWide } from '../../components/theme';
-import { levelAfterPour } from '../../redux/bottles/bottle';
+import { levelAfterPour } from '../../redux/bottles/level';
 import { formatVolume, POUR_ML } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnit } from '../../redux/settings/slice';
@@ -69,7 +69,7 @@ export function TastingFormScreen({ navigation, route }) {
           title="Lower the level?"
           message={`Your tasting is in the journal. The bottle was at ${bottle.levelPct}% before this ${formatVolume(POUR_ML, unit)} pour.`}
           bottleId={bottle.id}
-          preset={levelAfterPour(bottle)}
+          preset={levelAfterPour(bottle, POUR_ML)}
           cancelLabel="Leave it"
           onClose={() => leave()}
         />

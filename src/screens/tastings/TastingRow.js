@@ -6,7 +6,7 @@ import { formatDay } from '../../redux/common/dates';
 import { joinFacts } from '../shared/joinFacts';
 import { useBottleOf } from './useBottleOf';
 
-/** @import { Tasting } from '../../redux/tastings/tasting' */
+/** @import { Tasting } from '../../redux/tastings/kind' */
 
 /** More than a row can show, but far less than a whole note for a screen reader to sit through. */
 const EXCERPT_LENGTH = 120;

@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../redux/common/dates';
 import { capitalize } from '../../redux/common/text';
-import { formatVolume, waterMeasure } from '../../redux/common/volume';
 import { selectFlight } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnit } from '../../redux/settings/slice';
@@ -17,6 +16,7 @@ import { linksOf } from '../../redux/tastings/form';
 import { selectTasting } from '../../redux/tastings/selectors';
 import { tastingDeleted } from '../../redux/tastings/kind';
 import { SENSES, shadeOf } from '../../redux/vocabulary/descriptors';
+import { describeWater } from '../../redux/tastings/water';
 import { DeleteButton } from '../shared/DeleteButton';
 import { joinFacts } from '../shared/joinFacts';
 import { Missing } from '../shared/Missing';
@@ -25,7 +25,7 @@ import { Swatch } from './Swatch';
 import { useBottleOf } from './useBottleOf';
 
 /** @import { ScreenProps } from '../../navigation/routes' */
-/** @import { Tasting } from '../../redux/tastings/tasting' */
+/** @import { Tasting } from '../../redux/tastings/kind' */
 
 /** @param {ScreenProps<'Tasting'>} props */
 export function TastingScreen({ navigation, route }) {
@@ -43,7 +43,7 @@ function TastingDetail({ tasting, navigation }) {
   const unit = useAppSelector(selectUnit);
   const flight = useAppSelector((state) => selectFlight(state, tasting.flightId));
   const { bottle, name } = useBottleOf(tasting);
-  const { color, glassware, waterMl, wheel } = tasting;
+  const { color, glassware, wheel } = tasting;
   const senses = SENSES.filter((sense) => tasting[sense]);
   const shade = shadeOf(color);
 
@@ -91,7 +91,7 @@ function TastingDetail({ tasting, navigation }) {
           <Facts
             facts={{
               Glass: glassware && capitalize(glassware),
-              Water: waterMl ? formatVolume(waterMl, waterMeasure(waterMl, unit)) : 'None added',
+              Water: describeWater(tasting, unit),
               Flight: flight?.name ?? null,
             }}
           />

@@ -139,7 +139,9 @@ test('an edit changes only what was touched, and does not offer the level', asyn
   await type('Rating', '90');
   await tap('Save');
   expect(shows('Lower the level?')).toBe(false);
-  expect(app.journal().tastings).toEqual([{ ...tasting, rating: 90 }]);
+  expect(app.journal().tastings).toEqual([
+    { ...tasting, rating: 90, updatedAt: expect.stringMatching(/^2026/) },
+  ]);
 });
 
 test('a tasting is deleted after a question', async () => {

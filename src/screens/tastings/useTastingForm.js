@@ -7,11 +7,12 @@ import { unfinishedNoteKept, unfinishedNoteDiscarded } from '../../redux/unfinis
 import {
   blankTastingForm,
   formToTasting,
+  tastingChanges,
   tastingSchema,
   tastingToForm,
 } from '../../redux/tastings/form';
 import { selectUnfinishedNotes, selectTasting } from '../../redux/tastings/selectors';
-import { tastingSaved } from '../../redux/tastings/kind';
+import { tastingAdded, tastingEdited } from '../../redux/tastings/kind';
 import { isSame } from '../shared/isSame';
 import { useForm } from '../shared/useForm';
 import { STEPS } from './steps/steps';
@@ -70,7 +71,12 @@ export function useTastingForm(links) {
         return false;
       }
       setSaved(true);
-      dispatch(tastingSaved(formToTasting(values, links, original)));
+      const { glass, newDram, ...stored } = links;
+      dispatch(
+        original
+          ? tastingEdited(links.id, tastingChanges(pristine, values))
+          : tastingAdded({ ...stored, ...formToTasting(values) }),
+      );
       return true;
     },
   };

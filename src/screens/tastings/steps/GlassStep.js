@@ -4,7 +4,7 @@ import { Columns, Stack } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/settings/slice';
-import { GLASSWARE } from '../../../redux/tastings/tasting';
+import { GLASSWARE } from '../../../redux/tastings/kind';
 
 /** @param {import('./steps').StepProps} props */
 export function GlassStep({ form: { values, change, textProps } }) {

@@ -3,7 +3,7 @@ import { Columns, Row } from '../../../components/layout';
 import { Slider } from '../../../components/forms/Slider';
 import { Text } from '../../../components/Text';
 import { capitalize } from '../../../redux/common/text';
-import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/tastings/tasting';
+import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/tastings/kind';
 import { FlavorRadar } from '../FlavorRadar';
 
 /** @param {import('./steps').StepProps} props */

@@ -1,0 +1,10 @@
+// Every kind of record, under the name of its list in the journal. The empty journal, loading,
+// saving and backups all follow from these lines.
+export { guesses } from './blind/kind.js';
+export { bottles } from './bottles/kind.js';
+export { flights } from './flights/kind.js';
+export { pairings } from './pairings/kind.js';
+export { tastings } from './tastings/kind.js';
+export { unfinishedNotes } from './unfinishedNotes/kind.js';
+export { terms } from './vocabulary/kind.js';
+export { wishes } from './wishes/kind.js';

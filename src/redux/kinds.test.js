@@ -1,0 +1,123 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../test/records.js';
+import { bottleDeleted, bottleEdited } from './bottles/kind.js';
+import { linkTo } from './bottles/link.js';
+import { flightDeleted } from './flights/kind.js';
+import { journalPatched, journalReducer, KINDS } from './journal.js';
+import { tastingAdded, tastingEdited } from './tastings/kind.js';
+import { selectLastTasted } from './tastings/selectors.js';
+import { undone } from './undo.js';
+
+const after = (journal, ...actions) => actions.reduce(journalReducer, journal);
+const isValid = (list, record) => KINDS.find((kind) => kind.list === list).isValid(record);
+
+test('every folder that defines a kind is in the list, under a prefix of its own', () => {
+  const defined = readdirSync(__dirname)
+    .filter((folder) => existsSync(`${__dirname}/${folder}/kind.js`))
+    .flatMap((folder) => Object.values(require(`./${folder}/kind.js`)))
+    .flatMap((value) => value.prefix ?? []);
+  expect(KINDS.map(({ prefix }) => prefix).sort()).toEqual([...new Set(defined)].sort());
+  expect(defined).toHaveLength(KINDS.length);
+});
+
+test.each(KINDS.map(({ list }) => list))('the shape of %s checks every field', (list) => {
+  const record = aRecord(list);
+  expect(isValid(list, record)).toBe(true);
+  const unchecked = Object.keys(record).filter((field) =>
+    [undefined, { odd: true }].some((value) => isValid(list, { ...record, [field]: value })),
+  );
+  expect(unchecked).toEqual([]);
+});
+
+const oban = aBottle({ name: 'Obn' });
+const jura = aBottle({ name: 'Jura' });
+
+test.each([
+  ['bottles', aBottle({ abv: 92 })],
+  ['bottles', aBottle({ abv: null })],
+  ['bottles', aBottle({ levelPct: 100.5 })],
+  ['bottles', aBottle({ openedAt: '2024-13-01' })],
+  ['bottles', aBottle({ name: 'x'.repeat(241) })],
+  ['tastings', aTasting(oban, { rating: 86.5 })],
+  ['flights', aFlight([oban, jura], { pourOrder: [0, 2] })],
+  ['flights', aFlight([oban, { ...jura, abv: 92 }])],
+  ['flights', aFlight([oban, jura], { bottleSnapshots: [] })],
+])('damaged record %# of %s fails its shape', (list, record) => {
+  expect(isValid(list, record)).toBe(false);
+});
+
+describe('links', () => {
+  const flight = aFlight([oban, jura]);
+  const tasting = aTasting(oban, { flightId: flight.id });
+  const edit = aRecord('unfinishedNotes', { id: tasting.id, ...linkTo(oban) });
+  const note = aRecord('unfinishedNotes', linkTo(oban));
+  const journal = journalOf({
+    bottles: [oban, jura],
+    tastings: [tasting],
+    flights: [flight],
+    pairings: [aRecord('pairings', linkTo(oban))],
+    unfinishedNotes: [edit, note],
+  });
+  const renamed = { ...oban, name: 'Oban' };
+
+  test('what outlives a bottle has its last name and its id, and counts as unedited', () => {
+    const next = after(journal, bottleDeleted({ bottle: renamed, keepTastings: true }));
+    const link = { bottleId: null, bottleNameSnapshot: 'Oban', pourId: oban.id };
+    expect(next.tastings).toEqual([{ ...tasting, ...link }]);
+    expect(next).toMatchObject({ pairings: [link], unfinishedNotes: [link, link] });
+    expect(next.flights[0].bottleSnapshots.map(({ name }) => name)).toEqual(['Oban', 'Jura']);
+  });
+
+  test('tastings that go with their bottle take their unfinished edits along, but no new note', () => {
+    expect(after(journal, bottleDeleted({ bottle: oban, keepTastings: false }))).toMatchObject({
+      tastings: [],
+      pairings: [],
+      unfinishedNotes: [{ id: note.id, bottleId: null }],
+    });
+  });
+
+  test('a deleted flight’s id goes from its tastings', () => {
+    expect(after(journal, flightDeleted(flight.id)).tastings).toEqual([
+      { ...tasting, flightId: null },
+    ]);
+  });
+});
+
+test('the newest tasting counts as the last', () => {
+  const tastings = ['2024-01-01', '2026-01-01', '2025-01-01'].map((date) =>
+    aTasting(oban, { date }),
+  );
+  expect(selectLastTasted({ journal: journalOf({ tastings }) }).get(oban.id)).toBe('2026-01-01');
+});
+
+describe('Undo', () => {
+  const [kept, dropped] = [aTasting(oban), aTasting(oban)];
+  const before = journalOf({ bottles: [oban], tastings: [kept, dropped] });
+  const changed = after(
+    before,
+    journalPatched({
+      put: { bottles: [jura], tastings: [{ ...kept, rating: 10 }, aTasting(jura)] },
+      remove: { tastings: [dropped.id] },
+      settings: { ...before.settings, volumeUnit: 'oz' },
+    }),
+  );
+  const undo = (current) => after(current, undone(before, changed, current));
+
+  test('brings back the journal as it was', () => expect(undo(changed)).toEqual(before));
+
+  test('leaves what was edited since', () => {
+    const since = after(
+      changed,
+      tastingEdited(kept.id, { rating: 99 }),
+      bottleEdited(jura.id, { favorite: true }),
+    );
+    expect(undo(since)).toMatchObject({
+      bottles: [{ id: jura.id }, oban],
+      tastings: [dropped, { rating: 99 }],
+    });
+  });
+
+  test('leaves a new bottle that has been tasted since', () => {
+    expect(undo(after(changed, tastingAdded(aTasting(jura)))).bottles).toEqual([jura, oban]);
+  });
+});

@@ -1,0 +1,33 @@
+import { afterBottleDeleted, hasBottleLink, NO_BOTTLE } from '../bottles/link.js';
+import { defineKind } from '../common/defineKind.js';
+import { isLine, isNote, isWhole } from '../common/shapes.js';
+import { compareText } from '../common/text.js';
+
+/** @import { BottleLink } from '../bottles/link.js' */
+/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+
+export const PAIRING_TYPES = /** @type {const} */ (['food', 'cigar', 'music']);
+export const PAIRING_LIMITS = { rating: { min: 1, max: 5 } };
+
+/**
+ * @typedef {Stored & BottleLink
+ *   & {type: typeof PAIRING_TYPES[number], subject: string, rating: number, note: string}} Pairing
+ */
+
+export const pairings = defineKind(
+  /** @type {KindDefinition<Pairing>} */ ({
+    prefix: 'pairing:',
+    noun: 'pairing',
+    defaults: { ...NO_BOTTLE, type: 'food', subject: '', rating: 1, note: '' },
+    hasShape: (pairing) =>
+      hasBottleLink(pairing) &&
+      PAIRING_TYPES.includes(pairing.type) &&
+      isLine(pairing.subject) &&
+      isWhole(pairing.rating, PAIRING_LIMITS.rating) &&
+      isNote(pairing.note),
+    order: (a, b) => b.rating - a.rating || compareText(b.id, a.id),
+    answer: (records, action) => afterBottleDeleted(records, action),
+  }),
+);
+
+export const { added: pairingAdded, edited: pairingEdited, deleted: pairingDeleted } = pairings;

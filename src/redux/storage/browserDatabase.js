@@ -1,0 +1,113 @@
+import { openDB } from 'idb';
+import { FORMAT_KEY, StoreClearedError, textOf } from './format.js';
+
+/** @import { IDBPDatabase } from 'idb' */
+/** @import { Database } from './format.js' */
+
+// The names that AsyncStorage gave them, under which format 1 journals are stored.
+const NAME = 'journal';
+const STORE = 'entries';
+
+/** One request a key is what makes IndexedDB slow. */
+const RANGE_SIZE = 4000;
+/** After this many writes, the page gets a turn. */
+const WRITES_AT_ONCE = 250;
+
+/**
+ * The journal's database on IndexedDB, where any change is one transaction.
+ * @param {() => void} onLost Called if the browser closes the connection, as when data is cleared.
+ * @returns {Database}
+ */
+export function browserDatabase(onLost) {
+  /** @type {Promise<IDBPDatabase> | undefined} */
+  let connection;
+  /** Whether the store has held a journal. If its format number is gone then, it was cleared. */
+  let inUse = false;
+
+  function disconnect() {
+    connection?.then(
+      (database) => database.close(),
+      () => {},
+    );
+    connection = undefined;
+  }
+
+  function lose() {
+    disconnect();
+    onLost();
+  }
+
+  /**
+   * Any failure drops the connection, so that a retry starts on a new one.
+   * @template T
+   * @param {(database: IDBPDatabase) => Promise<T>} task
+   */
+  async function connected(task) {
+    connection ??= openDB(NAME, 1, {
+      upgrade: (database) => void database.createObjectStore(STORE),
+      blocking: lose,
+      terminated: lose,
+    });
+    try {
+      return await task(await connection);
+    } catch (error) {
+      disconnect();
+      throw error;
+    }
+  }
+
+  return {
+    read: (key) => connected(async (database) => (await database.get(STORE, key)) ?? null),
+
+    readAll: (visit) =>
+      connected(async (database) => {
+        const { store } = database.transaction(STORE);
+        const rangeAfter = (/** @type {string | undefined} */ last) => {
+          const range = last === undefined ? null : IDBKeyRange.lowerBound(last, true);
+          return Promise.all([
+            store.getAllKeys(range, RANGE_SIZE),
+            store.getAll(range, RANGE_SIZE),
+          ]);
+        };
+        for (let next = rangeAfter(undefined); ;) {
+          const [keys, texts] = /** @type {[string[], unknown[]]} */ (await next);
+          // The browser reads the next range while this one is parsed.
+          if (keys.length === RANGE_SIZE) next = rangeAfter(keys.at(-1));
+          keys.forEach((key, at) => visit(key, String(texts[at])));
+          inUse ||= keys.includes(FORMAT_KEY);
+          if (keys.length < RANGE_SIZE) return;
+        }
+      }),
+
+    write: (changes) =>
+      connected(async (database) => {
+        // "Saved" must hold through a power cut too.
+        const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' });
+        async function send() {
+          if (inUse && !changes.has(FORMAT_KEY) && !(await store.count(FORMAT_KEY))) {
+            throw new StoreClearedError('This site’s data was cleared.');
+          }
+          let requests = [];
+          for (const [key, value] of changes) {
+            requests.push(value === null ? store.delete(key) : store.put(textOf(value), key));
+            if (requests.length < WRITES_AT_ONCE) continue;
+            await Promise.all(requests);
+            requests = [];
+          }
+          await Promise.all(requests);
+        }
+        await Promise.all([done, send().catch(abort)]);
+        inUse ||= changes.has(FORMAT_KEY);
+
+        /** @param {unknown} error A put that throws would otherwise leave the earlier ones to commit. */
+        function abort(error) {
+          try {
+            store.transaction.abort();
+          } catch {
+            // The browser has aborted it already.
+          }
+          throw error;
+        }
+      }),
+  };
+}

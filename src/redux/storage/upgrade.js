@@ -1,0 +1,34 @@
+import { isSettings } from '../settings/slice.js';
+import { MIGRATIONS } from './format.js';
+
+/** @import { Migration } from './format.js' */
+
+/** @typedef {{list: string, isValid: (record: any) => boolean}} Upgradable A kind, or the settings. */
+
+/** @type {Upgradable} */
+export const SETTINGS = { list: 'settings', isValid: isSettings };
+
+/**
+ * A parsed record in today's format, or undefined if it is damaged. It is the same object if no
+ * step changed it. A record that is not valid in the format given is tried as an older one, so
+ * neither a lost format number nor a record that an earlier migration left behind costs anything.
+ * @param {any} record
+ * @param {Upgradable} kind
+ * @param {number} format
+ * @param {Migration[]} [migrations]
+ */
+export function upgrade(record, { list, isValid }, format, migrations = MIGRATIONS) {
+  if (typeof record !== 'object' || record === null) return undefined;
+  for (let from = format; from >= 1; from -= 1) {
+    try {
+      let next = record;
+      for (let step = from - 1; step < migrations.length; step += 1) {
+        next = migrations[step][list]?.(next) ?? next;
+      }
+      if (isValid(next)) return next;
+    } catch {
+      // One record that a step can't take must not stop the others.
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,3 @@
+/** @typedef {{}} Params */
+
+export const routes = { pages: {}, forms: {} };

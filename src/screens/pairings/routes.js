@@ -1,0 +1,3 @@
+/** @typedef {{Pairings: undefined}} Params */
+
+export const routes = { pages: {}, forms: {} };

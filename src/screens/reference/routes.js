@@ -1,0 +1,3 @@
+/** @typedef {{Reference: undefined}} Params */
+
+export const routes = { pages: {}, forms: {} };

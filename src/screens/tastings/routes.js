@@ -1,0 +1,17 @@
+import { ChooseBottleScreen } from './ChooseBottleScreen';
+import { TastingScreen } from './TastingScreen';
+import { TastingFormScreen } from './TastingFormScreen';
+import { TastingsScreen } from './TastingsScreen';
+
+/**
+ * @typedef {object} Params
+ * @property {undefined} Tastings
+ * @property {{id: string}} Tasting
+ * @property {undefined} ChooseBottle
+ * @property {import('../../redux/tastings/form').NoteLinks} TastingForm
+ */
+
+export const routes = {
+  pages: { Tastings: () => TastingsScreen, Tasting: () => TastingScreen },
+  forms: { ChooseBottle: () => ChooseBottleScreen, TastingForm: () => TastingFormScreen },
+};

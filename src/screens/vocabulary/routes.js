@@ -1,0 +1,3 @@
+/** @typedef {{Vocabulary: undefined}} Params */
+
+export const routes = { pages: {}, forms: {} };

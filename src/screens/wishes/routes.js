@@ -1,0 +1,3 @@
+/** @typedef {{Wishlist: undefined}} Params */
+
+export const routes = { pages: {}, forms: {} };
