@@ -19,13 +19,14 @@ import { rounded } from './series';
 /** @param {Bar & {full: number}} props */
 function BarRow({ label, value, text = String(rounded(value)), note, onPress, full }) {
   const { muted } = useColors();
-  const name = `${label}: ${text}${note ? `, ${note}` : ''}`;
+  // The words as they are shown, in order and spaced, so that voice control finds the row by them.
+  const name = `${label}${note ? `, ${note}` : ''}: ${text}`;
   const bar = (
     <Stack gap="xs" grow>
       <Row spread top>
         <Text>
-          {label}
-          {note ? <Text variant="small" tone="muted">{`  ${note}`}</Text> : null}
+          {`${label} `}
+          {note ? <Text variant="small" tone="muted">{` ${note} `}</Text> : null}
         </Text>
         <Text variant="strong" style={styles.value}>
           {text}

@@ -42,7 +42,7 @@ test('bars are read as one line each, and can lead somewhere', async () => {
   ];
   await showPart(<BarList name="Ratings" bars={bars} />);
   expect(picture()).toHaveAccessibleName('Cask: 0%');
-  await tap('Islay: 88.3, 4 tastings');
+  await tap('Islay, 4 tastings: 88.3');
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
