@@ -1,0 +1,158 @@
+import { PEAT_NAMES } from '../../../redux/bottles/kind';
+import { formatDay } from '../../../redux/common/dates';
+import { capitalize, plural } from '../../../redux/common/text';
+import { html } from '../../../redux/pdf/html';
+import { describeWater } from '../../../redux/tastings/water';
+import { SENSES, shadeOf } from '../../../redux/vocabulary/descriptors';
+import { joinFacts } from '../../shared/joinFacts';
+import { header, page } from './page';
+import { wheelPicture } from './wheel';
+
+/** @import { Bottle } from '../../../redux/bottles/kind' */
+/** @import { VolumeUnit } from '../../../redux/common/volume' */
+/** @import { Piece } from '../../../redux/pdf/html' */
+/** @import { Tasting } from '../../../redux/tastings/kind' */
+
+const STYLE = html`<style>
+  .rating {
+    flex: none;
+    width: 24mm;
+    height: 24mm;
+    margin: 2mm 0 4mm;
+    padding-top: 4mm;
+    border: 0.6mm solid var(--accent);
+    border-radius: 50%;
+    background: white;
+    -webkit-print-color-adjust: exact;
+    line-height: 1.1;
+    text-align: center;
+  }
+  .rating .strong {
+    display: block;
+    color: var(--accent);
+    font-size: 25pt;
+  }
+  dl {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    gap: 3mm 5mm;
+    padding: 5mm 0;
+    border-bottom: 0.3mm solid var(--line);
+    line-height: 1.25;
+  }
+  dl .long {
+    grid-column: span 2;
+  }
+  aside {
+    float: right;
+    width: 76mm;
+    margin: 0 0 4mm 8mm;
+  }
+  aside > * {
+    display: block;
+    margin: 7mm auto 0;
+    break-inside: avoid;
+  }
+  aside img {
+    max-width: 100%;
+    max-height: 80mm;
+    border-radius: 5mm;
+  }
+  h2 {
+    padding-top: 6mm;
+    color: var(--accent);
+    font-size: 13.5pt;
+    break-after: avoid;
+  }
+  .note {
+    white-space: pre-wrap;
+  }
+  .swatch {
+    width: 4.6mm;
+    margin-right: 2mm;
+    vertical-align: -0.9mm;
+  }
+</style>`;
+
+const LONG_FACT = 40;
+
+/** @param {Record<string, string | false | null | undefined>} facts The unknown are left out. */
+function factList(facts) {
+  const known = Object.entries(facts).flatMap(([label, value]) =>
+    value
+      ? html`<div class="${value.length > LONG_FACT && 'long'}">
+          <dt class="small">${label}</dt>
+          <dd class="strong">${value}</dd>
+        </div>`
+      : [],
+  );
+  return known.length > 0 && html`<dl>${known}</dl>`;
+}
+
+/** @param {Bottle} bottle */
+const bottleFacts = ({ ageYears, abv, peatLevel, ...bottle }) => ({
+  Distillery: bottle.distillery,
+  Region: bottle.region,
+  Age: ageYears !== null && plural(ageYears, 'year'),
+  ABV: abv !== null && `${abv}%`,
+  Cask: bottle.caskType,
+  Peat: peatLevel !== null && capitalize(PEAT_NAMES[peatLevel]),
+  Bottler: bottle.bottler,
+  Vintage: bottle.vintage,
+});
+
+/** @param {string | undefined} shade */
+const swatch = (shade) =>
+  shade &&
+  html`<svg class="swatch" viewBox="-11 -11 22 22">
+    <circle r="10" fill="${shade}" style="stroke: var(--outline)" />
+  </svg>`;
+
+/**
+ * @param {string} title
+ * @param {string} text
+ * @param {Piece} [before]
+ */
+const note = (title, text, before) =>
+  text &&
+  html`<h2>${title}</h2>
+    <p dir="auto">${before}<span class="note">${text}</span></p>`;
+
+/**
+ * @param {object} parts
+ * @param {Tasting} parts.tasting
+ * @param {VolumeUnit} parts.unit
+ * @param {Bottle} [parts.bottle]
+ * @param {string} [parts.flightName]
+ * @param {string | null} [parts.photo] A `data:` address.
+ */
+export function tastingCard({ tasting, unit, bottle, flightName, photo }) {
+  const { date, color, glassware, wheel, rating } = tasting;
+  const title = bottle?.name ?? tasting.bottleNameSnapshot;
+  const pictures = [
+    photo && html`<img src="${photo}" alt="Photo" />`,
+    wheel.some(Boolean) && wheelPicture(wheel),
+  ];
+  return page(
+    `${date} ${title}`,
+    STYLE,
+    html`
+      ${header({
+        kind: tasting.blind ? 'Tasted blind' : 'Tasting note',
+        title,
+        detail: joinFacts(formatDay(date), tasting.place),
+        aside: html`<p class="rating small"><span class="strong">${rating}</span> of 100</p>`,
+      })}
+      ${factList({
+        ...(bottle && bottleFacts(bottle)),
+        Glass: glassware && capitalize(glassware),
+        Water: describeWater(tasting, unit),
+        Flight: flightName,
+      })}
+      ${pictures.some(Boolean) && html`<aside>${pictures}</aside>`}
+      ${note('Color', color, swatch(shadeOf(color)))}
+      ${SENSES.map((sense) => note(capitalize(sense), tasting[sense]))}
+      ${note('Comment', tasting.comment)}
+    `,
+  );
+}
