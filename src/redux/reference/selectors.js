@@ -1,0 +1,41 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { readCask } from '../bottles/casks.js';
+import { selectBottles } from '../bottles/selectors.js';
+import { selectRatingsByBottle } from '../tastings/selectors.js';
+
+/** @import { Bottle } from '../bottles/kind.js' */
+/** @import { State } from '../store.js' */
+
+/** The bottles of each cask family that has any, in name order. A bottle may be in several. */
+export const selectBottlesByFamily = createSelector(
+  [selectBottles],
+  (bottles) => {
+    /** @type {Record<string, Bottle[] | undefined>} */
+    const byFamily = {};
+    for (const bottle of bottles) {
+      for (const family of readCask(bottle.caskType).families) {
+        (byFamily[family] ??= []).push(bottle);
+      }
+    }
+    return byFamily;
+  },
+  { memoize: lruMemoize },
+);
+
+/** The count and sum of the ratings of a family's bottles. */
+export const selectRatingsOfFamily = createSelector(
+  [
+    (/** @type {State} */ state, /** @type {string} */ family) =>
+      selectBottlesByFamily(state)[family],
+    selectRatingsByBottle,
+  ],
+  (bottles, byBottle) => {
+    const total = { count: 0, sum: 0 };
+    for (const { id } of bottles ?? []) {
+      total.count += byBottle.get(id)?.count ?? 0;
+      total.sum += byBottle.get(id)?.sum ?? 0;
+    }
+    return total;
+  },
+  { memoize: lruMemoize },
+);

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { isOffered, launchWith, shows, tab, tap } from '../../../test/app';
+import { aBottle, aTasting } from '../../../test/records';
+import { CASK_FAMILIES } from '../../redux/bottles/casks';
+import { FAMILY_PAGES } from '../../redux/reference/families';
+import { PAGES } from '../../redux/reference/pages';
+
+const oloroso = aBottle({ name: 'Glendronach 15', caskType: 'Oloroso & PX' });
+const both = aBottle({ name: 'Ardbeg Uigeadail', caskType: 'Ex-bourbon and sherry', levelPct: 0 });
+const port = aBottle({ name: 'Quinta Ruban', caskType: 'Ruby port pipes' });
+const plain = aBottle({ name: 'Port Charlotte 10', caskType: 'Refill hogshead' });
+const JOURNAL = {
+  bottles: [oloroso, both, port, plain],
+  tastings: [
+    aTasting(oloroso, { rating: 90 }),
+    aTasting(oloroso, { rating: 87 }),
+    aTasting(both, { rating: 80 }),
+    aTasting(plain, { rating: 10 }),
+  ],
+};
+
+async function openReference(records) {
+  await launchWith(records);
+  await tab('More');
+  await tap('Cask reference');
+}
+
+test('every cask family has a page, and every link leads to another page', () => {
+  expect(FAMILY_PAGES.map(({ id }) => id)).toEqual([...CASK_FAMILIES]);
+  for (const { id, related } of Object.values(PAGES)) {
+    expect(Object.keys(PAGES).filter((other) => other !== id)).toEqual(
+      expect.arrayContaining(related),
+    );
+  }
+});
+
+test('the index opens each page', async () => {
+  await openReference();
+  for (const { title, intro } of Object.values(PAGES)) {
+    await tap(title);
+    expect(shows(intro)).toBe(true);
+    await tap('Back');
+  }
+});
+
+test('sizes are in litres, and a page leads on and back', async () => {
+  await openReference();
+  await tap('Cask sizes');
+  expect(screen.getByLabelText('Butt: 500 litres')).toBeTruthy();
+  expect(screen.getByLabelText('Octave: 45–68 litres')).toBeTruthy();
+  await tap('Sherry casks');
+  expect(shows('Nothing yet. A bottle shows here when its cask names sherry.')).toBe(true);
+  await tap('Back');
+  expect(shows('What they hold')).toBe(true);
+});
+
+test('a family’s page has its bottles, and the mean of their tastings', async () => {
+  await openReference(JOURNAL);
+  await tap('Sherry casks');
+  expect(shows('2 bottles · average rating 85.7 from 3 tastings')).toBe(true);
+  expect(isOffered('Ardbeg Uigeadail')).toBe(true);
+  expect(isOffered('Quinta Ruban')).toBe(false);
+
+  await tap('Glendronach 15');
+  expect(isOffered('Start tasting')).toBe(true);
+  await tap('Back');
+  await tap('Back');
+  await tap('Bourbon casks');
+  expect(shows('1 bottle · average rating 80 from 1 tasting')).toBe(true);
+});
+
+test('bottles that were never tasted have no rating', async () => {
+  await openReference(JOURNAL);
+  await tap('Port casks');
+  expect(shows('1 bottle · no tastings yet')).toBe(true);
+  expect(isOffered('Port Charlotte 10')).toBe(false);
+});
