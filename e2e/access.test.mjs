@@ -58,24 +58,28 @@ function layoutFaults() {
 describe('every screen is accessible and fits', { concurrency: 2 }, () => {
   for (const { largeText, ...options } of LOOKS) {
     const look = `${options.viewport.width}-${largeText ? 'large-text' : options.colorScheme}`;
-    test(look, async () => {
-      const faults = [];
-      const problems = await tour(browser, options, async (page, screen) => {
-        if (largeText) await page.evaluate(doubleText);
-        // Lets fonts load, lists measure and the pressed state fade.
-        await page.waitForTimeout(200);
-        await page.screenshot({ path: `build/screenshots/${look}/${screen}.png` });
-        if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-        const { violations } = await page.evaluate(() =>
-          window.axe.run({ resultTypes: ['violations'] }),
-        );
-        const found = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)
-          .concat(await page.evaluate(layoutFaults));
-        faults.push(...found.map((fault) => `${screen}: ${fault}`));
-      });
-      assert.deepEqual([...faults, ...problems], []);
-    });
+    test(
+      look,
+      { skip: process.env.LOOK && !process.env.LOOK.split(',').includes(look) },
+      async () => {
+        const faults = [];
+        const problems = await tour(browser, options, async (page, screen) => {
+          if (largeText) await page.evaluate(doubleText);
+          // Lets fonts load, lists measure and the pressed state fade.
+          await page.waitForTimeout(200);
+          await page.screenshot({ path: `build/screenshots/${look}/${screen}.png` });
+          if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+          const { violations } = await page.evaluate(() =>
+            window.axe.run({ resultTypes: ['violations'] }),
+          );
+          const found = violations
+            .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+            .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)
+            .concat(await page.evaluate(layoutFaults));
+          faults.push(...found.map((fault) => `${screen}: ${fault}`));
+        });
+        assert.deepEqual([...faults, ...problems], []);
+      },
+    );
   }
 });

@@ -1,0 +1,14 @@
+import { userOf } from '../browser.mjs';
+import { sampleJournal } from '../sampleJournal.mjs';
+
+export async function tour(walk) {
+  await walk(sampleJournal(), async (page, visit) => {
+    const { tap, tab, type } = userOf(page);
+    await tab('More');
+    await visit('more');
+    await tap('Dilution');
+    await type('Current', '60');
+    await type('Target', '45');
+    await visit('dilution');
+  });
+}
