@@ -1,7 +1,7 @@
 import { Row } from '../../components/layout';
 import { LevelBar } from '../../components/charts/LevelBar';
 import { Text } from '../../components/Text';
-import { isLow } from '../../redux/bottles/level';
+import { isLow, shownLevel } from '../../redux/bottles/level';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/settings/slice';
 
@@ -13,7 +13,7 @@ import { selectSettings } from '../../redux/settings/slice';
  */
 export function BottleLevel({ bottle, large }) {
   const low = useAppSelector((state) => isLow(bottle, selectSettings(state).lowLevelPct));
-  const open = `${low ? 'Low' : 'Open'} · ${bottle.levelPct}%`;
+  const open = `${low ? 'Low' : 'Open'} · ${shownLevel(bottle.levelPct)}%`;
   return (
     <Row wrap>
       <LevelBar percent={bottle.levelPct} low={low} height={large ? 14 : 6} />
@@ -22,7 +22,11 @@ export function BottleLevel({ bottle, large }) {
         tone={low ? 'bad' : large ? 'ink' : 'muted'}
         style={{ minWidth: 84, textAlign: 'right' }}
       >
-        {{ sealed: 'Sealed', open, empty: 'Empty' }[bottle.status]}
+        {
+          { sealed: bottle.keepSealed ? 'Kept sealed' : 'Sealed', open, empty: 'Empty' }[
+            bottle.status
+          ]
+        }
       </Text>
     </Row>
   );

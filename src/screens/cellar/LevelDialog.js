@@ -6,36 +6,34 @@ import { Stack } from '../../components/layout';
 import { Slider } from '../../components/forms/Slider';
 import { readLevel } from '../../redux/bottles/fields';
 import { shownLevel } from '../../redux/bottles/level';
-import { levelSet } from '../../redux/bottles/kind';
+import { bottlePoured, levelSet } from '../../redux/bottles/kind';
 
 /**
  * Sets a bottle's level, by slider or by typing.
  * @param {object} props
  * @param {string} props.bottleId
- * @param {number} props.preset
+ * @param {number} props.preset It keeps its fraction unless another figure is given.
+ * @param {import('../../redux/common/dates').Day} [props.day] Makes it a pour, which opens a sealed
+ *   bottle on that day.
  * @param {string} props.title
  * @param {() => void} props.onClose
  * @param {string} [props.message]
  * @param {string} [props.cancelLabel]
  */
-export function LevelDialog({ bottleId, preset, ...dialog }) {
+export function LevelDialog({ bottleId, preset, day, ...dialog }) {
   const dispatch = useDispatch();
   const [text, setText] = useState(String(shownLevel(preset)));
   const [refused, setRefused] = useState(false);
   const { value, error } = readLevel(text);
-  const level = value ?? preset;
+  const level = typeof value !== 'number' || value === shownLevel(preset) ? preset : value;
+  const save = () => dispatch(day ? bottlePoured(bottleId, level, day) : levelSet(bottleId, level));
 
   const allowed = () => {
     setRefused(Boolean(error));
     return !error;
   };
   return (
-    <Dialog
-      {...dialog}
-      actions={[
-        { label: 'Save level', allowed, onPress: () => dispatch(levelSet(bottleId, level)) },
-      ]}
-    >
+    <Dialog {...dialog} actions={[{ label: 'Save level', allowed, onPress: save }]}>
       <Stack gap="xs">
         <Field
           label="Level (%)"
@@ -48,7 +46,7 @@ export function LevelDialog({ bottleId, preset, ...dialog }) {
         />
         <Slider
           label="Slide to the level"
-          value={level}
+          value={shownLevel(level)}
           max={100}
           onChange={(next) => setText(String(next))}
         />
