@@ -1,70 +1,106 @@
 import Papa from 'papaparse';
-import { WHEEL_AXES } from '../tastings/kind.js';
+import { shownLevel } from '../bottles/level.js';
+import { NEVER_STAMPED } from '../common/dates.js';
+import { inSlices } from '../common/inSlices.js';
+import { BOTTLE_COLUMNS, FORMULA, TASTING_COLUMNS } from './columns.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
+/** @import { JobOptions } from '../common/inSlices.js' */
 /** @import { Tasting } from '../tastings/kind.js' */
 
 /** @typedef {{name: string, text: string}} ExportFile */
 
-/** @type {(keyof Bottle)[]} */
-const BOTTLE_COLUMNS = [
-  'id',
-  'name',
-  'distillery',
-  'spiritType',
-  'region',
-  'caskType',
-  'ageYears',
-  'abv',
-  'volumeMl',
-  'levelPct',
-  'status',
-  'peatLevel',
-  'openedAt',
-  'favorite',
-  'notes',
-  'createdAt',
-  'updatedAt',
-];
+const ROWS_AT_ONCE = 50;
 
-/** @type {(keyof Tasting)[]} */
-const TASTING_COLUMNS = [
-  'id',
-  'bottleId',
-  'bottleNameSnapshot',
-  'date',
-  'rating',
-  'color',
-  'nose',
-  'palate',
-  'finish',
-  'glassware',
-  'waterMl',
-  'flightId',
-];
+/** @param {string} stamp */
+const knownStamp = (stamp) => (stamp === NEVER_STAMPED ? null : stamp);
 
-// Papa Parse's own pattern misses a cell of several lines. Apostrophes that are already there get
-// one more, so that a reader can always undo the escape.
-const FORMULA = /^'*(?:\s*[=+\-@]|[\t\r])/;
+/** @param {Bottle} bottle */
+function bottleRow(bottle) {
+  /** @param {string | number} value */
+  const ifOwned = (value) => (bottle.owned ? value : null);
+  const cells = {
+    ...bottle,
+    volumeMl: ifOwned(Math.round(bottle.volumeMl)),
+    levelPct: ifOwned(shownLevel(bottle.levelPct)),
+    status: ifOwned(bottle.status),
+    createdAt: knownStamp(bottle.createdAt),
+    updatedAt: knownStamp(bottle.updatedAt),
+    exactLevelPct: ifOwned(bottle.levelPct),
+    exactVolumeMl: ifOwned(bottle.volumeMl),
+  };
+  return BOTTLE_COLUMNS.map((column) => cells[column]);
+}
 
 /**
- * @param {string} name
- * @param {unknown[][]} rows
- * @returns {ExportFile}
+ * In the order of {@link TASTING_COLUMNS}. Spelled out, since there may be tens of thousands.
+ * @param {Tasting} tasting
+ * @param {Map<string | null, string>} names Of the bottles, by id.
  */
-const csvFile = (name, rows) => ({
-  name,
-  text: `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`,
-});
-
-/** @param {{bottles: Bottle[], tastings: Tasting[]}} journal */
-export const journalToCsv = ({ bottles, tastings }) => [
-  csvFile('tastings.csv', [
-    [...TASTING_COLUMNS, ...WHEEL_AXES],
-    ...tastings.map((tasting) => TASTING_COLUMNS.map((key) => tasting[key]).concat(tasting.wheel)),
-  ]),
-  csvFile('bottles.csv', [
-    BOTTLE_COLUMNS,
-    ...bottles.map((bottle) => BOTTLE_COLUMNS.map((key) => bottle[key])),
-  ]),
+const tastingRow = (tasting, names) => [
+  tasting.id,
+  tasting.bottleId,
+  tasting.bottleNameSnapshot,
+  tasting.date,
+  tasting.rating,
+  tasting.color,
+  tasting.nose,
+  tasting.palate,
+  tasting.finish,
+  tasting.glassware,
+  tasting.waterMl,
+  tasting.flightId,
+  ...tasting.wheel,
+  names.get(tasting.bottleId) ?? tasting.bottleNameSnapshot,
+  tasting.comment,
+  tasting.place,
+  tasting.photoName,
+  tasting.waterMeasure,
+  tasting.blind,
+  tasting.pourId,
+  knownStamp(tasting.updatedAt),
 ];
+
+/**
+ * Joining makes one flat string now, where adding would leave that work to the end of the job.
+ * @param {(readonly unknown[])[]} rows
+ */
+const linesOf = (rows) => [Papa.unparse(rows, { escapeFormulae: FORMULA }), ''].join('\r\n');
+
+/**
+ * @template T
+ * @param {string} name
+ * @param {readonly string[]} columns
+ * @param {T[]} records
+ * @param {(record: T) => unknown[]} rowOf
+ */
+function fileInParts(name, columns, records, rowOf) {
+  const parts = [Papa.BYTE_ORDER_MARK, linesOf([columns])];
+  const steps = Array.from(
+    { length: Math.ceil(records.length / ROWS_AT_ONCE) },
+    (_, step) => () => {
+      const start = step * ROWS_AT_ONCE;
+      parts.push(linesOf(records.slice(start, start + ROWS_AT_ONCE).map(rowOf)));
+    },
+  );
+  return { name, parts, steps };
+}
+
+/**
+ * @param {{bottles: Bottle[], tastings: Tasting[]}} journal
+ * @param {JobOptions} [options]
+ * @returns {Promise<ExportFile[]>} `tastings.csv`, then `bottles.csv`.
+ */
+export async function journalToCsv({ bottles, tastings }, options) {
+  const names = new Map(bottles.map(({ id, name }) => [id, name]));
+  const files = [
+    fileInParts('tastings.csv', TASTING_COLUMNS, tastings, (tasting) => tastingRow(tasting, names)),
+    fileInParts('bottles.csv', BOTTLE_COLUMNS, bottles, bottleRow),
+  ];
+  await inSlices(
+    files.flatMap(({ steps }) => steps),
+    (step) => step(),
+    options,
+  );
+  return files.map(({ name, parts }) => ({ name, text: parts.join('') }));
+}

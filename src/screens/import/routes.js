@@ -1,3 +1,6 @@
-/** @typedef {{}} Params */
+/**
+ * @typedef {object} Params
+ * @property {undefined} Import
+ */
 
 export const routes = { pages: {}, forms: {} };

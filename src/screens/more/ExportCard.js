@@ -1,46 +1,73 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/charts/ProgressBar';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ShareIcon } from '../../components/icons';
 import { Card } from '../../components/layout';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Text } from '../../components/Text';
-import { causeOf } from '../../redux/common/text';
-import { journalToCsv } from '../../redux/export/csv';
+import { causeOf, plural } from '../../redux/common/text';
 import { shareFiles } from '../../redux/files/shareFiles';
-import { useAppStore } from '../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { keysLeftOut } from '../../redux/storage/status';
+import { useProgress } from '../import/useProgress';
 
-/** Lets the button show that it is busy before a large journal holds up the thread. */
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+/** @param {string} key */
+const isExported = (key) => /^(bottle|tasting):/.test(key);
 
-export function ExportCard() {
+/** @param {{children?: import('react').ReactNode}} props Children stand below the button. */
+export function ExportCard({ children }) {
   const store = useAppStore();
+  const damaged = useAppSelector(
+    ({ storage }) => keysLeftOut(storage.damaged).filter(isExported).length,
+  );
+  const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState('');
+  const { progress, onProgress } = useProgress();
+
+  /** @param {boolean} on */
+  function setRunning(on) {
+    running.current = on;
+    setBusy(on);
+  }
 
   async function exportCsv() {
-    setBusy(true);
+    if (running.current) return;
+    setRunning(true);
     setError('');
+    onProgress(0, 1);
     try {
-      await afterPaint();
-      const { journal } = store.getState();
-      const sharing = shareFiles(journalToCsv(journal));
+      const { journalToCsv } = await import('../../redux/export/csv');
+      const sharing = shareFiles(await journalToCsv(store.getState().journal, { onProgress }));
       // The share sheet has the screen from here on.
-      setBusy(false);
+      setRunning(false);
       await sharing;
     } catch (cause) {
-      setBusy(false);
+      setRunning(false);
       setError(`The export failed, and your journal is unchanged. The cause: ${causeOf(cause)}`);
     }
   }
 
   return (
-    <Card title="Your notes">
+    <Card title="Spreadsheets">
       <Text tone="muted">
-        The journal lives only on this device, with no backup. Export your tastings and bottles as
-        two spreadsheet files to keep a copy.
+        Your tastings and bottles as two CSV files, without photos, flights or other lists.
       </Text>
-      <Button label="Export CSV" icon={ShareIcon} disabled={busy} onPress={exportCsv} />
+      {damaged > 0 && (
+        <Text variant="small" tone="warn">
+          The files leave out {plural(damaged, 'damaged record')} that the app cannot read.
+        </Text>
+      )}
+      <Button
+        kind="secondary"
+        label="Export CSV"
+        icon={ShareIcon}
+        busy={busy}
+        onPress={exportCsv}
+      />
+      {busy && <ProgressBar label="Exporting" {...progress} />}
       {error ? <ErrorBanner text={error} /> : null}
+      {children}
     </Card>
   );
 }

@@ -1,8 +1,20 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 import Share from 'react-native-share';
-import { fill, launchWith, shows, tab, tap, type } from '../../../test/app';
+import {
+  control,
+  fill,
+  launch,
+  launchWith,
+  settle,
+  shows,
+  tab,
+  tap,
+  type,
+} from '../../../test/app';
+import { memoryDatabase } from '../../../test/database';
 import { File, files } from '../../../test/native/expo-file-system';
-import { aBottle, aTasting } from '../../../test/records';
+import { aBottle, aTasting, entriesOf } from '../../../test/records';
 
 const bottles = [aBottle({ name: 'Oban', levelPct: 25 }), aBottle({ name: 'Talisker' })];
 const tastings = [aTasting(bottles[0]), aTasting(bottles[0]), aTasting(bottles[1])];
@@ -65,6 +77,23 @@ describe('export', () => {
     await tap('Export CSV');
     expect(Share.open).toHaveBeenCalledTimes(2);
     expect([...files.keys()]).toEqual(urls);
+  });
+
+  test('two presses at once export once', async () => {
+    await openMore();
+    const button = control('Export CSV');
+    act(() => [1, 2].forEach(() => fireEvent.press(button)));
+    expect(screen.getByRole('progressbar', { name: 'Exporting' })).toBeTruthy();
+    await settle();
+    expect(Share.open).toHaveBeenCalledTimes(1);
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+
+  test('says when damaged bottles or tastings are left out', async () => {
+    const entries = { ...entriesOf({ bottles }), 'tasting:x': '{"id":', 'flight:y': '[' };
+    await launch(memoryDatabase(entries));
+    await tab('More');
+    expect(shows('The files leave out 1 damaged record')).toBe(true);
   });
 
   test('a dismissed share sheet is no error', async () => {

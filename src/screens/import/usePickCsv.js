@@ -1,0 +1,20 @@
+import { useToast } from '../../components/overlays/Toast';
+import { causeOf } from '../../redux/common/text';
+import { CSV_TYPES } from '../../redux/files/fileTypes';
+import { pickFile } from '../../redux/files/pickFile';
+
+/**
+ * Opens the system's picker. Cancelling it does nothing.
+ * @param {(files: import('../../redux/files/pickFile').PickedFile[]) => void} onPicked
+ */
+export function usePickCsv(onPicked) {
+  const show = useToast();
+  return async () => {
+    try {
+      const file = await pickFile({ types: CSV_TYPES });
+      if (file) onPicked([file]);
+    } catch (cause) {
+      show({ text: `No file could be picked. The cause: ${causeOf(cause)}` });
+    }
+  };
+}
