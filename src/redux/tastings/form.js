@@ -124,19 +124,29 @@ export const readWater = (text, measure) =>
     ...TASTING_LIMITS.waterMl,
   });
 
-/** @param {Tasting | undefined} original */
-export const tastingSchema = (original) =>
+/**
+ * The rules of the form. A missing rating is an error only where one is needed.
+ * @param {Pick<Tasting, 'date'>} [original]
+ */
+export const tastingSchema = (original, needsRating = true) =>
   object({
     color: lineField('Color'),
     nose: noteField('The nose note'),
     palate: noteField('The palate note'),
     finish: noteField('The finish note'),
     water: numberField((text, form) => readWater(text, form.waterMeasure)),
-    rating: numberField(readRating),
+    rating: field((text) => (needsRating || text.trim() ? readRating(text).error : undefined)),
     comment: noteField('The comment'),
     place: lineField('Place'),
     date: field((day) => dayProblem(day, original?.date)),
   });
+
+/**
+ * Whether a form that is not on screen could be saved as it stands.
+ * @param {TastingForm} form
+ * @param {Tasting} [original]
+ */
+export const isComplete = (form, original) => tastingSchema(original).isValidSync(form);
 
 /**
  * The fields of a tasting that a form gives.

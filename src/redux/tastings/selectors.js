@@ -9,8 +9,12 @@ import { findRecord } from '../common/records.js';
 /** @param {State} state */
 export const selectTastings = (state) => state.journal.tastings;
 
-/** @param {State} state */
-export const selectUnfinishedNotes = (state) => state.journal.unfinishedNotes;
+/** Without the notes of blind rounds, which only their round shows. */
+export const selectUnfinishedNotes = createSelector(
+  [(/** @type {State} */ state) => state.journal.unfinishedNotes],
+  (notes) => notes.filter(({ glass }) => !glass),
+  { memoize: lruMemoize },
+);
 
 /** @type {(state: State, id: MaybeId) => MaybeId} */
 const givenId = (_state, id) => id;

@@ -11,7 +11,7 @@ import {
   tastingSchema,
   tastingToForm,
 } from '../../redux/tastings/form';
-import { selectUnfinishedNotes, selectTasting } from '../../redux/tastings/selectors';
+import { selectTasting } from '../../redux/tastings/selectors';
 import { tastingAdded, tastingEdited } from '../../redux/tastings/kind';
 import { isSame } from '../shared/isSame';
 import { useForm } from '../shared/useForm';
@@ -27,7 +27,7 @@ import { STEPS } from './steps/steps';
 function startingPoint(state, id) {
   const original = selectTasting(state, id);
   const pristine = original ? tastingToForm(original, selectUnit(state)) : blankTastingForm();
-  return { original, pristine, unfinished: findRecord(selectUnfinishedNotes(state), id) };
+  return { original, pristine, unfinished: findRecord(state.journal.unfinishedNotes, id) };
 }
 
 /**
