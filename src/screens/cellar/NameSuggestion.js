@@ -24,7 +24,7 @@ export function NameSuggestion({ values, onAccept }) {
     region,
     ageYears && plural(Number(ageYears), 'year'),
     abv && `${abv}%`,
-    peatLevel !== undefined && PEAT_NAMES[peatLevel],
+    typeof peatLevel === 'number' && PEAT_NAMES[peatLevel],
   );
   if (!facts) return null;
   return (
