@@ -51,6 +51,8 @@ function unused(names, { journal, storage: { phase, stored, damaged } }) {
  */
 const loadedWhole = ({ journal, storage }) =>
   !storage.startedEmpty &&
+  // Unconfirmed, the settings were lost with a database that Android dropped in mid-session.
+  journal.settings.ageConfirmed &&
   Object.keys(storage.damaged).length === 0 &&
   KINDS.some(({ list }) => journal[list].length > 0);
 

@@ -94,6 +94,7 @@ const torn = { 'bottle:torn': '{"id":"torn","photoName":"oban.jpg","na' };
 test.each([
   ['was empty', {}],
   ['had settings but no record', entriesOf()],
+  ['had lost its settings', entriesOf({ bottles: [aBottle()], settings: { ageConfirmed: false } })],
   ['had a damaged record', { ...entriesOf({ bottles: [aBottle()] }), ...torn }],
 ])('nothing is swept after a load that %s', async (_, entries) => {
   const { patch } = await open(entries, 'lost.jpg');
