@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
 import { Paths, putFile } from './expo-file-system';
 
-/** `next` is what the user picks: `{name, content, mimeType?}`, null to cancel, or an Error. */
+/** `next` is what the user picks: `{name, content, mimeType?}`, several, null to cancel, or an Error. */
 export const documentPicker = { next: null };
 
 const USUAL_TYPES = { '.csv': 'text/comma-separated-values', '.zip': 'application/zip' };
@@ -14,7 +14,16 @@ beforeEach(() => {
   open = false;
 });
 
-export async function getDocumentAsync({ type = '*/*' } = {}) {
+function copyOf({ name, content, ...file }, types) {
+  const mimeType = file.mimeType ?? USUAL_TYPES[extname(name)] ?? 'application/octet-stream';
+  const offered = ['*/*', mimeType, mimeType.replace(/\/.*/, '/*')];
+  if (!types.some((one) => offered.includes(one))) throw new Error(`${name} is greyed out`);
+  const uri = putFile(`${Paths.cache.uri}DocumentPicker/${++picks}${extname(name)}`, content);
+  // Android providers need not tell the size.
+  return { name, uri, mimeType, size: null };
+}
+
+export async function getDocumentAsync({ type = '*/*', multiple = false } = {}) {
   const types = [type].flat();
   if (types.length === 0) throw new Error('The list of types is empty');
   if (open) throw new Error('Different document picking in progress');
@@ -24,11 +33,7 @@ export async function getDocumentAsync({ type = '*/*' } = {}) {
   if (picked instanceof Error) throw picked;
   if (!picked) return { canceled: true, assets: null };
 
-  const { name, content } = picked;
-  const mimeType = picked.mimeType ?? USUAL_TYPES[extname(name)] ?? 'application/octet-stream';
-  const offered = ['*/*', mimeType, mimeType.replace(/\/.*/, '/*')];
-  if (!types.some((one) => offered.includes(one))) throw new Error(`${name} is greyed out`);
-  const uri = putFile(`${Paths.cache.uri}DocumentPicker/${++picks}${extname(name)}`, content);
-  // Android providers need not tell the size.
-  return { canceled: false, assets: [{ name, uri, mimeType, size: null }] };
+  const chosen = [picked].flat();
+  if (chosen.length > 1 && !multiple) throw new Error('Only one file can be chosen');
+  return { canceled: false, assets: chosen.map((file) => copyOf(file, types)) };
 }

@@ -1,6 +1,18 @@
 // A picker greys out every file of another type, and mail and cloud apps label files loosely.
 // Browsers go by the endings as well.
 
+/** Offered too, so that their owner can be told to save them as CSV. */
+const WORKBOOK_TYPES = [
+  '.xlsx',
+  '.xls',
+  '.ods',
+  '.numbers',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.oasis.opendocument.spreadsheet',
+  'application/vnd.apple.numbers',
+  'application/x-iwork-numbers-sffnumbers',
+];
+
 export const CSV_TYPES = [
   '.csv',
   '.tsv',
@@ -10,6 +22,7 @@ export const CSV_TYPES = [
   'application/x-csv',
   'application/vnd.ms-excel',
   'application/octet-stream',
+  ...WORKBOOK_TYPES,
 ];
 
 export const ZIP_TYPES = [

@@ -2,7 +2,7 @@ import { documentPicker } from '../../../test/native/expo-document-picker.js';
 import { disk, files, Paths, putFile } from '../../../test/native/expo-file-system.js';
 import { shareSheet } from '../../../test/native/react-native-share.js';
 import { CSV_TYPES, ZIP_TYPES } from './fileTypes.js';
-import { pickFile } from './pickFile.js';
+import { pickFile, pickFiles } from './pickFile.js';
 import { shareFiles } from './shareFiles.js';
 
 describe('picking', () => {
@@ -14,6 +14,15 @@ describe('picking', () => {
     file.dispose();
     file.dispose();
     expect(files.size).toBe(0);
+  });
+
+  test('takes several files at once', async () => {
+    expect(await pickFiles({ types: CSV_TYPES })).toEqual([]);
+    documentPicker.next = [
+      { name: 'bottles.csv', content: 'a' },
+      { name: 'tastings.csv', content: 'bc' },
+    ];
+    expect((await pickFiles({ types: CSV_TYPES })).map(({ size }) => size)).toEqual([1, 2]);
   });
 
   test('tells a cancel from a failure', async () => {

@@ -13,23 +13,31 @@ import { deleteIfThere } from './deleteIfThere.js';
  */
 
 /**
- * @param {{types: string[]}} options
- * @returns {Promise<PickedFile | null>} Null if the user cancels.
+ * @param {{types: string[], multiple?: boolean}} options
+ * @returns {Promise<PickedFile[]>} None if the user cancels.
  */
-export async function pickFile({ types }) {
+export async function pickFiles({ types, multiple = true }) {
   const { assets } = await getDocumentAsync({
     type: types.filter((type) => !type.startsWith('.')),
     copyToCacheDirectory: true,
+    multiple,
   });
-  if (!assets) return null;
-  const [{ name, uri }] = assets;
-  const copy = new File(uri);
-  return {
-    name,
-    uri,
-    // Some Android providers tell the picker no size.
-    size: copy.size,
-    bytes: () => copy.bytes(),
-    dispose: () => deleteIfThere(copy),
-  };
+  return (assets ?? []).map(({ name, uri }) => {
+    const copy = new File(uri);
+    return {
+      name,
+      uri,
+      // Some Android providers tell the picker no size.
+      size: copy.size,
+      bytes: () => copy.bytes(),
+      dispose: () => deleteIfThere(copy),
+    };
+  });
 }
+
+/**
+ * @param {{types: string[]}} options
+ * @returns {Promise<PickedFile | null>} Null if the user cancels.
+ */
+export const pickFile = async ({ types }) =>
+  (await pickFiles({ types, multiple: false }))[0] ?? null;
