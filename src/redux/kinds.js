@@ -5,6 +5,7 @@ export { bottles } from './bottles/kind.js';
 export { flights } from './flights/kind.js';
 export { pairings } from './pairings/kind.js';
 export { tastings } from './tastings/kind.js';
+export { unfinishedBottles } from './unfinishedBottles/kind.js';
 export { unfinishedNotes } from './unfinishedNotes/kind.js';
 export { terms } from './vocabulary/kind.js';
 export { wishes } from './wishes/kind.js';

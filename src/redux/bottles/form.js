@@ -1,15 +1,15 @@
 import { object } from 'yup';
-import { today } from '../common/dates.js';
+import { changedFields } from '../common/records.js';
 import { fromMl } from '../common/volume.js';
 import { dayProblem, field, lineField, noteField, numberField } from '../input/fields.js';
 import { readNumber } from '../input/numbers.js';
+import { formatPrice, readPrice } from '../input/prices.js';
 import { ABV, readAge, readBottleVolume, readLevel } from './fields.js';
-import { shownLevel, withLevel, withStatus } from './level.js';
+import { formToStock, openingDayOf, stockToForm } from './stockForm.js';
 
 /** @import { VolumeUnit } from '../common/volume.js' */
 /** @import { Reading } from '../input/numbers.js' */
-/** @import { Bottle, Status } from './kind.js' */
-/** @import { Stock } from './level.js' */
+/** @import { Bottle } from './kind.js' */
 
 /** @typedef {ReturnType<typeof bottleToForm>} BottleForm */
 
@@ -19,18 +19,17 @@ import { shownLevel, withLevel, withStatus } from './level.js';
  * @param {VolumeUnit} unit
  * @returns {Reading}
  */
-const readSize = (text, original, unit) =>
+export const readSize = (text, original, unit) =>
   // The field shows a rounded figure, which must not replace the exact one.
   text === String(fromMl(original.volumeMl, unit))
     ? { value: original.volumeMl }
     : readBottleVolume(text, unit);
 
-/** @param {Stock} stock */
-const stockToForm = ({ status, levelPct, openedAt }) => ({
-  status,
-  levelPct: String(shownLevel(levelPct)),
-  openedAt,
-});
+/** @type {(text: string, bottle: Bottle) => Reading} */
+const readAbv = (text, { owned }) => readNumber(text, owned ? ABV : { ...ABV, missing: undefined });
+
+/** @type {(day: string | null, stored: string | null) => string | undefined} */
+const optionalDayProblem = (day, stored) => (day === null ? undefined : dayProblem(day, stored));
 
 /**
  * @param {Bottle} bottle
@@ -38,7 +37,7 @@ const stockToForm = ({ status, levelPct, openedAt }) => ({
  */
 export const bottleToForm = (bottle, unit) => ({
   name: bottle.name,
-  abv: String(bottle.abv || ''),
+  abv: String(bottle.abv ?? ''),
   distillery: bottle.distillery ?? '',
   spiritType: bottle.spiritType,
   region: bottle.region ?? '',
@@ -47,45 +46,16 @@ export const bottleToForm = (bottle, unit) => ({
   volume: String(fromMl(bottle.volumeMl, unit)),
   peatLevel: bottle.peatLevel,
   favorite: bottle.favorite,
+  keepSealed: bottle.keepSealed,
   notes: bottle.notes,
+  photoName: bottle.photoName,
+  bottler: bottle.bottler ?? '',
+  vintage: bottle.vintage ?? '',
+  price: bottle.price === null ? '' : formatPrice(bottle.price, null),
+  currency: bottle.currency ?? '',
+  boughtOn: bottle.boughtOn,
+  location: bottle.location ?? '',
   ...stockToForm(bottle),
-});
-
-/**
- * The stock that the form stands for. It is derived rather than written back, so that typing
- * "100" does not open a sealed bottle on the way through "1".
- * @param {BottleForm} form
- * @returns {Stock}
- */
-export function stockOf({ status, levelPct, openedAt }) {
-  const level = readLevel(levelPct).value ?? (status === 'empty' ? 0 : 100);
-  return withLevel({ status, openedAt, levelPct: level }, level, today());
-}
-
-/**
- * The form after a tap on a status. Tapping the stored status again undoes a slip.
- * @param {BottleForm} form
- * @param {Status} status
- * @param {Bottle} original
- * @returns {BottleForm}
- */
-export function formWithStatus(form, status, original) {
-  const stock = stockOf(form);
-  if (status === stock.status) return form;
-  const next = status === original.status ? original : withStatus(stock, status, today());
-  return { ...form, ...stockToForm(next) };
-}
-
-/**
- * The form after a day is picked. A bottle with an opening day is no longer sealed.
- * @param {BottleForm} form
- * @param {string} openedAt Empty while the day is incomplete.
- * @returns {BottleForm}
- */
-export const formWithOpeningDay = (form, openedAt) => ({
-  ...form,
-  openedAt,
-  status: form.status === 'sealed' && openedAt ? 'open' : form.status,
 });
 
 /**
@@ -94,21 +64,22 @@ export const formWithOpeningDay = (form, openedAt) => ({
  */
 export const bottleSchema = (original, unit) =>
   object({
-    name: lineField('Name', 'Give the bottle a name.'),
-    abv: numberField((text) => readNumber(text, ABV)),
+    name: lineField('Name', `Give the ${original.owned ? 'bottle' : 'dram'} a name.`),
+    abv: numberField((text) => readAbv(text, original)),
     ageYears: numberField(readAge),
     distillery: lineField('Distillery'),
     region: lineField('Region'),
     caskType: lineField('Cask'),
     volume: numberField((text) => readSize(text, original, unit)),
     levelPct: numberField(readLevel),
-    openedAt: field((day, form) =>
-      // Null is a day never given, which becomes today. One that was cleared must be given again.
-      day || (form.openedAt !== null && stockOf(form).status === 'open')
-        ? dayProblem(day, original.openedAt)
-        : undefined,
-    ),
+    openedAt: field((_, form) => optionalDayProblem(openingDayOf(form), original.openedAt)),
     notes: noteField('The note'),
+    bottler: lineField('Bottler'),
+    vintage: lineField('Vintage'),
+    price: numberField((text) => readPrice(text)),
+    currency: lineField('Currency'),
+    boughtOn: field((_, form) => optionalDayProblem(form.boughtOn, original.boughtOn)),
+    location: lineField('Location'),
   });
 
 /**
@@ -117,6 +88,8 @@ export const bottleSchema = (original, unit) =>
  * @param {VolumeUnit} unit
  */
 export function formToBottle(form, original, unit) {
+  const stock = formToStock(form, original);
+  const price = readPrice(form.price);
   return {
     name: form.name.trim(),
     distillery: form.distillery.trim() || null,
@@ -124,11 +97,35 @@ export function formToBottle(form, original, unit) {
     region: form.region.trim() || null,
     caskType: form.caskType.trim() || null,
     ageYears: readAge(form.ageYears).value ?? null,
-    abv: Number(readNumber(form.abv, ABV).value),
+    abv: readAbv(form.abv, original).value ?? null,
     volumeMl: Number(readSize(form.volume, original, unit).value),
-    ...stockOf({ ...form, openedAt: form.openedAt || null }),
+    ...stock,
+    keepSealed: form.keepSealed && stock.status === 'sealed',
     peatLevel: form.peatLevel,
     favorite: form.favorite,
     notes: form.notes.trim(),
+    photoName: form.photoName,
+    bottler: form.bottler.trim() || null,
+    vintage: form.vintage.trim() || null,
+    price: price.value ?? null,
+    // A sign typed with the amount wins, as a volume's unit does.
+    currency: price.currency ?? (form.currency.trim() || null),
+    boughtOn: form.boughtOn,
+    location: form.location.trim() || null,
   };
+}
+
+/**
+ * What the user changed. Level, status and opening day go together, so that they agree whatever
+ * has happened to the stored bottle meanwhile.
+ * @param {BottleForm} form One that passed {@link bottleSchema}.
+ * @param {Bottle} original
+ * @param {VolumeUnit} unit
+ */
+export function changesIn(form, original, unit) {
+  const fields = formToBottle(form, original, unit);
+  const changes = changedFields(formToBottle(bottleToForm(original, unit), original, unit), fields);
+  const { levelPct, status, openedAt, keepSealed } = fields;
+  const stock = { levelPct, status, openedAt, keepSealed };
+  return Object.keys(stock).some((name) => name in changes) ? { ...changes, ...stock } : changes;
 }

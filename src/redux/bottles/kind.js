@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
-import { isDayOrNull, now, toDay } from '../common/dates.js';
+import { isDayOrNull, now, stampAfter, toDay } from '../common/dates.js';
 import { defineKind, editRecord } from '../common/defineKind.js';
-import { removeRecords } from '../common/records.js';
+import { changeRecords, removeRecords } from '../common/records.js';
 import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../common/shapes.js';
 import { byName } from './byName.js';
 import { afterPour, withLevel } from './level.js';
@@ -110,6 +110,32 @@ export const bottlePoured = createAction(
   }),
 );
 
+/** @typedef {Partial<Pick<Bottle, 'distillery' | 'region' | 'peatLevel'>>} Details */
+
+/** Gives any number of bottles, by id, the details that they lack. It overwrites nothing. */
+export const detailsFilled = createAction(
+  'bottle/detailsFilled',
+  (/** @type {Record<string, Details>} */ byId) => ({ payload: { byId, at: now() } }),
+);
+
+/** @type {(old: Bottle, details: Details, at: string) => Bottle} */
+const withDetails = (old, details, at) => ({
+  ...old,
+  distillery: old.distillery ?? details.distillery ?? null,
+  region: old.region ?? details.region ?? null,
+  peatLevel: old.peatLevel ?? details.peatLevel ?? null,
+  updatedAt: stampAfter(old.updatedAt, at),
+});
+
+/**
+ * A bottle that has been opened is no longer one to keep sealed.
+ * @type {(old: Bottle, stock: import('./level.js').Stock) => Partial<Bottle>}
+ */
+const withStock = (old, stock) => ({
+  ...stock,
+  keepSealed: old.keepSealed && stock.status === 'sealed',
+});
+
 export const bottles = defineKind(
   /** @type {KindDefinition<Bottle>} */ ({
     prefix: 'bottle:',
@@ -172,11 +198,29 @@ export const bottles = defineKind(
       if (levelSet.match(action)) {
         const { levelPct, at } = action.payload;
         const day = toDay(new Date(at));
-        return editRecord(records, action.payload, (old) => withLevel(old, levelPct, day), byName);
+        return editRecord(
+          records,
+          action.payload,
+          (old) => withStock(old, withLevel(old, levelPct, day)),
+          byName,
+        );
       }
       if (bottlePoured.match(action)) {
         const { levelPct, day } = action.payload;
-        return editRecord(records, action.payload, (old) => afterPour(old, levelPct, day), byName);
+        return editRecord(
+          records,
+          action.payload,
+          (old) => withStock(old, afterPour(old, levelPct, day)),
+          byName,
+        );
+      }
+      if (detailsFilled.match(action)) {
+        const { byId, at } = action.payload;
+        return changeRecords(
+          records,
+          ({ id }) => Object.hasOwn(byId, id),
+          (old) => withDetails(old, byId[old.id], at),
+        );
       }
       return records;
     },

@@ -46,6 +46,22 @@ export const twinsOf = (bottle, bottles) =>
   bottles.filter((other) => other.id !== bottle.id && areTwins(bottle, other));
 
 /**
+ * {@link twinsOf} for asking about many bottles.
+ * @template {Bottle} T
+ * @param {T[]} bottles
+ * @returns {(bottle: Bottle) => T[]}
+ */
+export function twinFinder(bottles) {
+  /** @type {Map<string, T[]>} */
+  const namesakes = new Map();
+  for (const bottle of bottles) {
+    const key = nameKey(bottle);
+    if (!namesakes.get(key)?.push(bottle)) namesakes.set(key, [bottle]);
+  }
+  return (bottle) => twinsOf(bottle, namesakes.get(nameKey(bottle)) ?? []);
+}
+
+/**
  * Whether a twin is a spare: owned, and still sealed.
  * @param {Bottle} twin
  */

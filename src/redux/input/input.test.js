@@ -13,7 +13,7 @@ function submit(schema, form, toRecord) {
 }
 
 function bottleFrom(fields, unit = 'ml') {
-  const blank = bottles.create({ id: 'b' });
+  const blank = bottles.create({ id: 'b', owned: true });
   const form = { ...bottleToForm(blank, unit), name: 'Oban', abv: '43', ...fields };
   return submit(bottleSchema(blank, unit), form, () => formToBottle(form, blank, unit));
 }

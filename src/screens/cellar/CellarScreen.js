@@ -10,6 +10,7 @@ import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { BottleRow } from './BottleRow';
 import { CellarFilters } from './CellarFilters';
+import { useResumeBottleForm } from './form/useResumeBottleForm';
 
 /** @import { Bottle } from '../../redux/bottles/kind' */
 
@@ -18,6 +19,7 @@ const NO_FILTER = { query: '' };
 
 /** @param {import('../../navigation/routes').ScreenProps<'Cellar'>} props */
 export function CellarScreen({ navigation }) {
+  useResumeBottleForm(navigation);
   const bottles = useAppSelector(selectBottles);
   const [filter, setFilter] = useState(NO_FILTER);
   // A filter would hide the bottle that was just added.

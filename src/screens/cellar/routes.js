@@ -1,7 +1,10 @@
 import { BottleScreen } from './BottleScreen';
-import { BottleFormScreen } from './BottleFormScreen';
+import { BottleFormScreen } from './form/BottleFormScreen';
 import { BottleListScreen } from './BottleListScreen';
 import { CellarScreen } from './CellarScreen';
+import { FillInDetailsScreen } from './details/FillInDetailsScreen';
+
+/** @import { FormPurpose } from '../../redux/bottles/formStart' */
 
 /**
  * @typedef {object} Params
@@ -9,7 +12,8 @@ import { CellarScreen } from './CellarScreen';
  * @property {{id: string}} Bottle
  * @property {{title: string, ids: string[]}} BottleList
  * @property {{ids?: string[]} | undefined} FillInDetails
- * @property {{id?: string, buy?: boolean, copyOf?: string, wishId?: string} | undefined} BottleForm
+ * @property {(FormPurpose & {resumeId?: string}) | undefined} BottleForm `resumeId` is that of an
+ *   unfinished bottle.
  */
 
 export const routes = {
@@ -18,5 +22,5 @@ export const routes = {
     Bottle: () => BottleScreen,
     BottleList: () => BottleListScreen,
   },
-  forms: { BottleForm: () => BottleFormScreen },
+  forms: { BottleForm: () => BottleFormScreen, FillInDetails: () => FillInDetailsScreen },
 };

@@ -13,8 +13,8 @@ import {
   tap,
   TODAY,
   type,
-} from '../../../test/app';
-import { aBottle, aTasting } from '../../../test/records';
+} from '../../../../test/app';
+import { aBottle, aTasting } from '../../../../test/records';
 
 async function newBottle(fields, records) {
   const app = await launchWith(records);

@@ -1,0 +1,87 @@
+import { changedFields, findRecord } from '../common/records.js';
+import { together } from '../journal.js';
+import { unfinishedBottleDropped } from '../unfinishedBottles/kind.js';
+import { wishDeleted } from '../wishes/kind.js';
+import { changesIn, formToBottle } from './form.js';
+import { bottleAdded, bottleEdited, bottles } from './kind.js';
+
+/** @import { VolumeUnit } from '../common/volume.js' */
+/** @import { Journal } from '../journal.js' */
+/** @import { Wish } from '../wishes/kind.js' */
+/** @import { BottleForm } from './form.js' */
+/** @import { Bottle } from './kind.js' */
+
+/**
+ * What the bottle form is opened for. With none of these, it is a new bottle.
+ * @typedef {object} FormPurpose
+ * @property {string} [id] The bottle or dram to edit.
+ * @property {boolean} [buy] That dram moves into the cellar.
+ * @property {string} [copyOf] Another bottle like this one.
+ * @property {string} [wishId] The wish that has come true.
+ */
+
+/**
+ * @typedef {object} FormStart
+ * @property {Bottle} original What the form shows at first.
+ * @property {Bottle} [stored] The record that Save changes, if it adds none.
+ * @property {Wish} [wish] Save removes it.
+ */
+
+const IN_THE_CELLAR = /** @type {const} */ ({
+  owned: true,
+  status: 'sealed',
+  levelPct: 100,
+  openedAt: null,
+});
+
+/**
+ * A bottle with what its wish knows.
+ * @param {Bottle} bottle
+ * @param {Wish} wish
+ * @returns {Bottle}
+ */
+const withWish = (bottle, wish) => ({
+  ...bottle,
+  name: wish.name,
+  distillery: wish.distillery ?? bottle.distillery,
+  region: wish.region ?? bottle.region,
+  caskType: wish.caskType ?? bottle.caskType,
+  abv: wish.abv ?? bottle.abv,
+  peatLevel: wish.peatLevel ?? bottle.peatLevel,
+  ...(wish.estPrice !== null && { price: wish.estPrice, currency: wish.currency }),
+  notes: [...new Set([bottle.notes, wish.note])].filter(Boolean).join('\n\n'),
+});
+
+/**
+ * @param {Journal} journal
+ * @param {FormPurpose} purpose
+ * @param {string} newId For the bottle, if it is a new one.
+ * @returns {FormStart}
+ */
+export function formStartOf(journal, { id, buy, copyOf, wishId }, newId) {
+  const wish = journal.wishes.find((one) => (buy ? one.sourceId === id : one.id === wishId));
+  const source = findRecord(journal.bottles, id ?? copyOf ?? wish?.sourceId);
+  if (source && id && !(buy && !source.owned)) return { original: source, stored: source };
+
+  const stored = source && !source.owned ? source : undefined;
+  const copy = { ...(source ?? bottles.create({ id: newId })), id: newId, boughtOn: null };
+  const bottle = { ...(stored ?? copy), ...IN_THE_CELLAR, keepSealed: false };
+  return { original: wish ? withWish(bottle, wish) : bottle, stored, wish };
+}
+
+/**
+ * The one change that saves a form.
+ * @param {BottleForm} form One that passed its schema.
+ * @param {FormStart} start
+ * @param {VolumeUnit} unit
+ */
+export function formSaved(form, { original, stored, wish }, unit) {
+  const { id } = original;
+  return together(
+    stored
+      ? bottleEdited(id, { ...changedFields(stored, original), ...changesIn(form, original, unit) })
+      : bottleAdded({ id, owned: true, ...formToBottle(form, original, unit) }),
+    unfinishedBottleDropped(id),
+    ...(wish ? [wishDeleted(wish.id)] : []),
+  );
+}

@@ -1,0 +1,55 @@
+import { bottleToForm } from '../bottles/form.js';
+import { BOTTLE_LIMITS, bottleDeleted, bottles, SPIRIT_TYPES, STATUSES } from '../bottles/kind.js';
+import { defineKind } from '../common/defineKind.js';
+import { removeRecords } from '../common/records.js';
+import { isFlag, isLineOrNull, isNote, isWhole } from '../common/shapes.js';
+import { compareText } from '../common/text.js';
+
+/** @import { BottleForm } from '../bottles/form.js' */
+/** @import { FormPurpose } from '../bottles/formStart.js' */
+/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+
+/**
+ * A bottle form as typed, kept from when the camera opens, since Android may end the app behind it.
+ * It has the id of its bottle, so it is an edit if that bottle exists.
+ * @typedef {Stored & {buy: boolean, copyOf: string | null, wishId: string | null,
+ *   form: BottleForm}} UnfinishedBottle
+ */
+
+const BLANK_FORM = bottleToForm(bottles.create({ id: '' }), 'ml');
+
+/** @param {any} form */
+const isForm = (form) =>
+  SPIRIT_TYPES.includes(form?.spiritType) &&
+  STATUSES.includes(form.status) &&
+  (form.peatLevel === null || isWhole(form.peatLevel, BOTTLE_LIMITS.peatLevel)) &&
+  [form.openedAt, form.boughtOn, form.photoName].every(isLineOrNull) &&
+  Object.entries(BLANK_FORM).every(
+    ([name, blank]) => blank === null || (isFlag(blank) ? isFlag : isNote)(form[name]),
+  );
+
+export const unfinishedBottles = defineKind(
+  /** @type {KindDefinition<UnfinishedBottle>} */ ({
+    prefix: 'bottleDraft:',
+    noun: 'unfinished bottle',
+    defaults: { buy: false, copyOf: null, wishId: null, form: BLANK_FORM },
+    hasShape: ({ buy, copyOf, wishId, form }) =>
+      isFlag(buy) && isLineOrNull(copyOf) && isLineOrNull(wishId) && isForm(form),
+    order: (a, b) => compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id),
+    photoOf: ({ form }) => form.photoName,
+    answer: (records, action) =>
+      bottleDeleted.match(action)
+        ? removeRecords(records, ({ id }) => id === action.payload.bottle.id)
+        : records,
+  }),
+);
+
+export const unfinishedBottleDropped = unfinishedBottles.deleted;
+
+/** @type {(id: string, purpose: FormPurpose, form: BottleForm) => import('@reduxjs/toolkit').UnknownAction} */
+export const unfinishedBottleKept = (id, { buy = false, copyOf, wishId }, form) =>
+  unfinishedBottles.added({ id, buy, copyOf: copyOf ?? null, wishId: wishId ?? null, form });
+
+/** @type {(unfinished: UnfinishedBottle) => FormPurpose} */
+export const purposeOf = ({ id, buy, copyOf, wishId }) =>
+  copyOf ? { copyOf } : wishId ? { wishId } : { id, buy };

@@ -1,0 +1,90 @@
+import { useCallback, useState } from 'react';
+import { Button } from '../../../components/Button';
+import { ProgressBar } from '../../../components/charts/ProgressBar';
+import { EmptyState } from '../../../components/EmptyState';
+import { WandSparklesIcon } from '../../../components/icons';
+import { List } from '../../../components/List';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { detailsFilled } from '../../../redux/bottles/kind';
+import { plural } from '../../../redux/common/text';
+import { useSave } from '../../shared/useSave';
+import { DetailsDialog } from './DetailsDialog';
+import { GapRow } from './GapRow';
+import { useGaps } from './useGaps';
+
+/** @import { Details } from '../../../redux/bottles/kind' */
+/** @import { Gap } from '../../../redux/distilleries/missingDetails' */
+
+/** @param {Gap} gap */
+const sectionOf = ({ distillery }) => distillery ?? 'No distillery';
+
+/** @param {import('../../../navigation/routes').ScreenProps<'FillInDetails'>} props */
+export function FillInDetailsScreen({ navigation, route }) {
+  const save = useSave();
+  const { gaps, progress } = useGaps(route.params?.ids);
+  const [byHand, setByHand] = useState(/** @type {Gap | null} */ (null));
+
+  const fill = useCallback(
+    /** @type {(chosen: Gap[], details?: Details) => void} Without details, each gets its suggestion. */
+    (chosen, details = undefined) => {
+      const byId = chosen.map(({ id, suggestion }) => [id, details ?? suggestion]);
+      const whose = chosen.length === 1 ? chosen[0].bottle.name : plural(chosen.length, 'bottle');
+      void save(detailsFilled(Object.fromEntries(byId)), `Filled in ${whose}`, { undo: true });
+    },
+    [save],
+  );
+  const render = useCallback(
+    (/** @type {Gap} */ gap) => <GapRow gap={gap} onAccept={fill} onEdit={setByHand} />,
+    [fill],
+  );
+
+  const bar = { modal: true, title: 'Fill in details', onBack: navigation.goBack };
+  if (progress) {
+    return (
+      <Screen {...bar}>
+        <ProgressBar label="Reading the names" {...progress} />
+      </Screen>
+    );
+  }
+
+  const suggested = gaps.filter(({ suggestion }) => suggestion);
+  const footer = suggested.length ? (
+    <Button
+      label={`Accept all ${plural(suggested.length, 'suggestion')}`}
+      icon={WandSparklesIcon}
+      grow
+      onPress={() => fill(suggested)}
+    />
+  ) : (
+    <Button label="Done" grow onPress={navigation.goBack} />
+  );
+  if (gaps.length === 0) {
+    return (
+      <Screen {...bar} footer={footer}>
+        <EmptyState title="Nothing to fill in" text="Every bottle has its region and its peat." />
+      </Screen>
+    );
+  }
+
+  const advice = suggested.length
+    ? 'Suggestions show what a distillery usually makes, so check them against the label.'
+    : 'Tap one to set them by hand.';
+  return (
+    <Screen {...bar} footer={footer} scroll={false}>
+      <List
+        items={gaps}
+        render={render}
+        sectionOf={sectionOf}
+        header={
+          <Text tone="muted">
+            {`The planner needs a region or peat for ${plural(gaps.length, 'bottle')}. ${advice}`}
+          </Text>
+        }
+      />
+      {byHand && (
+        <DetailsDialog gap={byHand} gaps={gaps} onSave={fill} onClose={() => setByHand(null)} />
+      )}
+    </Screen>
+  );
+}

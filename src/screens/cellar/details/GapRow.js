@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { PencilIcon } from '../../../components/icons';
+import { Row, Stack } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { radius, space, useColors, usePaint } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { PEAT_NAMES } from '../../../redux/bottles/kind';
+import { capitalize } from '../../../redux/common/text';
+import { joinFacts } from '../../shared/joinFacts';
+
+/** @import { Gap } from '../../../redux/distilleries/missingDetails' */
+
+export const GapRow = memo(
+  /** @param {{gap: Gap, onAccept: (gaps: Gap[]) => void, onEdit: (gap: Gap) => void}} props */
+  function GapRow({ gap, onAccept, onEdit }) {
+    const { accent } = useColors();
+    const { fill } = usePaint();
+    const { bottle, suggestion } = gap;
+    const { region, peatLevel } = suggestion ?? {};
+    const offered = joinFacts(region, typeof peatLevel === 'number' && PEAT_NAMES[peatLevel]);
+    const unknown = joinFacts(
+      bottle.region === null && !region && 'region unknown',
+      bottle.peatLevel === null && peatLevel === undefined && 'peat unknown',
+    );
+    const facts = capitalize(joinFacts(offered, unknown));
+    return (
+      <Row style={[styles.card, fill.surface]}>
+        <Touchable
+          aria-label={`Set by hand: ${bottle.name}, ${facts}`}
+          onPress={() => onEdit(gap)}
+          style={styles.words}
+        >
+          <Stack grow style={styles.lines}>
+            <Text variant="strong">{bottle.name}</Text>
+            <Text variant="small" tone={offered ? 'ink' : 'muted'}>
+              {facts}
+            </Text>
+          </Stack>
+          <PencilIcon size={18} color={accent} />
+        </Touchable>
+        {suggestion && (
+          <Button
+            label="Accept"
+            about={`${bottle.name}, ${offered}`}
+            kind="secondary"
+            onPress={() => onAccept([gap])}
+          />
+        )}
+      </Row>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.md,
+    padding: space.md,
+    paddingLeft: space.lg,
+    borderRadius: radius.card,
+  },
+  words: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  lines: { gap: 2 },
+});

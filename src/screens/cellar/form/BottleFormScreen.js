@@ -1,0 +1,50 @@
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { formSaved } from '../../../redux/bottles/formStart';
+import { capitalize } from '../../../redux/common/text';
+import { PhotoField } from '../../photos/PhotoField';
+import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { useSave } from '../../shared/useSave';
+import { DeleteBottle } from '../DeleteBottle';
+import { nounOf } from '../nounOf';
+import { BottleFields } from './BottleFields';
+import { useBottleForm } from './useBottleForm';
+
+/** @param {import('../../../navigation/routes').ScreenProps<'BottleForm'>} props */
+export function BottleFormScreen({ navigation, route }) {
+  const save = useSave();
+  const { form, start, unit, changed, photoBusy, discard, photoProps } = useBottleForm(
+    route.params,
+  );
+  const { leave, question } = useLeaveGuard(changed, discard);
+  const { original, stored } = start;
+  const isEdit = original === stored;
+  const noun = nounOf(original);
+
+  async function submit() {
+    if (await form.firstProblem()) return;
+    const done = isEdit ? `${capitalize(noun)} saved` : 'Bottle added to your cellar';
+    void save(formSaved(form.values, start, unit), done);
+    leave();
+  }
+  const toCellar = () =>
+    navigation.popTo('Tabs', { screen: 'CellarTab', params: { screen: 'Cellar', pop: true } });
+
+  return (
+    <Screen
+      modal
+      title={isEdit ? `Edit ${noun}` : 'New bottle'}
+      onBack={navigation.goBack}
+      footer={<Button label="Save" grow busy={photoBusy} onPress={submit} />}
+    >
+      <BottleFields
+        form={form}
+        original={original}
+        unit={unit}
+        photo={<PhotoField {...photoProps} />}
+      />
+      {isEdit && <DeleteBottle bottle={original} onDeleted={() => leave(toCellar)} />}
+      {question}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useState } from 'react';
+import { bottleSchema, bottleToForm } from '../../../redux/bottles/form';
+import { formStartOf } from '../../../redux/bottles/formStart';
+import { newId } from '../../../redux/common/records';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../../redux/hooks';
+import { selectUnit } from '../../../redux/settings/slice';
+import { saved } from '../../../redux/store';
+import {
+  purposeOf,
+  unfinishedBottleDropped,
+  unfinishedBottleKept,
+} from '../../../redux/unfinishedBottles/kind';
+import { isSame } from '../../shared/isSame';
+import { useForm } from '../../shared/useForm';
+
+/** @typedef {ReturnType<typeof useBottleForm>['form']} Form */
+
+/**
+ * @param {import('../../../redux/journal').Journal} journal
+ * @param {import('../routes').Params['BottleForm']} params
+ */
+function openingOf(journal, params = {}) {
+  const unfinished = journal.unfinishedBottles.find(({ id }) => id === params.resumeId);
+  const purpose = unfinished ? purposeOf(unfinished) : params;
+  return { start: formStartOf(journal, purpose, unfinished?.id ?? newId()), purpose, unfinished };
+}
+
+/**
+ * The state of the bottle form. Once the camera has been opened, it is also kept in the journal.
+ * @param {import('../routes').Params['BottleForm']} params
+ */
+export function useBottleForm(params) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const unit = useAppSelector(selectUnit);
+  // The id is fixed when the form opens, so a second tap on Save makes no second bottle.
+  const [opening] = useState(() => openingOf(store.getState().journal, params));
+  const { start, purpose, unfinished } = opening;
+  const { original } = start;
+  const initial = useMemo(() => bottleToForm(original, unit), [original, unit]);
+  const schema = useMemo(() => bottleSchema(original, unit), [original, unit]);
+  const form = useForm(unfinished?.form ?? initial, schema);
+  const { values } = form;
+
+  const [photoBusy, setPhotoBusy] = useState(false);
+  const [isKept, setIsKept] = useState(Boolean(unfinished));
+  const changed = photoBusy || !isSame(values, initial);
+  useEffect(() => {
+    if (!isKept) return;
+    const { id } = original;
+    dispatch(changed ? unfinishedBottleKept(id, purpose, values) : unfinishedBottleDropped(id));
+  }, [changed, dispatch, isKept, original, purpose, values]);
+
+  return {
+    form,
+    start,
+    unit,
+    changed,
+    photoBusy,
+    discard: () => void dispatch(unfinishedBottleDropped(original.id)),
+    photoProps: {
+      value: values.photoName,
+      onChange: (/** @type {string | null} */ photoName) => form.change({ photoName }),
+      onCamera() {
+        setIsKept(true);
+        return dispatch(saved(unfinishedBottleKept(original.id, purpose, values)));
+      },
+      onBusy: setPhotoBusy,
+      resumed: Boolean(unfinished),
+    },
+  };
+}
