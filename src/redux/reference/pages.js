@@ -16,7 +16,7 @@ import { TOPIC_PAGES } from './topics.js';
  * @property {string} summary For a family, what it tends to taste of.
  * @property {string} intro
  * @property {Section[]} sections
- * @property {string[]} related The ids of the pages to read next.
+ * @property {string[]} related The ids of pages on related matters.
  */
 
 /** @type {Record<string, Page>} By id. */

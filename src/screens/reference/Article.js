@@ -22,7 +22,7 @@ export function Article({ page }) {
   const wide = useIsWide();
   const related = (
     <Stack gap="sm">
-      <Heading>Read next</Heading>
+      <Heading>See also</Heading>
       <PageLinks ids={page.related} />
     </Stack>
   );
