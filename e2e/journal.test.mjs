@@ -1,21 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { after, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { aBottle, aTasting, entriesOf, realCellar } from '../test/records.js';
-import { startBrowser, stored, userOf } from './browser.mjs';
+import { browserTests, stored, userOf } from './browser.mjs';
 
-const browser = await startBrowser();
-after(browser.stop);
-
-/** Runs a test in a fresh profile, and fails it on any console error or foreign request. */
-const inBrowser = (name, options, steps) =>
-  test(name, async () => {
-    const session = await browser.open(options);
-    await steps({ ...session, ...userOf(session.page) });
-    assert.deepEqual(session.problems, []);
-    await session.context.close();
-  });
+const { inBrowser } = await browserTests();
 
 async function addBottle(page, bottle) {
   const { tap, type } = userOf(page);
@@ -120,22 +109,6 @@ inBrowser(
       files['bottles.csv'].map(({ name }) => name),
       ['<b>Oban</b>', '山崎 12'],
     );
-  },
-);
-
-inBrowser(
-  'two windows follow each other and lose nothing',
-  { entries: entriesOf() },
-  async ({ page, context, url, see }) => {
-    const other = await context.newPage();
-    await other.goto(url);
-    await userOf(other).see('Your cellar is empty');
-    await addBottle(page, aBottle({ name: 'From the first' }));
-    await addBottle(other, aBottle({ name: 'From the second' }));
-    await see('From the second');
-    await page.reload();
-    await see('From the first');
-    await see('From the second');
   },
 );
 

@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { BackHandler, Modal } from 'react-native';
 import { App } from '../App';
+import { keepPhotos } from '../src/redux/photos/keepPhotos';
 import { phoneDatabase } from '../src/redux/storage/phoneDatabase';
 import { openJournal } from '../src/redux/store';
 import { freezeRecords, memoryDatabase } from './database';
@@ -14,6 +15,7 @@ export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 export async function launch(database = memoryDatabase()) {
   const journal = openJournal(phoneDatabase(database));
   freezeRecords(journal.store);
+  keepPhotos(journal.store);
   const view = render(<App journal={journal} />);
   await settle();
   return {

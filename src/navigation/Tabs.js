@@ -1,6 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottleWineIcon, EllipsisIcon, NotebookPenIcon, RouteIcon } from '../components/icons';
+import {
+  BottleWineIcon,
+  ChartColumnIcon,
+  EllipsisIcon,
+  NotebookPenIcon,
+  RouteIcon,
+} from '../components/icons';
 import { useIsWide } from '../components/theme';
 import { UnfinishedNoteOffer } from '../screens/tastings/UnfinishedNoteOffer';
 import { PAGES } from './routes';
@@ -19,6 +25,7 @@ const TABS = [
   tabOf('Cellar', BottleWineIcon),
   tabOf('Tastings', NotebookPenIcon),
   tabOf('Flights', RouteIcon),
+  tabOf('Dashboard', ChartColumnIcon),
   tabOf('More', EllipsisIcon),
 ];
 

@@ -25,6 +25,7 @@ export const CELLAR_SORTS = /** @type {const} */ ([
  * @property {number} pourMl The usual pour.
  * @property {typeof CELLAR_SORTS[number]} cellarSort
  * @property {string | null} lastBackupAt
+ * @property {number} backedUpRecords How many records that backup held.
  */
 
 /** @type {Settings} */
@@ -35,6 +36,7 @@ export const DEFAULT_SETTINGS = {
   pourMl: POUR_ML,
   cellarSort: 'name',
   lastBackupAt: null,
+  backedUpRecords: 0,
 };
 
 /** @param {any} settings */
@@ -44,7 +46,8 @@ export const isSettings = (settings) =>
   isWhole(settings.lowLevelPct, BOTTLE_LIMITS.levelPct) &&
   isWithin(settings.pourMl, POUR_LIMITS) &&
   CELLAR_SORTS.includes(settings.cellarSort) &&
-  isLineOrNull(settings.lastBackupAt);
+  isLineOrNull(settings.lastBackupAt) &&
+  isWhole(settings.backedUpRecords, { min: 0, max: Infinity });
 
 const slice = createSlice({
   name: 'settings',

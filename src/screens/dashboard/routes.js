@@ -1,3 +1,5 @@
-/** @typedef {{}} Params */
+import { DashboardScreen } from './DashboardScreen';
 
-export const routes = { pages: {}, forms: {} };
+/** @typedef {{Dashboard: undefined}} Params */
+
+export const routes = { pages: { Dashboard: () => DashboardScreen }, forms: {} };

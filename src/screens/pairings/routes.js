@@ -1,3 +1,13 @@
-/** @typedef {{Pairings: undefined}} Params */
+import { PairingFormScreen } from './PairingFormScreen';
+import { PairingsScreen } from './PairingsScreen';
 
-export const routes = { pages: {}, forms: {} };
+/**
+ * @typedef {object} Params
+ * @property {undefined} Pairings
+ * @property {{id?: string, bottleId?: string} | undefined} PairingForm
+ */
+
+export const routes = {
+  pages: { Pairings: () => PairingsScreen },
+  forms: { PairingForm: () => PairingFormScreen },
+};

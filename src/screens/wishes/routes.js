@@ -1,3 +1,13 @@
-/** @typedef {{Wishlist: undefined}} Params */
+import { WishFormScreen } from './WishFormScreen';
+import { WishlistScreen } from './WishlistScreen';
 
-export const routes = { pages: {}, forms: {} };
+/**
+ * @typedef {object} Params
+ * @property {undefined} Wishlist
+ * @property {{id: string} | undefined} WishForm
+ */
+
+export const routes = {
+  pages: { Wishlist: () => WishlistScreen },
+  forms: { WishForm: () => WishFormScreen },
+};

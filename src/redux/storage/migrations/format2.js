@@ -8,7 +8,13 @@ const linked = (note) => ({ pourId: note.bottleId, updatedAt: NEVER_STAMPED });
 
 /** @type {import('../format.js').Migration} */
 export const toFormat2 = {
-  settings: (settings) => ({ pourMl: 30, cellarSort: 'name', lastBackupAt: null, ...settings }),
+  settings: (settings) => ({
+    pourMl: 30,
+    cellarSort: 'name',
+    lastBackupAt: null,
+    backedUpRecords: 0,
+    ...settings,
+  }),
   bottles: (bottle) => ({
     owned: true,
     keepSealed: false,

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { aBottle, entriesOf } from '../test/records.js';
+import { browserTests } from './browser.mjs';
+
+const { inBrowser } = await browserTests();
+const entries = entriesOf({ bottles: [aBottle({ name: 'Oban 14' })] });
+
+const back = async (page) => {
+  await page.evaluate(() => history.back());
+  await page.waitForTimeout(150);
+};
+const isLeft = (page) => page.waitForURL('**/blank').then(() => true);
+
+inBrowser(
+  'Back leaves a dialog, a screen and a tab before the app',
+  { entries },
+  async ({ page, find, tap, tab, see }) => {
+    await tab('More');
+    await tap('Dilution');
+    await back(page);
+    await see('Volume unit');
+    await back(page);
+    await tap('Oban 14');
+    await tap('Adjust level');
+    await back(page);
+    assert.equal(await find('button', 'Save level').count(), 0);
+    await find('button', 'Edit bottle').waitFor();
+    await back(page);
+    await find('button', 'Add bottle').waitFor();
+    await back(page);
+    assert.ok(await isLeft(page));
+  },
+);
+
+inBrowser(
+  'Back asks about a changed form, each time',
+  { entries },
+  async ({ page, find, tap, type, see }) => {
+    await tap('Add bottle');
+    await type('Name', 'Jura');
+    await back(page);
+    await tap('Keep editing');
+    assert.equal(await find('textbox', 'Name').inputValue(), 'Jura');
+    await back(page);
+    await tap('Discard');
+    await see('1 bottle');
+  },
+);
+
+inBrowser(
+  'the app’s own Back and a reload leave no dead steps behind',
+  { entries },
+  async ({ page, tap, see }) => {
+    await tap('Oban 14');
+    await tap('Back');
+    await tap('Oban 14');
+    await tap('Edit bottle');
+    await page.reload();
+    await see('1 bottle');
+    await page.waitForFunction(() => !history.state?.depth);
+    await back(page);
+    assert.ok(await isLeft(page));
+  },
+);

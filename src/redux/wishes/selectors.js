@@ -1,0 +1,23 @@
+import { regionSearchForm } from '../bottles/search.js';
+import { perRecord } from '../common/memo.js';
+import { matchesWords, searchForm } from '../common/words.js';
+
+/** @import { State } from '../store.js' */
+/** @import { Wish } from './kind.js' */
+
+/** @param {State} state */
+export const selectWishes = (state) => state.journal.wishes;
+
+const wishSearchForm = perRecord(
+  (/** @type {Wish} */ { name, distillery, region, caskType, note }) =>
+    `${searchForm([name, distillery, caskType, note].join('\n'))}\n${regionSearchForm(region)}`,
+);
+
+/**
+ * @param {Wish[]} wishes
+ * @param {string} query
+ */
+export function filterWishes(wishes, query) {
+  const matches = matchesWords(query);
+  return wishes.filter((wish) => matches(wishSearchForm(wish)));
+}

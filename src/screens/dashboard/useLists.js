@@ -1,0 +1,26 @@
+import { useAppStore } from '../../redux/hooks';
+import { selectTastings } from '../../redux/tastings/selectors';
+import { useAppNavigation } from '../shared/useAppNavigation';
+
+/** @import { Tasting } from '../../redux/tastings/kind' */
+
+/** @param {{id: string}[]} records */
+const idsOf = (records) => records.map(({ id }) => id);
+
+/** Opens the list behind a figure. */
+export function useLists() {
+  const navigation = useAppNavigation();
+  const store = useAppStore();
+  return {
+    /** @type {(title: string, bottles: {id: string}[]) => void} */
+    showBottles: (title, bottles) =>
+      navigation.navigate('BottleList', { title, ids: idsOf(bottles) }),
+
+    /** @type {(title: string, counted: (tasting: Tasting) => boolean) => void} */
+    showTastings: (title, counted) =>
+      navigation.navigate('TastingList', {
+        title,
+        ids: idsOf(selectTastings(store.getState()).filter(counted)),
+      }),
+  };
+}

@@ -1,0 +1,50 @@
+import { useCallback, useState } from 'react';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { LinkCard } from '../../components/LinkCard';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Text } from '../../components/Text';
+import { linkTo } from '../../redux/bottles/link';
+import { selectBottles } from '../../redux/bottles/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { BottleRow } from '../cellar/BottleRow';
+import { BottleSearchList } from '../cellar/BottleSearchList';
+import { useBottleOf } from '../tastings/useBottleOf';
+
+/** @import { Bottle } from '../../redux/bottles/kind' */
+/** @import { BottleLink } from '../../redux/bottles/link' */
+
+/**
+ * The bottle of a pairing, and the list from which another is chosen.
+ * @param {{link: BottleLink, onChange: (link: BottleLink) => void, error?: string, wanted?: object}} props
+ */
+export function PairingBottle({ link, onChange, ...problem }) {
+  const bottles = useAppSelector(selectBottles);
+  const { name } = useBottleOf(link);
+  const [choosing, setChoosing] = useState(false);
+  const render = useCallback(
+    (/** @type {Bottle} */ bottle) => (
+      <BottleRow
+        bottle={bottle}
+        onPress={() => {
+          setChoosing(false);
+          onChange(linkTo(bottle));
+        }}
+      />
+    ),
+    [onChange],
+  );
+  return (
+    <FieldFrame label="Bottle" {...problem}>
+      <LinkCard onPress={() => setChoosing(true)}>
+        <Text variant="strong" tone={name ? 'ink' : 'accent'}>
+          {name || 'Choose a bottle'}
+        </Text>
+      </LinkCard>
+      {choosing && (
+        <Sheet title="Which bottle?" onClose={() => setChoosing(false)}>
+          <BottleSearchList bottles={bottles} render={render} />
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+}

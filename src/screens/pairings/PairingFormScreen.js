@@ -1,0 +1,116 @@
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Chip, Choice } from '../../components/forms/Chip';
+import { Field } from '../../components/forms/Field';
+import { Stars } from '../../components/forms/Stars';
+import { TrashIcon } from '../../components/icons';
+import { Columns, Row, Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { linkTo, NO_BOTTLE } from '../../redux/bottles/link';
+import { selectBottle } from '../../redux/bottles/selectors';
+import { changedFields, findRecord, newId } from '../../redux/common/records';
+import { capitalize } from '../../redux/common/text';
+import { matchesWords, searchForm } from '../../redux/common/words';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { formToPairing, PAIRING_SCHEMA, pairingToForm } from '../../redux/pairings/form';
+import {
+  PAIRING_TYPES,
+  pairingAdded,
+  pairingDeleted,
+  pairingEdited,
+} from '../../redux/pairings/kind';
+import { selectPairings, subjectsInUse } from '../../redux/pairings/selectors';
+import { isSame } from '../shared/isSame';
+import { useForm } from '../shared/useForm';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useSave } from '../shared/useSave';
+import { PairingBottle } from './PairingBottle';
+
+const EXAMPLES = { food: 'Stilton', cigar: 'A robusto', music: 'A late-night record' };
+const MOST_SUGGESTIONS = 6;
+
+/** @param {import('../../navigation/routes').ScreenProps<'PairingForm'>} props */
+export function PairingFormScreen({ navigation, route }) {
+  const store = useAppStore();
+  const save = useSave();
+  const pairings = useAppSelector(selectPairings);
+  const [{ id, isNew, initial }] = useState(() => {
+    const stored = findRecord(pairings, route.params?.id);
+    const bottle = selectBottle(store.getState(), route.params?.bottleId);
+    const initial = pairingToForm(stored ?? (bottle ? linkTo(bottle) : NO_BOTTLE));
+    return { id: stored?.id ?? newId(), isNew: !stored, initial };
+  });
+  const { values, change, textProps, problemProps, firstProblem } = useForm(
+    initial,
+    PAIRING_SCHEMA,
+  );
+  const { leave, question } = useLeaveGuard(!isSame(values, initial));
+
+  const earlier = useMemo(() => subjectsInUse(pairings, values.type), [pairings, values.type]);
+  const matches = matchesWords(values.subject);
+  const suggestions = earlier
+    .filter((subject) => subject !== values.subject && matches(searchForm(subject)))
+    .slice(0, MOST_SUGGESTIONS);
+
+  async function submit() {
+    if (await firstProblem()) return;
+    const fields = formToPairing(values);
+    const changes = changedFields(formToPairing(initial), fields);
+    save(isNew ? pairingAdded({ id, ...fields }) : pairingEdited(id, changes), 'Pairing saved');
+    leave();
+  }
+
+  function remove() {
+    save(pairingDeleted(id), 'Pairing deleted', { undo: true });
+    leave();
+  }
+
+  return (
+    <Screen
+      modal
+      title={isNew ? 'New pairing' : 'Edit pairing'}
+      onBack={navigation.goBack}
+      footer={<Button label="Save" grow onPress={submit} />}
+    >
+      <Columns>
+        <Stack gap="lg">
+          <PairingBottle link={values} onChange={change} {...problemProps('bottleNameSnapshot')} />
+          <Choice
+            label="Type"
+            options={PAIRING_TYPES}
+            titleOf={capitalize}
+            value={values.type}
+            onChange={(type) => change({ type })}
+          />
+          <Stack gap="sm">
+            <Field label="Subject" placeholder={EXAMPLES[values.type]} {...textProps('subject')} />
+            <Row wrap>
+              {suggestions.map((subject) => (
+                <Chip
+                  key={subject}
+                  label={subject}
+                  name={`Use ${subject}`}
+                  instant={false}
+                  onPress={() => change({ subject })}
+                />
+              ))}
+            </Row>
+          </Stack>
+        </Stack>
+        <Stack gap="lg">
+          <Stars
+            label="Rating"
+            value={values.rating}
+            onChange={(rating) => change({ rating })}
+            {...problemProps('rating')}
+          />
+          <Field label="Note" multiline {...textProps('note')} />
+        </Stack>
+      </Columns>
+      {!isNew && (
+        <Button label="Delete pairing" kind="quietDanger" icon={TrashIcon} onPress={remove} />
+      )}
+      {question}
+    </Screen>
+  );
+}

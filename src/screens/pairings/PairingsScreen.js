@@ -1,0 +1,92 @@
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Chip } from '../../components/forms/Chip';
+import { SearchField } from '../../components/forms/Field';
+import { PlusIcon } from '../../components/icons';
+import { Row } from '../../components/layout';
+import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { selectBottlesById } from '../../redux/bottles/selectors';
+import { capitalize } from '../../redux/common/text';
+import { useAppSelector } from '../../redux/hooks';
+import { PAIRING_TYPES } from '../../redux/pairings/kind';
+import { filterPairings, selectPairings } from '../../redux/pairings/selectors';
+import { useNewRecord } from '../shared/useNewRecord';
+import { PairingRow } from './PairingRow';
+
+/** @type {Parameters<typeof filterPairings>[1]} */
+const NO_FILTER = { query: '', type: null };
+
+/** @param {import('../../redux/pairings/kind').Pairing} pairing */
+const render = (pairing) => <PairingRow pairing={pairing} named />;
+
+/** @param {import('../../navigation/routes').ScreenProps<'Pairings'>} props */
+export function PairingsScreen({ navigation }) {
+  const pairings = useAppSelector(selectPairings);
+  const bottlesById = useAppSelector(selectBottlesById);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const newId = useNewRecord(pairings, () => setFilter(NO_FILTER));
+  const found = useMemo(
+    () => filterPairings(pairings, filter, bottlesById),
+    [pairings, filter, bottlesById],
+  );
+  const add = bottlesById.size ? (
+    <Button
+      label="Add pairing"
+      icon={PlusIcon}
+      onPress={() => navigation.navigate('PairingForm')}
+    />
+  ) : (
+    <Button label="Add bottle" icon={PlusIcon} onPress={() => navigation.navigate('BottleForm')} />
+  );
+
+  return (
+    <Screen title="Pairings" onBack={navigation.goBack} scroll={pairings.length === 0}>
+      {pairings.length === 0 ? (
+        <EmptyState
+          title="No pairings yet"
+          text="Rate a cheese, a cigar or a record with one of your bottles. This list then tells you what goes with it."
+        >
+          {add}
+        </EmptyState>
+      ) : (
+        <List
+          items={found}
+          render={render}
+          resetKey={filter}
+          revealId={newId}
+          action={add}
+          pinned={
+            <SearchField
+              label="Search: what goes with…"
+              value={filter.query}
+              onChangeText={(query) => setFilter({ ...filter, query })}
+            />
+          }
+          header={
+            <Row wrap>
+              {PAIRING_TYPES.map((type) => (
+                <Chip
+                  key={type}
+                  role="checkbox"
+                  label={capitalize(type)}
+                  selected={type === filter.type}
+                  onPress={() => setFilter({ ...filter, type: type === filter.type ? null : type })}
+                />
+              ))}
+            </Row>
+          }
+          footer={
+            found.length === 0 && (
+              <Text tone="muted" center>
+                No pairing matches. Try fewer words, or another type.
+              </Text>
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}

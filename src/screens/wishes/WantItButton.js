@@ -1,0 +1,31 @@
+import { Button } from '../../components/Button';
+import { HeartIcon } from '../../components/icons';
+import { newId } from '../../redux/common/records';
+import { useAppSelector } from '../../redux/hooks';
+import { wishFor } from '../../redux/wishes/form';
+import { wishAdded } from '../../redux/wishes/kind';
+import { selectWishes } from '../../redux/wishes/selectors';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { useSave } from '../shared/useSave';
+
+/**
+ * Wishes for a tried dram or an empty bottle, or leads to the wish that is there.
+ * @param {{bottle: import('../../redux/bottles/kind').Bottle}} props
+ */
+export function WantItButton({ bottle }) {
+  const navigation = useAppNavigation();
+  const save = useSave();
+  const wish = useAppSelector((state) =>
+    selectWishes(state).find(({ sourceId }) => sourceId === bottle.id),
+  );
+  const want = () =>
+    save(wishAdded({ id: newId(), ...wishFor(bottle) }), 'Added to your wishlist', { undo: true });
+  return (
+    <Button
+      label={wish ? 'On your wishlist' : 'Want it'}
+      kind={wish ? 'quiet' : 'secondary'}
+      icon={HeartIcon}
+      onPress={wish ? () => navigation.navigate('WishForm', { id: wish.id }) : want}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Choice } from '../../components/forms/Chip';
+import { Field } from '../../components/forms/Field';
+import { TrashIcon } from '../../components/icons';
+import { Columns, Pair, Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { changedFields, findRecord, newId } from '../../redux/common/records';
+import { useAppStore } from '../../redux/hooks';
+import { formToWish, WISH_SCHEMA, wishToForm } from '../../redux/wishes/form';
+import { wishAdded, wishDeleted, wishEdited, wishes } from '../../redux/wishes/kind';
+import { selectWishes } from '../../redux/wishes/selectors';
+import { NameSuggestion } from '../cellar/NameSuggestion';
+import { PeatChoice } from '../cellar/PeatChoice';
+import { SuggestField } from '../cellar/SuggestField';
+import { isSame } from '../shared/isSame';
+import { useForm } from '../shared/useForm';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useSave } from '../shared/useSave';
+import { PRIORITIES, priorityName } from './priorities';
+
+/** @param {import('../../navigation/routes').ScreenProps<'WishForm'>} props */
+export function WishFormScreen({ navigation, route }) {
+  const store = useAppStore();
+  const save = useSave();
+  const [{ id, isNew, initial }] = useState(() => {
+    const stored = findRecord(selectWishes(store.getState()), route.params?.id);
+    const wish = stored ?? wishes.create({ id: newId() });
+    return { id: wish.id, isNew: !stored, initial: wishToForm(wish) };
+  });
+  const { values, change, textProps, firstProblem } = useForm(initial, WISH_SCHEMA);
+  const { leave, question } = useLeaveGuard(!isSame(values, initial));
+
+  async function submit() {
+    if (await firstProblem()) return;
+    const fields = formToWish(values);
+    const changes = changedFields(formToWish(initial), fields);
+    save(isNew ? wishAdded({ id, ...fields }) : wishEdited(id, changes), 'Wish saved');
+    leave();
+  }
+
+  function remove() {
+    save(wishDeleted(id), 'Wish deleted', { undo: true });
+    leave();
+  }
+
+  return (
+    <Screen
+      modal
+      title={isNew ? 'New wish' : 'Edit wish'}
+      onBack={navigation.goBack}
+      footer={<Button label="Save" grow onPress={submit} />}
+    >
+      <Columns>
+        <Stack gap="lg">
+          <Field label="Name" autoCapitalize="words" {...textProps('name')} />
+          <NameSuggestion values={values} onAccept={change} />
+          <Choice
+            label="Priority"
+            options={PRIORITIES.map(priorityName)}
+            value={priorityName(values.priority)}
+            onChange={(name) =>
+              change({ priority: PRIORITIES.find((priority) => priorityName(priority) === name) })
+            }
+          />
+          <Pair>
+            <Field label="Estimated price" inputMode="decimal" {...textProps('estPrice')} />
+            <Field label="Currency" autoCapitalize="characters" {...textProps('currency')} />
+          </Pair>
+          <Field label="Note" multiline {...textProps('note')} />
+        </Stack>
+        <Stack gap="lg">
+          <Pair>
+            <Field label="Distillery" autoCapitalize="words" {...textProps('distillery')} />
+            <Field label="ABV (%)" inputMode="decimal" {...textProps('abv')} />
+          </Pair>
+          <SuggestField
+            label="Region"
+            source="region"
+            autoCapitalize="words"
+            {...textProps('region')}
+          />
+          <SuggestField label="Cask" source="caskType" {...textProps('caskType')} />
+          <PeatChoice value={values.peatLevel} onChange={(peatLevel) => change({ peatLevel })} />
+        </Stack>
+      </Columns>
+      {!isNew && (
+        <Button label="Delete wish" kind="quietDanger" icon={TrashIcon} onPress={remove} />
+      )}
+      {question}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/layout';
+import { LinkCard } from '../../components/LinkCard';
+import { Text } from '../../components/Text';
+import { radius, space, useColors } from '../../components/theme';
+import { useAppSelector } from '../../redux/hooks';
+import { formatPrice } from '../../redux/input/prices';
+import { selectRatingsByBottle } from '../../redux/tastings/selectors';
+import { joinFacts } from '../shared/joinFacts';
+import { useAppNavigation } from '../shared/useAppNavigation';
+
+/** Far less than a whole note for a screen reader to sit through. */
+const EXCERPT_LENGTH = 120;
+
+export const WishRow = memo(
+  /** @param {{wish: import('../../redux/wishes/kind').Wish}} props */
+  function WishRow({ wish }) {
+    const navigation = useAppNavigation();
+    const { surface } = useColors();
+    const { id, name, estPrice, abv, sourceId, note } = wish;
+    const rating = useAppSelector(
+      (state) => sourceId && selectRatingsByBottle(state).get(sourceId)?.lastRating,
+    );
+    const facts = joinFacts(
+      wish.distillery ?? wish.region,
+      abv !== null && `${abv}% ABV`,
+      estPrice !== null && `about ${formatPrice(estPrice, wish.currency)}`,
+      typeof rating === 'number' && `last rated ${rating}`,
+    );
+    return (
+      <Row gap="xs" style={[styles.row, { backgroundColor: surface }]}>
+        <View style={styles.words}>
+          <LinkCard onPress={() => navigation.navigate('WishForm', { id })} after={false}>
+            <Text variant="strong">{name}</Text>
+            {facts ? (
+              <Text variant="small" tone="muted">
+                {facts}
+              </Text>
+            ) : null}
+            {note ? (
+              <Text variant="small" numberOfLines={1}>
+                {note.slice(0, EXCERPT_LENGTH)}
+              </Text>
+            ) : null}
+          </LinkCard>
+        </View>
+        <Button
+          label="Got it"
+          about={name}
+          kind="secondary"
+          onPress={() => navigation.navigate('BottleForm', { wishId: id })}
+        />
+      </Row>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    paddingRight: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/forms/Field';
+import { PlusIcon } from '../../components/icons';
+import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../redux/hooks';
+import { filterWishes, selectWishes } from '../../redux/wishes/selectors';
+import { useNewRecord } from '../shared/useNewRecord';
+import { priorityName } from './priorities';
+import { WishRow } from './WishRow';
+
+/** @import { Wish } from '../../redux/wishes/kind' */
+
+/** @param {Wish} wish */
+const render = (wish) => <WishRow wish={wish} />;
+
+/** @param {Wish} wish */
+const sectionOf = ({ priority }) => `${priorityName(priority)} priority`;
+
+/** @param {import('../../navigation/routes').ScreenProps<'Wishlist'>} props */
+export function WishlistScreen({ navigation }) {
+  const wishes = useAppSelector(selectWishes);
+  const [query, setQuery] = useState('');
+  const newId = useNewRecord(wishes, () => setQuery(''));
+  const found = useMemo(() => filterWishes(wishes, query), [wishes, query]);
+  const add = (
+    <Button label="Add wish" icon={PlusIcon} onPress={() => navigation.navigate('WishForm')} />
+  );
+
+  return (
+    <Screen title="Wishlist" onBack={navigation.goBack} scroll={wishes.length === 0}>
+      {wishes.length === 0 ? (
+        <EmptyState
+          title="Nothing on your wishlist"
+          text="Note a bottle to look out for, or tap Want it on a dram that you have tried."
+        >
+          {add}
+        </EmptyState>
+      ) : (
+        <List
+          items={found}
+          render={render}
+          sectionOf={sectionOf}
+          resetKey={query}
+          revealId={newId}
+          action={add}
+          pinned={<SearchField label="Search the wishlist" value={query} onChangeText={setQuery} />}
+          footer={
+            found.length === 0 && (
+              <Text tone="muted" center>
+                No wish matches. Try fewer words.
+              </Text>
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}
