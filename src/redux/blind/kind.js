@@ -3,52 +3,32 @@ import { removeRecords } from '../common/records.js';
 import { isLine, isLineOrNull, isWhole } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 import { flightDeleted } from '../flights/kind.js';
+import { MOST_POURS } from '../planner/pour.js';
+import { hasAnswers, NO_ANSWERS, POINTS, QUESTIONS } from './questions.js';
+import { lettersOf } from './round.js';
 
-/** @import { KindDefinition } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { Answers } from './questions.js' */
 
 /**
- * The guesses for one glass of a blind round. A guess that was left out is null.
- * @typedef {object} BlindGuess
- * @property {string} id
- * @property {string} flightId
- * @property {string} label
- * @property {string | null} actualBottleId Null until the reveal, as `points` is.
- * @property {string | null} guessRegion
- * @property {string | null} guessCask
- * @property {string | null} guessAbvBand
- * @property {string | null} guessAgeBand
- * @property {string | null} guessBottleId
- * @property {number | null} points
- * @property {string} updatedAt
+ * The guesses for one glass of a blind round. `actualBottleId` and `points` are null until the reveal.
+ * @typedef {Stored & Answers
+ *   & {flightId: string, label: string, actualBottleId: string | null, points: number | null}} BlindGuess
  */
+
+const LABELS = lettersOf(MOST_POURS);
 
 export const guesses = defineKind(
   /** @type {KindDefinition<BlindGuess>} */ ({
     prefix: 'guess:',
     noun: 'blind guess',
-    defaults: {
-      flightId: '',
-      label: 'A',
-      actualBottleId: null,
-      guessRegion: null,
-      guessCask: null,
-      guessAbvBand: null,
-      guessAgeBand: null,
-      guessBottleId: null,
-      points: null,
-    },
+    defaults: { flightId: '', label: 'A', actualBottleId: null, ...NO_ANSWERS, points: null },
     hasShape: (guess) =>
       isLine(guess.flightId) &&
-      isLine(guess.label) &&
-      [
-        guess.actualBottleId,
-        guess.guessRegion,
-        guess.guessCask,
-        guess.guessAbvBand,
-        guess.guessAgeBand,
-        guess.guessBottleId,
-      ].every(isLineOrNull) &&
-      (guess.points === null || isWhole(guess.points, { min: 0, max: 10 })),
+      LABELS.includes(guess.label) &&
+      isLineOrNull(guess.actualBottleId) &&
+      hasAnswers(guess) &&
+      (guess.points === null || isWhole(guess.points, { min: 0, max: POINTS * QUESTIONS.length })),
     order: (a, b) => compareText(a.id, b.id),
     answer: (records, action) =>
       flightDeleted.match(action)
@@ -56,3 +36,13 @@ export const guesses = defineKind(
         : records,
   }),
 );
+
+/**
+ * Sets some fields of a glass's guesses. Its id follows from the glass, so there is never a second
+ * record, even after a restore.
+ * @param {string} flightId
+ * @param {string} label
+ * @param {Partial<Answers & Pick<BlindGuess, 'actualBottleId' | 'points'>>} fields
+ */
+export const guessed = (flightId, label, fields) =>
+  guesses.added({ id: `${flightId}-${label}`, flightId, label, ...fields });
