@@ -1,6 +1,30 @@
-import { entriesOf } from '../../test/records.js';
+import { linkTo } from '../../src/redux/bottles/link.js';
+import { aBottle, aRecord, aTasting, entriesOf } from '../../test/records.js';
 import { userOf } from '../browser.mjs';
 import { sampleJournal } from '../sampleJournal.mjs';
+
+const unknown = { peatLevel: null, status: 'sealed' };
+
+const collection = () =>
+  sampleJournal(({ bottles, tastings }) => {
+    const [ten] = bottles;
+    Object.assign(ten, { price: 42.5, currency: '£', boughtOn: '2025-02-11', location: 'Hall' });
+    const tried = aBottle({ name: 'Ardbeg Corryvreckan', owned: false, abv: null, ...unknown });
+    return {
+      bottles: [
+        ...bottles,
+        tried,
+        { ...ten, id: 'spare', status: 'sealed', levelPct: 100, openedAt: null, keepSealed: true },
+        aBottle({ name: 'Clynelish 14', ...unknown }),
+        aBottle({ name: 'Kilchoman Machir Bay', ...unknown }),
+        aBottle({ name: 'Uncle Rab’s own cask', distillery: 'Glen Rab', ...unknown }),
+        aBottle({ name: 'Uncle Rab’s second cask', distillery: 'Glen Rab', ...unknown }),
+      ],
+      tastings: [...tastings, aTasting(tried, { nose: 'tar, black coffee', rating: 92 })],
+      pairings: [aRecord('pairings', { ...linkTo(ten), subject: 'Stilton', rating: 4 })],
+      wishes: [aRecord('wishes', { name: 'Ardbeg Traigh Bhan', distillery: 'Ardbeg' })],
+    };
+  });
 
 export async function tour(walk) {
   await walk(entriesOf(), async (page, visit) => {
@@ -8,9 +32,13 @@ export async function tour(walk) {
     await see('Your cellar is empty');
     await visit('cellar-empty');
     await tap('Add bottle');
+    await type('Name', 'Lagavulin 16 43%');
     await visit('bottle-form');
     await type('ABV', '92');
-    await type('Volume', '1,000');
+    await type('Volume', '1.75');
+    await tap('More details');
+    await type('Price', 'a lot');
+    await visit('bottle-form-details');
     await tap('Save');
     await see('US proof');
     await visit('bottle-form-errors');
@@ -18,20 +46,36 @@ export async function tour(walk) {
     await visit('discard');
     await tap('Discard');
   });
-  await walk(sampleJournal(), async (page, visit) => {
-    const { tap, type, see } = userOf(page);
-    await see('30 bottles');
+  await walk(collection(), async (page, visit) => {
+    const { find, tap, type, see } = userOf(page);
+    // On a tablet the bottle stands beside the list.
+    const back = async () => (await find('button', 'Back').isVisible()) && tap('Back');
+    await see('35 bottles');
     await visit('cellar');
     await tap('Region');
     await visit('region-filter');
     await tap('Islay');
     await type('Search', 'no such thing');
     await visit('cellar-no-match');
+    await tap('Show all bottles');
     await type('Search', 'ten');
-    await tap('Ardbeg Ten');
+    await find('button', 'Ardbeg Ten').first().click();
     await visit('bottle');
     await tap('Delete bottle');
     await visit('delete-bottle');
+    await tap('Cancel');
+    await visit('bottle-end');
+    await back();
+    await type('Search', 'corry');
+    await tap('Ardbeg Corryvreckan');
+    await visit('tried-dram');
+    await back();
+    await type('Search', 'ardbeg t');
+    await visit('cellar-search');
+    await find('button', 'Fill in details').first().click();
+    await visit('fill-in-details');
+    await tap('Set by hand: Clynelish');
+    await visit('details-by-hand');
     await tap('Cancel');
   });
 }

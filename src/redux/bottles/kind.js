@@ -112,6 +112,9 @@ export const bottlePoured = createAction(
 
 /** @typedef {Partial<Pick<Bottle, 'distillery' | 'region' | 'peatLevel'>>} Details */
 
+/** @param {Bottle} bottle */
+export const lacksDetails = (bottle) => bottle.region === null || bottle.peatLevel === null;
+
 /** Gives any number of bottles, by id, the details that they lack. It overwrites nothing. */
 export const detailsFilled = createAction(
   'bottle/detailsFilled',

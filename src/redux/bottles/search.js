@@ -8,7 +8,7 @@ import { regionKey, regionNames } from './regions.js';
 /**
  * @typedef {object} CellarFilter
  * @property {string} query
- * @property {Status | null} [status]
+ * @property {Status | 'notEmpty' | null} [status] Only an owned bottle has one.
  * @property {string | null} [region]
  * @property {boolean} [favorites]
  */
@@ -42,6 +42,10 @@ export const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
   ].join('\n'),
 );
 
+/** @type {(bottle: Bottle, wanted: Status | 'notEmpty') => boolean} */
+const hasStatus = ({ owned, status }, wanted) =>
+  owned && (wanted === 'notEmpty' ? status !== 'empty' : status === wanted);
+
 /**
  * @template {Bottle} T
  * @param {T[]} bottles
@@ -57,7 +61,7 @@ export function filterBottles(bottles, { query, status, region, favorites }) {
     (queriedRegion !== '' && regionKey(bottle.region) === queriedRegion);
   return bottles.filter(
     (bottle) =>
-      (!status || bottle.status === status) &&
+      (!status || hasStatus(bottle, status)) &&
       (!favorites || bottle.favorite) &&
       (!wantedRegion || regionKey(bottle.region) === wantedRegion) &&
       (!query || isFound(bottle)),

@@ -17,9 +17,6 @@ import { readName } from './readName.js';
 /** Mezcal's smoke is no peat either, but nobody would call it a gentle start. */
 const NEVER_PEATED = ['rum', 'brandy', 'gin'];
 
-/** @param {Bottle} bottle */
-export const lacksDetails = (bottle) => bottle.region === null || bottle.peatLevel === null;
-
 export const gapOf = perRecord(
   /** @type {(bottle: Bottle) => Gap} */ (
     (bottle) => {

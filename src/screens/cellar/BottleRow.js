@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { space, TOUCH } from '../../components/theme';
+import { formatDay } from '../../redux/common/dates';
+import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { meanOf } from '../../redux/tastings/rating';
 import { selectRatingsByBottle } from '../../redux/tastings/selectors';
@@ -12,6 +14,7 @@ import { BottleLevel } from './BottleLevel';
 import { FavoriteStar } from './FavoriteStar';
 
 /** @import { Bottle } from '../../redux/bottles/kind' */
+/** @import { CellarSort } from '../../redux/bottles/sorting' */
 
 export const BottleRow = memo(
   /**
@@ -20,15 +23,24 @@ export const BottleRow = memo(
    * @param {(bottle: Bottle) => void} props.onPress
    * @param {boolean} [props.star]
    * @param {boolean} [props.selected] Its detail is open beside the list.
+   * @param {CellarSort} [props.sort] The row also shows what the list is sorted by.
    * @param {import('react').ReactNode} [props.children] A line under the distillery.
    */
-  function BottleRow({ bottle, onPress, star, selected, children }) {
-    const { id, owned, abv, photoName } = bottle;
+  function BottleRow({ bottle, onPress, star, selected, sort, children }) {
+    const { id, owned, abv, ageYears, photoName } = bottle;
     const rating = useAppSelector((state) => {
       const ratings = selectRatingsByBottle(state).get(id);
       return ratings && (owned ? `Rated ${meanOf(ratings)}` : `Last rated ${ratings.lastRating}`);
     });
-    const facts = joinFacts(bottle.distillery, abv !== null && `${abv}% ABV`);
+    const lastDay = useAppSelector(
+      (state) => sort === 'lastTasted' && selectRatingsByBottle(state).get(id)?.lastDay,
+    );
+    const facts = joinFacts(
+      bottle.distillery,
+      abv !== null && `${abv}% ABV`,
+      sort === 'age' && ageYears !== null && plural(ageYears, 'year'),
+      lastDay && `Tasted ${formatDay(lastDay)}`,
+    );
     return (
       <View style={styles.row}>
         <LinkCard

@@ -22,7 +22,8 @@ export function BottleSearchList({ bottles, render }) {
     <List
       items={found}
       render={render}
-      header={<SearchField label="Search bottles" value={query} onChangeText={setQuery} />}
+      resetKey={query}
+      pinned={<SearchField label="Search bottles" value={query} onChangeText={setQuery} />}
       footer={
         <Text tone="muted" center style={{ marginBottom: bottom }}>
           {found.length ? '' : nothing}

@@ -1,32 +1,38 @@
-import { useDispatch } from 'react-redux';
 import { bottleDeleted } from '../../redux/bottles/kind';
-import { plural } from '../../redux/common/text';
+import { listWords, plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
+import { selectPairingsOfBottle } from '../../redux/pairings/selectors';
 import { selectTastingsOfBottle } from '../../redux/tastings/selectors';
 import { DeleteButton } from '../shared/DeleteButton';
+import { useSave } from '../shared/useSave';
+import { nounOf } from './nounOf';
 
-/** @param {{bottle: import('../../redux/bottles/kind').Bottle, onDeleted: () => void}} props */
+/** @param {{bottle: import('../../redux/bottles/kind').Bottle, onDeleted?: () => void}} props */
 export function DeleteBottle({ bottle, onDeleted }) {
-  const dispatch = useDispatch();
-  const count = useAppSelector((state) => selectTastingsOfBottle(state, bottle.id).length);
-  const tastings = plural(count, 'tasting');
+  const save = useSave();
+  const tastings = useAppSelector((state) => selectTastingsOfBottle(state, bottle.id).length);
+  const pairings = useAppSelector((state) => selectPairingsOfBottle(state, bottle.id).length);
+  const linked = listWords([
+    ...(tastings ? [plural(tastings, 'tasting')] : []),
+    ...(pairings ? [plural(pairings, 'pairing')] : []),
+  ]);
 
   /** @type {(label: string, keepTastings: boolean) => {label: string, onPress: () => void}} */
   const answer = (label, keepTastings) => ({
     label,
     onPress() {
-      onDeleted();
-      dispatch(bottleDeleted({ bottle, keepTastings }));
+      onDeleted?.();
+      void save(bottleDeleted({ bottle, keepTastings }), `Deleted ${bottle.name}`);
     },
   });
   return (
     <DeleteButton
-      label="Delete bottle"
+      label={`Delete ${nounOf(bottle)}`}
       question={`Delete ${bottle.name}?`}
-      message={`${count ? `It has ${tastings}. ` : ''}This can’t be undone.`}
+      message={`${linked ? `It has ${linked}. ` : ''}This can’t be undone.`}
       answers={
-        count
-          ? [answer(`Delete, keep ${tastings}`, true), answer(`Delete with ${tastings}`, false)]
+        linked
+          ? [answer(`Delete, keep ${linked}`, true), answer(`Delete with ${linked}`, false)]
           : [answer('Delete', true)]
       }
     />

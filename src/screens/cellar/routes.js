@@ -1,7 +1,7 @@
-import { BottleScreen } from './BottleScreen';
+import { BottleScreen } from './bottle/BottleScreen';
 import { BottleFormScreen } from './form/BottleFormScreen';
 import { BottleListScreen } from './BottleListScreen';
-import { CellarScreen } from './CellarScreen';
+import { CellarScreen } from './list/CellarScreen';
 import { FillInDetailsScreen } from './details/FillInDetailsScreen';
 
 /** @import { FormPurpose } from '../../redux/bottles/formStart' */

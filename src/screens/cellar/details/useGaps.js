@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
+import { lacksDetails } from '../../../redux/bottles/kind';
 import { selectBottles } from '../../../redux/bottles/selectors';
 import { inSlices } from '../../../redux/common/inSlices';
-import { gapOf, gapsByDistillery, lacksDetails } from '../../../redux/distilleries/missingDetails';
+import { gapOf, gapsByDistillery } from '../../../redux/distilleries/missingDetails';
 import { useAppSelector } from '../../../redux/hooks';
 
 /** More names than this are read in slices, so that the screen answers meanwhile. */

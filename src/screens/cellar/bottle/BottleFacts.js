@@ -1,0 +1,38 @@
+import { Facts } from '../../../components/Facts';
+import { Card } from '../../../components/layout';
+import { PEAT_NAMES } from '../../../redux/bottles/kind';
+import { formatDay } from '../../../redux/common/dates';
+import { capitalize, plural } from '../../../redux/common/text';
+import { formatVolume } from '../../../redux/common/volume';
+import { useAppSelector } from '../../../redux/hooks';
+import { formatPrice } from '../../../redux/input/prices';
+import { selectUnit } from '../../../redux/settings/slice';
+import { CaskLinks } from '../../reference/CaskLinks';
+
+/** @param {{bottle: import('../../../redux/bottles/kind').Bottle}} props */
+export function BottleFacts({ bottle }) {
+  const unit = useAppSelector(selectUnit);
+  const { owned, abv, ageYears, peatLevel, price, boughtOn } = bottle;
+  return (
+    <Card>
+      <Facts
+        facts={{
+          ABV: abv !== null && `${abv}%`,
+          // A tried dram without an age may well have one that nobody noted.
+          Age: ageYears === null ? owned && 'NAS' : plural(ageYears, 'year'),
+          Spirit: capitalize(bottle.spiritType),
+          Volume: owned && formatVolume(bottle.volumeMl, unit),
+          Region: bottle.region,
+          Peat: peatLevel !== null && `${peatLevel}, ${PEAT_NAMES[peatLevel]}`,
+          Bottler: bottle.bottler,
+          Vintage: bottle.vintage,
+          Price: price !== null && formatPrice(price, bottle.currency),
+          Bought: boughtOn && formatDay(boughtOn),
+          Location: bottle.location,
+          Cask: bottle.caskType,
+        }}
+      />
+      <CaskLinks caskType={bottle.caskType} />
+    </Card>
+  );
+}

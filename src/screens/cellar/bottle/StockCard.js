@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Card, Row } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { mlLeft } from '../../../redux/bottles/level';
+import { isSpare } from '../../../redux/bottles/twins';
+import { formatDay } from '../../../redux/common/dates';
+import { plural } from '../../../redux/common/text';
+import { formatVolume } from '../../../redux/common/volume';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectUnit } from '../../../redux/settings/slice';
+import { joinFacts } from '../../shared/joinFacts';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { WantItButton } from '../../wishes/WantItButton';
+import { BottleLevel } from '../BottleLevel';
+import { LevelDialog } from '../LevelDialog';
+
+/** @import { Bottle } from '../../../redux/bottles/kind' */
+
+/**
+ * How much there is of a bottle and its spares, and the ways to change that.
+ * @param {{bottle: Bottle, twins: Bottle[]}} props
+ */
+export function StockCard({ bottle, twins }) {
+  const navigation = useAppNavigation();
+  const unit = useAppSelector(selectUnit);
+  const [adjusting, setAdjusting] = useState(false);
+  const { id, status, levelPct, openedAt } = bottle;
+  const spares = twins.filter(isSpare).length;
+  const facts = joinFacts(
+    status === 'open' &&
+      `About ${formatVolume(Math.max(1, Math.round(mlLeft(bottle))), unit)} left`,
+    openedAt && `Opened ${formatDay(openedAt)}`,
+    spares > 0 && plural(spares, 'spare'),
+  );
+
+  return (
+    <Card>
+      <BottleLevel bottle={bottle} large />
+      {facts ? (
+        <Text variant="small" tone="muted">
+          {facts}
+        </Text>
+      ) : null}
+      <Row wrap>
+        <Button label="Adjust level" kind="secondary" grow onPress={() => setAdjusting(true)} />
+        <Button
+          label="Add another"
+          kind="quiet"
+          grow
+          onPress={() => navigation.navigate('BottleForm', { copyOf: id })}
+        />
+      </Row>
+      {status === 'empty' && <WantItButton bottle={bottle} />}
+      {adjusting && (
+        <LevelDialog
+          title="How much is left?"
+          bottleId={id}
+          preset={levelPct}
+          onClose={() => setAdjusting(false)}
+        />
+      )}
+    </Card>
+  );
+}

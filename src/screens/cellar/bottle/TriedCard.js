@@ -1,0 +1,35 @@
+import { Button } from '../../../components/Button';
+import { ShoppingBagIcon } from '../../../components/icons';
+import { Card } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { plural } from '../../../redux/common/text';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { WantItButton } from '../../wishes/WantItButton';
+
+/** @import { Bottle } from '../../../redux/bottles/kind' */
+
+/**
+ * In place of the level, for a dram that was only tried.
+ * @param {{bottle: Bottle, twins: Bottle[]}} props
+ */
+export function TriedCard({ bottle, twins }) {
+  const navigation = useAppNavigation();
+  const inCellar = twins.filter(({ owned, status }) => owned && status !== 'empty').length;
+  return (
+    <Card>
+      <Text variant="strong">Tried, not owned</Text>
+      {inCellar > 0 && (
+        <Text variant="small" tone="muted">
+          {`Your cellar has ${plural(inCellar, 'bottle')} like it.`}
+        </Text>
+      )}
+      <Button
+        label="I bought it"
+        kind="secondary"
+        icon={ShoppingBagIcon}
+        onPress={() => navigation.navigate('BottleForm', { id: bottle.id, buy: true })}
+      />
+      <WantItButton bottle={bottle} />
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { selectBottles } from '../../../redux/bottles/selectors';
+import { twinsOf } from '../../../redux/bottles/twins';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectTastings, selectTastingsOfBottle } from '../../../redux/tastings/selectors';
+
+/**
+ * A bottle's twins, its own tastings and theirs.
+ * @param {import('../../../redux/bottles/kind').Bottle} bottle
+ */
+export function useHistory(bottle) {
+  const selectTwins = useMemo(
+    () => createSelector([selectBottles], (bottles) => twinsOf(bottle, bottles)),
+    [bottle],
+  );
+  // Compared one by one, so that a change to any other bottle renders nothing here.
+  const twins = useAppSelector(selectTwins, shallowEqual);
+  const own = useAppSelector((state) => selectTastingsOfBottle(state, bottle.id));
+  const all = useAppSelector(selectTastings);
+  const ofTwins = useMemo(() => {
+    if (twins.length === 0) return [];
+    /** @type {Set<string | null>} */
+    const ids = new Set(twins.map(({ id }) => id));
+    return all.filter(({ bottleId }) => ids.has(bottleId));
+  }, [all, twins]);
+  return { twins, own, ofTwins };
+}

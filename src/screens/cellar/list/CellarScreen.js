@@ -1,0 +1,57 @@
+import { useCallback, useState } from 'react';
+import { Screen } from '../../../components/Screen';
+import { selectBottle } from '../../../redux/bottles/selectors';
+import { useAppSelector } from '../../../redux/hooks';
+import { ListAndDetail, useHasRoomForDetail } from '../../shared/ListAndDetail';
+import { BottleDetail } from '../bottle/BottleDetail';
+import { useResumeBottleForm } from '../form/useResumeBottleForm';
+import { CellarList } from './CellarList';
+import { EmptyCellar } from './EmptyCellar';
+import { NO_FILTER, useCellarList } from './useCellarList';
+
+/** @import { Bottle } from '../../../redux/bottles/kind' */
+
+/** @param {import('../../../navigation/routes').ScreenProps<'Cellar'>} props */
+export function CellarScreen({ navigation }) {
+  useResumeBottleForm(navigation);
+  const wide = useHasRoomForDetail();
+  const [chosenId, setChosenId] = useState(/** @type {string | null} */ (null));
+  const list = useCellarList(setChosenId);
+  const { cellar, tried, filter, setFilter } = list;
+  const chosen = useAppSelector((state) => (wide ? selectBottle(state, chosenId) : undefined));
+  const open = useCallback(
+    (/** @type {Bottle} */ { id }) =>
+      wide ? setChosenId(id) : navigation.navigate('Bottle', { id }),
+    [navigation, wide],
+  );
+
+  if (cellar.length === 0 && !filter.tried) {
+    return (
+      <EmptyCellar
+        tried={tried.length}
+        onShowTried={() => setFilter({ ...NO_FILTER, tried: true })}
+      />
+    );
+  }
+  if (!wide) {
+    return (
+      <Screen scroll={false}>
+        <CellarList {...list} onOpen={open} />
+      </Screen>
+    );
+  }
+
+  const shown = chosen ?? (filter.tried ? tried : cellar)[0];
+  // Kept, so that the detail does not turn to another bottle when an edit moves this one.
+  if (shown.id !== chosenId) setChosenId(shown.id);
+  return (
+    <ListAndDetail
+      list={
+        <Screen scroll={false}>
+          <CellarList {...list} selectedId={shown.id} onOpen={open} />
+        </Screen>
+      }
+      detail={<BottleDetail key={shown.id} bottle={shown} />}
+    />
+  );
+}
