@@ -1,4 +1,4 @@
-import { fold } from '../common/text.js';
+import { hasPhrase, phrasesOf } from './phrases.js';
 
 export const SENSES = /** @type {const} */ (['nose', 'palate', 'finish']);
 
@@ -24,8 +24,10 @@ export const COLORS = {
  * The swatch for a color, picked or typed, if it has one.
  * @param {string} color
  */
-export const shadeOf = (color) =>
-  Object.entries(COLORS).find(([name]) => fold(name) === fold(color))?.[1];
+export function shadeOf(color) {
+  const phrases = phrasesOf(color);
+  return Object.entries(COLORS).find(([name]) => hasPhrase(phrases, name))?.[1];
+}
 
 /** @type {Record<Sense, Record<string, string[]>>} Descriptors, by group. */
 export const DESCRIPTORS = {
@@ -175,32 +177,3 @@ export const DESCRIPTORS = {
     ],
   },
 };
-
-// Captured, so that splitting a note keeps its separators at the odd positions.
-const SEPARATOR = /([,;.\n]+[ \t]*)/;
-
-/**
- * The folded phrases of a note. A descriptor counts as picked only where it stands alone, so a
- * chip never cuts words out of a sentence.
- * @param {string} note
- */
-export const phrasesOf = (note) => new Set(note.split(SEPARATOR).map(fold));
-
-/**
- * Adds a descriptor to the end of a note, or takes it out if it is there.
- * @param {string} note
- * @param {string} term
- */
-export function toggleDescriptor(note, term) {
-  const parts = note.split(SEPARATOR);
-  const at = parts.findIndex((part) => fold(part) === term);
-  if (at < 0) {
-    if (!note.trim()) return term;
-    if (note.endsWith('\n')) return note + term;
-    return `${note.trimEnd()}${/[,;.:!?]$/.test(note.trimEnd()) ? '' : ','} ${term}`;
-  }
-  // A comma goes with the term, but a full stop stays with the sentence that it ends.
-  const commaBefore = at > 0 && /^[,;]/.test(parts[at - 1]);
-  parts.splice(commaBefore ? at - 1 : at, 2);
-  return parts.join('');
-}

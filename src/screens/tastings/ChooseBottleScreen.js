@@ -1,22 +1,37 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { SearchField } from '../../components/forms/Field';
+import { NotebookPenIcon } from '../../components/icons';
+import { Stack } from '../../components/layout';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { filterBottles } from '../../redux/bottles/search';
 import { selectBottles } from '../../redux/bottles/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { lineProblem } from '../../redux/input/fields';
+import { findByName, newDramLinks } from '../../redux/tastings/drams';
 import { newNoteLinks } from '../../redux/tastings/form';
 import { BottleRow } from '../cellar/BottleRow';
-import { BottleSearchList } from '../cellar/BottleSearchList';
 
 /** @import { Bottle } from '../../redux/bottles/kind' */
 
-const LIKELIEST_FIRST = ['open', 'sealed', 'empty'];
+const LIKELIEST_FIRST = ['open', 'sealed', 'tried', 'empty'];
+
+/** @param {Bottle} bottle */
+const shelfOf = ({ owned, status }) => (owned ? status : 'tried');
 
 /** @param {import('../../navigation/routes').ScreenProps<'ChooseBottle'>} props */
 export function ChooseBottleScreen({ navigation }) {
+  const { bottom } = useSafeAreaInsets();
   const all = useAppSelector(selectBottles);
+  const [query, setQuery] = useState('');
   const bottles = useMemo(
-    () => LIKELIEST_FIRST.flatMap((status) => all.filter((bottle) => bottle.status === status)),
+    () => LIKELIEST_FIRST.flatMap((shelf) => all.filter((bottle) => shelfOf(bottle) === shelf)),
     [all],
   );
+  const found = useMemo(() => filterBottles(bottles, { query }), [bottles, query]);
   const choose = useCallback(
     (/** @type {Bottle} */ bottle) => navigation.replace('TastingForm', newNoteLinks(bottle)),
     [navigation],
@@ -25,9 +40,46 @@ export function ChooseBottleScreen({ navigation }) {
     (/** @type {Bottle} */ bottle) => <BottleRow bottle={bottle} onPress={choose} />,
     [choose],
   );
+
+  const name = query.trim();
+  const problem = lineProblem(name, 'The name');
+  const isNew = name && !findByName(found, name);
   return (
     <Screen modal title="What is in the glass?" onBack={navigation.goBack} scroll={false}>
-      <BottleSearchList bottles={bottles} render={render} />
+      <List
+        items={found}
+        render={render}
+        resetKey={query}
+        pinned={<SearchField label="Search bottles" value={query} onChangeText={setQuery} />}
+        header={
+          !name && (
+            <Text variant="small" tone="muted">
+              At a bar or at a friend’s? Type the name of any dram. It need not be in your cellar.
+            </Text>
+          )
+        }
+        footer={
+          <Stack gap="sm" style={{ marginBottom: bottom }}>
+            {problem ? (
+              <Text variant="label" tone="bad" role="alert">
+                {problem}
+              </Text>
+            ) : isNew ? (
+              <>
+                <Button
+                  label={`Taste ‘${name}’`}
+                  kind={found.length ? 'secondary' : 'primary'}
+                  icon={NotebookPenIcon}
+                  onPress={() => navigation.replace('TastingForm', newDramLinks(name))}
+                />
+                <Text variant="small" tone="muted" center>
+                  It is noted as tried, and stays out of your cellar.
+                </Text>
+              </>
+            ) : null}
+          </Stack>
+        }
+      />
     </Screen>
   );
 }

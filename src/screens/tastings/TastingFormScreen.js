@@ -1,79 +1,48 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/forms/Chip';
-import { Row } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useIsWide } from '../../components/theme';
-import { levelAfterPour } from '../../redux/bottles/level';
-import { formatVolume, POUR_ML } from '../../redux/common/volume';
-import { useAppSelector } from '../../redux/hooks';
-import { selectUnit } from '../../redux/settings/slice';
-import { LevelDialog } from '../cellar/LevelDialog';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { STEPS } from './steps/steps';
-import { useBottleOf } from './useBottleOf';
-import { useTastingForm } from './useTastingForm';
+import { Dialog } from '../../components/overlays/Dialog';
+import { useAppStore } from '../../redux/hooks';
+import { linksOf } from '../../redux/tastings/form';
+import { opening } from '../../redux/tastings/opening';
+import { GuidedForm } from './GuidedForm';
+import { UnfinishedNoteGist } from './UnfinishedNoteGist';
 
-/** @param {import('../../navigation/routes').ScreenProps<'TastingForm'>} props */
-export function TastingFormScreen({ navigation, route }) {
-  const wide = useIsWide();
-  const unit = useAppSelector(selectUnit);
-  const { bottle, name } = useBottleOf(route.params);
-  const { form, step, setStep, changed, isNew, discard, save } = useTastingForm(route.params);
-  const { leave, question } = useLeaveGuard(changed, discard);
-  const [offering, setOffering] = useState(false);
-  const { prompt, Step } = STEPS[step];
-  const next = STEPS[step + 1];
-
-  async function finish() {
-    if (!(await save())) return;
-    Keyboard.dismiss();
-    if (isNew && bottle && bottle.status !== 'empty') setOffering(true);
-    else leave();
-  }
-
+/**
+ * Decides which note is in the form: the one asked for, an unfinished one of the same dram, or
+ * another glass of the flight.
+ * @param {import('../../navigation/routes').ScreenProps<'TastingForm'>} props
+ */
+export function TastingFormScreen({ route }) {
+  const store = useAppStore();
+  const [{ links, step, earlier }, setOpen] = useState(
+    /** @returns {ReturnType<typeof opening> & {step?: number}} */
+    () => opening(store.getState(), route.params),
+  );
   return (
-    <Screen
-      modal
-      title={name}
-      page={step}
-      onBack={navigation.goBack}
-      footer={
-        <>
-          <Button label="Save" kind={next ? 'secondary' : 'primary'} grow onPress={finish} />
-          {next && (
-            <Button label="Next" about={next.title} grow onPress={() => setStep(step + 1)} />
-          )}
-        </>
-      }
-    >
-      <Row wrap gap="xs" role="tablist" aria-label="Steps">
-        {STEPS.map(({ title }, index) => (
-          <Chip
-            key={title}
-            role="tab"
-            label={title}
-            perRow={wide ? STEPS.length : 4}
-            selected={index === step}
-            onPress={() => setStep(index)}
-          />
-        ))}
-      </Row>
-      <Text variant="heading">{prompt}</Text>
-      <Step form={form} />
-      {question}
-      {offering && bottle && (
-        <LevelDialog
-          title="Lower the level?"
-          message={`Your tasting is in the journal. The bottle was at ${bottle.levelPct}% before this ${formatVolume(POUR_ML, unit)} pour.`}
-          bottleId={bottle.id}
-          preset={levelAfterPour(bottle, POUR_ML)}
-          cancelLabel="Leave it"
-          onClose={() => leave()}
-        />
+    <>
+      <GuidedForm
+        key={links.id}
+        links={links}
+        givenStep={step}
+        onSwitch={(next, at) => setOpen({ links: next, step: at })}
+      />
+      {earlier && (
+        <Dialog
+          title="Continue your unfinished note?"
+          actions={[
+            {
+              label: 'Continue',
+              onPress: () =>
+                setOpen({
+                  links: linksOf({ ...earlier, flightId: links.flightId ?? earlier.flightId }),
+                }),
+            },
+          ]}
+          cancelLabel="Start a new note"
+          onClose={() => setOpen((open) => ({ links: open.links }))}
+        >
+          <UnfinishedNoteGist note={earlier} />
+        </Dialog>
       )}
-    </Screen>
+    </>
   );
 }

@@ -99,6 +99,7 @@ test('every step is stored and shown', async () => {
 
 test('Save goes to the step that is in the way, and the rating has no preset', async () => {
   const app = await startTasting();
+  await tab('Rating');
   await tap('Save');
   expect(input('Rating').props.value).toBe('');
   expect(shows('Give it a rating')).toBe(true);
@@ -204,6 +205,8 @@ describe('an interrupted tasting', () => {
 
   test('can be discarded', async () => {
     const app = await interrupt();
+    await tap('Discard');
+    expect(app.journal().unfinishedNotes).toHaveLength(1);
     await tap('Discard');
     expect((await app.restart()).journal().unfinishedNotes).toEqual([]);
   });

@@ -1,83 +1,74 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { findRecord } from '../../redux/common/records';
-import { useAppStore } from '../../redux/hooks';
-import { selectUnit } from '../../redux/settings/slice';
-import { unfinishedNoteKept, unfinishedNoteDiscarded } from '../../redux/unfinishedNotes/kind';
-import {
-  blankTastingForm,
-  formToTasting,
-  tastingChanges,
-  tastingSchema,
-  tastingToForm,
-} from '../../redux/tastings/form';
-import { selectTasting } from '../../redux/tastings/selectors';
-import { tastingAdded, tastingEdited } from '../../redux/tastings/kind';
+import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import { saved } from '../../redux/store';
+import { tastingSchema } from '../../redux/tastings/form';
+import { unfinishedNoteDiscarded, unfinishedNoteKept } from '../../redux/unfinishedNotes/kind';
+import { startingPoint } from '../../redux/tastings/opening';
+import { useHeldPhoto } from '../photos/useHeldPhoto';
 import { isSame } from '../shared/isSame';
 import { useForm } from '../shared/useForm';
-import { STEPS } from './steps/steps';
+import { firstStep, PHOTO_STEP, RATING_STEP } from './steps/steps';
 
-/** @import { State } from '../../redux/store' */
 /** @import { NoteLinks } from '../../redux/tastings/form' */
-
-/**
- * @param {State} state
- * @param {string} id
- */
-function startingPoint(state, id) {
-  const original = selectTasting(state, id);
-  const pristine = original ? tastingToForm(original, selectUnit(state)) : blankTastingForm();
-  return { original, pristine, unfinished: findRecord(state.journal.unfinishedNotes, id) };
-}
 
 /**
  * The guided form's values and step, with an unfinished note that follows them.
  * @param {NoteLinks} links
+ * @param {number} [givenStep] The step that the glass before it was on.
  */
-export function useTastingForm(links) {
-  const dispatch = useDispatch();
+export function useTastingForm(links, givenStep) {
+  const dispatch = useAppDispatch();
   const store = useAppStore();
-  const [{ original, pristine, unfinished }] = useState(() =>
-    startingPoint(store.getState(), links.id),
-  );
-  const schema = useMemo(() => tastingSchema(original), [original]);
+  const [start] = useState(() => startingPoint(store.getState(), links));
+  const { original, unfinished, kept, pristine } = start;
+  const [step, setStep] = useState(() => givenStep ?? firstStep(store.getState(), links, start));
+  // On the other steps Save asks for a missing rating, and a flight's glass may stay without one.
+  const needsRating = step === RATING_STEP && !links.flightId;
+  const schema = useMemo(() => tastingSchema(original, needsRating), [original, needsRating]);
   const form = useForm(unfinished?.form ?? pristine, schema);
-  const [step, setStep] = useState(Math.min(unfinished?.step ?? 0, STEPS.length - 1));
-  const [saved, setSaved] = useState(false);
+  const [photoBusy, setPhotoBusy] = useState(false);
+  const [closed, setClosed] = useState(false);
   const { values } = form;
-  const changed = !saved && !isSame(values, pristine);
+  const changed = !closed && !isSame(values, pristine);
 
-  useEffect(() => {
-    dispatch(
-      changed
-        ? unfinishedNoteKept({ ...links, form: values, step })
+  useHeldPhoto(values.photoName);
+  useHeldPhoto(pristine.photoName);
+
+  const keeping = useMemo(
+    () => unfinishedNoteKept({ ...links, form: values, step }),
+    [links, step, values],
+  );
+  const forgetting = useMemo(
+    () =>
+      kept
+        ? unfinishedNoteKept({ id: kept.id, form: kept.form })
         : unfinishedNoteDiscarded(links.id),
-    );
-  }, [changed, dispatch, step, links, values]);
+    [kept, links.id],
+  );
+  useEffect(() => {
+    if (!closed) dispatch(changed || photoBusy ? keeping : forgetting);
+  }, [changed, closed, dispatch, forgetting, keeping, photoBusy]);
 
   return {
     form,
+    start,
     step,
     setStep,
     changed,
-    isNew: !original,
-    discard: () => dispatch(unfinishedNoteDiscarded(links.id)),
-
-    /** Saves, or goes to the step that is in the way. Resolves to whether it saved. */
-    async save() {
-      const problem = await form.firstProblem();
-      if (problem) {
-        setStep(STEPS.findIndex(({ fields }) => fields.includes(problem)));
-        return false;
-      }
-      setSaved(true);
-      const { glass, newDram, ...stored } = links;
-      dispatch(
-        original
-          ? tastingEdited(links.id, tastingChanges(pristine, values))
-          : tastingAdded({ ...stored, ...formToTasting(values) }),
-      );
-      return true;
+    photoBusy,
+    /** The action that keeps the form as it stands. With nothing in it, it keeps no note. */
+    keepAction: changed ? keeping : forgetting,
+    /** The note stops following the form. */
+    close: () => setClosed(true),
+    discard() {
+      setClosed(true);
+      dispatch(forgetting);
+    },
+    photoProps: {
+      onBusy: setPhotoBusy,
+      // Android may end the app while the camera is open.
+      onCamera: () => dispatch(saved(keeping)),
+      resumed: givenStep === undefined && unfinished?.step === PHOTO_STEP,
     },
   };
 }

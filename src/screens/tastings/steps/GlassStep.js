@@ -25,7 +25,7 @@ export function GlassStep({ form: { values, change, textProps } }) {
       <Stack gap="lg">
         <Field
           label={`Water added (${values.waterMeasure})`}
-          placeholder="None"
+          placeholder="0 for none"
           inputMode="decimal"
           {...textProps('water')}
         />

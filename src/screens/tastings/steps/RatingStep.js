@@ -1,67 +1,43 @@
-import { IconButton } from '../../../components/Button';
 import { Chip } from '../../../components/forms/Chip';
 import { DateField } from '../../../components/forms/DateField';
 import { Field } from '../../../components/forms/Field';
-import { MinusIcon, PlusIcon } from '../../../components/icons';
 import { Columns, Row, Stack } from '../../../components/layout';
-import { readRating } from '../../../redux/tastings/form';
-
-/** With the two steppers, these reach the usual scores in three taps and without the keyboard. */
-const MARKS = [70, 75, 80, 85, 90, 95];
+import { fold } from '../../../redux/common/text';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectRecentPlaces } from '../../../redux/tastings/places';
+import { RatingPicker } from '../RatingPicker';
 
 /** @param {import('./steps').StepProps} props */
-export function RatingStep({ form: { values, change, textProps, errorOf } }) {
-  const rating = readRating(values.rating).value ?? null;
-  const set = (/** @type {number} */ value) => change({ rating: String(value) });
+export function RatingStep({ form: { values, change, textProps, dateProps } }) {
+  const { onChangeText, ...rating } = textProps('rating');
+  const typed = fold(values.place);
+  // Only those that carry on from what is typed, so that a chip never replaces other words.
+  const recent = useAppSelector(selectRecentPlaces);
+  const isRecent = recent.some((place) => fold(place) === typed);
+  const places = isRecent ? recent : recent.filter((place) => fold(place).includes(typed));
   return (
     <Columns>
-      <Stack>
-        <Field
-          label="Rating (0–100)"
-          large
-          inputMode="numeric"
-          selectTextOnFocus
-          {...textProps('rating')}
-        />
-        <Row>
-          <IconButton
-            label="One point less"
-            icon={MinusIcon}
-            filled
-            disabled={!rating}
-            onPress={() => set(Number(rating) - 1)}
-          />
-          <Stack gap="sm" grow>
-            {[MARKS.slice(0, 3), MARKS.slice(3)].map((line) => (
-              <Row key={line[0]} gap="xs" wrap>
-                {line.map((mark) => (
-                  <Chip
-                    key={mark}
-                    label={String(mark)}
-                    name={`${mark} points`}
-                    perRow={3}
-                    selected={mark === rating}
-                    onPress={() => set(mark)}
-                  />
-                ))}
-              </Row>
-            ))}
-          </Stack>
-          <IconButton
-            label="One point more"
-            icon={PlusIcon}
-            filled
-            disabled={rating === null || rating === 100}
-            onPress={() => set(Number(rating) + 1)}
-          />
-        </Row>
+      <RatingPicker {...rating} onChange={onChangeText} />
+      <Stack gap="lg">
+        <Field label="Comment" placeholder="Your verdict" multiline {...textProps('comment')} />
+        <Stack gap="sm">
+          <Field label="Place" autoCapitalize="words" {...textProps('place')} />
+          {places.length > 0 && (
+            <Row wrap role="radiogroup" aria-label="Recent places">
+              {places.map((place) => (
+                <Chip
+                  key={place}
+                  role="radio"
+                  label={place}
+                  selected={fold(place) === typed}
+                  onPress={() => change({ place: fold(place) === typed ? '' : place })}
+                />
+              ))}
+            </Row>
+          )}
+        </Stack>
+        <DateField label="Tasted on" {...dateProps('date')} />
       </Stack>
-      <DateField
-        label="Tasted on"
-        value={values.date}
-        error={errorOf('date')}
-        onChange={(date) => change({ date })}
-      />
     </Columns>
   );
 }

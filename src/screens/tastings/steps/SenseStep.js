@@ -1,49 +1,80 @@
-import { memo, useCallback } from 'react';
-import { Chip } from '../../../components/forms/Chip';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Field } from '../../../components/forms/Field';
-import { FieldFrame } from '../../../components/forms/FieldFrame';
-import { Columns, Row, Stack } from '../../../components/layout';
+import { Columns, Stack } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
-import { DESCRIPTORS, phrasesOf, toggleDescriptor } from '../../../redux/vocabulary/descriptors';
+import { useAppSelector } from '../../../redux/hooks';
+import { noteProblem } from '../../../redux/input/fields';
+import {
+  completePhrase,
+  completions,
+  phrasesOf,
+  togglePhrase,
+} from '../../../redux/vocabulary/phrases';
+import { selectChipGroups } from '../../../redux/vocabulary/usage';
+import { TermChips } from './TermChips';
 
-// Memoized, so that a keystroke in the note does not render fifty chips.
-const Descriptor = memo(
-  /** @param {{term: string, picked: boolean, onToggle: (term: string) => void}} props */
-  function Descriptor({ term, picked, onToggle }) {
-    return <Chip role="checkbox" label={term} selected={picked} onPress={() => onToggle(term)} />;
-  },
-);
-
-/** @param {import('./steps').StepProps & {sense: import('../../../redux/vocabulary/descriptors').Sense}} props */
+/** @param {Pick<import('./steps').StepProps, 'form'> & {sense: import('../../../redux/vocabulary/descriptors').Sense}} props */
 export function SenseStep({ sense, form: { values, change, textProps } }) {
-  const picked = phrasesOf(values[sense]);
+  const groups = useAppSelector((state) => selectChipGroups(state, sense));
+  // Only a word that is being typed narrows the chips, not one that a chip has just written.
+  const [typing, setTyping] = useState(false);
+  const note = values[sense];
+  const phrases = phrasesOf(note);
+  const field = textProps(sense);
+  const matching =
+    typing &&
+    completions(
+      note,
+      groups.flatMap(({ terms }) => terms),
+    );
+
   const toggle = useCallback(
-    (/** @type {string} */ term) =>
-      change((form) => ({ [sense]: toggleDescriptor(form[sense], term) })),
+    (/** @type {string} */ term) => {
+      setTyping(false);
+      change((form) => ({ [sense]: togglePhrase(form[sense], term) }));
+    },
     [change, sense],
   );
-  const groups = Object.entries(DESCRIPTORS[sense]).map(([group, terms]) => (
-    <FieldFrame key={group} label={group}>
-      <Row wrap role="group" aria-label={group}>
-        {terms.map((term) => (
-          <Descriptor key={term} term={term} picked={picked.has(term)} onToggle={toggle} />
-        ))}
-      </Row>
-    </FieldFrame>
+  const chips = groups.map((group) => (
+    <TermChips key={group.title} {...group} phrases={phrases} onPick={toggle} />
   ));
-  const half = Math.floor(groups.length / 2);
+  const half = Math.floor(chips.length / 2);
   return (
     <>
       <Field
         label={capitalize(sense)}
         placeholder="Type, or tap the words below"
         multiline
-        {...textProps(sense)}
+        {...field}
+        error={field.error ?? noteProblem(note, `The ${sense} note`)}
+        onChangeText={(text) => {
+          setTyping(true);
+          field.onChangeText(text);
+        }}
       />
-      <Columns>
-        <Stack gap="lg">{groups.slice(0, half)}</Stack>
-        <Stack gap="lg">{groups.slice(half)}</Stack>
-      </Columns>
+      {matching && (
+        <TermChips
+          title="Tap to complete"
+          terms={matching.terms}
+          phrases={phrases}
+          instant={false}
+          onPick={(term) => {
+            setTyping(false);
+            change({ [sense]: completePhrase(note, matching.from, term) });
+          }}
+        >
+          <Button label="All words" kind="quiet" onPress={() => setTyping(false)} />
+        </TermChips>
+      )}
+      {/* Hidden, not removed: mounting every chip again would slow the typing. */}
+      <View style={matching && { display: 'none' }}>
+        <Columns>
+          <Stack gap="lg">{chips.slice(0, half)}</Stack>
+          <Stack gap="lg">{chips.slice(half)}</Stack>
+        </Columns>
+      </View>
     </>
   );
 }

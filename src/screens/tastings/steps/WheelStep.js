@@ -1,17 +1,42 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Columns, Row } from '../../../components/layout';
+import { Button } from '../../../components/Button';
+import { WandSparklesIcon } from '../../../components/icons';
+import { Columns, Row, Stack } from '../../../components/layout';
 import { Slider } from '../../../components/forms/Slider';
 import { Text } from '../../../components/Text';
 import { capitalize } from '../../../redux/common/text';
+import { useAppSelector } from '../../../redux/hooks';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/tastings/kind';
+import { selectOwnTerms } from '../../../redux/vocabulary/bank';
+import { wheelFromWords } from '../../../redux/vocabulary/usage';
 import { FlavorRadar } from '../FlavorRadar';
 
 /** @param {import('./steps').StepProps} props */
 export function WheelStep({ form: { values, change } }) {
   const { wheel } = values;
+  const own = useAppSelector(selectOwnTerms);
+  // Decided once, so that no slider moves from under the finger when the offer would go.
+  const [offer] = useState(() => (wheel.some(Boolean) ? null : wheelFromWords(values, own)));
   return (
     <Columns>
-      <FlavorRadar wheel={wheel} />
+      <Stack>
+        {offer?.words.length ? (
+          <Stack gap="xs">
+            <Button
+              label="Start from your words"
+              kind="secondary"
+              icon={WandSparklesIcon}
+              disabled={offer.wheel.every((value, at) => !value || wheel[at])}
+              onPress={() => change({ wheel: wheel.map((set, at) => set || offer.wheel[at]) })}
+            />
+            <Text variant="small" tone="muted" center numberOfLines={2}>
+              {offer.words.join(', ')}
+            </Text>
+          </Stack>
+        ) : null}
+        <FlavorRadar wheel={wheel} />
+      </Stack>
       <View style={styles.grid}>
         {WHEEL_AXES.map((axis, index) => (
           <View key={axis} style={styles.axis}>

@@ -1,14 +1,23 @@
+import { selectBottle } from '../../../redux/bottles/selectors';
 import { ColorStep } from './ColorStep';
 import { GlassStep } from './GlassStep';
+import { PhotoStep } from './PhotoStep';
 import { RatingStep } from './RatingStep';
 import { SenseStep } from './SenseStep';
 import { WheelStep } from './WheelStep';
 
-/** @import { TastingForm } from '../../../redux/tastings/form' */
+/** @import { NoteLinks, TastingForm } from '../../../redux/tastings/form' */
 
-/** @typedef {{form: ReturnType<typeof import('../../shared/useForm').useForm<TastingForm>>}} StepProps */
+/**
+ * @typedef {object} StepProps
+ * @property {ReturnType<typeof import('../../shared/useForm').useForm<TastingForm>>} form
+ * @property {{onBusy: (busy: boolean) => void, onCamera: () => unknown, resumed: boolean}} photoProps
+ */
 
-/** @type {{title: string, prompt: string, fields: string[], Step: import('react').FC<StepProps>}[]} */
+/**
+ * Unfinished notes store a step by its place here. From a step that `isEnough`, Save leads.
+ * @type {{title: string, prompt: string, fields: string[], Step: import('react').FC<StepProps>, isEnough?: boolean}[]}
+ */
 export const STEPS = [
   {
     title: 'Color',
@@ -39,7 +48,30 @@ export const STEPS = [
   {
     title: 'Rating',
     prompt: 'All in all, how good is it?',
-    fields: ['rating', 'date'],
+    fields: ['rating', 'comment', 'place', 'date'],
     Step: RatingStep,
+    isEnough: true,
+  },
+  {
+    title: 'Photo',
+    prompt: 'The glass, the label or the company.',
+    fields: [],
+    Step: PhotoStep,
+    isEnough: true,
   },
 ];
+
+export const RATING_STEP = STEPS.findIndex(({ Step }) => Step === RatingStep);
+export const PHOTO_STEP = STEPS.findIndex(({ Step }) => Step === PhotoStep);
+
+/**
+ * Where a form opens. A dram that one doesn't own is often had in a hurry, so it opens at the rating.
+ * @param {import('../../../redux/store').State} state
+ * @param {NoteLinks} links
+ * @param {ReturnType<typeof import('../../../redux/tastings/opening').startingPoint>} start
+ */
+export function firstStep(state, links, { original, unfinished }) {
+  if (unfinished) return Math.min(unfinished.step, STEPS.length - 1);
+  const isTried = links.newDram || selectBottle(state, links.bottleId)?.owned === false;
+  return isTried && !original && !links.flightId ? RATING_STEP : 0;
+}

@@ -1,4 +1,5 @@
-import { DESCRIPTORS, phrasesOf, toggleDescriptor } from './descriptors.js';
+import { DESCRIPTORS } from './descriptors.js';
+import { phrasesOf, togglePhrase } from './phrases.js';
 
 test.each([
   ['', 'fig'],
@@ -11,15 +12,15 @@ test.each([
   ['tar, fig, hay', 'tar, hay'],
   ['tar, fig. Opens up at 46.5%', 'tar. Opens up at 46.5%'],
 ])('toggling "fig" in %j gives %j', (note, after) => {
-  expect(toggleDescriptor(note, 'fig')).toBe(after);
+  expect(togglePhrase(note, 'fig')).toBe(after);
 });
 
 test('every descriptor is offered once, and can be picked and unpicked', () => {
   const terms = Object.values(DESCRIPTORS).flatMap(Object.values).flat();
   expect(new Set(terms).size).toBe(terms.length);
   for (const term of terms) {
-    const picked = toggleDescriptor('My words', term);
+    const picked = togglePhrase('My words', term);
     expect(phrasesOf(picked)).toContain(term);
-    expect(toggleDescriptor(picked, term)).toBe('My words');
+    expect(togglePhrase(picked, term)).toBe('My words');
   }
 });

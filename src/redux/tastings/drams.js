@@ -1,0 +1,47 @@
+import { bottleAdded } from '../bottles/kind.js';
+import { perRecord } from '../common/memo.js';
+import { newId } from '../common/records.js';
+import { fold } from '../common/text.js';
+import { searchForm, wordsOf } from '../common/words.js';
+import { readName } from '../distilleries/readName.js';
+
+/** @import { Bottle } from '../bottles/kind.js' */
+/** @import { NoteLinks } from './form.js' */
+
+/**
+ * What two spellings of one name share. A name of nothing but punctuation is itself.
+ * @param {string} name
+ */
+export const nameKey = (name) => wordsOf(searchForm(name)).join(' ') || fold(name);
+
+const keyOfBottle = perRecord((/** @type {Bottle} */ { name }) => nameKey(name));
+
+/** @type {(bottles: Bottle[], name: string) => Bottle | undefined} */
+export function findByName(bottles, name) {
+  const key = nameKey(name);
+  return bottles.find((bottle) => keyOfBottle(bottle) === key);
+}
+
+/**
+ * For a note on a dram that the journal doesn't have. Nothing is added until the note is saved.
+ * @param {string} name
+ * @returns {NoteLinks}
+ */
+export const newDramLinks = (name) => ({
+  id: newId(),
+  bottleId: null,
+  bottleNameSnapshot: name.trim(),
+  pourId: newId(),
+  flightId: null,
+  glass: null,
+  newDram: true,
+});
+
+/**
+ * Adds a dram with what its name says. Peat is only a maker's habit, and nobody is asked here.
+ * @param {{id: string, name: string}} dram
+ */
+export function dramAdded({ id, name }) {
+  const { peatLevel, ...facts } = readName(name);
+  return bottleAdded({ id, name, owned: false, ...facts });
+}

@@ -1,0 +1,77 @@
+import { linkTo } from '../bottles/link.js';
+import { selectBottlesById } from '../bottles/selectors.js';
+import { planOf, poursToday, tastingOfPour } from '../flights/flight.js';
+import { selectFlight } from '../flights/selectors.js';
+import { blindNoteLinks, selectBlindNote } from '../unfinishedNotes/blindNotes.js';
+import { linksOf, readRating } from './form.js';
+import { selectTastingsOfFlight, selectUnfinishedNotes } from './selectors.js';
+
+/** @import { Flight } from '../flights/kind.js' */
+/** @import { State } from '../store.js' */
+/** @import { UnfinishedNote } from '../unfinishedNotes/kind.js' */
+/** @import { NoteLinks } from './form.js' */
+
+/**
+ * One of the glasses between which the tasting form can move.
+ * @typedef {object} Glass
+ * @property {string} label Its number, or its letter in a blind round.
+ * @property {string | null} name Null in a blind round.
+ * @property {number | null} rating
+ * @property {boolean} isOpen The form is on this glass.
+ * @property {boolean} isSaved
+ * @property {Omit<NoteLinks, 'id'> & {id: string | null}} links Without an id until its note is begun.
+ */
+
+/** @param {UnfinishedNote | undefined} note */
+const ratingIn = (note) => readRating(note?.form.rating ?? '').value ?? null;
+
+/** @type {(state: State, flight: Flight, open: NoteLinks) => Glass[]} */
+const letteredGlasses = (state, flight, open) =>
+  flight.bottleIds.map((_, at) => {
+    const label = String.fromCharCode('A'.charCodeAt(0) + at);
+    const note = selectBlindNote(state, flight.id, label);
+    return {
+      label,
+      name: null,
+      rating: ratingIn(note),
+      isOpen: label === open.glass,
+      isSaved: false,
+      links: { ...blindNoteLinks(state, flight.id, label), id: note?.id ?? null },
+    };
+  });
+
+/** @type {(state: State, flight: Flight, open: NoteLinks) => Glass[]} */
+function namedGlasses(state, flight, open) {
+  const tastings = selectTastingsOfFlight(state, flight.id);
+  const notes = selectUnfinishedNotes(state).filter(({ flightId }) => flightId === flight.id);
+  return poursToday(planOf(flight).pours, selectBottlesById(state)).flatMap((pour, at) => {
+    const isOpen = pour.id === open.pourId;
+    const note = notes.find(({ id, pourId }) => (isOpen ? id === open.id : pourId === pour.id));
+    const tasting = isOpen
+      ? tastings.find(({ id }) => id === open.id)
+      : tastingOfPour(tastings, pour);
+    const begun = note ?? tasting;
+    if (pour.deleted && !begun && !isOpen) return [];
+    return {
+      label: String(at + 1),
+      name: pour.name,
+      rating: note ? ratingIn(note) : (tasting?.rating ?? null),
+      isOpen,
+      isSaved: Boolean(tasting) && !note,
+      links: begun
+        ? linksOf(begun)
+        : { id: null, ...linkTo(pour), flightId: flight.id, glass: null, newDram: false },
+    };
+  });
+}
+
+/**
+ * The glasses of a note's flight, in pour order. None if it has no flight, or has left its lineup.
+ * @type {(state: State, open: NoteLinks) => Glass[]}
+ */
+export function selectGlasses(state, open) {
+  const flight = selectFlight(state, open.flightId);
+  if (!flight) return [];
+  const glasses = (open.glass ? letteredGlasses : namedGlasses)(state, flight, open);
+  return glasses.some(({ isOpen }) => isOpen) ? glasses : [];
+}

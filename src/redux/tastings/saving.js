@@ -1,0 +1,58 @@
+import { linkTo } from '../bottles/link.js';
+import { selectBottle, selectBottles } from '../bottles/selectors.js';
+import { findRecord, newId } from '../common/records.js';
+import { listWords, plural } from '../common/text.js';
+import { together } from '../journal.js';
+import { dramAdded, findByName } from './drams.js';
+import { formToTasting, isComplete, linksOf, tastingChanges } from './form.js';
+import { selectGlasses } from './glasses.js';
+import { tastingAdded, tastingEdited } from './kind.js';
+import { startingPoint } from './opening.js';
+
+/** @import { UnknownAction } from '@reduxjs/toolkit' */
+/** @import { State } from '../store.js' */
+/** @import { NoteLinks, TastingForm } from './form.js' */
+
+/** @typedef {{links: NoteLinks, form: TastingForm, start: ReturnType<typeof startingPoint>}} FilledForm */
+
+/** @type {(state: State, filled: FilledForm) => UnknownAction} */
+function noteSaved(state, { links: { glass, newDram, ...links }, form, start }) {
+  if (start.original) return tastingEdited(links.id, tastingChanges(start.pristine, form));
+  const fields = { ...links, ...formToTasting(form) };
+  if (!newDram) return tastingAdded(fields);
+
+  // While the note lay unfinished, its dram may have been added.
+  const name = links.bottleNameSnapshot;
+  const known = selectBottle(state, links.pourId) ?? findByName(selectBottles(state), name);
+  if (known) return tastingAdded({ ...fields, ...linkTo(known) });
+  const dram = { id: links.pourId ?? newId(), name };
+  return together(dramAdded(dram), tastingAdded({ ...fields, ...linkTo(dram) }));
+}
+
+/**
+ * What Save does: one change that stores the open note if it is rated, and every other rated glass
+ * of its flight. Null if nothing has a rating.
+ * @param {State} state
+ * @param {FilledForm} open One without an error, though its rating may be missing.
+ */
+export function saving(state, open) {
+  const isRated = open.form.rating.trim() !== '';
+  const ready = isRated ? [open] : [];
+  const left = [];
+  for (const { label, links, isOpen, isSaved } of selectGlasses(state, open.links)) {
+    if (isOpen ? isRated : isSaved) continue;
+    const note = isOpen ? undefined : findRecord(state.journal.unfinishedNotes, links.id);
+    const start = note && startingPoint(state, note);
+    if (start && isComplete(note.form, start.original)) {
+      ready.push({ links: linksOf(note), form: note.form, start });
+    } else left.push(label);
+  }
+  if (ready.length === 0) return null;
+
+  const done = `${ready.length === 1 ? 'Tasting' : plural(ready.length, 'tasting')} saved`;
+  const rest = `Still to finish: ${left.length === 1 ? 'glass' : 'glasses'} ${listWords(left)}.`;
+  return {
+    action: together(...ready.map((filled) => noteSaved(state, filled))),
+    confirmation: left.length ? `${done}. ${rest}` : done,
+  };
+}

@@ -1,0 +1,94 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useAppStore } from '../../redux/hooks';
+import { saving } from '../../redux/tastings/saving';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useSave } from '../shared/useSave';
+import { LevelOffer } from './LevelOffer';
+import { RatingDialog } from './RatingDialog';
+import { STEPS } from './steps/steps';
+import { useBottleOf } from './useBottleOf';
+
+/** @import { NoteLinks } from '../../redux/tastings/form' */
+
+/** @type {(links: NoteLinks, isEdit: boolean) => {title?: string, message: string}} */
+function leaveQuestion({ glass, flightId }, isEdit) {
+  const where = glass ? 'in this round' : 'on the Tastings tab';
+  const others = flightId ? ' The other glasses keep their notes either way.' : '';
+  return {
+    title: isEdit ? 'Leave this edit unfinished?' : 'Leave this note unfinished?',
+    message: `If you keep it, it waits ${where}.${others}`,
+  };
+}
+
+/**
+ * Save, Keep for later and Discard, with what each may ask first. Render `dialogs` in the screen.
+ * @param {NoteLinks} links
+ * @param {ReturnType<typeof import('./useTastingForm').useTastingForm>} note
+ */
+export function useWaysOut(links, { form, start, setStep, changed, keepAction, close, discard }) {
+  const store = useAppStore();
+  const saveAndSay = useSave();
+  const { bottle } = useBottleOf(links);
+  const [dialog, setDialog] = useState(/** @type {'rating' | 'level' | null} */ (null));
+  const [stored, setStored] = useState(false);
+  const done = useRef(false);
+
+  function keep() {
+    close();
+    void saveAndSay(keepAction, links.glass ? 'Kept for the reveal' : 'Kept for later');
+  }
+  const keepForLater = { label: 'Keep for later', onPress: keep };
+  const { leave, question } = useLeaveGuard(changed, discard, {
+    ...leaveQuestion(links, Boolean(start.original)),
+    answers: [keepForLater],
+    stored: true,
+  });
+  function keepAndLeave() {
+    keep();
+    leave();
+  }
+
+  // A flight lowers all its levels at once, when it is done.
+  const poured =
+    !start.original && !links.flightId && bottle?.owned && bottle.status !== 'empty' && bottle;
+
+  async function save() {
+    const problem = await form.firstProblem();
+    if (problem) return setStep(STEPS.findIndex(({ fields }) => fields.includes(problem)));
+    if (done.current) return;
+    Keyboard.dismiss();
+    if (links.glass) return keepAndLeave();
+
+    const change = saving(store.getState(), { links, form: form.values, start });
+    if (!change) return setDialog('rating');
+    done.current = true;
+    close();
+    void saveAndSay(change.action, change.confirmation).then(setStored);
+    if (poured) setDialog('level');
+    else leave();
+  }
+
+  const dialogs = (
+    <>
+      {question}
+      {dialog === 'rating' && (
+        <RatingDialog
+          form={form}
+          onSave={save}
+          onKeep={changed ? keepAndLeave : undefined}
+          onClose={() => setDialog((open) => (open === 'rating' ? null : open))}
+        />
+      )}
+      {dialog === 'level' && bottle && (
+        <LevelOffer
+          bottle={bottle}
+          day={form.values.date}
+          stored={stored}
+          onClose={() => leave()}
+        />
+      )}
+    </>
+  );
+  return { save, dialogs };
+}
