@@ -30,6 +30,8 @@ export async function tour(walk) {
     await visit('flights-saved');
     await tap('Friday');
     await tap('Mark done');
+    await visit('plan-levels');
+    await tap('Mark done');
     await visit('plan-done');
   });
 }

@@ -36,6 +36,7 @@ export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min:
  * @property {number[]} pourOrder Indexes into `bottleIds`.
  * @property {string[]} handPicked The ids of the bottles that the user chose.
  * @property {{id: string, text: string, done: boolean}[]} checklist
+ * @property {string[]} [lowered] The bottles whose levels it has lowered, once it has been done.
  * @property {'draft' | 'done'} status Readiness, and so "ready", is derived from the cellar.
  * @property {Round | null} round Only a blind flight has one.
  * @property {string} createdAt
@@ -85,6 +86,7 @@ export const flights = defineKind(
       ) &&
       isListOf(flight.handPicked, isLine) &&
       isListOf(flight.checklist, (item) => isNote(item?.text) && isFlag(item.done)) &&
+      isListOf(flight.lowered ?? [], isLine) &&
       ['draft', 'done'].includes(flight.status) &&
       (flight.kind === 'blind' ? isRound(flight.round) : flight.round === null) &&
       isLine(flight.createdAt),

@@ -1,10 +1,12 @@
+import { POUR_ML } from '../common/volume.js';
+import { emptyPlan } from './revise.js';
+
 /** @import { Plan } from './flight.js' */
 
 /** @type {Plan} Shown while the cellar is empty. It never enters the store. */
 export const SAMPLE_PLAN = {
+  ...emptyPlan(3, POUR_ML),
   theme: 'peatLadder',
-  size: 3,
-  ticked: [],
   pours: [
     { name: 'A fruity Speyside', region: 'Speyside', abv: 43, peatLevel: 0, levelPct: 80 },
     { name: 'A coastal Campbeltown', region: 'Campbeltown', abv: 46, peatLevel: 2, levelPct: 60 },

@@ -1,55 +1,87 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { selectCellar, selectBottlesById } from '../bottles/selectors.js';
+import { selectCellar } from '../bottles/selectors.js';
 import { findRecord } from '../common/records.js';
-import { selectLastTasted } from '../tastings/selectors.js';
-import { planOf, poursToday } from './flight.js';
-import { assessLineup, proposeLineup } from './planner.js';
-import { MOST_POURS } from '../planner/pour.js';
-import { longestLineup, poolFor, THEME_IDS } from '../planner/themes.js';
+import { compareText } from '../common/text.js';
+import { isOnOfferFor, longestLineup } from '../planner/pool.js';
+import { THEME_IDS } from '../planner/themes.js';
+import { selectLastTasted, selectTastings } from '../tastings/selectors.js';
 
 /** @import { State } from '../store.js' */
-/** @import { ThemeId } from '../planner/themes.js' */
+/** @import { Tasting } from '../tastings/kind.js' */
+/** @import { Flight } from './kind.js' */
+
+const LATEST_ONLY = { memoize: lruMemoize };
 
 /** @param {State} state */
 const selectFlights = (state) => state.journal.flights;
 
-/** @type {(state: State, id: string | null | undefined) => ReturnType<typeof selectFlights>[number] | undefined} */
+/** @type {(state: State, id: string | null | undefined) => Flight | undefined} */
 export const selectFlight = (state, id) => findRecord(selectFlights(state), id);
 
+const selectTastingsByFlight = createSelector(
+  [selectTastings],
+  (tastings) => {
+    /** @type {Map<string, Tasting[]>} */
+    const byFlight = new Map();
+    for (const tasting of tastings) {
+      const { flightId } = tasting;
+      if (!flightId) continue;
+      const own = byFlight.get(flightId);
+      if (own) own.push(tasting);
+      else byFlight.set(flightId, [tasting]);
+    }
+    return byFlight;
+  },
+  LATEST_ONLY,
+);
+
+/** @type {Tasting[]} */
+const NONE = [];
+
 /**
- * @param {State} state
- * @param {ThemeId} theme
- * @param {number} size
+ * Newest first. One pass over the tastings serves every row of a list.
+ * @type {(state: State, id: string) => Tasting[]}
  */
-export const selectProposal = (state, theme, size) =>
-  proposeLineup(selectCellar(state), theme, size, selectLastTasted(state));
+export const selectFlightTastings = (state, id) => selectTastingsByFlight(state).get(id) ?? NONE;
+
+/** What the planner proposes from. */
+export const selectPlannerCellar = createSelector(
+  [selectCellar, selectLastTasted],
+  (bottles, lastTasted) => ({ bottles, lastTasted }),
+  LATEST_ONLY,
+);
 
 /** How many pours the cellar can give each theme. */
 export const selectThemeReach = createSelector(
   [selectCellar],
   (bottles) =>
-    THEME_IDS.map((theme) => ({
-      theme,
-      pours: Math.min(MOST_POURS, longestLineup(poolFor(bottles, theme), theme)),
-    })),
-  { memoize: lruMemoize },
+    THEME_IDS.map((theme) => ({ theme, pours: longestLineup(bottles, theme, isOnOfferFor({})) })),
+  LATEST_ONLY,
 );
 
-/** @typedef {ReturnType<typeof selectSavedPlans>[number]} SavedPlan */
+/** @type {(a: Flight, b: Flight) => number} */
+const lastChangedFirst = (a, b) => compareText(b.updatedAt, a.updatedAt);
 
-/** The saved flights with today's pours and score, those still to be poured first. */
-export const selectSavedPlans = createSelector(
-  [selectFlights, selectBottlesById],
-  (flights, bottlesById) =>
-    flights
-      .map((flight) => {
-        const { pours, theme } = planOf(flight);
-        if (flight.status === 'done')
-          return { id: flight.id, flight, pours, status: flight.status, readiness: null };
-        const current = poursToday(pours, bottlesById);
-        const { status, readiness } = assessLineup(current, theme);
-        return { id: flight.id, flight, pours: current, status, readiness };
-      })
-      .sort((a, b) => Number(a.status === 'done') - Number(b.status === 'done')),
-  { memoize: lruMemoize },
-);
+/**
+ * The flights of one kind: those still to be poured, last worked on first, and those that are done,
+ * by their day.
+ * @param {Flight['kind']} kind
+ */
+const selectOfKind = (kind) =>
+  createSelector(
+    [selectFlights],
+    (flights) => {
+      const having = (/** @type {Flight['status']} */ status) =>
+        flights.filter((flight) => flight.kind === kind && flight.status === status);
+      const dayOf = (/** @type {Flight} */ flight) => flight.date ?? flight.createdAt;
+      const open = having('draft').sort(lastChangedFirst);
+      const done = having('done').sort((a, b) => compareText(dayOf(b), dayOf(a)));
+      /** @type {Flight | undefined} */
+      const lastDone = done.reduce((a, b) => (lastChangedFirst(b, a) < 0 ? b : a), done[0]);
+      return { all: [...open, ...done], lastDone };
+    },
+    LATEST_ONLY,
+  );
+
+export const selectPlanned = selectOfKind('planned');
+export const selectComparative = selectOfKind('comparative');

@@ -1,10 +1,11 @@
 import { PEAT_NAMES } from '../bottles/kind.js';
+import { shownLevel } from '../bottles/level.js';
 import { capitalize, fold, listWords, plural } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
-import { FEWEST_POURS, isGone, namesOf, strengthOf } from './pour.js';
+import { FEWEST_POURS, isGone, isGuest, isSealed, namesOf, strengthOf } from './pour.js';
 import { isBold } from './themes.js';
 
-/** @import { Pour } from './pour.js' */
+/** @import { Pour, Serving } from './pour.js' */
 /** @import { ThemeId } from './themes.js' */
 
 /** @param {Pour} pour */
@@ -28,12 +29,14 @@ const REASONS = {
     if (step === 0) return 'As strong as the pour before';
     return `${plural(Math.abs(step), 'point')} ${step > 0 ? 'stronger' : 'weaker'}`;
   },
-  openBottleRescue: ({ status, levelPct }) =>
-    ({
-      sealed: 'Sealed, so in no need of rescue',
-      open: `Down to ${levelPct}%`,
-      empty: 'Finished',
-    })[status],
+  openBottleRescue: (pour) =>
+    isGuest(pour)
+      ? 'Not yours to rescue'
+      : {
+          sealed: 'Sealed, so in no need of rescue',
+          open: `Down to ${shownLevel(pour.levelPct)}%`,
+          empty: 'Finished',
+        }[pour.status],
   gentleIntro: (pour) =>
     pour.peatLevel === null
       ? `${pour.abv}%, with no peat level recorded`
@@ -41,12 +44,12 @@ const REASONS = {
 };
 
 /**
- * Why each pour is in the lineup.
+ * Why each pour is in the lineup. Without a theme, the user knows best.
  * @param {Pour[]} pours
- * @param {ThemeId} theme
+ * @param {ThemeId | null} theme
  */
 export const reasonsFor = (pours, theme) =>
-  pours.map((pour, index) => REASONS[theme](pour, pours[index - 1]));
+  pours.map((pour, index) => (theme ? REASONS[theme](pour, pours[index - 1]) : ''));
 
 /** @type {Record<ThemeId, (first: Pour, last: Pour, pours: Pour[]) => string>} */
 const THEME_NOTES = {
@@ -68,7 +71,9 @@ const THEME_NOTES = {
   proofLadder: (first, last) =>
     `The ladder runs from ${first.abv}% to ${last.abv}%. Watch the texture as much as the heat.`,
   openBottleRescue(_first, _last, pours) {
-    const lowest = pours.reduce((a, b) => (b.levelPct < a.levelPct ? b : a));
+    const own = pours.filter((pour) => !isGuest(pour));
+    if (!own.length) return 'Every bottle here is a guest’s, so none of yours is rescued.';
+    const lowest = own.reduce((a, b) => (b.levelPct < a.levelPct ? b : a));
     return `${lowest.name} has the most air in the bottle. Compare it with your earlier notes.`;
   },
   gentleIntro: (first) => `Start guests on a small sip of ${first.name}, to let the palate settle.`,
@@ -77,11 +82,11 @@ const THEME_NOTES = {
 /**
  * Advice on this very lineup.
  * @param {Pour[]} pours
- * @param {ThemeId} theme
+ * @param {ThemeId | null} theme
  */
 export function notesFor(pours, theme) {
   if (pours.length < FEWEST_POURS) return [];
-  const notes = [THEME_NOTES[theme](pours[0], pours[pours.length - 1], pours)];
+  const notes = theme ? [THEME_NOTES[theme](pours[0], pours[pours.length - 1], pours)] : [];
   pours.slice(1).forEach((pour, index) => {
     const before = pours[index];
     if (pour.peatLevel !== null && Number(before.peatLevel) - pour.peatLevel >= 2) {
@@ -110,22 +115,35 @@ const THEME_TASKS = {
   gentleIntro: 'Put out plain crackers',
 };
 
+/** @type {(pours: number, people: number) => {id: string, text: string}[]} */
+const glassTasks = (pours, people) =>
+  people > 1
+    ? [
+        {
+          id: `glasses:${pours * people}`,
+          text: `Set out ${pours * people} glasses: ${pours} each for ${people} people`,
+        },
+        { id: 'measure', text: 'Lay out a measure, so that the bottles go round' },
+      ]
+    : [{ id: `glasses:${pours}`, text: `Set out ${pours} glasses per person` }];
+
 /**
  * What to prepare. A task has an id because its text changes with the lineup, and its tick must not.
  * @param {Pour[]} pours
- * @param {ThemeId} theme
+ * @param {ThemeId | null} [theme]
+ * @param {Serving} [serving]
  * @returns {{id: string, text: string}[]}
  */
-export function tasksFor(pours, theme) {
+export function tasksFor(pours, theme, { people = 1 } = {}) {
   if (pours.length < FEWEST_POURS) return [];
   const needsPipette = pours.some(wantsWater);
   return [
-    { id: `glasses:${pours.length}`, text: `Set out ${pours.length} glasses per person` },
+    ...glassTasks(pours.length, people),
     { id: 'water', text: 'Fill a jug with still water' },
     ...(needsPipette ? [{ id: 'pipette', text: 'Lay out a water pipette' }] : []),
-    { id: theme, text: THEME_TASKS[theme] },
+    ...(theme ? [{ id: theme, text: THEME_TASKS[theme] }] : []),
     ...pours
-      .filter((pour) => pour.status === 'sealed' && !isGone(pour))
+      .filter((pour) => isSealed(pour) && !isGone(pour))
       .map(({ id, name }) => ({ id: `open:${id}`, text: `Open ${name}` })),
   ];
 }

@@ -2,9 +2,13 @@ import { PEAT_NAMES } from '../bottles/kind.js';
 import { valuesInUse } from '../bottles/search.js';
 import { listWords, plural } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
-import { longestLineup, poolFor } from './themes.js';
+import { formatVolume } from '../common/volume.js';
+import { demandFor } from './pool.js';
+import { mlNeeded } from './pour.js';
 
-/** @import { OwnedBottle } from '../bottles/kind.js' */
+/** @import { Bottle } from '../bottles/kind.js' */
+/** @import { Terms } from './pool.js' */
+/** @import { Pour } from './pour.js' */
 /** @import { ThemeId } from './themes.js' */
 
 /** @type {(noun: string, have: string[], missing: number) => string} */
@@ -13,9 +17,10 @@ const needsAnother = (noun, have, missing) =>
     ? `Needs ${plural(missing, `more ${noun}`)}: the cellar has only ${listWords(have)}.`
     : `Needs ${plural(missing, noun)}: no bottle that can be poured has one recorded.`;
 
-/** @type {Record<ThemeId, (pool: OwnedBottle[], missing: number, size: number) => string>} */
+/** @type {Record<ThemeId, (pool: Pour[], missing: number, size: number) => string>} */
 const WHAT_IS_MISSING = {
-  regionContrast: (pool, missing) => needsAnother('region', valuesInUse(pool, 'region'), missing),
+  regionContrast: (pool, missing) =>
+    needsAnother('region', valuesInUse(/** @type {Bottle[]} */ (pool), 'region'), missing),
   caskContrast(pool, missing) {
     const casks = new Map();
     for (const { caskType } of pool) {
@@ -42,13 +47,24 @@ const WHAT_IS_MISSING = {
 };
 
 /**
- * What the cellar lacks for a flight of this size, if anything.
- * @param {OwnedBottle[]} bottles
+ * What the cellar lacks for a flight of this size, if anything, and which terms hold bottles back.
+ * @param {Pour[]} bottles
  * @param {ThemeId} theme
  * @param {number} size
+ * @param {Terms<Pour>} [terms]
  */
-export function cellarGap(bottles, theme, size) {
-  const pool = poolFor(bottles, theme);
-  const missing = size - longestLineup(pool, theme);
-  return missing > 0 ? WHAT_IS_MISSING[theme](pool, missing, size) : undefined;
+export function cellarGap(bottles, theme, size, terms = {}) {
+  const { pool, misfits, demand } = demandFor(bottles, theme, size, terms);
+  const missing = size - misfits.length - demand.length;
+  if (missing <= 0) return undefined;
+  const helps = (/** @type {Terms<Pour>} */ eased) =>
+    demandFor(bottles, theme, size, { ...terms, ...eased }).demand.length > demand.length;
+  const needed = formatVolume(mlNeeded(terms), terms.unit ?? 'ml');
+  return [
+    WHAT_IS_MISSING[theme](pool, missing, size - misfits.length),
+    helps({ people: 1 }) && `Bottles with under ${needed} are left out.`,
+    helps({ openOnly: false }) && 'Sealed bottles are left out.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

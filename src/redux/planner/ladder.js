@@ -1,35 +1,35 @@
 /**
  * One bottle's place on a ladder. A value that several bottles share has a rung for each.
- * @typedef {{value: number, low: boolean}} Rung
+ * @typedef {{value: number, tier: number}} Rung
  */
 
-// A ladder's cost is one number. A low bottle outweighs any span, and span outweighs any
+// A ladder's cost is one number. A tier outweighs any span, and span outweighs any
 // unevenness, which is the sum of the squared steps. Values stay under 2^13.
-const LOW = 2 ** 41;
+const TIER = 2 ** 41;
 const SPAN = 2 ** 27;
 
 /** Equally good ladders differ only in the order of their steps, so this many is plenty. */
 const MOST_TIES = 12;
 
 /**
- * The best ladders: fewest low bottles, then the widest span, then the most even steps.
- * @param {Rung[]} rungs By value, and within a value the low ones last.
+ * The best ladders: the lowest sum of tiers, then the widest span, then the most even steps.
+ * @param {Rung[]} rungs By value, and within a value by tier.
  * @param {number} length
  * @param {number} minStep
- * @returns {{lows: number, ladders: number[][]}} With no ladder, `lows` is Infinity.
+ * @returns {{tiers: number, ladders: number[][]}} With no ladder, `tiers` is Infinity.
  */
 export function bestLadders(rungs, length, minStep) {
   /** @type {(from: number, to: number) => number} */
   const stepCost = (from, to) => {
     const step = rungs[to].value - rungs[from].value;
-    return step < minStep ? Infinity : step * step - step * SPAN + (rungs[to].low ? LOW : 0);
+    return step < minStep ? Infinity : step * step - step * SPAN + rungs[to].tier * TIER;
   };
 
   // costs[n][i] is the cheapest ladder of n + 1 rungs that ends on rung i.
-  const costs = [Float64Array.from(rungs, ({ low }) => (low ? LOW : 0))];
+  const costs = [Float64Array.from(rungs, ({ tier }) => tier * TIER)];
   while (costs.length < length) costs.push(extend(costs[costs.length - 1], stepCost));
   const best = Math.min(...costs[length - 1]);
-  if (best === Infinity) return { lows: Infinity, ladders: [] };
+  if (best === Infinity) return { tiers: Infinity, ladders: [] };
 
   /** @type {number[][]} */
   const ladders = [];
@@ -47,7 +47,7 @@ export function bestLadders(rungs, length, minStep) {
     }
   };
   costs[length - 1].forEach((cost, at) => cost === best && traceBack(length - 1, at, []));
-  return { lows: Math.abs(Math.round(best / LOW)), ladders };
+  return { tiers: Math.round(best / TIER), ladders };
 }
 
 /**

@@ -1,15 +1,14 @@
-import { isGone, mayNotPour } from './pour.js';
-import { THEMES } from './themes.js';
+import { orderOf } from './themes.js';
 
 /** @import { Pour } from './pour.js' */
-/** @import { Check, ThemeId } from './themes.js' */
+/** @import { ThemeId } from './themes.js' */
 
-/** @type {(pours: Pour[], theme: ThemeId) => boolean} */
+/** @type {(pours: Pour[], theme: ThemeId | null) => boolean} */
 export const isInPourOrder = (pours, theme) =>
-  pours.every((pour, index) => index === 0 || THEMES[theme].order(pours[index - 1], pour) <= 0);
+  pours.every((pour, index) => index === 0 || orderOf(theme)(pours[index - 1], pour) <= 0);
 
-/** @type {(pours: Pour[], theme: ThemeId) => Pour[]} */
-export const inPourOrder = (pours, theme) => pours.slice().sort(THEMES[theme].order);
+/** @type {(pours: Pour[], theme: ThemeId | null) => Pour[]} */
+export const inPourOrder = (pours, theme) => pours.slice().sort(orderOf(theme));
 
 /**
  * Puts a bottle in a slot; the slot past the end adds a pour. A lineup in the theme's order stays
@@ -17,7 +16,7 @@ export const inPourOrder = (pours, theme) => pours.slice().sort(THEMES[theme].or
  * @param {Pour[]} pours
  * @param {number} slot
  * @param {Pour} bottle
- * @param {ThemeId} theme
+ * @param {ThemeId | null} theme
  */
 export function withPour(pours, slot, bottle, theme) {
   const next = pours.slice();
@@ -32,32 +31,25 @@ export function withPourMoved(pours, from, to) {
   return next;
 }
 
-const RANK = { pass: 0, warn: 2, fail: 4 };
+/**
+ * Takes on another set of bottles in the same way: in the theme's order, or else with the pours that
+ * stay in the user's order and the new ones last.
+ * @type {(pours: Pour[], next: Pour[], theme: ThemeId | null) => Pour[]}
+ */
+export function withPours(pours, next, theme) {
+  const merged = [...pours.filter(isAmong(next)), ...without(next, pours)];
+  return isInPourOrder(pours, theme) ? inPourOrder(merged, theme) : merged;
+}
+
+/** @type {(pours: Pour[]) => (pour: Pour) => boolean} */
+export const isAmong = (pours) => (pour) => pours.some(({ id }) => id === pour.id);
 
 /**
- * The bottles that could take a slot: first those that keep the theme, and within each kind those
- * that are sure to pour.
  * @template {Pour} T
- * @param {T[]} bottles
- * @param {Pour[]} pours
- * @param {number} slot
- * @param {ThemeId} theme
+ * @param {T[]} pours
+ * @param {Pour[]} others
  */
-export function swapChoices(bottles, pours, slot, theme) {
-  const taken = new Set(pours.map(({ id }) => id));
-  const { check, admits } = THEMES[theme];
-  // Where the other pours already break the theme, a bottle is judged on its own.
-  const others = check(pours.filter((_, index) => index !== slot)).result;
-  /** @type {Map<string, Check['result']>} */
-  const results = new Map();
-  /** @type {T[][]} */
-  const ranks = [[], [], [], [], [], []];
-  for (const bottle of bottles) {
-    if (isGone(bottle) || taken.has(bottle.id)) continue;
-    const { result } = check(withPour(pours, slot, bottle, theme));
-    const own = result === others && admits(bottle) ? 'pass' : result;
-    results.set(bottle.id, result);
-    ranks[RANK[own] + Number(mayNotPour(bottle))].push(bottle);
-  }
-  return { bottles: ranks.flat(), results };
+export function without(pours, others) {
+  const ids = new Set(others.map(({ id }) => id));
+  return pours.filter(({ id }) => !ids.has(id));
 }

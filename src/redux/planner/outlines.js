@@ -2,9 +2,11 @@ import { compareText } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
 import { cheapestSet } from './cheapestSet.js';
 import { bestLadders } from './ladder.js';
-import { mayNotPour, PENALTY, strengthOf } from './pour.js';
+import { TIER } from './pool.js';
+import { strengthOf } from './pour.js';
 import { PROOF_STEP, THEMES } from './themes.js';
 
+/** @import { Demand, TierOf } from './pool.js' */
 /** @import { Pour } from './pour.js' */
 /** @import { ThemeId } from './themes.js' */
 
@@ -14,6 +16,7 @@ import { PROOF_STEP, THEMES } from './themes.js';
 /** @typedef {string | number} Key */
 /** @typedef {Map<Key, Pour[]>} Groups */
 /** @typedef {Map<Key, number>} Outline */
+/** @typedef {(groups: Groups, demand: Demand) => Outline[]} Outliner */
 
 const EFFORT = 3000;
 
@@ -32,29 +35,42 @@ const oneOfEach = (groups) => tally([...groups.keys()]);
 const ascending = (groups) => [...groups.keys()].map(Number).sort((a, b) => a - b);
 
 /**
+ * The lowest tiers among some bottles, lowest first.
+ * @type {(bottles: Pour[], count: number, tierOf: TierOf) => number[]}
+ */
+function lowestTiers(bottles, count, tierOf) {
+  const tiers = [];
+  for (const bottle of bottles) {
+    const tier = tierOf(bottle);
+    if (tiers.length === count && tier >= tiers[count - 1]) continue;
+    tiers[Math.min(tiers.length, count - 1)] = tier;
+    tiers.sort((a, b) => a - b);
+  }
+  return tiers;
+}
+
+/**
  * @param {Groups} groups
  * @param {number} copies How many rungs one value may give.
+ * @param {TierOf} tierOf
  */
-function rungsOf(groups, copies) {
+function rungsOf(groups, copies, tierOf) {
   const rungs = [];
   for (const value of ascending(groups)) {
-    const bottles = groups.get(value) ?? [];
-    const pourable = bottles.reduce((count, bottle) => count + Number(!mayNotPour(bottle)), 0);
-    for (let copy = 0; copy < copies && copy < bottles.length; copy += 1) {
-      rungs.push({ value, low: copy >= pourable });
+    for (const tier of lowestTiers(groups.get(value) ?? [], copies, tierOf)) {
+      rungs.push({ value, tier });
     }
   }
   return rungs;
 }
 
-/** @type {(groups: Groups, length: number) => Outline[]} */
-function proofOutlines(groups, length) {
-  const clean = bestLadders(rungsOf(groups, 1), length, PROOF_STEP);
-  if (clean.lows === 0) return clean.ladders.map(tally);
+/** @type {Outliner} */
+function proofOutlines(groups, { length, kept, tierOf }) {
+  const clean = bestLadders(rungsOf(groups, 1, tierOf), length, PROOF_STEP);
+  if (clean.tiers === kept * TIER.kept) return clean.ladders.map(tally);
   // A warning costs less than a low bottle, so a ladder with a short step can be the readier one.
-  const warned = bestLadders(rungsOf(groups, length), length, 0);
-  const saving = (clean.lows - warned.lows) * PENALTY.mayNotPour;
-  return (saving > PENALTY.warn ? warned : clean).ladders.map(tally);
+  const warned = bestLadders(rungsOf(groups, length, tierOf), length, 0);
+  return (warned.tiers < clean.tiers ? warned : clean).ladders.map(tally);
 }
 
 /**
@@ -70,20 +86,20 @@ export function overlaps(cask, chosen) {
 
 /**
  * Any casks, and also the set that overlaps least, which a search among bottles may not reach.
- * @type {(groups: Groups, length: number) => Outline[]}
+ * @type {Outliner}
  */
-function caskOutlines(groups, length) {
+function caskOutlines(groups, { length, tierOf }) {
   const casks = [...groups]
     .map(([group, bottles]) => {
       const { mask, families, namesWood } = readCask(bottles[0].caskType);
-      // Six pours have 15 pairs, so one unnamed wood outweighs every overlap, and one low
-      // bottle outweighs both.
+      // Six pours have 15 pairs, so one unnamed wood outweighs every overlap, and one
+      // tier outweighs both.
       return {
         group,
         room: 1,
         mask,
         breadth: families.length,
-        cost: (bottles.every(mayNotPour) ? 128 : 0) + (namesWood ? 0 : 16),
+        cost: 128 * lowestTiers(bottles, 1, tierOf)[0] + (namesWood ? 0 : 16),
       };
     })
     .sort(
@@ -93,25 +109,26 @@ function caskOutlines(groups, length) {
   return [oneOfEach(groups), tally(chosen.map(({ group }) => group))];
 }
 
-/** @type {(groups: Groups, length: number) => Outline[]} */
-function lowestLevels(groups, length) {
-  const levels = rungsOf(groups, length).slice(0, length);
+/** @type {Outliner} */
+function lowestLevels(groups, { length, tierOf, readiest }) {
+  const rank = (/** @type {number} */ tier) => (readiest ? tier : Math.min(tier, TIER.sound));
+  const levels = rungsOf(groups, length, tierOf)
+    .sort((a, b) => rank(a.tier) - rank(b.tier) || a.value - b.value)
+    .slice(0, length);
   return [tally(levels.map(({ value }) => value))];
 }
 
-/**
- * @type {Record<ThemeId, {groupOf?: (pour: Pour) => Key,
- *   outlines: (groups: Groups, length: number) => Outline[]}>}
- */
+/** @type {Record<ThemeId, {groupOf?: (pour: Pour) => Key, outlines: Outliner}>} */
 const PLANS = {
   regionContrast: { outlines: (groups) => [oneOfEach(groups)] },
   caskContrast: { outlines: caskOutlines },
   peatLadder: {
-    outlines: (groups, length) => bestLadders(rungsOf(groups, 1), length, 1).ladders.map(tally),
+    outlines: (groups, { length, tierOf }) =>
+      bestLadders(rungsOf(groups, 1, tierOf), length, 1).ladders.map(tally),
   },
   proofLadder: { groupOf: strengthOf, outlines: proofOutlines },
   openBottleRescue: { groupOf: (pour) => pour.levelPct, outlines: lowestLevels },
-  gentleIntro: { groupOf: () => 'all', outlines: (_, length) => [new Map([['all', length]])] },
+  gentleIntro: { groupOf: () => 'all', outlines: (_, { length }) => [new Map([['all', length]])] },
 };
 
 /**
@@ -119,9 +136,9 @@ const PLANS = {
  * @template {Pour} T
  * @param {T[]} pool
  * @param {ThemeId} theme
- * @param {number} length
+ * @param {Demand} demand
  */
-export function outlinesFor(pool, theme, length) {
+export function outlinesFor(pool, theme, demand) {
   const { groupOf = THEMES[theme].distinct, outlines } = PLANS[theme];
   /** @type {Map<Key, T[]>} */
   const groups = new Map();
@@ -131,5 +148,5 @@ export function outlinesFor(pool, theme, length) {
     if (group) group.push(bottle);
     else groups.set(key, [bottle]);
   }
-  return { groups, outlines: outlines(groups, length) };
+  return { groups, outlines: outlines(groups, demand) };
 }

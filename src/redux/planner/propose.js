@@ -3,10 +3,12 @@ import { compareText, fold } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
 import { cheapestSet } from './cheapestSet.js';
 import { outlinesFor, overlaps } from './outlines.js';
-import { mayNotPour, MOST_POURS, USUAL_POURS } from './pour.js';
-import { longestLineup, poolFor, THEMES } from './themes.js';
+import { demandFor } from './pool.js';
+import { isSealed, USUAL_POURS } from './pour.js';
+import { THEMES } from './themes.js';
 
 /** @import { Day } from '../common/dates.js' */
+/** @import { Terms } from './pool.js' */
 /** @import { Pour } from './pour.js' */
 /** @import { ThemeId } from './themes.js' */
 
@@ -23,7 +25,7 @@ const SEALED = 2 ** 29;
 const SAME_BOTTLING = 2 ** 32;
 const CASK_OVERLAP = 2 ** 35;
 const NO_WOOD_NAMED = 2 ** 39;
-const MAY_NOT_POUR = 2 ** 42;
+const TIER = 2 ** 42;
 
 /** Bounds the search among equally ready lineups. Length and readiness never depend on it. */
 const EFFORT = 6000;
@@ -99,24 +101,31 @@ function shortlist(bottles, length, costOf) {
  * @param {ThemeId} theme
  * @param {number} [size]
  * @param {Map<string, Day>} [lastTasted] By bottle id.
+ * @param {Terms<T>} [terms]
  * @returns {T[]}
  */
-export function proposeLineup(bottles, theme, size = USUAL_POURS, lastTasted = new Map()) {
-  const pool = poolFor(bottles, theme);
-  const length = Math.min(size, MOST_POURS, longestLineup(pool, theme));
-  if (length < 1) return [];
+export function proposeLineup(
+  bottles,
+  theme,
+  size = USUAL_POURS,
+  lastTasted = new Map(),
+  terms = {},
+) {
+  const { pool, misfits, demand } = demandFor(bottles, theme, size, terms);
+  const { length, tierOf } = demand;
+  if (length < 1) return misfits.sort(THEMES[theme].order);
 
   const casksMatter = theme === 'caskContrast';
   /** @param {T} bottle */
   const costOf = (bottle) =>
-    (mayNotPour(bottle) ? MAY_NOT_POUR : 0) +
-    (bottle.status === 'sealed' ? SEALED : 0) +
+    TIER * tierOf(bottle) +
+    (isSealed(bottle) ? SEALED : 0) +
     DAY_LAST_TASTED * dayNumber(lastTasted.get(bottle.id)) +
     (casksMatter ? caskCost(bottle) : 0);
   /** @param {T} bottle */
   const maskOf = (bottle) => (casksMatter ? readCask(bottle.caskType).mask : 0);
 
-  const { groups, outlines } = outlinesFor(pool, theme, length);
+  const { groups, outlines } = outlinesFor(pool, theme, demand);
   const wanted = new Set(outlines.flatMap((outline) => [...outline.keys()]));
   const candidates = [...wanted]
     .flatMap((group) =>
@@ -134,5 +143,5 @@ export function proposeLineup(bottles, theme, size = USUAL_POURS, lastTasted = n
     return cheapestSet(options, length, surcharge, EFFORT / outlines.length);
   });
   const { chosen } = lineups.reduce((best, lineup) => (lineup.cost < best.cost ? lineup : best));
-  return chosen.map(({ bottle }) => bottle).sort(THEMES[theme].order);
+  return [...chosen.map(({ bottle }) => bottle), ...misfits].sort(THEMES[theme].order);
 }

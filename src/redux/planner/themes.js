@@ -2,7 +2,7 @@ import { PEAT_NAMES } from '../bottles/kind.js';
 import { regionKey } from '../bottles/regions.js';
 import { listWords } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
-import { isGone, namesOf, strengthOf } from './pour.js';
+import { isGuest, isSealed, namesOf, strengthOf } from './pour.js';
 
 /** @import { Pour } from './pour.js' */
 
@@ -14,6 +14,7 @@ import { isGone, namesOf, strengthOf } from './pour.js';
  * @property {string} teaches
  * @property {(pour: Pour) => boolean} admits
  * @property {(pour: Pour) => string | number} [distinct] What no two pours may share.
+ * @property {(pour: Pour) => unknown} judgedBy All that the check reads of a pour.
  * @property {(a: Pour, b: Pour) => number} order
  * @property {(pours: Pour[]) => Check} check
  */
@@ -50,6 +51,7 @@ const pass = (text) => ({ result: 'pass', text });
 const contrast = (noun, keyOf) => ({
   admits: (pour) => keyOf(pour) !== '',
   distinct: keyOf,
+  judgedBy: keyOf,
   order: byStrength,
   check(pours) {
     const keys = pours.map(keyOf);
@@ -78,7 +80,7 @@ function firstStumble(pours, climbs) {
 }
 
 /** @param {Pour} pour */
-const hasKnownPeat = (pour) => pour.peatLevel !== null;
+export const hasKnownPeat = (pour) => pour.peatLevel !== null;
 
 /** @param {Pour} pour */
 export const isBold = ({ abv, peatLevel }) => abv > 46 || (peatLevel !== null && peatLevel > 1);
@@ -115,6 +117,7 @@ export const THEMES = {
     teaches: 'How smoke builds, one rung at a time.',
     admits: hasKnownPeat,
     distinct: (pour) => Number(pour.peatLevel),
+    judgedBy: (pour) => pour.peatLevel,
     order: byPeat,
     check(pours) {
       const step = firstStumble(pours.filter(hasKnownPeat), (a, b) => byPeat(a, b) < 0);
@@ -127,6 +130,7 @@ export const THEMES = {
     title: 'Proof Ladder',
     teaches: 'What strength does to flavor and texture.',
     admits: () => true,
+    judgedBy: strengthOf,
     order: byStrength,
     check(pours) {
       const step = firstStumble(pours, (a, b) => strengthOf(b) - strengthOf(a) >= PROOF_STEP);
@@ -138,10 +142,11 @@ export const THEMES = {
   openBottleRescue: {
     title: 'Open Bottle Rescue',
     teaches: 'What air does to your lowest bottles.',
-    admits: (pour) => pour.status === 'open',
+    admits: (pour) => pour.status === 'open' && !isGuest(pour),
+    judgedBy: isSealed,
     order: byStrength,
     check(pours) {
-      const sealed = pours.filter((pour) => pour.status === 'sealed');
+      const sealed = pours.filter(isSealed);
       return sealed.length
         ? { result: 'fail', text: `Still sealed: ${listWords(namesOf(sealed))}.` }
         : pass('No pour needs a new bottle opened.');
@@ -151,6 +156,7 @@ export const THEMES = {
     title: 'Gentle Intro',
     teaches: 'A soft first flight for a newcomer.',
     admits: (pour) => hasKnownPeat(pour) && !isBold(pour),
+    judgedBy: (pour) => (isBold(pour) ? 'bold' : hasKnownPeat(pour)),
     order: byStrength,
     check(pours) {
       const bold = pours.filter(isBold);
@@ -161,21 +167,13 @@ export const THEMES = {
   },
 };
 
-/**
- * The bottles that a theme draws from.
- * @template {Pour} T
- * @param {T[]} bottles
- * @param {ThemeId} theme
- */
-export const poolFor = (bottles, theme) =>
-  bottles.filter((bottle) => !isGone(bottle) && THEMES[theme].admits(bottle));
+export const OWN_LINEUP = 'My own lineup';
+
+/** @param {ThemeId | null} theme */
+export const titleOf = (theme) => (theme ? THEMES[theme].title : OWN_LINEUP);
 
 /**
- * The length of the longest lineup from a pool that fails no check.
- * @param {Pour[]} pool
- * @param {ThemeId} theme
+ * A lineup without a theme is poured mildest first too.
+ * @param {ThemeId | null} theme
  */
-export function longestLineup(pool, theme) {
-  const { distinct } = THEMES[theme];
-  return distinct ? new Set(pool.map(distinct)).size : pool.length;
-}
+export const orderOf = (theme) => (theme ? THEMES[theme].order : byStrength);

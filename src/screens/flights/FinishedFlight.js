@@ -3,53 +3,55 @@ import { Button } from '../../components/Button';
 import { Columns, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { selectBottlesById } from '../../redux/bottles/selectors';
-import { notesFor, reasonsFor } from '../../redux/planner/advice';
-import { planOf } from '../../redux/flights/flight';
-import { flightEdited } from '../../redux/flights/kind';
-import { THEMES } from '../../redux/planner/themes';
-import { useAppSelector } from '../../redux/hooks';
+import { flightReopened } from '../../redux/flights/done';
+import { reasonsFor } from '../../redux/planner/advice';
+import { MatButton } from '../pdf/MatButton';
 import { joinFacts } from '../shared/joinFacts';
+import { CompareButton } from './CompareButton';
 import { DeletePlan } from './DeletePlan';
+import { flightFacts } from './flightFacts';
 import { PourCard } from './PourCard';
 import { PourTasting } from './PourTasting';
-import { Lines } from './ReportCards';
+import { Ranking } from './Ranking';
+import { RenamePlan } from './RenamePlan';
+import { useFlight } from './useFlight';
 
 /**
- * A flight as it was poured. It is no longer scored against the cellar.
+ * A flight as it was poured. It is no longer scored against the cellar, and shows no levels.
  * @param {object} props
  * @param {import('../../redux/flights/kind').Flight} props.flight
- * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
+ * @param {() => void} props.onBack
+ * @param {() => void} props.onDeleted
  */
-export function FinishedFlight({ flight, navigation }) {
+export function FinishedFlight({ flight, onBack, onDeleted }) {
   const dispatch = useDispatch();
-  const bottlesById = useAppSelector(selectBottlesById);
-  const { theme } = planOf(flight);
-  const pours = planOf(flight).pours.map((pour) => ({
-    ...pour,
-    deleted: !bottlesById.has(pour.id),
-  }));
-  const reasons = reasonsFor(pours, theme);
+  const { plan, tastings } = useFlight(flight);
+  const { pours, theme } = plan;
+  const reasons = reasonsFor(pours, theme === 'openBottleRescue' ? null : theme);
 
   return (
-    <Screen title={flight.name} onBack={navigation.goBack}>
-      <Text tone="muted">{joinFacts('Done', THEMES[theme].title)}</Text>
+    <Screen
+      title={flight.name}
+      onBack={onBack}
+      actions={<RenamePlan flight={flight} />}
+      footer={<CompareButton id={flight.id} kind="primary" grow />}
+    >
+      <Text tone="muted">{joinFacts('Done', flightFacts(flight, tastings))}</Text>
       <Columns>
+        <Ranking pours={pours} tastings={tastings} />
         <Stack gap="sm">
           {pours.map((pour, index) => (
             <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]} past>
-              <PourTasting pour={pour} flightId={flight.id} navigation={navigation} />
+              <PourTasting pour={pour} flightId={flight.id} />
             </PourCard>
           ))}
-        </Stack>
-        <Stack>
-          <Lines title="Planner notes" lines={notesFor(pours, theme)} />
+          <MatButton flight={flight} pours={pours} />
           <Button
             label="Reopen plan"
-            kind="secondary"
-            onPress={() => dispatch(flightEdited(flight.id, { status: 'draft' }))}
+            kind="quiet"
+            onPress={() => dispatch(flightReopened(flight))}
           />
-          <DeletePlan flight={flight} onDeleted={navigation.goBack} />
+          <DeletePlan flight={flight} onDeleted={onDeleted} />
         </Stack>
       </Columns>
     </Screen>

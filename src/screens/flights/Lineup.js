@@ -5,11 +5,12 @@ import {
   ArrowRightLeftIcon,
   ArrowUpIcon,
   PlusIcon,
+  ShuffleIcon,
   XIcon,
 } from '../../components/icons';
 import { Row, Stack } from '../../components/layout';
 import { space } from '../../components/theme';
-import { inPourOrder, isInPourOrder, withPour, withPourMoved } from '../../redux/planner/lineup';
+import { inPourOrder, isInPourOrder, withPourMoved } from '../../redux/planner/lineup';
 import { MOST_POURS } from '../../redux/planner/pour';
 import { PourCard } from './PourCard';
 import { SwapSheet } from './SwapSheet';
@@ -19,19 +20,18 @@ import { SwapSheet } from './SwapSheet';
 /**
  * The pours of a plan, with the controls that swap, move, remove and add them.
  * @param {object} props
- * @param {import('../../redux/flights/flight').Plan} props.plan
- * @param {string[]} props.reasons
- * @param {(pours: Pour[]) => void} props.onChange
+ * @param {import('./usePlan').Planning} props.planning
  * @param {(pour: Pour) => import('react').ReactNode} props.renderTasting
  */
-export function Lineup({ plan, reasons, onChange, renderTasting }) {
+export function Lineup({ planning, renderTasting }) {
+  const { plan, report, choose, remove, reorder, another } = planning;
   const { pours, theme } = plan;
   const [slot, setSlot] = useState(/** @type {number | null} */ (null));
 
   return (
     <Stack gap="sm">
       {pours.map((pour, index) => (
-        <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]}>
+        <PourCard key={pour.id} pour={pour} index={index} reason={report.reasons[index]}>
           {renderTasting(pour)}
           <Row wrap spread style={{ margin: -space.sm }}>
             <Button
@@ -46,18 +46,18 @@ export function Lineup({ plan, reasons, onChange, renderTasting }) {
                 label={`Pour earlier: ${pour.name}`}
                 icon={ArrowUpIcon}
                 disabled={index === 0}
-                onPress={() => onChange(withPourMoved(pours, index, index - 1))}
+                onPress={() => reorder(withPourMoved(pours, index, index - 1))}
               />
               <IconButton
                 label={`Pour later: ${pour.name}`}
                 icon={ArrowDownIcon}
                 disabled={index === pours.length - 1}
-                onPress={() => onChange(withPourMoved(pours, index, index + 1))}
+                onPress={() => reorder(withPourMoved(pours, index, index + 1))}
               />
               <IconButton
                 label={`Remove: ${pour.name}`}
                 icon={XIcon}
-                onPress={() => onChange(pours.filter((other) => other !== pour))}
+                onPress={() => remove(pour)}
               />
             </Row>
           </Row>
@@ -72,11 +72,14 @@ export function Lineup({ plan, reasons, onChange, renderTasting }) {
             onPress={() => setSlot(pours.length)}
           />
         )}
+        {theme && pours.length > 0 && (
+          <Button label="Another lineup" kind="quiet" icon={ShuffleIcon} onPress={another} />
+        )}
         {!isInPourOrder(pours, theme) && (
           <Button
-            label="Use the theme’s order"
+            label={theme ? 'Use the theme’s order' : 'Pour the mildest first'}
             kind="quiet"
-            onPress={() => onChange(inPourOrder(pours, theme))}
+            onPress={() => reorder(inPourOrder(pours, theme))}
           />
         )}
       </Row>
@@ -87,7 +90,7 @@ export function Lineup({ plan, reasons, onChange, renderTasting }) {
           onClose={() => setSlot(null)}
           onPick={(bottle) => {
             setSlot(null);
-            onChange(withPour(pours, slot, bottle, theme));
+            choose(slot, bottle);
           }}
         />
       )}

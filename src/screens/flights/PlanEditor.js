@@ -1,123 +1,109 @@
 import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
-import { Choice } from '../../components/forms/Chip';
-import { CheckIcon, PencilIcon } from '../../components/icons';
-import { Columns, Row, Stack } from '../../components/layout';
+import { UndoIcon } from '../../components/icons';
+import { Columns, Stack } from '../../components/layout';
+import { useToast } from '../../components/overlays/Toast';
 import { Screen } from '../../components/Screen';
-import { Select } from '../../components/forms/Select';
-import { Text } from '../../components/Text';
-import { formatDay, today } from '../../redux/common/dates';
-import { THEME_IDS, THEMES } from '../../redux/planner/themes';
+import { firstNameOf } from '../../redux/flights/save';
+import { useAppSelector } from '../../redux/hooks';
+import { selectIsSaved } from '../../redux/storage/status';
+import { MatButton } from '../pdf/MatButton';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { CompareButton } from './CompareButton';
 import { DeletePlan } from './DeletePlan';
+import { Gaps } from './Gaps';
 import { Lineup } from './Lineup';
+import { MarkDone } from './MarkDone';
 import { NameDialog } from './NameDialog';
+import { PlanSetup } from './PlanSetup';
 import { PourTasting } from './PourTasting';
-import { Lines, ReportCards } from './ReportCards';
+import { RenamePlan } from './RenamePlan';
+import { ReportCards } from './ReportCards';
 import { usePlan } from './usePlan';
 import { Verdict } from './Verdict';
 
-const THEME_OPTIONS = THEME_IDS.map((value) => ({ value, title: THEMES[value].title }));
-const SIZES = [2, 3, 4, 5, 6];
+/** @import { Flight } from '../../redux/flights/kind' */
+
+function SavedState() {
+  const isSaved = useAppSelector(selectIsSaved);
+  return <Button label={isSaved ? 'Saved' : 'Not stored yet'} disabled onPress={() => {}} />;
+}
 
 /**
  * @param {object} props
  * @param {string} props.id
- * @param {import('../../redux/flights/kind').Flight | undefined} props.flight
- * @param {import('../../redux/planner/themes').ThemeId} props.firstTheme
- * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
+ * @param {Flight | undefined} props.flight
+ * @param {import('../../redux/planner/themes').ThemeId | null} props.firstTheme
+ * @param {() => void} props.onBack
+ * @param {() => void} props.onDeleted
  */
-export function PlanEditor({ id, flight, firstTheme, navigation }) {
-  const { plan, report, changed, propose, setPours, tick, save } = usePlan(id, flight, firstTheme);
-  const { leave, question } = useLeaveGuard(changed);
+export function PlanEditor({ id, flight, firstTheme, onBack, onDeleted }) {
+  const show = useToast();
+  const planning = usePlan(id, flight, firstTheme);
+  const { plan, report, changed, undo, tick, save } = planning;
+  // The message also takes the place of an Undo that could no longer act.
+  const { leave, question } = useLeaveGuard(changed, () => show({ text: 'Changes discarded' }));
   const [naming, setNaming] = useState(false);
-  const { theme, size } = plan;
+  const name = flight?.name ?? firstNameOf(plan, 'planned');
   const ready = report.status === 'ready';
-
   const scored = report.readiness !== null;
+  const underWay = !changed && plan.pours.some(({ poured }) => poured);
 
-  const footer = scored && (
-    <>
-      <Stack accessible aria-live="polite" style={{ flexGrow: 1 }}>
-        <Verdict
-          result={ready ? 'pass' : 'warn'}
-          label={`${ready ? 'Ready' : 'Draft'} · ${report.readiness}`}
-          large
-        />
-      </Stack>
-      {flight ? (
-        <Button label={changed ? 'Save changes' : 'Saved'} disabled={!changed} onPress={save} />
-      ) : (
-        <Button label="Save plan" onPress={() => setNaming(true)} />
-      )}
-    </>
-  );
+  function mainAction() {
+    if (!flight) return <Button label="Save plan" onPress={() => setNaming(true)} />;
+    if (changed) return <Button label="Save changes" onPress={save} />;
+    return underWay ? <MarkDone flight={flight} plan={plan} kind="primary" /> : <SavedState />;
+  }
 
   return (
     <Screen
       title={flight?.name ?? 'New plan'}
-      onBack={navigation.goBack}
+      onBack={onBack}
       actions={
-        flight &&
+        <>
+          {undo && <IconButton label="Undo last change" icon={UndoIcon} onPress={undo} />}
+          {flight && <RenamePlan flight={flight} />}
+        </>
+      }
+      footer={
         scored && (
-          <IconButton label="Rename plan" icon={PencilIcon} onPress={() => setNaming(true)} />
+          <>
+            <Stack accessible aria-live="polite" style={{ flexGrow: 1 }}>
+              <Verdict
+                result={ready ? 'pass' : 'warn'}
+                label={`${ready ? 'Ready' : 'Draft'} · ${report.readiness}`}
+                large
+              />
+            </Stack>
+            {mainAction()}
+          </>
         )
       }
-      footer={footer}
     >
       <Columns>
         <Stack>
-          <Stack gap="xs">
-            <Row>
-              <Select
-                label="Theme"
-                options={THEME_OPTIONS}
-                value={theme}
-                onChange={(next) => propose(next, size)}
-              />
-            </Row>
-            <Text variant="small" tone="muted">
-              {THEMES[theme].teaches}
-            </Text>
-          </Stack>
-          <Choice
-            label="Pours"
-            options={SIZES}
-            value={size}
-            onChange={(next) => next !== size && propose(theme, next)}
-          />
-          <Lines title="Gaps" lines={report.gaps} tone="warn" />
+          <PlanSetup planning={planning} themed={flight?.kind !== 'comparative'} />
+          <Gaps planning={planning} />
           <Lineup
-            plan={plan}
-            reasons={report.reasons}
-            onChange={setPours}
+            planning={planning}
             renderTasting={(pour) =>
-              flight?.bottleIds.includes(pour.id) && (
-                <PourTasting pour={pour} flightId={id} navigation={navigation} />
-              )
+              flight?.bottleIds.includes(pour.id) && <PourTasting pour={pour} flightId={id} />
             }
           />
         </Stack>
         <Stack>
           <ReportCards report={report} onTick={tick} />
-          {flight && scored && (
-            <Button
-              label="Mark done"
-              kind="secondary"
-              icon={CheckIcon}
-              onPress={() => save({ status: 'done' })}
-            />
-          )}
-          {flight && <DeletePlan flight={flight} onDeleted={() => leave()} />}
+          <Stack gap="sm">
+            {flight && !changed && <CompareButton id={id} />}
+            {scored && <MatButton flight={{ ...plan, name }} pours={plan.pours} />}
+            {flight && scored && !underWay && (
+              <MarkDone flight={flight} plan={plan} kind="secondary" />
+            )}
+            {flight && <DeletePlan flight={flight} onDeleted={() => leave(onDeleted)} />}
+          </Stack>
         </Stack>
       </Columns>
-      {naming && (
-        <NameDialog
-          preset={flight?.name ?? `${THEMES[theme].title}, ${formatDay(today())}`}
-          onSave={(name) => save({ name })}
-          onClose={() => setNaming(false)}
-        />
-      )}
+      {naming && <NameDialog preset={name} onSave={save} onClose={() => setNaming(false)} />}
       {question}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { selectFlight } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { Missing } from '../shared/Missing';
+import { CompareScreen } from './CompareScreen';
 import { FinishedFlight } from './FinishedFlight';
 import { PlanEditor } from './PlanEditor';
 
@@ -10,11 +11,27 @@ export function PlanScreen({ navigation, route }) {
   const { id, theme } = route.params;
   const flight = useAppSelector((state) => selectFlight(state, id));
   // Kept, so that the editor is still there to leave when it has deleted its own flight.
-  const [firstTheme] = useState(theme ?? flight?.theme);
+  const [found] = useState(Boolean(theme ?? flight));
 
-  if (flight?.status === 'done') return <FinishedFlight flight={flight} navigation={navigation} />;
-  if (!firstTheme) return <Missing what="plan" onBack={navigation.goBack} />;
+  /** Leaves the flight's comparison too, if that is where the user came from. */
+  function leaveDeleted() {
+    const below = navigation.getState().routes.at(-2);
+    navigation.pop(below?.name === 'Compare' ? 2 : 1);
+  }
+
+  if (flight?.kind === 'blind') return <CompareScreen route={route} />;
+  if (flight?.status === 'done') {
+    return <FinishedFlight flight={flight} onBack={navigation.goBack} onDeleted={leaveDeleted} />;
+  }
+  if (!found) return <Missing what="plan" onBack={navigation.goBack} />;
   return (
-    <PlanEditor key={id} id={id} flight={flight} firstTheme={firstTheme} navigation={navigation} />
+    <PlanEditor
+      key={id}
+      id={id}
+      flight={flight}
+      firstTheme={theme ?? null}
+      onBack={navigation.goBack}
+      onDeleted={leaveDeleted}
+    />
   );
 }

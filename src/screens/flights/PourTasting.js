@@ -1,20 +1,20 @@
 import { Button } from '../../components/Button';
 import { NotebookPenIcon } from '../../components/icons';
 import { tastingOfPour } from '../../redux/flights/flight';
+import { selectFlightTastings } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { newNoteLinks } from '../../redux/tastings/form';
-import { selectTastingsOfFlight } from '../../redux/tastings/selectors';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { useStartTasting } from '../tastings/useStartTasting';
 
 /**
  * Starts a pour's tasting or, once there is one, shows its rating and leads to it.
- * @param {object} props
- * @param {import('../../redux/planner/pour').Pour} props.pour
- * @param {string} props.flightId
- * @param {import('../../navigation/routes').ScreenProps<'Plan'>['navigation']} props.navigation
+ * @param {{pour: import('../../redux/planner/pour').Pour, flightId: string}} props
  */
-export function PourTasting({ pour, flightId, navigation }) {
+export function PourTasting({ pour, flightId }) {
+  const navigation = useAppNavigation();
+  const startTasting = useStartTasting();
   const tasting = useAppSelector((state) =>
-    tastingOfPour(selectTastingsOfFlight(state, flightId), pour),
+    tastingOfPour(selectFlightTastings(state, flightId), pour),
   );
   if (tasting) {
     return (
@@ -32,7 +32,7 @@ export function PourTasting({ pour, flightId, navigation }) {
       about={pour.name}
       kind="secondary"
       icon={NotebookPenIcon}
-      onPress={() => navigation.navigate('TastingForm', newNoteLinks(pour, flightId))}
+      onPress={() => startTasting(pour, flightId)}
     />
   );
 }

@@ -32,8 +32,9 @@ export function ReportCards({
             </Text>
           </Row>
         ))}
-      </Card>
-      <Card title="Checks">
+        <Text variant="label" tone="muted" role="heading" aria-level={3}>
+          Checks
+        </Text>
         {checks.map(({ result, text }) => (
           <Stack key={text} accessible style={{ gap: 2 }}>
             <Verdict result={result} />
@@ -41,7 +42,13 @@ export function ReportCards({
           </Stack>
         ))}
       </Card>
-      <Lines title="Planner notes" lines={notes} />
+      {notes.length > 0 && (
+        <Card title="Planner notes" gap="sm">
+          {notes.map((note, index) => (
+            <Text key={index}>{note}</Text>
+          ))}
+        </Card>
+      )}
       <Card title="Checklist" gap="xs">
         {checklist.map(({ id, text, done }) =>
           onTick ? (
@@ -53,20 +60,4 @@ export function ReportCards({
       </Card>
     </Stack>
   );
-}
-
-/**
- * A card of sentences, or nothing if there are none.
- * @param {{title: string, lines: string[], tone?: import('../../components/theme').Tone}} props
- */
-export function Lines({ title, lines, tone }) {
-  return lines.length ? (
-    <Card title={title} gap="sm">
-      {lines.map((line, index) => (
-        <Text key={index} tone={tone}>
-          {line}
-        </Text>
-      ))}
-    </Card>
-  ) : null;
 }

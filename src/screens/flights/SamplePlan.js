@@ -4,7 +4,7 @@ import { Card, Columns, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { reportOnPlan } from '../../redux/flights/planReport';
 import { SAMPLE_PLAN } from '../../redux/flights/sample';
-import { THEMES } from '../../redux/planner/themes';
+import { titleOf } from '../../redux/planner/themes';
 import { PourCard } from './PourCard';
 import { ReportCards } from './ReportCards';
 
@@ -13,11 +13,11 @@ import { ReportCards } from './ReportCards';
  * @param {{onAddBottle: () => void}} props
  */
 export function SamplePlan({ onAddBottle }) {
-  const report = reportOnPlan(SAMPLE_PLAN, []);
+  const report = reportOnPlan(SAMPLE_PLAN, { bottles: [], lastTasted: new Map() }, 'ml');
   return (
     <Columns>
       <Stack gap="sm">
-        <Card title={`Sample plan: ${THEMES[SAMPLE_PLAN.theme].title}`}>
+        <Card title={`Sample plan: ${titleOf(SAMPLE_PLAN.theme)}`}>
           <Text tone="muted">The planner builds flights like this one from your own bottles.</Text>
           <Button label="Add your first bottle" icon={PlusIcon} onPress={onAddBottle} />
         </Card>

@@ -1,25 +1,45 @@
+import { memo } from 'react';
 import { Badge } from '../../components/Badge';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
-import { capitalize } from '../../redux/common/text';
+import { capitalize, listWords } from '../../redux/common/text';
+import { rankingOf } from '../../redux/flights/done';
 import { namesOf } from '../../redux/planner/pour';
-import { THEMES } from '../../redux/planner/themes';
+import { assessLineup } from '../../redux/planner/readiness';
 import { joinFacts } from '../shared/joinFacts';
+import { flightFacts } from './flightFacts';
+import { useFlight } from './useFlight';
 
-/** @param {{plan: import('../../redux/flights/selectors').SavedPlan, onPress: () => void}} props */
-export function SavedPlanRow({ plan: { flight, pours, status, readiness }, onPress }) {
-  return (
-    <LinkCard
-      onPress={onPress}
-      after={readiness === null ? undefined : <Badge name="readiness" value={readiness} />}
-    >
-      <Text variant="strong">{flight.name}</Text>
-      <Text variant="small" tone="muted">
-        {joinFacts(capitalize(status), flight.theme && THEMES[flight.theme].title)}
-      </Text>
-      <Text variant="small" numberOfLines={2}>
-        {namesOf(pours).join(', ')}
-      </Text>
-    </LinkCard>
-  );
-}
+/** @import { Flight } from '../../redux/flights/kind' */
+
+export const SavedPlanRow = memo(
+  /** @param {{flight: Flight, onPress: (flight: Flight) => void}} props */
+  function SavedPlanRow({ flight, onPress }) {
+    const { plan, tastings } = useFlight(flight);
+    const ranking = rankingOf(plan.pours, tastings);
+    const done = flight.status === 'done';
+    const score = !done && flight.kind === 'planned' && assessLineup(plan.pours, plan.theme, plan);
+    const winners = ranking.filter(({ place }) => place === 1).map(({ pour }) => pour);
+    const progress = done ? 'Done' : `${ranking.length} of ${plan.pours.length} rated`;
+    return (
+      <LinkCard
+        onPress={() => onPress(flight)}
+        after={
+          score && score.readiness !== null ? (
+            <Badge name="readiness" value={score.readiness} />
+          ) : undefined
+        }
+      >
+        <Text variant="strong">{flight.name}</Text>
+        <Text variant="small" tone="muted">
+          {joinFacts(score ? capitalize(score.status) : progress, flightFacts(flight, tastings))}
+        </Text>
+        <Text variant="small" numberOfLines={2}>
+          {done && ranking.length > 1
+            ? `First place: ${listWords(namesOf(winners))}`
+            : namesOf(plan.pours).join(', ')}
+        </Text>
+      </LinkCard>
+    );
+  },
+);

@@ -1,21 +1,17 @@
 import { useMemo } from 'react';
 import { Sheet } from '../../components/overlays/Sheet';
-import { Text } from '../../components/Text';
-import { selectCellar } from '../../redux/bottles/selectors';
-import { swapChoices } from '../../redux/planner/lineup';
+import { selectBottles } from '../../redux/bottles/selectors';
+import { termsOf } from '../../redux/flights/revise';
 import { useAppSelector } from '../../redux/hooks';
-import { BottleRow } from '../cellar/BottleRow';
-import { BottleSearchList } from '../cellar/BottleSearchList';
-import { joinFacts } from '../shared/joinFacts';
-import { Verdict } from './Verdict';
+import { isShared, mayNotPourFor } from '../../redux/planner/pour';
+import { amountsOf } from '../../redux/planner/readiness';
+import { judgeBeside, swapChoices } from '../../redux/planner/swaps';
+import { BottleChoices } from './BottleChoices';
+import { stockOf } from './pourFacts';
+import { SwapRow } from './SwapRow';
+import { useVolumeUnit } from './useVolumeUnit';
 
-/** @import { OwnedBottle } from '../../redux/bottles/kind' */
-
-const EFFECTS = {
-  pass: 'Keeps the theme',
-  warn: 'Leaves a warning',
-  fail: 'Fails the theme check',
-};
+/** @import { Bottle, OwnedBottle } from '../../redux/bottles/kind' */
 
 /**
  * Picks the bottle for a slot; the slot past the last pour adds one.
@@ -25,28 +21,42 @@ const EFFECTS = {
  * @param {(bottle: OwnedBottle) => void} props.onPick
  * @param {() => void} props.onClose
  */
-export function SwapSheet({ plan: { pours, theme }, slot, onPick, onClose }) {
-  const cellar = useAppSelector(selectCellar);
-  const { bottles, results } = useMemo(
-    () => swapChoices(cellar, pours, slot, theme),
-    [cellar, pours, slot, theme],
-  );
+export function SwapSheet({ plan, slot, onPick, onClose }) {
+  // A dram that was only tried may have no ABV. It is listed, but judged only once it has one.
+  const stored = /** @type {OwnedBottle[]} */ (useAppSelector(selectBottles));
+  const unit = useVolumeUnit();
 
-  /** @param {import('../../redux/bottles/kind').Bottle} bottle */
-  const render = (bottle) => {
-    const result = results.get(bottle.id) ?? 'pass';
-    return (
-      <BottleRow bottle={bottle} onPress={() => onPick(/** @type {OwnedBottle} */ (bottle))}>
-        <Text variant="small" tone="muted" numberOfLines={2}>
-          {joinFacts(`Peat ${bottle.peatLevel}`, bottle.region, bottle.caskType)}
-        </Text>
-        <Verdict result={result} label={EFFECTS[result]} />
-      </BottleRow>
+  const { bottles, render } = useMemo(() => {
+    const { pours, theme } = plan;
+    const serving = { ...termsOf(plan), unit };
+    const judge = judgeBeside(
+      pours.filter((_, index) => index !== slot),
+      theme,
     );
-  };
+    const mayNotPour = mayNotPourFor(serving);
+    return {
+      bottles: swapChoices(stored, pours, judge, serving),
+      /** @type {(bottle: Bottle, onPress: (bottle: Bottle) => void) => import('react').ReactElement} */
+      render(choice, onPress) {
+        const bottle = /** @type {OwnedBottle} */ (choice);
+        const short = mayNotPour(bottle);
+        return (
+          <SwapRow
+            bottle={bottle}
+            result={theme && choice.abv !== null ? judge(bottle) : null}
+            stock={short && isShared(serving) ? amountsOf(bottle, serving) : stockOf(bottle)}
+            short={short}
+            onPress={onPress}
+          />
+        );
+      },
+    };
+  }, [stored, plan, slot, unit]);
+
+  const swapped = plan.pours[slot];
   return (
-    <Sheet title={pours[slot] ? `Swap ${pours[slot].name}` : 'Add a pour'} onClose={onClose}>
-      <BottleSearchList bottles={bottles} render={render} />
+    <Sheet title={swapped ? `Swap ${swapped.name}` : 'Add a pour'} onClose={onClose}>
+      <BottleChoices bottles={bottles} render={render} onPick={onPick} />
     </Sheet>
   );
 }

@@ -3,11 +3,11 @@ import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
 import { selectThemeReach } from '../../redux/flights/selectors';
-import { THEMES } from '../../redux/planner/themes';
+import { OWN_LINEUP, THEMES } from '../../redux/planner/themes';
 import { useAppSelector } from '../../redux/hooks';
 import { Verdict } from './Verdict';
 
-/** @param {{onPick: (theme: import('../../redux/planner/themes').ThemeId) => void}} props */
+/** @param {{onPick: (theme: import('../../redux/planner/themes').ThemeId | null) => void}} props */
 export function ThemeCards({ onPick }) {
   const cards = useAppSelector(selectThemeReach).map(({ theme, pours }) => (
     <LinkCard key={theme} onPress={() => onPick(theme)}>
@@ -26,6 +26,12 @@ export function ThemeCards({ onPick }) {
   ));
   return (
     <Stack gap="sm">
+      <LinkCard onPress={() => onPick(null)}>
+        <Text variant="heading">{OWN_LINEUP}</Text>
+        <Text variant="small" tone="muted">
+          No theme: pick the bottles yourself, guests’ too.
+        </Text>
+      </LinkCard>
       {[0, 2, 4].map((start) => (
         <Columns key={start} tiles>
           {cards.slice(start, start + 2)}

@@ -1,13 +1,15 @@
+import { CompareScreen } from './CompareScreen';
 import { FlightsScreen } from './FlightsScreen';
 import { PlanScreen } from './PlanScreen';
 
 /**
  * @typedef {object} Params
- * @property {undefined} Flights
+ * @property {{segment?: import('../../redux/flights/kind').Flight['kind']} | undefined} Flights
+ * @property {{id: string}} Compare
  * @property {{id: string, theme?: import('../../redux/planner/themes').ThemeId}} Plan
  */
 
 export const routes = {
-  pages: { Flights: () => FlightsScreen, Plan: () => PlanScreen },
+  pages: { Flights: () => FlightsScreen, Plan: () => PlanScreen, Compare: () => CompareScreen },
   forms: {},
 };

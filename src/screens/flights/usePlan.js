@@ -1,85 +1,145 @@
 import { useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { selectCellar, selectBottlesById } from '../../redux/bottles/selectors';
-import { planFields, planOf, poursToday } from '../../redux/flights/flight';
-import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
+import { useToast } from '../../components/overlays/Toast';
+import { selectBottlesById } from '../../redux/bottles/selectors';
+import { listWords } from '../../redux/common/text';
+import { checklistOf } from '../../redux/flights/flight';
+import { flightEdited } from '../../redux/flights/kind';
 import { reportOnPlan } from '../../redux/flights/planReport';
-import { selectProposal } from '../../redux/flights/selectors';
-import { flightAdded } from '../../redux/flights/kind';
-import { useAppSelector, useAppStore } from '../../redux/hooks';
+import * as revise from '../../redux/flights/revise';
+import { planAdded, planEdited } from '../../redux/flights/save';
+import { selectPlannerCellar } from '../../redux/flights/selectors';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { without } from '../../redux/planner/lineup';
+import { namesOf, USUAL_POURS } from '../../redux/planner/pour';
+import { selectSettings } from '../../redux/settings/slice';
+import { useSave } from '../shared/useSave';
+import { changesTo, useWorkingPlan } from './useWorkingPlan';
 
-/** @import { Plan } from '../../redux/flights/flight' */
+/** @import { Evening, Plan } from '../../redux/flights/flight' */
 /** @import { Flight } from '../../redux/flights/kind' */
 /** @import { Pour } from '../../redux/planner/pour' */
 /** @import { ThemeId } from '../../redux/planner/themes' */
+
+/** @typedef {ReturnType<typeof usePlan>} Planning */
 
 /**
  * A plan as it is being worked on. Changes wait for Save, except that a saved plan with no other
  * change stores a tick at once.
  * @param {string} id
  * @param {Flight | undefined} flight
- * @param {ThemeId} firstTheme
+ * @param {ThemeId | null} firstTheme
  */
 export function usePlan(id, flight, firstTheme) {
-  const dispatch = useDispatch();
-  const store = useAppStore();
-  const bottles = useAppSelector(selectCellar);
+  const dispatch = useAppDispatch();
+  const save = useSave();
+  const show = useToast();
+  const cellar = useAppSelector(selectPlannerCellar);
   const bottlesById = useAppSelector(selectBottlesById);
-
-  /** @type {(theme: ThemeId, size: number) => Omit<Plan, 'ticked'>} */
-  const proposal = (theme, size) => ({
-    theme,
-    size,
-    pours: selectProposal(store.getState(), theme, size),
-  });
-  const [working, setWorking] = useState(
-    /** @returns {Plan} */ () =>
-      flight ? planOf(flight) : { ...proposal(firstTheme, USUAL_POURS), ticked: [] },
+  const { pourMl, volumeUnit } = useAppSelector(selectSettings);
+  const { plan, edited, edit, forgetEdits } = useWorkingPlan(id, flight, () =>
+    revise.withTheme(revise.emptyPlan(USUAL_POURS, pourMl), firstTheme, cellar),
   );
+  const report = useMemo(() => reportOnPlan(plan, cellar, volumeUnit), [plan, cellar, volumeUnit]);
+  // Each step holds the old values of the fields that it changed.
+  const [steps, setSteps] = useState(/** @type {Partial<Plan>[]} */ ([]));
+  const [seen, setSeen] = useState(/** @type {Pour[][]} */ ([]));
   // Leafing through proposals is no change worth a question; it is once the plan is saved.
-  const [changed, setChanged] = useState(false);
+  const [touched, setTouched] = useState(false);
+  const changed = flight ? edited : touched;
 
-  const plan = useMemo(
-    () => ({ ...working, pours: poursToday(working.pours, bottlesById) }),
-    [working, bottlesById],
-  );
-  const report = useMemo(() => reportOnPlan(plan, bottles), [plan, bottles]);
+  /** @param {Partial<Plan>} step */
+  function takeBack(step) {
+    edit(step);
+    setSteps((all) => all.filter((other) => other !== step));
+    setSeen([]);
+  }
 
-  /** @type {(next: Plan, changes?: Partial<Flight>) => void} */
-  const write = (next, changes) => {
-    dispatch(flightAdded({ id, ...planFields(next), ...changes }));
-    setWorking(next);
-    setChanged(false);
-  };
-  /** @param {Partial<Plan>} changes */
-  const edit = (changes, matters = true) => {
-    setWorking({ ...plan, ...changes });
-    if (matters) setChanged(true);
-  };
+  /** @type {(next: Plan, how?: 'byHand' | 'proposed') => void} */
+  function change(next, how = 'byHand') {
+    const step = changesTo(next, plan);
+    if (!Object.keys(step).length) return;
+    edit(changesTo(plan, next));
+    setSteps([...steps, step]);
+    setSeen([]);
+    if (how === 'byHand') setTouched(true);
+    const lost = without(plan.pours, next.pours);
+    if (lost.length && (how === 'byHand' || flight || touched)) {
+      const names = lost.length > 2 ? `${lost.length} pours` : listWords(namesOf(lost));
+      const verb = without(next.pours, plan.pours).length ? 'Replaced' : 'Removed';
+      show({ text: `${verb} ${names}`, action: { label: 'Undo', onPress: () => takeBack(step) } });
+    }
+  }
 
   return {
     plan,
     report,
     changed,
+    undo: steps.length ? () => takeBack(steps[steps.length - 1]) : undefined,
 
-    /** @type {(theme: ThemeId, size: number) => void} */
-    propose: (theme, size) => edit(proposal(theme, size), Boolean(flight)),
+    /** @param {ThemeId | null} theme */
+    setTheme: (theme) => change(revise.withTheme(plan, theme, cellar), 'proposed'),
+
+    /** @param {number} size */
+    setSize(size) {
+      const next = revise.withSize(plan, size, cellar);
+      change(next, 'proposed');
+      if (next.pours.length > size) {
+        show({ text: 'Pours that you chose or tasted stay. Remove one by hand to go lower.' });
+      }
+    },
+
+    /** @param {boolean} openOnly */
+    setOpenOnly: (openOnly) => change(revise.withTerms(plan, { openOnly }, cellar), 'proposed'),
+
+    /**
+     * A saved lineup stays, and its gaps say which bottles fall short.
+     * @param {Evening} evening
+     */
+    setEvening(evening) {
+      const sameAmounts = evening.people === plan.people && evening.pourMl === plan.pourMl;
+      change(
+        flight || sameAmounts ? { ...plan, ...evening } : revise.withTerms(plan, evening, cellar),
+      );
+    },
+
+    another() {
+      const next = revise.withAnotherLineup(plan, seen, cellar);
+      if (!next) return show({ text: 'Your cellar has no other lineup for this plan.' });
+      change(next, 'proposed');
+      setSeen([...seen, plan.pours]);
+    },
+
+    fillUp: () => change(revise.filledUp(plan, cellar)),
+
+    /** @type {(slot: number, bottle: Pour) => void} */
+    choose: (slot, bottle) => change(revise.withChoice(plan, slot, bottle)),
+
+    /** @param {Pour} pour */
+    remove: (pour) => change(revise.withoutPour(plan, pour)),
 
     /** @param {Pour[]} pours */
-    setPours(pours) {
-      const removed = pours.length < plan.pours.length;
-      edit({ pours, size: Math.max(FEWEST_POURS, pours.length, removed ? 0 : plan.size) });
-    },
+    reorder: (pours) => change({ ...plan, pours }),
 
     /** @param {string} task */
     tick(task) {
       const others = plan.ticked.filter((other) => other !== task);
       const ticked = others.length < plan.ticked.length ? others : [...others, task];
-      if (flight && !changed) write({ ...plan, ticked });
-      else edit({ ticked });
+      if (flight && !changed) {
+        forgetEdits();
+        dispatch(flightEdited(id, { checklist: checklistOf({ ...plan, ticked }) }));
+      } else {
+        edit({ ticked });
+        setTouched(true);
+      }
     },
 
-    /** @param {Partial<Flight>} [changes] */
-    save: (changes) => write(plan, changes),
+    /** @param {string} [name] For a plan's first save. */
+    save(name = '') {
+      const action = flight
+        ? planEdited(flight, plan, bottlesById)
+        : planAdded({ id, kind: 'planned', name }, plan, bottlesById);
+      void save(action, 'Plan saved');
+      forgetEdits();
+    },
   };
 }

@@ -1,0 +1,88 @@
+import { bottlePoured } from '../bottles/kind.js';
+import { levelAfterPour } from '../bottles/level.js';
+import { today } from '../common/dates.js';
+import { together } from '../journal.js';
+import { mlNeeded } from '../planner/pour.js';
+import { tastingOfPour } from './flight.js';
+import { flightEdited } from './kind.js';
+import { planEdited } from './save.js';
+
+/** @import { Bottle } from '../bottles/kind.js' */
+/** @import { Day } from '../common/dates.js' */
+/** @import { Pour, Serving } from '../planner/pour.js' */
+/** @import { Tasting } from '../tastings/kind.js' */
+/** @import { Plan } from './flight.js' */
+/** @import { Flight } from './kind.js' */
+
+/** @typedef {{bottle: Bottle, levelPct: number}} Drop A bottle, and its level after the evening. */
+
+/**
+ * What an evening leaves in each of the user's own bottles.
+ * @param {string[]} ids
+ * @param {Map<string, Bottle>} bottlesById
+ * @param {Serving} serving
+ * @returns {Drop[]}
+ */
+export const dropsFor = (ids, bottlesById, serving) =>
+  ids.flatMap((id) => {
+    const bottle = bottlesById.get(id);
+    return bottle?.owned && bottle.status !== 'empty'
+      ? [{ bottle, levelPct: levelAfterPour(bottle, mlNeeded(serving)) }]
+      : [];
+  });
+
+/** @type {(drops: Drop[], day: Day) => import('@reduxjs/toolkit').UnknownAction[]} */
+export const dropsPoured = (drops, day) =>
+  drops.map(({ bottle, levelPct }) => bottlePoured(bottle.id, levelPct, day));
+
+/**
+ * The day of a flight that has been poured: its own, unless that is still to come, or else that of
+ * its latest tasting.
+ * @param {Day | null} date
+ * @param {Tasting[]} tastings Newest first.
+ */
+export const dayPoured = (date, tastings) =>
+  date && date <= today() ? date : (tastings[0]?.date ?? today());
+
+/**
+ * Ends a flight as the plan has it, and lowers the levels on its day.
+ * @param {Flight} flight
+ * @param {Plan} plan
+ * @param {Drop[]} drops
+ * @param {Tasting[]} tastings
+ * @param {Map<string, Bottle>} bottlesById
+ */
+export function flightFinished(flight, plan, drops, tastings, bottlesById) {
+  const date = dayPoured(plan.date, tastings);
+  const lowered = [...(flight.lowered ?? []), ...drops.map(({ bottle }) => bottle.id)];
+  return together(
+    planEdited(flight, plan, bottlesById),
+    flightEdited(flight.id, { status: 'done', date, lowered }),
+    ...dropsPoured(drops, date),
+  );
+}
+
+/**
+ * A flight that was done before `lowered` was kept had each level offered after its tasting.
+ * @param {Flight} flight
+ */
+export const flightReopened = ({ id, lowered, bottleIds }) =>
+  flightEdited(id, { status: 'draft', lowered: lowered ?? bottleIds });
+
+/**
+ * The rated pours, best first. Equal ratings share a place.
+ * @param {Pour[]} pours
+ * @param {Tasting[]} tastings
+ */
+export function rankingOf(pours, tastings) {
+  const rated = pours
+    .flatMap((pour) => {
+      const tasting = tastingOfPour(tastings, pour);
+      return tasting ? [{ pour, rating: tasting.rating }] : [];
+    })
+    .sort((a, b) => b.rating - a.rating);
+  return rated.map((entry) => ({
+    ...entry,
+    place: 1 + rated.findIndex(({ rating }) => rating === entry.rating),
+  }));
+}

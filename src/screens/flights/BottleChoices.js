@@ -1,0 +1,97 @@
+import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { SearchField } from '../../components/forms/Field';
+import { PlusIcon } from '../../components/icons';
+import { Row, Stack } from '../../components/layout';
+import { List } from '../../components/List';
+import { Text } from '../../components/Text';
+import { filterBottles } from '../../redux/bottles/search';
+import { GuestDialog } from './GuestDialog';
+
+/** @import { ReactElement, ReactNode } from 'react' */
+/** @import { Bottle, OwnedBottle } from '../../redux/bottles/kind' */
+
+/** @param {Bottle} bottle */
+const sectionOf = (bottle) => (bottle.owned || 'unsaved' in bottle ? null : 'Tried, not owned');
+
+/**
+ * Bottles for a flight, with a search and a way to add a guest's. It reaches the bottom of the
+ * screen.
+ * @param {object} props
+ * @param {Bottle[]} props.bottles
+ * @param {(bottle: Bottle, onPress: (bottle: Bottle) => void) => ReactElement} props.render
+ * @param {(bottle: OwnedBottle) => void} props.onPick Its ABV has been asked for, if it had none.
+ * @param {boolean} [props.full] No guest's bottle can be added.
+ * @param {ReactNode} [props.header]
+ * @param {ReactNode} [props.action]
+ */
+export function BottleChoices({ bottles, render, onPick, full, header, action }) {
+  const { bottom } = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const [guest, setGuest] = useState(/** @type {Bottle | string | null} */ (null));
+  const found = useMemo(
+    () => (query ? filterBottles(bottles, { query }) : bottles),
+    [bottles, query],
+  );
+  const press = useCallback(
+    (/** @type {Bottle} */ bottle) =>
+      bottle.abv === null ? setGuest(bottle) : onPick({ ...bottle, abv: bottle.abv }),
+    [onPick],
+  );
+  const renderRow = useCallback(
+    (/** @type {Bottle} */ bottle) => render(bottle, press),
+    [render, press],
+  );
+  const nothing = bottles.length
+    ? 'No bottle matches. Try fewer words, or add it as a guest’s bottle.'
+    : 'There is no other bottle to pour.';
+
+  return (
+    <Stack grow style={{ marginBottom: bottom }}>
+      <List
+        items={found}
+        render={renderRow}
+        sectionOf={sectionOf}
+        resetKey={query}
+        pinned={<SearchField label="Search bottles" value={query} onChangeText={setQuery} />}
+        header={
+          <>
+            {header}
+            <Row>
+              <Button
+                label="Add a guest’s bottle"
+                kind="quiet"
+                icon={PlusIcon}
+                disabled={full}
+                onPress={() => {
+                  Keyboard.dismiss();
+                  setGuest(found.length ? '' : query.trim());
+                }}
+              />
+            </Row>
+          </>
+        }
+        footer={
+          !found.length && (
+            <Text tone="muted" center>
+              {nothing}
+            </Text>
+          )
+        }
+        action={action}
+      />
+      {guest !== null && (
+        <GuestDialog
+          guest={guest}
+          onAdd={(bottle) => {
+            setQuery('');
+            onPick(bottle);
+          }}
+          onClose={() => setGuest(null)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Chip } from '../../components/forms/Chip';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { Card, Row, Stack } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { space, useColors, useIsWide } from '../../components/theme';
+import { capitalize } from '../../redux/common/text';
+import { joinFacts } from '../shared/joinFacts';
+import { ColumnNote } from './ColumnNote';
+import { abvOf } from './pourFacts';
+
+/** @import { ReactNode } from 'react' */
+/** @import { Pour } from '../../redux/planner/pour' */
+/** @import { Tasting } from '../../redux/tastings/kind' */
+
+/** @typedef {{pour: Pour, tasting: Tasting | undefined}} Column */
+
+const SENSES = /** @type {const} */ (['color', 'nose', 'palate', 'finish']);
+
+/**
+ * The pours' notes in columns whose rows line up: all on a tablet, and any two on a phone.
+ * @param {{columns: Column[], flightId: string}} props
+ */
+export function CompareColumns({ columns, flightId }) {
+  const wide = useIsWide();
+  const { line } = useColors();
+  // The last two that were asked for. The first pours stand in until then.
+  const [asked, setAsked] = useState(/** @type {number[]} */ ([]));
+  const pair = [...new Set([...asked.filter((at) => at < columns.length), 1, 0])].slice(0, 2);
+  const inView = columns
+    .map((column, at) => ({ ...column, at }))
+    .filter(({ at }) => wide || pair.includes(at));
+  const commented = columns.some(({ tasting }) => tasting?.comment);
+  const rows = commented ? /** @type {const} */ ([...SENSES, 'comment']) : SENSES;
+
+  /** @param {(column: Column & {at: number}) => ReactNode} cellOf */
+  const cells = (cellOf) => (
+    <Row top gap="md">
+      {inView.map((column) => (
+        <Stack key={column.pour.id} grow gap="xs">
+          {cellOf(column)}
+        </Stack>
+      ))}
+    </Row>
+  );
+
+  return (
+    <Stack>
+      {inView.length < columns.length && (
+        <FieldFrame label="Two pours at a time">
+          <Row wrap>
+            {columns.map(({ pour }, at) => (
+              <Chip
+                key={pour.id}
+                role="checkbox"
+                perRow={columns.length}
+                label={String(at + 1)}
+                name={`Pour ${at + 1}: ${pour.name}`}
+                selected={pair.includes(at)}
+                onPress={() => setAsked([at, ...pair])}
+              />
+            ))}
+          </Row>
+        </FieldFrame>
+      )}
+      <Card>
+        {cells(({ pour, at }) => (
+          <>
+            <Row>
+              <Badge small name="Pour" value={at + 1} />
+            </Row>
+            <Text variant="strong" testID="column-name">
+              {pour.name}
+            </Text>
+            <Text variant="small" tone="muted">
+              {joinFacts(abvOf(pour), pour.region, pour.deleted && 'deleted bottle')}
+            </Text>
+          </>
+        ))}
+        {cells((column) => (
+          <ColumnNote {...column} flightId={flightId} />
+        ))}
+        {rows.map((sense) => (
+          <View key={sense} style={[styles.row, { borderColor: line }]}>
+            <Text variant="label" tone="accent" role="heading" aria-level={2}>
+              {sense === 'comment' ? 'Overall' : capitalize(sense)}
+            </Text>
+            {cells(({ pour, tasting }) => (
+              <View
+                accessible
+                role="group"
+                aria-label={`${pour.name}, ${sense}: ${tasting?.[sense] || 'not noted'}`}
+              >
+                <Text variant="small" tone={tasting?.[sense] ? 'ink' : 'muted'}>
+                  {tasting?.[sense] || '–'}
+                </Text>
+              </View>
+            ))}
+          </View>
+        ))}
+      </Card>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1 },
+});

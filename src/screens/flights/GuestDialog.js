@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { CheckRow } from '../../components/forms/CheckRow';
+import { Field } from '../../components/forms/Field';
+import { Dialog } from '../../components/overlays/Dialog';
+import { Text } from '../../components/Text';
+import { ABV } from '../../redux/bottles/fields';
+import { PEAT_NAMES } from '../../redux/bottles/kind';
+import { plural } from '../../redux/common/text';
+import { suggestionFor } from '../../redux/distilleries/suggestion';
+import { newGuest } from '../../redux/flights/guests';
+import { lineProblem } from '../../redux/input/fields';
+import { readNumber } from '../../redux/input/numbers';
+import { joinFacts } from '../shared/joinFacts';
+
+/** @import { Bottle, OwnedBottle } from '../../redux/bottles/kind' */
+
+const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatLevel: null };
+
+/**
+ * Asks for what a flight needs of a guest's bottle: its ABV and, if it is new, its name.
+ * @param {object} props
+ * @param {Bottle | string} props.guest A dram that was tried, or the start of a new name.
+ * @param {(bottle: OwnedBottle) => void} props.onAdd
+ * @param {() => void} props.onClose
+ */
+export function GuestDialog({ guest, onAdd, onClose }) {
+  const tried = typeof guest === 'string' ? undefined : guest;
+  const [name, setName] = useState(typeof guest === 'string' ? guest : guest.name);
+  const [typedAbv, setTypedAbv] = useState(/** @type {string | null} */ (null));
+  const [withDetails, setWithDetails] = useState(false);
+  const [refused, setRefused] = useState(false);
+
+  const { abv: abvInName = '', ageYears, ...told } = suggestionFor({ ...NOTHING_KNOWN, name });
+  const abvText = typedAbv ?? abvInName;
+  const abv = readNumber(abvText, ABV);
+  const nameError = lineProblem(name, 'Name', 'Enter the name on the label.');
+  const known = { ...told, ageYears: ageYears ? Number(ageYears) : null };
+  const details = joinFacts(
+    known.distillery,
+    known.region,
+    known.ageYears !== null && plural(known.ageYears, 'year'),
+    typeof known.peatLevel === 'number' && PEAT_NAMES[known.peatLevel],
+  );
+
+  function allowed() {
+    setRefused(true);
+    return !nameError && !abv.error;
+  }
+  function add() {
+    const label = { name: name.trim(), abv: Number(abv.value) };
+    onAdd(tried ? { ...tried, abv: label.abv } : newGuest({ ...(withDetails && known), ...label }));
+  }
+
+  return (
+    <Dialog
+      title={tried?.name ?? 'A guest’s bottle'}
+      actions={[{ label: 'Add to the flight', allowed, onPress: add }]}
+      onClose={onClose}
+    >
+      <Text tone="muted">It stays out of your cellar, and has no level to keep.</Text>
+      {!tried && (
+        <Field
+          label="Name"
+          autoCapitalize="words"
+          value={name}
+          onChangeText={setName}
+          error={refused ? nameError : undefined}
+        />
+      )}
+      <Field
+        label="ABV (%)"
+        inputMode="decimal"
+        value={abvText}
+        onChangeText={setTypedAbv}
+        error={refused ? abv.error : undefined}
+      />
+      {details && !tried ? (
+        <CheckRow
+          label={`Use these details: ${details}`}
+          checked={withDetails}
+          onToggle={() => setWithDetails(!withDetails)}
+        />
+      ) : null}
+    </Dialog>
+  );
+}

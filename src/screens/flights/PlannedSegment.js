@@ -1,0 +1,81 @@
+import { useCallback, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Heading, Row } from '../../components/layout';
+import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { selectHasBottles } from '../../redux/bottles/selectors';
+import { newId } from '../../redux/common/records';
+import { selectPlanned } from '../../redux/flights/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { NewLineupSheet } from './NewLineupSheet';
+import { SamplePlan } from './SamplePlan';
+import { SavedPlanRow } from './SavedPlanRow';
+import { ThemeCards } from './ThemeCards';
+
+/** @import { Flight } from '../../redux/flights/kind' */
+
+/** Saved plans come first, but only so many that the themes stay within reach. */
+const PLANS_AT_FIRST = 2;
+
+/** @param {{header: import('react').ReactNode}} props */
+export function PlannedSegment({ header }) {
+  const navigation = useAppNavigation();
+  const hasBottles = useAppSelector(selectHasBottles);
+  const { all, lastDone } = useAppSelector(selectPlanned);
+  const [showAll, setShowAll] = useState(false);
+  const [picking, setPicking] = useState(false);
+  const open = useCallback(
+    (/** @type {{id: string}} */ { id }) => navigation.navigate('Plan', { id }),
+    [navigation],
+  );
+  const render = useCallback(
+    (/** @type {Flight} */ flight) => <SavedPlanRow flight={flight} onPress={open} />,
+    [open],
+  );
+  const first = all.slice(0, PLANS_AT_FIRST);
+  if (lastDone && !first.includes(lastDone)) first.push(lastDone);
+
+  return (
+    <Screen scroll={false}>
+      <List
+        items={showAll ? all : first}
+        render={render}
+        header={
+          <>
+            {header}
+            {all.length > 0 && (
+              <Row wrap spread>
+                <Heading>Saved plans</Heading>
+                {all.length > first.length && (
+                  <Button
+                    label={showAll ? 'Show fewer' : `Show all ${all.length}`}
+                    kind="quiet"
+                    onPress={() => setShowAll(!showAll)}
+                  />
+                )}
+              </Row>
+            )}
+          </>
+        }
+        footer={
+          hasBottles ? (
+            <>
+              <Heading>Plan a flight</Heading>
+              <ThemeCards
+                onPick={(theme) =>
+                  theme ? navigation.navigate('Plan', { id: newId(), theme }) : setPicking(true)
+                }
+              />
+            </>
+          ) : (
+            <SamplePlan onAddBottle={() => navigation.navigate('BottleForm')} />
+          )
+        }
+      />
+      {picking && (
+        <NewLineupSheet kind="planned" onSaved={open} onClose={() => setPicking(false)} />
+      )}
+    </Screen>
+  );
+}
