@@ -1,12 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useColors, useIsDark } from '../components/theme';
+import { keepSafetyCopy } from '../redux/backup/safetyCopy';
 import { useAppSelector } from '../redux/hooks';
 import { selectSettings } from '../redux/settings/slice';
 import { selectStorage } from '../redux/storage/status';
+import { SafetyCopyOffer } from '../screens/backup/SafetyCopyOffer';
 import { AgeGateScreen } from '../screens/launch/AgeGateScreen';
 import { LoadingScreen } from '../screens/launch/LoadingScreen';
 import { StorageNotices } from '../screens/launch/StorageNotices';
@@ -34,6 +37,7 @@ export function Root({ journal }) {
   const loaded = useAppSelector((state) => selectStorage(state).phase === 'ready');
   const adult = useAppSelector((state) => selectSettings(state).ageConfirmed);
   const history = useBrowserHistory();
+  useEffect(() => keepSafetyCopy(journal.store), [journal.store]);
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } };
 
   return (
@@ -56,7 +60,9 @@ export function Root({ journal }) {
             <MainStack />
           </NavigationContainer>
         ) : (
-          <AgeGateScreen />
+          <SafetyCopyOffer>
+            <AgeGateScreen />
+          </SafetyCopyOffer>
         )}
       </ErrorBoundary>
     </View>

@@ -1,3 +1,8 @@
-/** @typedef {{}} Params */
+import { RestoreScreen } from './RestoreScreen';
 
-export const routes = { pages: {}, forms: {} };
+/**
+ * @typedef {object} Params
+ * @property {{pickId: string}} Restore
+ */
+
+export const routes = { pages: { Restore: () => RestoreScreen }, forms: {} };

@@ -8,6 +8,9 @@ import {
 import { Card, Columns, Stack } from '../../components/layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen, TabTitle } from '../../components/Screen';
+import { BackupRow } from '../backup/BackupRow';
+import { RestoreRow } from '../backup/RestoreRow';
+import { ImportRow } from '../import/ImportRow';
 import { ExportCard } from './ExportCard';
 import { SettingsCard } from './SettingsCard';
 
@@ -54,7 +57,12 @@ export function MoreScreen({ navigation }) {
           </Card>
         </Stack>
         <Stack gap="lg">
-          <ExportCard />
+          <Card title="Your journal" gap="xs">
+            <BackupRow />
+            <RestoreRow />
+            <ImportRow />
+            <ExportCard />
+          </Card>
           <SettingsCard />
         </Stack>
       </Columns>

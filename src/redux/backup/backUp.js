@@ -1,0 +1,91 @@
+/* eslint-disable import/extensions -- Metro finds a web twin only without one. */
+import { now, today } from '../common/dates.js';
+import { journalToCsv } from '../export/csv.js';
+import { shareFiles } from '../files/shareFiles';
+import { holdPhotos } from '../photos/holds.js';
+import { isPhotoName } from '../photos/photo.js';
+import { listPhotos, photoFile } from '../photos/photoStore';
+import { settingsChanged } from '../settings/slice.js';
+import { saved } from '../store.js';
+import { JOURNAL, thumbOf } from './entries.js';
+import { aFewAtOnce, PHOTO_WEIGHT, stepsOf, stopIfCancelled } from './jobs.js';
+import { journalText } from './journalFile.js';
+import { countRecords, photosIn } from './records.js';
+import { writeZip } from './zipFile';
+
+/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { Journal } from '../journal.js' */
+/** @import { Thunk } from '../store.js' */
+
+/**
+ * The photos of the records, and of those that are damaged but may yet be mended.
+ * @param {Journal} journal
+ * @param {Record<string, string>} damaged
+ */
+async function photoNames(journal, damaged) {
+  const names = photosIn(journal);
+  const unreadable = Object.values(damaged).join();
+  for (const name of unreadable ? await listPhotos() : []) {
+    if (unreadable.includes(name)) names.add(name);
+  }
+  return [...names].filter(isPhotoName);
+}
+
+/**
+ * @param {string[]} names
+ * @param {JobOptions} job
+ */
+async function findPhotos(names, job) {
+  /** @type {Parameters<typeof writeZip>[1]} */
+  const files = [];
+  let missing = 0;
+  /** @param {string} name */
+  async function find(name) {
+    const [full, thumb] = await Promise.all([photoFile(name, 'full'), photoFile(name, 'thumb')]);
+    if (!full) missing += 1;
+    else files.push({ name, file: full });
+    if (full && thumb) files.push({ name: thumbOf(name), file: thumb });
+  }
+  await aFewAtOnce(names, find, job);
+  return { files, missing };
+}
+
+/**
+ * Hands a zip of the whole journal to the share sheet, and only then counts it as a backup.
+ * @param {JobOptions} job
+ * @returns {Thunk<Promise<{handedOver: boolean, missingPhotos: number}>>}
+ */
+export const backUp = (job) => async (dispatch, getState) => {
+  const { journal, storage } = getState();
+  const records = countRecords(journal);
+  // The file has these too, so a fresh install knows that all it restored is backed up.
+  const stamp = { lastBackupAt: now(), backedUpRecords: records };
+  const names = await photoNames(journal, storage.damaged);
+  const release = holdPhotos(names);
+  try {
+    const [json, csv, finding, zipping] = stepsOf(job, [
+      records / 2,
+      records,
+      names.length,
+      3 * records + PHOTO_WEIGHT * names.length + 1,
+    ]);
+    const stamped = { ...journal, settings: { ...journal.settings, ...stamp } };
+    const texts = [
+      { name: JOURNAL, text: await journalText(stamped, storage.damaged, json) },
+      ...(await journalToCsv(journal, csv)),
+    ];
+    const photos = await findPhotos(names, finding);
+    const zip = await writeZip(texts, photos.files, zipping);
+    try {
+      stopIfCancelled(job);
+      const name = `whisky-journal-${today()}.zip`;
+      const handedOver = await shareFiles([{ name, type: 'application/zip', ...zip.file }]);
+      if (handedOver) await dispatch(saved(settingsChanged(stamp)));
+      return { handedOver, missingPhotos: photos.missing };
+    } finally {
+      zip.dispose();
+    }
+  } finally {
+    release();
+  }
+};

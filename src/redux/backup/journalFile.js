@@ -1,0 +1,146 @@
+import { now } from '../common/dates.js';
+import { breathe, inSlices } from '../common/inSlices.js';
+import { emptyJournal, KINDS } from '../journal.js';
+import { isPhotoName } from '../photos/photo.js';
+import { FORMAT, parse } from '../storage/format.js';
+import { keysLeftOut } from '../storage/status.js';
+import { SETTINGS, upgrade } from '../storage/upgrade.js';
+import { stepsOf } from './jobs.js';
+import { BackupProblem } from './problems.js';
+
+// journal.json is plain JSON with one record a line, so that it is written and read in slices.
+
+/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { Journal, Kind, Lists } from '../journal.js' */
+/** @import { Settings } from '../settings/slice.js' */
+
+/**
+ * What a journal.json holds, in today's format.
+ * @typedef {object} Contents
+ * @property {Lists} lists
+ * @property {Settings | undefined} settings
+ * @property {Date | null} madeAt
+ * @property {number} damaged How many records can't be read.
+ */
+
+const APP = 'whisky-tasting-journal';
+
+const LIST_START = /^"(\w+)":\[$/;
+
+/** In code units, of up to three bytes each. Android could not store a longer one. */
+const LONGEST_RECORD = 600000;
+
+/**
+ * @param {Journal} journal
+ * @param {Record<string, string>} damaged
+ * @param {JobOptions} [job]
+ */
+export async function journalText(journal, damaged, job = {}) {
+  const head = { app: APP, format: FORMAT, createdAt: now(), settings: journal.settings };
+  const lines = [`${JSON.stringify(head).slice(0, -1)},`];
+  const steps = stepsOf(
+    job,
+    KINDS.map(({ list }) => journal[list].length),
+  );
+  for (const [at, { list }] of KINDS.entries()) {
+    /** @type {object[]} */
+    const records = journal[list];
+    lines.push(`"${list}":[`);
+    await inSlices(
+      records,
+      (record, index) =>
+        lines.push(JSON.stringify(record) + (index + 1 < records.length ? ',' : '')),
+      steps[at],
+    );
+    lines.push('],');
+  }
+  lines.push(`"damaged":${JSON.stringify(damaged)}}\n`);
+  await breathe();
+  return lines.join('\n');
+}
+
+/**
+ * Lifts the lines that are records out of the text, and parses the rest. In a file that was laid
+ * out anew, as an editor may do, the rest is everything.
+ * @param {string} text
+ * @param {JobOptions} job
+ */
+async function takeApart(text, { signal }) {
+  /** @type {Map<string, string[]>} */
+  const lifted = new Map();
+  /** @type {string[]} */
+  const rest = [];
+  /** @type {string[] | null} */
+  let list = null;
+  /** @param {string} line */
+  function take(line) {
+    if (list && line.startsWith('{"')) {
+      list.push(line.endsWith(',') ? line.slice(0, -1) : line);
+      return;
+    }
+    rest.push(line);
+    const name = LIST_START.exec(line)?.[1];
+    list = null;
+    if (name) lifted.set(name, (list = []));
+  }
+  await inSlices(text.split('\n'), take, { signal });
+  return { lifted, file: parse(rest.join('\n').trim()) };
+}
+
+/**
+ * @param {string} text
+ * @param {Kind} kind
+ * @param {number} format
+ * @returns {any} Undefined if it is damaged.
+ */
+function readRecord(text, kind, format) {
+  const record = text.length > LONGEST_RECORD ? undefined : upgrade(parse(text), kind, format);
+  const photo = record && kind.photoOf?.(record);
+  if (!photo || isPhotoName(photo)) return record;
+  // No file can have that name, so the record is kept without it.
+  const cleared = JSON.parse(text, (key, value) => (key === 'photoName' ? null : value));
+  return upgrade(cleared, kind, format);
+}
+
+/**
+ * @param {string} text
+ * @param {JobOptions} [job]
+ * @returns {Promise<Contents>}
+ */
+export async function readJournalText(text, job = {}) {
+  const { lifted, file } = await takeApart(text, job);
+  if (file === undefined) throw new BackupProblem(text.includes(APP) ? 'unreadable' : 'otherZip');
+  const { format } = file ?? {};
+  if (file?.app !== APP) throw new BackupProblem('otherZip');
+  if (!Number.isInteger(format) || format < 1) throw new BackupProblem('unreadable');
+  if (format > FORMAT) throw new BackupProblem('newer');
+
+  const texts = KINDS.map(({ list }) => {
+    const parsed = file[list] ?? [];
+    if (!Array.isArray(parsed)) throw new BackupProblem('unreadable');
+    return (lifted.get(list) ?? []).concat(parsed.map((record) => JSON.stringify(record)));
+  });
+  const steps = stepsOf(
+    job,
+    texts.map(({ length }) => length),
+  );
+  const { settings: _defaults, ...lists } = emptyJournal();
+  let damaged = keysLeftOut(typeof file.damaged === 'object' ? { ...file.damaged } : {}).length;
+  for (const [at, kind] of KINDS.entries()) {
+    /** @param {string} line */
+    function take(line) {
+      const record = readRecord(line, kind, format);
+      if (record) lists[kind.list].push(record);
+      else damaged += 1;
+    }
+    await inSlices(texts[at], take, steps[at]);
+  }
+
+  const madeAt = Date.parse(file.createdAt);
+  return {
+    lists,
+    settings: upgrade(file.settings, SETTINGS, format),
+    madeAt: Number.isNaN(madeAt) ? null : new Date(madeAt),
+    damaged,
+  };
+}

@@ -1,0 +1,114 @@
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/charts/ProgressBar';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { ArchiveRestoreIcon, UndoIcon } from '../../components/icons';
+import { Card, Columns, Stack } from '../../components/layout';
+import { useToast } from '../../components/overlays/Toast';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { formatDay, toDay } from '../../redux/common/dates';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectStorage } from '../../redux/storage/status';
+import { MergeCounts } from './MergeCounts';
+import { usePickBackup } from './usePickBackup';
+import { useRestore } from './useRestore';
+
+/** @import { Plan } from '../../redux/backup/restore' */
+
+const WORK = { checking: 'Checking the backup', restoring: 'Restoring', saving: 'Saving' };
+
+/** @param {Plan} plan */
+const changesNothing = ({ patch, newPhotos }) =>
+  Object.keys(patch.put).length === 0 && !patch.settings && newPhotos.length === 0;
+
+/** @param {import('../../navigation/routes').ScreenProps<'Restore'>} props */
+export function RestoreScreen({ route: { params }, navigation }) {
+  // Another file starts from the beginning.
+  return <Restore key={params.pickId} pickId={params.pickId} leave={navigation.goBack} />;
+}
+
+/** @param {{pickId: string, leave: () => void}} props */
+function Restore({ pickId, leave }) {
+  const dispatch = useAppDispatch();
+  const show = useToast();
+  const picker = usePickBackup();
+  const { stage, percent, confirm } = useRestore(pickId);
+  const unsaved = useAppSelector((state) => selectStorage(state).saveError !== null);
+  const frame = { title: 'Restore', onBack: leave };
+
+  if (stage.name === 'failed') {
+    const choose = <Button label="Choose a file" grow busy={picker.busy} onPress={picker.pick} />;
+    return (
+      <Screen {...frame} footer={choose}>
+        <EmptyState title="Nothing was restored" text="Your journal is unchanged.">
+          <ErrorBanner text={stage.problem} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  if (stage.name !== 'preview' && stage.name !== 'done') {
+    const saving = stage.name === 'saving';
+    const cancel = (
+      <Button label="Cancel" kind="secondary" grow disabled={saving} onPress={leave} />
+    );
+    return (
+      <Screen {...frame} footer={cancel}>
+        <Card>
+          <ProgressBar label={WORK[stage.name]} done={percent} total={100} />
+          <Text tone="muted">
+            {stage.name === 'checking'
+              ? 'Nothing changes until you have seen what is in it.'
+              : 'Keep the app open until it is done.'}
+          </Text>
+        </Card>
+      </Screen>
+    );
+  }
+
+  const { backup, plan } = stage;
+  const source = backup.madeAt ? `backup of ${formatDay(toDay(backup.madeAt))}` : 'backup';
+  const done = <Button label="Done" grow onPress={leave} />;
+  let title = `Restore the ${source}?`;
+  let text = 'Nothing here is removed. Where both have a record, the one edited later stays.';
+  let footer = <Button label="Restore now" icon={ArchiveRestoreIcon} grow onPress={confirm} />;
+
+  if (stage.name === 'done') {
+    const undo = async () => {
+      const undoing = dispatch(stage.undo);
+      leave();
+      if (await undoing) show({ text: 'Restore undone' });
+    };
+    title = unsaved ? 'Not saved yet' : 'Restored';
+    text = unsaved
+      ? `The records of the ${source} are in your journal, but will be gone if the app closes now.`
+      : `The ${source} is in your journal. You can undo that until you leave this page.`;
+    footer = (
+      <>
+        <Button label="Undo" kind="secondary" icon={UndoIcon} grow onPress={undo} />
+        {done}
+      </>
+    );
+  } else if (changesNothing(plan)) {
+    title = 'Nothing to restore';
+    text = `Your journal already has all that can be read in the ${source}, or newer.`;
+    footer = done;
+  } else if (plan.patch.settings) {
+    text = 'Your journal is empty, so it takes the backup’s settings too.';
+  }
+
+  return (
+    <Screen {...frame} footer={footer} page={stage.name}>
+      <Columns>
+        <Stack gap="sm" aria-live="polite">
+          <Text variant="title" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text tone="muted">{text}</Text>
+        </Stack>
+        <MergeCounts plan={plan} damaged={backup.damaged} />
+      </Columns>
+    </Screen>
+  );
+}

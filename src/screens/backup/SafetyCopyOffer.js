@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/charts/ProgressBar';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Dialog } from '../../components/overlays/Dialog';
+import { useToast } from '../../components/overlays/Toast';
+import { Screen } from '../../components/Screen';
+import { stepsOf } from '../../redux/backup/jobs';
+import { explain } from '../../redux/backup/problems';
+import { countRecords } from '../../redux/backup/records';
+import { findSafetyCopy } from '../../redux/backup/safetyCopy';
+import { formatDay } from '../../redux/common/dates';
+import { plural } from '../../redux/common/text';
+import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import { selectIsSaved } from '../../redux/storage/status';
+import { useJob } from './useJob';
+
+/**
+ * Stands before the age gate. A copy is only made after that gate, so finding one here means that
+ * the database was lost.
+ * @param {{children: import('react').ReactNode}} props
+ */
+export function SafetyCopyOffer({ children }) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const show = useToast();
+  const { percent, begin } = useJob();
+  const [copy, setCopy] = useState(findSafetyCopy);
+  const [working, setWorking] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const [problem, setProblem] = useState('');
+  if (!copy) return children;
+  const { day, read, discard } = copy;
+
+  async function restoreCopy() {
+    const [reading, restoring] = stepsOf(begin(), [1, 1]);
+    setWorking(true);
+    setProblem('');
+    try {
+      const { planRestore, restore } = await import('./engine');
+      // The photos are files of their own, which the loss of the database leaves in place.
+      const source = { ...(await read(reading)), photo: () => undefined };
+      const plan = await dispatch(planRestore(source, restoring));
+      (await dispatch(restore(source, plan, restoring))).release();
+      const lost = source.damaged ? `; ${source.damaged} could not be read` : '';
+      const text = `${plural(countRecords(source.lists), 'record')} restored${lost}`;
+      if (selectIsSaved(store.getState())) show({ text });
+      setCopy(null);
+    } catch (error) {
+      setProblem(`The safety copy could not be restored. ${explain(error)}`);
+    }
+    setWorking(false);
+  }
+
+  function decline() {
+    discard();
+    setCopy(null);
+  }
+
+  return (
+    <Screen modal>
+      <EmptyState
+        title="Your journal can be brought back"
+        text={`This device has lost the journal’s database, but the app kept a safety copy on ${formatDay(day)}. Later changes are not in it.`}
+      >
+        {problem ? <ErrorBanner text={problem} /> : null}
+        {working ? (
+          <ProgressBar label="Restoring" done={percent} total={100} />
+        ) : (
+          <>
+            <Button label="Restore now" onPress={restoreCopy} />
+            <Button label="Start without it" kind="quiet" onPress={() => setAsking(true)} />
+          </>
+        )}
+      </EmptyState>
+      {asking && (
+        <Dialog
+          title="Delete the safety copy?"
+          message="Its bottles, notes and photos will be gone for good, unless you have a backup of your own."
+          actions={[{ label: 'Delete the copy', kind: 'danger', onPress: decline }]}
+          cancelLabel="Keep it"
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

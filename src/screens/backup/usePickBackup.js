@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useToast } from '../../components/overlays/Toast';
+import { explain } from '../../redux/backup/problems';
+import { newId } from '../../redux/common/records';
+import { ZIP_TYPES } from '../../redux/files/fileTypes';
+import { pickFile } from '../../redux/files/pickFile';
+import { useAppNavigation } from '../shared/useAppNavigation';
+
+/** @import { PickedFile } from '../../redux/files/pickFile' */
+
+/** @type {Map<string, PickedFile>} A route's parameters must be plain data, so files wait here. */
+const waiting = new Map();
+
+/**
+ * The caller disposes of it.
+ * @param {string} pickId
+ */
+export function takePicked(pickId) {
+  const picked = waiting.get(pickId);
+  waiting.delete(pickId);
+  return picked;
+}
+
+/** Asks for a file, and opens it in the Restore screen. A phone first copies it, which takes time. */
+export function usePickBackup() {
+  const navigation = useAppNavigation();
+  const show = useToast();
+  const [busy, setBusy] = useState(false);
+
+  async function pick() {
+    if (busy) return;
+    setBusy(true);
+    try {
+      const picked = await pickFile({ types: ZIP_TYPES });
+      if (!picked) return;
+      const pickId = newId();
+      waiting.set(pickId, picked);
+      navigation.navigate('Restore', { pickId });
+    } catch (error) {
+      show({ text: `The file could not be opened. ${explain(error)}` });
+    } finally {
+      setBusy(false);
+    }
+  }
+  return { pick, busy };
+}

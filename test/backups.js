@@ -1,0 +1,44 @@
+// Journals and backup files for Jest, the browser tests and the benchmark.
+import { thumbOf } from '../src/redux/backup/entries.js';
+import { journalText } from '../src/redux/backup/journalFile.js';
+import { linkTo } from '../src/redux/bottles/link.js';
+import { KINDS } from '../src/redux/journal.js';
+import { aBottle, aFlight, aRecord, aTasting, journalOf } from './records.js';
+import { zipOf } from './zip.js';
+
+const withPhoto = (record, photoName) =>
+  JSON.parse(JSON.stringify(record), (key, value) => (key === 'photoName' ? photoName : value));
+
+/** Records of every kind, tied together. Each kind that can have a photo has one. */
+export function everyKind() {
+  const ardbeg = aBottle({ name: 'Ardbeg Uigeadail', notes: 'Line one\n"two", \\ 余市 🥃\u2028' });
+  const oban = aBottle({ name: 'Oban 14', levelPct: 33.25 });
+  const flight = aFlight([ardbeg, oban]);
+  const lists = {
+    bottles: [ardbeg, oban],
+    flights: [flight],
+    tastings: [aTasting(ardbeg, { nose: '=tar, smoke', flightId: flight.id }), aTasting(oban)],
+    pairings: [aRecord('pairings', { ...linkTo(oban), subject: 'Stilton', rating: 4 })],
+    unfinishedNotes: [aRecord('unfinishedNotes', linkTo(oban))],
+    terms: [aRecord('terms', { term: 'Wet dog' })],
+    wishes: [aRecord('wishes', { name: 'Brora 30' })],
+  };
+  for (const { list, photoOf } of KINDS) {
+    lists[list] ??= [aRecord(list)];
+    if (photoOf) lists[list][0] = withPhoto(lists[list][0], `${list}.jpg`);
+  }
+  return { ...lists, settings: { volumeUnit: 'oz', lowLevelPct: 35 } };
+}
+
+/** A backup's files. `photos` has each one's `{full, thumb}` bytes by its name. */
+export async function backupFiles(records, { photos = {}, damaged = {} } = {}) {
+  return [
+    { name: 'journal.json', content: await journalText(journalOf(records), damaged) },
+    ...Object.entries(photos).flatMap(([name, { full, thumb }]) => [
+      { name, content: full },
+      ...(thumb ? [{ name: thumbOf(name), content: thumb }] : []),
+    ]),
+  ];
+}
+
+export const backupOf = async (records, extras) => zipOf(await backupFiles(records, extras));
