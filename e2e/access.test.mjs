@@ -18,12 +18,12 @@ const LOOKS = [
   { viewport: { width: 390, height: 844 }, colorScheme: 'light', largeText: true },
 ];
 
-/** What a phone's largest text setting does. Tab titles stop at 130%, as they do there. */
+/** What a phone's largest text setting does. Tab titles stop where the bar is full, as they do there. */
 function doubleText() {
   for (const element of document.querySelectorAll('[dir="auto"], input, textarea')) {
     if (element.dataset.doubled) continue;
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = element.closest('[data-testid="tab-bar"]') ? 1.3 : 2;
+    const scale = element.closest('[data-testid="tab-bar"]') ? innerWidth / 320 : 2;
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     element.dataset.doubled = 'yes';

@@ -149,10 +149,8 @@ inBrowser(
   async (app) => {
     const devtools = await devtoolsOf(app);
     await devtools('Storage.overrideQuotaForOrigin', { quotaSize: 1000 });
-    // The browser remembers how much room there was, until the database is opened anew.
-    await app.page.goto('about:blank');
-    await app.page.waitForTimeout(3000);
-    await app.page.goto(app.url);
+    // For half a minute, Chromium goes by the room that it last found.
+    await app.page.waitForTimeout(31000);
     await app.tap('Favorite: Jura', 'checkbox');
     await app.see('The storage is full');
     await app.tap('Oban 14');

@@ -29,7 +29,7 @@ export function MenuRow({ icon: Glyph, title, note, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
   disc: { padding: space.sm, borderRadius: radius.round },
   words: { flex: 1, minWidth: 0 },
 });

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../components/Text';
 import { radius, space, useColors, useIsWide } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 
 /** @import { BottomTabBarProps } from '@react-navigation/bottom-tabs' */
 
-/** Four titles share the width of a small phone up to this scale. */
+/** The longest title fills its fifth of a bar this wide, so a wider one leaves room to scale. */
+const NARROWEST_BAR = 320;
 const MAX_TITLE_SCALE = 1.3;
 
 /**
@@ -15,6 +16,10 @@ const MAX_TITLE_SCALE = 1.3;
 export function TabBar({ state, descriptors, navigation, insets }) {
   const colors = useColors();
   const wide = useIsWide();
+  const titleScale = Math.min(
+    MAX_TITLE_SCALE,
+    Math.max(1, useWindowDimensions().width / NARROWEST_BAR),
+  );
   return (
     <View
       role="tablist"
@@ -52,7 +57,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             <Text
               variant="label"
               tone={tone}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              maxFontSizeMultiplier={titleScale}
+              numberOfLines={1}
               style={styles.title}
             >
               {title}

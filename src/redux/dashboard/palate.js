@@ -91,6 +91,6 @@ export function ratingsByTrait(bottles, ratingsByBottle) {
     Region: bestFirst(byRegion(tasted)),
     Cask: bestFirst(byCaskFamily(tasted)),
     Peat: rated(byPeat(tasted)),
-    Strength: rated(byStrength(tasted)),
+    ABV: rated(byStrength(tasted)),
   };
 }

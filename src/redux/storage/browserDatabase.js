@@ -12,6 +12,8 @@ const STORE = 'entries';
 const RANGE_SIZE = 4000;
 /** After this many writes, the page gets a turn. */
 const WRITES_AT_ONCE = 250;
+/** While the browser clears a store, it closes new connections too. */
+const CLEARING_MS = 500;
 
 /**
  * The journal's database on IndexedDB, where any change is one transaction.
@@ -34,7 +36,7 @@ export function browserDatabase(onLost) {
 
   function lose() {
     disconnect();
-    onLost();
+    setTimeout(onLost, CLEARING_MS);
   }
 
   /**

@@ -3,7 +3,7 @@
 const NAME = 'journal';
 
 /** Without Web Locks, how long a window waits to hear that another holds the journal. */
-const ANSWER_MS = 150;
+const ANSWER_MS = 200;
 
 /**
  * @typedef {object} WindowEvents
@@ -13,86 +13,85 @@ const ANSWER_MS = 150;
  */
 
 /**
+ * A way to wait for the journal. It returns what to do when this window asks for it.
+ * @typedef {(channel: BroadcastChannel, onTurn: () => void, onWait: () => void) => () => void} Wait
+ */
+
+/**
  * Takes the journal for this window, now or once the window that has it lets go.
  * @param {WindowEvents} events
  * @returns {() => void} Asks that window to let go.
  */
 export function claimJournal({ onElsewhere, onHeld, reasonToStay }) {
   const channel = new BroadcastChannel(NAME);
-  const line = navigator.locks ? lockLine : askingLine(channel);
   let holding = false;
-  let leaveLine = () => {};
 
-  function joinLine() {
-    leaveLine = line(
-      () => {
-        holding = true;
-        onHeld();
-      },
-      () => onElsewhere(''),
-    );
-  }
-
-  channel.addEventListener('message', async ({ data }) => {
-    if (data.type === 'refused' && !holding) onElsewhere(data.reason);
-    if (data.type === 'who' && holding) channel.postMessage({ type: 'held' });
-    if (data.type !== 'let go') return;
-    if (holding) {
-      const reason = await reasonToStay();
-      // Starting again drops the lock along with everything that this window had in memory.
-      if (reason === null) location.reload();
-      else channel.postMessage({ type: 'refused', reason });
-    } else {
-      // The window that asked goes first.
-      leaveLine();
-      joinLine();
-    }
+  channel.addEventListener('message', async ({ data: { type, reason } }) => {
+    if (type === 'refused' && !holding) onElsewhere(reason);
+    if (!holding) return;
+    if (type === 'who' || type === 'let go') channel.postMessage({ type: 'held' });
+    if (type !== 'let go') return;
+    const staying = await reasonToStay();
+    if (staying !== null) return channel.postMessage({ type: 'refused', reason: staying });
+    // Starting again drops the lock, along with everything that this window had in memory.
+    channel.postMessage({ type: 'released' });
+    location.reload();
   });
-  joinLine();
 
-  return function takeOver() {
+  const onAsked = (navigator.locks ? waitForLock : waitForWord)(
+    channel,
+    () => {
+      if (!holding) onHeld();
+      holding = true;
+    },
+    () => !holding && onElsewhere(''),
+  );
+  return () => {
+    onAsked();
     channel.postMessage({ type: 'let go' });
-    if (navigator.locks) return;
-    leaveLine();
-    setTimeout(joinLine, ANSWER_MS);
   };
 }
 
-/**
- * A way to wait for the journal. It returns a function that gives up the wait.
- * @typedef {(onTurn: () => void, onWait: () => void) => () => void} Line
- */
-
-/** @type {Line} */
-function lockLine(onTurn, onWait) {
-  const waiting = new AbortController();
+/** @type {Wait} */
+function waitForLock(channel, onTurn, onWait) {
   const hold = () => new Promise(onTurn);
-  navigator.locks
-    .request(NAME, { ifAvailable: true }, (lock) => {
-      if (lock) return hold();
-      onWait();
-      return navigator.locks.request(NAME, { signal: waiting.signal }, hold);
-    })
-    .catch(() => {});
-  return () => waiting.abort();
+  let waiting = new AbortController();
+  const queueUp = () =>
+    navigator.locks.request(NAME, { signal: waiting.signal }, hold).catch(() => {});
+
+  navigator.locks.request(NAME, { ifAvailable: true }, (lock) => {
+    if (lock) return hold();
+    onWait();
+    queueUp();
+    // To the back of the queue, so that the window that asked goes first.
+    channel.addEventListener('message', ({ data }) => {
+      if (data.type !== 'let go') return;
+      waiting.abort();
+      waiting = new AbortController();
+      queueUp();
+    });
+  });
+  return () => {};
 }
 
 /**
- * A page on plain http has no Web Locks, so it asks the other windows.
- * @type {(channel: BroadcastChannel) => Line}
+ * A page on plain http has no Web Locks, so it goes by what the other windows say.
+ * @type {Wait}
  */
-const askingLine = (channel) => (onTurn, onWait) => {
-  const timer = setTimeout(onTurn, ANSWER_MS);
-  const hear = (/** @type {MessageEvent} */ { data }) => {
-    if (data.type !== 'held') return;
-    stop();
-    onWait();
-  };
-  const stop = () => {
-    clearTimeout(timer);
-    channel.removeEventListener('message', hear);
-  };
-  channel.addEventListener('message', hear);
+function waitForWord(channel, onTurn, onWait) {
+  let silence = setTimeout(onTurn, ANSWER_MS);
+  let asked = false;
+  channel.addEventListener('message', ({ data: { type } }) => {
+    if (type === 'held') {
+      clearTimeout(silence);
+      onWait();
+    }
+    if (type === 'released' && asked) onTurn();
+    if (type === 'refused' || type === 'let go') asked = false;
+  });
   channel.postMessage({ type: 'who' });
-  return stop;
-};
+  return () => {
+    asked = true;
+    silence = setTimeout(onTurn, ANSWER_MS);
+  };
+}

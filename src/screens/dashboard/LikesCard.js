@@ -37,7 +37,7 @@ export function LikesCard({ likes }) {
       {bars.length ? (
         <ShortBarList
           key={trait}
-          name={`Average rating by ${trait.toLowerCase()}`}
+          name={`Average rating by ${trait}`}
           bars={bars}
           max={TASTING_LIMITS.rating.max}
         />

@@ -21,12 +21,7 @@ export function Totals({ figures: { open, sealed }, tastings }) {
   return (
     <Row wrap>
       {totals.map(({ count, label, show }) => (
-        <Touchable
-          key={label}
-          aria-label={`${count} ${label}`}
-          onPress={show}
-          style={[styles.tile, { backgroundColor: surface }]}
-        >
+        <Touchable key={label} onPress={show} style={[styles.tile, { backgroundColor: surface }]}>
           <Text variant="display" tone="accent">
             {count}
           </Text>

@@ -18,7 +18,7 @@ export const PairingRow = memo(
   function PairingRow({ pairing, named }) {
     const navigation = useAppNavigation();
     const { accent } = useColors();
-    const { bottle, name } = useBottleOf(pairing);
+    const { name, deletedMark } = useBottleOf(pairing);
     const { id, type, subject, rating, note } = pairing;
     const Icon = ICONS[type];
     return (
@@ -27,9 +27,7 @@ export const PairingRow = memo(
         before={<Icon size={22} color={accent} />}
       >
         <Text variant="strong">{subject}</Text>
-        {named && (
-          <Text variant="small">{joinFacts(`with ${name}`, !bottle && 'deleted bottle')}</Text>
-        )}
+        {named && <Text variant="small">{joinFacts(`with ${name}`, deletedMark)}</Text>}
         <Stars label={`${type}, rated`} value={rating} />
         {note ? (
           <Text variant="small" tone="muted" numberOfLines={2}>
