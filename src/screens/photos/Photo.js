@@ -17,30 +17,24 @@ export function Photo({ name, label }) {
   const [open, setOpen] = useState(false);
   if (!name) return null;
   return (
-    <>
-      <Touchable
-        aria-label={`View photo: ${label}`}
-        onPress={() => setOpen(true)}
-        style={[styles.frame, { backgroundColor: surface }]}
-      >
-        <StoredImage
-          key={name}
-          name={name}
-          size="full"
-          fit="contain"
-          whenMissing={<MissingPhoto />}
+    <View style={[styles.frame, { backgroundColor: surface }]}>
+      <StoredImage key={name} name={name} size="full" fit="contain" whenMissing={<MissingPhoto />}>
+        <Touchable
+          aria-label={`View photo: ${label}`}
+          onPress={() => setOpen(true)}
+          style={StyleSheet.absoluteFill}
         >
           <View style={[styles.hint, { backgroundColor: accentSoft }]}>
             <ZoomInIcon size={20} color={accent} />
           </View>
-        </StoredImage>
-      </Touchable>
+        </Touchable>
+      </StoredImage>
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <PhotoViewer name={name} label={label} />
         </Sheet>
       )}
-    </>
+    </View>
   );
 }
 
