@@ -129,3 +129,48 @@ inBrowser(
     assert.equal(Math.round((await box()).x - x), 195);
   },
 );
+
+const LONG_LIST = Array.from({ length: 300 }, (_, index) =>
+  aBottle({ name: `Cask ${1000 + index}`, photoName: `${index}.jpg` }),
+);
+
+inBrowser(
+  'a long list keeps only the thumbnails near the screen',
+  { entries: entriesOf({ bottles: LONG_LIST }) },
+  async ({ page, see }) => {
+    await see('Cask 1000');
+    await page.getByTestId('photo-missing').first().waitFor();
+    await page.evaluate(async (count) => {
+      const canvas = new OffscreenCanvas(240, 320);
+      canvas.getContext('2d');
+      const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
+      const request = indexedDB.open('photos');
+      await new Promise((resolve) => (request.onsuccess = resolve));
+      const batch = request.result.transaction('thumb', 'readwrite');
+      for (let index = 0; index < count; index += 1)
+        batch.objectStore('thumb').put(blob, `${index}.jpg`);
+      await new Promise((resolve) => (batch.oncomplete = resolve));
+    }, LONG_LIST.length);
+    await page.addInitScript(() => {
+      const { createObjectURL, revokeObjectURL } = URL;
+      window.addresses = { made: 0, revoked: 0 };
+      URL.createObjectURL = (blob) => ((window.addresses.made += 1), createObjectURL(blob));
+      URL.revokeObjectURL = (address) => (
+        (window.addresses.revoked += 1),
+        revokeObjectURL(address)
+      );
+    });
+    await page.reload();
+    await see('Cask 1000');
+
+    await page.mouse.move(195, 500);
+    const last = page.getByText('Cask 1299');
+    for (let turns = 0; turns < 200 && !(await last.isVisible()); turns += 1) {
+      await page.mouse.wheel(0, 700);
+      await page.waitForTimeout(50);
+    }
+    await last.waitFor();
+    const { made, revoked } = await page.evaluate(() => window.addresses);
+    assert.ok(made > 100 && made - revoked < 40, `${made} made, ${revoked} revoked`);
+  },
+);

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteIfThere } from '../files/deleteIfThere.js';
+import { announceArrival } from './arrivals.js';
 import { encode } from './encode.js';
 import { assertPhotoName, isPhotoName } from './photo.js';
 
@@ -78,4 +79,5 @@ export async function adoptPhoto(name, { full, thumb }) {
     folderOf(size).create({ intermediates: true, idempotent: true });
     await new File(uris[size]).move(fileOf(name, size), { overwrite: true });
   }
+  announceArrival(name);
 }

@@ -1,4 +1,5 @@
 import { openDB } from 'idb';
+import { announceArrival } from './arrivals.js';
 import { encode } from './encode.web.js';
 import { assertPhotoName } from './photo.js';
 
@@ -76,4 +77,5 @@ export async function adoptPhoto(name, { full, thumb }) {
     transaction.objectStore('thumb').put(asJpeg(small), name),
     transaction.done,
   ]);
+  announceArrival(name);
 }

@@ -18,7 +18,7 @@ export function Photo({ name, label }) {
   if (!name) return null;
   return (
     <View style={[styles.frame, { backgroundColor: surface }]}>
-      <StoredImage key={name} name={name} size="full" fit="contain" whenMissing={<MissingPhoto />}>
+      <StoredImage name={name} size="full" fit="contain" whenMissing={<MissingPhoto />}>
         <Touchable
           aria-label={`View photo: ${label}`}
           onPress={() => setOpen(true)}

@@ -1,17 +1,31 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import { onArrival } from '../../redux/photos/arrivals';
 import { usePhotoUri } from './usePhotoUri';
 
 /**
- * A stored photo that fills its parent. Give it the name as its key.
- * @param {object} props
- * @param {string} props.name
- * @param {import('../../redux/photos/photo').PhotoSize} props.size
- * @param {import('react').ReactNode} props.whenMissing
- * @param {'cover' | 'contain'} [props.fit]
- * @param {import('react').ReactNode} [props.children] Shown over the photo.
+ * @typedef {object} Props
+ * @property {string} name
+ * @property {import('../../redux/photos/photo').PhotoSize} size
+ * @property {import('react').ReactNode} whenMissing
+ * @property {'cover' | 'contain'} [fit]
+ * @property {import('react').ReactNode} [children] Shown over the photo.
  */
-export function StoredImage({ name, size, whenMissing, fit = 'cover', children }) {
+
+/**
+ * A stored photo that fills its parent. A missing one appears when a restore brings it.
+ * @param {Props} props
+ */
+export function StoredImage(props) {
+  const { name } = props;
+  const [arrivals, setArrivals] = useState(0);
+  useEffect(() => onArrival((arrived) => arrived === name && setArrivals((n) => n + 1)), [name]);
+  // The key also keeps a recycled row from showing the photo of the row before.
+  return <Attempt key={`${name} ${arrivals}`} {...props} />;
+}
+
+/** @param {Props} props */
+function Attempt({ name, size, whenMissing, fit = 'cover', children }) {
   const uri = usePhotoUri(name, size);
   const [failed, setFailed] = useState(false);
   if (failed || uri === null) return whenMissing;

@@ -13,7 +13,6 @@ export const Thumbnail = memo(
     return (
       <View aria-hidden style={[styles.box, { width: size, height: size, backgroundColor: line }]}>
         <StoredImage
-          key={name}
           name={name}
           size="thumb"
           whenMissing={<ImageOffIcon testID="photo-missing" size={size / 2.5} color={muted} />}

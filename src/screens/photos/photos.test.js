@@ -182,6 +182,15 @@ test('a missing file gets a placeholder, and the record keeps its name', async (
   expect(savedPhoto(app)).toBe('oban.jpg');
 });
 
+test('a missing thumbnail appears when its file is restored', async () => {
+  await launchWith({ bottles: [aBottle({ photoName: 'oban.jpg' })] });
+  const thumbnail = () => screen.queryByTestId('photo-thumb', { hidden: true });
+  fireEvent(thumbnail(), 'error');
+  expect(thumbnail()).toBeNull();
+  await act(() => choosePhoto('oban.jpg'));
+  expect(thumbnail()).not.toBeNull();
+});
+
 test('Android’s Back closes the full view, and not the form', async () => {
   jest.spyOn(Image, 'getSize').mockImplementation((_, found) => found(1536, 2048));
   await editObanWithPhoto();
