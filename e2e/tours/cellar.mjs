@@ -9,7 +9,7 @@ const collection = () =>
   sampleJournal(({ bottles, tastings }) => {
     const [ten] = bottles;
     Object.assign(ten, { price: 42.5, currency: '£', boughtOn: '2025-02-11', location: 'Hall' });
-    const tried = aBottle({ name: 'Ardbeg Corryvreckan', owned: false, abv: null, ...unknown });
+    const tried = aBottle({ name: 'Ardbeg Supernova', owned: false, abv: null, ...unknown });
     return {
       bottles: [
         ...bottles,
@@ -22,7 +22,7 @@ const collection = () =>
       ],
       tastings: [...tastings, aTasting(tried, { nose: 'tar, black coffee', rating: 92 })],
       pairings: [aRecord('pairings', { ...linkTo(ten), subject: 'Stilton', rating: 4 })],
-      wishes: [aRecord('wishes', { name: 'Ardbeg Traigh Bhan', distillery: 'Ardbeg' })],
+      wishes: [aRecord('wishes', { name: 'Ardbeg Supernova', sourceId: tried.id })],
     };
   });
 
@@ -34,9 +34,9 @@ export async function tour(walk) {
     await tap('Add bottle');
     await type('Name', 'Lagavulin 16 43%');
     await visit('bottle-form');
+    await tap('More details');
     await type('ABV', '92');
     await type('Volume', '1.75');
-    await tap('More details');
     await type('Price', 'a lot');
     await visit('bottle-form-details');
     await tap('Save');
@@ -66,15 +66,15 @@ export async function tour(walk) {
     await tap('Cancel');
     await visit('bottle-end');
     await back();
-    await type('Search', 'corry');
-    await tap('Ardbeg Corryvreckan');
+    await type('Search', 'nova');
+    await find('button', 'Ardbeg Supernova').first().click();
     await visit('tried-dram');
     await back();
-    await type('Search', 'ardbeg t');
+    await type('Search', 'ardbeg su');
     await visit('cellar-search');
     await find('button', 'Fill in details').first().click();
     await visit('fill-in-details');
-    await tap('Set by hand: Clynelish');
+    await tap('Clynelish 14');
     await visit('details-by-hand');
     await tap('Cancel');
   });

@@ -28,11 +28,7 @@ export function NameSuggestion({ values, onAccept }) {
   );
   if (!facts) return null;
   return (
-    <Touchable
-      aria-label={`Use these details: ${facts}`}
-      onPress={() => onAccept(suggestion)}
-      style={[styles.card, fill.accentSoft]}
-    >
+    <Touchable onPress={() => onAccept(suggestion)} style={[styles.card, fill.accentSoft]}>
       <WandSparklesIcon size={20} color={accent} />
       <View style={styles.words}>
         <Text variant="strong" tone="accent">

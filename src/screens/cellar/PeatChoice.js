@@ -27,4 +27,4 @@ export function PeatChoice({ value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ option: { flexGrow: 1 } });
+const styles = StyleSheet.create({ option: { flexGrow: 1, maxWidth: '20%' } });

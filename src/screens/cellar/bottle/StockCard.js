@@ -31,7 +31,6 @@ export function StockCard({ bottle, twins }) {
     status === 'open' &&
       `About ${formatVolume(Math.max(1, Math.round(mlLeft(bottle))), unit)} left`,
     openedAt && `Opened ${formatDay(openedAt)}`,
-    spares > 0 && plural(spares, 'spare'),
   );
 
   return (
@@ -42,6 +41,7 @@ export function StockCard({ bottle, twins }) {
           {facts}
         </Text>
       ) : null}
+      {spares > 0 && <Text variant="label">{`${plural(spares, 'spare')} in the cellar`}</Text>}
       <Row wrap>
         <Button label="Adjust level" kind="secondary" grow onPress={() => setAdjusting(true)} />
         <Button

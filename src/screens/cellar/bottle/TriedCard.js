@@ -1,6 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ShoppingBagIcon } from '../../../components/icons';
-import { Card } from '../../../components/layout';
+import { Card, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { plural } from '../../../redux/common/text';
 import { useAppNavigation } from '../../shared/useAppNavigation';
@@ -23,13 +24,20 @@ export function TriedCard({ bottle, twins }) {
           {`Your cellar has ${plural(inCellar, 'bottle')} like it.`}
         </Text>
       )}
-      <Button
-        label="I bought it"
-        kind="secondary"
-        icon={ShoppingBagIcon}
-        onPress={() => navigation.navigate('BottleForm', { id: bottle.id, buy: true })}
-      />
-      <WantItButton bottle={bottle} />
+      <Row wrap>
+        <Button
+          grow
+          label="I bought it"
+          kind="secondary"
+          icon={ShoppingBagIcon}
+          onPress={() => navigation.navigate('BottleForm', { id: bottle.id, buy: true })}
+        />
+        <View style={styles.wish}>
+          <WantItButton bottle={bottle} />
+        </View>
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ wish: { flexGrow: 1, maxWidth: '100%' } });

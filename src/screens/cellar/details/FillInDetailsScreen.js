@@ -51,7 +51,7 @@ export function FillInDetailsScreen({ navigation, route }) {
   const suggested = gaps.filter(({ suggestion }) => suggestion);
   const footer = suggested.length ? (
     <Button
-      label={`Accept all ${plural(suggested.length, 'suggestion')}`}
+      label={`Accept all (${suggested.length})`}
       icon={WandSparklesIcon}
       grow
       onPress={() => fill(suggested)}
@@ -68,8 +68,8 @@ export function FillInDetailsScreen({ navigation, route }) {
   }
 
   const advice = suggested.length
-    ? 'Suggestions show what a distillery usually makes, so check them against the label.'
-    : 'Tap one to set them by hand.';
+    ? 'Accept what the distillery usually makes, or tap a bottle to set it by hand.'
+    : 'Tap a bottle to set it by hand.';
   return (
     <Screen {...bar} footer={footer} scroll={false}>
       <List
@@ -77,8 +77,8 @@ export function FillInDetailsScreen({ navigation, route }) {
         render={render}
         sectionOf={sectionOf}
         header={
-          <Text tone="muted">
-            {`The planner needs a region or peat for ${plural(gaps.length, 'bottle')}. ${advice}`}
+          <Text variant="small" tone="muted">
+            {`Region or peat is unknown for ${plural(gaps.length, 'bottle')}. ${advice}`}
           </Text>
         }
       />

@@ -27,11 +27,7 @@ export const GapRow = memo(
     const facts = capitalize(joinFacts(offered, unknown));
     return (
       <Row style={[styles.card, fill.surface]}>
-        <Touchable
-          aria-label={`Set by hand: ${bottle.name}, ${facts}`}
-          onPress={() => onEdit(gap)}
-          style={styles.words}
-        >
+        <Touchable accessibilityHint="Set by hand" onPress={() => onEdit(gap)} style={styles.words}>
           <Stack grow style={styles.lines}>
             <Text variant="strong">{bottle.name}</Text>
             <Text variant="small" tone={offered ? 'ink' : 'muted'}>
