@@ -3,7 +3,9 @@ import { byName } from '../bottles/byName.js';
 import { CASK_FAMILIES } from '../bottles/casks.js';
 import { COMMON_REGIONS, regionKey } from '../bottles/regions.js';
 import { areTwins } from '../bottles/twins.js';
+import { perRecord } from '../common/memo.js';
 import { capitalize, compareText, fold } from '../common/text.js';
+import { matchesWords, searchForm } from '../common/words.js';
 import { AGE_BANDS } from './questions.js';
 import { lineupToday } from './round.js';
 
@@ -14,7 +16,7 @@ import { lineupToday } from './round.js';
 /** @import { QuestionId } from './questions.js' */
 /** @import { Round } from './round.js' */
 
-/** @typedef {{id: string, title: string}} Option Its id is what a guess stores. */
+/** @typedef {{id: string, title: string, distillery?: string | null}} Option Its id is what a guess stores. */
 
 /** @type {(values: readonly string[]) => Option[]} */
 const optionsOf = (values) => values.map((id) => ({ id, title: capitalize(id) }));
@@ -51,12 +53,11 @@ function namesakeOptions(namesakes) {
   for (const bottle of namesakes) {
     if (!bottlings.some((other) => areTwins(other, bottle))) bottlings.push(bottle);
   }
-  if (bottlings.length === 1) return [{ id: bottlings[0].id, title: bottlings[0].name }];
   const facts = bottlings.map(distinctions);
   const differs = facts[0].map((first, at) => facts.some((other) => other[at] !== first));
-  return bottlings.map(({ id, name }, index) => {
+  return bottlings.map(({ id, name, distillery }, index) => {
     const telling = facts[index].filter((fact, at) => fact && differs[at]);
-    return { id, title: telling.length ? `${name} (${telling.join(', ')})` : name };
+    return { id, distillery, title: telling.length ? `${name} (${telling.join(', ')})` : name };
   });
 }
 
@@ -90,4 +91,32 @@ export function choicesFor(round, cellar, bottlesById) {
     age: optionsOf(AGE_BANDS),
     bottle: bottleOptions(round.surprise ? all : lineup),
   };
+}
+
+/**
+ * The option that stands for a guess. A region is found by its meaning, and stays on show even if
+ * the bottle that brought it has been edited since.
+ * @param {QuestionId} question
+ * @param {Option[]} options
+ * @param {string | null} guess
+ * @returns {Option | null}
+ */
+export function optionFor(question, options, guess) {
+  if (guess === null) return null;
+  if (question !== 'region') return options.find(({ id }) => id === guess) ?? null;
+  return options.find(({ id }) => regionKey(id) === regionKey(guess)) ?? optionsOf([guess])[0];
+}
+
+const searchFormOf = perRecord((/** @type {Option} */ { title, distillery }) =>
+  searchForm(`${title} ${distillery ?? ''}`),
+);
+
+/**
+ * @param {Option[]} options
+ * @param {string} query
+ */
+export function filterOptions(options, query) {
+  if (!query) return options;
+  const matches = matchesWords(query);
+  return options.filter((option) => matches(searchFormOf(option)));
 }

@@ -1,3 +1,23 @@
-/** @typedef {{}} Params */
+import { GuessScreen } from './guess/GuessScreen';
+import { KeyScreen } from './key/KeyScreen';
+import { PastRoundsScreen } from './PastRoundsScreen';
+import { RoundScreen } from './round/RoundScreen';
+import { SetUpScreen } from './setUp/SetUpScreen';
 
-export const routes = { pages: {}, forms: {} };
+/**
+ * @typedef {object} Params
+ * @property {undefined} BlindSetUp
+ * @property {{id: string}} BlindRound
+ * @property {{id: string}} BlindKey
+ * @property {{id: string, glass: number}} BlindGuess
+ * @property {undefined} PastRounds
+ */
+
+export const routes = {
+  pages: {
+    BlindSetUp: () => SetUpScreen,
+    BlindRound: () => RoundScreen,
+    PastRounds: () => PastRoundsScreen,
+  },
+  forms: { BlindKey: () => KeyScreen, BlindGuess: () => GuessScreen },
+};

@@ -1,0 +1,30 @@
+import { plural } from '../common/text.js';
+import { QUESTIONS } from './questions.js';
+
+/** @import { QuestionId, Truth } from './questions.js' */
+/** @import { Result } from './score.js' */
+
+/** @type {Record<QuestionId, (truth: Truth) => string | null>} */
+const TRUTHS = {
+  region: ({ region }) => region,
+  cask: ({ caskType }) => caskType,
+  abv: ({ abv }) => (abv === null ? null : `${abv}%`),
+  age: ({ ageYears, owned }) =>
+    ageYears === null ? (owned ? 'NAS' : null) : plural(ageYears, 'year'),
+  bottle: ({ name }) => name,
+};
+
+/**
+ * A revealed glass in words: truth, guess and points for each question.
+ * @param {Result} result
+ */
+export const breakdownOf = (result) =>
+  QUESTIONS.map(({ id, title, field }) => ({
+    title,
+    truth: TRUTHS[id](result.truth) || 'unknown',
+    guess:
+      id === 'bottle' && result[field]
+        ? (result.guessBottleName ?? 'a deleted bottle')
+        : result[field],
+    points: result.marks[id],
+  }));

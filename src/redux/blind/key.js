@@ -1,0 +1,40 @@
+import { fold } from '../common/text.js';
+import { lettersOf, lineupToday } from './round.js';
+
+/** @import { Bottle } from '../bottles/kind.js' */
+/** @import { Facts } from './facts.js' */
+/** @import { Round } from './round.js' */
+
+/**
+ * What helps someone else find the right bottle. Only a namesake needs its whole label.
+ * @param {Facts} facts
+ * @param {Map<string, Bottle>} bottlesById
+ */
+function hintsFor({ id, name, distillery, bottler, vintage, abv }, bottlesById) {
+  const bottle = bottlesById.get(id);
+  const hasNamesake = [...bottlesById.values()].some(
+    (other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
+  );
+  const stock = bottle?.owned && (hasNamesake || bottle.status === 'sealed') && bottle.status;
+  return [
+    !fold(name).includes(fold(distillery)) && distillery,
+    ...(hasNamesake ? [bottler, vintage, abv !== null && `${abv}%`] : []),
+    stock,
+    bottle?.location,
+  ].filter(/** @returns {hint is string} */ (hint) => Boolean(hint));
+}
+
+/**
+ * Which bottle goes into which glass, for the helper's eyes only.
+ * @param {Round} round
+ * @param {Map<string, Bottle>} bottlesById
+ */
+export function keyOf(round, bottlesById) {
+  const lineup = lineupToday(round, bottlesById);
+  return lettersOf(lineup.length).flatMap((letter, glass) => {
+    const index = round.key[glass];
+    if (index === null) return [];
+    const facts = lineup[index];
+    return [{ letter, facts, hints: hintsFor(facts, bottlesById) }];
+  });
+}

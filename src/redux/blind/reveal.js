@@ -1,0 +1,81 @@
+import { selectBottles, selectBottlesById } from '../bottles/selectors.js';
+import { areTwins } from '../bottles/twins.js';
+import { findRecord } from '../common/records.js';
+import { dayPoured } from '../flights/done.js';
+import { poursToday } from '../flights/flight.js';
+import { flightEdited } from '../flights/kind.js';
+import { together } from '../journal.js';
+import { snapshotOf } from '../planner/pour.js';
+import { finishedNote } from '../unfinishedNotes/blindNotes.js';
+import { guessed } from './kind.js';
+import { lettersOf, lineupToday } from './round.js';
+import { marksFor, scoreOf } from './score.js';
+import { selectAnswers, selectRound } from './selectors.js';
+
+/** @import { State } from '../store.js' */
+/** @import { Round } from './round.js' */
+/** @import { Result } from './score.js' */
+
+/**
+ * Whether the round is still to be revealed, and every glass's bottle is known.
+ * @param {Round} round
+ * @returns {round is Round & {key: number[]}}
+ */
+export const canReveal = (round) => round.stage !== 'revealed' && !round.key.includes(null);
+
+/**
+ * The one change that ends a round: it fixes each glass's guesses, truth and points, and gives its
+ * notes their bottles. It changes nothing if the round can't be revealed.
+ * @param {State} state
+ * @param {string} id
+ */
+export function revealed(state, id) {
+  const flight = selectRound(state, id);
+  const round = flight?.round;
+  if (!flight || !round || !canReveal(round)) return together();
+
+  const bottlesById = selectBottlesById(state);
+  const lineup = lineupToday(round, bottlesById);
+  const gone = [...round.deleted, ...lineup].filter((bottle) => !bottlesById.has(bottle.id));
+  const candidates = [...selectBottles(state), ...gone];
+  const letters = lettersOf(lineup.length);
+  const answers = selectAnswers(state, id);
+
+  /** @type {Result[]} */
+  const results = round.key.map((index, glass) => {
+    const facts = lineup[Number(index)];
+    const twins = candidates.filter((other) => other.id !== facts.id && areTwins(facts, other));
+    const truth = { ...facts, twinIds: [...new Set(twins.map((twin) => twin.id))] };
+    return {
+      ...answers[glass],
+      guessBottleName: findRecord(candidates, answers[glass].guessBottleId)?.name ?? null,
+      truth,
+      marks: marksFor(answers[glass], truth),
+    };
+  });
+
+  const notes = state.journal.unfinishedNotes.filter((note) => note.flightId === id);
+  return together(
+    flightEdited(id, {
+      status: 'done',
+      date: dayPoured(flight.date, []),
+      bottleSnapshots: poursToday(flight.bottleSnapshots, bottlesById).map((pour, index) => {
+        const { name, distillery, region, caskType, abv } = lineup[index];
+        return snapshotOf({ ...pour, name, distillery, region, caskType, abv: abv ?? pour.abv });
+      }),
+      pourOrder: round.key,
+      round: { ...round, stage: 'revealed', deleted: [], results },
+    }),
+    ...results.flatMap((result, glass) => [
+      guessed(id, letters[glass], {
+        actualBottleId: result.truth.id,
+        points: scoreOf([result]).points,
+      }),
+      ...notes
+        .filter((note) => note.glass === letters[glass])
+        .map((note) =>
+          finishedNote(note, { ...result.truth, deleted: !bottlesById.has(result.truth.id) }),
+        ),
+    ]),
+  );
+}

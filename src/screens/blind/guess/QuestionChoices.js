@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { Chip } from '../../../components/forms/Chip';
+import { SearchIcon } from '../../../components/icons';
+import { Heading, Row, Stack } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { useColors } from '../../../components/theme';
+import { COMMON_REGIONS } from '../../../redux/bottles/regions';
+import { listWords } from '../../../redux/common/text';
+import { OptionSheet } from './OptionSheet';
+
+/** @import { Option } from '../../../redux/blind/choices' */
+/** @import { Question, QuestionId } from '../../../redux/blind/questions' */
+
+/**
+ * Past `most` options, only the first `few` are laid out, and all are in a list to search.
+ * @type {Record<QuestionId, {perRow: number, long?: {most: number, few: number, label: string}}>}
+ */
+const LAYOUTS = {
+  region: { perRow: 4, long: { most: 24, few: COMMON_REGIONS.length, label: 'All regions' } },
+  cask: { perRow: 5 },
+  abv: { perRow: 2 },
+  age: { perRow: 3 },
+  bottle: { perRow: 1, long: { most: 8, few: 0, label: 'Choose from the cellar' } },
+};
+
+/**
+ * One guess for one glass. A second tap takes it back.
+ * @param {object} props
+ * @param {Question} props.question
+ * @param {Option[]} props.options
+ * @param {Option | null} props.chosen
+ * @param {(id: string | null) => void} props.onChange
+ * @param {(id: string) => string[]} [props.elsewhere] The other glasses with the same guess.
+ */
+export function QuestionChoices({ question: { id, title }, options, chosen, onChange, elsewhere }) {
+  const { accent } = useColors();
+  const [searching, setSearching] = useState(false);
+  const { perRow, long } = LAYOUTS[id];
+  const overflow = long && options.length > long.most ? long : null;
+  const first = overflow ? options.slice(0, overflow.few) : options;
+  const shown = chosen && !first.includes(chosen) ? [...first, chosen] : first;
+
+  return (
+    <Stack gap="sm">
+      <Heading>{title}</Heading>
+      {shown.length > 0 && (
+        <Row wrap gap="xs" role="radiogroup" aria-label={title}>
+          {shown.map((option) => {
+            const selected = option === chosen;
+            const others = listWords(elsewhere?.(option.id) ?? []);
+            return (
+              <Chip
+                key={option.id}
+                role="radio"
+                perRow={perRow}
+                label={option.title}
+                name={others ? `${option.title} (your guess for ${others})` : undefined}
+                after={
+                  others ? (
+                    <Text variant="small" tone={selected ? 'onAccent' : 'muted'}>
+                      {` (your guess for ${others})`}
+                    </Text>
+                  ) : null
+                }
+                selected={selected}
+                onPress={() => onChange(selected ? null : option.id)}
+              />
+            );
+          })}
+        </Row>
+      )}
+      {overflow && (
+        <Chip
+          label={overflow.label}
+          instant={false}
+          after={<SearchIcon size={16} color={accent} />}
+          onPress={() => setSearching(true)}
+        />
+      )}
+      {searching && (
+        <OptionSheet
+          title={`Which ${title.toLowerCase()}?`}
+          options={options}
+          onPick={onChange}
+          onClose={() => setSearching(false)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { Choice } from '../../../components/forms/Chip';
+import { EyeIcon } from '../../../components/icons';
+import { Columns, Stack } from '../../../components/layout';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { Text } from '../../../components/Text';
+import { revealed } from '../../../redux/blind/reveal';
+import { lettersOf } from '../../../redux/blind/round';
+import { numberEntered } from '../../../redux/blind/steps';
+import { listWords } from '../../../redux/common/text';
+import { useAppStore } from '../../../redux/hooks';
+import { RoundFrame } from './RoundFrame';
+
+/**
+ * On one's own, with the guesses locked: the number under each glass. No bottle is named here.
+ * @param {import('./RoundFrame').StageProps} props
+ */
+export function Lifting({ flight }) {
+  const dispatch = useDispatch();
+  const store = useAppStore();
+  const [asking, setAsking] = useState(false);
+  const [refusal, setRefusal] = useState(/** @type {{glass: number} | null} */ (null));
+  const numbers = flight.round.key.map((index) => (index === null ? null : index + 1));
+  const letters = lettersOf(numbers.length);
+
+  function ask() {
+    const glass = numbers.indexOf(null);
+    if (glass < 0) setAsking(true);
+    else setRefusal({ glass });
+  }
+
+  return (
+    <RoundFrame
+      flight={flight}
+      footer={<Button label="Reveal" icon={EyeIcon} grow onPress={ask} />}
+    >
+      <Columns>
+        <Stack gap="sm">
+          <Text variant="title" role="heading">
+            Lift each glass
+          </Text>
+          <Text tone="muted">
+            Your guesses are locked. Enter the number under each glass. If you slip, tap the right
+            one: a number is never there twice.
+          </Text>
+        </Stack>
+        <Stack>
+          {letters.map((letter, glass) => (
+            <Choice
+              key={letter}
+              label={`Under glass ${letter}`}
+              options={letters.map((_, index) => index + 1)}
+              value={numbers[glass]}
+              onChange={(number) => dispatch(numberEntered(flight, glass, number - 1))}
+              error={refusal && numbers[glass] === null ? 'Enter this glass’s number.' : undefined}
+              wanted={refusal?.glass === glass ? refusal : undefined}
+            />
+          ))}
+        </Stack>
+      </Columns>
+      {asking && (
+        <Dialog
+          title="Reveal the bottles?"
+          message={`${listWords(letters.map((letter, glass) => `${letter} is ${numbers[glass]}`))}. After the reveal, no number can be changed.`}
+          actions={[
+            { label: 'Reveal', onPress: () => dispatch(revealed(store.getState(), flight.id)) },
+          ]}
+          cancelLabel="Check again"
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </RoundFrame>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMemo, useState } from 'react';
+import { selectNextName } from '../../../redux/blind/selectors';
+import { roundStarted } from '../../../redux/blind/steps';
+import { drawSurprise } from '../../../redux/blind/surprise';
+import { bottleEdited } from '../../../redux/bottles/kind';
+import { selectBottlesById, selectCellar } from '../../../redux/bottles/selectors';
+import { newId } from '../../../redux/common/records';
+import { guestsStored } from '../../../redux/flights/guests';
+import { useAppSelector, useAppStore } from '../../../redux/hooks';
+import { together } from '../../../redux/journal';
+import { USUAL_POURS } from '../../../redux/planner/pour';
+import { selectSettings } from '../../../redux/settings/slice';
+
+/** @import { Round } from '../../../redux/blind/round' */
+/** @import { OwnedBottle } from '../../../redux/bottles/kind' */
+/** @import { Evening } from '../../../redux/flights/flight' */
+/** @import { Fill } from './FillDialog' */
+
+/** A round in the making. Nothing is stored until it starts, what was filled in included. */
+export function useSetUp() {
+  const store = useAppStore();
+  const cellar = useAppSelector(selectCellar);
+  const bottlesById = useAppSelector(selectBottlesById);
+  const { pourMl } = useAppSelector(selectSettings);
+  const [id] = useState(newId);
+  const [way, setWay] = useState(/** @type {Round['way']} */ ('helper'));
+  const [evening, setEvening] = useState(
+    /** @type {Evening} */ ({ date: null, people: 1, pourMl }),
+  );
+  const [picked, setPicked] = useState(/** @type {OwnedBottle[]} */ ([]));
+  const [fills, setFills] = useState(/** @type {Record<string, Fill>} */ ({}));
+  const [unseen, setUnseen] = useState(false);
+  const [size, setSize] = useState(USUAL_POURS);
+
+  const surprise = unseen && way === 'helper';
+  const drawn = useMemo(
+    () => (surprise ? drawSurprise(cellar, evening) : []),
+    [cellar, evening, surprise],
+  );
+  // The other tabs are within reach, so a bottle may have changed since it was picked.
+  const chosen = picked.flatMap((pick) => {
+    const bottle = bottlesById.get(pick.id) ?? ('unsaved' in pick ? pick : undefined);
+    return bottle ? [{ ...bottle, abv: bottle.abv ?? pick.abv, ...fills[pick.id] }] : [];
+  });
+  const bottles = surprise ? drawn.slice(0, size) : chosen;
+
+  return {
+    id,
+    way,
+    setWay,
+    evening,
+    setEvening,
+    surprise,
+    setUnseen,
+    setSize,
+    mostUnseen: drawn.length,
+    bottles,
+    chosen,
+    setPicked,
+
+    /** @type {(bottleId: string, fill: Fill) => void} */
+    fillIn: (bottleId, fill) => setFills({ ...fills, [bottleId]: { ...fills[bottleId], ...fill } }),
+
+    started: () =>
+      together(
+        ...guestsStored(bottles, bottlesById),
+        ...Object.entries(fills).map(([bottleId, fill]) => bottleEdited(bottleId, fill)),
+        roundStarted(
+          { id, name: selectNextName(store.getState()), way, surprise, ...evening },
+          bottles.map((bottle) => ({ ...bottle, ...fills[bottle.id] })),
+        ),
+      ),
+  };
+}
