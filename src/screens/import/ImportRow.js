@@ -8,7 +8,7 @@ export function ImportRow() {
     <MenuRow
       icon={FileSpreadsheetIcon}
       title="Import"
-      note="From Whiskybase or a spreadsheet, as CSV"
+      note="From Whiskybase or a spreadsheet"
       onPress={start}
     />
   );

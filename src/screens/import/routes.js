@@ -1,6 +1,8 @@
+import { ImportScreen } from './ImportScreen';
+
 /**
  * @typedef {object} Params
  * @property {undefined} Import
  */
 
-export const routes = { pages: {}, forms: {} };
+export const routes = { pages: {}, forms: { Import: () => ImportScreen } };

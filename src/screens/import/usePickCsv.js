@@ -1,7 +1,7 @@
 import { useToast } from '../../components/overlays/Toast';
 import { causeOf } from '../../redux/common/text';
 import { CSV_TYPES } from '../../redux/files/fileTypes';
-import { pickFile } from '../../redux/files/pickFile';
+import { pickFiles } from '../../redux/files/pickFile';
 
 /**
  * Opens the system's picker. Cancelling it does nothing.
@@ -11,8 +11,8 @@ export function usePickCsv(onPicked) {
   const show = useToast();
   return async () => {
     try {
-      const file = await pickFile({ types: CSV_TYPES });
-      if (file) onPicked([file]);
+      const files = await pickFiles({ types: CSV_TYPES });
+      if (files.length) onPicked(files);
     } catch (cause) {
       show({ text: `No file could be picked. The cause: ${causeOf(cause)}` });
     }

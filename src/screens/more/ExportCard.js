@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
-import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { ShareIcon } from '../../components/icons';
-import { Card } from '../../components/layout';
+import { MenuRow } from '../../components/MenuRow';
 import { Text } from '../../components/Text';
 import { causeOf, plural } from '../../redux/common/text';
 import { shareFiles } from '../../redux/files/shareFiles';
@@ -14,8 +13,8 @@ import { useProgress } from '../import/useProgress';
 /** @param {string} key */
 const isExported = (key) => /^(bottle|tasting):/.test(key);
 
-/** @param {{children?: import('react').ReactNode}} props Children stand below the button. */
-export function ExportCard({ children }) {
+/** A row for a menu, with the export's progress or failure below it. */
+export function ExportCard() {
   const store = useAppStore();
   const damaged = useAppSelector(
     ({ storage }) => keysLeftOut(storage.damaged).filter(isExported).length,
@@ -49,25 +48,20 @@ export function ExportCard({ children }) {
   }
 
   return (
-    <Card title="Spreadsheets">
-      <Text tone="muted">
-        Your tastings and bottles as two CSV files, without photos, flights or other lists.
-      </Text>
+    <>
+      <MenuRow
+        icon={ShareIcon}
+        title="Export CSV"
+        note="Bottles and tastings for a spreadsheet"
+        onPress={exportCsv}
+      />
       {damaged > 0 && (
         <Text variant="small" tone="warn">
           The files leave out {plural(damaged, 'damaged record')} that the app cannot read.
         </Text>
       )}
-      <Button
-        kind="secondary"
-        label="Export CSV"
-        icon={ShareIcon}
-        busy={busy}
-        onPress={exportCsv}
-      />
       {busy && <ProgressBar label="Exporting" {...progress} />}
       {error ? <ErrorBanner text={error} /> : null}
-      {children}
-    </Card>
+    </>
   );
 }

@@ -1,0 +1,112 @@
+import { ABV, LEVEL, readAge } from '../../bottles/fields.js';
+import { BOTTLE_LIMITS, SPIRIT_TYPES, STATUSES } from '../../bottles/kind.js';
+import { isLine, isNote } from '../../common/shapes.js';
+import { MEASURES } from '../../common/volume.js';
+import { unescaped } from '../../export/columns.js';
+import { readNumber } from '../../input/numbers.js';
+import { isPhotoName } from '../../photos/photo.js';
+import { GLASSWARE, TASTING_LIMITS, WHEEL_AXES, WHEEL_MAX } from '../../tastings/kind.js';
+import { readScore } from '../values/amounts.js';
+import { datePart, readDay, stampOf } from '../values/days.js';
+import { flagOf, readerOf, readOneOf } from '../values/words.js';
+
+/** @import { Limits, Shape } from '../../common/shapes.js' */
+/** @import { Rule } from '../cells.js' */
+/** @import { Sheet } from '../planFile.js' */
+/** @import { Reader } from '../values/text.js' */
+
+const STAMP = /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3])((?::[0-5]\d){2}\.\d{3}Z)$/;
+
+/** @type {(read: Reader) => Rule} */
+const figures = (read) => ({ read, figures: true });
+
+/**
+ * A stored number has as many decimals as arithmetic gave it.
+ * @param {Limits} limits
+ */
+const amount = ({ min, max }, decimals = 100) =>
+  figures((text) => {
+    const rule = { ...LEVEL, name: 'It', unit: /^(%|ml)$/i, min, max, decimals };
+    // A number under a millionth is written with an exponent, which no form takes.
+    const tiny = /^[\d.]+e-\d+$/.test(text) && decimals > 0 && min === 0;
+    return tiny ? { value: Number(text) } : readNumber(text, rule);
+  });
+
+/**
+ * How each column of our own two files is read. They may have been through a spreadsheet since.
+ * @param {Sheet} sheet
+ * @returns {Record<string, Rule>}
+ */
+export function ownRules({ headers, answers }) {
+  const isPadded = headers?.some((header) => header.startsWith(' '));
+  /** @param {Shape} fits */
+  const text = (fits, prose = false) => ({
+    prose,
+    exact: (/** @type {string} */ cell) => unescaped(isPadded ? cell.trim() : cell),
+    read: (/** @type {string} */ value) => (fits(value) ? { value } : { error: 'It is too long.' }),
+  });
+  const line = text(isLine);
+  const note = text(isNote, true);
+  const id = { ...line, exact: (/** @type {string} */ cell) => unescaped(cell.trim()) };
+  const flag = { read: readerOf(flagOf) };
+  /** @param {string} cell */
+  const dayOf = (cell) => readDay(datePart(cell), answers.dateOrder);
+  const day = figures(readerOf(dayOf));
+  const stamp = figures(
+    readerOf((cell) => {
+      const [value, parts] = [dayOf(cell), STAMP.exec(cell)];
+      return value && (parts ? `${value}T${parts[2]}${parts[3]}` : stampOf(value));
+    }),
+  );
+
+  return {
+    id: { ...id, prose: true },
+    photoName: { ...id, read: readerOf((name) => (isPhotoName(name) ? name : undefined)) },
+    updatedAt: stamp,
+
+    name: line,
+    distillery: line,
+    spiritType: { read: readOneOf(SPIRIT_TYPES) },
+    region: line,
+    caskType: line,
+    ageYears: figures(readAge),
+    abv: figures((cell) => readNumber(cell, { ...ABV, decimals: 100 })),
+    volumeMl: amount(BOTTLE_LIMITS.volumeMl),
+    levelPct: amount(BOTTLE_LIMITS.levelPct),
+    status: { read: readOneOf(STATUSES) },
+    peatLevel: amount(BOTTLE_LIMITS.peatLevel, 0),
+    openedAt: day,
+    favorite: flag,
+    notes: note,
+    createdAt: stamp,
+    owned: flag,
+    keepSealed: flag,
+    bottler: line,
+    vintage: line,
+    price: amount(BOTTLE_LIMITS.price),
+    currency: line,
+    boughtOn: day,
+    location: line,
+    exactLevelPct: amount(BOTTLE_LIMITS.levelPct),
+    exactVolumeMl: amount(BOTTLE_LIMITS.volumeMl),
+
+    bottleId: id,
+    bottleNameSnapshot: line,
+    date: day,
+    rating: figures((cell) => readScore(cell, 100)),
+    color: line,
+    nose: note,
+    palate: note,
+    finish: note,
+    glassware: { read: readOneOf(GLASSWARE) },
+    waterMl: amount(TASTING_LIMITS.waterMl),
+    flightId: id,
+    ...Object.fromEntries(WHEEL_AXES.map((axis) => [axis, amount({ min: 0, max: WHEEL_MAX }, 0)])),
+    bottleName: line,
+    comment: note,
+    place: line,
+    waterMeasure: { read: readOneOf(MEASURES) },
+    blind: flag,
+    pourId: id,
+  };
+}

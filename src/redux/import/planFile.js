@@ -1,0 +1,117 @@
+import { readName } from '../distilleries/readName.js';
+import { columnFor, FIELDS, isLog, isOwnFormat, reassigned, recognized } from './columns.js';
+import { Outcome } from './outcome.js';
+import { addOwn } from './own/addOwn.js';
+import { likelyAnswers, questionsFor } from './questions.js';
+import { addSheet } from './sheet/addSheet.js';
+import { survey } from './survey.js';
+import { tidyLine } from './values/text.js';
+
+/** @import { Column, Format } from './columns.js' */
+/** @import { Row, Table } from './file/table.js' */
+/** @import { Answers } from './questions.js' */
+/** @import { Context } from './readImport.js' */
+/** @import { Survey } from './survey.js' */
+
+/**
+ * What the user has chosen for one file. The rest is as the data suggests.
+ * @typedef {object} Choices
+ * @property {[at: number, field: string][]} [columns]
+ * @property {Partial<Answers>} [answers]
+ */
+
+/**
+ * A file while its rows are being read.
+ * @typedef {Context & SheetParts} Sheet
+ * @typedef {object} SheetParts
+ * @property {Format} format
+ * @property {string[] | null} headers
+ * @property {Row[]} rows
+ * @property {Column[]} columns
+ * @property {Survey} survey
+ * @property {Answers} answers
+ * @property {<Id extends keyof Answers>(id: Id) => Answers[Id]} ask Gives the answer, and has the
+ *   preview show the question.
+ * @property {boolean} isLog
+ * @property {boolean} joins Whether the rows of one name share a bottle.
+ * @property {Outcome} outcome
+ */
+
+/** @typedef {Awaited<ReturnType<typeof planFile>>} FilePlan */
+
+/**
+ * Whether a first row with no column name that we know looks like the rows below it.
+ * @param {string[]} cells
+ */
+const looksLikeData = (cells) =>
+  cells.length === 1 || cells.some((cell) => /\d/.test(cell) || readName(cell).region);
+
+/**
+ * The columns that have a name or a value.
+ * @param {Table} table
+ * @param {string[] | null} headers
+ */
+function columnsOf({ rows: [first], samples }, headers) {
+  return Array.from({ length: Math.max(first.cells.length, samples.length) }, (_, at) => ({
+    at,
+    header: tidyLine(headers?.[at] ?? ''),
+    sample: tidyLine(((!headers && first.cells[at]) || samples[at] || '').slice(0, 80)),
+  }))
+    .filter(({ header, sample }) => header || sample)
+    .map((column) => ({ ...column, header: column.header || `Column ${column.at + 1}` }));
+}
+
+/**
+ * What one file would add to the journal, and all that its preview shows.
+ * @param {Table} table
+ * @param {Choices} choices
+ * @param {Context} context
+ */
+export async function planFile(table, choices, context) {
+  const { format, named, titles } = table;
+  const isData = !named && looksLikeData(table.rows[0].cells);
+  const firstRow = choices.answers?.firstRow ?? (isData ? 'data' : 'columns');
+  const headers = firstRow === 'columns' ? table.rows[0].cells : null;
+  const rows = headers ? table.rows.slice(1) : table.rows;
+  const columns = reassigned(recognized(columnsOf(table, headers), format), choices.columns ?? []);
+
+  const found = await survey(rows, columns, context.each);
+  const log = isLog(columns);
+  const likely = likelyAnswers(found, { rows: rows.length, isLog: log });
+  const answers = { ...likely, ...choices.answers, firstRow };
+  /** @type {Set<keyof Answers>} */
+  const asked = new Set();
+  if (!named) asked.add('firstRow');
+  if (!isOwnFormat(format)) asked.add('holds');
+  if (found.dates.ambiguous) asked.add('dateOrder');
+
+  const outcome = new Outcome();
+  await (isOwnFormat(format) ? addOwn : addSheet)({
+    ...context,
+    format,
+    headers,
+    rows,
+    columns,
+    survey: found,
+    answers,
+    ask: (id) => (asked.add(id), answers[id]),
+    isLog: log,
+    joins: answers.holds === 'tried' || (log && !columnFor(columns, 'volumeMl')),
+    outcome,
+  });
+
+  return {
+    format,
+    rowCount: rows.length,
+    titles,
+    columns,
+    fields: FIELDS[format],
+    questions: questionsFor(asked, answers, found),
+    bottles: outcome.bottles,
+    changed: [...outcome.changed.values()],
+    tastings: outcome.tastings,
+    leftOut: outcome.leftOut.sort((a, b) => a.row - b.row),
+    known: outcome.known,
+    notices: [...outcome.notices.values()],
+  };
+}

@@ -1,0 +1,132 @@
+import { now, today } from '../common/dates.js';
+import { inSlices } from '../common/inSlices.js';
+import { emptyJournal, KINDS } from '../journal.js';
+import { Refusal } from './file/refusal.js';
+import { readTable } from './file/table.js';
+import { planFile } from './planFile.js';
+
+/** @import { Bottle } from '../bottles/kind.js' */
+/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { Journal, Patch } from '../journal.js' */
+/** @import { SourceFile } from './file/decode.js' */
+/** @import { Table } from './file/table.js' */
+/** @import { Choices, FilePlan } from './planFile.js' */
+
+export { Refusal };
+
+/**
+ * @typedef {object} Context
+ * @property {Pick<Journal, 'bottles' | 'tastings'>} journal With what earlier files add to it.
+ * @property {Set<string>} photos
+ * @property {string} at The moment of the import.
+ * @property {string} today
+ * @property {<T>(items: readonly T[], visit: (item: T) => void, weight?: number) => Promise<void>} each
+ *   Visits items in slices. `weight` is the step's share of a file's progress.
+ */
+
+/**
+ * @typedef {object} Plan
+ * @property {(FilePlan & {name: string})[]} files In the order given.
+ * @property {NonNullable<Patch['put']>} put The whole change, for `journalPatched`.
+ */
+
+/** Bottles come before the tastings that may join them. */
+const FORMAT_ORDER = ['bottles', 'whiskybase', 'sheet', 'tastings'];
+/** Shares of the progress bar, for each file. */
+const PARSING = 3;
+const PLANNING = 10;
+
+/** @type {WeakMap<SourceFile, Table>} A file is parsed once, however often the choices change. */
+const tables = new WeakMap();
+
+/**
+ * @param {SourceFile} file
+ * @param {boolean} isOneOfSeveral
+ * @param {JobOptions} job
+ */
+async function tableOf(file, isOneOfSeveral, job) {
+  try {
+    const table = tables.get(file) ?? (await readTable(file, job));
+    tables.set(file, table);
+    return table;
+  } catch (error) {
+    const needsName = error instanceof Refusal && isOneOfSeveral;
+    throw needsName ? new Refusal(`${file.name}: ${error.message}`) : error;
+  }
+}
+
+/**
+ * The journal's tastings, notes and pairings that have lost, or never had, a bottle that now comes.
+ * @param {Journal} journal
+ * @param {Map<string, Bottle>} bottles
+ * @returns {Record<string, any[]>}
+ */
+const rejoined = (journal, bottles) =>
+  Object.fromEntries(
+    KINDS.filter(({ defaults }) => 'pourId' in defaults).map(({ list }) => [
+      list,
+      /** @type {any[]} */ (journal[list])
+        .filter(({ bottleId, pourId }) => bottleId === null && bottles.has(pourId))
+        .map((record) => ({ ...record, bottleId: record.pourId })),
+    ]),
+  );
+
+/**
+ * Reads CSV files into what they would add to a journal. It changes nothing, and runs in plain
+ * Node. Rejects with a {@link Refusal} if a file can't be read at all.
+ * @param {SourceFile[]} files
+ * @param {JobOptions & {journal?: Journal, choices?: Choices[], photos?: string[]}} [options]
+ *   `choices` go by the files' order. `photos` names the photos on this device.
+ * @returns {Promise<Plan>}
+ */
+export async function readImport(files, options = {}) {
+  const { journal = emptyJournal(), choices = [], photos = [], signal, onProgress } = options;
+  const total = files.length * (PARSING + PLANNING);
+  let done = 0;
+  /** @type {(weight: number) => JobOptions} The next step, as a part of the whole. */
+  const step = (weight) => {
+    const start = done;
+    done += weight;
+    return {
+      signal,
+      onProgress: (at, of) =>
+        onProgress?.(Math.min(total, start + (weight * at) / (of || 1)), total),
+    };
+  };
+  /** @type {Context['each']} */
+  const each = (items, visit, weight = 0.75) => inSlices(items, visit, step(weight));
+
+  const opened = [];
+  for (const [at, file] of files.entries()) {
+    opened.push({ at, table: await tableOf(file, files.length > 1, step(PARSING)) });
+  }
+  opened.sort(
+    (a, b) => FORMAT_ORDER.indexOf(a.table.format) - FORMAT_ORDER.indexOf(b.table.format),
+  );
+
+  /** @type {Plan['files']} */
+  const plans = [];
+  /** @type {Map<string, Bottle>} */
+  const bottles = new Map();
+  /** @type {Journal['tastings']} */
+  let tastings = [];
+  const moment = { at: now(), today: today(), photos: new Set(photos), each };
+  for (const { at, table } of opened) {
+    const soFar = {
+      bottles: journal.bottles.filter(({ id }) => !bottles.has(id)).concat([...bottles.values()]),
+      tastings: journal.tastings.concat(tastings),
+    };
+    const plan = await planFile(table, choices[at] ?? {}, { ...moment, journal: soFar });
+    plans[at] = { ...plan, name: files[at].name };
+    await each(plan.bottles.concat(plan.changed), (bottle) => bottles.set(bottle.id, bottle));
+    tastings = tastings.concat(plan.tastings);
+  }
+
+  const joined = rejoined(journal, bottles);
+  const put = {
+    ...joined,
+    bottles: [...bottles.values()],
+    tastings: joined.tastings.concat(tastings),
+  };
+  return { files: plans, put };
+}

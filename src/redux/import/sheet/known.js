@@ -1,0 +1,90 @@
+import { areTwins } from '../../bottles/twins.js';
+import { addTo, nameDigest, partsOf } from '../identity.js';
+
+/** @import { Bottle } from '../../bottles/kind.js' */
+/** @import { Bottling } from '../../bottles/twins.js' */
+/** @import { Tasting } from '../../tastings/kind.js' */
+/** @import { Context } from '../readImport.js' */
+
+/**
+ * Whether no fact tells apart two bottles that were found under one name.
+ * @param {Bottling} a
+ * @param {Bottling} b
+ */
+export const factsAgree = (a, b) => areTwins(a, { ...b, name: a.name });
+
+/**
+ * The journal's records of one kind, by the ways in which a row can be known again. Each stands
+ * for one row at most, so that twins stay two.
+ * @template {{id: string}} T
+ */
+class Shelf {
+  /** @type {Map<string, T>} */
+  byId = new Map();
+  /** @type {Map<string, T[]>} */
+  byWhat = new Map();
+  /** @type {Map<string, T[]>} */
+  byLikeness = new Map();
+  /** @type {Set<T>} */
+  taken = new Set();
+
+  /** @type {(record: T, likeness: string) => void} */
+  add(record, likeness) {
+    this.byId.set(record.id, record);
+    addTo(this.byWhat, partsOf(record.id).what, record);
+    addTo(this.byLikeness, likeness, record);
+  }
+
+  /** @param {T | undefined} record */
+  take(record) {
+    if (!record || this.taken.has(record)) return undefined;
+    this.taken.add(record);
+    return record;
+  }
+
+  /**
+   * What an earlier import made of this row, when the row said something else.
+   * @param {string} what
+   */
+  takeEarlier(what) {
+    const records = this.byWhat.get(what) ?? [];
+    let found;
+    while (!found && records.length) found = this.take(records.pop());
+    return found;
+  }
+
+  /** @param {string} likeness */
+  alike(likeness) {
+    return this.byLikeness.get(likeness) ?? [];
+  }
+
+  /** @type {(likeness: string, fits?: (record: T) => boolean) => T | undefined} */
+  takeAlike(likeness, fits = () => true) {
+    return this.take(this.alike(likeness).find((one) => !this.taken.has(one) && fits(one)));
+  }
+}
+
+/** @type {(bottleId: string | null, tasting: {date: string, rating: number}) => string} */
+export const tastingLikeness = (bottleId, { date, rating }) => `${bottleId} ${date} ${rating}`;
+
+/**
+ * Bottles are alike by their name, now or when they were imported. Tastings are alike by their
+ * bottle, day and rating.
+ * @param {Context} context
+ */
+export async function knownRecords({ journal, each }) {
+  const bottles = /** @type {Shelf<Bottle>} */ (new Shelf());
+  const tastings = /** @type {Shelf<Tasting>} */ (new Shelf());
+  await each(journal.bottles, (bottle) => {
+    const name = nameDigest(bottle.name);
+    bottles.add(bottle, name);
+    const first = partsOf(bottle.id).name;
+    if (first !== name) addTo(bottles.byLikeness, first, bottle);
+  });
+  await each(journal.tastings, (tasting) =>
+    tastings.add(tasting, tastingLikeness(tasting.bottleId, tasting)),
+  );
+  return { bottles, tastings };
+}
+
+/** @typedef {Awaited<ReturnType<typeof knownRecords>>} Known */

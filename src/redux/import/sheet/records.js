@@ -1,0 +1,41 @@
+import { bottles } from '../../bottles/kind.js';
+import { linkTo } from '../../bottles/link.js';
+import { stampAfter } from '../../common/dates.js';
+import { fold } from '../../common/text.js';
+import { tastings } from '../../tastings/kind.js';
+import { digest } from '../identity.js';
+
+/** @import { Bottle } from '../../bottles/kind.js' */
+/** @import { Entry, Impressions } from './entry.js' */
+/** @import { Label } from './label.js' */
+
+/**
+ * What makes a bottle this bottling.
+ * @param {string} nameKey
+ * @param {Label} label
+ */
+export const bottlingDigest = (nameKey, { abv, ageYears, distillery, bottler, vintage }) =>
+  digest(`${nameKey}|${abv}|${ageYears}|${fold(distillery)}|${fold(bottler)}|${fold(vintage)}`);
+
+/** @type {(id: string, from: Pick<Entry, 'label' | 'stock' | 'notes'>, at: string) => Bottle} */
+export const newBottle = (id, { label, stock, notes }, at) =>
+  bottles.create(Object.assign({ id, notes }, label, stock), at);
+
+/** @type {(bottle: Bottle, changes: Partial<Bottle>, at: string) => Bottle} */
+export const changedBottle = (bottle, changes, at) => ({
+  ...bottle,
+  ...changes,
+  updatedAt: stampAfter(bottle.updatedAt, at),
+});
+
+/**
+ * @param {string} id
+ * @param {Bottle} bottle
+ * @param {Impressions} impressions
+ * @param {string} at
+ */
+export const newTasting = (id, bottle, impressions, at) =>
+  tastings.create(Object.assign({ id }, linkTo(bottle), impressions), at);
+
+/** @type {(...paragraphs: string[]) => string} */
+export const joinParagraphs = (...paragraphs) => paragraphs.filter(Boolean).join('\n\n');

@@ -1,0 +1,105 @@
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Card, Row, Stack } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { PEAT_NAMES } from '../../redux/bottles/kind';
+import { shownLevel } from '../../redux/bottles/level';
+import { formatDay } from '../../redux/common/dates';
+import { capitalize } from '../../redux/common/text';
+import { formatVolume } from '../../redux/common/volume';
+import { useAppSelector } from '../../redux/hooks';
+import { formatPrice } from '../../redux/input/prices';
+import { selectSettings } from '../../redux/settings/slice';
+import { joinFacts } from '../shared/joinFacts';
+import { shortened } from './words';
+
+/** @import { Bottle } from '../../redux/bottles/kind' */
+/** @import { VolumeUnit } from '../../redux/common/volume' */
+/** @import { FilePlan } from '../../redux/import/planFile' */
+/** @import { Tasting } from '../../redux/tastings/kind' */
+
+const SHOWN = 3;
+
+/** @param {string[]} texts */
+const inBrief = (...texts) => shortened(joinFacts(...texts).replace(/\n+/g, ' · '), 160);
+
+/** @type {(bottle: Bottle, unit: VolumeUnit) => string[]} */
+const bottleLines = (bottle, unit) => [
+  joinFacts(
+    bottle.abv !== null && `${bottle.abv}%`,
+    bottle.ageYears !== null && `${bottle.ageYears} years`,
+    bottle.vintage && `vintage ${bottle.vintage}`,
+    bottle.distillery,
+    bottle.bottler,
+    bottle.region,
+    bottle.caskType,
+    bottle.peatLevel !== null && PEAT_NAMES[bottle.peatLevel],
+  ),
+  bottle.owned
+    ? joinFacts(
+        capitalize(bottle.status),
+        bottle.status === 'open' && `${shownLevel(bottle.levelPct)}% left`,
+        formatVolume(bottle.volumeMl, unit),
+        bottle.openedAt && `opened ${formatDay(bottle.openedAt)}`,
+        bottle.price !== null && formatPrice(bottle.price, bottle.currency),
+        bottle.boughtOn && `bought ${formatDay(bottle.boughtOn)}`,
+        bottle.location,
+      )
+    : 'Tried, not owned',
+  inBrief(bottle.notes),
+];
+
+/** @param {Tasting} tasting */
+const tastingLines = ({ date, place, color, nose, palate, finish, comment }) => [
+  joinFacts(formatDay(date), place),
+  inBrief(color, nose, palate, finish, comment),
+];
+
+/** @param {{name: string, lines: string[]}} props */
+function Record({ name, lines }) {
+  return (
+    <View accessible>
+      <Text variant="strong">{name}</Text>
+      {lines.filter(Boolean).map((line, at) => (
+        <Text key={at} variant="small" tone="muted">
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * The first bottles and tastings, as they will be stored.
+ * @param {{file: FilePlan}} props
+ */
+export function FirstRecords({ file }) {
+  const { volumeUnit } = useAppSelector(selectSettings);
+  const bottles = file.bottles.slice(0, SHOWN).concat(file.changed.slice(0, SHOWN)).slice(0, SHOWN);
+  const noun = bottles.some(({ owned }) => owned) ? 'bottles' : 'drams';
+  /** @type {(count: number, things: string) => string} */
+  const titleOf = (count, things) => (count > SHOWN ? `The first ${things}` : capitalize(things));
+  return (
+    <>
+      {bottles.length > 0 && (
+        <Card title={titleOf(file.bottles.length + file.changed.length, noun)}>
+          {bottles.map((bottle) => (
+            <Record key={bottle.id} name={bottle.name} lines={bottleLines(bottle, volumeUnit)} />
+          ))}
+        </Card>
+      )}
+      {file.tastings.length > 0 && (
+        <Card title={titleOf(file.tastings.length, 'tastings')}>
+          {file.tastings.slice(0, SHOWN).map((tasting) => (
+            <Row key={tasting.id} top gap="md">
+              <Stack grow>
+                <Record name={tasting.bottleNameSnapshot} lines={tastingLines(tasting)} />
+              </Stack>
+              <Badge small name="Rating" value={tasting.rating} />
+            </Row>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
