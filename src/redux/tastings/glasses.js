@@ -1,3 +1,4 @@
+import { lettersOf } from '../blind/round.js';
 import { linkTo } from '../bottles/link.js';
 import { selectBottlesById } from '../bottles/selectors.js';
 import { planOf, poursToday, tastingOfPour } from '../flights/flight.js';
@@ -27,8 +28,7 @@ const ratingIn = (note) => readRating(note?.form.rating ?? '').value ?? null;
 
 /** @type {(state: State, flight: Flight, open: NoteLinks) => Glass[]} */
 const letteredGlasses = (state, flight, open) =>
-  flight.bottleIds.map((_, at) => {
-    const label = String.fromCharCode('A'.charCodeAt(0) + at);
+  lettersOf(flight.size).map((label) => {
     const note = selectBlindNote(state, flight.id, label);
     return {
       label,

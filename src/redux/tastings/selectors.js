@@ -1,8 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { findRecord } from '../common/records.js';
+import { TASTING_LIMITS } from './kind.js';
 
 /** @import { Day } from '../common/dates.js' */
 /** @import { State } from '../store.js' */
+/** @import { Tasting } from './kind.js' */
 
 /** @typedef {string | null | undefined} MaybeId */
 
@@ -55,5 +57,17 @@ export const selectRatingsByBottle = createSelector(
 export const selectLastTasted = createSelector(
   [selectRatingsByBottle],
   (byBottle) => new Map([...byBottle].map(([id, { lastDay }]) => [id, lastDay])),
+  { memoize: lruMemoize },
+);
+
+/** Best first, and newest first within a rating. Ratings are few, so no comparing is needed. */
+export const selectTastingsByRating = createSelector(
+  [selectTastings],
+  (tastings) => {
+    /** @type {Tasting[][]} */
+    const byRating = Array.from({ length: TASTING_LIMITS.rating.max + 1 }, () => []);
+    for (const tasting of tastings) byRating[tasting.rating].push(tasting);
+    return /** @type {Tasting[]} */ ([]).concat(...byRating.reverse());
+  },
   { memoize: lruMemoize },
 );

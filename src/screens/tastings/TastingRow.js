@@ -1,36 +1,57 @@
 import { memo, useCallback } from 'react';
 import { Badge } from '../../components/Badge';
+import { Highlighted } from '../../components/Highlighted';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../redux/common/dates';
+import { findMatches } from '../../redux/common/words';
+import { firstWords, matchingExcerpts } from '../../redux/tastings/excerpts';
+import { Thumbnail } from '../photos/Thumbnail';
 import { joinFacts } from '../shared/joinFacts';
 import { useBottleOf } from './useBottleOf';
 
 /** @import { Tasting } from '../../redux/tastings/kind' */
 
-/** More than a row can show, but far less than a whole note for a screen reader to sit through. */
-const EXCERPT_LENGTH = 120;
-
-const TastingRow = memo(
-  /** @param {{tasting: Tasting, named: boolean, onOpen: (id: string) => void}} props */
-  function TastingRow({ tasting, named, onOpen }) {
-    const { bottle, name } = useBottleOf(tasting);
+export const TastingRow = memo(
+  /**
+   * @param {object} props
+   * @param {Tasting} props.tasting
+   * @param {boolean} props.named Whether it names its bottle.
+   * @param {(id: string) => void} props.onOpen
+   * @param {string} [props.query] Its words are shown where the note has them.
+   * @param {boolean} [props.selected]
+   */
+  function TastingRow({ tasting, named, onOpen, query = '', selected }) {
+    const { name, deletedMark } = useBottleOf(tasting);
+    const { place, blind } = tasting;
     const day = formatDay(tasting.date);
-    const excerpt = (tasting.nose || tasting.palate || tasting.finish).slice(0, EXCERPT_LENGTH);
+    const facts = joinFacts(named && day, blind && 'blind', named && deletedMark, place);
+    const found = query ? matchingExcerpts(tasting, query, `${name}\n${place ?? ''}`) : [];
+    const words = found.length ? '' : firstWords(tasting);
+    const marksIn = (/** @type {string | null} */ text, after = 0) =>
+      query && text ? findMatches(text, query).map((range) => range.map((at) => after + at)) : [];
     return (
       <LinkCard
         onPress={() => onOpen(tasting.id)}
+        selected={selected}
+        before={tasting.photoName && <Thumbnail name={tasting.photoName} />}
         after={<Badge name="rated" value={tasting.rating} />}
       >
-        <Text variant="strong">{named ? name : day}</Text>
-        {named && (
-          <Text variant="small" tone="muted">
-            {joinFacts(day, !bottle && 'deleted bottle')}
-          </Text>
-        )}
-        {excerpt ? (
+        <Highlighted variant="strong" text={named ? name : day} ranges={marksIn(name)} />
+        {facts ? (
+          <Highlighted
+            variant="small"
+            tone="muted"
+            text={facts}
+            ranges={marksIn(place, facts.length - (place?.length ?? 0))}
+          />
+        ) : null}
+        {found.map((excerpt) => (
+          <Highlighted key={excerpt.text} variant="small" numberOfLines={2} {...excerpt} />
+        ))}
+        {words ? (
           <Text variant="small" numberOfLines={1}>
-            {excerpt}
+            {words}
           </Text>
         ) : null}
       </LinkCard>

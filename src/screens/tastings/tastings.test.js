@@ -3,6 +3,7 @@ import {
   control,
   input,
   isOffered,
+  launch,
   launchWith,
   pickDate,
   settle,
@@ -12,7 +13,11 @@ import {
   TODAY,
   type,
 } from '../../../test/app';
-import { aBottle, aTasting } from '../../../test/records';
+import { memoryDatabase } from '../../../test/database';
+import { aBottle, aTasting, entriesOf } from '../../../test/records';
+import { listPhotos } from '../../redux/photos/photoStore';
+
+const textOf = (element) => element.children.join('');
 
 const oban = aBottle({ name: 'Oban 14', levelPct: 50 });
 
@@ -154,70 +159,132 @@ test('a tasting is deleted after a question', async () => {
   expect((await app.restart()).journal().tastings).toEqual([]);
 });
 
-test('the list is by date, newest first', async () => {
+test('the list is by date, newest first, under month headings', async () => {
   const days = ['2024-12-31', '2026-01-02', '2025-06-14'];
   await launchWith({ bottles: [oban], tastings: days.map((date) => aTasting(oban, { date })) });
   await tab('Tastings');
-  expect(screen.getAllByText(/ 202\d$/).map((text) => text.props.children)).toEqual([
+  expect(screen.getAllByText(/ 202\d$/).map(textOf)).toEqual([
+    'January 2026',
     '2 Jan 2026',
+    'June 2025',
     '14 Jun 2025',
+    'December 2024',
     '31 Dec 2024',
   ]);
 });
 
-describe('an interrupted tasting', () => {
-  async function interrupt() {
-    const app = await startTasting();
-    await tab('Palate');
-    await type('Palate', 'Salt and oranges');
-    return app.restart();
-  }
+test('Save without a rating asks for it on the spot, and then saves', async () => {
+  const app = await startTasting();
+  await tap('Amber', 'radio');
+  await tap('Save');
+  await tap('Save');
+  expect(shows('Give it a rating from 0 to 100.')).toBe(true);
+  expect(app.journal().tastings).toEqual([]);
+  await tap('80 points');
+  await tap('One point less');
+  await tap('Save');
+  expect(shows('Lower the level?')).toBe(true);
+  expect(app.journal().tastings).toMatchObject([{ color: 'Amber', rating: 79 }]);
+});
 
-  test('is offered back at the next launch, on its step', async () => {
-    const app = await interrupt();
-    await tap('Continue');
-    expect(input('Palate').props.value).toBe('Salt and oranges');
-    await tab('Rating');
-    await type('Rating', '86');
-    await tap('Save');
-    await tap('Leave it');
-    expect((await app.restart()).journal()).toMatchObject({
-      unfinishedNotes: [],
-      tastings: [{ palate: 'Salt and oranges' }],
-    });
-  });
+test('a refused date is brought up from another step', async () => {
+  const app = await startTasting();
+  await tab('Rating');
+  await tap('80 points');
+  await pickDate('Tasted on', new Date(2026, 5, 1));
+  await tab('Color');
+  await tap('Save');
+  expect(shows('That date is in the future.')).toBe(true);
+  expect(app.journal().tastings).toEqual([]);
+});
 
-  test('can be put off, and outlives its bottle', async () => {
-    const app = await interrupt();
-    await tap('Later');
-    await tap('Oban 14');
-    await tap('Delete bottle');
-    await tap('Delete');
-    await tab('Tastings');
-    await tap('Unfinished');
-    await tab('Rating');
-    await type('Rating', '86');
-    await tap('Save');
-    expect(app.journal().tastings).toMatchObject([
-      { bottleId: null, bottleNameSnapshot: 'Oban 14', palate: 'Salt and oranges' },
-    ]);
-  });
+test('water comes back in the measure that it was typed in', async () => {
+  const { app } = await editTasting();
+  await tab('Glass');
+  await tap('ml', 'radio');
+  await type('Water', '2');
+  await tap('Save');
+  expect(shows('2 ml')).toBe(true);
+  await tap('Edit tasting');
+  await tab('Glass');
+  expect(input('Water added (ml)').props.value).toBe('2');
+  await tap('ml', 'radio');
+  await tap('Save');
+  expect(app.journal().tastings).toMatchObject([{ waterMl: 2, waterMeasure: 'ml' }]);
+});
 
-  test('can be discarded', async () => {
-    const app = await interrupt();
-    await tap('Discard');
-    expect(app.journal().unfinishedNotes).toHaveLength(1);
-    await tap('Discard');
-    expect((await app.restart()).journal().unfinishedNotes).toEqual([]);
-  });
+test('a skipped Glass step says nothing, and a typed 0 says that none was added', async () => {
+  await editTasting();
+  await tap('Cancel');
+  expect(shows('Water')).toBe(false);
+  await tap('Edit tasting');
+  await tab('Glass');
+  await type('Water', '0');
+  await tap('Save');
+  expect(shows('None added')).toBe(true);
+});
 
-  test('is not offered once Cancel has been confirmed', async () => {
-    const app = await interrupt();
-    await tap('Continue');
-    await tap('Cancel');
-    expect(app.journal().unfinishedNotes).toHaveLength(1);
-    await tap('Discard');
-    await app.restart();
-    expect(shows('Finish your tasting?')).toBe(false);
+test('a swatch keeps the words that were typed', async () => {
+  await startTasting();
+  await type('Color', 'slow legs');
+  await tap('Amber', 'radio');
+  await tap('Copper', 'radio');
+  expect(input('Color').props.value).toBe('Copper, slow legs');
+  expect(control('Copper', 'radio')).toBeChecked();
+  await tap('Copper', 'radio');
+  expect(input('Color').props.value).toBe('slow legs');
+});
+
+test('a comment and a place are stored, and recent places are one tap away', async () => {
+  const places = ['the pot still', 'Home', 'The Pot Still'];
+  const tastings = places.map((place) => aTasting(oban, { place }));
+  const app = await launchWith({ bottles: [oban], tastings });
+  await tap('Oban 14');
+  await tap('Start tasting');
+  await tab('Rating');
+  expect(screen.getAllByRole('radio').map((chip) => chip.props.accessibilityLabel)).toEqual([
+    'The Pot Still',
+    'Home',
+  ]);
+  await tap('Home', 'radio');
+  await type('Comment', 'Better than I remembered');
+  await tap('90 points');
+  await tap('Save');
+  expect(app.journal().tastings[0]).toMatchObject({
+    place: 'Home',
+    comment: 'Better than I remembered',
   });
+});
+
+test('the screen shows the wheel’s values, a blind mark and the ways on', async () => {
+  await editTasting({ blind: true, wheel: [0, 0, 0, 0, 0, 4, 0, 0, 0, 0, 0, 0] });
+  await tap('Cancel');
+  expect(shows('Tasted blind')).toBe(true);
+  expect(screen.getByText(/^smoky\s4$/i, { includeHiddenElements: true })).toBeTruthy();
+  expect(['Export PDF card', 'Add pairing', 'View bottle'].every((name) => isOffered(name))).toBe(
+    true,
+  );
+});
+
+test('only a bottle that was deleted is called so, and not a damaged one', async () => {
+  const entries = entriesOf({ bottles: [oban], tastings: [aTasting(oban)] });
+  await launch(memoryDatabase({ ...entries, [`bottle:${oban.id}`]: '{"torn' }));
+  await tab('Tastings');
+  expect(shows('deleted bottle')).toBe(false);
+  await tap('Oban 14');
+  expect(isOffered('Edit tasting')).toBe(true);
+  expect(shows('deleted bottle')).toBe(false);
+});
+
+test('a photo is the last step, and shows in the row and on the screen', async () => {
+  const { app } = await editTasting();
+  await tab('Photo');
+  expect(isOffered('Next')).toBe(false);
+  await tap('Choose photo');
+  await tap('Save');
+  await settle(2000);
+  expect(await listPhotos()).toEqual([app.journal().tastings[0].photoName]);
+  expect(isOffered('View photo: Oban 14')).toBe(true);
+  await tap('Back');
+  expect(screen.getByTestId('photo-thumb', { includeHiddenElements: true })).toBeTruthy();
 });

@@ -1,3 +1,14 @@
-/** @typedef {{Vocabulary: undefined}} Params */
+import { TermFormScreen } from './TermFormScreen';
+import { VocabularyScreen } from './VocabularyScreen';
 
-export const routes = { pages: {}, forms: {} };
+/**
+ * @typedef {object} Params
+ * @property {undefined} Vocabulary
+ * @property {{id: string} | {term: string, category: import('../../redux/vocabulary/bank').Category}} TermForm
+ *   A term to edit, or what a new one starts with.
+ */
+
+export const routes = {
+  pages: { Vocabulary: () => VocabularyScreen },
+  forms: { TermForm: () => TermFormScreen },
+};
