@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { isOffered, launchWith, shows, tab, tap, TODAY, type } from '../../../test/app';
-import { aBottle, aTasting, realCellar } from '../../../test/records';
+import { aBottle, aRecord, aTasting, realCellar } from '../../../test/records';
 
 const stars = () => screen.queryAllByLabelText(/^Favorite: /);
 const listed = () =>
@@ -46,6 +47,78 @@ test('starring one of 2,000 bottles renders that row and no other', async () => 
   expect(propsOfRows().filter((props) => !before.includes(props))).toMatchObject([
     { children: 'Cask 3' },
   ]);
+});
+
+test('a region is one filter however it is spelled', async () => {
+  const regions = { Oban: 'Highland', Dalmore: 'The Highlands', Ardbeg: 'Islay' };
+  const bottles = Object.entries(regions).map(([name, region]) => aBottle({ name, region }));
+  await launchWith({ bottles });
+  await tap('Region');
+  expect(isOffered('Highland')).toBe(false);
+  await tap('The Highlands');
+  expect(listed()).toEqual(['Dalmore', 'Oban']);
+});
+
+test('the sort order is remembered, and empty bottles can be hidden', async () => {
+  const [oban, jura] = [aBottle({ name: 'Oban' }), aBottle({ name: 'Jura', levelPct: 0 })];
+  const tastings = [84, 89].map((rating) => aTasting(oban, { rating }));
+  const app = await launchWith({ bottles: [oban, jura], tastings });
+  expect(shows('Rated 86.5')).toBe(true);
+  await tap('Sort: Name');
+  await tap('Last tasted');
+  await app.restart();
+  expect(isOffered('Sort: Last tasted')).toBe(true);
+  expect(shows('Tasted 14 Jun 2025')).toBe(true);
+  await tap('Status');
+  await tap('Hide empty');
+  expect(listed()).toEqual(['Oban']);
+});
+
+describe('what is not owned', () => {
+  const dram = aBottle({ name: 'Ardbeg Supernova', owned: false, abv: null, status: 'sealed' });
+  const records = {
+    bottles: [aBottle({ name: 'Ardbeg Ten', status: 'sealed' }), dram],
+    tastings: [aTasting(dram, { rating: 70 }), aTasting(dram, { rating: 92, date: '2026-01-01' })],
+    wishes: [aRecord('wishes', { name: 'Ardbeg 25' })],
+  };
+
+  test('is left out of the list and its count, and has a filter of its own', async () => {
+    await launchWith(records);
+    expect(listed()).toEqual(['Ardbeg Ten']);
+    expect(screen.getByText('1 bottle')).toBeOnTheScreen();
+    await tap('Tried, not owned', 'checkbox');
+    expect(listed()).toEqual(['Ardbeg Supernova']);
+  });
+
+  test('is found by a search, with its last rating, but has no status', async () => {
+    await launchWith(records);
+    await type('Search', 'ardbeg');
+    expect(listed()).toEqual(['Ardbeg Supernova', 'Ardbeg Ten']);
+    expect(['Last rated 92', 'On your wishlist', 'Ardbeg 25'].every(shows)).toBe(true);
+    await tap('Status');
+    await tap('Sealed');
+    expect(listed()).toEqual(['Ardbeg Ten']);
+    expect(shows('Ardbeg 25')).toBe(false);
+  });
+});
+
+test('on a tablet the chosen bottle stands beside the list', async () => {
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 1024, height: 768, fontScale: 1, scale: 2 });
+  const detail = (name) => screen.queryByRole('heading', { name }) !== null;
+  await launchWith({ bottles: ['Jura', 'Oban'].map((name) => aBottle({ name })) });
+  expect(detail('Jura')).toBe(true);
+  await tap('Oban');
+  expect([detail('Oban'), isOffered('Jura'), isOffered('Back')]).toEqual([true, true, false]);
+  await tap('Add bottle');
+  await type('Name', 'Scapa');
+  await type('ABV', '40');
+  await tap('Save');
+  expect(detail('Scapa')).toBe(true);
+  await tap('Delete bottle');
+  await tap('Delete');
+  expect(detail('Jura')).toBe(true);
 });
 
 describe('a bottle', () => {

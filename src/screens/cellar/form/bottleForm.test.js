@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   control,
@@ -8,6 +8,7 @@ import {
   isOffered,
   launchWith,
   pickDate,
+  pressBack,
   settle,
   shows,
   tap,
@@ -15,6 +16,7 @@ import {
   type,
 } from '../../../../test/app';
 import { aBottle, aTasting } from '../../../../test/records';
+import { levelSet } from '../../../redux/bottles/kind';
 
 async function newBottle(fields, records) {
   const app = await launchWith(records);
@@ -190,4 +192,138 @@ test('deleting from the form returns to the cellar', async () => {
   await tap('Delete with 1 tasting');
   expect(shows('Your cellar is empty')).toBe(true);
   expect(app.journal()).toMatchObject({ bottles: [], tastings: [] });
+});
+
+describe('the name', () => {
+  test('fills the empty fields with one tap, and overwrites none', async () => {
+    const app = await newBottle({ Name: 'Lagavulin 16 43%', Region: 'South coast' });
+    expect(input('ABV').props.value).toBe('');
+    await tap('Peat 0', 'radio');
+    expect(shows('Lagavulin · 16 years · 43%')).toBe(true);
+    await tap('Use these details');
+    expect(isOffered('Use these details')).toBe(false);
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([
+      { distillery: 'Lagavulin', region: 'South coast', ageYears: 16, abv: 43, peatLevel: 0 },
+    ]);
+  });
+
+  test('offers no age that the form would refuse', async () => {
+    await newBottle({ Name: 'Mortlach 75 Years Old' });
+    await tap('Use these details');
+    expect([input('Distillery'), input('Age')].map(({ props }) => props.value)).toEqual([
+      'Mortlach',
+      '',
+    ]);
+  });
+});
+
+test('peat can be set back to unknown', async () => {
+  const app = await editBottle({ peatLevel: 3 });
+  await tap('Peat unknown', 'radio');
+  await tap('Save');
+  expect(app.journal().bottles[0].peatLevel).toBe(null);
+});
+
+describe('amounts', () => {
+  test.each(['4', '1', '1.7', '25.36'])('%s oz comes back as typed', async (Volume) => {
+    await newBottle({ Name: 'Oban 14', ABV: '43', Volume }, { settings: { volumeUnit: 'oz' } });
+    await tap('Save');
+    await tap('Oban 14');
+    expect(shows(`${Volume} oz`)).toBe(true);
+    await tap('Edit bottle');
+    expect(input('Volume').props.value).toBe(Volume);
+  });
+
+  test.each([
+    ['oz', '750', 'Use 750 ml', 750],
+    ['ml', '1.75', 'Use 1.75 l', 1750],
+  ])('in %s, %s is questioned and offers “%s”', async (volumeUnit, Volume, offer, volumeMl) => {
+    const app = await newBottle({ Name: 'Oban', ABV: '43', Volume }, { settings: { volumeUnit } });
+    await tap('Save');
+    expect(app.journal().bottles).toEqual([]);
+    await tap(offer);
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ volumeMl }]);
+  });
+
+  test('a level is shown rounded down, and keeps its fraction while it is left alone', async () => {
+    const app = await editBottle({ levelPct: 45.7 });
+    expect(input('Level').props.value).toBe('45');
+    await type('Notes', 'Fading');
+    await tap('Save');
+    await tap('Adjust level');
+    await tap('Save level');
+    expect(shows('Open · 45%')).toBe(true);
+    expect(app.journal().bottles).toMatchObject([{ levelPct: 45.7, notes: 'Fading' }]);
+  });
+});
+
+describe('the opening day', () => {
+  test('and a typed level outlast slips on Sealed and Empty', async () => {
+    const app = await editBottle({});
+    await type('Level', '35');
+    for (const status of ['Sealed', 'Empty', 'Open']) await tap(status, 'radio');
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ levelPct: 35, openedAt: '2025-03-01' }]);
+  });
+
+  test('can be made unknown', async () => {
+    const app = await editBottle({});
+    await tap('Day not known: Opened on');
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ status: 'open', openedAt: null }]);
+  });
+});
+
+test('an edit leaves alone what changed while the form was open', async () => {
+  const app = await editBottle({});
+  await type('Name', 'Oban Little Bay');
+  act(() => void app.store.dispatch(levelSet(app.journal().bottles[0].id, 0)));
+  await tap('Save');
+  expect(app.journal().bottles).toMatchObject([{ name: 'Oban Little Bay', status: 'empty' }]);
+});
+
+test('a save is confirmed only once it is stored', async () => {
+  const app = await newBottle({ Name: 'Oban 14', ABV: '43' });
+  await tap('Save');
+  expect(shows('Bottle added to your cellar')).toBe(true);
+  await tap('Oban 14');
+  await tap('Edit bottle');
+  await type('ABV', '46');
+  app.database.failOn('setMany', 'The disk is full.');
+  await tap('Save');
+  expect([shows('The disk is full.'), shows('Bottle saved')]).toEqual([true, false]);
+});
+
+describe('the collector’s fields', () => {
+  test('are folded away, stored and shown', async () => {
+    const app = await newBottle({ Name: 'Ledaig', ABV: '46' });
+    expect(screen.queryByLabelText('Bottler')).toBe(null);
+    await tap('Keep sealed', 'checkbox');
+    await tap('More details');
+    await fill({ Bottler: 'Signatory', Vintage: '2008/09', Price: '€1.250,5', Location: 'Attic' });
+    await pickDate('Bought on', new Date(2025, 11, 24));
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ keepSealed: true, price: 1250.5 }]);
+    await tap('Ledaig');
+    const facts = ['Kept sealed', 'Signatory', '2008/09', '€1250.50', '24 Dec 2025', 'Attic'];
+    expect(facts.filter((fact) => !shows(fact))).toEqual([]);
+  });
+
+  test('unfold to show a refused date', async () => {
+    const app = await newBottle({ Name: 'Ledaig', ABV: '46' });
+    await tap('More details');
+    await pickDate('Bought on', new Date(2030, 0, 1));
+    await tap('More details');
+    await tap('Save');
+    expect(shows('That date is in the future.')).toBe(true);
+    expect(app.journal().bottles).toEqual([]);
+  });
+});
+
+test('Android’s Back asks about a changed form', async () => {
+  await newBottle({ Name: 'Oban' });
+  await pressBack();
+  expect(shows('Discard your changes?')).toBe(true);
 });

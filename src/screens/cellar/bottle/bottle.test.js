@@ -1,0 +1,167 @@
+import { screen } from '@testing-library/react-native';
+import { input, isOffered, launchWith, shows, tap, type } from '../../../../test/app';
+import { aBottle, aRecord, aTasting } from '../../../../test/records';
+import { linkTo } from '../../../redux/bottles/link';
+
+describe('a dram that was only tried', () => {
+  const dram = aBottle({ name: 'Brora', owned: false, abv: null, status: 'sealed' });
+  const tastings = [aTasting(dram, { rating: 93 })];
+
+  async function openDram() {
+    const app = await launchWith({ bottles: [dram], tastings });
+    expect(shows('Your cellar is empty')).toBe(true);
+    await tap('Tried, not owned');
+    expect(shows('Last rated 93')).toBe(true);
+    await tap('Brora');
+    return app;
+  }
+
+  test('has no level, status, volume or age, and its form needs no ABV', async () => {
+    const app = await openDram();
+    expect(['Sealed', '700 ml', 'NAS', 'null', 'Adjust level'].filter(shows)).toEqual([]);
+    await tap('Edit dram');
+    expect(['Status', 'Volume', 'Level', 'Opened on', 'Keep sealed'].filter(shows)).toEqual([]);
+    await type('Region', 'Highlands');
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ owned: false, abv: null, region: 'Highlands' }]);
+  });
+
+  test('moves into the cellar with its notes once it is bought and has an ABV', async () => {
+    const app = await openDram();
+    await tap('Want it');
+    await tap('I bought it');
+    await tap('Save');
+    expect(shows('Enter the ABV')).toBe(true);
+    expect(app.journal().bottles[0].owned).toBe(false);
+    await type('ABV', '46');
+    await tap('Save');
+    expect(['Sealed', '1 tasting'].every(shows)).toBe(true);
+    expect(app.journal()).toMatchObject({
+      bottles: [{ id: dram.id, owned: true, abv: 46 }],
+      tastings,
+      wishes: [],
+    });
+    await tap('Back');
+    expect(shows('1 bottle')).toBe(true);
+  });
+});
+
+describe('a wish', () => {
+  async function gotIt(source) {
+    const wish = aRecord('wishes', {
+      name: 'Brora 30',
+      abv: 46,
+      region: 'Highlands',
+      estPrice: 900,
+      currency: '£',
+      note: 'For my 60th',
+      sourceId: source?.id ?? null,
+    });
+    const app = await launchWith({
+      bottles: [aBottle({ name: 'Oban' }), ...(source ? [source] : [])],
+      tastings: source ? [aTasting(source)] : [],
+      wishes: [wish],
+    });
+    await type('Search', 'brora');
+    await tap('Got it');
+    return app;
+  }
+  const bought = { owned: true, status: 'sealed', abv: 46, region: 'Highlands', price: 900 };
+
+  test('fills the form, and goes in the change that adds the bottle', async () => {
+    const app = await gotIt();
+    expect(input('Notes').props.value).toBe('For my 60th');
+    await tap('Cancel');
+    expect(app.journal().wishes).toHaveLength(1);
+    await tap('Got it');
+    await tap('Save');
+    expect(app.journal()).toMatchObject({ bottles: [bought, { name: 'Oban' }], wishes: [] });
+    expect(app.database.batches).toHaveLength(1);
+  });
+
+  test('for a tried dram makes that dram the bottle', async () => {
+    const dram = aBottle({ name: 'Brora 30', owned: false, abv: null, ageYears: 30 });
+    const app = await gotIt(dram);
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ ...bought, id: dram.id, ageYears: 30 }, {}]);
+  });
+
+  test('for an empty bottle adds its twin, which shows the earlier tastings', async () => {
+    const empty = aBottle({ name: 'Brora 30', levelPct: 0 });
+    const app = await gotIt(empty);
+    await tap('Save');
+    expect(app.journal().bottles).toContainEqual(empty);
+    await tap('Brora 30');
+    expect(['Sealed', '1 tasting from other bottles'].every(shows)).toBe(true);
+  });
+});
+
+describe('an owned bottle', () => {
+  const oban = aBottle({
+    name: 'Oban 14',
+    caskType: 'Oloroso',
+    location: 'Hall',
+    boughtOn: '2020-01-01',
+  });
+  const pairings = [aRecord('pairings', { ...linkTo(oban), subject: 'Stilton' })];
+
+  async function openOban(records) {
+    const app = await launchWith({ bottles: [oban], ...records });
+    await tap('Oban 14');
+    return app;
+  }
+
+  test('gets a sealed copy from Add another, and counts it as a spare', async () => {
+    const app = await openOban();
+    expect(shows('spare')).toBe(false);
+    await tap('Add another');
+    await tap('Save');
+    expect(shows('1 spare in the cellar')).toBe(true);
+    expect(app.journal().bottles).toContainEqual(oban);
+    expect(app.journal().bottles.find(({ id }) => id !== oban.id)).toMatchObject({
+      name: 'Oban 14',
+      location: 'Hall',
+      status: 'sealed',
+      levelPct: 100,
+      openedAt: null,
+      boughtOn: null,
+    });
+  });
+
+  test('can be wished for only once it is empty', async () => {
+    await openOban();
+    expect(isOffered('Want it')).toBe(false);
+    await tap('Adjust level');
+    await type('Level', '0');
+    await tap('Save level');
+    expect(isOffered('Want it')).toBe(true);
+  });
+
+  test('leads to the reference for its cask', async () => {
+    await openOban();
+    await tap('Sherry casks');
+    expect(isOffered('Start tasting')).toBe(false);
+    expect(screen.getAllByRole('heading', { name: /^Sherry/ })).not.toEqual([]);
+  });
+
+  test('shows its latest five tastings, with the rest a tap away', async () => {
+    const tastings = [1, 2, 3, 4, 5, 6].map((day) => aTasting(oban, { date: `2025-06-0${day}` }));
+    await openOban({ tastings });
+    expect([shows('2 Jun 2025'), shows('1 Jun 2025')]).toEqual([true, false]);
+    await tap('Show all 6');
+    expect(shows('1 Jun 2025')).toBe(true);
+  });
+
+  test.each([
+    ['Delete, keep 1 pairing', [], [{ subject: 'Stilton', bottleId: null }]],
+    ['Delete with 1 pairing', [], []],
+    ['Delete, keep 1 tasting and 1 pairing', [aTasting(oban)], [{ bottleId: null }]],
+    ['Delete with 1 tasting and 1 pairing', [aTasting(oban)], []],
+  ])('lists its pairings, which follow “%s”', async (answer, tastings, left) => {
+    const app = await openOban({ pairings, tastings });
+    expect(shows('Stilton')).toBe(true);
+    await tap('Delete bottle');
+    await tap(answer);
+    expect(app.journal()).toMatchObject({ bottles: [], pairings: left });
+  });
+});
