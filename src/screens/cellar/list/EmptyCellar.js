@@ -1,6 +1,7 @@
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen, TabTitle } from '../../../components/Screen';
+import { RestoreButton } from '../../backup/RestoreButton';
 import { ImportButton } from '../../import/ImportButton';
 import { AddBottleButton } from './AddBottleButton';
 
@@ -15,6 +16,7 @@ export function EmptyCellar({ tried, onShowTried }) {
       >
         <AddBottleButton />
         <ImportButton />
+        <RestoreButton />
         {tried > 0 && (
           <Button label={`Tried, not owned (${tried})`} kind="quiet" onPress={onShowTried} />
         )}
