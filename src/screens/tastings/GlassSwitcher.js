@@ -24,7 +24,7 @@ export function GlassSwitcher({ open, disabled, onSwitch }) {
         <Touchable
           key={label}
           role="tab"
-          aria-label={`Glass ${label}${name ? `: ${name}` : ''}${rating === null ? '' : `, rated ${rating}`}`}
+          aria-label={`Glass ${label}${rating === null ? '' : `, ${rating} points`}${name ? `: ${name}` : ''}`}
           aria-selected={isOpen}
           instant
           disabled={disabled}

@@ -52,7 +52,7 @@ test('one nose after another, then the ratings, with nothing lost and no level p
   await tab('Glass 3');
   await tap('90 points');
   await tab('Glass 2');
-  expect(isOffered('Glass 3: Ardbeg Ten, rated 90', 'tab')).toBe(true);
+  expect(isOffered('Glass 3, 90 points: Ardbeg Ten', 'tab')).toBe(true);
   expect(control('Glass 2', 'tab')).toBeSelected();
   await tap('Save');
 
@@ -69,7 +69,7 @@ test('one nose after another, then the ratings, with nothing lost and no level p
 test('a glass that has a tasting is edited, and not tasted twice', async () => {
   const { app } = await openFlight({}, ({ id }) => [aTasting(bottles[1], { flightId: id })]);
   await tab('Rating');
-  await tab('Glass 2: Talisker 10, rated 85');
+  await tab('Glass 2, 85 points: Talisker 10');
   await tap('One point more');
   await tab('Glass 1');
   await tap('70 points');

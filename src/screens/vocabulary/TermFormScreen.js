@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Choice } from '../../components/forms/Chip';
+import { Chip, Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
+import { FieldFrame } from '../../components/forms/FieldFrame';
 import { TrashIcon } from '../../components/icons';
-import { Columns, Stack } from '../../components/layout';
+import { Columns, Row, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { changedFields, findRecord, newId } from '../../redux/common/records';
 import { capitalize } from '../../redux/common/text';
@@ -64,13 +65,20 @@ export function TermFormScreen({ navigation, route: { params } }) {
             onSubmitEditing={save}
             {...textProps('term')}
           />
-          <Choice
-            label="Category"
-            options={TERM_CATEGORIES}
-            titleOf={capitalize}
-            value={values.category}
-            onChange={(category) => change({ category })}
-          />
+          <FieldFrame label="Category">
+            <Row wrap gap="xs" role="radiogroup" aria-label="Category">
+              {TERM_CATEGORIES.map((category) => (
+                <Chip
+                  key={category}
+                  role="radio"
+                  perRow={TERM_CATEGORIES.length}
+                  label={capitalize(category)}
+                  selected={category === values.category}
+                  onPress={() => change({ category })}
+                />
+              ))}
+            </Row>
+          </FieldFrame>
         </Stack>
         {values.category !== 'color' && (
           <Choice
