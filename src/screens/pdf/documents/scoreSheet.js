@@ -1,0 +1,99 @@
+import { AGE_BANDS, POINTS, QUESTIONS } from '../../../redux/blind/questions';
+import { ABV_BANDS } from '../../../redux/bottles/abvBands';
+import { CASK_FAMILIES } from '../../../redux/bottles/casks';
+import { listWords } from '../../../redux/common/text';
+import { html } from '../../../redux/pdf/html';
+
+/** @type {Record<string, readonly string[] | undefined>} The guesses that are ticked, not written. */
+const BANDS = { abv: ABV_BANDS, age: AGE_BANDS };
+
+export const SCORE_STYLE = html`<style>
+  .scores td {
+    height: 26mm;
+    padding: 1mm 2mm;
+    border-left: 0.2mm solid var(--outline);
+  }
+  .scores thead th {
+    padding: 2mm;
+    text-align: left;
+  }
+  .scores thead .glass {
+    width: 12mm;
+    padding-left: 0;
+  }
+  .scores .abv,
+  .scores .age {
+    width: 26mm;
+  }
+  .scores .bottle {
+    width: 21%;
+  }
+  .scores .points {
+    width: 16mm;
+  }
+  .band::before {
+    content: '';
+    display: inline-block;
+    width: 2.6mm;
+    height: 2.6mm;
+    margin-right: 1.2mm;
+    border: 0.2mm solid var(--outline);
+    border-radius: 50%;
+  }
+  .band {
+    white-space: nowrap;
+  }
+  .fill-in {
+    display: flex;
+    justify-content: space-between;
+    align-items: baseline;
+    gap: 6mm;
+    padding: 7mm 0 2mm;
+  }
+  .fill-in .strong {
+    flex: none;
+  }
+  .blank {
+    display: inline-block;
+    width: 17mm;
+    border-bottom: 0.2mm solid var(--outline);
+  }
+  .blank.wide {
+    width: 70mm;
+  }
+</style>`;
+
+const GUESS_CELLS = QUESTIONS.map(
+  ({ id }) => html`<td>${BANDS[id]?.map((band) => html`<p class="band small">${band}</p>`)}</td>`,
+);
+
+/** @param {string[]} letters */
+export const scoreSheet = (letters) => html`
+  <p class="fill-in">
+    <span>Taster <span class="blank wide"></span></span>
+  </p>
+  <table class="scores">
+    <thead>
+      <tr>
+        <th class="glass">Glass</th>
+        ${QUESTIONS.map(({ id, title }) => html`<th class="${id}">${title}</th>`)}
+        <th class="points">Points</th>
+      </tr>
+    </thead>
+    ${letters.map(
+      (letter) =>
+        html`<tr>
+          <th class="letter">${letter}</th>
+          ${GUESS_CELLS}
+          <td></td>
+        </tr>`,
+    )}
+  </table>
+  <p class="fill-in">
+    <span class="small">
+      Each right guess scores ${POINTS} points. A fact that the key lacks is not scored. For the
+      cask, name one of ${listWords([...CASK_FAMILIES], 'or')}.
+    </span>
+    <span class="strong">Total <span class="blank"></span></span>
+  </p>
+`;
