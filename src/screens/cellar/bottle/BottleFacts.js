@@ -12,26 +12,26 @@ import { CaskLinks } from '../../reference/CaskLinks';
 /** @param {{bottle: import('../../../redux/bottles/kind').Bottle}} props */
 export function BottleFacts({ bottle }) {
   const unit = useAppSelector(selectUnit);
-  const { owned, abv, ageYears, peatLevel, price, boughtOn } = bottle;
+  const { owned, abv, ageYears, spiritType, peatLevel, price, boughtOn } = bottle;
+  // For a tried dram, no age and whisky are only where its record started.
+  const facts = {
+    ABV: abv !== null && `${abv}%`,
+    Age: ageYears === null ? owned && 'NAS' : plural(ageYears, 'year'),
+    Spirit: (owned || spiritType !== 'whisky') && capitalize(spiritType),
+    Volume: owned && formatVolume(bottle.volumeMl, unit),
+    Region: bottle.region,
+    Peat: peatLevel !== null && `${peatLevel}, ${PEAT_NAMES[peatLevel]}`,
+    Bottler: bottle.bottler,
+    Vintage: bottle.vintage,
+    Price: price !== null && formatPrice(price, bottle.currency),
+    Bought: boughtOn && formatDay(boughtOn),
+    Location: bottle.location,
+    Cask: bottle.caskType,
+  };
+  if (!Object.values(facts).some(Boolean)) return null;
   return (
     <Card>
-      <Facts
-        facts={{
-          ABV: abv !== null && `${abv}%`,
-          // A tried dram without an age may well have one that nobody noted.
-          Age: ageYears === null ? owned && 'NAS' : plural(ageYears, 'year'),
-          Spirit: capitalize(bottle.spiritType),
-          Volume: owned && formatVolume(bottle.volumeMl, unit),
-          Region: bottle.region,
-          Peat: peatLevel !== null && `${peatLevel}, ${PEAT_NAMES[peatLevel]}`,
-          Bottler: bottle.bottler,
-          Vintage: bottle.vintage,
-          Price: price !== null && formatPrice(price, bottle.currency),
-          Bought: boughtOn && formatDay(boughtOn),
-          Location: bottle.location,
-          Cask: bottle.caskType,
-        }}
-      />
+      <Facts facts={facts} />
       <CaskLinks caskType={bottle.caskType} />
     </Card>
   );

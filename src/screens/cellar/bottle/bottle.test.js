@@ -18,7 +18,7 @@ describe('a dram that was only tried', () => {
 
   test('has no level, status, volume or age, and its form needs no ABV', async () => {
     const app = await openDram();
-    expect(['Sealed', '700 ml', 'NAS', 'null', 'Adjust level'].filter(shows)).toEqual([]);
+    expect(['Sealed', '700 ml', 'NAS', 'Whisky', 'null', 'Adjust level'].filter(shows)).toEqual([]);
     await tap('Edit dram');
     expect(['Status', 'Volume', 'Level', 'Opened on', 'Keep sealed'].filter(shows)).toEqual([]);
     await type('Region', 'Highlands');
