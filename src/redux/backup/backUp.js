@@ -8,7 +8,7 @@ import { listPhotos, photoFile } from '../photos/photoStore';
 import { settingsChanged } from '../settings/slice.js';
 import { saved } from '../store.js';
 import { JOURNAL, thumbOf } from './entries.js';
-import { aFewAtOnce, PHOTO_WEIGHT, stepsOf, stopIfCancelled } from './jobs.js';
+import { aFewAtOnce, stepsOf, stopIfCancelled } from './jobs.js';
 import { journalText } from './journalFile.js';
 import { countRecords, photosIn } from './records.js';
 import { writeZip } from './zipFile';
@@ -16,6 +16,9 @@ import { writeZip } from './zipFile';
 /** @import { JobOptions } from '../common/inSlices.js' */
 /** @import { Journal } from '../journal.js' */
 /** @import { Thunk } from '../store.js' */
+
+/** Zipping a photo takes about as long as writing this many records. */
+const PHOTO_WEIGHT = 100;
 
 /**
  * The photos of the records, and of those that are damaged but may yet be mended.

@@ -2,9 +2,6 @@ import { CancelledError } from '../common/inSlices.js';
 
 /** @import { JobOptions } from '../common/inSlices.js' */
 
-/** A photo takes about as long as this many records. */
-export const PHOTO_WEIGHT = 100;
-
 /**
  * A job's steps, each of which fills its share of the one progress bar.
  * @param {JobOptions} job

@@ -1,5 +1,5 @@
 import { now } from '../common/dates.js';
-import { breathe, inSlices } from '../common/inSlices.js';
+import { inSlices } from '../common/inSlices.js';
 import { emptyJournal, KINDS } from '../journal.js';
 import { isPhotoName } from '../photos/photo.js';
 import { FORMAT, parse } from '../storage/format.js';
@@ -55,7 +55,6 @@ export async function journalText(journal, damaged, job = {}) {
     lines.push('],');
   }
   lines.push(`"damaged":${JSON.stringify(damaged)}}\n`);
-  await breathe();
   return lines.join('\n');
 }
 

@@ -6,9 +6,9 @@ import { adoptPhoto, hasPhoto, listPhotos } from '../photos/photoStore';
 import { PhotoProblem } from '../photos/problems.js';
 import { saved } from '../store.js';
 import { undone } from '../undo.js';
-import { aFewAtOnce, PHOTO_WEIGHT, stepsOf, stopIfCancelled } from './jobs.js';
+import { aFewAtOnce, stopIfCancelled } from './jobs.js';
 import { merge } from './merge.js';
-import { countRecords, photosIn } from './records.js';
+import { photosIn } from './records.js';
 
 /** @import { JobOptions } from '../common/inSlices.js' */
 /** @import { Thunk } from '../store.js' */
@@ -24,6 +24,7 @@ import { countRecords, photosIn } from './records.js';
 /**
  * @typedef {object} Restored
  * @property {Plan} plan
+ * @property {boolean} stored If not, the notice above every screen says why.
  * @property {Thunk<Promise<boolean>>} undo
  * @property {() => void} release Call it when Undo is no longer on offer.
  */
@@ -65,10 +66,6 @@ export const restore = (backup, previewed, job) => async (dispatch, getState) =>
   // Also those that the restore replaces, which its Undo needs.
   const release = holdPhotos([...new Set([...photosIn(backup.lists), ...photosIn(journal())])]);
   try {
-    const [adopting, saving] = stepsOf(job, [
-      previewed.newPhotos.length * PHOTO_WEIGHT,
-      2 * countRecords(backup.lists) + 1,
-    ]);
     /** @type {Set<string>} */
     const adopted = new Set();
     /** @type {Set<string>} */
@@ -90,7 +87,7 @@ export const restore = (backup, previewed, job) => async (dispatch, getState) =>
     let plan = previewed;
     do {
       if (plan.onto !== journal()) plan = await dispatch(planRestore(backup, job));
-      await aFewAtOnce(plan.newPhotos, adopt, adopting);
+      await aFewAtOnce(plan.newPhotos, adopt, job);
       stopIfCancelled(job);
       job.onCommit?.();
       await breathe();
@@ -99,10 +96,10 @@ export const restore = (backup, previewed, job) => async (dispatch, getState) =>
     stopIfCancelled(job);
     const storing = dispatch(saved(journalPatched(plan.patch)));
     const after = journal();
-    await storing;
-    saving.onProgress?.(1, 1);
+    const stored = await storing;
     return {
       plan: { ...plan, newPhotos: [...adopted], missingPhotos: plan.missingPhotos + unusable.size },
+      stored,
       undo: () => dispatch(saved(undone(plan.onto, after, journal()))),
       release,
     };

@@ -33,20 +33,25 @@ const pathOf = (/** @type {string} */ uri) => decodeURIComponent(uri);
 /** @type {Set<string>} */
 const foldersInUse = new Set();
 
+/** @param {File | Directory} entry */
+function tidyAway(entry) {
+  try {
+    deleteIfThere(entry);
+  } catch {
+    // A cancelled job may still be writing in it. The next one tries again.
+  }
+}
+
 /** A new folder for one job. Those that a kill left behind are removed. */
 function workFolder() {
   const all = new Directory(Paths.cache, 'backup');
-  for (const old of all.exists ? all.list() : []) if (!foldersInUse.has(old.name)) old.delete();
+  for (const old of all.exists ? all.list() : []) if (!foldersInUse.has(old.name)) tidyAway(old);
   const folder = new Directory(all, newId());
   folder.create({ intermediates: true });
   foldersInUse.add(folder.name);
   function dispose() {
     foldersInUse.delete(folder.name);
-    try {
-      deleteIfThere(folder);
-    } catch {
-      // A cancelled job may still be writing in it. The next one removes it.
-    }
+    tidyAway(folder);
   }
   return { folder, dispose };
 }

@@ -2,10 +2,11 @@
 import {
   BlobReader,
   BlobWriter,
+  Uint8ArrayReader,
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
-import { inSlices } from '../common/inSlices.js';
+import { breathe, inSlices } from '../common/inSlices.js';
 import { aFewAtOnce, piecesOf, stepsOf, stopIfCancelled } from './jobs.js';
 import { BackupProblem, isDiskFull, whyNotListed } from './problems.js';
 
@@ -16,14 +17,25 @@ import { BackupProblem, isDiskFull, whyNotListed } from './problems.js';
 const TEXT_WEIGHT = 8;
 
 /**
+ * A text for zip.js to read. Compression holds the thread, so the page gets a turn at each piece.
  * @param {string} text
  * @param {JobOptions} job
  */
-async function blobOf(text, { signal }) {
-  /** @type {Blob[]} */
-  const parts = [];
-  await inSlices(piecesOf(text), (piece) => parts.push(new Blob([piece])), { signal });
-  return new Blob(parts);
+async function readerOf(text, { signal }) {
+  const encoder = new TextEncoder();
+  /** @type {Uint8Array[]} */
+  const pieces = [];
+  await inSlices(piecesOf(text), (piece) => pieces.push(encoder.encode(piece)), { signal });
+  // With the size known, the zip needs no 64-bit fields.
+  const size = pieces.reduce((sum, { length }) => sum + length, 0);
+  const readable = new ReadableStream({
+    async pull(controller) {
+      await breathe();
+      if (pieces.length > 0) controller.enqueue(pieces.shift());
+      else controller.close();
+    },
+  });
+  return { readable, size };
 }
 
 /**
@@ -40,12 +52,16 @@ export async function writeZip(texts, photos, job) {
   ]);
   for (const [at, { name, text }] of texts.entries()) {
     const onprogress = steps[at].onProgress;
-    await writer.add(name, new BlobReader(await blobOf(text, job)), { onprogress });
+    await writer.add(name, await readerOf(text, job), { onprogress });
   }
-  for (const [at, { name, file }] of photos.entries()) {
-    await writer.add(name, new BlobReader(file), { level: 0 });
-    steps[texts.length].onProgress?.(at + 1, photos.length);
+  // A few photos are read ahead, while the zip takes one at a time.
+  /** @type {Promise<unknown>} */
+  let added = Promise.resolve();
+  async function add(/** @type {typeof photos[number]} */ { name, file }) {
+    const reader = new Uint8ArrayReader(new Uint8Array(await file.arrayBuffer()));
+    await (added = added.then(() => writer.add(name, reader, { level: 0 })));
   }
+  await aFewAtOnce(photos, add, steps[texts.length]);
   return { file: { blob: await writer.close() }, dispose() {} };
 }
 

@@ -2,21 +2,23 @@ import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { ArchiveRestoreIcon, UndoIcon } from '../../components/icons';
-import { Card, Columns, Stack } from '../../components/layout';
+import { ArchiveRestoreIcon, CircleCheckIcon, UndoIcon } from '../../components/icons';
+import { Card, Columns, Row, Stack } from '../../components/layout';
 import { useToast } from '../../components/overlays/Toast';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useColors } from '../../components/theme';
 import { formatDay, toDay } from '../../redux/common/dates';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectStorage } from '../../redux/storage/status';
 import { MergeCounts } from './MergeCounts';
+import { Saving } from './Saving';
 import { usePickBackup } from './usePickBackup';
 import { useRestore } from './useRestore';
 
 /** @import { Plan } from '../../redux/backup/restore' */
 
-const WORK = { checking: 'Checking the backup', restoring: 'Restoring', saving: 'Saving' };
+const WORK = { checking: 'Checking the backup', restoring: 'Restoring photos' };
 
 /** @param {Plan} plan */
 const changesNothing = ({ patch, newPhotos }) =>
@@ -34,7 +36,8 @@ function Restore({ pickId, leave }) {
   const show = useToast();
   const picker = usePickBackup();
   const { stage, percent, confirm } = useRestore(pickId);
-  const unsaved = useAppSelector((state) => selectStorage(state).saveError !== null);
+  const { good } = useColors();
+  const saveFails = useAppSelector((state) => selectStorage(state).saveError !== null);
   const frame = { title: 'Restore', onBack: leave };
 
   if (stage.name === 'failed') {
@@ -56,7 +59,11 @@ function Restore({ pickId, leave }) {
     return (
       <Screen {...frame} footer={cancel}>
         <Card>
-          <ProgressBar label={WORK[stage.name]} done={percent} total={100} />
+          {stage.name === 'saving' ? (
+            <Saving />
+          ) : (
+            <ProgressBar label={WORK[stage.name]} done={percent} total={100} />
+          )}
           <Text tone="muted">
             {stage.name === 'checking'
               ? 'Nothing changes until you have seen what is in it.'
@@ -69,6 +76,7 @@ function Restore({ pickId, leave }) {
 
   const { backup, plan } = stage;
   const source = backup.madeAt ? `backup of ${formatDay(toDay(backup.madeAt))}` : 'backup';
+  const unsaved = stage.name === 'done' && !stage.stored && saveFails;
   const done = <Button label="Done" grow onPress={leave} />;
   let title = `Restore the ${source}?`;
   let text = 'Nothing here is removed. Where both have a record, the one edited later stays.';
@@ -102,9 +110,12 @@ function Restore({ pickId, leave }) {
     <Screen {...frame} footer={footer} page={stage.name}>
       <Columns>
         <Stack gap="sm" aria-live="polite">
-          <Text variant="title" role="heading" aria-level={2}>
-            {title}
-          </Text>
+          <Row>
+            {stage.name === 'done' && !unsaved && <CircleCheckIcon size={28} color={good} />}
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+          </Row>
           <Text tone="muted">{text}</Text>
         </Stack>
         <MergeCounts plan={plan} damaged={backup.damaged} />

@@ -6,14 +6,13 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Dialog } from '../../components/overlays/Dialog';
 import { useToast } from '../../components/overlays/Toast';
 import { Screen } from '../../components/Screen';
-import { stepsOf } from '../../redux/backup/jobs';
 import { explain } from '../../redux/backup/problems';
 import { countRecords } from '../../redux/backup/records';
 import { findSafetyCopy } from '../../redux/backup/safetyCopy';
 import { formatDay } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
-import { useAppDispatch, useAppStore } from '../../redux/hooks';
-import { selectIsSaved } from '../../redux/storage/status';
+import { useAppDispatch } from '../../redux/hooks';
+import { Saving } from './Saving';
 import { useJob } from './useJob';
 
 /**
@@ -23,34 +22,35 @@ import { useJob } from './useJob';
  */
 export function SafetyCopyOffer({ children }) {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const show = useToast();
   const { percent, begin } = useJob();
   const [copy, setCopy] = useState(findSafetyCopy);
-  const [working, setWorking] = useState(false);
+  const [work, setWork] = useState(/** @type {'reading' | 'saving' | null} */ (null));
   const [asking, setAsking] = useState(false);
   const [problem, setProblem] = useState('');
   if (!copy) return children;
   const { day, read, discard } = copy;
 
   async function restoreCopy() {
-    const [reading, restoring] = stepsOf(begin(), [1, 1]);
-    setWorking(true);
+    const job = begin();
+    setWork('reading');
     setProblem('');
     try {
       const { planRestore, restore } = await import('./engine');
       // The photos are files of their own, which the loss of the database leaves in place.
-      const source = { ...(await read(reading)), photo: () => undefined };
-      const plan = await dispatch(planRestore(source, restoring));
-      (await dispatch(restore(source, plan, restoring))).release();
+      const source = { ...(await read(job)), photo: () => undefined };
+      const plan = await dispatch(planRestore(source, job));
+      const onCommit = () => setWork('saving');
+      const { stored, release } = await dispatch(restore(source, plan, { ...job, onCommit }));
+      release();
       const lost = source.damaged ? `; ${source.damaged} could not be read` : '';
       const text = `${plural(countRecords(source.lists), 'record')} restored${lost}`;
-      if (selectIsSaved(store.getState())) show({ text });
+      if (stored) show({ text });
       setCopy(null);
     } catch (error) {
       setProblem(`The safety copy could not be restored. ${explain(error)}`);
     }
-    setWorking(false);
+    setWork(null);
   }
 
   function decline() {
@@ -65,8 +65,10 @@ export function SafetyCopyOffer({ children }) {
         text={`This device has lost the journal’s database, but the app kept a safety copy on ${formatDay(day)}. Later changes are not in it.`}
       >
         {problem ? <ErrorBanner text={problem} /> : null}
-        {working ? (
-          <ProgressBar label="Restoring" done={percent} total={100} />
+        {work === 'saving' ? (
+          <Saving />
+        ) : work ? (
+          <ProgressBar label="Reading the copy" done={percent} total={100} />
         ) : (
           <>
             <Button label="Restore now" onPress={restoreCopy} />

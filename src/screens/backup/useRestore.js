@@ -11,7 +11,7 @@ import { takePicked } from './usePickBackup';
  * @typedef {{name: 'checking'}
  *   | {name: 'failed', problem: string}
  *   | {name: 'preview' | 'restoring' | 'saving', backup: Backup, plan: Plan}
- *   | {name: 'done', backup: Backup, plan: Plan, undo: Restored['undo']}} Stage
+ *   | {name: 'done', backup: Backup} & Omit<Restored, 'release'>} Stage
  */
 
 /**
