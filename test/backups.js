@@ -30,6 +30,12 @@ export function everyKind() {
   return { ...lists, settings: { volumeUnit: 'oz', lowLevelPct: 35 } };
 }
 
+/** Splits off the unfinished forms, which a launch would offer before anything else. */
+export const withoutForms = ({ unfinishedBottles, unfinishedNotes, ...others }) => [
+  others,
+  { unfinishedBottles, unfinishedNotes },
+];
+
 /** A backup's files. `photos` has each one's `{full, thumb}` bytes by its name. */
 export async function backupFiles(records, { photos = {}, damaged = {} } = {}) {
   return [
@@ -42,3 +48,6 @@ export async function backupFiles(records, { photos = {}, damaged = {} } = {}) {
 }
 
 export const backupOf = async (records, extras) => zipOf(await backupFiles(records, extras));
+
+/** A backup as 0.2.0 made it in a browser. Every later version must restore it. */
+export const RELEASED_BACKUP = 'test/fixtures/backup-0.2.0.zip';

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { everyKind } from '../../../test/backups';
-import { memoryDatabase, openOn } from '../../../test/database';
-import { aBottle, aTasting, journalOf } from '../../../test/records';
-import { KINDS } from '../journal';
-import { FORMAT } from '../storage/format';
-import { piecesOf } from './jobs';
-import { journalText, readJournalText } from './journalFile';
+import { everyKind } from '../../../test/backups.js';
+import { memoryDatabase, openOn } from '../../../test/database.js';
+import { aBottle, aTasting, journalOf } from '../../../test/records.js';
+import { KINDS } from '../journal.js';
+import { FORMAT } from '../storage/format.js';
+import { piecesOf } from './jobs.js';
+import { journalText, readJournalText } from './journalFile.js';
 
 const journal = journalOf(everyKind());
 const { settings, ...lists } = journal;

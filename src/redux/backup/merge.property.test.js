@@ -1,12 +1,12 @@
-import fc from 'fast-check';
-import { everyKind } from '../../../test/backups';
-import { journalOf } from '../../../test/records';
-import { bottleDeleted } from '../bottles/kind';
-import { linkTo } from '../bottles/link';
-import { journalPatched, journalReducer, KINDS } from '../journal';
-import { undone } from '../undo';
-import { journalText, readJournalText } from './journalFile';
-import { merge } from './merge';
+import * as fc from 'fast-check';
+import { everyKind } from '../../../test/backups.js';
+import { journalOf } from '../../../test/records.js';
+import { bottleDeleted } from '../bottles/kind.js';
+import { linkTo } from '../bottles/link.js';
+import { journalPatched, journalReducer, KINDS } from '../journal.js';
+import { undone } from '../undo.js';
+import { journalText, readJournalText } from './journalFile.js';
+import { merge } from './merge.js';
 
 const START = journalOf(everyKind());
 

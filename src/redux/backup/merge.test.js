@@ -1,9 +1,9 @@
-import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../../test/records';
-import { bottleDeleted } from '../bottles/kind';
-import { linkTo } from '../bottles/link';
-import { flightDeleted } from '../flights/kind';
-import { journalPatched, journalReducer } from '../journal';
-import { merge } from './merge';
+import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../../test/records.js';
+import { bottleDeleted } from '../bottles/kind.js';
+import { linkTo } from '../bottles/link.js';
+import { flightDeleted } from '../flights/kind.js';
+import { journalPatched, journalReducer } from '../journal.js';
+import { merge } from './merge.js';
 
 const LATER = '2025-09-01T00:00:00.000Z';
 

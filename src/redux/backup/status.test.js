@@ -1,5 +1,5 @@
-import { aBottle, journalOf } from '../../../test/records';
-import { isBackupDue, selectBackupStatus } from './status';
+import { aBottle, journalOf } from '../../../test/records.js';
+import { isBackupDue, selectBackupStatus } from './status.js';
 
 const BACKED_UP = '2026-03-01T12:00:00.000Z';
 const SINCE = '2026-03-02T12:00:00.000Z';
