@@ -17,8 +17,8 @@ import { snapshotOf } from '../planner/pour.js';
  *   & {pours: Pour[], ticked: string[]}} Plan
  */
 
-/** @param {string} name */
-export const nameProblem = (name) => lineProblem(name, 'Name', 'Give the plan a name.');
+/** @type {(name: string, noun: string) => string | undefined} */
+export const nameProblem = (name, noun) => lineProblem(name, 'Name', `Give the ${noun} a name.`);
 
 /**
  * An evening may lie ahead, or have no day yet.

@@ -1,4 +1,4 @@
-import { isRound } from '../blind/round.js';
+import { isRound, roundsAfterBottleDeleted } from '../blind/round.js';
 import { bottleDeleted, hasLabel, hasStock } from '../bottles/kind.js';
 import { isDayOrNull } from '../common/dates.js';
 import { defineKind } from '../common/defineKind.js';
@@ -88,7 +88,9 @@ export const flights = defineKind(
       isListOf(flight.checklist, (item) => isNote(item?.text) && isFlag(item.done)) &&
       isListOf(flight.lowered ?? [], isLine) &&
       ['draft', 'done'].includes(flight.status) &&
-      (flight.kind === 'blind' ? isRound(flight.round) : flight.round === null) &&
+      (flight.kind === 'blind'
+        ? isRound(flight.round) && flight.round.lineup.length === flight.bottleIds.length
+        : flight.round === null) &&
       isLine(flight.createdAt),
     order: (a, b) => compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id),
     answer(records, action) {
@@ -97,7 +99,7 @@ export const flights = defineKind(
       const { id, name } = action.payload.bottle;
       const isOutdated = (/** @type {Pour} */ pour) => pour.id === id && pour.name !== name;
       return changeRecords(
-        records,
+        roundsAfterBottleDeleted(records, action.payload.bottle),
         (flight) => flight.bottleSnapshots.some(isOutdated),
         (flight) => ({
           ...flight,

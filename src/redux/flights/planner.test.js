@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { aBottle, realCellar } from '../../../test/records.js';
 import { notesFor, tasksFor } from '../planner/advice.js';
 import { cellarGap } from '../planner/gaps.js';
@@ -121,4 +122,87 @@ test('the checklist and notes follow the pours', () => {
   expect(tasks(strong)).toMatch(/2 glasses.*pipette.*Open Stagg/s);
   expect(tasks(having('abv', 40, 46, 55))).not.toMatch(/pipette|Open/);
   expect(notesFor(strong, 'proofLadder').join()).toMatch('The smoke of Ardbeg will linger');
+});
+
+test('in plain Node, it takes bottles and arguments as 0.1.0 documents them', () => {
+  const script = `
+    import { assessLineup, proposeLineup } from './src/redux/flights/planner.js';
+    const bottles = [3, 0, 1, 1].map((peatLevel, at) => ({
+      id: 'b' + at, name: 'Bottle ' + at, distillery: null, region: null, caskType: null,
+      abv: 46, peatLevel, levelPct: at ? 50 : 5, status: 'open',
+    }));
+    const pours = proposeLineup(bottles, 'peatLadder', 3, new Map([['b2', '2025-01-01']]));
+    console.log(JSON.stringify([pours.map(({ id }) => id), assessLineup(pours, 'peatLadder')]));`;
+  const flags = ['--no-warnings', '--input-type=module', '--eval', script];
+  const [ids, assessment] = JSON.parse(execFileSync(process.execPath, flags));
+  expect(ids).toEqual(['b1', 'b3', 'b0']);
+  expect(assessment).toEqual({
+    readiness: 90,
+    status: 'ready',
+    checks: [
+      { result: 'pass', text: 'Each pour is peatier than the one before.' },
+      { result: 'pass', text: 'Every bottle is still in the cellar.' },
+    ],
+    gaps: ['Bottle 0 may not pour: only 5% is left.'],
+    deductions: [{ points: 10, reason: 'Bottle 0 is below 10%' }],
+  });
+});
+
+test('at one strength, the less peated is poured first, and unknown peat last', () => {
+  const bottles = [...having('peatLevel', null, 4, 0, 2), aBottle({ abv: 40, peatLevel: 3 })];
+  const pours = proposeLineup(bottles, 'openBottleRescue', 5);
+  expect(pours.map(({ peatLevel }) => peatLevel)).toEqual([3, 0, 2, 4, null]);
+});
+
+test.each(['peatLadder', 'gentleIntro'])(
+  '%s proposes no unknown peat, and warns on it',
+  (theme) => {
+    const bottles = having('peatLevel', 0, 1, null);
+    expect(proposeLineup(bottles, theme, 3)).toEqual(bottles.slice(0, 2));
+    expect(assessLineup(bottles, theme)).toMatchObject({
+      readiness: 95,
+      checks: [{ result: 'warn', text: `No peat level is recorded for ${bottles[2].name}.` }, {}],
+    });
+  },
+);
+
+test.each([
+  [{ levelPct: 15 }, { people: 8, pourMl: 20 }, '105 ml left, 160 needed'],
+  [{ levelPct: 22.85 }, { people: 8, pourMl: 20 }, '159 ml left, 160 needed'],
+  [{ levelPct: 15 }, { people: 4, pourMl: 29.5735, unit: 'oz' }, '3.55 oz left, 4 needed'],
+  [{ levelPct: 20 }, { people: 7, pourMl: 20 }, undefined],
+  [{ levelPct: 9 }, { people: 2, pourMl: 30 }, undefined],
+  [{ levelPct: 9.99 }, { people: 1, pourMl: 30 }, 'only 9% is left'],
+  [{ levelPct: 50, volumeMl: 50 }, { people: 1, pourMl: 30 }, undefined],
+  [{ levelPct: 0, poured: true }, { people: 8, pourMl: 20 }, undefined],
+  [{ owned: false }, { people: 50, pourMl: 200 }, undefined],
+])('%j for %j may not pour: %s', (fields, serving, why) => {
+  const pours = [aBottle({ name: 'Oban', ...fields }), ...having('owned', false, false)];
+  expect(assessLineup(pours, null, serving)).toMatchObject({
+    readiness: why ? 90 : 100,
+    gaps: why ? [`Oban may not pour: ${why}.`] : [],
+    checks: [{ result: 'pass' }],
+  });
+});
+
+test('a guest’s bottle is never sealed, and the checklist has glasses for everyone', () => {
+  const pours = [
+    aBottle({ name: 'Theirs', status: 'sealed', owned: false }),
+    aBottle({ name: 'Mine', status: 'sealed' }),
+  ];
+  expect(tasksFor(pours, null, { people: 8 }).map(({ text }) => text)).toEqual([
+    'Set out 16 glasses: 2 each for 8 people',
+    'Lay out a measure, so that the bottles go round',
+    'Fill a jug with still water',
+    'Open Mine',
+  ]);
+  expect(assessLineup(pours, 'openBottleRescue').checks[0].text).toBe('Still sealed: Mine.');
+});
+
+test('a gap names the terms that hold bottles back', () => {
+  const bottles = [aBottle(), aBottle({ levelPct: 15 }), aBottle({ status: 'sealed' })];
+  expect(cellarGap(bottles, 'proofLadder', 3, { people: 8, pourMl: 20, openOnly: true })).toBe(
+    'Needs 2 more bottles with something left to pour. Bottles with under 160 ml are left out. ' +
+      'Sealed bottles are left out.',
+  );
 });

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/forms/Field';
@@ -8,7 +7,7 @@ import { Row, Stack } from '../../components/layout';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { filterBottles } from '../../redux/bottles/search';
-import { GuestDialog } from './GuestDialog';
+import { GuestForm } from './GuestForm';
 
 /** @import { ReactElement, ReactNode } from 'react' */
 /** @import { Bottle, OwnedBottle } from '../../redux/bottles/kind' */
@@ -22,12 +21,14 @@ const sectionOf = (bottle) => (bottle.owned || 'unsaved' in bottle ? null : 'Tri
  * @param {object} props
  * @param {Bottle[]} props.bottles
  * @param {(bottle: Bottle, onPress: (bottle: Bottle) => void) => ReactElement} props.render
- * @param {(bottle: OwnedBottle) => void} props.onPick Its ABV has been asked for, if it had none.
+ * @param {(bottle: OwnedBottle) => void} props.onPick
+ * @param {(bottle: OwnedBottle) => void} [props.onAdd] For a guest's bottle whose ABV has just been
+ *   given. Left out, it is `onPick`.
  * @param {boolean} [props.full] No guest's bottle can be added.
  * @param {ReactNode} [props.header]
  * @param {ReactNode} [props.action]
  */
-export function BottleChoices({ bottles, render, onPick, full, header, action }) {
+export function BottleChoices({ bottles, render, onPick, onAdd = onPick, full, header, action }) {
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const [guest, setGuest] = useState(/** @type {Bottle | string | null} */ (null));
@@ -50,44 +51,45 @@ export function BottleChoices({ bottles, render, onPick, full, header, action })
 
   return (
     <Stack grow style={{ marginBottom: bottom }}>
-      <List
-        items={found}
-        render={renderRow}
-        sectionOf={sectionOf}
-        resetKey={query}
-        pinned={<SearchField label="Search bottles" value={query} onChangeText={setQuery} />}
-        header={
-          <>
-            {header}
-            <Row>
-              <Button
-                label="Add a guest’s bottle"
-                kind="quiet"
-                icon={PlusIcon}
-                disabled={full}
-                onPress={() => {
-                  Keyboard.dismiss();
-                  setGuest(found.length ? '' : query.trim());
-                }}
-              />
-            </Row>
-          </>
-        }
-        footer={
-          !found.length && (
-            <Text tone="muted" center>
-              {nothing}
-            </Text>
-          )
-        }
-        action={action}
-      />
+      <Stack grow style={guest !== null && { display: 'none' }}>
+        <List
+          items={found}
+          render={renderRow}
+          sectionOf={sectionOf}
+          resetKey={query}
+          pinned={<SearchField label="Search bottles" value={query} onChangeText={setQuery} />}
+          header={
+            <>
+              {header}
+              <Row>
+                <Button
+                  label="Add a guest’s bottle"
+                  kind="quiet"
+                  icon={PlusIcon}
+                  disabled={full}
+                  onPress={() => setGuest(found.length ? '' : query.trim())}
+                />
+              </Row>
+            </>
+          }
+          footer={
+            !found.length && (
+              <Text tone="muted" center>
+                {nothing}
+              </Text>
+            )
+          }
+          action={action}
+        />
+      </Stack>
       {guest !== null && (
-        <GuestDialog
+        <GuestForm
           guest={guest}
+          others={bottles}
           onAdd={(bottle) => {
+            setGuest(null);
             setQuery('');
-            onPick(bottle);
+            onAdd(bottle);
           }}
           onClose={() => setGuest(null)}
         />

@@ -1,8 +1,9 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { selectBottles } from '../../redux/bottles/selectors';
 import { useAppSelector } from '../../redux/hooks';
+import { isAmong, without } from '../../redux/planner/lineup';
 import { FEWEST_POURS, isGuest, MOST_POURS } from '../../redux/planner/pour';
 import { BottleChoices } from './BottleChoices';
 import { PickRow } from './PickRow';
@@ -14,10 +15,11 @@ import { PickRow } from './PickRow';
  * @param {object} props
  * @param {string} props.confirmLabel
  * @param {(bottles: OwnedBottle[]) => void} props.onDone In the order in which they were ticked.
+ * @param {(bottles: OwnedBottle[]) => void} [props.onChange]
  * @param {OwnedBottle[]} [props.initial]
  * @param {import('react').ReactNode} [props.header]
  */
-export function BottlePicker({ confirmLabel, onDone, initial = [], header }) {
+export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], header }) {
   const stored = useAppSelector(selectBottles);
   const [picked, setPicked] = useState(initial);
   // A guest's bottle keeps what was typed for it, also while it is unticked.
@@ -33,13 +35,19 @@ export function BottlePicker({ confirmLabel, onDone, initial = [], header }) {
     ];
   }, [stored, guests]);
 
-  const toggle = useCallback((/** @type {OwnedBottle} */ bottle) => {
-    const isOther = (/** @type {Bottle} */ { id }) => id !== bottle.id;
-    if (isGuest(bottle)) setGuests((all) => (all.every(isOther) ? [...all, bottle] : all));
-    setPicked((all) =>
-      all.every(isOther) ? [...all, bottle].slice(0, MOST_POURS) : all.filter(isOther),
-    );
+  const add = useCallback((/** @type {OwnedBottle} */ bottle) => {
+    const withIt = (/** @type {OwnedBottle[]} */ all) => [...without(all, [bottle]), bottle];
+    if (isGuest(bottle)) setGuests((all) => (all.some(isAmong([bottle])) ? all : withIt(all)));
+    setPicked((all) => withIt(all).slice(0, MOST_POURS));
   }, []);
+  const toggle = useCallback(
+    (/** @type {OwnedBottle} */ bottle) =>
+      isAmong(picked)(bottle) ? setPicked((all) => without(all, [bottle])) : add(bottle),
+    [picked, add],
+  );
+  useEffect(() => {
+    onChange?.(picked);
+  }, [onChange, picked]);
 
   const render = useCallback(
     /** @type {(bottle: Bottle, onPress: (bottle: Bottle) => void) => import('react').ReactElement} */
@@ -57,6 +65,7 @@ export function BottlePicker({ confirmLabel, onDone, initial = [], header }) {
       bottles={bottles}
       render={render}
       onPick={toggle}
+      onAdd={add}
       full={full}
       header={
         <>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PlusIcon } from '../../components/icons';
@@ -7,7 +7,6 @@ import { Screen } from '../../components/Screen';
 import { selectComparative } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { NewLineupSheet } from './NewLineupSheet';
 import { SavedPlanRow } from './SavedPlanRow';
 
 /** @import { Flight } from '../../redux/flights/kind' */
@@ -16,7 +15,6 @@ import { SavedPlanRow } from './SavedPlanRow';
 export function ComparativeSegment({ header }) {
   const navigation = useAppNavigation();
   const { all } = useAppSelector(selectComparative);
-  const [picking, setPicking] = useState(false);
   const open = useCallback(
     (/** @type {{id: string}} */ { id }) => navigation.navigate('Compare', { id }),
     [navigation],
@@ -25,7 +23,13 @@ export function ComparativeSegment({ header }) {
     (/** @type {Flight} */ flight) => <SavedPlanRow flight={flight} onPress={open} />,
     [open],
   );
-  const start = <Button label="New comparison" icon={PlusIcon} onPress={() => setPicking(true)} />;
+  const start = (
+    <Button
+      label="New comparison"
+      icon={PlusIcon}
+      onPress={() => navigation.navigate('NewLineup', { kind: 'comparative' })}
+    />
+  );
 
   return (
     <Screen scroll={false}>
@@ -45,9 +49,6 @@ export function ComparativeSegment({ header }) {
           )
         }
       />
-      {picking && (
-        <NewLineupSheet kind="comparative" onSaved={open} onClose={() => setPicking(false)} />
-      )}
     </Screen>
   );
 }

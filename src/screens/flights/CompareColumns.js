@@ -7,7 +7,6 @@ import { Card, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { space, useColors, useIsWide } from '../../components/theme';
 import { capitalize } from '../../redux/common/text';
-import { joinFacts } from '../shared/joinFacts';
 import { ColumnNote } from './ColumnNote';
 import { abvOf } from './pourFacts';
 
@@ -50,17 +49,17 @@ export function CompareColumns({ columns, flightId }) {
     <Stack>
       {inView.length < columns.length && (
         <FieldFrame label="Two pours at a time">
-          <Row wrap>
+          <Row wrap gap="xs">
             {columns.map(({ pour }, at) => (
-              <Chip
-                key={pour.id}
-                role="checkbox"
-                perRow={columns.length}
-                label={String(at + 1)}
-                name={`Pour ${at + 1}: ${pour.name}`}
-                selected={pair.includes(at)}
-                onPress={() => setAsked([at, ...pair])}
-              />
+              <View key={pour.id} style={styles.number}>
+                <Chip
+                  role="checkbox"
+                  label={String(at + 1)}
+                  name={`Pour ${at + 1}: ${pour.name}`}
+                  selected={pair.includes(at)}
+                  onPress={() => setAsked([at, ...pair])}
+                />
+              </View>
             ))}
           </Row>
         </FieldFrame>
@@ -75,7 +74,9 @@ export function CompareColumns({ columns, flightId }) {
               {pour.name}
             </Text>
             <Text variant="small" tone="muted">
-              {joinFacts(abvOf(pour), pour.region, pour.deleted && 'deleted bottle')}
+              {[abvOf(pour), pour.region, pour.deleted && 'deleted bottle']
+                .filter(Boolean)
+                .join('\n')}
             </Text>
           </>
         ))}
@@ -106,5 +107,6 @@ export function CompareColumns({ columns, flightId }) {
 }
 
 const styles = StyleSheet.create({
+  number: { flexGrow: 1 },
   row: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1 },
 });

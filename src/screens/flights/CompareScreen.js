@@ -13,6 +13,7 @@ import { CompareColumns } from './CompareColumns';
 import { CompareWheels } from './CompareWheels';
 import { flightFacts } from './flightFacts';
 import { MarkDone } from './MarkDone';
+import { Ranking } from './Ranking';
 import { useFlight } from './useFlight';
 
 /** @param {{route: {params: {id: string}}}} props */
@@ -58,6 +59,7 @@ function Comparison({ flight }) {
       }
     >
       <Text tone="muted">{joinFacts(progress, flightFacts(flight, tastings))}</Text>
+      {status === 'done' && rated > 1 && <Ranking pours={plan.pours} tastings={tastings} />}
       <CompareColumns columns={columns} flightId={id} />
       <CompareWheels columns={columns} />
     </Screen>

@@ -1,12 +1,20 @@
+import { Badge } from '../../components/Badge';
 import { Radar } from '../../components/charts/Radar';
-import { Card, Columns, Stack } from '../../components/layout';
+import { Card, Columns, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { capitalize, listWords } from '../../redux/common/text';
 import { wheelsOf, widestAxes } from '../../redux/flights/compare';
 import { WHEEL_AXES, WHEEL_MAX } from '../../redux/tastings/kind';
 
-/** @param {{value: number, names: string[]}} end */
-const inWords = ({ value, names }) => `${value} for ${listWords(names)}`;
+/** @param {{name: string, value: number, names: string[]}} props */
+function End({ name, value, names }) {
+  return (
+    <Row>
+      <Badge small name={name} value={value} />
+      <Text variant="small">{listWords(names)}</Text>
+    </Row>
+  );
+}
 
 /**
  * The pours' flavor wheels on top of each other, and where they part.
@@ -44,9 +52,8 @@ export function CompareWheels({ columns }) {
           {axes.map(({ axis, high, low }) => (
             <Stack key={axis} accessible gap="xs" testID="difference">
               <Text variant="strong">{capitalize(axis)}</Text>
-              <Text variant="small">
-                {inWords(high)}; {inWords(low)}.
-              </Text>
+              <End name="highest" {...high} />
+              <End name="lowest" {...low} />
             </Stack>
           ))}
           {axes.length === 0 && <Text tone="muted">The wheels are the same on every axis.</Text>}

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { listWords, plural } from '../../redux/common/text';
 import { namesOf } from '../../redux/planner/pour';
 import { useAppNavigation } from '../shared/useAppNavigation';
+import { GapWishes } from '../wishes/GapWishes';
 
 /**
  * What a plan lacks, each with the way to mend it.
@@ -12,7 +13,7 @@ import { useAppNavigation } from '../shared/useAppNavigation';
  */
 export function Gaps({ planning: { plan, report, fillUp } }) {
   const navigation = useAppNavigation();
-  const { gaps, offered, toFillIn } = report;
+  const { gaps, offered, toFillIn, wishes } = report;
   if (gaps.length + offered.length + toFillIn.length === 0) return null;
   const detail = plan.theme === 'regionContrast' ? 'region' : 'peat level';
   return (
@@ -46,6 +47,7 @@ export function Gaps({ planning: { plan, report, fillUp } }) {
           />
         </>
       )}
+      {wishes && <GapWishes {...wishes} />}
     </Card>
   );
 }

@@ -14,7 +14,7 @@ import { useVolumeUnit } from './useVolumeUnit';
 
 /** @param {Drop} drop */
 const inWords = ({ bottle, levelPct }) =>
-  `${bottle.name}: ${shownLevel(bottle.levelPct)}% → ${levelPct ? `${shownLevel(levelPct)}%` : 'empty'}`;
+  `${bottle.name}: ${shownLevel(bottle.levelPct)}%\u00a0→\u00a0${levelPct ? `${shownLevel(levelPct)}%` : 'empty'}`;
 
 /**
  * Offers every level of a flight at once. Guests' bottles have none.

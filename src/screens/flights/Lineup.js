@@ -5,7 +5,6 @@ import {
   ArrowRightLeftIcon,
   ArrowUpIcon,
   PlusIcon,
-  ShuffleIcon,
   XIcon,
 } from '../../components/icons';
 import { Row, Stack } from '../../components/layout';
@@ -24,7 +23,7 @@ import { SwapSheet } from './SwapSheet';
  * @param {(pour: Pour) => import('react').ReactNode} props.renderTasting
  */
 export function Lineup({ planning, renderTasting }) {
-  const { plan, report, choose, remove, reorder, another } = planning;
+  const { plan, report, choose, remove, reorder } = planning;
   const { pours, theme } = plan;
   const [slot, setSlot] = useState(/** @type {number | null} */ (null));
 
@@ -71,9 +70,6 @@ export function Lineup({ planning, renderTasting }) {
             icon={PlusIcon}
             onPress={() => setSlot(pours.length)}
           />
-        )}
-        {theme && pours.length > 0 && (
-          <Button label="Another lineup" kind="quiet" icon={ShuffleIcon} onPress={another} />
         )}
         {!isInPourOrder(pours, theme) && (
           <Button

@@ -3,13 +3,13 @@ import { Dialog } from '../../components/overlays/Dialog';
 import { Field } from '../../components/forms/Field';
 import { nameProblem } from '../../redux/flights/flight';
 
-/** @param {{preset: string, onSave: (name: string) => void, onClose: () => void}} props */
-export function NameDialog({ preset, onSave, onClose }) {
+/** @param {{preset: string, noun?: string, onSave: (name: string) => void, onClose: () => void}} props */
+export function NameDialog({ preset, noun = 'plan', onSave, onClose }) {
   const [name, setName] = useState(preset);
-  const error = nameProblem(name);
+  const error = nameProblem(name, noun);
   return (
     <Dialog
-      title="Name this plan"
+      title={`Name this ${noun}`}
       actions={[{ label: 'Save', allowed: () => !error, onPress: () => onSave(name.trim()) }]}
       onClose={onClose}
     >

@@ -1,17 +1,17 @@
+import { Button } from '../../components/Button';
 import { Chip, Choice } from '../../components/forms/Chip';
 import { Select } from '../../components/forms/Select';
+import { ShuffleIcon } from '../../components/icons';
 import { Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { THEME_IDS, THEMES, titleOf } from '../../redux/planner/themes';
 import { Evening } from './Evening';
 
-/** A Select takes null for a filter that is off. */
-const NO_THEME = 'none';
-
-const THEME_OPTIONS = [
-  ...THEME_IDS.map((value) => ({ value, title: titleOf(value) })),
-  { value: NO_THEME, title: titleOf(null) },
-];
+/** A Select takes null for a filter that is off, so the lack of a theme needs a value. */
+const THEME_OPTIONS = [...THEME_IDS, null].map((id) => ({
+  value: id ?? 'none',
+  title: titleOf(id),
+}));
 const SIZES = [2, 3, 4, 5, 6];
 
 /**
@@ -20,34 +20,27 @@ const SIZES = [2, 3, 4, 5, 6];
  *   is `themed`: it can be given a theme.
  */
 export function PlanSetup({ planning, themed }) {
-  const { plan, setTheme, setSize, setOpenOnly, setEvening } = planning;
-  const { theme, size, openOnly } = plan;
+  const { plan, setTheme, setSize, setOpenOnly, setEvening, another } = planning;
+  const { theme, size, openOnly, pours } = plan;
   return (
-    <Stack>
+    <Stack gap="sm">
       {themed && (
-        <Stack gap="xs">
-          <Row wrap>
-            <Select
-              label="Theme"
-              options={THEME_OPTIONS}
-              value={theme ?? NO_THEME}
-              onChange={(next) => setTheme(THEME_IDS.find((id) => id === next) ?? null)}
-            />
-            {theme && (
-              <Chip
-                role="checkbox"
-                label="Open bottles only"
-                selected={openOnly}
-                onPress={() => setOpenOnly(!openOnly)}
-              />
-            )}
-          </Row>
+        <Row wrap>
+          <Select
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={theme ?? 'none'}
+            onChange={(next) => setTheme(THEME_IDS.find((id) => id === next) ?? null)}
+          />
           {theme && (
-            <Text variant="small" tone="muted">
-              {THEMES[theme].teaches}
-            </Text>
+            <Chip
+              role="checkbox"
+              label="Open bottles only"
+              selected={openOnly}
+              onPress={() => setOpenOnly(!openOnly)}
+            />
           )}
-        </Stack>
+        </Row>
       )}
       {theme && (
         <Choice
@@ -58,6 +51,16 @@ export function PlanSetup({ planning, themed }) {
         />
       )}
       <Evening value={plan} onChange={setEvening} />
+      {theme && (
+        <Row wrap spread gap="xs">
+          <Text variant="small" tone="muted" style={{ flexBasis: '45%', flexGrow: 1 }}>
+            {THEMES[theme].teaches}
+          </Text>
+          {pours.length > 0 && (
+            <Button label="Another lineup" kind="quiet" icon={ShuffleIcon} onPress={another} />
+          )}
+        </Row>
+      )}
     </Stack>
   );
 }

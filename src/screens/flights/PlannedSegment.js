@@ -8,7 +8,6 @@ import { newId } from '../../redux/common/records';
 import { selectPlanned } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { NewLineupSheet } from './NewLineupSheet';
 import { SamplePlan } from './SamplePlan';
 import { SavedPlanRow } from './SavedPlanRow';
 import { ThemeCards } from './ThemeCards';
@@ -24,7 +23,6 @@ export function PlannedSegment({ header }) {
   const hasBottles = useAppSelector(selectHasBottles);
   const { all, lastDone } = useAppSelector(selectPlanned);
   const [showAll, setShowAll] = useState(false);
-  const [picking, setPicking] = useState(false);
   const open = useCallback(
     (/** @type {{id: string}} */ { id }) => navigation.navigate('Plan', { id }),
     [navigation],
@@ -64,7 +62,9 @@ export function PlannedSegment({ header }) {
               <Heading>Plan a flight</Heading>
               <ThemeCards
                 onPick={(theme) =>
-                  theme ? navigation.navigate('Plan', { id: newId(), theme }) : setPicking(true)
+                  theme
+                    ? navigation.navigate('Plan', { id: newId(), theme })
+                    : navigation.navigate('NewLineup', { kind: 'planned' })
                 }
               />
             </>
@@ -73,9 +73,6 @@ export function PlannedSegment({ header }) {
           )
         }
       />
-      {picking && (
-        <NewLineupSheet kind="planned" onSaved={open} onClose={() => setPicking(false)} />
-      )}
     </Screen>
   );
 }

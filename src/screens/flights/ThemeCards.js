@@ -29,7 +29,7 @@ export function ThemeCards({ onPick }) {
       <LinkCard onPress={() => onPick(null)}>
         <Text variant="heading">{OWN_LINEUP}</Text>
         <Text variant="small" tone="muted">
-          No theme: pick the bottles yourself, guests’ too.
+          Any bottles you like, guests’ too.
         </Text>
       </LinkCard>
       {[0, 2, 4].map((start) => (

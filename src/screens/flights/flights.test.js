@@ -131,7 +131,6 @@ test('a pour starts a linked tasting, and a finished flight outlives the bottle'
   await tab('Rating');
   await type('Rating', '88');
   await tap('Save');
-  if (isOffered('Leave it')) await tap('Leave it');
   expect(app.journal().tastings[0].flightId).toBe(app.journal().flights[0].id);
   await tap('Mark done');
   await tap('Mark done');

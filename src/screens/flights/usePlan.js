@@ -50,7 +50,7 @@ export function usePlan(id, flight, firstTheme) {
   /** @param {Partial<Plan>} step */
   function takeBack(step) {
     edit(step);
-    setSteps((all) => all.filter((other) => other !== step));
+    setSteps((all) => all.slice(0, Math.max(0, all.indexOf(step))));
     setSeen([]);
   }
 
@@ -139,6 +139,7 @@ export function usePlan(id, flight, firstTheme) {
         ? planEdited(flight, plan, bottlesById)
         : planAdded({ id, kind: 'planned', name }, plan, bottlesById);
       void save(action, 'Plan saved');
+      setSteps([]);
       forgetEdits();
     },
   };

@@ -1,13 +1,16 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/forms/CheckRow';
 import { Field } from '../../components/forms/Field';
-import { Dialog } from '../../components/overlays/Dialog';
+import { Card } from '../../components/layout';
+import { useGutter } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { ABV } from '../../redux/bottles/fields';
 import { PEAT_NAMES } from '../../redux/bottles/kind';
 import { plural } from '../../redux/common/text';
 import { suggestionFor } from '../../redux/distilleries/suggestion';
-import { newGuest } from '../../redux/flights/guests';
+import { findGuest, newGuest } from '../../redux/flights/guests';
 import { lineProblem } from '../../redux/input/fields';
 import { readNumber } from '../../redux/input/numbers';
 import { joinFacts } from '../shared/joinFacts';
@@ -17,13 +20,16 @@ import { joinFacts } from '../shared/joinFacts';
 const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatLevel: null };
 
 /**
- * Asks for what a flight needs of a guest's bottle: its ABV and, if it is new, its name.
+ * Asks for what a flight needs of a guest's bottle: its ABV and, if it is new, its name. It takes the
+ * list's place, since that may be in a sheet, and one modal over another is unsafe on iOS.
  * @param {object} props
  * @param {Bottle | string} props.guest A dram that was tried, or the start of a new name.
+ * @param {Bottle[]} props.others A name that is among their tried drams makes no second one.
  * @param {(bottle: OwnedBottle) => void} props.onAdd
  * @param {() => void} props.onClose
  */
-export function GuestDialog({ guest, onAdd, onClose }) {
+export function GuestForm({ guest, others, onAdd, onClose }) {
+  const gutter = useGutter();
   const tried = typeof guest === 'string' ? undefined : guest;
   const [name, setName] = useState(typeof guest === 'string' ? guest : guest.name);
   const [typedAbv, setTypedAbv] = useState(/** @type {string | null} */ (null));
@@ -42,45 +48,46 @@ export function GuestDialog({ guest, onAdd, onClose }) {
     typeof known.peatLevel === 'number' && PEAT_NAMES[known.peatLevel],
   );
 
-  function allowed() {
-    setRefused(true);
-    return !nameError && !abv.error;
-  }
   function add() {
+    if (nameError || abv.error) return setRefused(true);
     const label = { name: name.trim(), abv: Number(abv.value) };
-    onAdd(tried ? { ...tried, abv: label.abv } : newGuest({ ...(withDetails && known), ...label }));
+    const same = tried ?? findGuest(others, label);
+    onAdd(same ? { ...same, abv: label.abv } : newGuest({ ...(withDetails && known), ...label }));
   }
 
   return (
-    <Dialog
-      title={tried?.name ?? 'A guest’s bottle'}
-      actions={[{ label: 'Add to the flight', allowed, onPress: add }]}
-      onClose={onClose}
-    >
-      <Text tone="muted">It stays out of your cellar, and has no level to keep.</Text>
-      {!tried && (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: gutter }}>
+      <Card
+        title={tried?.name ?? 'A guest’s bottle'}
+        style={{ width: '100%', maxWidth: 440, alignSelf: 'center' }}
+      >
+        <Text tone="muted">It stays out of your cellar, and has no level.</Text>
+        {!tried && (
+          <Field
+            label="Name"
+            autoCapitalize="words"
+            value={name}
+            onChangeText={setName}
+            error={refused ? nameError : undefined}
+          />
+        )}
         <Field
-          label="Name"
-          autoCapitalize="words"
-          value={name}
-          onChangeText={setName}
-          error={refused ? nameError : undefined}
+          label="ABV (%)"
+          inputMode="decimal"
+          value={abvText}
+          onChangeText={setTypedAbv}
+          error={refused ? abv.error : undefined}
         />
-      )}
-      <Field
-        label="ABV (%)"
-        inputMode="decimal"
-        value={abvText}
-        onChangeText={setTypedAbv}
-        error={refused ? abv.error : undefined}
-      />
-      {details && !tried ? (
-        <CheckRow
-          label={`Use these details: ${details}`}
-          checked={withDetails}
-          onToggle={() => setWithDetails(!withDetails)}
-        />
-      ) : null}
-    </Dialog>
+        {details && !tried ? (
+          <CheckRow
+            label={`Use these details: ${details}`}
+            checked={withDetails}
+            onToggle={() => setWithDetails(!withDetails)}
+          />
+        ) : null}
+        <Button label="Add to the flight" onPress={add} />
+        <Button label="Back to the list" kind="quiet" onPress={onClose} />
+      </Card>
+    </ScrollView>
   );
 }
