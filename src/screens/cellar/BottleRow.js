@@ -39,7 +39,6 @@ export const BottleRow = memo(
       bottle.distillery,
       abv !== null && `${abv}% ABV`,
       sort === 'age' && ageYears !== null && plural(ageYears, 'year'),
-      lastDay && `Tasted ${formatDay(lastDay)}`,
     );
     return (
       <View style={styles.row}>
@@ -62,6 +61,9 @@ export const BottleRow = memo(
               </Text>
             ) : null}
           </View>
+          {lastDay ? (
+            <Text variant="small" tone="muted">{`Tasted ${formatDay(lastDay)}`}</Text>
+          ) : null}
           {children}
           {owned ? (
             <BottleLevel bottle={bottle} />

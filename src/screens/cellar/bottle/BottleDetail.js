@@ -54,18 +54,22 @@ export const BottleDetail = memo(
             label="Start tasting"
             icon={NotebookPenIcon}
             grow
-            onPress={() => startTasting(bottle, null)}
+            onPress={() => startTasting(bottle)}
           />
         }
       >
-        <Row gap="md" style={!onBack && styles.withoutBar}>
+        {!onBack && (
+          <Row gap="xs" style={styles.actions}>
+            {actions}
+          </Row>
+        )}
+        <Row gap="md">
           <Stack gap="xs" grow>
             <Text variant="title" role="heading">
               {bottle.name}
             </Text>
             {bottle.distillery ? <Text tone="muted">{bottle.distillery}</Text> : null}
           </Stack>
-          {!onBack && <Row gap="xs">{actions}</Row>}
           {rated.length > 0 && (
             <Stack gap="xs" style={styles.average}>
               <Badge name="Average rating" value={averageRating(rated)} />
@@ -102,6 +106,6 @@ export const BottleDetail = memo(
 );
 
 const styles = StyleSheet.create({
-  withoutBar: { paddingTop: space.lg },
+  actions: { justifyContent: 'flex-end', marginBottom: -space.md, marginRight: -space.sm },
   average: { alignItems: 'center' },
 });
