@@ -1,6 +1,7 @@
-import { bottleAdded } from '../bottles/kind.js';
+import { BOTTLE_LIMITS, bottleAdded } from '../bottles/kind.js';
 import { perRecord } from '../common/memo.js';
 import { newId } from '../common/records.js';
+import { isWhole } from '../common/shapes.js';
 import { fold } from '../common/text.js';
 import { searchForm, wordsOf } from '../common/words.js';
 import { readName } from '../distilleries/readName.js';
@@ -42,6 +43,8 @@ export const newDramLinks = (name) => ({
  * @param {{id: string, name: string}} dram
  */
 export function dramAdded({ id, name }) {
-  const { peatLevel, ...facts } = readName(name);
-  return bottleAdded({ id, name, owned: false, ...facts });
+  const { peatLevel, ageYears, ...facts } = readName(name);
+  // An age that a bottle can't hold stays in the name, rather than have the note refused.
+  const age = isWhole(ageYears, BOTTLE_LIMITS.ageYears) && { ageYears };
+  return bottleAdded({ id, name, owned: false, ...facts, ...age });
 }

@@ -45,11 +45,12 @@ function namedGlasses(state, flight, open) {
   const tastings = selectTastingsOfFlight(state, flight.id);
   const notes = selectUnfinishedNotes(state).filter(({ flightId }) => flightId === flight.id);
   return poursToday(planOf(flight).pours, selectBottlesById(state)).flatMap((pour, at) => {
-    const isOpen = pour.id === open.pourId;
-    const note = notes.find(({ id, pourId }) => (isOpen ? id === open.id : pourId === pour.id));
-    const tasting = isOpen
-      ? tastings.find(({ id }) => id === open.id)
-      : tastingOfPour(tastings, pour);
+    const latest = tastingOfPour(tastings, pour);
+    const isOpen = pour.id === open.pourId || latest?.id === open.id;
+    const note = notes.find(({ id, pourId }) =>
+      isOpen ? id === open.id : pourId === pour.id || id === latest?.id,
+    );
+    const tasting = isOpen ? tastings.find(({ id }) => id === open.id) : latest;
     const begun = note ?? tasting;
     if (pour.deleted && !begun && !isOpen) return [];
     return {

@@ -32,6 +32,17 @@ test('a new dram is added with its note, with what its name says and no guessed 
   expect(unfinishedNotes).toEqual([]);
 });
 
+test('an age past the limit does not stop the note being saved', async () => {
+  const app = await name('Macallan 81 years old');
+  await tap('Taste ‘');
+  await tap('95 points');
+  await tap('Save');
+  expect(app.journal()).toMatchObject({
+    bottles: [{ ageYears: null }],
+    tastings: [{ rating: 95 }],
+  });
+});
+
 test('cancelling leaves nothing', async () => {
   const app = await name('House pour');
   await tap('Taste ‘');

@@ -74,14 +74,14 @@ test('a note is found by today’s name of its bottle', async () => {
 });
 
 test('an old note is found although the search had not read so far', async () => {
-  const many = Array.from({ length: 500 }, () => aTasting(oban, { date: '2026-02-02' }));
+  const many = Array.from({ length: 1500 }, () => aTasting(oban, { date: '2026-02-02' }));
   await openList({ ...journal, tastings: [...journal.tastings, ...many] });
   await type('Search', 'tar');
   expect(ratings()).toEqual([91]);
   await type('Search', 'oban');
   expect(shows('Searching…')).toBe(true);
   await settle(500);
-  expect(shows('501 of 502 notes')).toBe(true);
+  expect(shows('1501 of 1502 notes')).toBe(true);
 });
 
 test('sorting by rating puts the best first, without months', async () => {

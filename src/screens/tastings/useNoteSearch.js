@@ -13,8 +13,22 @@ const SLICE_MS = 6;
 const FOUND_IN_A_STEP = 200;
 
 /**
- * The tastings of a list that match a query, the first at once and the rest in slices. While the
- * screen is shown without a query, the slices read the notes, so that a search finds them read.
+ * After a delay, takes steps in slices until one says that it was the last. Gives a way to stop.
+ * @type {(step: () => boolean, delay: number) => () => void}
+ */
+function keepStepping(step, delay) {
+  function slice() {
+    const until = Date.now() + SLICE_MS;
+    while (Date.now() < until) if (step()) return;
+    timer = setTimeout(slice);
+  }
+  let timer = setTimeout(slice, delay);
+  return () => clearTimeout(timer);
+}
+
+/**
+ * The tastings of a list that match a query, the first at once and the rest in slices. Whenever the
+ * screen is shown and idle, it reads the notes that the search's index lacks.
  * @param {Tasting[]} list
  * @param {string} query
  */
@@ -25,8 +39,8 @@ export function useNoteSearch(list, query) {
 
   /** @param {number} wanted */
   function begin(wanted) {
-    const step = search(list, bottles, query);
-    return { list, bottles, query, step, ...(query ? step(wanted) : { found: [], done: false }) };
+    const step = query ? search.find(list, bottles, query) : null;
+    return { list, bottles, query, step, ...(step?.(wanted) ?? { found: list, done: true }) };
   }
   let [state, setState] = useState(() => begin(SCREENFUL));
   if (state.list !== list || state.bottles !== bottles || state.query !== query) {
@@ -36,22 +50,21 @@ export function useNoteSearch(list, query) {
   }
 
   const { step, found, done } = state;
-  const isAwaited = query !== '' && found.length < SCREENFUL;
+  const isAwaited = !done && found.length < SCREENFUL;
   useEffect(() => {
-    if (done || !focused) return undefined;
-    function work() {
-      const until = Date.now() + SLICE_MS;
-      let next = step(FOUND_IN_A_STEP);
-      while (!next.done && Date.now() < until) next = step(FOUND_IN_A_STEP);
-      if (!next.done) timer = setTimeout(work);
-      if (!query || !(next.done || isAwaited)) return;
-      setState((now) =>
-        now.step === step && (next.done || next.found !== now.found) ? { ...now, ...next } : now,
-      );
-    }
-    let timer = setTimeout(work, isAwaited ? 0 : PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [done, focused, isAwaited, query, step]);
+    if (!focused) return undefined;
+    if (done || !step) return keepStepping(search.read(list, bottles), PAUSE_MS);
+    return keepStepping(
+      () => {
+        const next = step(FOUND_IN_A_STEP);
+        if (next.done || (isAwaited && next.found !== found)) {
+          setState((now) => (now.step === step ? { ...now, ...next } : now));
+        }
+        return next.done;
+      },
+      isAwaited ? 0 : PAUSE_MS,
+    );
+  }, [bottles, done, focused, found, isAwaited, list, search, step]);
 
-  return query ? { found, done } : { found: list, done: true };
+  return { found, done };
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppStore } from '../../redux/hooks';
+import { selectGlasses } from '../../redux/tastings/glasses';
 import { saving } from '../../redux/tastings/saving';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useSave } from '../shared/useSave';
@@ -58,7 +59,10 @@ export function useWaysOut(links, { form, start, setStep, changed, keepAction, c
     if (problem) return setStep(STEPS.findIndex(({ fields }) => fields.includes(problem)));
     if (done.current) return;
     Keyboard.dismiss();
-    if (links.glass) return keepAndLeave();
+    if (links.glass) {
+      const hasNotes = selectGlasses(store.getState(), links).some((glass) => glass.links.id);
+      return hasNotes ? keepAndLeave() : leave();
+    }
 
     const change = saving(store.getState(), { links, form: form.values, start });
     if (!change) return setDialog('rating');

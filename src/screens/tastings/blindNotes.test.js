@@ -1,0 +1,94 @@
+import { act } from '@testing-library/react-native';
+import {
+  input,
+  isOffered,
+  launchWith,
+  settle,
+  shows,
+  tab,
+  tap,
+  TODAY,
+  type,
+} from '../../../test/app';
+import { aBottle } from '../../../test/records';
+import { roundStarted } from '../../redux/blind/steps';
+import { finishedNote } from '../../redux/unfinishedNotes/blindNotes';
+
+const bottles = ['Oban 14', 'Ardbeg Ten'].map((name) => aBottle({ name }));
+
+async function openGlassA() {
+  const app = await launchWith({ bottles });
+  const setUp = { id: 'round', name: 'Friday', date: TODAY, people: 1, pourMl: 30 };
+  act(
+    () =>
+      void app.store.dispatch(roundStarted({ ...setUp, way: 'solo', surprise: false }, bottles)),
+  );
+  await tab('Flights');
+  await tab('Blind');
+  await tap('Friday');
+  await tap('Start guessing');
+  await tap('Notes');
+  return app;
+}
+
+async function noteBoth() {
+  const app = await openGlassA();
+  await tab('Rating');
+  await tap('85 points');
+  await tab('Nose');
+  await tab('Glass B');
+  await type('Nose', 'tar');
+  await tap('Save');
+  return app;
+}
+
+test('Save keeps each glass without a bottle, and no card or offer shows it', async () => {
+  const first = await noteBoth();
+  expect(shows('Kept for the reveal')).toBe(true);
+  const app = await first.restart();
+  expect(app.journal()).toMatchObject({
+    tastings: [],
+    unfinishedNotes: [
+      { glass: 'B', bottleId: null, pourId: null, bottleNameSnapshot: '', form: { nose: 'tar' } },
+      { glass: 'A', bottleId: null, pourId: null, bottleNameSnapshot: '', form: { rating: '85' } },
+    ],
+  });
+  expect(isOffered('Continue')).toBe(false);
+  await tab('Tastings');
+  expect(isOffered('Unfinished')).toBe(false);
+});
+
+test('Discard takes back only what was changed since the note was kept', async () => {
+  await noteBoth();
+  await tap('Notes');
+  await tab('Rating');
+  await tap('70 points');
+  await tap('Cancel');
+  await tap('Discard');
+  await tap('Notes');
+  await tab('Rating');
+  expect(input('Rating').props.value).toBe('85');
+});
+
+test('Save with nothing entered keeps nothing, and does not say that it did', async () => {
+  const app = await openGlassA();
+  await tap('Save');
+  expect(isOffered('Notes')).toBe(true);
+  expect([shows('Kept for the reveal'), app.journal().unfinishedNotes]).toEqual([false, []]);
+});
+
+test('given its bottle, a rated note is a blind tasting and any other an unfinished note', async () => {
+  const app = await noteBoth();
+  const [unrated, rated] = app.journal().unfinishedNotes;
+  act(() => {
+    app.store.dispatch(finishedNote(rated, bottles[0]));
+    app.store.dispatch(finishedNote(unrated, { ...bottles[1], deleted: true }));
+  });
+  await settle();
+  expect(app.journal()).toMatchObject({
+    tastings: [{ bottleId: bottles[0].id, flightId: 'round', rating: 85, blind: true }],
+    unfinishedNotes: [
+      { glass: null, bottleId: null, pourId: bottles[1].id, form: { nose: 'tar' } },
+    ],
+  });
+});
