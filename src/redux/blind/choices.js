@@ -6,6 +6,7 @@ import { areTwins } from '../bottles/twins.js';
 import { perRecord } from '../common/memo.js';
 import { capitalize, compareText, fold } from '../common/text.js';
 import { matchesWords, searchForm } from '../common/words.js';
+import { unsaidDistillery } from './facts.js';
 import { AGE_BANDS } from './questions.js';
 import { lineupToday } from './round.js';
 
@@ -53,11 +54,12 @@ function namesakeOptions(namesakes) {
   for (const bottle of namesakes) {
     if (!bottlings.some((other) => areTwins(other, bottle))) bottlings.push(bottle);
   }
-  const facts = bottlings.map(distinctions);
+  const facts = bottlings.length > 1 ? bottlings.map(distinctions) : [[]];
   const differs = facts[0].map((first, at) => facts.some((other) => other[at] !== first));
-  return bottlings.map(({ id, name, distillery }, index) => {
-    const telling = facts[index].filter((fact, at) => fact && differs[at]);
-    return { id, distillery, title: telling.length ? `${name} (${telling.join(', ')})` : name };
+  return bottlings.map((bottle, index) => {
+    const telling = facts[index].filter((fact, at) => fact && differs[at]).join(', ');
+    const title = telling ? `${bottle.name} (${telling})` : bottle.name;
+    return { id: bottle.id, title, distillery: unsaidDistillery(bottle) };
   });
 }
 

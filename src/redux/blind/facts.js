@@ -1,5 +1,6 @@
 import { BOTTLE_LIMITS } from '../bottles/kind.js';
 import { isFlag, isLine, isLineOrNull, isWhole, isWithin } from '../common/shapes.js';
+import { fold } from '../common/text.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
 
@@ -17,6 +18,13 @@ export function factsOf(bottle) {
   const { id, name, owned, distillery, bottler, vintage, region, caskType, abv, ageYears } = bottle;
   return { id, name, owned, distillery, bottler, vintage, region, caskType, abv, ageYears };
 }
+
+/**
+ * The distillery, unless the name already says it.
+ * @param {Facts} facts
+ */
+export const unsaidDistillery = ({ name, distillery }) =>
+  fold(name).includes(fold(distillery)) ? null : distillery;
 
 /** @param {any} facts */
 export const isFacts = (facts) =>

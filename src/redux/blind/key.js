@@ -1,4 +1,4 @@
-import { fold } from '../common/text.js';
+import { unsaidDistillery } from './facts.js';
 import { lettersOf, lineupToday } from './round.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
@@ -10,14 +10,15 @@ import { lettersOf, lineupToday } from './round.js';
  * @param {Facts} facts
  * @param {Map<string, Bottle>} bottlesById
  */
-function hintsFor({ id, name, distillery, bottler, vintage, abv }, bottlesById) {
+function hintsFor(facts, bottlesById) {
+  const { id, name, bottler, vintage, abv } = facts;
   const bottle = bottlesById.get(id);
   const hasNamesake = [...bottlesById.values()].some(
     (other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
   );
   const stock = bottle?.owned && (hasNamesake || bottle.status === 'sealed') && bottle.status;
   return [
-    !fold(name).includes(fold(distillery)) && distillery,
+    unsaidDistillery(facts),
     ...(hasNamesake ? [bottler, vintage, abv !== null && `${abv}%`] : []),
     stock,
     bottle?.location,

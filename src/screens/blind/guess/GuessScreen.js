@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -20,6 +20,7 @@ import { useNoteSummary } from '../useNoteSummary';
 import { GlassTabs } from './GlassTabs';
 import { QuestionChoices } from './QuestionChoices';
 
+/** @import { Answers } from '../../../redux/blind/questions' */
 /** @import { BlindFlight } from '../../../redux/blind/round' */
 
 /** @param {import('../../../navigation/routes').ScreenProps<'BlindGuess'>} props */
@@ -49,13 +50,18 @@ function Guesses({ flight, first }) {
   const [letter, next] = letters.slice(glass);
   const note = useNoteSummary(flight.id, letter);
 
+  const guess = useCallback(
+    (/** @type {Partial<Answers>} */ fields) => dispatch(guessed(flight.id, letter, fields)),
+    [dispatch, flight.id, letter],
+  );
+
   const questions = QUESTIONS.map((question) => (
     <QuestionChoices
       key={question.id}
       question={question}
       options={choices[question.id]}
       chosen={optionFor(question.id, choices[question.id], answers[glass][question.field])}
-      onChange={(id) => dispatch(guessed(flight.id, letter, { [question.field]: id }))}
+      onGuess={guess}
       elsewhere={
         question.id === 'bottle'
           ? (id) => letters.filter((_, at) => at !== glass && answers[at].guessBottleId === id)
@@ -109,8 +115,8 @@ function Guesses({ flight, first }) {
       }
     >
       <Columns>
-        <Stack gap="lg">{questions.slice(0, 2)}</Stack>
-        <Stack gap="lg">{questions.slice(2)}</Stack>
+        <Stack gap="lg">{questions.slice(0, 3)}</Stack>
+        <Stack gap="lg">{questions.slice(3)}</Stack>
       </Columns>
       <Text variant="small" tone="muted">
         Guesses are kept as you go. Any can be left out, and a second tap takes one back.

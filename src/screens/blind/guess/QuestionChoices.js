@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Chip } from '../../../components/forms/Chip';
 import { SearchIcon } from '../../../components/icons';
 import { Heading, Row, Stack } from '../../../components/layout';
@@ -9,7 +9,7 @@ import { listWords } from '../../../redux/common/text';
 import { OptionSheet } from './OptionSheet';
 
 /** @import { Option } from '../../../redux/blind/choices' */
-/** @import { Question, QuestionId } from '../../../redux/blind/questions' */
+/** @import { Answers, Question, QuestionId } from '../../../redux/blind/questions' */
 
 /**
  * Past `most` options, only the first `few` are laid out, and all are in a list to search.
@@ -17,7 +17,7 @@ import { OptionSheet } from './OptionSheet';
  */
 const LAYOUTS = {
   region: { perRow: 4, long: { most: 24, few: COMMON_REGIONS.length, label: 'All regions' } },
-  cask: { perRow: 5 },
+  cask: { perRow: 4 },
   abv: { perRow: 2 },
   age: { perRow: 3 },
   bottle: { perRow: 1, long: { most: 8, few: 0, label: 'Choose from the cellar' } },
@@ -29,16 +29,17 @@ const LAYOUTS = {
  * @param {Question} props.question
  * @param {Option[]} props.options
  * @param {Option | null} props.chosen
- * @param {(id: string | null) => void} props.onChange
+ * @param {(fields: Partial<Answers>) => void} props.onGuess
  * @param {(id: string) => string[]} [props.elsewhere] The other glasses with the same guess.
  */
-export function QuestionChoices({ question: { id, title }, options, chosen, onChange, elsewhere }) {
+function Choices({ question: { id, title, field }, options, chosen, onGuess, elsewhere }) {
   const { accent } = useColors();
   const [searching, setSearching] = useState(false);
   const { perRow, long } = LAYOUTS[id];
   const overflow = long && options.length > long.most ? long : null;
   const first = overflow ? options.slice(0, overflow.few) : options;
   const shown = chosen && !first.includes(chosen) ? [...first, chosen] : first;
+  const onChange = (/** @type {string | null} */ guess) => onGuess({ [field]: guess });
 
   return (
     <Stack gap="sm">
@@ -88,3 +89,5 @@ export function QuestionChoices({ question: { id, title }, options, chosen, onCh
     </Stack>
   );
 }
+
+export const QuestionChoices = memo(Choices);

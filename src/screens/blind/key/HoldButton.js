@@ -13,11 +13,12 @@ const SLACK = 80;
 /**
  * Tells whether it is held, by a finger, a mouse or a key. A phone's screen reader has no easy way
  * to hold, so its double tap speaks the secret, which then still is nowhere on the screen.
- * @param {{onHeld: (held: boolean) => void, spoken: string}} props
+ * @param {{held: boolean, onHeld: (held: boolean) => void, spoken: string}} props
  */
-export function HoldButton({ onHeld, spoken }) {
-  const { onAccent } = useColors();
+export function HoldButton({ held, onHeld, spoken }) {
+  const colors = useColors();
   const { fill } = usePaint();
+  const tone = held ? 'accent' : 'onAccent';
   const release = () => onHeld(false);
 
   // A call or the app switcher can take the screen without the touch ever ending.
@@ -39,10 +40,10 @@ export function HoldButton({ onHeld, spoken }) {
       onLongPress={() => onHeld(true)}
       onPressOut={release}
       onBlur={release}
-      style={[styles.button, fill.accent]}
+      style={[styles.button, held ? fill.accentSoft : fill.accent]}
     >
-      <EyeIcon size={24} color={onAccent} />
-      <Text variant="heading" tone="onAccent" center>
+      <EyeIcon size={24} color={colors[tone]} />
+      <Text variant="heading" tone={tone} center>
         {LABEL}
       </Text>
     </Touchable>
@@ -51,6 +52,8 @@ export function HoldButton({ onHeld, spoken }) {
 
 const styles = StyleSheet.create({
   button: {
+    // Held for minutes, it changes color rather than dimming.
+    opacity: 1,
     width: '100%',
     minHeight: 72,
     flexDirection: 'row',

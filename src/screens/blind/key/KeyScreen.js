@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { Choice } from '../../../components/forms/Chip';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { Segments } from '../../../components/forms/Segments';
 import { Card, Columns, Row, Stack } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -34,9 +35,10 @@ export function KeyScreen({ navigation, route: { params } }) {
   const unit = useAppSelector(selectUnit);
   const [held, setHeld] = useState(false);
   const [only, setOnly] = useState(ALL);
+  const round = flight?.round;
+  const key = useMemo(() => (round ? keyOf(round, bottlesById) : []), [round, bottlesById]);
   if (!flight) return <Missing what="round" onBack={navigation.goBack} />;
 
-  const key = keyOf(flight.round, bottlesById);
   const shown = key.filter(({ letter }) => only === ALL || letter === only);
   const each = flight.people > 1 ? ` for each of the ${flight.people} people` : '';
   const done = () => {
@@ -52,7 +54,7 @@ export function KeyScreen({ navigation, route: { params } }) {
       page={String(held)}
       footer={
         <>
-          <HoldButton onHeld={setHeld} spoken={shown.map(inWords).join(' ')} />
+          <HoldButton held={held} onHeld={setHeld} spoken={shown.map(inWords).join(' ')} />
           <Button label="Done pouring" kind="secondary" grow onPress={done} />
         </>
       }
@@ -85,12 +87,17 @@ export function KeyScreen({ navigation, route: { params } }) {
             <Text tone="muted">{`The key shows only while you hold the button.${WITH_KEYBOARD}`}</Text>
           </Stack>
           <Stack gap="lg">
-            <Choice
-              label="Glasses to show"
-              options={[ALL, ...key.map(({ letter }) => letter)]}
-              value={only}
-              onChange={setOnly}
-            />
+            <FieldFrame label="Glasses to show">
+              <Segments
+                label="Glasses to show"
+                options={[ALL, ...key.map(({ letter }) => letter)].map((value) => ({
+                  value,
+                  title: value,
+                }))}
+                value={only}
+                onChange={setOnly}
+              />
+            </FieldFrame>
             <BlindKeyButton name={flight.name} pours={key.map(({ facts }) => facts)} />
           </Stack>
         </Columns>

@@ -28,7 +28,7 @@ export function BlindAgainstOpen() {
   }
   return (
     <Stack gap="sm">
-      <Text>{`Blind, you rate ${plural(bottles.length, 'bottle')} ${inWords(meanGap)} on average.`}</Text>
+      <Text>{`On average you rate ${inWords(meanGap)} when blind, over ${plural(bottles.length, 'bottle')}.`}</Text>
       {bottles.slice(0, MOST_BOTTLES).map(({ id, name, blind, open, gap }) => (
         <Row key={id} spread accessible>
           <View style={styles.words}>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { Choice } from '../../../components/forms/Chip';
+import { Chip } from '../../../components/forms/Chip';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { EyeIcon } from '../../../components/icons';
-import { Columns, Stack } from '../../../components/layout';
+import { Columns, Row, Stack } from '../../../components/layout';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { Text } from '../../../components/Text';
 import { revealed } from '../../../redux/blind/reveal';
@@ -48,15 +49,27 @@ export function Lifting({ flight }) {
         </Stack>
         <Stack>
           {letters.map((letter, glass) => (
-            <Choice
+            <FieldFrame
               key={letter}
               label={`Under glass ${letter}`}
-              options={letters.map((_, index) => index + 1)}
-              value={numbers[glass]}
-              onChange={(number) => dispatch(numberEntered(flight, glass, number - 1))}
               error={refusal && numbers[glass] === null ? 'Enter this glass’s number.' : undefined}
               wanted={refusal?.glass === glass ? refusal : undefined}
-            />
+            >
+              <Row gap="xs" role="radiogroup" aria-label={`Under glass ${letter}`}>
+                {letters.map((_, index) => (
+                  <Stack key={index} grow>
+                    <Chip
+                      role="radio"
+
+                      label={String(index + 1)}
+                      name={`Under glass ${letter} ${index + 1}`}
+                      selected={numbers[glass] === index + 1}
+                      onPress={() => dispatch(numberEntered(flight, glass, index))}
+                    />
+                  </Stack>
+                ))}
+              </Row>
+            </FieldFrame>
           ))}
         </Stack>
       </Columns>

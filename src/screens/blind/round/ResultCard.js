@@ -35,9 +35,9 @@ export function ResultCard({ flight: { id, round, bottleSnapshots }, glass }) {
       ))}
       <Total letter={letter} text={`${points}/${most}`} />
       <CaskLinks caskType={truth.caskType} />
-      {unrated && (
+      {unrated && !deleted && (
         <Text variant="small" tone="muted">
-          Your notes are kept as unfinished. A rating makes them a tasting.
+          Your unfinished note is kept. Start tasting takes it up.
         </Text>
       )}
       <PourTasting pour={pour} flightId={id} />

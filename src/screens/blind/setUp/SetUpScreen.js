@@ -85,6 +85,8 @@ export function SetUpScreen({ navigation }) {
           <BottlePicker
             confirmLabel="Use these"
             initial={chosen}
+            // Closing the list loses no tick, and no guest's bottle that was typed in.
+            onChange={setUp.setPicked}
             onDone={(picked) => {
               setUp.setPicked(picked);
               setUp.setUnseen(false);

@@ -67,7 +67,7 @@ export function useSetUp() {
         ...Object.entries(fills).map(([bottleId, fill]) => bottleEdited(bottleId, fill)),
         roundStarted(
           { id, name: selectNextName(store.getState()), way, surprise, ...evening },
-          bottles.map((bottle) => ({ ...bottle, ...fills[bottle.id] })),
+          bottles,
         ),
       ),
   };
