@@ -1,0 +1,67 @@
+// Plays blind rounds with the app's own actions, for Jest, the browser tests and the benchmark.
+import { guessed } from '../src/redux/blind/kind.js';
+import { revealed } from '../src/redux/blind/reveal.js';
+import { lettersOf } from '../src/redux/blind/round.js';
+import { roundStarted } from '../src/redux/blind/steps.js';
+import { flightEdited } from '../src/redux/flights/kind.js';
+import { journalReducer } from '../src/redux/journal.js';
+import { blankTastingForm } from '../src/redux/tastings/form.js';
+import { unfinishedNoteKept } from '../src/redux/unfinishedNotes/kind.js';
+
+/** Answers in the order in which they are asked. */
+export const answers = (region, cask, abv, age, bottle) => ({
+  guessRegion: region ?? null,
+  guessCask: cask ?? null,
+  guessAbvBand: abv ?? null,
+  guessAgeBand: age ?? null,
+  guessBottleId: bottle?.id ?? null,
+});
+
+export const afterReveal = (journal, id = 'round') =>
+  journalReducer(journal, revealed({ journal }, id));
+
+/**
+ * The journal with a round whose glasses A, B… hold `poured`. `guesses` and `notes` are by letter.
+ * On one's own, the numbers are entered only from the lock on.
+ */
+export function withRound(journal, poured, options = {}) {
+  const { stage = 'guessing', guesses = {}, notes = {}, ...given } = options;
+  const setUp = { id: 'round', name: 'Friday blind', way: 'helper', surprise: false, ...given };
+  const start = roundStarted({ date: null, people: 1, pourMl: 30, ...setUp }, poured);
+  const { round } = start.payload.fields;
+  const key = poured.map(({ id }) => round.lineup.findIndex((facts) => facts.id === id));
+  const isKnown = round.way === 'helper' || stage === 'locked' || stage === 'revealed';
+  const played = [
+    start,
+    flightEdited(setUp.id, {
+      round: {
+        ...round,
+        key: isKnown ? key : round.key,
+        stage: stage === 'revealed' ? 'guessing' : stage,
+      },
+    }),
+    ...lettersOf(poured.length).flatMap((letter) => [
+      guesses[letter] && guessed(setUp.id, letter, guesses[letter]),
+      notes[letter] &&
+        unfinishedNoteKept({
+          id: `${setUp.id}-note-${letter}`,
+          flightId: setUp.id,
+          glass: letter,
+          form: { ...blankTastingForm(), ...notes[letter] },
+        }),
+    ]),
+  ]
+    .filter(Boolean)
+    .reduce(journalReducer, journal);
+  return stage === 'revealed' ? afterReveal(played, setUp.id) : played;
+}
+
+/** Random numbers from 0 to 1 that are the same on every run (mulberry32). */
+export function seeded(seed) {
+  return () => {
+    seed = (seed + 0x6d2b79f5) | 0;
+    let bits = Math.imul(seed ^ (seed >>> 15), seed | 1);
+    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
