@@ -61,7 +61,7 @@ export function SafetyCopyOffer({ children }) {
   return (
     <Screen modal>
       <EmptyState
-        title="Your journal can be brought back"
+        title="Restore your journal?"
         text={`This device has lost the journal’s database, but the app kept a safety copy on ${formatDay(day)}. Later changes are not in it.`}
       >
         {problem ? <ErrorBanner text={problem} /> : null}
