@@ -38,7 +38,7 @@ test('shares one zip, named with the day, of the records, the photos and the two
   putFile(`${Paths.cache.uri}backup/killed/backup.zip`, 'half');
   storePhotos({ 'unused.jpg': photos['bottles.jpg'] });
   const app = await onMore();
-  expect(shows(`${countRecords(records)} records, and no backup yet`)).toBe(true);
+  expect(shows(`${countRecords(records)} records, no backup yet`)).toBe(true);
   await tap('Back up');
 
   expect(shareSheet.shared).toMatchObject([
