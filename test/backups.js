@@ -1,22 +1,52 @@
 // Journals and backup files for Jest, the browser tests and the benchmark.
 import { thumbOf } from '../src/redux/backup/entries.js';
 import { journalText } from '../src/redux/backup/journalFile.js';
+import { guessed } from '../src/redux/blind/kind.js';
+import { revealed } from '../src/redux/blind/reveal.js';
+import { roundStarted } from '../src/redux/blind/steps.js';
 import { linkTo } from '../src/redux/bottles/link.js';
-import { KINDS } from '../src/redux/journal.js';
+import { journalReducer, KINDS } from '../src/redux/journal.js';
 import { aBottle, aFlight, aRecord, aTasting, journalOf } from './records.js';
 import { zipOf } from './zip.js';
 
 const withPhoto = (record, photoName) =>
   JSON.parse(JSON.stringify(record), (key, value) => (key === 'photoName' ? photoName : value));
 
+/** The flights and guesses of one blind round that is revealed, and one that is not. */
+function blindRounds(bottles) {
+  const setUp = {
+    name: 'Blind',
+    date: null,
+    people: 2,
+    pourMl: 20,
+    way: 'helper',
+    surprise: false,
+  };
+  const journal = ['revealed', 'running']
+    .flatMap((id) => [
+      roundStarted({ id, ...setUp }, bottles, () => 0),
+      guessed(id, 'A', { guessBottleId: bottles[0].id }),
+    ])
+    .reduce(journalReducer, journalOf({ bottles }));
+  const { flights, guesses } = journalReducer(journal, revealed({ journal }, 'revealed'));
+  // As if played when the other records were made, and not on the day of the test.
+  const [{ updatedAt }] = bottles;
+  return {
+    flights: flights.map((flight) => ({ ...flight, createdAt: updatedAt, updatedAt })),
+    guesses: guesses.map((guess) => ({ ...guess, updatedAt })),
+  };
+}
+
 /** Records of every kind, tied together. Each kind that can have a photo has one. */
 export function everyKind() {
   const ardbeg = aBottle({ name: 'Ardbeg Uigeadail', notes: 'Line one\n"two", \\ 余市 🥃\u2028' });
   const oban = aBottle({ name: 'Oban 14', levelPct: 33.25 });
   const flight = aFlight([ardbeg, oban]);
+  const rounds = blindRounds([ardbeg, oban]);
   const lists = {
     bottles: [ardbeg, oban],
-    flights: [flight],
+    flights: [flight, ...rounds.flights],
+    guesses: rounds.guesses,
     tastings: [aTasting(ardbeg, { nose: '=tar, smoke', flightId: flight.id }), aTasting(oban)],
     pairings: [aRecord('pairings', { ...linkTo(oban), subject: 'Stilton', rating: 4 })],
     unfinishedNotes: [aRecord('unfinishedNotes', linkTo(oban))],
