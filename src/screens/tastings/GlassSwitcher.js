@@ -32,7 +32,8 @@ export function GlassSwitcher({ open, disabled, onSwitch }) {
           style={[styles.glass, isOpen ? fill.accent : fill.surface]}
         >
           <Text variant="strong" tone={isOpen ? 'onAccent' : 'ink'}>
-            {label}
+            {/* Spaces keep "1" and "85" from being read as "185". */}
+            {` ${label} `}
           </Text>
           <Text variant="small" tone={isOpen ? 'onAccent' : 'muted'}>
             {rating ?? '–'}

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Chip } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
@@ -12,11 +13,15 @@ const MARKS = [
   [85, 90, 95],
 ];
 
+/** On a narrower phone, large steppers leave a dialog no room for three marks in a line. */
+const LARGE_STEPPERS_FROM = 360;
+
 /**
  * @param {{value: string, onChange: (text: string) => void, error?: string, wanted?: object,
  *   onBlur?: () => void}} props
  */
 export function RatingPicker({ value, onChange, ...field }) {
+  const roomy = useWindowDimensions().width >= LARGE_STEPPERS_FROM;
   const rating = readRating(value).value ?? null;
   const set = (/** @type {number} */ points) => onChange(String(points));
   return (
@@ -34,7 +39,7 @@ export function RatingPicker({ value, onChange, ...field }) {
         <IconButton
           label="One point less"
           icon={MinusIcon}
-          filled
+          filled={roomy}
           instant
           disabled={!rating}
           onPress={() => set(Number(rating) - 1)}
@@ -58,7 +63,7 @@ export function RatingPicker({ value, onChange, ...field }) {
         <IconButton
           label="One point more"
           icon={PlusIcon}
-          filled
+          filled={roomy}
           instant
           disabled={rating === null || rating === TASTING_LIMITS.rating.max}
           onPress={() => set(Number(rating) + 1)}
