@@ -89,9 +89,9 @@ function fileInParts(name, columns, records, rowOf) {
 /**
  * @param {{bottles: Bottle[], tastings: Tasting[]}} journal
  * @param {JobOptions} [options]
- * @returns {Promise<ExportFile[]>} `tastings.csv`, then `bottles.csv`.
+ * @returns {Promise<{name: string, parts: string[]}[]>}
  */
-export async function journalToCsv({ bottles, tastings }, options) {
+export async function csvInParts({ bottles, tastings }, options) {
   const names = new Map(bottles.map(({ id, name }) => [id, name]));
   const files = [
     fileInParts('tastings.csv', TASTING_COLUMNS, tastings, (tasting) => tastingRow(tasting, names)),
@@ -102,5 +102,12 @@ export async function journalToCsv({ bottles, tastings }, options) {
     (step) => step(),
     options,
   );
-  return files.map(({ name, parts }) => ({ name, text: parts.join('') }));
+  return files;
 }
+
+/**
+ * `tastings.csv`, then `bottles.csv`.
+ * @type {(...given: Parameters<typeof csvInParts>) => Promise<ExportFile[]>}
+ */
+export const journalToCsv = async (journal, options) =>
+  (await csvInParts(journal, options)).map(({ name, parts }) => ({ name, text: parts.join('') }));

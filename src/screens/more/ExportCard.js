@@ -36,8 +36,8 @@ export function ExportCard() {
     setError('');
     onProgress(0, 1);
     try {
-      const { journalToCsv } = await import('../../redux/export/csv');
-      const sharing = shareFiles(await journalToCsv(store.getState().journal, { onProgress }));
+      const { exportFiles } = await import('../../redux/export/exportFiles');
+      const sharing = shareFiles(await exportFiles(store.getState().journal, { onProgress }));
       // The share sheet has the screen from here on.
       setRunning(false);
       await sharing;
