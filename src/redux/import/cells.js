@@ -11,15 +11,19 @@ import { isBlank, plainFigures, tidy, tidyLine } from './values/text.js';
  * A row's cells, read.
  * @typedef {object} ReadRow
  * @property {number} number
- * @property {Record<string, Cell | undefined>} cells By field, without the blank ones.
+ * @property {Record<string, Cell | undefined>} cells By field. A blank one is undefined.
  * @property {string[]} extras The lines for the notes, from columns that have no field.
  * @property {string} [fault] Why it is no record at all.
  */
 
 /**
- * How one field's cells are read. `prose` keeps its lines, and rarely repeats. `exact` replaces all
- * tidying.
- * @typedef {{read: Reader, prose?: boolean, figures?: boolean, exact?: (cell: string) => string}} Rule
+ * How one field's cells are read.
+ * @typedef {object} Rule
+ * @property {Reader} read
+ * @property {boolean} [prose] Keeps its lines.
+ * @property {boolean} [figures] Holds a number or a date.
+ * @property {boolean} [unique] Rarely repeats a value, as is so for prose.
+ * @property {(cell: string) => string} [exact] Takes the place of all tidying.
  */
 
 /** @type {(label: string, text: string) => string} */
@@ -36,15 +40,15 @@ export const cannotHold = ({ column, text }) => [
  * @param {Rule} rule
  * @returns {(raw: string) => Cell | null}
  */
-function cellReader(column, { read, prose, figures, exact }) {
+function cellReader(column, { read, prose, figures, unique, exact }) {
   /** @param {string} raw */
   function cellOf(raw) {
     const text = exact ? exact(raw) : prose ? tidy(raw) : tidyLine(raw);
     if (exact ? !text : isBlank(text)) return null;
-    const { value, error, keep, remark } = read(figures ? plainFigures(text) : text);
-    return { text, column, value, error, keep, remark };
+    const { value, error, keep, key, remark } = read(figures ? plainFigures(text) : text);
+    return { text, column, value, error, keep, key, remark };
   }
-  if (prose) return cellOf;
+  if (prose || unique) return cellOf;
   // Most columns repeat a few values, so each is read once.
   const seen = new Map();
   return (raw) => {
@@ -63,7 +67,13 @@ function cellReader(column, { read, prose, figures, exact }) {
 export function rowReader(columns, rules, headers) {
   const readers = columns
     .filter(({ field }) => field in rules)
-    .map((column) => ({ ...column, read: cellReader(column, rules[column.field]) }));
+    .map((column) => ({
+      at: column.at,
+      field: column.field,
+      read: cellReader(column, rules[column.field]),
+    }));
+  // Every row's cells have one shape, which keeps reading them fast.
+  const noCells = Object.fromEntries(readers.map(({ field }) => [field, undefined]));
   const others = columns.filter(({ field }) => field === 'extra');
 
   /** @param {string[]} raw */
@@ -78,7 +88,7 @@ export function rowReader(columns, rules, headers) {
 
   return ({ number, cells: raw }) => {
     /** @type {ReadRow} */
-    const row = { number, cells: {}, extras: [], fault: faultOf(raw) };
+    const row = { number, cells: { ...noCells }, extras: [], fault: faultOf(raw) };
     for (const { at, field, read } of readers) {
       const cell = raw[at] && read(raw[at]);
       if (cell) row.cells[field] = cell;

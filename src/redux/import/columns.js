@@ -33,6 +33,16 @@ const NOT_THE_USERS =
 const WHISKYBASE_ONLY =
   /^(collectionid|sammlungsid|bottlingserie|abfullserie|averageshopprice|mittlererpreis|currencywhisky|wahrungwhisky)$/;
 
+/** Any one of these can name a record. */
+export const NAME_FIELDS = [
+  'name',
+  'brand',
+  'series',
+  'distillery',
+  'bottleNameSnapshot',
+  'bottleName',
+];
+
 /** Columns that only a list of bottles has, and a log of tastings has not. */
 const STOCK = ['status', 'levelPct', 'openedAt', 'boughtOn', 'createdAt'];
 
@@ -105,7 +115,7 @@ function readInContext(columns) {
   const [finish, location] = [has('finish'), has('location')];
   if (finish && !has('nose') && !has('palate') && !isLog(columns)) finish.field = 'extra';
   if (location && isLog(columns) && !has('place')) location.field = 'place';
-  if (['name', 'brand', 'series', 'distillery'].some(has)) return;
+  if (NAME_FIELDS.some(has)) return;
   const wordy = columns.find(({ field, sample }) => field === 'extra' && /^[^\d-]/.test(sample));
   if (wordy) wordy.field = 'name';
 }

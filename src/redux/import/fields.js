@@ -70,7 +70,7 @@ export const SHEET_FIELDS = {
   currency: stock('Currency', 'currency wahrung devise valuta'),
   location: stock('Kept at', 'storage storagelocation location storedat keptat shelf lagerort'),
   favorite: stock('Favorite', 'favorite favourite fav starred favorit'),
-  notes: stock('Notes', 'notes note remarks description notizen notiz bemerkung bemerkungen'),
+  notes: stock('Notes', 'notes note notizen notiz remarks bemerkung bemerkungen description'),
 
   rating: tasting(
     'Rating',

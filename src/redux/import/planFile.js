@@ -1,5 +1,13 @@
 import { readName } from '../distilleries/readName.js';
-import { columnFor, FIELDS, isLog, isOwnFormat, reassigned, recognized } from './columns.js';
+import {
+  columnFor,
+  FIELDS,
+  isLog,
+  isOwnFormat,
+  NAME_FIELDS,
+  reassigned,
+  recognized,
+} from './columns.js';
 import { Outcome } from './outcome.js';
 import { addOwn } from './own/addOwn.js';
 import { likelyAnswers, questionsFor } from './questions.js';
@@ -39,6 +47,12 @@ import { tidyLine } from './values/text.js';
 
 /** @typedef {Awaited<ReturnType<typeof planFile>>} FilePlan */
 
+/** @type {WeakMap<Table, {key: string, found: Survey}>} An answer changes nothing in a survey. */
+const surveys = new WeakMap();
+
+/** @type {(a: {row: number}, b: {row: number}) => number} */
+const byRow = (a, b) => a.row - b.row;
+
 /**
  * Whether a first row with no column name that we know looks like the rows below it.
  * @param {string[]} cells
@@ -75,7 +89,10 @@ export async function planFile(table, choices, context) {
   const rows = headers ? table.rows.slice(1) : table.rows;
   const columns = reassigned(recognized(columnsOf(table, headers), format), choices.columns ?? []);
 
-  const found = await survey(rows, columns, context.each);
+  const key = `${firstRow} ${columns.map(({ field }) => field).join()}`;
+  const last = surveys.get(table);
+  const found = last?.key === key ? last.found : await survey(rows, columns, context.each);
+  surveys.set(table, { key, found });
   const log = isLog(columns);
   const likely = likelyAnswers(found, { rows: rows.length, isLog: log });
   const answers = { ...likely, ...choices.answers, firstRow };
@@ -90,7 +107,7 @@ export async function planFile(table, choices, context) {
     ...context,
     format,
     headers,
-    rows,
+    rows: rows.slice(0, context.rowLimit),
     columns,
     survey: found,
     answers,
@@ -103,6 +120,8 @@ export async function planFile(table, choices, context) {
   return {
     format,
     rowCount: rows.length,
+    isWhole: rows.length <= context.rowLimit,
+    hasNames: NAME_FIELDS.some((field) => columnFor(columns, field)),
     titles,
     columns,
     fields: FIELDS[format],
@@ -110,8 +129,8 @@ export async function planFile(table, choices, context) {
     bottles: outcome.bottles,
     changed: [...outcome.changed.values()],
     tastings: outcome.tastings,
-    leftOut: outcome.leftOut.sort((a, b) => a.row - b.row),
-    known: outcome.known,
+    leftOut: outcome.leftOut.sort(byRow),
+    known: outcome.known.sort(byRow),
     notices: [...outcome.notices.values()],
   };
 }

@@ -20,6 +20,7 @@ export { Refusal };
  * @property {Set<string>} photos
  * @property {string} at The moment of the import.
  * @property {string} today
+ * @property {number} rowLimit
  * @property {<T>(items: readonly T[], visit: (item: T) => void, weight?: number) => Promise<void>} each
  *   Visits items in slices. `weight` is the step's share of a file's progress.
  */
@@ -35,6 +36,8 @@ const FORMAT_ORDER = ['bottles', 'whiskybase', 'sheet', 'tastings'];
 /** Shares of the progress bar, for each file. */
 const PARSING = 3;
 const PLANNING = 10;
+/** A look at the clock costs as much as some steps take for a row. */
+const AT_ONCE = 32;
 
 /** @type {WeakMap<SourceFile, Table>} A file is parsed once, however often the choices change. */
 const tables = new WeakMap();
@@ -75,12 +78,14 @@ const rejoined = (journal, bottles) =>
  * Reads CSV files into what they would add to a journal. It changes nothing, and runs in plain
  * Node. Rejects with a {@link Refusal} if a file can't be read at all.
  * @param {SourceFile[]} files
- * @param {JobOptions & {journal?: Journal, choices?: Choices[], photos?: string[]}} [options]
- *   `choices` go by the files' order. `photos` names the photos on this device.
+ * @param {JobOptions & {journal?: Journal, choices?: Choices[], photos?: string[], rowLimit?: number}} [options]
+ *   `choices` go by the files' order. `photos` names the photos on this device. `rowLimit` gives a
+ *   quick look: only that many rows of each file become records, read as the whole file suggests.
  * @returns {Promise<Plan>}
  */
 export async function readImport(files, options = {}) {
   const { journal = emptyJournal(), choices = [], photos = [], signal, onProgress } = options;
+  const { rowLimit = Infinity } = options;
   const total = files.length * (PARSING + PLANNING);
   let done = 0;
   /** @type {(weight: number) => JobOptions} The next step, as a part of the whole. */
@@ -94,11 +99,23 @@ export async function readImport(files, options = {}) {
     };
   };
   /** @type {Context['each']} */
-  const each = (items, visit, weight = 0.75) => inSlices(items, visit, step(weight));
+  const each = (items, visit, weight = 0.75) =>
+    inSlices(
+      Array.from({ length: Math.ceil(items.length / AT_ONCE) }),
+      (_, batch) => {
+        const end = Math.min(items.length, (batch + 1) * AT_ONCE);
+        for (let at = batch * AT_ONCE; at < end; at += 1) visit(items[at]);
+      },
+      step(weight),
+    );
 
   const opened = [];
   for (const [at, file] of files.entries()) {
     opened.push({ at, table: await tableOf(file, files.length > 1, step(PARSING)) });
+  }
+  // One of our two files may well have no rows, and must not stop the other.
+  if (opened.every(({ table }) => table.named && table.rows.length === 1)) {
+    throw new Refusal('This file has column names, but no rows below them.');
   }
   opened.sort(
     (a, b) => FORMAT_ORDER.indexOf(a.table.format) - FORMAT_ORDER.indexOf(b.table.format),
@@ -110,7 +127,7 @@ export async function readImport(files, options = {}) {
   const bottles = new Map();
   /** @type {Journal['tastings']} */
   let tastings = [];
-  const moment = { at: now(), today: today(), photos: new Set(photos), each };
+  const moment = { at: now(), today: today(), photos: new Set(photos), rowLimit, each };
   for (const { at, table } of opened) {
     const soFar = {
       bottles: journal.bottles.filter(({ id }) => !bottles.has(id)).concat([...bottles.values()]),

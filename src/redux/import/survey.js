@@ -11,6 +11,9 @@ import { bareNumber, plainFigures, tidyLine } from './values/text.js';
 
 /** @typedef {Awaited<ReturnType<typeof survey>>} Survey */
 
+const DATES = ['date', 'openedAt', 'boughtOn', 'createdAt'];
+const YEAR_FIRST = /^\d{4}/;
+
 /**
  * The unit of volume that a header names, as in "Size (cl)".
  * @param {Column | undefined} column
@@ -57,14 +60,14 @@ export async function survey(rows, columns, each) {
     }
   }
 
-  const watched = [...Object.keys(numbers), 'proof', 'date', 'openedAt', 'boughtOn', 'createdAt']
+  const watched = [...Object.keys(numbers), 'proof', ...DATES]
     .flatMap((field) => columnFor(columns, field) ?? [])
-    .map(({ at, field }) => ({ at, field, seen: new Set() }));
+    .map(({ at, field }) => ({ at, field, isDate: DATES.includes(field), seen: new Set() }));
   const name = columnFor(columns, 'name');
   await each(rows, ({ cells }) => {
-    for (const { at, field, seen } of watched) {
+    for (const { at, field, isDate, seen } of watched) {
       const cell = cells[at];
-      if (!cell || seen.has(cell)) continue;
+      if (!cell || (isDate && YEAR_FIRST.test(cell)) || seen.has(cell)) continue;
       seen.add(cell);
       const text = plainFigures(tidyLine(cell));
       if (text) see(field, text);

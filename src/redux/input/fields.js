@@ -59,10 +59,11 @@ export const noteField = (name) => field((text) => noteProblem(text, name));
  * @param {string} day
  * @param {string | null | undefined} stored Always accepted: after a flight west, a day that was
  *   today when it was stored can lie in the future.
+ * @param {string} [latest] Today, for a caller that checks many days.
  */
-export function dayProblem(day, stored) {
+export function dayProblem(day, stored, latest = today()) {
   if (day === stored) return undefined;
   if (!isDay(day)) return 'Pick a full date: day, month and year.';
   if (day < EARLIEST_DAY) return 'Pick a date from 1900 on.';
-  return day > today() ? 'That date is in the future.' : undefined;
+  return day > latest ? 'That date is in the future.' : undefined;
 }

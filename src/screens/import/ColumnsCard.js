@@ -26,12 +26,7 @@ export function ColumnsCard({ file: { columns, fields }, onAssign }) {
         Tap one to change what it is taken for.
       </Text>
       {columns.map((column) => (
-        <Touchable
-          key={column.at}
-          aria-label={`${column.header}: ${fields[column.field].title}`}
-          onPress={() => setAsked(column)}
-          style={styles.row}
-        >
+        <Touchable key={column.at} onPress={() => setAsked(column)} style={styles.row}>
           <View style={styles.half}>
             <Text variant="label">{shortened(column.header, 60)}</Text>
             <Text variant="small" tone="muted" numberOfLines={1}>

@@ -1,5 +1,7 @@
-import { Choice } from '../../components/forms/Chip';
-import { Card, Columns, Stack } from '../../components/layout';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Chip } from '../../components/forms/Chip';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { Card, Columns, Heading, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { joinFacts } from '../shared/joinFacts';
 import { ColumnsCard } from './ColumnsCard';
@@ -25,44 +27,52 @@ const FORMATS = {
  * @param {(change: (before: Choices) => Choices) => void} props.onChoose
  */
 export function FilePreview({ file, answers, onChoose }) {
-  const { name, format, rowCount, questions, leftOut, known } = file;
+  const { name, format, rowCount, hasNames, questions } = file;
+  // A first look at a long file can't tell how many there are.
+  const { leftOut, known } = file.isWhole ? file : { leftOut: [], known: [] };
   return (
     <Columns>
       <Stack gap="lg">
-        <Card title={name} gap="lg">
-          <Text tone="muted">
-            {joinFacts(
-              FORMATS[format],
-              counted(rowCount, 'row'),
-              leftOut.length > 0 && `${leftOut.length} left out`,
-              known.length > 0 && `${known.length} in your journal already`,
-            )}
-          </Text>
+        <Card gap="lg">
+          <Stack gap="xs">
+            <Heading>{name}</Heading>
+            <Text tone="muted">
+              {joinFacts(
+                FORMATS[format],
+                counted(rowCount, 'row'),
+                leftOut.length > 0 && `${leftOut.length} left out`,
+                known.length > 0 && `${known.length} in your journal already`,
+              )}
+            </Text>
+          </Stack>
+          {!hasNames && (
+            <ErrorBanner text="No column is taken for the name. Choose one under Columns." />
+          )}
           {questions.map(({ id, label, options, value, hint }) => (
-            <Stack key={id} gap="xs">
-              <Choice
-                label={label}
-                options={options.map((option) => option.value)}
-                titleOf={(one) => options.find((option) => option.value === one)?.title ?? one}
-                value={answers?.[id] ?? value}
-                onChange={(answer) =>
-                  onChoose((before) => ({
-                    ...before,
-                    answers: { ...before.answers, [id]: answer },
-                  }))
-                }
-              />
-              {hint ? (
-                <Text variant="small" tone="muted">
-                  {hint}
-                </Text>
-              ) : null}
-            </Stack>
+            <FieldFrame key={id} label={label} hint={hint}>
+              <Row wrap role="radiogroup" aria-label={label}>
+                {options.map((option) => (
+                  <Chip
+                    key={option.value}
+                    role="radio"
+                    perRow={options.length}
+                    label={option.title}
+                    selected={option.value === (answers?.[id] ?? value)}
+                    onPress={() =>
+                      onChoose((before) => ({
+                        ...before,
+                        answers: { ...before.answers, [id]: option.value },
+                      }))
+                    }
+                  />
+                ))}
+              </Row>
+            </FieldFrame>
           ))}
         </Card>
         <SkippedRows title="Left out" rows={leftOut} />
         <FirstRecords file={file} />
-        <NoticesCard file={file} />
+        {file.isWhole && <NoticesCard file={file} />}
         <SkippedRows title="In your journal already" rows={known} />
       </Stack>
       <ColumnsCard

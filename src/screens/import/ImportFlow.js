@@ -15,6 +15,9 @@ import { additions } from './words';
 
 /** @import { PickedFile } from '../../redux/files/pickFile' */
 
+/** Fewer rows are read again before a bar could be seen. */
+const LONG_FILE = 200;
+
 /**
  * From reading the files, through their preview, to the result.
  * @param {{files: PickedFile[], onPickAgain: () => void}} props
@@ -47,12 +50,14 @@ export function ImportFlow({ files, onPickAgain }) {
     );
   }
 
+  const isWhole = plan.files.every((file) => file.isWhole);
   const adds = additions(plan);
+  const isLong = plan.files.some(({ rowCount }) => rowCount > LONG_FILE);
   const footer = (
     <Stack grow gap="sm">
       {saving.error ? <ErrorBanner text={saving.error} /> : null}
-      {isReading && progress.done < progress.total && <ProgressBar label="Reading" {...progress} />}
-      {adds ? (
+      {isReading && isLong && <ProgressBar label="Checking the rows" {...progress} />}
+      {adds || isReading ? (
         <Button
           label="Import now"
           busy={isReading || saving.busy}
@@ -67,9 +72,9 @@ export function ImportFlow({ files, onPickAgain }) {
     <Screen {...frame} footer={footer}>
       <Stack gap="xs">
         <Text variant="title" role="heading" aria-live="polite">
-          {capitalize(adds) || 'Nothing new to import'}
+          {isWhole ? capitalize(adds) || 'Nothing new to import' : 'Counting…'}
         </Text>
-        {adds ? <Text tone="muted">Nothing is stored until you import.</Text> : null}
+        {adds || !isWhole ? <Text tone="muted">Nothing is stored until you import.</Text> : null}
       </Stack>
       {plan.files.map((file, at) => (
         <FilePreview

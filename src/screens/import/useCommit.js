@@ -3,12 +3,25 @@ import { useAppDispatch, useAppStore } from '../../redux/hooks';
 import { journalPatched } from '../../redux/journal';
 import { saved } from '../../redux/store';
 import { undone } from '../../redux/undo';
+import { afterPaint } from './afterPaint';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 /** @import { Plan } from '../../redux/import/readImport' */
+/** @import { Journal } from '../../redux/journal' */
 
-/** Lets the button show that it is busy before a large change holds up the thread. */
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+/**
+ * Details that were filled in from the result count as part of the import, or Undo would spare
+ * every bottle that got one.
+ * @param {Journal} after
+ * @param {Plan['put']} put
+ * @param {Journal} current
+ */
+function withDetails(after, put, current) {
+  const imported = new Set(put.bottles);
+  const latest = new Map(current.bottles.map((bottle) => [bottle.id, bottle]));
+  const bottles = after.bottles.map((one) => (imported.has(one) && latest.get(one.id)) || one);
+  return { ...after, bottles };
+}
 
 /** Stores a plan as one change. `undoing` is there once it is on disk. */
 export function useCommit() {
@@ -24,12 +37,13 @@ export function useCommit() {
     if (running.current) return;
     running.current = true;
     setState({ busy: true });
+    // The button shows that it is busy before a large change holds up the thread.
     await afterPaint();
     const journal = () => store.getState().journal;
     const before = journal();
     const saving = dispatch(saved(journalPatched({ put })));
     const after = journal();
-    const undoing = () => undone(before, after, journal());
+    const undoing = () => undone(before, withDetails(after, put, journal()), journal());
     if (await saving) return setState({ undoing });
 
     // What is not on disk must not stay on show, nor hold up later saves.

@@ -11,7 +11,10 @@ export function usePickCsv(onPicked) {
   const show = useToast();
   return async () => {
     try {
-      const files = await pickFiles({ types: CSV_TYPES });
+      const picking = pickFiles({ types: CSV_TYPES });
+      // The reading code loads while the user looks for the file. If it fails, the preview says so.
+      import('../../redux/import/readImport').catch(() => {});
+      const files = await picking;
       if (files.length) onPicked(files);
     } catch (cause) {
       show({ text: `No file could be picked. The cause: ${causeOf(cause)}` });

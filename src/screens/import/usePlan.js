@@ -3,11 +3,17 @@ import { causeOf } from '../../redux/common/text';
 import { useAppStore } from '../../redux/hooks';
 import { holdPhotos } from '../../redux/photos/holds';
 import { listPhotos } from '../../redux/photos/photoStore';
+import { afterPaint } from './afterPaint';
 import { useProgress } from './useProgress';
 
 /** @import { PickedFile } from '../../redux/files/pickFile' */
 /** @import { Choices } from '../../redux/import/planFile' */
 /** @import { Plan } from '../../redux/import/readImport' */
+
+const FIRST_ROWS = 200;
+
+/** @param {Choices} choices */
+const same = (choices) => choices;
 
 /**
  * Reads the files, and again after each choice. The last plan stays on show meanwhile.
@@ -31,8 +37,16 @@ export function usePlan(files) {
         listPhotos().catch(() => []),
       ]);
       const { journal } = store.getState();
+      const options = { journal, choices, photos, onProgress, signal };
       try {
-        return { plan: await readImport(files, { journal, choices, photos, onProgress, signal }) };
+        if (choices.length === 0) {
+          // A long file's columns and questions can be looked over while its rows are checked.
+          const first = await readImport(files, { ...options, rowLimit: FIRST_ROWS });
+          if (first.files.every(({ isWhole }) => isWhole)) return { plan: first };
+          if (!signal.aborted) setRead({ plan: first });
+          await afterPaint();
+        }
+        return { plan: await readImport(files, options) };
       } catch (cause) {
         if (cause instanceof Refusal) return { error: cause.message };
         throw cause;
@@ -57,6 +71,3 @@ export function usePlan(files) {
 
   return { ...read, choices, choose, progress, isReading: read.choices !== choices };
 }
-
-/** @param {Choices} choices */
-const same = (choices) => choices;

@@ -11,6 +11,8 @@ const SAMPLE_BYTES = 8192;
 const WORKBOOK = /\.(xls[xmb]|ods|numbers)$/i;
 /** The first bytes of a zip, which today's workbooks are, and of an old Excel file. */
 const WORKBOOK_START = /^(PK\x03\x04|\xd0\xcf\x11\xe0)/;
+/** The Latin siblings of Windows-1252, and what the decoder does not have. */
+const UNLIKELY = /^(ISO-8859-[29]|windows-125[0478]|UTF-32.*|ISO-2022-..)$/;
 const NOT_WRITING = /[\0-\x08\x0e-\x1a\x1c-\x1f\ufffd]/g;
 
 const SAVE_AS_CSV = 'This is a workbook. Save it as CSV first, then import that file.';
@@ -40,6 +42,21 @@ async function tellingPart(bytes, { signal }) {
   return bytes.subarray(start, start + SAMPLE_BYTES);
 }
 
+/** @type {(name: string) => number} Any bytes at all can be read as UTF-16. */
+const leastFor = (name) => (name.startsWith('UTF-16') ? 50 : 10);
+
+/**
+ * The best of chardet's guesses. Its first alone would take English notes in UTF-8 with one accent
+ * for Latin-1, and "£45" in Windows-1252 for Polish.
+ * @param {Uint8Array} bytes
+ */
+function encodingOf(bytes) {
+  const guesses = chardet
+    .analyse(bytes)
+    .filter(({ name, confidence }) => confidence > leastFor(name) && !UNLIKELY.test(name));
+  return (guesses.find(({ name }) => name === 'UTF-8') ?? guesses[0])?.name ?? 'windows-1252';
+}
+
 /**
  * @param {SourceFile} file
  * @param {JobOptions} job
@@ -57,10 +74,7 @@ export async function textOf({ name, size, bytes: readBytes }, job) {
   if (WORKBOOK_START.test(start)) throw new Refusal(SAVE_AS_CSV);
   if (start === '%PDF') throw new Refusal(NOT_TEXT);
 
-  const encoding = chardet.detect(await tellingPart(bytes, job)) ?? undefined;
-  // The decoder has no UTF-32, which only binary files are taken for.
-  if (encoding?.startsWith('UTF-32')) throw new Refusal(NOT_TEXT);
-  const text = legacyHookDecode(bytes, encoding);
+  const text = legacyHookDecode(bytes, encodingOf(await tellingPart(bytes, job)));
   const head = text.slice(0, SAMPLE_BYTES);
   if ((head.match(NOT_WRITING)?.length ?? 0) > 1 + head.length / 25) throw new Refusal(NOT_TEXT);
   return text;

@@ -112,8 +112,5 @@ export async function readTable(file, job) {
   await eachRow(text, { delimiter, newline }, take, job);
 
   if (rows.length === 0) throw new Refusal('This file is empty.');
-  if (rows.length === 1 && table.named) {
-    throw new Refusal('This file has column names, but no rows below them.');
-  }
   return table;
 }

@@ -1,7 +1,6 @@
-import { bottles } from '../../bottles/kind.js';
 import { shownLevel, withLevel } from '../../bottles/level.js';
-import { NEVER_STAMPED } from '../../common/dates.js';
-import { tastings, WHEEL_AXES } from '../../tastings/kind.js';
+import { WHEEL_AXES } from '../../tastings/kind.js';
+import { blankBottle, blankTasting } from '../blanks.js';
 import { joinLines } from '../sheet/entry.js';
 import { abvProblem } from '../sheet/label.js';
 
@@ -12,18 +11,17 @@ import { abvProblem } from '../sheet/label.js';
 // Each of these gives a row's record, or the reason why it has none.
 
 /**
- * The row's values for those of a kind's fields that have a column.
+ * Gives a record the row's values.
+ * @template {object} T
+ * @param {T} record
  * @param {Jottings} row
- * @param {object} defaults
  */
-function fieldsOf(row, defaults) {
-  /** @type {Record<string, any>} */
-  const fields = {};
-  for (const field in defaults) {
+function filledIn(record, row) {
+  for (const field in record) {
     const value = row.take(field);
-    if (value !== undefined) fields[field] = value;
+    if (value !== undefined) record[field] = value;
   }
-  return fields;
+  return record;
 }
 
 /**
@@ -42,18 +40,16 @@ const exactOr = (whole, exact, toWhole) =>
  * @returns {Bottle | string}
  */
 export function ownBottle(id, row, extras) {
-  const fields = fieldsOf(row, bottles.defaults);
-  fields.createdAt ??= NEVER_STAMPED;
+  const { cells } = row;
+  const bottle = filledIn(blankBottle(), row);
+  bottle.id = id;
   // The files of 0.1.0 have only owned bottles, and no column that says so.
-  const bottle = bottles.create(
-    { id, owned: true, ...fields },
-    row.take('updatedAt') ?? NEVER_STAMPED,
-  );
+  bottle.owned = cells.owned?.value ?? true;
   if (!bottle.name) return 'It has no name.';
-  if (bottle.owned && bottle.abv === null) return abvProblem(row.cells);
+  if (bottle.owned && bottle.abv === null) return abvProblem(cells);
 
-  const volumeMl = exactOr(fields.volumeMl, row.take('exactVolumeMl'), Math.round);
-  const levelPct = exactOr(fields.levelPct, row.take('exactLevelPct'), shownLevel);
+  const volumeMl = exactOr(cells.volumeMl?.value, row.take('exactVolumeMl'), Math.round);
+  const levelPct = exactOr(cells.levelPct?.value, row.take('exactLevelPct'), shownLevel);
   if (bottle.owned && volumeMl === undefined) {
     row.remarks.push([`A bottle with no size is given ${bottle.volumeMl} ml.`]);
   }
@@ -61,7 +57,7 @@ export function ownBottle(id, row, extras) {
   bottle.levelPct = levelPct ?? (bottle.status === 'empty' ? 0 : 100);
   // A level that was edited in a spreadsheet moves the status, but tells no opening day.
   const status = bottle.status === 'sealed' && bottle.openedAt ? 'open' : bottle.status;
-  if (!fields.status || levelPct !== row.cells.exactLevelPct?.value) {
+  if (!cells.status?.value || levelPct !== cells.exactLevelPct?.value) {
     bottle.status = withLevel({ ...bottle, status }, bottle.levelPct, '').status;
   }
   bottle.notes = joinLines(bottle.notes, ...row.lines, ...extras);
@@ -75,14 +71,13 @@ export function ownBottle(id, row, extras) {
  * @returns {Tasting | string}
  */
 export function ownTasting(id, row, extras) {
-  const fields = fieldsOf(row, tastings.defaults);
-  if (fields.rating === undefined) return 'It has no rating from 0 to 100.';
-  if (fields.date === undefined) return 'It has no date that the app can read.';
-  fields.id = id;
-  fields.wheel = WHEEL_AXES.map((axis) => row.take(axis) ?? 0);
-  fields.bottleNameSnapshot ??= row.take('bottleName');
-  if (!fields.bottleNameSnapshot) return 'It has no name.';
-  const at = row.take('updatedAt') ?? NEVER_STAMPED;
-  fields.comment = joinLines(fields.comment, ...row.lines, ...extras);
-  return tastings.create(/** @type {Tasting} */ (fields), at);
+  if (row.cells.rating?.value === undefined) return 'It has no rating from 0 to 100.';
+  if (row.cells.date?.value === undefined) return 'It has no date that the app can read.';
+  const tasting = filledIn(blankTasting(), row);
+  tasting.id = id;
+  tasting.wheel = WHEEL_AXES.map((axis) => row.take(axis) ?? 0);
+  tasting.bottleNameSnapshot ||= row.take('bottleName');
+  if (!tasting.bottleNameSnapshot) return 'It has no name.';
+  tasting.comment = joinLines(tasting.comment, ...row.lines, ...extras);
+  return tasting;
 }

@@ -1,5 +1,8 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { ABV, LEVEL, readAge } from '../../bottles/fields.js';
 import { BOTTLE_LIMITS, SPIRIT_TYPES, STATUSES } from '../../bottles/kind.js';
+import { isDay } from '../../common/dates.js';
 import { isLine, isNote } from '../../common/shapes.js';
 import { MEASURES } from '../../common/volume.js';
 import { unescaped } from '../../export/columns.js';
@@ -15,7 +18,8 @@ import { flagOf, readerOf, readOneOf } from '../values/words.js';
 /** @import { Sheet } from '../planFile.js' */
 /** @import { Reader } from '../values/text.js' */
 
-const STAMP = /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3])((?::[0-5]\d){2}\.\d{3}Z)$/;
+const STAMP = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
+const WITH_ZONE = /^\d{4}-.*:.*(Z|[+-]\d\d:?\d\d)$/;
 
 /** @type {(read: Reader) => Rule} */
 const figures = (read) => ({ read, figures: true });
@@ -54,13 +58,16 @@ export function ownRules({ headers, answers }) {
   const day = figures(readerOf(dayOf));
   const stamp = figures(
     readerOf((cell) => {
-      const [value, parts] = [dayOf(cell), STAMP.exec(cell)];
-      return value && (parts ? `${value}T${parts[2]}${parts[3]}` : stampOf(value));
+      if (STAMP.test(cell) && isDay(cell.slice(0, 10))) return cell;
+      const moment = WITH_ZONE.test(cell) && parseISO(cell);
+      if (moment && isValid(moment)) return moment.toISOString();
+      const value = dayOf(cell);
+      return value && stampOf(value);
     }),
   );
 
   return {
-    id: { ...id, prose: true },
+    id: { ...id, unique: true },
     photoName: { ...id, read: readerOf((name) => (isPhotoName(name) ? name : undefined)) },
     updatedAt: stamp,
 

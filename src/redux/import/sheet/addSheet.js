@@ -1,13 +1,14 @@
+import { perText } from '../../common/memo.js';
 import { rowReader } from '../cells.js';
 import { rowIdColumn } from '../columns.js';
-import { addCollection } from './collection.js';
+import { nameDigest } from '../identity.js';
+import { collectionAdder } from './collection.js';
 import { entryOf } from './entry.js';
 import { knownRecords } from './known.js';
-import { addLog } from './log.js';
+import { logAdder } from './log.js';
 import { sheetRules } from './rules.js';
 
 /** @import { Sheet } from '../planFile.js' */
-/** @import { Entry } from './entry.js' */
 
 /**
  * Adds a Whiskybase export, or a spreadsheet of the user's own making.
@@ -18,17 +19,18 @@ export async function addSheet(sheet) {
   const numbered = format === 'whiskybase' && rowIdColumn(columns);
   const used = numbered ? [...columns, { ...numbered, field: 'rowId' }] : columns;
   const read = rowReader(used, sheetRules(sheet), headers);
+  const keyOf = perText((name) => nameDigest(name ?? ''));
 
-  /** @type {Entry[]} */
-  const entries = [];
+  const known = await knownRecords(sheet);
+  const { take, finish } = (sheet.joins ? logAdder : collectionAdder)(known, sheet);
   await each(
     rows,
     (row) => {
-      const entry = entryOf(read(row), sheet);
+      const entry = entryOf(read(row), sheet, keyOf);
       if ('reason' in entry) outcome.leftOut.push(entry);
-      else entries.push(entry);
+      else take(entry);
     },
-    4,
+    5,
   );
-  await (sheet.joins ? addLog : addCollection)(entries, await knownRecords(sheet), sheet);
+  await finish();
 }

@@ -8,7 +8,7 @@ import { bottlingDigest, changedBottle, joinParagraphs, newBottle, newTasting } 
 /** @import { Entry } from './entry.js' */
 /** @import { Known } from './known.js' */
 
-/** @typedef {{entry: Entry, id: string, what: string, unchanged: boolean, found?: Bottle}} Match */
+/** @typedef {{entry: Entry, id: string, what: string, found?: Bottle}} Match */
 
 /**
  * The parts of a row that change as its bottle is drunk. They are the row's own values, so that
@@ -17,8 +17,8 @@ import { bottlingDigest, changedBottle, joinParagraphs, newBottle, newTasting } 
  */
 const stateDigest = ({ cells: { status, levelPct, openedAt, boughtOn, price, rating, date } }) =>
   digest(
-    `${status?.value}|${levelPct?.value?.pct}|${openedAt?.value}|${boughtOn?.value}|` +
-      `${price?.value?.price}|${rating?.value}|${date?.value}`,
+    `${status?.value}|${levelPct?.value?.pct}|${openedAt?.key}|${boughtOn?.key}|` +
+      `${price?.value?.price}|${rating?.text}|${date?.key}`,
   );
 
 /**
@@ -59,34 +59,19 @@ function bought(dram, { label, stock, notes }, at) {
 
 /**
  * Adds a list in which each row is one bottle.
- * @param {Entry[]} entries
  * @param {Known} known
  * @param {Sheet} sheet
  */
-export async function addCollection(entries, known, { each, outcome, ask, at }) {
+export function collectionAdder(known, { each, outcome, ask, at }) {
   const makeId = idMaker();
-  /** @type {Match[]} */
-  const matches = [];
-  // The surest matches come first, or a new twin would take the place of the row below it.
-  await each(entries, (entry) => {
-    const number = entry.cells.rowId?.value;
-    const what = number ? digest(`#${number}`) : bottlingDigest(entry.nameKey, entry.label);
-    const id = makeId(entry.nameKey, what, stateDigest(entry), number ? 'w' : 'i');
-    const found = known.bottles.take(known.bottles.byId.get(id));
-    matches.push({ entry, id, what, found, unchanged: Boolean(found) });
-  });
-  await each(matches, (match) => {
-    match.found ??= known.bottles.takeEarlier(match.what);
-  });
+  /** @type {Match[]} Rows that may be in the journal, in another state or by another way. */
+  const unsure = [];
 
-  await each(matches, (match) => {
-    const { entry, id, unchanged } = match;
+  /** @type {(entry: Entry, id: string, found?: Bottle) => void} */
+  function add(entry, id, found) {
     const { row, label, tasting, ownDay } = entry;
-    let found = match.found ?? takeTwin(match, known.bottles);
-    if (found?.owned && !match.found && ask('twins') === 'new') found = undefined;
-
-    let bottle = found?.owned || unchanged ? found : found && bought(found, entry, at);
-    const isKnown = Boolean(bottle) && bottle === found;
+    let bottle = found?.owned ? found : found && bought(found, entry, at);
+    const isKnown = Boolean(found?.owned);
     if (!bottle) outcome.bottles.push((bottle = newBottle(id, entry, at)));
     else if (!isKnown) {
       outcome.changed.set(bottle.id, bottle);
@@ -94,16 +79,43 @@ export async function addCollection(entries, known, { each, outcome, ask, at }) 
     }
     if (!isKnown) outcome.remark(row, entry.remarks);
 
-    if (tasting && !unchanged) {
+    if (tasting) {
       const tastingId = `t-${digest(`${bottle.id} ${ownDay}`)}`;
       const isThere =
         known.tastings.byId.has(tastingId) ||
-        known.tastings.takeAlike(tastingLikeness(bottle.id, tasting));
+        (found && known.tastings.takeAlike(tastingLikeness(bottle.id, tasting)));
       if (!isThere) {
         outcome.tastings.push(newTasting(tastingId, bottle, tasting, at));
         return outcome.remark(row, entry.tastingRemarks);
       }
     }
     if (isKnown) outcome.haveAlready(row, label.name, bottle.name);
-  });
+  }
+
+  /** @param {Entry} entry */
+  function take(entry) {
+    const { row, nameKey, label, cells } = entry;
+    const number = cells.rowId?.value;
+    const what = number ? digest(`#${number}`) : bottlingDigest(nameKey, label);
+    const id = makeId(nameKey, what, stateDigest(entry), number ? 'w' : 'i');
+    if (!known.bottles.byWhat.has(what) && !known.bottles.byLikeness.has(nameKey)) {
+      return add(entry, id);
+    }
+    const unchanged = known.bottles.take(known.bottles.byId.get(id));
+    if (unchanged) outcome.haveAlready(row, label.name, unchanged.name);
+    else unsure.push({ entry, id, what });
+  }
+
+  /** The surest matches come first, or a new twin would take the place of the row below it. */
+  async function finish() {
+    await each(unsure, (match) => {
+      match.found = known.bottles.takeEarlier(match.what);
+    });
+    await each(unsure, (match) => {
+      const twin = match.found ? undefined : takeTwin(match, known.bottles);
+      const isAnother = twin?.owned && ask('twins') === 'new';
+      add(match.entry, match.id, isAnother ? undefined : (match.found ?? twin));
+    });
+  }
+  return { take, finish };
 }

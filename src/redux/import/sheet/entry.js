@@ -1,5 +1,4 @@
 import { noteProblem } from '../../input/fields.js';
-import { nameDigest } from '../identity.js';
 import { Jottings } from '../jottings.js';
 import { abvProblem, labelOf, nameOf } from './label.js';
 import { stockOf } from './stock.js';
@@ -23,7 +22,7 @@ import { stockOf } from './stock.js';
  * @property {Partial<Bottle>} stock
  * @property {string} notes For the bottle.
  * @property {Impressions | null} tasting
- * @property {string} ownDay The tasting's day, if the row has one for it.
+ * @property {string} ownDay The key of the tasting's day, if the row has one for it.
  * @property {Remark[]} remarks About the bottle.
  * @property {Remark[]} tastingRemarks
  */
@@ -34,6 +33,12 @@ const TOTAL = /^(grand |sub)?(totals?|sum|summe|gesamt|average):?$/i;
 
 /** @type {(...parts: (string | undefined)[]) => string} */
 export const joinLines = (...parts) => parts.filter(Boolean).join('\n');
+
+/** @type {(...notes: string[]) => string | undefined} */
+function tooLong(...notes) {
+  const longest = notes.reduce((a, b) => (b.length > a.length ? b : a));
+  return noteProblem(longest, 'One of its notes');
+}
 
 /**
  * @param {Jottings} row
@@ -78,9 +83,10 @@ function jotUnrated(row) {
 /**
  * @param {ReadRow} read
  * @param {Sheet} sheet
+ * @param {(name: string) => string} keyOf
  * @returns {Entry | SkippedRow}
  */
-export function entryOf({ number, cells, extras, fault }, sheet) {
+export function entryOf({ number, cells, extras, fault }, sheet, keyOf) {
   const name = nameOf(cells);
   const skipped = (/** @type {string} */ reason) => ({ row: number, name, reason });
   if (fault) return skipped(fault);
@@ -102,21 +108,20 @@ export function entryOf({ number, cells, extras, fault }, sheet) {
   // In a log, the notes are about that one day.
   if (tasting && sheet.isLog && sheet.joins)
     [tasting.comment, notes] = [joinLines(tasting.comment, notes), ''];
-  const texts = tasting ? [tasting.nose, tasting.palate, tasting.finish, tasting.comment] : [];
-  for (const text of [notes, ...texts]) {
-    const problem = noteProblem(text, 'One of its notes');
-    if (problem) return skipped(problem);
-  }
+  const problem =
+    tooLong(notes) ??
+    (tasting && tooLong(tasting.nose, tasting.palate, tasting.finish, tasting.comment));
+  if (problem) return skipped(problem);
 
   return {
     row: number,
     cells,
-    nameKey: nameDigest(label.name),
+    nameKey: keyOf(label.name),
     label,
     stock,
     notes,
     tasting,
-    ownDay: cells.date?.value ?? '',
+    ownDay: cells.date?.key ?? '',
     remarks: row.remarks,
     tastingRemarks: tasted.remarks,
   };

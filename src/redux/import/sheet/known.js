@@ -6,12 +6,27 @@ import { addTo, nameDigest, partsOf } from '../identity.js';
 /** @import { Tasting } from '../../tastings/kind.js' */
 /** @import { Context } from '../readImport.js' */
 
+/** @param {Bottling} bottling */
+const factsOf = ({ abv = null, ageYears = null, distillery, bottler, vintage }) => ({
+  name: '',
+  abv,
+  ageYears,
+  distillery,
+  bottler,
+  vintage,
+});
+
+/** @param {Bottling} bottling */
+const hasFacts = ({ abv, ageYears, distillery, bottler, vintage }) =>
+  Boolean(abv || ageYears || distillery || bottler || vintage);
+
 /**
  * Whether no fact tells apart two bottles that were found under one name.
  * @param {Bottling} a
  * @param {Bottling} b
  */
-export const factsAgree = (a, b) => areTwins(a, { ...b, name: a.name });
+export const factsAgree = (a, b) =>
+  !hasFacts(a) || !hasFacts(b) || areTwins(factsOf(a), factsOf(b));
 
 /**
  * The journal's records of one kind, by the ways in which a row can be known again. Each stands

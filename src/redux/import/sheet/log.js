@@ -41,37 +41,35 @@ function commentFor({ label, stock, cells }, { comment }, bottle) {
  * @param {Entry} entry
  * @param {Impressions} tasting
  */
-function digestsOf({ nameKey, ownDay }, { rating, place, nose, palate, finish }) {
-  const state = digest(`${rating}|${place}|${nose}|${palate}|${finish}`);
+function digestsOf({ nameKey, ownDay, cells }, { place, nose, palate, finish }) {
+  const state = digest(`${cells.rating?.text}|${place}|${nose}|${palate}|${finish}`);
   return { state, what: digest(`${nameKey}|${ownDay || state}`) };
 }
 
 /**
  * Adds a list in which the rows of one whisky share a bottle.
- * @param {Entry[]} entries
  * @param {Known} known
  * @param {Sheet} sheet
  */
-export async function addLog(entries, known, sheet) {
+export function logAdder(known, sheet) {
   const { each, outcome, at } = sheet;
   const makeId = idMaker();
   const whiskyOf = whiskyFinder();
   /** @type {Match[]} */
   const matches = [];
-  await each(entries, (entry) => {
+
+  /** @param {Entry} entry */
+  function take(entry) {
     const whisky = whiskyOf(entry);
     if (!entry.tasting) return void matches.push({ entry, whisky, id: '', what: '' });
     const { what, state } = digestsOf(entry, entry.tasting);
     const id = makeId(entry.nameKey, what, state);
     const found = known.tastings.take(known.tastings.byId.get(id));
     matches.push({ entry, whisky, id, what, found });
-  });
-  await each(matches, (match) => {
-    match.found ??= known.tastings.takeEarlier(match.what);
-    match.whisky.tastedFrom ??= match.found?.bottleId;
-  });
+  }
 
-  await each(matches, ({ entry, whisky, id, found }) => {
+  /** @param {Match} match */
+  function add({ entry, whisky, id, found }) {
     const { row, label, tasting, cells } = entry;
     if (found) return outcome.haveAlready(row, label.name);
     const { bottle, isNew, noted } = (whisky.home ??= homeOf(whisky, known.bottles, makeId, sheet));
@@ -79,7 +77,8 @@ export async function addLog(entries, known, sheet) {
     const problem = noted.get(entry);
     if (problem) return outcome.leaveOut(row, label.name, problem);
 
-    const tasted = tasting && !known.tastings.takeAlike(tastingLikeness(bottle.id, tasting));
+    const tasted =
+      tasting && (isNew || !known.tastings.takeAlike(tastingLikeness(bottle.id, tasting)));
     if (!tasted && !isNew && !noted.has(entry)) {
       return outcome.haveAlready(row, label.name, bottle.name);
     }
@@ -92,5 +91,14 @@ export async function addLog(entries, known, sheet) {
     tasting.comment = commentFor(entry, tasting, bottle);
     outcome.tastings.push(newTasting(id, bottle, tasting, at));
     outcome.remark(row, entry.tastingRemarks);
-  });
+  }
+
+  async function finish() {
+    await each(matches, (match) => {
+      match.found ??= known.tastings.takeEarlier(match.what);
+      match.whisky.tastedFrom ??= match.found?.bottleId;
+    });
+    await each(matches, add);
+  }
+  return { take, finish };
 }

@@ -1,8 +1,7 @@
-import { bottles } from '../../bottles/kind.js';
 import { linkTo } from '../../bottles/link.js';
 import { stampAfter } from '../../common/dates.js';
 import { fold } from '../../common/text.js';
-import { tastings } from '../../tastings/kind.js';
+import { blankBottle, blankTasting } from '../blanks.js';
 import { digest } from '../identity.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
@@ -19,7 +18,7 @@ export const bottlingDigest = (nameKey, { abv, ageYears, distillery, bottler, vi
 
 /** @type {(id: string, from: Pick<Entry, 'label' | 'stock' | 'notes'>, at: string) => Bottle} */
 export const newBottle = (id, { label, stock, notes }, at) =>
-  bottles.create(Object.assign({ id, notes }, label, stock), at);
+  Object.assign(blankBottle(), { id, notes, createdAt: at, updatedAt: at }, label, stock);
 
 /** @type {(bottle: Bottle, changes: Partial<Bottle>, at: string) => Bottle} */
 export const changedBottle = (bottle, changes, at) => ({
@@ -35,7 +34,7 @@ export const changedBottle = (bottle, changes, at) => ({
  * @param {string} at
  */
 export const newTasting = (id, bottle, impressions, at) =>
-  tastings.create(Object.assign({ id }, linkTo(bottle), impressions), at);
+  Object.assign(blankTasting(), { id, updatedAt: at }, linkTo(bottle), impressions);
 
 /** @type {(...paragraphs: string[]) => string} */
 export const joinParagraphs = (...paragraphs) => paragraphs.filter(Boolean).join('\n\n');

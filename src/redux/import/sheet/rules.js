@@ -37,7 +37,7 @@ function scaleIn(header) {
  * @param {Sheet} sheet
  * @returns {Record<string, Rule>}
  */
-export function sheetRules({ format, columns, survey: { numbers }, answers, ask }) {
+export function sheetRules({ format, columns, survey: { numbers }, answers, ask, today }) {
   const headerOf = (/** @type {string} */ field) => columnFor(columns, field)?.header ?? '';
   const isWhiskybase = format === 'whiskybase';
   const sizeUnit = isWhiskybase ? 'ml' : unitIn(columnFor(columns, 'volumeMl'));
@@ -56,8 +56,9 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask 
 
   const dayOf = perText((text) => {
     const value = readDay(text ?? '', answers.dateOrder);
-    const error = dayProblem(value ?? '', null);
-    return error ? { error } : { value };
+    const error = dayProblem(value ?? '', null, today);
+    if (error) return { error };
+    return { value, key: answers.dateOrder === 'day' ? value : readDay(text ?? '', 'day') };
   });
   /** @type {Reader} */
   const day = (text) => dayOf(datePart(text));
@@ -70,7 +71,7 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask 
   const prose = { read: asItIs, prose: true };
 
   return {
-    rowId: figures((text) => ({ value: bareNumber(text) || text })),
+    rowId: { ...figures((text) => ({ value: bareNumber(text) || text })), unique: true },
     name: { read: asItIs },
     brand: { read: asItIs },
     series: { read: asItIs },
@@ -98,7 +99,7 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask 
       return status ? { value: { status } } : day(text);
     }),
     boughtOn: figures(day),
-    createdAt: figures(day),
+    createdAt: { ...figures(day), unique: true },
     price: figures(
       unlessUnset((text) => {
         const { value: price, currency, error } = readPrice(text);

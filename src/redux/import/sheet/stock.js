@@ -7,6 +7,13 @@ import { stampOf } from '../values/days.js';
 /** What only a bottle on the user's own shelf has. */
 const OF_OWNED = ['volumeMl', 'levelPct', 'status', 'openedAt', 'boughtOn', 'price', 'location'];
 
+/** @type {Record<string, RegExp>} */
+const CODES = { '€': /^EUR/i, '£': /^GBP/i, $: /^(US|CA|AU|NZ|SG|HK|TW)D/i, '¥': /^(JPY|CNY)/i };
+
+/** @type {(beside: string, column?: string) => boolean} */
+const sameCurrency = (beside, column = beside) =>
+  beside.toUpperCase() === column.toUpperCase() || Boolean(CODES[beside]?.test(column));
+
 /**
  * Status, level and opening day, made to agree. A stated status wins, and what contradicts it goes
  * into the notes.
@@ -66,6 +73,9 @@ export function stockOf(row, sheet) {
   const paid = row.take('price');
   stock.price = paid?.price ?? null;
   stock.currency = paid ? (paid.currency ?? row.take('currency') ?? null) : null;
+  if (paid?.currency && !sameCurrency(paid.currency, row.cells.currency?.text)) {
+    row.refuse(row.cells.currency);
+  }
   stock.boughtOn = row.take('boughtOn') ?? null;
   stock.location = row.take('location') ?? null;
   return stock;

@@ -41,9 +41,12 @@ export function whiskyFinder() {
   return (entry) => {
     const namesakes = byName.get(entry.nameKey) ?? [];
     let whisky = namesakes.find(({ label }) => factsAgree(label, entry.label));
-    if (whisky) whisky.label = { ...entry.label, ...whisky.label };
-    else namesakes.push((whisky = { label: entry.label, entries: [] }));
-    byName.set(entry.nameKey, namesakes);
+    if (!whisky) {
+      namesakes.push((whisky = { label: { ...entry.label }, entries: [] }));
+      byName.set(entry.nameKey, namesakes);
+    }
+    const label = /** @type {Record<string, unknown>} */ (whisky.label);
+    for (const fact in entry.label) label[fact] ??= entry.label[/** @type {keyof Label} */ (fact)];
     whisky.entries.push(entry);
     return whisky;
   };

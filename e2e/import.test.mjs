@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { aBottle, aTasting, entriesOf } from '../test/records.js';
+import { browserTests, stored, userOf } from './browser.mjs';
+import { pickFiles } from './pickFiles.mjs';
+
+const { browser, inBrowser } = await browserTests();
+const empty = { entries: entriesOf() };
+const fixture = (name) => ({ [name]: readFileSync(`test/fixtures/import/${name}`) });
+
+inBrowser('a known file is in after 3 taps from the empty cellar', empty, async (user) => {
+  const { page, tap, see, countTaps } = user;
+  const scripts = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  await see('Your cellar is empty');
+  assert.doesNotMatch(await scripts(), /readImport/);
+  const taps = await countTaps(async () => {
+    await pickFiles(page, 'Import', fixture('whiskybase-en.csv'));
+    await see('5 bottles and 1 tasting');
+    await tap('Import now');
+  });
+  // The third is the one on the file, in the system's picker.
+  assert.equal(taps, 2);
+  assert.match(await scripts(), /readImport/);
+  await see('Your journal has gained');
+  await page.reload();
+  await see('Wild Turkey Rare Breed');
+});
+
+inBrowser('Windows-1252 is read, and Undo takes the import back', empty, async (user) => {
+  const { page, tap, see } = user;
+  await pickFiles(page, 'Import', fixture('own-sheet.csv'));
+  await see('Jameson Distiller’s Safe');
+  await tap('Import now');
+  await stored(page, 'Cruach-Mhòna');
+  await tap('Undo');
+  await see('Import undone');
+  await page.reload();
+  await see('Your cellar is empty');
+});
+
+inBrowser('an answer given while 50,000 rows are checked counts', empty, async (user) => {
+  const { page, tap, see } = user;
+  const rows = Array.from({ length: 50000 }, (_, at) => `Cask no ${at},46`);
+  await pickFiles(page, 'Import', { 'long.csv': `Name,ABV\n${rows.join('\n')}` });
+  await tap('Drams I tried', 'radio');
+  await see('50,000 drams');
+});
+
+const bottle = aBottle({ name: 'Càirdeas', levelPct: 45.5 });
+const full = entriesOf({ bottles: [bottle], tastings: [aTasting(bottle, { nose: '=tar 🥃' })] });
+
+inBrowser('the downloaded files come back on another device', { entries: full }, async (user) => {
+  const files = {};
+  const both = new Promise((resolve) =>
+    user.page.on('download', async (download) => {
+      files[download.suggestedFilename()] = readFileSync(await download.path());
+      if (Object.keys(files).length === 2) resolve();
+    }),
+  );
+  await user.tab('More');
+  await user.tap('Export CSV');
+  await both;
+
+  const { page, context } = await browser.open(empty);
+  await pickFiles(page, 'Import', files);
+  await userOf(page).tap('Import now');
+  await stored(page, full[`bottle:${bottle.id}`]);
+  await stored(page, '"nose":"=tar 🥃"');
+  await context.close();
+});

@@ -1,0 +1,11 @@
+import { bottles } from '../bottles/kind.js';
+import { NEVER_STAMPED } from '../common/dates.js';
+import { tastings } from '../tastings/kind.js';
+
+// Copying one record and filling it in is many times faster than creating each from its parts.
+
+const BOTTLE = bottles.create({ id: '' }, NEVER_STAMPED);
+const TASTING = tastings.create({ id: '' }, NEVER_STAMPED);
+
+export const blankBottle = () => ({ ...BOTTLE });
+export const blankTasting = () => ({ ...TASTING });
