@@ -74,9 +74,10 @@ test.each([
   ['hon', [0]],
   ['glengrant', [1]],
   ['tar barley', [2]],
+  ['wlweller', [4]],
 ])('the index leaves only the likely texts for %j', (query, left) => {
   const index = createWordIndex();
-  const numbers = ['honey', 'glen grant', 'tar barley', 'glen scotia'].map(index.add);
+  const numbers = ['honey', 'glen grant', 'tar barley', 'glen scotia', 'w l weller'].map(index.add);
   const isRuledOut = index.ruledOut(query);
   expect(numbers.filter((number) => !isRuledOut(number))).toEqual(left);
 });

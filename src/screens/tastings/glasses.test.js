@@ -118,3 +118,17 @@ test.each([
   await tap('Save');
   expect(app.journal().tastings).toMatchObject([{ bottleId: bottles[1].id, date: day }]);
 });
+
+test('Start tasting on a pour takes up its unfinished note', async () => {
+  const { app } = await openFlight();
+  await tab('Glass 2');
+  await tab('Nose');
+  await type('Nose', 'pepper');
+  await tap('Cancel');
+  await tap('Keep for later');
+  await tab('Flights');
+  await tap('Burns Night');
+  await tap('Start tasting: Talisker 10');
+  expect(input('Nose').props.value).toBe('pepper');
+  expect(app.journal().unfinishedNotes).toHaveLength(1);
+});
