@@ -35,9 +35,9 @@ async function seed(page, url, entries) {
   }, JSON.stringify(entries));
 }
 
-/** Serves dist/ and starts Chromium. */
-export async function startBrowser() {
-  const { server, url } = await serveDist(0);
+/** Serves a web build and starts Chromium. */
+export async function startBrowser(folder) {
+  const { server, url } = await serveDist(0, folder);
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
