@@ -12,6 +12,7 @@ import { palateProfile, ratingsByTrait } from '../../redux/dashboard/palate';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/settings/slice';
 import { selectRatingsByBottle, selectTastings } from '../../redux/tastings/selectors';
+import { BackupReminder } from '../backup/BackupReminder';
 import { CellarCharts } from './CellarCharts';
 import { CellarHealth, NextSteps } from './Findings';
 import { LikesCard } from './LikesCard';
@@ -43,6 +44,7 @@ export function DashboardScreen({ navigation }) {
   return (
     <Screen>
       <TabTitle title="Dashboard" />
+      <BackupReminder />
       {bottles.length + tastings.length === 0 ? (
         <EmptyState
           title="Nothing to count yet"

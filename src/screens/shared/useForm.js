@@ -4,6 +4,9 @@ import { ValidationError } from 'yup';
 
 /** @import { FormikValues } from 'formik' */
 
+/** A field loses focus as a click begins. Its error waits, or it would move what is being clicked. */
+const CLICK_MS = 300;
+
 /**
  * In place of Formik's `validationSchema`, which turns empty text into undefined before the rules
  * see it.
@@ -85,7 +88,7 @@ export function useForm(initialValues, schema) {
       ...problemProps(name),
       value: /** @type {string} */ (values[name]),
       onChangeText: (/** @type {string} */ text) => enter(name, text),
-      onBlur: () => void formik.setFieldTouched(name, true, false),
+      onBlur: () => void setTimeout(() => formik.setFieldTouched(name, true, false), CLICK_MS),
     }),
 
     /** @param {Name} name */
