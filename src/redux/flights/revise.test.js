@@ -104,6 +104,7 @@ describe('wishes for a gap', () => {
   });
 
   test('there are none where a new bottle would not help', () => {
+    expect(wishesFor([], 'proofLadder', 3, { people: 30, pourMl: 30 })).toBeNull();
     expect(wishesFor([], 'openBottleRescue', 3, {})).toBeNull();
     expect(wishesFor([], 'regionContrast', 3, { openOnly: true })).toBeNull();
     expect(wishesFor(having('peatLevel', 0, 1, 2, 3, 4), 'peatLadder', 6, {})).toBeNull();

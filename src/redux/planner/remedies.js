@@ -65,16 +65,16 @@ const IDEAS = {
 
 /**
  * Which wishes would give a short flight one more pour, and one to suggest. Null where no new
- * bottle would, as it is sealed or the ladder is complete.
+ * bottle would, as it is sealed or too small, or the ladder is complete.
  * @param {Pour[]} bottles
  * @param {ThemeId} theme
  * @param {number} size
  * @param {Terms<Pour>} terms
  */
 export function wishesFor(bottles, theme, size, terms) {
-  if (terms.openOnly) return null;
   const { pool } = demandFor(bottles, theme, size, terms);
   const { admits, distinct } = THEMES[theme];
+  const isOnOffer = isOnOfferFor(terms);
   const taken = new Set(distinct ? pool.map(distinct) : []);
 
   /** @param {Idea} wish */
@@ -85,7 +85,7 @@ export function wishesFor(bottles, theme, size, terms) {
       ...{ region, caskType, peatLevel, abv: abv ?? Infinity },
     };
     if (theme === 'caskContrast' && !readCask(caskType).namesWood) return false;
-    return admits(bought) && !(distinct && taken.has(distinct(bought)));
+    return isOnOffer(bought) && admits(bought) && !(distinct && taken.has(distinct(bought)));
   }
   const suggestion = IDEAS[theme](pool).find(closes);
   return suggestion ? { closes, suggestion } : null;

@@ -1,10 +1,11 @@
-import { Columns, Stack } from '../../components/layout';
+import { Stack } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
 import { selectThemeReach } from '../../redux/flights/selectors';
 import { OWN_LINEUP, THEMES } from '../../redux/planner/themes';
 import { useAppSelector } from '../../redux/hooks';
+import { Tiles } from './Tiles';
 import { Verdict } from './Verdict';
 
 /** @param {{onPick: (theme: import('../../redux/planner/themes').ThemeId | null) => void}} props */
@@ -32,11 +33,7 @@ export function ThemeCards({ onPick }) {
           Any bottles you like, guests’ too.
         </Text>
       </LinkCard>
-      {[0, 2, 4].map((start) => (
-        <Columns key={start} tiles>
-          {cards.slice(start, start + 2)}
-        </Columns>
-      ))}
+      <Tiles>{cards}</Tiles>
     </Stack>
   );
 }
