@@ -10,13 +10,10 @@ import { useAppNavigation } from '../shared/useAppNavigation';
 import { FilePreview } from './FilePreview';
 import { ImportResult } from './ImportResult';
 import { useCommit } from './useCommit';
-import { usePlan } from './usePlan';
+import { isLong, usePlan } from './usePlan';
 import { additions } from './words';
 
 /** @import { PickedFile } from '../../redux/files/pickFile' */
-
-/** Fewer rows are read again before a bar could be seen. */
-const LONG_FILE = 200;
 
 /**
  * From reading the files, through their preview, to the result.
@@ -52,14 +49,13 @@ export function ImportFlow({ files, onPickAgain }) {
 
   const isWhole = plan.files.every((file) => file.isWhole);
   const adds = additions(plan);
-  const isLong = plan.files.some(({ rowCount }) => rowCount > LONG_FILE);
   const footer = (
     <Stack grow gap="sm">
       {saving.error ? <ErrorBanner text={saving.error} /> : null}
-      {isReading && isLong && <ProgressBar label="Checking the rows" {...progress} />}
+      {isReading && isLong(plan) && <ProgressBar label="Checking the rows" {...progress} />}
       {adds || isReading ? (
         <Button
-          label="Import now"
+          label={saving.busy ? 'Importing…' : 'Import now'}
           busy={isReading || saving.busy}
           onPress={() => saving.commit(plan)}
         />

@@ -146,11 +146,11 @@ test('our own two files, picked together, give the journal back', async () => {
 });
 
 test('a long file is counted whole, and every row that is left out can be seen', async () => {
-  await preview('long.csv', `Name,ABV\n${'Oban,43\n'.repeat(300)}${'Jura,x\n'.repeat(4)}`);
-  expect(shows(/^300 bottles$/)).toBe(true);
-  expect(shows('Row 305')).toBe(false);
+  await preview('long.csv', `Name,ABV\n${'Oban,43\n'.repeat(600)}${'Jura,x\n'.repeat(4)}`);
+  expect(shows(/^600 bottles$/)).toBe(true);
+  expect(shows('Row 605')).toBe(false);
   await tap('Show all 4 rows');
-  expect(shows('Row 305')).toBe(true);
+  expect(shows('Row 605')).toBe(true);
 });
 
 test('it is stored once, as one batch, and the result offers details and Undo', async () => {

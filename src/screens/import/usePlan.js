@@ -10,7 +10,13 @@ import { useProgress } from './useProgress';
 /** @import { Choices } from '../../redux/import/planFile' */
 /** @import { Plan } from '../../redux/import/readImport' */
 
-const FIRST_ROWS = 200;
+const FIRST_ROWS = 20;
+
+/**
+ * Whether its rows take long enough for anyone to see them being checked.
+ * @param {Plan} plan
+ */
+export const isLong = ({ files }) => files.some(({ rowCount }) => rowCount > 500);
 
 /** @param {Choices} choices */
 const same = (choices) => choices;
@@ -43,8 +49,10 @@ export function usePlan(files) {
           // A long file's columns and questions can be looked over while its rows are checked.
           const first = await readImport(files, { ...options, rowLimit: FIRST_ROWS });
           if (first.files.every(({ isWhole }) => isWhole)) return { plan: first };
-          if (!signal.aborted) setRead({ plan: first });
-          await afterPaint();
+          if (isLong(first) && !signal.aborted) {
+            setRead({ plan: first });
+            await afterPaint();
+          }
         }
         return { plan: await readImport(files, options) };
       } catch (cause) {

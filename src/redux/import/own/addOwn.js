@@ -46,7 +46,8 @@ export async function addOwn(sheet) {
   const link = linker(journal.bottles);
   const known = new Set();
   await each(/** @type {{id: string}[]} */ (journal[list]), ({ id }) => known.add(id));
-  const used = new Set();
+  /** @type {Map<string, number>} */
+  const uses = new Map();
 
   await each(
     rows,
@@ -55,9 +56,10 @@ export async function addOwn(sheet) {
       const name = (cells.name ?? cells.bottleName ?? cells.bottleNameSnapshot)?.text ?? '';
       if (fault) return outcome.leaveOut(number, name, fault);
       // A row that was added or copied in a spreadsheet has no id of its own.
-      let id = cells.id?.value ?? `r-${digest(`${name} ${cells.date?.value}`)}`;
-      while (used.has(id)) id = `r-${digest(id)}`;
-      used.add(id);
+      const given = cells.id?.value ?? `r-${digest(`${name} ${cells.date?.value}`)}`;
+      const earlier = uses.get(given) ?? 0;
+      uses.set(given, earlier + 1);
+      const id = earlier ? `r-${digest(given)}-${earlier}` : given;
       if (known.has(id)) return outcome.haveAlready(number, name);
 
       const row = new Jottings(cells);
