@@ -36,6 +36,7 @@ const IN_THE_CELLAR = /** @type {const} */ ({
 
 /**
  * A bottle with what its wish knows.
+ * An estimate is not what was paid, so the price stays as it is.
  * @param {Bottle} bottle
  * @param {Wish} wish
  * @returns {Bottle}
@@ -48,7 +49,6 @@ const withWish = (bottle, wish) => ({
   caskType: wish.caskType ?? bottle.caskType,
   abv: wish.abv ?? bottle.abv,
   peatLevel: wish.peatLevel ?? bottle.peatLevel,
-  ...(wish.estPrice !== null && { price: wish.estPrice, currency: wish.currency }),
   notes: [...new Set([bottle.notes, wish.note])].filter(Boolean).join('\n\n'),
 });
 

@@ -13,7 +13,7 @@ import { capitalize } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { PAIRING_TYPES } from '../../redux/pairings/kind';
 import { filterPairings, selectPairings } from '../../redux/pairings/selectors';
-import { useNewRecord } from '../shared/useNewRecord';
+import { useOnSaved } from '../shared/useOnSaved';
 import { PairingRow } from './PairingRow';
 
 /** @type {Parameters<typeof filterPairings>[1]} */
@@ -27,7 +27,11 @@ export function PairingsScreen({ navigation }) {
   const pairings = useAppSelector(selectPairings);
   const bottlesById = useAppSelector(selectBottlesById);
   const [filter, setFilter] = useState(NO_FILTER);
-  const newId = useNewRecord(pairings, () => setFilter(NO_FILTER));
+  const [savedId, setSavedId] = useState(/** @type {string | null} */ (null));
+  useOnSaved('pairings', ({ id }, old) => {
+    if (!old) setFilter(NO_FILTER);
+    setSavedId(id);
+  });
   const found = useMemo(
     () => filterPairings(pairings, filter, bottlesById),
     [pairings, filter, bottlesById],
@@ -56,7 +60,7 @@ export function PairingsScreen({ navigation }) {
           items={found}
           render={render}
           resetKey={filter}
-          revealId={newId}
+          revealId={savedId}
           action={add}
           pinned={
             <SearchField

@@ -16,7 +16,7 @@ import { selectTastings, selectTastingsByRating } from '../../redux/tastings/sel
 import { TastingRow } from './TastingRow';
 import { UnfinishedNotes } from './UnfinishedNotes';
 import { useNoteSearch } from './useNoteSearch';
-import { useOnSaved } from './useOnSaved';
+import { useOnSaved } from '../shared/useOnSaved';
 
 /** @import { Tasting } from '../../redux/tastings/kind' */
 

@@ -13,7 +13,7 @@ import { capitalize } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { findTerms, selectOwnTerms } from '../../redux/vocabulary/bank';
 import { TERM_CATEGORIES } from '../../redux/vocabulary/kind';
-import { useOnSaved } from '../tastings/useOnSaved';
+import { useOnSaved } from '../shared/useOnSaved';
 import { TermGroup } from './TermGroup';
 
 /** @import { Category } from '../../redux/vocabulary/bank' */

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { filterWishes, selectWishes } from '../../redux/wishes/selectors';
-import { useNewRecord } from '../shared/useNewRecord';
+import { useOnSaved } from '../shared/useOnSaved';
 import { priorityName } from './priorities';
 import { WishRow } from './WishRow';
 
@@ -24,7 +24,11 @@ const sectionOf = ({ priority }) => `${priorityName(priority)} priority`;
 export function WishlistScreen({ navigation }) {
   const wishes = useAppSelector(selectWishes);
   const [query, setQuery] = useState('');
-  const newId = useNewRecord(wishes, () => setQuery(''));
+  const [savedId, setSavedId] = useState(/** @type {string | null} */ (null));
+  useOnSaved('wishes', ({ id }, old) => {
+    if (!old) setQuery('');
+    setSavedId(id);
+  });
   const found = useMemo(() => filterWishes(wishes, query), [wishes, query]);
   const add = (
     <Button label="Add wish" icon={PlusIcon} onPress={() => navigation.navigate('WishForm')} />
@@ -45,7 +49,7 @@ export function WishlistScreen({ navigation }) {
           render={render}
           sectionOf={sectionOf}
           resetKey={query}
-          revealId={newId}
+          revealId={savedId}
           action={add}
           pinned={<SearchField label="Search the wishlist" value={query} onChangeText={setQuery} />}
           footer={

@@ -66,7 +66,7 @@ describe('a wish', () => {
     await tap('Got it');
     return app;
   }
-  const bought = { owned: true, status: 'sealed', abv: 46, region: 'Highlands', price: 900 };
+  const bought = { owned: true, status: 'sealed', abv: 46, region: 'Highlands', price: null };
 
   test('fills the form, and goes in the change that adds the bottle', async () => {
     const app = await gotIt();
