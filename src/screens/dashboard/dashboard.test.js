@@ -54,7 +54,8 @@ test('every figure opens the list behind it', async () => {
     'Islay, 3 tastings: 90': ['Ardbeg', 'Ardbeg', 'Ardbeg'],
   };
   for (const figure of Object.keys(figures)) {
-    await tap(figure);
+    // Two texts in one control are named without a space here, unlike on a phone.
+    await tap(new RegExp(`^${figure.replace(' ', ' ?')}`));
     const names = screen.getAllByText(/^(Ardbeg|Oban|Mystery|Jura|Bar dram)$/);
     lists[figure] = names.map((name) => name.props.children).sort();
     await tap('Back');
