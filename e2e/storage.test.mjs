@@ -36,7 +36,9 @@ inBrowser(
       return old;
     })(),
   },
-  async ({ page, tap, tab, see }) => {
+  async ({ page, context, tap, tab, see }) => {
+    // The second launch reads as an older browser does.
+    await context.addInitScript(() => delete IDBObjectStore.prototype.getAllRecords);
     for (let launch = 0; launch < 2; launch += 1) {
       await tap('Later');
       await see('3 bottles');

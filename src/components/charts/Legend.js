@@ -10,7 +10,7 @@ import { SERIES_LOOKS } from './series';
  * The line and marker of a chart's series, by its position.
  * @param {{index: number, off?: boolean}} props
  */
-export function SeriesMark({ index, off }) {
+function SeriesMark({ index, off }) {
   const { tone, dash, marker } = SERIES_LOOKS[index];
   const color = useColors()[off ? 'outline' : tone];
   return (

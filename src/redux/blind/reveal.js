@@ -21,7 +21,7 @@ import { selectAnswers, selectRound } from './selectors.js';
  * @param {Round} round
  * @returns {round is Round & {key: number[]}}
  */
-export const canReveal = (round) => round.stage !== 'revealed' && !round.key.includes(null);
+const canReveal = (round) => round.stage !== 'revealed' && !round.key.includes(null);
 
 /**
  * The one change that ends a round: it fixes each glass's guesses, truth and points, and gives its

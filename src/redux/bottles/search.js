@@ -27,7 +27,7 @@ const SPIRIT_WORDS = { whisky: 'whisky\nwhiskey', other: '' };
 const labelSearchForm = perText(searchForm);
 
 /** Everything by which a bottle can be found, for `matchesWords`. */
-export const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
+const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
   [
     searchForm(bottle.name),
     labelSearchForm(bottle.distillery),

@@ -35,7 +35,7 @@ const isEmpty = ({ owned, status }) => owned && status === 'empty';
  * @param {CellarSort} sort
  * @param {Map<string, Ratings> | null} ratings
  */
-export function sortBottles(bottles, sort, ratings) {
+function sortBottles(bottles, sort, ratings) {
   /** @type {{bottle: T, rank: number | string}[]} */
   const ranked = [];
   const unranked = [];

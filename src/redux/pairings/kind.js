@@ -7,7 +7,7 @@ import { compareText } from '../common/text.js';
 /** @import { KindDefinition, Stored } from '../common/defineKind.js' */
 
 export const PAIRING_TYPES = /** @type {const} */ (['food', 'cigar', 'music']);
-export const PAIRING_LIMITS = { rating: { min: 1, max: 5 } };
+const PAIRING_LIMITS = { rating: { min: 1, max: 5 } };
 
 /**
  * @typedef {Stored & BottleLink

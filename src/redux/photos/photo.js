@@ -3,7 +3,7 @@ import { newId } from '../common/records.js';
 /** @typedef {'full' | 'thumb'} PhotoSize */
 
 /** The longest side of each stored file, in pixels. */
-export const LONGEST_SIDE = { full: 2048, thumb: 320 };
+const LONGEST_SIDE = { full: 2048, thumb: 320 };
 
 export const JPEG_QUALITY = 0.8;
 

@@ -16,6 +16,23 @@ const WRITES_AT_ONCE = 250;
 const CLEARING_MS = 500;
 
 /**
+ * @param {any} store TypeScript does not know `getAllRecords` yet, and nor do older browsers.
+ * @param {IDBKeyRange | null} query
+ * @returns {Promise<{key: string, value: unknown}[]>}
+ */
+async function readRange(store, query) {
+  if (store.getAllRecords) return store.getAllRecords({ query, count: RANGE_SIZE });
+  const [keys, values] = await Promise.all([
+    store.getAllKeys(query, RANGE_SIZE),
+    store.getAll(query, RANGE_SIZE),
+  ]);
+  return keys.map((/** @type {string} */ key, /** @type {number} */ at) => ({
+    key,
+    value: values[at],
+  }));
+}
+
+/**
  * The journal's database on IndexedDB, where any change is one transaction.
  * @param {() => void} onLost Called if the browser closes the connection, as when data is cleared.
  * @returns {Database}
@@ -64,20 +81,17 @@ export function browserDatabase(onLost) {
     readAll: (visit) =>
       connected(async (database) => {
         const { store } = database.transaction(STORE);
-        const rangeAfter = (/** @type {string | undefined} */ last) => {
-          const range = last === undefined ? null : IDBKeyRange.lowerBound(last, true);
-          return Promise.all([
-            store.getAllKeys(range, RANGE_SIZE),
-            store.getAll(range, RANGE_SIZE),
-          ]);
-        };
-        for (let next = rangeAfter(undefined); ;) {
-          const [keys, texts] = /** @type {[string[], unknown[]]} */ (await next);
+        for (let next = readRange(store, null); ;) {
+          const entries = await next;
+          const more = entries.length === RANGE_SIZE;
           // The browser reads the next range while this one is parsed.
-          if (keys.length === RANGE_SIZE) next = rangeAfter(keys.at(-1));
-          keys.forEach((key, at) => visit(key, String(texts[at])));
-          inUse ||= keys.includes(FORMAT_KEY);
-          if (keys.length < RANGE_SIZE) return;
+          if (more)
+            next = readRange(store, IDBKeyRange.lowerBound(entries[RANGE_SIZE - 1].key, true));
+          for (const { key, value } of entries) {
+            inUse ||= key === FORMAT_KEY;
+            visit(key, String(value));
+          }
+          if (!more) return;
         }
       }),
 

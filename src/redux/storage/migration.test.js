@@ -1,5 +1,6 @@
 import { memoryDatabase, openOn } from '../../../test/database.js';
 import formatOne from '../../../test/fixtures/format-1.json';
+import formatTwo from '../../../test/fixtures/format-2.json';
 import { aBottle, entriesOf } from '../../../test/records.js';
 import { KINDS } from '../journal.js';
 import { FORMAT, MIGRATIONS } from './format.js';
@@ -37,6 +38,13 @@ test('format 1 opens whole, and is stored as today’s format once', async () =>
   database.batches.length = 0;
   expect((await openOn(database)).journal()).toEqual(app.journal());
   expect(database.batches).toEqual([]);
+});
+
+test('format 2 opens whole, with a record of every kind that it had', async () => {
+  const app = await openOn(memoryDatabase(formatTwo));
+  expectWhole(app.journal(), formatTwo);
+  expect(app.state().storage).toMatchObject({ unreadable: 0, saveError: null });
+  expect(KINDS.filter(({ list }) => app.journal()[list].length > 0)).toHaveLength(9);
 });
 
 test.each([['{'], [''], ['0'], [undefined]])(

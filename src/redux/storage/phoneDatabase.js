@@ -140,7 +140,7 @@ export function phoneDatabase(store) {
       });
       for (const chunk of chunksOf(keys)) {
         const values = await store.getMany(chunk);
-        for (const key of chunk) {
+        for (const key in values) {
           const text = values[key];
           if (text === TOMBSTONE) litter.add(key);
           if (typeof text === 'string') visit(key, text);

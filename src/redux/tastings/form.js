@@ -117,7 +117,7 @@ export const readRating = (text) =>
  * @param {string} text
  * @param {Measure} measure
  */
-export const readWater = (text, measure) =>
+const readWater = (text, measure) =>
   readVolume(text, measure, {
     name: 'Water',
     example: measure === 'oz' ? '0.1' : '3',

@@ -6,7 +6,7 @@ import { isLineOrNull, isNote, isWhole } from '../common/shapes.js';
 /** @import { Bottle } from '../bottles/kind.js' */
 /** @import { KindDefinition, Stored } from '../common/defineKind.js' */
 
-export const WISH_LIMITS = { priority: { min: 1, max: 3 } };
+const WISH_LIMITS = { priority: { min: 1, max: 3 } };
 
 /**
  * @typedef {object} WishFields
