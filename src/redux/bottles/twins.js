@@ -16,7 +16,7 @@ const labelKey = perText(wordsKey);
 const nameKey = perRecord((/** @type {Bottling} */ { name }) => wordsKey(name));
 
 /** @type {(a?: number | null, b?: number | null) => boolean} */
-const numbersAgree = (a, b) => (a ?? b) === (b ?? a);
+const numbersAgree = (a, b) => typeof a !== 'number' || typeof b !== 'number' || a === b;
 
 /** @type {(a?: string | null, b?: string | null) => boolean} */
 const textsAgree = (a, b) => !a || !b || labelKey(a) === labelKey(b);

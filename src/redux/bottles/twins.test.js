@@ -31,3 +31,7 @@ test('a bottle’s twins are the others of its bottling', () => {
   expect(twinsOf(glenlivet, all)).toEqual([spare]);
   expect(all.map(twinFinder(all))).toEqual([[spare], [], [glenlivet], []]);
 });
+
+test('an age that is left out and one that is null tell no twins apart', () => {
+  expect(areTwins({ name: 'Oban' }, { name: 'Oban', ageYears: null })).toBe(true);
+});

@@ -1,6 +1,6 @@
 import { bottlePoured } from '../bottles/kind.js';
 import { levelAfterPour } from '../bottles/level.js';
-import { today } from '../common/dates.js';
+import { NEVER_STAMPED, today } from '../common/dates.js';
 import { together } from '../journal.js';
 import { mlNeeded } from '../planner/pour.js';
 import { tastingOfPour } from './flight.js';
@@ -15,6 +15,19 @@ import { planEdited } from './save.js';
 /** @import { Flight } from './kind.js' */
 
 /** @typedef {{bottle: Bottle, levelPct: number}} Drop A bottle, and its level after the evening. */
+
+/**
+ * The bottles of a flight whose levels are still to be offered. A tasting from format 1 had its
+ * offer when it was saved.
+ * @param {Flight} flight
+ * @param {Pour[]} pours
+ * @param {Tasting[]} tastings The flight's.
+ */
+export const idsToLower = ({ lowered = [] }, pours, tastings) =>
+  pours
+    .filter((pour) => tastingOfPour(tastings, pour)?.updatedAt !== NEVER_STAMPED)
+    .map(({ id }) => id)
+    .filter((id) => !lowered.includes(id));
 
 /**
  * What an evening leaves in each of the user's own bottles.

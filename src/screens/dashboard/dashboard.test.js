@@ -61,7 +61,7 @@ test('every figure opens the list behind it', async () => {
   for (const figure of Object.keys(figures)) {
     await tap(figure);
     const names = screen.getAllByText(/^(Ardbeg|Oban|Mystery|Jura|Bar dram)$/);
-    lists[figure] = names.map((name) => name.props.children).sort();
+    lists[figure] = names.flatMap(({ props }) => [props.children].flat(Infinity)).sort();
     await tap('Back');
   }
   expect(lists).toEqual(figures);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { CheckIcon } from '../../components/icons';
 import { selectBottlesById } from '../../redux/bottles/selectors';
-import { dropsFor, flightFinished } from '../../redux/flights/done';
+import { dropsFor, flightFinished, idsToLower } from '../../redux/flights/done';
 import { selectFlightTastings } from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useSave } from '../shared/useSave';
@@ -21,7 +21,7 @@ export function MarkDone({ flight, plan, ...look }) {
   const bottlesById = useAppSelector(selectBottlesById);
   const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
   const [asking, setAsking] = useState(false);
-  const ids = plan.pours.map(({ id }) => id).filter((id) => !flight.lowered?.includes(id));
+  const ids = idsToLower(flight, plan.pours, tastings);
 
   /** @param {import('../../redux/flights/done').Drop[]} drops */
   const finish = (drops) =>
