@@ -17,22 +17,30 @@ function findChromium() {
   return path;
 }
 
-/** Writes entries into the database that AsyncStorage will open. */
+/** One message to the browser can't hold the largest journals. */
+const SEEDED_AT_ONCE = 25000;
+
+/** In the page. */
+async function putEntries(json) {
+  const request = indexedDB.open('journal', 1);
+  request.onupgradeneeded = () => request.result.createObjectStore('entries');
+  await new Promise((resolve) => (request.onsuccess = resolve));
+  const batch = request.result.transaction('entries', 'readwrite');
+  for (const [key, value] of JSON.parse(json)) batch.objectStore('entries').put(value, key);
+  await new Promise((resolve) => (batch.oncomplete = resolve));
+  request.result.close();
+}
+
+/** Writes entries into the database that the app will open. */
 async function seed(page, url, entries) {
   await page.route('**/blank', (route) =>
     route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="/icon.svg">' }),
   );
   await page.goto(`${url}blank`);
-  await page.evaluate(async (json) => {
-    const request = indexedDB.open('journal', 1);
-    request.onupgradeneeded = () => request.result.createObjectStore('entries');
-    await new Promise((resolve) => (request.onsuccess = resolve));
-    const batch = request.result.transaction('entries', 'readwrite');
-    for (const [key, value] of Object.entries(JSON.parse(json)))
-      batch.objectStore('entries').put(value, key);
-    await new Promise((resolve) => (batch.oncomplete = resolve));
-    request.result.close();
-  }, JSON.stringify(entries));
+  const all = Object.entries(entries);
+  for (let at = 0; at < all.length; at += SEEDED_AT_ONCE) {
+    await page.evaluate(putEntries, JSON.stringify(all.slice(at, at + SEEDED_AT_ONCE)));
+  }
 }
 
 /** Serves a web build and starts Chromium. */

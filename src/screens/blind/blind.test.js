@@ -63,7 +63,7 @@ async function hold(event) {
   await settle();
 }
 
-describe('all of A and the region of B score 12/20, 60%', () => {
+describe('acceptance 8: all of A and the region of B score 12/20, 60%', () => {
   test('when a helper pours', async () => {
     const app = await launchWith({ bottles });
     await toBlind();
