@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
@@ -39,7 +39,8 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
     answer?.run?.();
     onClose();
   });
-  useEffect(() => {
+  // Before the next event, or a question asked again at once would meet this answered dialog.
+  useLayoutEffect(() => {
     if (answer) finish();
   }, [answer]);
 
