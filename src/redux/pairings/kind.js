@@ -29,5 +29,3 @@ export const pairings = defineKind(
     answer: (records, action) => afterBottleDeleted(records, action),
   }),
 );
-
-export const { added: pairingAdded, edited: pairingEdited, deleted: pairingDeleted } = pairings;

@@ -24,5 +24,3 @@ export const terms = defineKind(
     order: (a, b) => compareText(fold(a.term), fold(b.term)) || compareText(a.id, b.id),
   }),
 );
-
-export const { added: termAdded, edited: termEdited, deleted: termDeleted } = terms;

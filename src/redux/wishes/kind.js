@@ -50,4 +50,4 @@ export const wishes = defineKind(
   }),
 );
 
-export const { added: wishAdded, edited: wishEdited, deleted: wishDeleted } = wishes;
+export const { added: wishAdded, deleted: wishDeleted } = wishes;

@@ -8,22 +8,14 @@ import { Columns, Row, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { linkTo, NO_BOTTLE } from '../../redux/bottles/link';
 import { selectBottle } from '../../redux/bottles/selectors';
-import { changedFields, findRecord, newId } from '../../redux/common/records';
+import { findRecord, newId } from '../../redux/common/records';
 import { capitalize } from '../../redux/common/text';
 import { matchesWords, searchForm } from '../../redux/common/words';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { formToPairing, PAIRING_SCHEMA, pairingToForm } from '../../redux/pairings/form';
-import {
-  PAIRING_TYPES,
-  pairingAdded,
-  pairingDeleted,
-  pairingEdited,
-} from '../../redux/pairings/kind';
+import { PAIRING_TYPES, pairings as pairingKind } from '../../redux/pairings/kind';
 import { selectPairings, subjectsInUse } from '../../redux/pairings/selectors';
-import { isSame } from '../shared/isSame';
-import { useForm } from '../shared/useForm';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useSave } from '../shared/useSave';
+import { useRecordForm } from '../shared/useRecordForm';
 import { PairingBottle } from './PairingBottle';
 
 const EXAMPLES = { food: 'Stilton', cigar: 'A robusto', music: 'A late-night record' };
@@ -32,7 +24,6 @@ const MOST_SUGGESTIONS = 6;
 /** @param {import('../../navigation/routes').ScreenProps<'PairingForm'>} props */
 export function PairingFormScreen({ navigation, route }) {
   const store = useAppStore();
-  const save = useSave();
   const pairings = useAppSelector(selectPairings);
   const [{ id, isNew, initial }] = useState(() => {
     const stored = findRecord(pairings, route.params?.id);
@@ -40,30 +31,18 @@ export function PairingFormScreen({ navigation, route }) {
     const initial = pairingToForm(stored ?? (bottle ? linkTo(bottle) : NO_BOTTLE));
     return { id: stored?.id ?? newId(), isNew: !stored, initial };
   });
-  const { values, change, textProps, problemProps, firstProblem } = useForm(
-    initial,
+  const { values, change, textProps, problemProps, submit, remove, question } = useRecordForm(
+    pairingKind,
+    { id, isNew, initial },
     PAIRING_SCHEMA,
+    formToPairing,
   );
-  const { leave, question } = useLeaveGuard(!isSame(values, initial));
 
   const earlier = useMemo(() => subjectsInUse(pairings, values.type), [pairings, values.type]);
   const matches = matchesWords(values.subject);
   const suggestions = earlier
     .filter((subject) => subject !== values.subject && matches(searchForm(subject)))
     .slice(0, MOST_SUGGESTIONS);
-
-  async function submit() {
-    if (await firstProblem()) return;
-    const fields = formToPairing(values);
-    const changes = changedFields(formToPairing(initial), fields);
-    save(isNew ? pairingAdded({ id, ...fields }) : pairingEdited(id, changes), 'Pairing saved');
-    leave();
-  }
-
-  function remove() {
-    save(pairingDeleted(id), 'Pairing deleted', { undo: true });
-    leave();
-  }
 
   return (
     <Screen

@@ -6,63 +6,49 @@ import { FieldFrame } from '../../components/forms/FieldFrame';
 import { TrashIcon } from '../../components/icons';
 import { Columns, Row, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { changedFields, findRecord, newId } from '../../redux/common/records';
+import { findRecord, newId } from '../../redux/common/records';
 import { capitalize } from '../../redux/common/text';
 import { useAppStore } from '../../redux/hooks';
 import { WHEEL_AXES } from '../../redux/tastings/kind';
 import { formToTerm, selectOwnTerms, termSchema } from '../../redux/vocabulary/bank';
-import { TERM_CATEGORIES, termAdded, termDeleted, termEdited } from '../../redux/vocabulary/kind';
-import { isSame } from '../shared/isSame';
-import { useForm } from '../shared/useForm';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useSave } from '../shared/useSave';
+import { TERM_CATEGORIES, terms } from '../../redux/vocabulary/kind';
+import { useRecordForm } from '../shared/useRecordForm';
 
 /** @param {import('../../navigation/routes').ScreenProps<'TermForm'>} props */
 export function TermFormScreen({ navigation, route: { params } }) {
   const store = useAppStore();
-  const saveAndSay = useSave();
-  const [{ id, isEdit, first, schema }] = useState(() => {
+  const [{ id, isNew, initial, schema }] = useState(() => {
     const own = selectOwnTerms(store.getState());
     const original = 'id' in params ? findRecord(own, params.id) : undefined;
     return {
       id: original?.id ?? newId(),
-      isEdit: Boolean(original),
-      first: formToTerm(original ?? { term: '', category: 'nose', axis: null, ...params }),
+      isNew: !original,
+      initial: formToTerm(original ?? { term: '', category: 'nose', axis: null, ...params }),
       schema: termSchema(own.filter((other) => other !== original)),
     };
   });
-  const { values, change, textProps, firstProblem } = useForm(first, schema);
-  const { leave, question } = useLeaveGuard(!isSame(values, first));
-
-  async function save() {
-    if (await firstProblem()) return;
-    const fields = formToTerm(values);
-    const action = isEdit
-      ? termEdited(id, changedFields(first, fields))
-      : termAdded({ id, ...fields });
-    void saveAndSay(action, 'Term saved');
-    leave();
-  }
-  function remove() {
-    void saveAndSay(termDeleted(id), `“${first.term}” deleted`, { undo: true });
-    leave();
-  }
+  const { values, change, textProps, submit, remove, question } = useRecordForm(
+    terms,
+    { id, isNew, initial },
+    schema,
+    formToTerm,
+  );
 
   return (
     <Screen
       modal
-      title={isEdit ? 'Edit term' : 'New term'}
+      title={isNew ? 'New term' : 'Edit term'}
       onBack={navigation.goBack}
-      footer={<Button label="Save" grow onPress={save} />}
+      footer={<Button label="Save" grow onPress={submit} />}
     >
       <Columns>
         <Stack gap="lg">
           <Field
             label="Term"
-            hint={isEdit ? 'Notes that have it stay as you wrote them.' : undefined}
+            hint={isNew ? undefined : 'Notes that have it stay as you wrote them.'}
             autoCapitalize="none"
-            autoFocus={!first.term}
-            onSubmitEditing={save}
+            autoFocus={!initial.term}
+            onSubmitEditing={submit}
             {...textProps('term')}
           />
           <FieldFrame label="Category">
@@ -91,8 +77,13 @@ export function TermFormScreen({ navigation, route: { params } }) {
           />
         )}
       </Columns>
-      {isEdit && (
-        <Button label="Delete term" kind="quietDanger" icon={TrashIcon} onPress={remove} />
+      {!isNew && (
+        <Button
+          label="Delete term"
+          kind="quietDanger"
+          icon={TrashIcon}
+          onPress={() => remove(`“${initial.term}”`)}
+        />
       )}
       {question}
     </Screen>

@@ -5,44 +5,31 @@ import { Field } from '../../components/forms/Field';
 import { TrashIcon } from '../../components/icons';
 import { Columns, Pair, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { changedFields, findRecord, newId } from '../../redux/common/records';
+import { findRecord, newId } from '../../redux/common/records';
 import { useAppStore } from '../../redux/hooks';
 import { formToWish, WISH_SCHEMA, wishToForm } from '../../redux/wishes/form';
-import { wishAdded, wishDeleted, wishEdited, wishes } from '../../redux/wishes/kind';
+import { wishes } from '../../redux/wishes/kind';
 import { selectWishes } from '../../redux/wishes/selectors';
 import { NameSuggestion } from '../cellar/NameSuggestion';
 import { PeatChoice } from '../cellar/PeatChoice';
 import { SuggestField } from '../cellar/SuggestField';
-import { isSame } from '../shared/isSame';
-import { useForm } from '../shared/useForm';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useSave } from '../shared/useSave';
+import { useRecordForm } from '../shared/useRecordForm';
 import { PRIORITIES, priorityName } from './priorities';
 
 /** @param {import('../../navigation/routes').ScreenProps<'WishForm'>} props */
 export function WishFormScreen({ navigation, route }) {
   const store = useAppStore();
-  const save = useSave();
   const [{ id, isNew, initial }] = useState(() => {
     const stored = findRecord(selectWishes(store.getState()), route.params?.id);
     const wish = stored ?? wishes.create({ id: newId() });
     return { id: wish.id, isNew: !stored, initial: wishToForm(wish) };
   });
-  const { values, change, textProps, firstProblem } = useForm(initial, WISH_SCHEMA);
-  const { leave, question } = useLeaveGuard(!isSame(values, initial));
-
-  async function submit() {
-    if (await firstProblem()) return;
-    const fields = formToWish(values);
-    const changes = changedFields(formToWish(initial), fields);
-    save(isNew ? wishAdded({ id, ...fields }) : wishEdited(id, changes), 'Wish saved');
-    leave();
-  }
-
-  function remove() {
-    save(wishDeleted(id), 'Wish deleted', { undo: true });
-    leave();
-  }
+  const { values, change, textProps, submit, remove, question } = useRecordForm(
+    wishes,
+    { id, isNew, initial },
+    WISH_SCHEMA,
+    formToWish,
+  );
 
   return (
     <Screen

@@ -1,0 +1,45 @@
+import { changedFields } from '../../redux/common/records';
+import { capitalize } from '../../redux/common/text';
+import { isSame } from './isSame';
+import { useForm } from './useForm';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSave } from './useSave';
+
+/** @import { Stored, defineKind } from '../../redux/common/defineKind' */
+
+/**
+ * A form that adds, edits or deletes one record, and then leaves. Render `question` in the screen.
+ * @template {Stored} T
+ * @template {import('formik').FormikValues} Values
+ * @param {ReturnType<typeof defineKind<T>>} kind
+ * @param {{id: string, isNew: boolean, initial: Values}} start
+ * @param {import('yup').AnyObjectSchema} schema
+ * @param {(values: Values) => Partial<Omit<T, 'updatedAt' | 'createdAt'>>} fieldsOf
+ */
+export function useRecordForm(kind, { id, isNew, initial }, schema, fieldsOf) {
+  const save = useSave();
+  const form = useForm(initial, schema);
+  const { leave, question } = useLeaveGuard(!isSame(form.values, initial));
+  const noun = capitalize(kind.noun);
+
+  return {
+    ...form,
+    question,
+
+    async submit() {
+      if (await form.firstProblem()) return;
+      const fields = fieldsOf(form.values);
+      const action = isNew
+        ? kind.added({ ...fields, id })
+        : kind.edited(id, changedFields(fieldsOf(initial), fields));
+      void save(action, `${noun} saved`);
+      leave();
+    },
+
+    /** @param {string} [name] What the offer of Undo calls the record. */
+    remove(name = noun) {
+      void save(kind.deleted(id), `${name} deleted`, { undo: true });
+      leave();
+    },
+  };
+}
