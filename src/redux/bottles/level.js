@@ -6,8 +6,8 @@ import { round } from '../common/volume.js';
 /** @typedef {Pick<Bottle, 'levelPct' | 'status' | 'openedAt'>} Stock */
 
 /**
- * Sets the level, and the status and opening day that follow from it. A bottle that is open
- * already keeps its day, even an unknown one.
+ * Sets the level, and the status and opening day that follow from it. A bottle that has
+ * been opened keeps its day, even an unknown one.
  * @param {Stock} stock
  * @param {number} levelPct
  * @param {Day} today
@@ -16,7 +16,11 @@ import { round } from '../common/volume.js';
 export function withLevel({ status, openedAt }, levelPct, today) {
   if (levelPct === 0) return { levelPct, status: 'empty', openedAt };
   if (levelPct === 100 && status === 'sealed') return { levelPct, status, openedAt: null };
-  return { levelPct, status: 'open', openedAt: status === 'open' ? openedAt : (openedAt ?? today) };
+  return {
+    levelPct,
+    status: 'open',
+    openedAt: status === 'sealed' ? (openedAt ?? today) : openedAt,
+  };
 }
 
 /**

@@ -22,7 +22,7 @@ test.each([
   [stock('open', 40, EARLIER), 0, stock('empty', 0, EARLIER)],
   [stock('open', 40, EARLIER), 100, stock('open', 100, EARLIER)],
   [stock('empty', 0, EARLIER), 20, stock('open', 20, EARLIER)],
-  [stock('empty', 0), 100, stock('open', 100, TODAY)],
+  [stock('empty', 0), 100, stock('open', 100)],
 ])('%j set to level %d', (before, level, after) => {
   expect(withLevel(before, level, TODAY)).toEqual(after);
 });
