@@ -95,7 +95,7 @@ export function browserDatabase(onLost) {
         }
       }),
 
-    write: (changes) =>
+    write: (changes, onProgress) =>
       connected(async (database) => {
         // "Saved" must hold through a power cut too.
         const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' });
@@ -104,10 +104,12 @@ export function browserDatabase(onLost) {
             throw new StoreClearedError('This site’s data was cleared.');
           }
           let requests = [];
+          let sent = 0;
           for (const [key, value] of changes) {
             requests.push(value === null ? store.delete(key) : store.put(textOf(value), key));
             if (requests.length < WRITES_AT_ONCE) continue;
             await Promise.all(requests);
+            onProgress?.((sent += requests.length) / changes.size);
             requests = [];
           }
           await Promise.all(requests);

@@ -1,7 +1,14 @@
 import { causeOf } from '../common/text.js';
 import { StoreClearedError } from './format.js';
 import { loadJournal, NewerFormatError } from './load.js';
-import { loadFailed, loadStarted, loadSucceeded, saveFailed, saveSucceeded } from './status.js';
+import {
+  loadFailed,
+  loadStarted,
+  loadSucceeded,
+  saveAdvanced,
+  saveFailed,
+  saveSucceeded,
+} from './status.js';
 import { createWriter, isQuotaError } from './writer.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
@@ -32,7 +39,8 @@ export function createEngine(database, migrations, report) {
     if (!writer) return;
     const stored = latest;
     try {
-      report(saveSucceeded({ stored, damaged: await writer.write(stored) }));
+      const damaged = await writer.write(stored, (share) => report(saveAdvanced(share)));
+      report(saveSucceeded({ stored, damaged }));
     } catch (error) {
       report(
         saveFailed({ cause: whyNotSaved(error), cleared: error instanceof StoreClearedError }),

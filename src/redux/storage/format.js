@@ -12,8 +12,11 @@ import { toFormat2 } from './migrations/format2.js';
  * @typedef {object} Database
  * @property {(key: string) => Promise<string | null>} read
  * @property {(visit: (key: string, text: string) => void) => Promise<void>} readAll
- * @property {(changes: Changes) => Promise<void>} write Whole or absent, whatever its size.
+ * @property {(changes: Changes, onProgress?: OnProgress) => Promise<void>} write Whole or absent,
+ *   whatever its size. Only a large change reports its progress.
  */
+
+/** @typedef {(share: number) => void} OnProgress From 0 to 1. */
 
 /**
  * Leads from one format to the next: for each list of the journal and for its settings, a function

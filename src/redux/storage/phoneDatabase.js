@@ -1,7 +1,7 @@
 import { newId } from '../common/records.js';
 import { parse, SET_ASIDE_PREFIX, textOf, TOMBSTONE } from './format.js';
 
-/** @import { Changes, Database } from './format.js' */
+/** @import { Changes, Database, OnProgress } from './format.js' */
 
 /**
  * The part of AsyncStorage that the journal uses.
@@ -73,8 +73,8 @@ export function phoneDatabase(store) {
     for (const [key, text] of entries) if (text === TOMBSTONE) litter.add(key);
   }
 
-  /** @param {Changes} changes */
-  async function stage(changes) {
+  /** @type {(changes: Changes, onProgress: OnProgress) => Promise<void>} */
+  async function stage(changes, onProgress) {
     const batch = newId();
     const entries = new Map();
     /** @type {string[]} */
@@ -86,6 +86,7 @@ export function phoneDatabase(store) {
       const key = `${PART_PREFIX}${batch}:${parts.length}`;
       parts.push(key);
       await store.setMany({ [key]: `[${texts.join()}]` });
+      onProgress(entries.size / changes.size);
       texts = [];
       length = 0;
     };
@@ -109,9 +110,14 @@ export function phoneDatabase(store) {
     staged = { entries, parts };
   }
 
-  async function applyStaged() {
+  /** @param {OnProgress} [onProgress] */
+  async function applyStaged(onProgress) {
     if (!staged) return;
-    for (const chunk of chunksOf([...staged.entries])) await put(chunk);
+    const chunks = chunksOf([...staged.entries]);
+    for (const [at, chunk] of chunks.entries()) {
+      await put(chunk);
+      onProgress?.((at + 1) / chunks.length);
+    }
     await store.removeMany([STAGED_KEY]);
     for (const key of staged.parts) litter.add(key);
     staged = null;
@@ -149,14 +155,14 @@ export function phoneDatabase(store) {
       entries?.forEach((text, key) => visit(key, text));
     },
 
-    async write(changes) {
+    async write(changes, onProgress) {
       if (changes.size > 0) {
         await applyStaged();
-        if (changes.size > MOST_KEYS) await stage(changes);
+        if (changes.size > MOST_KEYS) await stage(changes, (share) => onProgress?.(share / 2));
         else await put([...changes].map(entryOf));
       }
       // A staged change is safe already. If it can't be applied now, the next write says why.
-      await applyStaged().then(sweep, () => {});
+      await applyStaged((share) => onProgress?.((1 + share) / 2)).then(sweep, () => {});
     },
   };
 }

@@ -16,6 +16,7 @@ import { FORMAT_KEY, SET_ASIDE_PREFIX } from './format.js';
  * @property {Record<string, string>} damaged Unreadable values by key, those set aside included.
  * @property {number} unreadable How many records were left out, until the user has read the notice.
  * @property {boolean} startedEmpty Whether the database had no entry at all at launch.
+ * @property {number} saveShare How far a large save has come, from 0 to 1.
  * @property {string | null} saveError
  * @property {boolean} cleared Whether the store was emptied under the open journal.
  * @property {{noun: string} | null} refused The last change that would not have been readable.
@@ -29,6 +30,7 @@ const LOADING = {
   damaged: {},
   unreadable: 0,
   startedEmpty: false,
+  saveShare: 0,
   saveError: null,
   cleared: false,
   refused: null,
@@ -43,6 +45,8 @@ export const heldElsewhere = createAction('storage/heldElsewhere');
 export const loadFailed = createAction('storage/loadFailed');
 /** @type {ActionCreatorWithPayload<OnDisk & {empty: boolean}>} */
 export const loadSucceeded = createAction('storage/loadSucceeded');
+/** @type {ActionCreatorWithPayload<number>} */
+export const saveAdvanced = createAction('storage/saveAdvanced');
 /** @type {ActionCreatorWithPayload<{cause: string, cleared: boolean}>} */
 export const saveFailed = createAction('storage/saveFailed');
 /** @type {ActionCreatorWithPayload<OnDisk>} */
@@ -78,11 +82,13 @@ export function storageReducer(status = LOADING, action) {
     return { ...status, stored, damaged, unreadable, startedEmpty: empty };
   }
   if (action.type === REHYDRATE) return { ...status, phase: 'ready' };
+  if (saveAdvanced.match(action)) return { ...status, saveShare: action.payload };
   if (saveFailed.match(action)) {
-    return { ...status, saveError: action.payload.cause, cleared: action.payload.cleared };
+    const { cause, cleared } = action.payload;
+    return { ...status, saveShare: 0, saveError: cause, cleared };
   }
   if (saveSucceeded.match(action)) {
-    return { ...status, ...action.payload, saveError: null, cleared: false };
+    return { ...status, ...action.payload, saveShare: 0, saveError: null, cleared: false };
   }
   if (unreadableNoticeRead.match(action)) return { ...status, unreadable: 0 };
   if (refusalRead.match(action)) return { ...status, refused: null };

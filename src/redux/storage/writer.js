@@ -3,7 +3,7 @@ import { changesBetween } from './changes.js';
 import { FORMAT_KEY, SET_ASIDE_PREFIX } from './format.js';
 
 /** @import { Journal } from '../journal.js' */
-/** @import { Changes, Database } from './format.js' */
+/** @import { Changes, Database, OnProgress } from './format.js' */
 /** @import { Loaded } from './load.js' */
 
 /** @param {any} error */
@@ -41,15 +41,16 @@ export function createWriter(database, loaded, format) {
     /**
      * Calls must not overlap. Resolves to the damaged values as they now stand.
      * @param {Journal} journal
+     * @param {OnProgress} [onProgress]
      */
-    async write(journal) {
+    async write(journal, onProgress) {
       const changes = changesBetween(attempted, journal);
       attempted = journal;
       changes.forEach((value, key) => pending.set(key, value));
       if (pending.size > 0 && !stamped) pending.set(FORMAT_KEY, String(format));
       setAside();
       try {
-        await database.write(pending);
+        await database.write(pending, onProgress);
       } catch (error) {
         // Deleting is the user's way out of a full quota, so it may pass a save that is stuck.
         if (!isQuotaError(error) || !onlyDeletes(changes)) throw error;

@@ -12,7 +12,7 @@ import { formatDay, toDay } from '../../redux/common/dates';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectStorage } from '../../redux/storage/status';
 import { MergeCounts } from './MergeCounts';
-import { Saving } from './Saving';
+import { Saving } from '../shared/Saving';
 import { usePickBackup } from './usePickBackup';
 import { useRestore } from './useRestore';
 

@@ -12,7 +12,7 @@ import { findSafetyCopy } from '../../redux/backup/safetyCopy';
 import { formatDay } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
 import { useAppDispatch } from '../../redux/hooks';
-import { Saving } from './Saving';
+import { Saving } from '../shared/Saving';
 import { useJob } from './useJob';
 
 /**

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,6 +7,7 @@ import { Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { capitalize, listWords } from '../../redux/common/text';
+import { Saving } from '../shared/Saving';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { FilePreview } from './FilePreview';
 import { ImportResult } from './ImportResult';
@@ -26,6 +28,19 @@ export function ImportFlow({ files, onPickAgain }) {
   const frame = { modal: true, title: 'Import', onBack: navigation.goBack };
   const names = listWords(files.map(({ name }) => name));
   const pickAgain = <Button grow label="Choose another file" onPress={onPickAgain} />;
+  // Not drawn again for each step of the progress bar.
+  const previews = useMemo(
+    () =>
+      plan?.files.map((file, at) => (
+        <FilePreview
+          key={at}
+          file={file}
+          answers={choices[at]?.answers}
+          onChoose={(change) => !saving.busy && choose(at, change)}
+        />
+      )),
+    [plan, choices, choose, saving.busy],
+  );
 
   if (plan && saving.undoing) return <ImportResult plan={plan} undoing={saving.undoing} />;
   if (error) {
@@ -53,6 +68,7 @@ export function ImportFlow({ files, onPickAgain }) {
     <Stack grow gap="sm">
       {saving.error ? <ErrorBanner text={saving.error} /> : null}
       {isReading && isLong(plan) && <ProgressBar label="Checking the rows" {...progress} />}
+      {saving.busy && isLong(plan) && <Saving />}
       {adds || isReading ? (
         <Button
           label={saving.busy ? 'Importing…' : 'Import now'}
@@ -72,14 +88,7 @@ export function ImportFlow({ files, onPickAgain }) {
         </Text>
         {adds || !isWhole ? <Text tone="muted">Nothing is stored until you import.</Text> : null}
       </Stack>
-      {plan.files.map((file, at) => (
-        <FilePreview
-          key={at}
-          file={file}
-          answers={choices[at]?.answers}
-          onChoose={(change) => !saving.busy && choose(at, change)}
-        />
-      ))}
+      {previews}
     </Screen>
   );
 }

@@ -200,3 +200,22 @@ test('a failed save leaves nothing behind, and can be tried again', async () => 
   app.database.heal();
   expect((await importNow(app)).bottles).toHaveLength(3);
 });
+
+test('a long import shows how far its saving has come', async () => {
+  const rows = Array.from({ length: 2000 }, (_, at) => `Cask ${at},46`);
+  const app = await preview('long.csv', ['Name,ABV', ...rows].join('\n'));
+  const held = [];
+  app.database.before = () => new Promise((resolve) => held.push(resolve));
+  await tap('Import now');
+  await settle(500);
+  const shown = [];
+  while (held.length) {
+    shown.push(control('Saving the records', 'progressbar').props['aria-valuenow']);
+    held.shift()();
+    await settle();
+  }
+  // Half the way is staging, and the rest is four chunks of 500.
+  expect([...new Set(shown)].filter((percent) => percent >= 50)).toEqual([50, 62, 75, 87, 100]);
+  expect([shown[0], shown]).toEqual([0, shown.toSorted((a, b) => a - b)]);
+  expect(shows('Your journal has gained')).toBe(true);
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { causeOf } from '../../redux/common/text';
 import { useAppStore } from '../../redux/hooks';
 import { holdPhotos } from '../../redux/photos/holds';
@@ -73,9 +73,12 @@ export function usePlan(files) {
     return holdPhotos(withPhotos.map(({ photoName }) => String(photoName)));
   }, [read.plan]);
 
-  /** @type {(file: number, change: (before: Choices) => Choices) => void} */
-  const choose = (file, change) =>
-    setChoices((all) => files.map((_, at) => (at === file ? change : same)(all[at] ?? {})));
+  const choose = useCallback(
+    /** @type {(file: number, change: (before: Choices) => Choices) => void} */
+    (file, change) =>
+      setChoices((all) => files.map((_, at) => (at === file ? change : same)(all[at] ?? {}))),
+    [files],
+  );
 
   return { ...read, choices, choose, progress, isReading: read.choices !== choices };
 }

@@ -7,7 +7,7 @@ import { MOST_MEGABYTES, Refusal } from './refusal.js';
 
 /** @typedef {{name: string, size: number, bytes: () => Promise<Uint8Array> | Uint8Array}} SourceFile */
 
-const SAMPLE_BYTES = 8192;
+const SAMPLE_BYTES = 2048;
 const WORKBOOK = /\.(xls[xmb]|ods|numbers)$/i;
 /** The first bytes of a zip, which today's workbooks are, and of an old Excel file. */
 const WORKBOOK_START = /^(PK\x03\x04|\xd0\xcf\x11\xe0)/;
