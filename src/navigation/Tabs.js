@@ -19,7 +19,15 @@ const Tab = createBottomTabNavigator();
  * @param {keyof import('./routes').Routes} title Also the name of its first screen.
  * @param {import('../components/icons').Icon} Icon
  */
-const tabOf = (title, Icon) => ({ title, Icon, stack: stackOf(title, PAGES) });
+const tabOf = (title, Icon) => ({
+  stack: stackOf(title, PAGES),
+  options: {
+    title,
+    tabBarIcon: (/** @type {{color: string, size: number}} */ { color, size }) => (
+      <Icon color={color} size={size} />
+    ),
+  },
+});
 
 const TABS = [
   tabOf('Cellar', BottleWineIcon),
@@ -44,12 +52,12 @@ export function Tabs({ navigation }) {
           sceneStyle: { paddingBottom: wide ? bottom : 0 },
         }}
       >
-        {TABS.map(({ title, Icon, stack }) => (
+        {TABS.map(({ stack, options }) => (
           <Tab.Screen
-            key={title}
-            name={`${title}Tab`}
+            key={options.title}
+            name={`${options.title}Tab`}
             component={stack}
-            options={{ title, tabBarIcon: ({ color, size }) => <Icon color={color} size={size} /> }}
+            options={options}
           />
         ))}
       </Tab.Navigator>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { useCallback, useState } from 'react';
 import { SearchField } from '../../components/forms/Field';
@@ -16,6 +15,7 @@ import { selectTastings, selectTastingsByRating } from '../../redux/tastings/sel
 import { TastingRow } from './TastingRow';
 import { UnfinishedNotes } from './UnfinishedNotes';
 import { useNoteSearch } from './useNoteSearch';
+import { useOnceShown } from '../shared/useOnceShown';
 import { useOnSaved } from '../shared/useOnSaved';
 
 /** @import { Tasting } from '../../redux/tastings/kind' */
@@ -41,10 +41,9 @@ const SORT_OPTIONS = SORTS.map((sort) => ({ value: sort, title: sort.title }));
  * @param {string} [props.selectedId]
  */
 export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
-  const focused = useIsFocused();
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState(SORTS[0]);
-  const [savedId, setSavedId] = useState(/** @type {string | null} */ (null));
+  const [savedId, setSavedId] = useOnceShown();
   const query = typed.trim();
   const all = useAppSelector(sort.select);
   const { found, done } = useNoteSearch(all, query);
@@ -77,8 +76,7 @@ export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
       render={render}
       sectionOf={sort.sectionOf}
       resetKey={`${sort.title}|${query}`}
-      // A list that is covered can't be scrolled.
-      revealId={focused ? savedId : null}
+      revealId={savedId}
       action={action}
       pinned={
         <>

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { selectBottlesById } from '../../redux/bottles/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { createNoteSearch } from '../../redux/tastings/search';
@@ -33,7 +33,6 @@ function keepStepping(step, delay) {
  * @param {string} query
  */
 export function useNoteSearch(list, query) {
-  const focused = useIsFocused();
   const bottles = useAppSelector(selectBottlesById);
   const [search] = useState(createNoteSearch);
 
@@ -51,8 +50,7 @@ export function useNoteSearch(list, query) {
 
   const { step, found, done } = state;
   const isAwaited = !done && found.length < SCREENFUL;
-  useEffect(() => {
-    if (!focused) return undefined;
+  const goOn = useCallback(() => {
     if (done || !step) return keepStepping(search.read(list, bottles), PAUSE_MS);
     return keepStepping(
       () => {
@@ -64,7 +62,8 @@ export function useNoteSearch(list, query) {
       },
       isAwaited ? 0 : PAUSE_MS,
     );
-  }, [bottles, done, focused, found, isAwaited, list, search, step]);
+  }, [bottles, done, found, isAwaited, list, search, step]);
+  useFocusEffect(goOn);
 
   return { found, done };
 }

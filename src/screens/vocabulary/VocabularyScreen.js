@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/forms/Field';
@@ -13,6 +12,7 @@ import { capitalize } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { findTerms, selectOwnTerms } from '../../redux/vocabulary/bank';
 import { TERM_CATEGORIES } from '../../redux/vocabulary/kind';
+import { useOnceShown } from '../shared/useOnceShown';
 import { useOnSaved } from '../shared/useOnSaved';
 import { TermGroup } from './TermGroup';
 
@@ -48,11 +48,10 @@ const rowsOf = (shown, terms, query) =>
 /** @param {import('../../navigation/routes').ScreenProps<'Vocabulary'>} props */
 export function VocabularyScreen({ navigation }) {
   const { accent } = useColors();
-  const focused = useIsFocused();
   const own = useAppSelector(selectOwnTerms);
   const [category, setCategory] = useState(/** @type {Category} */ ('nose'));
   const [typed, setTyped] = useState('');
-  const [savedId, setSavedId] = useState(/** @type {string | null} */ (null));
+  const [savedId, setSavedId] = useOnceShown();
   const query = typed.trim();
   const rows = useMemo(() => rowsOf(category, own, query), [category, own, query]);
 
@@ -91,7 +90,7 @@ export function VocabularyScreen({ navigation }) {
         render={render}
         sectionOf={sectionOf}
         resetKey={`${category}|${query}`}
-        revealId={focused ? savedId : null}
+        revealId={savedId}
         pinned={
           <>
             <SearchField label="Search terms" value={typed} onChangeText={setTyped} />
