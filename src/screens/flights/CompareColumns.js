@@ -5,7 +5,7 @@ import { Chip } from '../../components/forms/Chip';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { Card, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { space, useColors, useIsWide } from '../../components/theme';
+import { space, type, useColors, useIsWide } from '../../components/theme';
 import { capitalize } from '../../redux/common/text';
 import { ColumnNote } from './ColumnNote';
 import { abvOf } from './pourFacts';
@@ -18,8 +18,21 @@ import { abvOf } from './pourFacts';
 
 const SENSES = /** @type {const} */ (['color', 'nose', 'palate', 'finish']);
 
+/** The width of a long word, such as Bunnahabhain, in heights of a row's heading. */
+const LONG_WORD = 5.5;
+
 /**
- * The pours' notes in columns whose rows line up: all on a tablet, and any two on a phone.
+ * How many columns keep their words whole. Only enlarged text sets a limit.
+ * @param {{width: number, height: number}} heading A row's, which is one line across the card.
+ */
+const columnsThatFit = ({ width, height }) =>
+  Math.round(height) > type.label.lineHeight
+    ? Math.floor((width + space.md) / (LONG_WORD * height + space.md))
+    : Infinity;
+
+/**
+ * The pours' notes in columns whose rows line up: all on a tablet, and any two on a phone. Where
+ * large text leaves no room for columns, each row lists its pours by number.
  * @param {{columns: Column[], flightId: string}} props
  */
 export function CompareColumns({ columns, flightId }) {
@@ -31,19 +44,39 @@ export function CompareColumns({ columns, flightId }) {
   const inView = columns
     .map((column, at) => ({ ...column, at }))
     .filter(({ at }) => wide || pair.includes(at));
+  const [mostColumns, setMostColumns] = useState(Infinity);
+  const listed = inView.length > mostColumns;
   const commented = columns.some(({ tasting }) => tasting?.comment);
   const rows = commented ? /** @type {const} */ ([...SENSES, 'comment']) : SENSES;
 
   /** @param {(column: Column & {at: number}) => ReactNode} cellOf */
-  const cells = (cellOf) => (
-    <Row top gap="md">
-      {inView.map((column) => (
-        <Stack key={column.pour.id} grow gap="xs">
-          {cellOf(column)}
-        </Stack>
-      ))}
-    </Row>
-  );
+  const cells = (cellOf) =>
+    listed ? (
+      <Stack gap="sm">
+        {inView.map((column) => (
+          <Row key={column.pour.id} top gap="md">
+            <Badge small name="Pour" value={column.at + 1} />
+            <Stack grow gap="xs">
+              {cellOf(column)}
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
+    ) : (
+      <Row top gap="md">
+        {inView.map((column) => (
+          <Stack key={column.pour.id} grow gap="xs">
+            {cellOf(column)}
+          </Stack>
+        ))}
+      </Row>
+    );
+
+  /** @param {import('react-native').LayoutChangeEvent} event */
+  function measure({ nativeEvent: { layout } }) {
+    // A screen that is covered measures nothing.
+    if (layout.width > 0) setMostColumns(columnsThatFit(layout));
+  }
 
   return (
     <Stack>
@@ -67,9 +100,11 @@ export function CompareColumns({ columns, flightId }) {
       <Card>
         {cells(({ pour, at }) => (
           <>
-            <Row>
-              <Badge small name="Pour" value={at + 1} />
-            </Row>
+            {!listed && (
+              <Row>
+                <Badge small name="Pour" value={at + 1} />
+              </Row>
+            )}
             <Text variant="strong" testID="column-name">
               {pour.name}
             </Text>
@@ -85,7 +120,13 @@ export function CompareColumns({ columns, flightId }) {
         ))}
         {rows.map((sense) => (
           <View key={sense} style={[styles.row, { borderColor: line }]}>
-            <Text variant="label" tone="accent" role="heading" aria-level={2}>
+            <Text
+              variant="label"
+              tone="accent"
+              role="heading"
+              aria-level={2}
+              onLayout={sense === 'color' ? measure : undefined}
+            >
               {sense === 'comment' ? 'Overall' : capitalize(sense)}
             </Text>
             {cells(({ pour, tasting }) => (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { control, input, isOffered, launchWith, shows, tab, tap, type } from '../../../test/app';
 import { aBottle, aFlight, aTasting } from '../../../test/records';
@@ -51,6 +51,24 @@ test('a phone shows any two columns, and each leads to its tasting form', async 
   await tap('Save');
   expect(screen.getByLabelText('Stagg, nose: cherry cola')).toBeOnTheScreen();
   expect(app.journal().tastings).toHaveLength(3);
+});
+
+test('large text lists the pours by number, where a long word would not fit a column', async () => {
+  await comparePlan();
+  const measure = (width, height) =>
+    fireEvent(screen.getByText('Color'), 'layout', { nativeEvent: { layout: { width, height } } });
+  const numbers = () => screen.getAllByLabelText('Pour 2');
+
+  await measure(326, 26);
+  expect(numbers()).toHaveLength(1);
+  await measure(326, 40);
+  // Beside its name, its rating and each of the four senses.
+  expect(numbers()).toHaveLength(6);
+  expect(screen.getByLabelText('Ardbeg, nose: tar')).toBeOnTheScreen();
+  await measure(0, 0);
+  expect(numbers()).toHaveLength(6);
+  await measure(200, 20);
+  expect(numbers()).toHaveLength(1);
 });
 
 test('a comparison is made, tasted, marked done and deleted in its own segment', async () => {
