@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/forms/Field';
@@ -51,7 +52,8 @@ export function BottleChoices({ bottles, render, onPick, onAdd = onPick, full, h
 
   return (
     <Stack grow style={{ marginBottom: bottom }}>
-      <Stack grow style={guest !== null && { display: 'none' }}>
+      {/* A browser keeps a hidden list's size, so it must also leave the form's way. */}
+      <Stack grow style={guest !== null && [StyleSheet.absoluteFill, { display: 'none' }]}>
         <List
           items={found}
           render={renderRow}

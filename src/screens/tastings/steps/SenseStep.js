@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/forms/Field';
 import { Columns, Stack } from '../../../components/layout';
@@ -69,7 +69,7 @@ export function SenseStep({ sense, form: { values, change, textProps } }) {
         </TermChips>
       )}
       {/* Hidden, not removed: mounting every chip again would slow the typing. */}
-      <View style={matching && { display: 'none' }}>
+      <View style={matching && styles.hidden}>
         <Columns>
           <Stack gap="lg">{chips.slice(0, half)}</Stack>
           <Stack gap="lg">{chips.slice(half)}</Stack>
@@ -78,3 +78,6 @@ export function SenseStep({ sense, form: { values, change, textProps } }) {
     </>
   );
 }
+
+// Not inline: public/index.html lets whatever is hidden inline keep its room.
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
