@@ -30,7 +30,7 @@ export const WishRow = memo(
       typeof rating === 'number' && `last rated ${rating}`,
     );
     return (
-      <Row gap="xs" style={[styles.row, { backgroundColor: surface }]}>
+      <Row wrap gap="xs" style={[styles.row, { backgroundColor: surface }]}>
         <View style={styles.words}>
           <LinkCard onPress={() => navigation.navigate('WishForm', { id })} after={false}>
             <Text variant="strong">{name}</Text>
@@ -60,9 +60,12 @@ export const WishRow = memo(
 const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     paddingRight: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.card,
   },
-  words: { flex: 1, minWidth: 0 },
+  // A button that large text has widened goes below, rather than break a long name.
+  words: { flexGrow: 1, flexBasis: '68%' },
 });

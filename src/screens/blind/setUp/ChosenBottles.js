@@ -31,7 +31,7 @@ export function ChosenBottles({ bottles, serving, onFill }) {
           const unknown = unknownsOf(bottle).map(({ id }) => id);
           return (
             <Row key={bottle.id} wrap spread>
-              <Stack gap="xs" style={{ flexGrow: 1, flexBasis: 150 }}>
+              <Stack gap="xs" style={{ flexGrow: 1, flexBasis: '70%' }}>
                 <Text variant="strong">{bottle.name}</Text>
                 {mayNotPour(bottle) && (
                   <Text variant="small" tone="warn">{`May not pour: ${stockOf(bottle)}`}</Text>
