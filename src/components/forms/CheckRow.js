@@ -16,7 +16,12 @@ export function CheckRow({ label, checked, onToggle }) {
       aria-checked={checked}
       instant
       onPress={onToggle}
-      style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingVertical: space.xs,
+      }}
     >
       <View aria-hidden style={{ pointerEvents: 'none' }}>
         <Checkbox

@@ -13,7 +13,9 @@ export function CheckRow({ label, checked, onToggle }) {
         display: 'flex',
         alignItems: 'center',
         gap: space.md,
+        boxSizing: 'border-box',
         minHeight: TOUCH,
+        paddingBlock: space.xs,
         cursor: 'pointer',
       }}
     >

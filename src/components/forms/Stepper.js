@@ -45,6 +45,6 @@ export function Stepper({ value, min, max, step = 1, textOf = String, onChange, 
 }
 
 const styles = StyleSheet.create({
-  box: { maxWidth: 280, borderWidth: 1.5, borderRadius: radius.round },
+  box: { borderWidth: 1.5, borderRadius: radius.round },
   value: { flexGrow: 1 },
 });

@@ -54,7 +54,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
           raiseShield(event);
           cancel();
         }}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
       />
       <AboveKeyboard style={[styles.frame, wide && styles.centered, { paddingTop: insets.top }]}>
         <View
@@ -88,6 +88,8 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
 }
 
 const styles = StyleSheet.create({
+  // A browser may focus it first, and would draw a ring around the whole window.
+  scrim: { outlineStyle: 'solid', outlineWidth: 0 },
   frame: {
     flex: 1,
     alignItems: 'center',

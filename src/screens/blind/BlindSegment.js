@@ -53,7 +53,7 @@ export function BlindSegment({ header }) {
           ) : (
             <EmptyState
               title="Taste without the label"
-              text="Guess the region, cask, strength, age and bottle of two to six glasses. A helper can pour, or you can mix them up yourself."
+              text="Guess the region, cask, strength, age and bottle of two to six glasses, with a helper or on your own."
             >
               {start}
             </EmptyState>

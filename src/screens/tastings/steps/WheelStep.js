@@ -5,6 +5,7 @@ import { WandSparklesIcon } from '../../../components/icons';
 import { Columns, Row, Stack } from '../../../components/layout';
 import { Slider } from '../../../components/forms/Slider';
 import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
 import { capitalize } from '../../../redux/common/text';
 import { useAppSelector } from '../../../redux/hooks';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/tastings/kind';
@@ -40,7 +41,7 @@ export function WheelStep({ form: { values, change } }) {
       <View style={styles.grid}>
         {WHEEL_AXES.map((axis, index) => (
           <View key={axis} style={styles.axis}>
-            <Row spread aria-hidden>
+            <Row spread aria-hidden style={styles.name}>
               <Text variant="label">{capitalize(axis)}</Text>
               <Text variant="label" tone={wheel[index] ? 'accent' : 'muted'}>
                 {wheel[index]}
@@ -63,6 +64,13 @@ export function WheelStep({ form: { values, change } }) {
 
 const styles = StyleSheet.create({
   // Two sliders to a line keep the radar in sight while they move.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.sm,
+  },
   axis: { width: '46%' },
+  // Nearer to its own slider than to the one above.
+  name: { marginBottom: -space.sm },
 });
