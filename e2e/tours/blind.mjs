@@ -4,6 +4,7 @@ import { userOf } from '../browser.mjs';
 
 const cellar = realCellar();
 const bare = aBottle({ name: 'Adelphi Breath of the Isles', abv: 57.8 });
+const longWord = aBottle({ name: 'Bunnahabhain 12' });
 
 /** Three rounds played, and two under way. */
 function playedJournal() {
@@ -35,7 +36,7 @@ function playedJournal() {
 }
 
 export async function tour(walk) {
-  await walk(entriesOf({ bottles: [...cellar, bare] }), async (page, visit) => {
+  await walk(entriesOf({ bottles: [...cellar, bare, longWord] }), async (page, visit) => {
     const { tap, tab } = userOf(page);
     await tab('Flights');
     await tab('Blind');
@@ -45,7 +46,7 @@ export async function tour(walk) {
     await tap('Surprise me');
     await visit('blind-surprise');
     await tap('Pick them myself');
-    for (const name of ['Aberlour', 'Adelphi']) await tap(name, 'checkbox');
+    for (const name of ['Aberlour', 'Adelphi', 'Bunnahabhain']) await tap(name, 'checkbox');
     await tap('Use these');
     await visit('blind-chosen');
     await tap('Fill in');
@@ -61,6 +62,7 @@ export async function tour(walk) {
     await page.getByText('Commonest mix-ups').scrollIntoViewIfNeeded();
     await visit('blind-progress');
     await tap('All 3 past rounds');
+    await visit('blind-past-rounds');
     await tap('Club night 3');
     await visit('blind-reveal');
     await tap('Lower the levels');

@@ -61,6 +61,9 @@ export async function tour(walk) {
     await type('Search', 'ten');
     await find('button', 'Ardbeg Ten').first().click();
     await visit('bottle');
+    await tap('Adjust level');
+    await visit('adjust-level');
+    await tap('Cancel');
     await tap('Delete bottle');
     await visit('delete-bottle');
     await tap('Cancel');

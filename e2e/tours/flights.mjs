@@ -65,6 +65,8 @@ export async function tour(walk) {
     await tap('Ardbeg Ten', 'checkbox');
     await tap('Ardbeg Uigeadail', 'checkbox');
     await visit('bottle-picker');
+    await tap('Add a guest');
+    await visit('bottle-picker-guest');
     await tap('Cancel');
     await tap('Discard');
 
@@ -72,6 +74,8 @@ export async function tour(walk) {
     await visit('comparative');
     await tap('Around the world');
     await visit('compare');
+    await page.getByText('honey, pear').scrollIntoViewIfNeeded();
+    await visit('compare-notes');
     await find('img', 'Flavor wheels').evaluate((chart) => chart.scrollIntoView());
     await visit('compare-wheels');
     await tap('Mark done');

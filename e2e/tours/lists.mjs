@@ -25,6 +25,7 @@ const withLists = ({ bottles, tastings }) => ({
       priority: 1,
       note: 'The wax!',
     }),
+    aRecord('wishes', { name: 'Bunnahabhain 18' }),
     aRecord('wishes', { name: 'A Lowlands whisky', region: 'Lowlands' }),
   ],
   pairings: [
@@ -63,6 +64,11 @@ export async function tour(walk) {
     await visit('dashboard-charts');
     await tab('Peat');
     await visit('dashboard-likes');
+    await tap(/^\d+ open/);
+    await visit('bottle-list');
+    await tap('Back');
+    await tap(/^\d+ tastings/);
+    await visit('tasting-list');
     await tab('More');
     await tap('Wishlist');
     await visit('wishlist');
@@ -74,5 +80,7 @@ export async function tour(walk) {
     await visit('pairings');
     await tap('Stilton');
     await visit('pairing-form');
+    await tap('Ardbeg Ten');
+    await visit('pairing-bottle');
   });
 }
