@@ -20,14 +20,19 @@ const LOOKS = [
 
 /** What a phone's largest text setting does. Tab titles stop where the bar is full, as they do there. */
 function doubleText() {
-  for (const element of document.querySelectorAll('[dir="auto"], input, textarea')) {
-    if (element.dataset.doubled) continue;
+  const texts = [...document.querySelectorAll('[dir="auto"], [dir="auto"] *, input, textarea')];
+  // Every size is read as it was drawn before any is set, or a span would inherit a doubled one.
+  for (const element of texts) {
+    element.drawn ??= { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
+    Object.assign(element.style, element.drawn);
+  }
+  const sizes = texts.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = element.closest('[data-testid="tab-bar"]') ? innerWidth / 320 : 2;
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    element.dataset.doubled = 'yes';
-  }
+    const scaled = (size) => (size === 'normal' ? size : `${parseFloat(size) * scale}px`);
+    return { fontSize: scaled(fontSize), lineHeight: scaled(lineHeight) };
+  });
+  texts.forEach((element, at) => Object.assign(element.style, sizes[at]));
 }
 
 function layoutFaults() {
@@ -41,6 +46,18 @@ function layoutFaults() {
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
 
+  function* brokenWords(text) {
+    const nodes = document.createTreeWalker(text, NodeFilter.SHOW_TEXT);
+    const range = new Range();
+    while (nodes.nextNode()) {
+      for (const { 0: word, index } of nodes.currentNode.data.matchAll(/[\p{L}\d]{2,}/gu)) {
+        range.setStart(nodes.currentNode, index);
+        range.setEnd(nodes.currentNode, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) yield word;
+      }
+    }
+  }
+
   for (const control of shown(
     'button, input, textarea, [role=tab], [role=radio], [role=checkbox]',
   )) {
@@ -51,6 +68,11 @@ function layoutFaults() {
     const { left, right } = text.getBoundingClientRect();
     if ((left < 0 || right > innerWidth) && !scrollsSideways(text))
       faults.push(`off the screen: ${nameOf(text)}`);
+    for (const word of brokenWords(text)) faults.push(`broken over two lines: ${word}`);
+  }
+  for (const hidden of document.querySelectorAll('[style*="display: none"]')) {
+    if (hidden.offsetHeight > 0 && getComputedStyle(hidden).position !== 'absolute')
+      faults.push(`hidden, but leaves a gap: ${nameOf(hidden).slice(0, 40)}`);
   }
   return faults;
 }
@@ -64,7 +86,12 @@ describe('every screen is accessible and fits', { concurrency: 2 }, () => {
       async () => {
         const faults = [];
         const problems = await tour(browser, options, async (page, screen) => {
-          if (largeText) await page.evaluate(doubleText);
+          if (largeText) {
+            await page.evaluate(doubleText);
+            // A part that measures its text may answer with new text.
+            await page.waitForTimeout(100);
+            await page.evaluate(doubleText);
+          }
           // Lets fonts load, lists measure and the pressed state fade.
           await page.waitForTimeout(200);
           await page.screenshot({ path: `build/screenshots/${look}/${screen}.png` });
