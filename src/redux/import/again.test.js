@@ -179,3 +179,17 @@ test('ids stay the same in every version, or old files would come in again', asy
     'i-10cp2oe35nb-u4ro9tglqh-8dl841msr19-1',
   ]);
 });
+
+test('a dram that becomes a bottle keeps its own age, or gains the one in its name', async () => {
+  const drams = [
+    aBottle({ name: 'Oban 14', owned: false, abv: null, ageYears: 15 }),
+    aBottle({ name: 'Talisker 10', owned: false, abv: null, ageYears: null }),
+  ];
+  const { journal } = await imported('Name,ABV\nOban 14,43\nTalisker 10,45.8', {
+    journal: journalOf({ bottles: drams }),
+  });
+  expect(journal.bottles).toMatchObject([
+    { id: drams[0].id, owned: true, ageYears: 15 },
+    { id: drams[1].id, owned: true, ageYears: 10 },
+  ]);
+});

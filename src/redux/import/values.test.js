@@ -169,3 +169,16 @@ test('a column can be switched off, or take the field of another', async () => {
   });
   expect(bottles).toMatchObject([{ name: 'Little Bay', notes: 'Name: Oban' }]);
 });
+
+test.each([
+  ['Glenfarclas 15', '', 15],
+  ['Lagavulin Sixteen', 'N/A', 16],
+  ['Glenfarclas 105', '', null],
+  ['Glenfarclas 15', 'NAS', null],
+  ['Glenfarclas 15', '16', 16],
+  ['Mortlach 75 years', '', null],
+])('a bottle of %s with an age of %j is %j years old', async (Name, Age, right) => {
+  const { bottles, said } = await imported(Papa.unparse([{ Name, Age, ABV: 46 }]));
+  expect(bottles[0].ageYears).toBe(right);
+  expect(said.includes('the one in its name')).toBe(right !== null && right !== Number(Age));
+});

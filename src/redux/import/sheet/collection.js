@@ -1,6 +1,7 @@
 import { noteProblem } from '../../input/fields.js';
 import { digest, idMaker, partsOf } from '../identity.js';
 import { factsAgree, tastingLikeness } from './known.js';
+import { LABEL_FACTS } from './label.js';
 import { bottlingDigest, changedBottle, joinParagraphs, newBottle, newTasting } from './records.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
@@ -45,11 +46,12 @@ function takeTwin({ entry: { nameKey, label, stock }, id }, shelf) {
  * @param {string} at
  */
 function bought(dram, { label, stock, notes }, at) {
-  const has = Object.entries(dram).filter(([field, value]) => field in label && value !== null);
+  const has = LABEL_FACTS.filter((fact) => dram[fact] !== null).map((fact) => [fact, dram[fact]]);
   const changes = {
+    ...stock,
     ...label,
     ...Object.fromEntries(has),
-    ...stock,
+    name: dram.name,
     favorite: dram.favorite || stock.favorite,
     createdAt: dram.createdAt,
     notes: dram.notes.includes(notes) ? dram.notes : joinParagraphs(dram.notes, notes),

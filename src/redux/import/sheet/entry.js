@@ -1,6 +1,6 @@
 import { noteProblem } from '../../input/fields.js';
 import { Jottings } from '../jottings.js';
-import { abvProblem, labelOf, nameOf } from './label.js';
+import { abvProblem, impliedAge, labelOf, nameOf } from './label.js';
 import { stockOf } from './stock.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
@@ -19,7 +19,7 @@ import { stockOf } from './stock.js';
  * @property {ReadRow['cells']} cells
  * @property {string} nameKey
  * @property {Label} label
- * @property {Partial<Bottle>} stock
+ * @property {Partial<Bottle>} stock The bottle's other fields. The label outranks them.
  * @property {string} notes For the bottle.
  * @property {Impressions | null} tasting
  * @property {string} ownDay The key of the tasting's day, if the row has one for it.
@@ -100,6 +100,7 @@ export function entryOf({ number, cells, extras, fault }, sheet, keyOf) {
     return skipped(abvProblem(cells));
   }
   const stock = stockOf(row, sheet);
+  if (stock.owned) stock.ageYears = impliedAge(label, row);
   const tasted = new Jottings(cells);
   const tasting = cells.rating?.value >= 0 ? impressionsOf(tasted, sheet.today) : null;
   if (!tasting) jotUnrated(row);

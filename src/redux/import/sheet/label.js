@@ -1,6 +1,8 @@
-import { LINE_LIMIT } from '../../common/shapes.js';
+import { BOTTLE_LIMITS } from '../../bottles/kind.js';
+import { isWithin, LINE_LIMIT } from '../../common/shapes.js';
 import { fold } from '../../common/text.js';
 import { abvInName } from '../../distilleries/abvInName.js';
+import { readName } from '../../distilleries/readName.js';
 import { lineProblem } from '../../input/fields.js';
 import { noteLine } from '../cells.js';
 import { readStrength } from '../values/amounts.js';
@@ -76,6 +78,21 @@ export function labelOf(name, row) {
     if (value !== undefined) label[fact] = value;
   }
   return label;
+}
+
+/**
+ * An owned bottle with no age reads as NAS, which is not true of a "Glenfarclas 15". This stays out
+ * of the label, whose facts make the id.
+ * @param {Label} label
+ * @param {Jottings} row
+ * @returns {number | null}
+ */
+export function impliedAge({ name, distillery }, row) {
+  if (row.cells.ageYears) return null;
+  const { ageYears = null } = readName(name, distillery);
+  if (!isWithin(ageYears, BOTTLE_LIMITS.ageYears)) return null;
+  row.remarks.push(['A bottle with no age of its own takes the one in its name.', name]);
+  return ageYears;
 }
 
 /**

@@ -18,7 +18,7 @@ export const bottlingDigest = (nameKey, { abv, ageYears, distillery, bottler, vi
 
 /** @type {(id: string, from: Pick<Entry, 'label' | 'stock' | 'notes'>, at: string) => Bottle} */
 export const newBottle = (id, { label, stock, notes }, at) =>
-  Object.assign(blankBottle(), { id, notes, createdAt: at, updatedAt: at }, label, stock);
+  Object.assign(blankBottle(), { id, notes, createdAt: at, updatedAt: at }, stock, label);
 
 /** @type {(bottle: Bottle, changes: Partial<Bottle>, at: string) => Bottle} */
 export const changedBottle = (bottle, changes, at) => ({
