@@ -12,7 +12,7 @@ import {
   type,
 } from '../../../test/app';
 import { printer } from '../../../test/native/expo-print';
-import { aBottle, aTasting, journalOf, realCellar } from '../../../test/records';
+import { aBottle, aFlight, aTasting, journalOf, realCellar } from '../../../test/records';
 import { answers, withRound } from '../../../test/rounds';
 import { bottleDeleted } from '../../redux/bottles/kind';
 
@@ -341,4 +341,25 @@ test('the segment shows progress, and leads to every past round', async () => {
   await tap('All 3 past rounds');
   await tap('Month 1');
   expect(isOffered('Score 0/20 (0%)', 'heading')).toBe(true);
+});
+
+test('a saved plan is poured blind with its evening, and with the bottles that are left', async () => {
+  const guest = aBottle({ name: 'Rab’s Ledaig', owned: false, abv: 46.3 });
+  const [emptied, deleted] = ['Jura', 'Oban'].map((name) => aBottle({ name }));
+  const evening = { date: '2026-01-25', people: 8, pourMl: 15 };
+  const plan = aFlight([glenfarclas, emptied, guest, deleted, ardbeg], evening);
+  const app = await launchWith({
+    bottles: [...bottles, guest, { ...emptied, status: 'empty', levelPct: 0 }],
+    flights: [plan],
+  });
+  await tab('Flights');
+  await tap('Burns Night');
+  await tap('Pour it blind');
+  await tap('Start round');
+  const { flights } = (await app.restart()).journal();
+  expect(flights.find(({ kind }) => kind === 'blind')).toMatchObject({
+    ...evening,
+    bottleIds: [ardbeg.id, glenfarclas.id, guest.id],
+  });
+  expect(flights).toContainEqual(plan);
 });

@@ -6,7 +6,7 @@ import { SetUpScreen } from './setUp/SetUpScreen';
 
 /**
  * @typedef {object} Params
- * @property {undefined} BlindSetUp
+ * @property {{planId: string} | undefined} BlindSetUp Starts with that plan's bottles and evening.
  * @property {{id: string}} BlindRound
  * @property {{id: string}} BlindKey
  * @property {{id: string, glass: number}} BlindGuess

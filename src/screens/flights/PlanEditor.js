@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { firstNameOf } from '../../redux/flights/save';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsSaved } from '../../redux/storage/status';
+import { PourBlindButton } from '../blind/PourBlindButton';
 import { MatButton } from '../pdf/MatButton';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { CompareButton } from './CompareButton';
@@ -95,6 +96,7 @@ export function PlanEditor({ id, flight, firstTheme, onBack, onDeleted }) {
           <ReportCards report={report} onTick={tick} />
           <Stack gap="sm">
             {flight && !changed && <CompareButton id={id} />}
+            {flight && !changed && !underWay && <PourBlindButton planId={id} />}
             {scored && <MatButton flight={{ ...plan, name }} pours={plan.pours} />}
             {flight && scored && !underWay && (
               <MarkDone flight={flight} plan={plan} kind="secondary" />

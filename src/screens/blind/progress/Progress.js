@@ -7,7 +7,7 @@ import { mixUpText } from '../../../redux/blind/progress';
 import { scoreOf } from '../../../redux/blind/score';
 import { selectPastRounds, selectProgress } from '../../../redux/blind/selectors';
 import { formatDay } from '../../../redux/common/dates';
-import { plural } from '../../../redux/common/text';
+import { capitalize, plural } from '../../../redux/common/text';
 import { useAppSelector } from '../../../redux/hooks';
 import { BlindAgainstOpen } from './BlindAgainstOpen';
 
@@ -64,7 +64,7 @@ export function Progress() {
       <Columns tiles>
         <Card title="Commonest mix-ups" gap="sm" style={styles.tile}>
           {mixUps.slice(0, MOST_MIX_UPS).map((mixUp) => (
-            <Text key={mixUp.id}>{mixUpText(mixUp)}</Text>
+            <Text key={mixUp.id}>{capitalize(mixUpText(mixUp))}</Text>
           ))}
           {mixUps.length === 0 && <Text tone="muted">No guess has been wrong yet.</Text>}
         </Card>

@@ -18,9 +18,9 @@ import { useSetUp } from './useSetUp';
 import { WayChoice } from './WayChoice';
 
 /** @param {import('../../../navigation/routes').ScreenProps<'BlindSetUp'>} props */
-export function SetUpScreen({ navigation }) {
+export function SetUpScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
-  const setUp = useSetUp();
+  const setUp = useSetUp(route.params?.planId);
   const { way, surprise, bottles, chosen } = setUp;
   const [picking, setPicking] = useState(false);
   const { leave, question } = useLeaveGuard(chosen.length > 0, undefined, {

@@ -6,6 +6,7 @@ import { bottleEdited } from '../../../redux/bottles/kind';
 import { selectBottlesById, selectCellar } from '../../../redux/bottles/selectors';
 import { newId } from '../../../redux/common/records';
 import { guestsStored } from '../../../redux/flights/guests';
+import { selectFlight } from '../../../redux/flights/selectors';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { together } from '../../../redux/journal';
 import { USUAL_POURS } from '../../../redux/planner/pour';
@@ -14,20 +15,38 @@ import { selectSettings } from '../../../redux/settings/slice';
 /** @import { Round } from '../../../redux/blind/round' */
 /** @import { OwnedBottle } from '../../../redux/bottles/kind' */
 /** @import { Evening } from '../../../redux/flights/flight' */
+/** @import { State } from '../../../redux/store' */
 /** @import { Fill } from './FillDialog' */
 
-/** A round in the making. Nothing is stored until it starts, what was filled in included. */
-export function useSetUp() {
+/**
+ * @param {State} state
+ * @param {string} [planId]
+ * @returns {{evening: Evening, picked: OwnedBottle[]}}
+ */
+function startOf(state, planId) {
+  const plan = selectFlight(state, planId);
+  const { date = null, people = 1, pourMl = selectSettings(state).pourMl } = plan ?? {};
+  const picked = (plan?.bottleSnapshots ?? []).flatMap(({ id, abv }) => {
+    const bottle = selectBottlesById(state).get(id);
+    const isGone = !bottle || (bottle.owned && bottle.status === 'empty');
+    return isGone ? [] : [{ ...bottle, abv: bottle.abv ?? abv }];
+  });
+  return { evening: { date, people, pourMl }, picked };
+}
+
+/**
+ * A round in the making. Nothing is stored until it starts, what was filled in included.
+ * @param {string} [planId] The saved plan that it starts from.
+ */
+export function useSetUp(planId) {
   const store = useAppStore();
   const cellar = useAppSelector(selectCellar);
   const bottlesById = useAppSelector(selectBottlesById);
-  const { pourMl } = useAppSelector(selectSettings);
+  const [start] = useState(() => startOf(store.getState(), planId));
   const [id] = useState(newId);
   const [way, setWay] = useState(/** @type {Round['way']} */ ('helper'));
-  const [evening, setEvening] = useState(
-    /** @type {Evening} */ ({ date: null, people: 1, pourMl }),
-  );
-  const [picked, setPicked] = useState(/** @type {OwnedBottle[]} */ ([]));
+  const [evening, setEvening] = useState(start.evening);
+  const [picked, setPicked] = useState(start.picked);
   const [fills, setFills] = useState(/** @type {Record<string, Fill>} */ ({}));
   const [unseen, setUnseen] = useState(false);
   const [size, setSize] = useState(USUAL_POURS);
