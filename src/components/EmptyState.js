@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { contourPath } from './Contours';
 import { Stack } from './layout';
@@ -12,16 +12,20 @@ const BOWL = 'M-12-44H12C12-27 25-12 25 5 25 18 14 25 8 28H-8C-14 25-25 18-25 5-
 const DRAM = 'M-25 2H25C26 17 14 25 8 28H-8C-14 25-26 17-25 2Z';
 const FOOT = 'M-8 28H8C7 34 13 38 14 43H-14C-13 38-7 34-8 28Z';
 
+/** Below this height, the full picture would push the buttons off the screen. */
+const SHORT_WINDOW = 640;
+
 /**
  * A glass on a hill, over a few words and what to do next: for empty, error and welcome states.
  * @param {{title: string, text?: string, children?: ReactNode}} props
  */
 export function EmptyState({ title, text, children }) {
   const colors = useColors();
+  const size = useWindowDimensions().height < SHORT_WINDOW ? 72 : 164;
   return (
     <Stack style={styles.message}>
       <View aria-hidden style={styles.picture}>
-        <Svg width={164} height={164} viewBox="-98 -98 196 196">
+        <Svg width={size} height={size} viewBox="-98 -98 196 196">
           <Path d={RINGS} fill="none" stroke={colors.line} strokeWidth={1.5} />
           <Path d={DRAM} fill={colors.spirit} />
           <Path

@@ -18,7 +18,7 @@ export function LinkCard({ onPress, before, after, selected, children }) {
       aria-current={selected || undefined}
       accessibilityState={{ selected }}
       onPress={() => onPress()}
-      style={[styles.card, selected ? fill.accentSoft : fill.surface]}
+      style={[styles.card, fill.surface]}
     >
       {selected && <View style={[styles.edge, { borderColor: colors.accent }]} />}
       {before}
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   edge: {
     position: 'absolute',
     inset: 0,
-    borderWidth: 1.5,
+    borderWidth: 2.5,
     borderRadius: radius.card,
     pointerEvents: 'none',
   },

@@ -59,6 +59,12 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     borderRadius: radius.card,
   },
-  words: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: {
+    flexGrow: 1,
+    flexBasis: '60%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   lines: { gap: 2 },
 });
