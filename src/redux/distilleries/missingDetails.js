@@ -1,7 +1,7 @@
 import { foldLabel } from '../bottles/search.js';
 import { perRecord } from '../common/memo.js';
 import { compareText } from '../common/text.js';
-import { readName } from './readName.js';
+import { readMaker } from './readName.js';
 
 /** @import { Bottle, Details } from '../bottles/kind.js' */
 
@@ -20,7 +20,7 @@ const NEVER_PEATED = ['rum', 'brandy', 'gin'];
 export const gapOf = perRecord(
   /** @type {(bottle: Bottle) => Gap} */ (
     (bottle) => {
-      const facts = readName(bottle.name, bottle.distillery);
+      const facts = readMaker(bottle.name, bottle.distillery);
       const peatLevel =
         facts.peatLevel ?? (NEVER_PEATED.includes(bottle.spiritType) ? 0 : undefined);
       const found = {

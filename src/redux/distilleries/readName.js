@@ -60,6 +60,28 @@ function abvFromUsProof(name) {
   return proof >= 80 && proof <= 160 ? proof / 2 : undefined;
 }
 
+/** @type {(name: string, distillery?: string | null) => [string[], ReturnType<typeof findLabel>]} */
+function lookUp(name, distillery) {
+  const words = nameWords(name);
+  return [words, findLabel(words, distillery ? labelOfDistillery(distillery).label : undefined)];
+}
+
+/** @type {(words: string[], known: ReturnType<typeof findLabel>) => NameFacts} */
+function makerFacts(words, known) {
+  const maker = known.label?.maker;
+  return {
+    distillery: maker?.isDistillery ? maker.name : undefined,
+    region: maker?.region,
+    peatLevel: peatInName(words, known),
+  };
+}
+
+/**
+ * The part of {@link readName} that follows from the maker, for callers that read a whole cellar.
+ * @type {(name: string, distillery?: string | null) => NameFacts}
+ */
+export const readMaker = (name, distillery) => makerFacts(...lookUp(name, distillery));
+
 /**
  * What a bottle's name tells, with the help of the table of distilleries. What it doesn't tell has
  * no key.
@@ -68,15 +90,12 @@ function abvFromUsProof(name) {
  * @returns {NameFacts}
  */
 export function readName(name, distillery) {
-  const words = nameWords(name);
-  const known = findLabel(words, distillery ? labelOfDistillery(distillery).label : undefined);
-  const maker = known.label?.maker;
+  const [words, known] = lookUp(name, distillery);
+  const isAmerican = known.label?.maker.country === 'USA';
   const facts = {
-    distillery: maker?.isDistillery ? maker.name : undefined,
-    region: maker?.region,
+    ...makerFacts(words, known),
     ageYears: ageInName(words, known),
-    abv: abvInName(name) ?? (maker?.country === 'USA' ? abvFromUsProof(name) : undefined),
-    peatLevel: peatInName(words, known),
+    abv: abvInName(name) ?? (isAmerican ? abvFromUsProof(name) : undefined),
   };
   return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
 }

@@ -1,3 +1,4 @@
+import { perText } from '../common/memo.js';
 import { matchesWords, queryWords, searchForm } from '../common/words.js';
 import { TEXT_FIELDS } from './excerpts.js';
 import { createWordIndex } from './wordIndex.js';
@@ -35,11 +36,15 @@ const formOf = (tasting, name) =>
 function skimFor(query) {
   const [longest = ''] = queryWords(query).sort((a, b) => b.length - a.length);
   const letters = longest.match(/[a-z\d\u0080-\uffff]/g) ?? [];
-  const spelled = new RegExp(letters.join('[ -/:-@[-`{-~]*'), 'i');
-  const mayHold = (/** @type {string | null} */ text) =>
-    text ? spelled.test(text) || /[^\n -%'-~]/.test(text) : letters.length === 0;
+  const spelled = letters.join('[ -/:-@[-`{-~]*');
+  const inText = new RegExp(`${spelled}|[^\\n -%'-~]`, 'i');
+  // Many notes share a name, so each name is read in full, once.
+  const inForm = new RegExp(spelled);
+  const inName = perText((name) => inForm.test(searchForm(name)));
   return (tasting, name) =>
-    mayHold(name) || mayHold(tasting.place) || TEXT_FIELDS.some((field) => mayHold(tasting[field]));
+    inName(name) ||
+    inText.test(tasting.place ?? '') ||
+    TEXT_FIELDS.some((field) => inText.test(tasting[field]));
 }
 
 /**

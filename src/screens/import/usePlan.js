@@ -3,8 +3,8 @@ import { causeOf } from '../../redux/common/text';
 import { useAppStore } from '../../redux/hooks';
 import { holdPhotos } from '../../redux/photos/holds';
 import { listPhotos } from '../../redux/photos/photoStore';
+import { useProgress } from '../shared/useProgress';
 import { afterPaint } from './afterPaint';
-import { useProgress } from './useProgress';
 
 /** @import { PickedFile } from '../../redux/files/pickFile' */
 /** @import { Choices } from '../../redux/import/planFile' */

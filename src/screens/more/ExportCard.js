@@ -8,7 +8,7 @@ import { causeOf, plural } from '../../redux/common/text';
 import { shareFiles } from '../../redux/files/shareFiles';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { keysLeftOut } from '../../redux/storage/status';
-import { useProgress } from '../import/useProgress';
+import { useProgress } from '../shared/useProgress';
 
 /** @param {string} key */
 const isExported = (key) => /^(bottle|tasting):/.test(key);

@@ -13,6 +13,7 @@ import { capitalize } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { PAIRING_TYPES } from '../../redux/pairings/kind';
 import { filterPairings, selectPairings } from '../../redux/pairings/selectors';
+import { useOnceShown } from '../shared/useOnceShown';
 import { useOnSaved } from '../shared/useOnSaved';
 import { PairingRow } from './PairingRow';
 
@@ -27,7 +28,7 @@ export function PairingsScreen({ navigation }) {
   const pairings = useAppSelector(selectPairings);
   const bottlesById = useAppSelector(selectBottlesById);
   const [filter, setFilter] = useState(NO_FILTER);
-  const [savedId, setSavedId] = useState(/** @type {string | null} */ (null));
+  const [savedId, setSavedId] = useOnceShown();
   useOnSaved('pairings', ({ id }, old) => {
     if (!old) setFilter(NO_FILTER);
     setSavedId(id);

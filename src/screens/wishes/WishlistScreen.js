@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { filterWishes, selectWishes } from '../../redux/wishes/selectors';
+import { useOnceShown } from '../shared/useOnceShown';
 import { useOnSaved } from '../shared/useOnSaved';
 import { priorityName } from './priorities';
 import { WishRow } from './WishRow';
@@ -24,7 +25,7 @@ const sectionOf = ({ priority }) => `${priorityName(priority)} priority`;
 export function WishlistScreen({ navigation }) {
   const wishes = useAppSelector(selectWishes);
   const [query, setQuery] = useState('');
-  const [savedId, setSavedId] = useState(/** @type {string | null} */ (null));
+  const [savedId, setSavedId] = useOnceShown();
   useOnSaved('wishes', ({ id }, old) => {
     if (!old) setQuery('');
     setSavedId(id);

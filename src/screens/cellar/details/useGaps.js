@@ -4,6 +4,7 @@ import { selectBottles } from '../../../redux/bottles/selectors';
 import { inSlices } from '../../../redux/common/inSlices';
 import { gapOf, gapsByDistillery } from '../../../redux/distilleries/missingDetails';
 import { useAppSelector } from '../../../redux/hooks';
+import { useProgress } from '../../shared/useProgress';
 
 /** More names than this are read in slices, so that the screen answers meanwhile. */
 const AT_ONCE = 200;
@@ -19,23 +20,18 @@ export function useGaps(ids) {
     return bottles.filter((one) => lacksDetails(one) && (given ? given.has(one.id) : one.owned));
   }, [bottles, ids]);
 
-  const [progress, setProgress] = useState(
-    lacking.length > AT_ONCE ? { done: 0, total: lacking.length } : null,
-  );
-  const reading = progress !== null;
+  const { progress, onProgress } = useProgress();
+  const [reading, setReading] = useState(lacking.length > AT_ONCE);
   useEffect(() => {
     if (!reading) return undefined;
     const job = new AbortController();
-    inSlices(lacking, gapOf, {
-      onProgress: (done, total) => setProgress({ done, total }),
-      signal: job.signal,
-    })
+    inSlices(lacking, gapOf, { onProgress, signal: job.signal })
       // A failure other than leaving shows itself when the names are read again for the list.
       .catch(() => {})
-      .then(() => job.signal.aborted || setProgress(null));
+      .then(() => job.signal.aborted || setReading(false));
     return () => job.abort();
-  }, [lacking, reading]);
+  }, [lacking, onProgress, reading]);
 
   const gaps = useMemo(() => (reading ? [] : gapsByDistillery(lacking)), [lacking, reading]);
-  return { gaps, progress };
+  return { gaps, progress: reading ? progress : null };
 }
