@@ -19,7 +19,8 @@ export async function addSheet(sheet) {
   const numbered = format === 'whiskybase' && rowIdColumn(columns);
   const used = numbered ? [...columns, { ...numbered, field: 'rowId' }] : columns;
   const read = rowReader(used, sheetRules(sheet), headers);
-  const keyOf = perText((name) => nameDigest(name ?? ''));
+  // Only where rows share their bottles do names repeat enough to be worth remembering.
+  const keyOf = sheet.joins ? perText((name) => nameDigest(name ?? '')) : nameDigest;
 
   const known = await knownRecords(sheet);
   const { take, finish } = (sheet.joins ? logAdder : collectionAdder)(known, sheet);
