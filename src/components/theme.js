@@ -5,6 +5,8 @@ export const light = {
   ground: '#F4EEE2',
   surface: '#FDFAF3',
   line: '#E0D5C2',
+  /** Around a chip, which may lie on a card of its own color. */
+  rim: '#D3C5AE',
   outline: '#8C7F80',
   ink: '#2B2126',
   muted: '#665860',
@@ -30,6 +32,7 @@ const dark = {
   ground: '#1C1619',
   surface: '#2A2226',
   line: '#40343A',
+  rim: '#62535A',
   outline: '#8F8188',
   ink: '#F3EADC',
   muted: '#BCAEB0',

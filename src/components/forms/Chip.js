@@ -48,7 +48,7 @@ export function Chip({
         Boolean(before) && styles.start,
         selected
           ? { backgroundColor: colors.accent, borderColor: colors.accent }
-          : { backgroundColor: colors.surface, borderColor: colors.line },
+          : { backgroundColor: colors.surface, borderColor: colors.rim },
       ]}
     >
       {before}

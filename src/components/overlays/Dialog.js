@@ -45,6 +45,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
   }, [answer]);
 
   if (answer) return null;
+  const cancelButton = <Button label={cancelLabel} kind="quiet" onPress={cancel} />;
   return (
     <Layer transparent title={title} onClose={cancel}>
       <Pressable
@@ -70,17 +71,21 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
             </Text>
             {message ? <Text tone="muted">{message}</Text> : null}
             {children}
-            <Stack gap="sm">
-              {actions.map(({ allowed, onPress, ...button }, index) => (
-                <Button
-                  key={index}
-                  {...button}
-                  onPress={() => (allowed?.() ?? true) && close(onPress)}
-                />
-              ))}
-              <Button label={cancelLabel} kind="quiet" onPress={cancel} />
-            </Stack>
+            {actions.length > 0 && (
+              <Stack gap="sm">
+                {actions.map(({ allowed, onPress, ...button }, index) => (
+                  <Button
+                    key={index}
+                    {...button}
+                    onPress={() => (allowed?.() ?? true) && close(onPress)}
+                  />
+                ))}
+                {cancelButton}
+              </Stack>
+            )}
           </ScrollView>
+          {/* As the only way out, it stays in sight under a long list of choices. */}
+          {actions.length === 0 && <View style={styles.wayOut}>{cancelButton}</View>}
         </View>
       </AboveKeyboard>
     </Layer>
@@ -106,4 +111,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   content: { gap: space.lg, padding: 20, paddingBottom: space.sm },
+  wayOut: { paddingHorizontal: 20, paddingBottom: space.sm },
 });

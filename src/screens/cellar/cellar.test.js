@@ -119,6 +119,10 @@ test('on a tablet the chosen bottle stands beside the list', async () => {
   await tap('Delete bottle');
   await tap('Delete');
   expect(detail('Jura')).toBe(true);
+  await type('Search', 'oban');
+  expect([detail('Oban'), detail('Jura')]).toEqual([true, false]);
+  await tap('Clear search');
+  expect(detail('Oban')).toBe(true);
 });
 
 describe('a bottle', () => {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { SearchField } from '../../components/forms/Field';
 import { Select } from '../../components/forms/Select';
 import { ArrowUpDownIcon } from '../../components/icons';
@@ -54,6 +54,13 @@ export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
     setSavedId(tasting.id);
     onSaved?.(tasting.id);
   });
+
+  // Beside the results of a search, another note would be taken for one of them.
+  const isAstray = selectedId && query && !found.some(({ id }) => id === selectedId);
+  const firstMatch = isAstray ? found.at(0)?.id : undefined;
+  useEffect(() => {
+    if (firstMatch) onOpen(firstMatch);
+  }, [firstMatch, onOpen]);
 
   const render = useCallback(
     (/** @type {Tasting} */ tasting) => (

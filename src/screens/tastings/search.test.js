@@ -112,6 +112,10 @@ test('a tablet shows the chosen note beside the list', async () => {
   expect(screen.getByRole('heading', { name: 'Oban 14' })).toBeOnTheScreen();
   await tap('Ardbeg Ten');
   expect(screen.getByRole('heading', { name: 'Ardbeg Ten' })).toBeOnTheScreen();
+  await type('Search', 'oban');
+  expect(screen.getByRole('heading', { name: 'Oban 14' })).toBeOnTheScreen();
+  await tap('Clear search');
+  await tap('Ardbeg Ten');
   expect(control('Ardbeg Ten')).toBeSelected();
   await tap('Delete tasting');
   await tap('Delete');

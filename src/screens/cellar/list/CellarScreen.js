@@ -17,7 +17,7 @@ export function CellarScreen({ navigation }) {
   const wide = useHasRoomForDetail();
   const [chosenId, setChosenId] = useState(/** @type {string | null} */ (null));
   const list = useCellarList(setChosenId);
-  const { cellar, tried, filter, setFilter } = list;
+  const { cellar, tried, items, filter, setFilter } = list;
   const chosen = useAppSelector((state) => (wide ? selectBottle(state, chosenId) : undefined));
   const open = useCallback(
     (/** @type {Bottle} */ { id }) =>
@@ -41,7 +41,10 @@ export function CellarScreen({ navigation }) {
     );
   }
 
-  const shown = chosen ?? (filter.tried ? tried : cellar)[0];
+  // Beside the results of a search, another bottle would be taken for one of them.
+  const isAstray = filter.query.trim() && !items.some(({ id }) => id === chosenId);
+  const firstMatch = isAstray ? items.find((item) => 'owned' in item) : undefined;
+  const shown = firstMatch ?? chosen ?? (filter.tried ? tried : cellar)[0];
   // Kept, so that the detail does not turn to another bottle when an edit moves this one.
   if (shown.id !== chosenId) setChosenId(shown.id);
   return (
