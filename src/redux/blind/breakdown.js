@@ -1,4 +1,4 @@
-import { plural } from '../common/text.js';
+import { ageInWords } from '../bottles/age.js';
 import { QUESTIONS } from './questions.js';
 
 /** @import { QuestionId, Truth } from './questions.js' */
@@ -9,8 +9,7 @@ const TRUTHS = {
   region: ({ region }) => region,
   cask: ({ caskType }) => caskType,
   abv: ({ abv }) => (abv === null ? null : `${abv}%`),
-  age: ({ ageYears, owned }) =>
-    ageYears === null ? (owned ? 'NAS' : null) : plural(ageYears, 'year'),
+  age: ageInWords,
   bottle: ({ name }) => name,
 };
 

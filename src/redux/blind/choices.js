@@ -3,6 +3,7 @@ import { byName } from '../bottles/byName.js';
 import { CASK_FAMILIES } from '../bottles/casks.js';
 import { COMMON_REGIONS, regionKey } from '../bottles/regions.js';
 import { areTwins } from '../bottles/twins.js';
+import { addTo } from '../common/groups.js';
 import { perRecord } from '../common/memo.js';
 import { capitalize, compareText, fold } from '../common/text.js';
 import { matchesWords, searchForm } from '../common/words.js';
@@ -68,10 +69,7 @@ function bottleOptions(bottles) {
   /** @type {Map<string, Facts[]>} */
   const groups = new Map();
   for (const bottle of bottles.slice().sort(byName)) {
-    const name = fold(bottle.name);
-    const group = groups.get(name);
-    if (group) group.push(bottle);
-    else groups.set(name, [bottle]);
+    addTo(groups, fold(bottle.name), bottle);
   }
   return [...groups.values()].flatMap(namesakeOptions);
 }

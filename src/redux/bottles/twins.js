@@ -1,3 +1,4 @@
+import { addTo } from '../common/groups.js';
 import { perRecord, perText } from '../common/memo.js';
 import { fold } from '../common/text.js';
 import { queryWords } from '../common/words.js';
@@ -54,10 +55,7 @@ export const twinsOf = (bottle, bottles) =>
 export function twinFinder(bottles) {
   /** @type {Map<string, T[]>} */
   const namesakes = new Map();
-  for (const bottle of bottles) {
-    const key = nameKey(bottle);
-    if (!namesakes.get(key)?.push(bottle)) namesakes.set(key, [bottle]);
-  }
+  for (const bottle of bottles) addTo(namesakes, nameKey(bottle), bottle);
   return (bottle) => twinsOf(bottle, namesakes.get(nameKey(bottle)) ?? []);
 }
 

@@ -37,11 +37,12 @@ export function fold(text) {
 export const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 
 /**
- * "1 pour", "3 pours".
+ * "1 pour", "3 pours", "2 wishes".
  * @param {number} count
  * @param {string} noun
  */
-export const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const plural = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : /sh?$/.test(noun) ? 'es' : 's'}`;
 
 /**
  * "a, b and c".

@@ -2,6 +2,7 @@ import { ABV_BANDS, abvBandOf } from '../bottles/abvBands.js';
 import { readCask } from '../bottles/casks.js';
 import { PEAT_NAMES } from '../bottles/kind.js';
 import { regionKey } from '../bottles/regions.js';
+import { addTo } from '../common/groups.js';
 import { capitalize } from '../common/text.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
@@ -16,11 +17,7 @@ function groupBy(bottles, keysOf) {
   /** @type {Map<string, Bottle[]>} */
   const groups = new Map();
   for (const bottle of bottles) {
-    for (const key of keysOf(bottle)) {
-      const group = groups.get(key);
-      if (group) group.push(bottle);
-      else groups.set(key, [bottle]);
-    }
+    for (const key of keysOf(bottle)) addTo(groups, key, bottle);
   }
   return groups;
 }

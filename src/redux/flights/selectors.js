@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectCellar } from '../bottles/selectors.js';
+import { addTo } from '../common/groups.js';
 import { findRecord } from '../common/records.js';
 import { compareText } from '../common/text.js';
 import { isOnOfferFor, longestLineup } from '../planner/pool.js';
@@ -24,11 +25,7 @@ const selectTastingsByFlight = createSelector(
     /** @type {Map<string, Tasting[]>} */
     const byFlight = new Map();
     for (const tasting of tastings) {
-      const { flightId } = tasting;
-      if (!flightId) continue;
-      const own = byFlight.get(flightId);
-      if (own) own.push(tasting);
-      else byFlight.set(flightId, [tasting]);
+      if (tasting.flightId) addTo(byFlight, tasting.flightId, tasting);
     }
     return byFlight;
   },

@@ -53,16 +53,3 @@ export function partsOf(id) {
   const [source, name, what] = id.split('-');
   return { source, name, what };
 }
-
-/**
- * @template T
- * @param {Map<string, T[]>} groups
- * @param {string | undefined} key
- * @param {T} item
- */
-export function addTo(groups, key, item) {
-  if (key === undefined) return;
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}

@@ -1,3 +1,4 @@
+import { addTo } from '../common/groups.js';
 import { compareText } from '../common/text.js';
 import { readCask } from '../bottles/casks.js';
 import { cheapestSet } from './cheapestSet.js';
@@ -143,10 +144,7 @@ export function outlinesFor(pool, theme, demand) {
   /** @type {Map<Key, T[]>} */
   const groups = new Map();
   for (const bottle of pool) {
-    const key = /** @type {Key} */ (groupOf?.(bottle));
-    const group = groups.get(key);
-    if (group) group.push(bottle);
-    else groups.set(key, [bottle]);
+    addTo(groups, /** @type {Key} */ (groupOf?.(bottle)), bottle);
   }
   return { groups, outlines: outlines(groups, demand) };
 }

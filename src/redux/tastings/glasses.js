@@ -2,10 +2,10 @@ import { lettersOf } from '../blind/round.js';
 import { linkTo } from '../bottles/link.js';
 import { selectBottlesById } from '../bottles/selectors.js';
 import { planOf, poursToday, tastingOfPour } from '../flights/flight.js';
-import { selectFlight } from '../flights/selectors.js';
+import { selectFlight, selectFlightTastings } from '../flights/selectors.js';
 import { blindNoteLinks, selectBlindNote } from '../unfinishedNotes/blindNotes.js';
 import { linksOf, readRating } from './form.js';
-import { selectTastingsOfFlight, selectUnfinishedNotes } from './selectors.js';
+import { selectUnfinishedNotes } from './selectors.js';
 
 /** @import { Flight } from '../flights/kind.js' */
 /** @import { State } from '../store.js' */
@@ -42,7 +42,7 @@ const letteredGlasses = (state, flight, open) =>
 
 /** @type {(state: State, flight: Flight, open: NoteLinks) => Glass[]} */
 function namedGlasses(state, flight, open) {
-  const tastings = selectTastingsOfFlight(state, flight.id);
+  const tastings = selectFlightTastings(state, flight.id);
   const notes = selectUnfinishedNotes(state).filter(({ flightId }) => flightId === flight.id);
   return poursToday(planOf(flight).pours, selectBottlesById(state)).flatMap((pour, at) => {
     const latest = tastingOfPour(tastings, pour);

@@ -23,14 +23,9 @@ const givenId = (_state, id) => id;
 
 export const selectTasting = createSelector([selectTastings, givenId], findRecord);
 
-/** @param {'bottleId' | 'flightId'} link */
-const selectLinkedBy = (link) =>
-  createSelector([selectTastings, givenId], (tastings, id) =>
-    id ? tastings.filter((tasting) => tasting[link] === id) : [],
-  );
-
-export const selectTastingsOfBottle = selectLinkedBy('bottleId');
-export const selectTastingsOfFlight = selectLinkedBy('flightId');
+export const selectTastingsOfBottle = createSelector([selectTastings, givenId], (tastings, id) =>
+  id ? tastings.filter(({ bottleId }) => bottleId === id) : [],
+);
 
 /** @typedef {{count: number, sum: number, lastDay: Day, lastRating: number}} Ratings */
 

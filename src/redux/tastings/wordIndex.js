@@ -1,16 +1,10 @@
+import { addTo } from '../common/groups.js';
 import { matchesWords, queryWords } from '../common/words.js';
 
 /** @typedef {Uint8Array} Marks One for each text of the index: 1 if it may match. */
 
 /** The longest word that the matcher also looks for joined to the word before it. */
 const SHORT_WORD = 3;
-
-/** @type {<T>(groups: Map<string, T[]>, key: string, item: T) => void} */
-function addTo(groups, key, item) {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
 
 /**
  * Knows which texts hold each word, so that a query reads the vocabulary and not the texts. It only

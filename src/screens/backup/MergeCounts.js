@@ -5,15 +5,11 @@ import { listWords, plural } from '../../redux/common/text';
 /** @import { Plan } from '../../redux/backup/restore' */
 /** @import { Kind } from '../../redux/journal' */
 
-/** @type {(count: number, noun: string) => string} */
-const counted = (count, noun) =>
-  count !== 1 && /(s|sh)$/.test(noun) ? `${count} ${noun}es` : plural(count, noun);
-
 /** @param {{label: string, counts: Map<Kind, number>}} props */
 function Outcome({ label, counts }) {
   const kinds = [...counts].sort((a, b) => b[1] - a[1]);
   const total = kinds.reduce((sum, [, count]) => sum + count, 0);
-  const detail = listWords(kinds.map(([{ noun }, count]) => counted(count, noun)));
+  const detail = listWords(kinds.map(([{ noun }, count]) => plural(count, noun)));
   return <Line label={label} total={total} detail={detail} />;
 }
 

@@ -9,11 +9,12 @@ import { formatDay } from '../../redux/common/dates';
 import { formatVolume, fromMl } from '../../redux/common/volume';
 import { eveningDayProblem } from '../../redux/flights/flight';
 import { FLIGHT_LIMITS } from '../../redux/flights/kind';
+import { useAppSelector } from '../../redux/hooks';
 import { mlNeeded } from '../../redux/planner/pour';
 import { readPour } from '../../redux/settings/fields';
+import { selectUnit } from '../../redux/settings/slice';
 import { joinFacts } from '../shared/joinFacts';
 import { peopleInWords } from './flightFacts';
-import { useVolumeUnit } from './useVolumeUnit';
 
 /** @import { Evening as Value } from '../../redux/flights/flight' */
 
@@ -24,7 +25,7 @@ import { useVolumeUnit } from './useVolumeUnit';
  * @param {Props} props
  */
 export function Evening({ value, onChange }) {
-  const unit = useVolumeUnit();
+  const unit = useAppSelector(selectUnit);
   const [open, setOpen] = useState(false);
   const { date, people, pourMl } = value;
   return (
@@ -46,7 +47,7 @@ export function Evening({ value, onChange }) {
 
 /** @param {Props & {onClose: () => void}} props */
 function EveningDialog({ value, onChange, onClose }) {
-  const unit = useVolumeUnit();
+  const unit = useAppSelector(selectUnit);
   const [date, setDate] = useState(value.date ?? '');
   const [people, setPeople] = useState(value.people);
   // Untouched, the size stays as it is stored, however the unit rounds it.

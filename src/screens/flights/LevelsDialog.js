@@ -8,7 +8,7 @@ import { formatVolume } from '../../redux/common/volume';
 import { dropsFor } from '../../redux/flights/done';
 import { useAppSelector } from '../../redux/hooks';
 import { mlNeeded } from '../../redux/planner/pour';
-import { useVolumeUnit } from './useVolumeUnit';
+import { selectUnit } from '../../redux/settings/slice';
 
 /** @import { Drop } from '../../redux/flights/done' */
 
@@ -28,7 +28,7 @@ const inWords = ({ bottle, levelPct }) =>
  * @param {() => void} props.onClose
  */
 export function LevelsDialog({ confirmLabel, bottleIds, serving, onConfirm, ...dialog }) {
-  const unit = useVolumeUnit();
+  const unit = useAppSelector(selectUnit);
   const drops = dropsFor(bottleIds, useAppSelector(selectBottlesById), serving);
   const [spared, setSpared] = useState(/** @type {string[]} */ ([]));
   const isTicked = (/** @type {Drop} */ { bottle }) => !spared.includes(bottle.id);

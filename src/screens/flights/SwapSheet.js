@@ -6,10 +6,10 @@ import { useAppSelector } from '../../redux/hooks';
 import { isShared, mayNotPourFor } from '../../redux/planner/pour';
 import { amountsOf } from '../../redux/planner/readiness';
 import { judgeBeside, swapChoices } from '../../redux/planner/swaps';
+import { selectUnit } from '../../redux/settings/slice';
 import { BottleChoices } from './BottleChoices';
 import { stockOf } from './pourFacts';
 import { SwapRow } from './SwapRow';
-import { useVolumeUnit } from './useVolumeUnit';
 
 /** @import { Bottle, OwnedBottle } from '../../redux/bottles/kind' */
 
@@ -24,7 +24,7 @@ import { useVolumeUnit } from './useVolumeUnit';
 export function SwapSheet({ plan, slot, onPick, onClose }) {
   // A dram that was only tried may have no ABV. It is listed, but judged only once it has one.
   const stored = /** @type {OwnedBottle[]} */ (useAppSelector(selectBottles));
-  const unit = useVolumeUnit();
+  const unit = useAppSelector(selectUnit);
 
   const { bottles, render } = useMemo(() => {
     const { pours, theme } = plan;

@@ -4,13 +4,17 @@ import { LinkCard } from '../../components/LinkCard';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { linkTo } from '../../redux/bottles/link';
+import { filterBottles } from '../../redux/bottles/search';
 import { selectBottles } from '../../redux/bottles/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { BottleRow } from '../cellar/BottleRow';
-import { BottleSearchList } from '../cellar/BottleSearchList';
+import { SearchList } from '../shared/SearchList';
 import { useBottleOf } from '../tastings/useBottleOf';
 
 /** @import { Bottle } from '../../redux/bottles/kind' */
+
+/** @type {(bottles: Bottle[], query: string) => Bottle[]} */
+const matching = (bottles, query) => filterBottles(bottles, { query });
 /** @import { BottleLink } from '../../redux/bottles/link' */
 
 /**
@@ -42,7 +46,17 @@ export function PairingBottle({ link, onChange, ...problem }) {
       </LinkCard>
       {choosing && (
         <Sheet title="Which bottle?" onClose={() => setChoosing(false)}>
-          <BottleSearchList bottles={bottles} render={render} />
+          <SearchList
+            label="Search bottles"
+            items={bottles}
+            filter={matching}
+            render={render}
+            nothing={
+              bottles.length
+                ? 'No bottle matches. Try fewer words.'
+                : 'There is no other bottle to pour.'
+            }
+          />
         </Sheet>
       )}
     </FieldFrame>

@@ -1,11 +1,8 @@
 import { useMemo, useState } from 'react';
-import { Button } from '../../components/Button';
 import { Chip, Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { Stars } from '../../components/forms/Stars';
-import { TrashIcon } from '../../components/icons';
 import { Columns, Row, Stack } from '../../components/layout';
-import { Screen } from '../../components/Screen';
 import { linkTo, NO_BOTTLE } from '../../redux/bottles/link';
 import { selectBottle } from '../../redux/bottles/selectors';
 import { findRecord, newId } from '../../redux/common/records';
@@ -15,6 +12,7 @@ import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { formToPairing, PAIRING_SCHEMA, pairingToForm } from '../../redux/pairings/form';
 import { PAIRING_TYPES, pairings as pairingKind } from '../../redux/pairings/kind';
 import { selectPairings, subjectsInUse } from '../../redux/pairings/selectors';
+import { RecordFormScreen } from '../shared/RecordFormScreen';
 import { useRecordForm } from '../shared/useRecordForm';
 import { PairingBottle } from './PairingBottle';
 
@@ -22,7 +20,7 @@ const EXAMPLES = { food: 'Stilton', cigar: 'A robusto', music: 'A late-night rec
 const MOST_SUGGESTIONS = 6;
 
 /** @param {import('../../navigation/routes').ScreenProps<'PairingForm'>} props */
-export function PairingFormScreen({ navigation, route }) {
+export function PairingFormScreen({ route }) {
   const store = useAppStore();
   const pairings = useAppSelector(selectPairings);
   const [{ id, isNew, initial }] = useState(() => {
@@ -31,7 +29,7 @@ export function PairingFormScreen({ navigation, route }) {
     const initial = pairingToForm(stored ?? (bottle ? linkTo(bottle) : NO_BOTTLE));
     return { id: stored?.id ?? newId(), isNew: !stored, initial };
   });
-  const { values, change, textProps, problemProps, submit, remove, question } = useRecordForm(
+  const { values, change, textProps, problemProps, frame } = useRecordForm(
     pairingKind,
     { id, isNew, initial },
     PAIRING_SCHEMA,
@@ -45,12 +43,7 @@ export function PairingFormScreen({ navigation, route }) {
     .slice(0, MOST_SUGGESTIONS);
 
   return (
-    <Screen
-      modal
-      title={isNew ? 'New pairing' : 'Edit pairing'}
-      onBack={navigation.goBack}
-      footer={<Button label="Save" grow onPress={submit} />}
-    >
+    <RecordFormScreen frame={frame}>
       <Columns>
         <Stack gap="lg">
           <PairingBottle link={values} onChange={change} {...problemProps('bottleNameSnapshot')} />
@@ -86,10 +79,6 @@ export function PairingFormScreen({ navigation, route }) {
           <Field label="Note" multiline {...textProps('note')} />
         </Stack>
       </Columns>
-      {!isNew && (
-        <Button label="Delete pairing" kind="quietDanger" icon={TrashIcon} onPress={remove} />
-      )}
-      {question}
-    </Screen>
+    </RecordFormScreen>
   );
 }

@@ -8,7 +8,8 @@ import { useSave } from './useSave';
 /** @import { Stored, defineKind } from '../../redux/common/defineKind' */
 
 /**
- * A form that adds, edits or deletes one record, and then leaves. Render `question` in the screen.
+ * A form that adds, edits or deletes one record, and then leaves. Hand `frame` to a
+ * `RecordFormScreen`.
  * @template {Stored} T
  * @template {import('formik').FormikValues} Values
  * @param {ReturnType<typeof defineKind<T>>} kind
@@ -22,8 +23,9 @@ export function useRecordForm(kind, { id, isNew, initial }, schema, fieldsOf) {
   const { leave, question } = useLeaveGuard(!isSame(form.values, initial));
   const noun = capitalize(kind.noun);
 
-  return {
-    ...form,
+  const frame = {
+    noun: kind.noun,
+    isNew,
     question,
 
     async submit() {
@@ -42,4 +44,5 @@ export function useRecordForm(kind, { id, isNew, initial }, schema, fieldsOf) {
       leave();
     },
   };
+  return { ...form, frame };
 }

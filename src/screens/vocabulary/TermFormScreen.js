@@ -1,21 +1,19 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { Chip, Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { FieldFrame } from '../../components/forms/FieldFrame';
-import { TrashIcon } from '../../components/icons';
 import { Columns, Row, Stack } from '../../components/layout';
-import { Screen } from '../../components/Screen';
 import { findRecord, newId } from '../../redux/common/records';
 import { capitalize } from '../../redux/common/text';
 import { useAppStore } from '../../redux/hooks';
 import { WHEEL_AXES } from '../../redux/tastings/kind';
 import { formToTerm, selectOwnTerms, termSchema } from '../../redux/vocabulary/bank';
 import { TERM_CATEGORIES, terms } from '../../redux/vocabulary/kind';
+import { RecordFormScreen } from '../shared/RecordFormScreen';
 import { useRecordForm } from '../shared/useRecordForm';
 
 /** @param {import('../../navigation/routes').ScreenProps<'TermForm'>} props */
-export function TermFormScreen({ navigation, route: { params } }) {
+export function TermFormScreen({ route: { params } }) {
   const store = useAppStore();
   const [{ id, isNew, initial, schema }] = useState(() => {
     const own = selectOwnTerms(store.getState());
@@ -27,7 +25,7 @@ export function TermFormScreen({ navigation, route: { params } }) {
       schema: termSchema(own.filter((other) => other !== original)),
     };
   });
-  const { values, change, textProps, submit, remove, question } = useRecordForm(
+  const { values, change, textProps, frame } = useRecordForm(
     terms,
     { id, isNew, initial },
     schema,
@@ -35,12 +33,7 @@ export function TermFormScreen({ navigation, route: { params } }) {
   );
 
   return (
-    <Screen
-      modal
-      title={isNew ? 'New term' : 'Edit term'}
-      onBack={navigation.goBack}
-      footer={<Button label="Save" grow onPress={submit} />}
-    >
+    <RecordFormScreen frame={frame} name={`“${initial.term}”`}>
       <Columns>
         <Stack gap="lg">
           <Field
@@ -48,7 +41,7 @@ export function TermFormScreen({ navigation, route: { params } }) {
             hint={isNew ? undefined : 'Notes that have it stay as you wrote them.'}
             autoCapitalize="none"
             autoFocus={!initial.term}
-            onSubmitEditing={submit}
+            onSubmitEditing={frame.submit}
             {...textProps('term')}
           />
           <FieldFrame label="Category">
@@ -77,15 +70,6 @@ export function TermFormScreen({ navigation, route: { params } }) {
           />
         )}
       </Columns>
-      {!isNew && (
-        <Button
-          label="Delete term"
-          kind="quietDanger"
-          icon={TrashIcon}
-          onPress={() => remove(`“${initial.term}”`)}
-        />
-      )}
-      {question}
-    </Screen>
+    </RecordFormScreen>
   );
 }

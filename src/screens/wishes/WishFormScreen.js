@@ -1,10 +1,7 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
-import { TrashIcon } from '../../components/icons';
 import { Columns, Pair, Stack } from '../../components/layout';
-import { Screen } from '../../components/Screen';
 import { findRecord, newId } from '../../redux/common/records';
 import { useAppStore } from '../../redux/hooks';
 import { formToWish, WISH_SCHEMA, wishToForm } from '../../redux/wishes/form';
@@ -13,18 +10,19 @@ import { selectWishes } from '../../redux/wishes/selectors';
 import { NameSuggestion } from '../cellar/NameSuggestion';
 import { PeatChoice } from '../cellar/PeatChoice';
 import { SuggestField } from '../cellar/SuggestField';
+import { RecordFormScreen } from '../shared/RecordFormScreen';
 import { useRecordForm } from '../shared/useRecordForm';
 import { PRIORITIES, priorityName } from './priorities';
 
 /** @param {import('../../navigation/routes').ScreenProps<'WishForm'>} props */
-export function WishFormScreen({ navigation, route }) {
+export function WishFormScreen({ route }) {
   const store = useAppStore();
   const [{ id, isNew, initial }] = useState(() => {
     const stored = findRecord(selectWishes(store.getState()), route.params?.id);
     const wish = stored ?? wishes.create({ id: newId() });
     return { id: wish.id, isNew: !stored, initial: wishToForm(wish) };
   });
-  const { values, change, textProps, submit, remove, question } = useRecordForm(
+  const { values, change, textProps, frame } = useRecordForm(
     wishes,
     { id, isNew, initial },
     WISH_SCHEMA,
@@ -32,12 +30,7 @@ export function WishFormScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
-      modal
-      title={isNew ? 'New wish' : 'Edit wish'}
-      onBack={navigation.goBack}
-      footer={<Button label="Save" grow onPress={submit} />}
-    >
+    <RecordFormScreen frame={frame}>
       <Columns>
         <Stack gap="lg">
           <Field label="Name" autoCapitalize="words" {...textProps('name')} />
@@ -71,10 +64,6 @@ export function WishFormScreen({ navigation, route }) {
           <PeatChoice value={values.peatLevel} onChange={(peatLevel) => change({ peatLevel })} />
         </Stack>
       </Columns>
-      {!isNew && (
-        <Button label="Delete wish" kind="quietDanger" icon={TrashIcon} onPress={remove} />
-      )}
-      {question}
-    </Screen>
+    </RecordFormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { areTwins } from '../../bottles/twins.js';
-import { addTo, nameDigest, partsOf } from '../identity.js';
+import { addTo } from '../../common/groups.js';
+import { nameDigest, partsOf } from '../identity.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
 /** @import { Bottling } from '../../bottles/twins.js' */
@@ -46,7 +47,8 @@ class Shelf {
   /** @type {(record: T, likeness: string) => void} */
   add(record, likeness) {
     this.byId.set(record.id, record);
-    addTo(this.byWhat, partsOf(record.id).what, record);
+    const { what } = partsOf(record.id);
+    if (what !== undefined) addTo(this.byWhat, what, record);
     addTo(this.byLikeness, likeness, record);
   }
 
@@ -94,7 +96,7 @@ export async function knownRecords({ journal, each }) {
     const name = nameDigest(bottle.name);
     bottles.add(bottle, name);
     const first = partsOf(bottle.id).name;
-    if (first !== name) addTo(bottles.byLikeness, first, bottle);
+    if (first !== undefined && first !== name) addTo(bottles.byLikeness, first, bottle);
   });
   await each(journal.tastings, (tasting) =>
     tastings.add(tasting, tastingLikeness(tasting.bottleId, tasting)),

@@ -1,11 +1,9 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SearchField } from '../../../components/forms/Field';
+import { useCallback } from 'react';
 import { LinkCard } from '../../../components/LinkCard';
-import { List } from '../../../components/List';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Text } from '../../../components/Text';
 import { filterOptions } from '../../../redux/blind/choices';
+import { SearchList } from '../../shared/SearchList';
 
 /** @import { Option } from '../../../redux/blind/choices' */
 
@@ -14,9 +12,6 @@ import { filterOptions } from '../../../redux/blind/choices';
  * @param {{title: string, options: Option[], onPick: (id: string) => void, onClose: () => void}} props
  */
 export function OptionSheet({ title, options, onPick, onClose }) {
-  const { bottom } = useSafeAreaInsets();
-  const [query, setQuery] = useState('');
-  const found = useMemo(() => filterOptions(options, query), [options, query]);
   const render = useCallback(
     (/** @type {Option} */ option) => (
       <LinkCard
@@ -38,16 +33,12 @@ export function OptionSheet({ title, options, onPick, onClose }) {
   );
   return (
     <Sheet title={title} onClose={onClose}>
-      <List
-        items={found}
+      <SearchList
+        label="Search"
+        items={options}
+        filter={filterOptions}
         render={render}
-        resetKey={query}
-        pinned={<SearchField label="Search" value={query} onChangeText={setQuery} />}
-        footer={
-          <Text tone="muted" center style={{ marginBottom: bottom }}>
-            {found.length ? '' : 'Nothing matches. Try fewer words.'}
-          </Text>
-        }
+        nothing="Nothing matches. Try fewer words."
       />
     </Sheet>
   );

@@ -1,5 +1,6 @@
-import { Columns, Stack } from '../../../components/layout';
+import { Stack } from '../../../components/layout';
 import { CompareButton } from '../../flights/CompareButton';
+import { Tiles } from '../../flights/Tiles';
 import { LevelsOffer } from './LevelsOffer';
 import { ResultCard } from './ResultCard';
 import { RoundFrame } from './RoundFrame';
@@ -16,15 +17,7 @@ export function Reveal({ flight }) {
         <ScoreCard flight={flight}>
           <LevelsOffer flight={flight} />
         </ScoreCard>
-        {cards.map(
-          (card, glass) =>
-            glass % 2 === 0 && (
-              <Columns key={glass} tiles>
-                {card}
-                {cards[glass + 1]}
-              </Columns>
-            ),
-        )}
+        <Tiles>{cards}</Tiles>
       </Stack>
     </RoundFrame>
   );

@@ -5,11 +5,12 @@ import { drawSurprise } from '../../../redux/blind/surprise';
 import { bottleEdited } from '../../../redux/bottles/kind';
 import { selectBottlesById, selectCellar } from '../../../redux/bottles/selectors';
 import { newId } from '../../../redux/common/records';
+import { poursToday } from '../../../redux/flights/flight';
 import { guestsStored } from '../../../redux/flights/guests';
 import { selectFlight } from '../../../redux/flights/selectors';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { together } from '../../../redux/journal';
-import { USUAL_POURS } from '../../../redux/planner/pour';
+import { isGone, USUAL_POURS } from '../../../redux/planner/pour';
 import { selectSettings } from '../../../redux/settings/slice';
 
 /** @import { Round } from '../../../redux/blind/round' */
@@ -26,11 +27,8 @@ import { selectSettings } from '../../../redux/settings/slice';
 function startOf(state, planId) {
   const plan = selectFlight(state, planId);
   const { date = null, people = 1, pourMl = selectSettings(state).pourMl } = plan ?? {};
-  const picked = (plan?.bottleSnapshots ?? []).flatMap(({ id, abv }) => {
-    const bottle = selectBottlesById(state).get(id);
-    const isGone = !bottle || (bottle.owned && bottle.status === 'empty');
-    return isGone ? [] : [{ ...bottle, abv: bottle.abv ?? abv }];
-  });
+  const pours = poursToday(plan?.bottleSnapshots ?? [], selectBottlesById(state));
+  const picked = /** @type {OwnedBottle[]} */ (pours.filter((pour) => !isGone(pour)));
   return { evening: { date, people, pourMl }, picked };
 }
 
@@ -57,10 +55,9 @@ export function useSetUp(planId) {
     [cellar, evening, surprise],
   );
   // The other tabs are within reach, so a bottle may have changed since it was picked.
-  const chosen = picked.flatMap((pick) => {
-    const bottle = bottlesById.get(pick.id) ?? ('unsaved' in pick ? pick : undefined);
-    return bottle ? [{ ...bottle, abv: bottle.abv ?? pick.abv, ...fills[pick.id] }] : [];
-  });
+  const chosen = poursToday(picked, bottlesById)
+    .filter(({ deleted }) => !deleted)
+    .map((pour) => /** @type {OwnedBottle} */ ({ ...pour, ...fills[pour.id] }));
   const bottles = surprise ? drawn.slice(0, size) : chosen;
 
   return {

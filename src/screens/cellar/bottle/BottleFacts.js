@@ -1,8 +1,9 @@
 import { Facts } from '../../../components/Facts';
 import { Card } from '../../../components/layout';
+import { ageInWords } from '../../../redux/bottles/age';
 import { PEAT_NAMES } from '../../../redux/bottles/kind';
 import { formatDay } from '../../../redux/common/dates';
-import { capitalize, plural } from '../../../redux/common/text';
+import { capitalize } from '../../../redux/common/text';
 import { formatVolume } from '../../../redux/common/volume';
 import { useAppSelector } from '../../../redux/hooks';
 import { formatPrice } from '../../../redux/input/prices';
@@ -12,11 +13,11 @@ import { CaskLinks } from '../../reference/CaskLinks';
 /** @param {{bottle: import('../../../redux/bottles/kind').Bottle}} props */
 export function BottleFacts({ bottle }) {
   const unit = useAppSelector(selectUnit);
-  const { owned, abv, ageYears, spiritType, peatLevel, price, boughtOn } = bottle;
+  const { owned, abv, spiritType, peatLevel, price, boughtOn } = bottle;
   // For a tried dram, no age and whisky are only where its record started.
   const facts = {
     ABV: abv !== null && `${abv}%`,
-    Age: ageYears === null ? owned && 'NAS' : plural(ageYears, 'year'),
+    Age: ageInWords(bottle),
     Spirit: (owned || spiritType !== 'whisky') && capitalize(spiritType),
     Volume: owned && formatVolume(bottle.volumeMl, unit),
     Region: bottle.region,

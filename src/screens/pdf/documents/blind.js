@@ -1,5 +1,5 @@
 import { lettersOf } from '../../../redux/blind/round';
-import { plural } from '../../../redux/common/text';
+import { ageInWords } from '../../../redux/bottles/age';
 import { html } from '../../../redux/pdf/html';
 import { joinFacts } from '../../shared/joinFacts';
 import { MAT_STYLE, places } from './mat';
@@ -55,14 +55,9 @@ export function blindMat(name, glasses) {
   );
 }
 
-/** @param {Facts} facts No age means NAS only on a bottle that the user owns. */
+/** @param {Facts} facts */
 const describe = ({ region, caskType, abv, ageYears, owned }) =>
-  joinFacts(
-    region,
-    caskType,
-    abv ? `${abv}% ABV` : null,
-    ageYears === null ? owned && 'NAS' : plural(ageYears, 'year'),
-  );
+  joinFacts(region, caskType, abv ? `${abv}% ABV` : null, ageInWords({ ageYears, owned }));
 
 /**
  * @param {string} name
