@@ -1,6 +1,6 @@
 // What the browser test, the tour and the benchmark of backups do alike.
 import { readFile } from 'node:fs/promises';
-import { userOf } from './browser.mjs';
+import { choose, userOf } from './browser.mjs';
 
 /** Puts real JPEGs of noise into the page's photo store. `side` is the long side of the full one. */
 export const seedPhotos = (page, names, side = 400) =>
@@ -62,8 +62,9 @@ export async function backUp(page) {
 
 /** Taps a button that asks for a file, and picks this one: its bytes, or its path. */
 export async function pick(page, button, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), userOf(page).tap(button)]);
-  await chooser.setFiles(
+  await choose(
+    page,
+    button,
     typeof file === 'string'
       ? file
       : { name: 'backup.zip', mimeType: 'application/zip', buffer: file },

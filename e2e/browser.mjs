@@ -124,6 +124,12 @@ export function userOf(page) {
   };
 }
 
+/** Taps a button that opens the browser's file dialog, and answers it. */
+export async function choose(page, button, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), userOf(page).tap(button)]);
+  await chooser.setFiles(files);
+}
+
 /** Resolves once the page's database holds a value with this text in it. */
 export async function stored(page, text) {
   for (let tries = 0; tries < 100; tries += 1) {

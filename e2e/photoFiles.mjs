@@ -1,4 +1,4 @@
-import { userOf } from './browser.mjs';
+import { choose } from './browser.mjs';
 
 export const PLACE = 'Port Ellen';
 
@@ -56,8 +56,7 @@ export async function sidewaysJpeg(page) {
 
 /** Taps a form's photo button, and answers the browser's dialog with the file. */
 export async function attach(page, file, button = 'Choose photo') {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), userOf(page).tap(button)]);
-  await chooser.setFiles(file);
+  await choose(page, button, file);
 }
 
 /** Every stored file of one size, with its size in pixels and the color near the top of it. */

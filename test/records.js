@@ -79,3 +79,5 @@ export function entriesOf(records) {
     ...Object.fromEntries(changes.map(([key, value]) => [key, textOf(value)])),
   };
 }
+
+export const after = (journal, ...actions) => actions.reduce(journalReducer, journal);

@@ -1,14 +1,13 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../test/records.js';
+import { aBottle, after, aFlight, aRecord, aTasting, journalOf } from '../../test/records.js';
 import { bottleDeleted, bottleEdited } from './bottles/kind.js';
 import { linkTo } from './bottles/link.js';
 import { flightDeleted } from './flights/kind.js';
-import { journalPatched, journalReducer, KINDS } from './journal.js';
+import { journalPatched, KINDS } from './journal.js';
 import { tastingAdded, tastingEdited } from './tastings/kind.js';
 import { selectLastTasted } from './tastings/selectors.js';
 import { undone } from './undo.js';
 
-const after = (journal, ...actions) => actions.reduce(journalReducer, journal);
 const isValid = (list, record) => KINDS.find((kind) => kind.list === list).isValid(record);
 
 test('every folder that defines a kind is in the list, under a prefix of its own', () => {

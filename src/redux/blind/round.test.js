@@ -1,10 +1,10 @@
-import { aBottle, journalOf } from '../../../test/records.js';
+import { aBottle, after, journalOf } from '../../../test/records.js';
 import { afterReveal, answers, withRound } from '../../../test/rounds.js';
 import { bottleDeleted, bottleEdited } from '../bottles/kind.js';
 import { COMMON_REGIONS } from '../bottles/regions.js';
 import { selectBottlesById } from '../bottles/selectors.js';
 import { flightDeleted, flights } from '../flights/kind.js';
-import { journalPatched, journalReducer, KINDS } from '../journal.js';
+import { journalPatched, KINDS } from '../journal.js';
 import { keyOf } from './key.js';
 import { guesses } from './kind.js';
 import { scoreOf } from './score.js';
@@ -23,7 +23,6 @@ const RIGHT = {
 };
 const play = (options, journal = cellar) =>
   withRound(journal, [mackmyra, ardbeg], { guesses: RIGHT, ...options });
-const after = (journal, ...actions) => actions.reduce(journalReducer, journal);
 const deleting = (bottle) => bottleDeleted({ bottle, keepTastings: false });
 const roundIn = (journal) => journal.flights[0].round;
 const scoreIn = (journal) => scoreOf(roundIn(journal).results);

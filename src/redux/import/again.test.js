@@ -1,10 +1,8 @@
 import { fixture, imported } from '../../../test/importing.js';
-import { aBottle, aTasting, journalOf } from '../../../test/records.js';
+import { aBottle, after, aTasting, journalOf } from '../../../test/records.js';
 import { bottleDeleted, bottleEdited } from '../bottles/kind.js';
-import { journalReducer } from '../journal.js';
 import { tastingDeleted, tastingEdited } from '../tastings/kind.js';
 
-const after = (journal, ...actions) => actions.reduce(journalReducer, journal);
 const names = (records) => records.map(({ name }) => name);
 const NOTHING = { bottles: [], changed: [], tastings: [] };
 
