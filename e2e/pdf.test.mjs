@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { roundStarted } from '../src/redux/blind/steps.js';
-import { journalReducer } from '../src/redux/journal.js';
+import { journalReducer } from '../src/redux/records/reducer.js';
 import { aBottle, aFlight, aTasting, entriesOf, journalOf } from '../test/records.js';
 import { browserTests } from './browser.mjs';
 import { attach, sidewaysJpeg } from './photoFiles.mjs';

@@ -44,7 +44,7 @@ inBrowser(
       await see('3 bottles');
       await tab('Tastings');
       await see(/20,?003 notes/);
-      await stored(page, '"pourId":"b000003"');
+      await stored(page, '"levelAt":null');
       assert.equal(await page.getByText('could not be read').count(), 0);
       await page.reload();
     }

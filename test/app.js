@@ -7,7 +7,7 @@ import { phoneDatabase } from '../src/redux/storage/phoneDatabase';
 import { openJournal } from '../src/redux/store';
 import { freezeRecords, memoryDatabase } from './database';
 import { startingWith } from './names';
-import { entriesOf } from './records';
+import { entriesOf, shown } from './records';
 
 /** Lets promises, effects and saves run. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -21,7 +21,9 @@ export async function launch(database = memoryDatabase()) {
   return {
     database,
     store: journal.store,
-    journal: () => journal.store.getState().journal,
+    journal: () => shown(journal.store.getState().journal),
+    /** With its deleted records, and with levels as they were last read. */
+    storedJournal: () => journal.store.getState().journal,
     /** Kills the app, with no chance to save, and starts it on what is stored. */
     async restart() {
       const next = memoryDatabase(database.entries());

@@ -54,3 +54,15 @@ export async function openInRestore(content) {
   await tab('More');
   await tap('Restore');
 }
+
+export async function openRecentlyDeleted() {
+  await tab('More');
+  await tap('Recently deleted');
+}
+
+export async function emptyRecentlyDeleted() {
+  await openRecentlyDeleted();
+  await tap('Empty');
+  await tap('Erase');
+  await settle(2000);
+}

@@ -5,7 +5,8 @@ import { guessed } from '../src/redux/blind/kind.js';
 import { revealed } from '../src/redux/blind/reveal.js';
 import { roundStarted } from '../src/redux/blind/steps.js';
 import { linkTo } from '../src/redux/bottles/link.js';
-import { journalReducer, KINDS } from '../src/redux/journal.js';
+import { RECORD_KINDS } from '../src/redux/journal.js';
+import { journalReducer } from '../src/redux/records/reducer.js';
 import { aBottle, aFlight, aRecord, aTasting, journalOf } from './records.js';
 import { zipOf } from './zip.js';
 
@@ -31,9 +32,10 @@ function blindRounds(bottles) {
   const { flights, guesses } = journalReducer(journal, revealed({ journal }, 'revealed'));
   // As if played when the other records were made, and not on the day of the test.
   const [{ updatedAt }] = bottles;
+  const backdated = ({ stamps, ...record }) => ({ ...record, updatedAt });
   return {
-    flights: flights.map((flight) => ({ ...flight, createdAt: updatedAt, updatedAt })),
-    guesses: guesses.map((guess) => ({ ...guess, updatedAt })),
+    flights: flights.map((flight) => ({ ...backdated(flight), createdAt: updatedAt })),
+    guesses: guesses.map(backdated),
   };
 }
 
@@ -41,19 +43,21 @@ function blindRounds(bottles) {
 export function everyKind() {
   const ardbeg = aBottle({ name: 'Ardbeg Uigeadail', notes: 'Line one\n"two", \\ 余市 🥃\u2028' });
   const oban = aBottle({ name: 'Oban 14', levelPct: 33.25 });
+  const talisker = aBottle({ name: 'Talisker Storm' });
   const flight = aFlight([ardbeg, oban]);
   const rounds = blindRounds([ardbeg, oban]);
   const lists = {
-    bottles: [ardbeg, oban],
+    bottles: [ardbeg, oban, talisker],
     flights: [flight, ...rounds.flights],
     guesses: rounds.guesses,
     tastings: [aTasting(ardbeg, { nose: '=tar, smoke', flightId: flight.id }), aTasting(oban)],
     pairings: [aRecord('pairings', { ...linkTo(oban), subject: 'Stilton', rating: 4 })],
     unfinishedNotes: [aRecord('unfinishedNotes', linkTo(oban))],
+    pours: [aRecord('pours', { bottleId: talisker.id, day: '2025-03-01' })],
     terms: [aRecord('terms', { term: 'Wet dog' })],
     wishes: [aRecord('wishes', { name: 'Brora 30' })],
   };
-  for (const { list, photoOf } of KINDS) {
+  for (const { list, photoOf } of RECORD_KINDS) {
     lists[list] ??= [aRecord(list)];
     if (photoOf) lists[list][0] = withPhoto(lists[list][0], `${list}.jpg`);
   }
@@ -81,3 +85,10 @@ export const backupOf = async (records, extras) => zipOf(await backupFiles(recor
 
 /** A backup as 0.2.0 made it in a browser. Every later version must restore it. */
 export const RELEASED_BACKUP = 'test/fixtures/backup-0.2.0.zip';
+
+/** A record of format 1 or 2 under today's names. A deleted bottle's id was kept in `pourId`. */
+export const underTodaysNames = ({ pourId, backedUpRecords, ...record }) =>
+  pourId ? { ...record, bottleId: pourId } : record;
+
+/** What a backup holds of a journal. */
+export const sharedPartOf = ({ versions, ...shared }) => shared;

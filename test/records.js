@@ -2,9 +2,12 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { linkTo } from '../src/redux/bottles/link.js';
+import { perRecord } from '../src/redux/common/memo.js';
 import { planFields } from '../src/redux/flights/flight.js';
 import { flights } from '../src/redux/flights/kind.js';
-import { emptyJournal, journalPatched, journalReducer, KINDS } from '../src/redux/journal.js';
+import { emptyJournal, journalPatched, KINDS } from '../src/redux/journal.js';
+import { journalReducer } from '../src/redux/records/reducer.js';
+import { visibleJournal } from '../src/redux/records/visible.js';
 import { changesBetween } from '../src/redux/storage/changes.js';
 import { FORMAT, textOf } from '../src/redux/storage/format.js';
 
@@ -79,5 +82,17 @@ export function entriesOf(records) {
     ...Object.fromEntries(changes.map(([key, value]) => [key, textOf(value)])),
   };
 }
+
+/** A journal's lists as its screens see them, with its settings. */
+export const shown = perRecord((journal) => {
+  const { deletedBottles, ...lists } = visibleJournal(journal);
+  return lists;
+});
+
+/** The journal without what tells that it was edited, to compare it with an earlier one after an Undo. */
+export const withoutStamps = (value) =>
+  JSON.parse(JSON.stringify(value), (key, part) =>
+    ['stamps', 'updatedAt', 'deletions'].includes(key) ? undefined : part,
+  );
 
 export const after = (journal, ...actions) => actions.reduce(journalReducer, journal);

@@ -4,7 +4,7 @@ import { revealed } from '../src/redux/blind/reveal.js';
 import { lettersOf } from '../src/redux/blind/round.js';
 import { roundStarted } from '../src/redux/blind/steps.js';
 import { flightEdited } from '../src/redux/flights/kind.js';
-import { journalReducer } from '../src/redux/journal.js';
+import { journalReducer } from '../src/redux/records/reducer.js';
 import { blankTastingForm } from '../src/redux/tastings/form.js';
 import { unfinishedNoteKept } from '../src/redux/unfinishedNotes/kind.js';
 

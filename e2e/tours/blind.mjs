@@ -18,9 +18,9 @@ function playedJournal() {
       date,
       stage: 'revealed',
       guesses: {
-        A: answers('Islay', at ? 'bourbon' : 'sherry', '46–55%', '10–14', poured[0]),
-        B: answers('Speyside', 'port', 'Under 46%', null, at ? poured[1] : bare),
-        C: answers('Islands', null, at > 1 ? '55.1–60%' : 'Over 60%', 'NAS'),
+        A: answers('Islay', at ? 'bourbon' : 'sherry', 'from46', 'from10', poured[0]),
+        B: answers('Speyside', 'port', 'under46', null, at ? poured[1] : bare),
+        C: answers('Islands', null, at > 1 ? 'over55' : 'over60', 'nas'),
       },
       notes: { A: { rating: String(86 + at) }, B: at > 1 ? { nose: 'fig' } : { rating: '84' } },
     });

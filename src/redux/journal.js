@@ -1,20 +1,41 @@
 import { createAction } from '@reduxjs/toolkit';
-import { patchRecords } from './common/records.js';
+import { perRecord } from './common/memo.js';
+import { byId, patchRecords } from './common/records.js';
 import * as kinds from './kinds.js';
-import { DEFAULT_SETTINGS, settingsReducer } from './settings/slice.js';
+import { DEFAULT_SETTINGS } from './settings/slice.js';
 
 /** @import { ActionCreatorWithPayload, UnknownAction } from '@reduxjs/toolkit' */
-/** @import { defineKind } from './common/defineKind.js' */
+/** @import { defineKind, Stored } from './records/defineKind.js' */
 /** @import { Settings } from './settings/slice.js' */
 
 /** @typedef {keyof typeof kinds} ListName */
-/** @typedef {{[Name in ListName]: ReturnType<(typeof kinds)[Name]['reducer']>}} Lists */
+/** @typedef {{[Name in ListName]: ReturnType<(typeof kinds)[Name]['create']>[]}} Lists */
 /** @typedef {Lists & {settings: Settings}} Journal Everything that is stored. */
 /** @typedef {ReturnType<typeof defineKind<any>> & {list: ListName}} Kind */
 
 export const KINDS = /** @type {Kind[]} */ (
   Object.entries(kinds).map(([list, kind]) => ({ ...kind, list }))
 );
+
+/** The kinds that a backup holds. */
+export const SHARED_KINDS = KINDS.filter(({ local }) => !local);
+
+/** The kinds that users make, without the marks of their deletion. */
+export const RECORD_KINDS = SHARED_KINDS.filter(({ list }) => list !== 'deletions');
+
+const BY_LIST = Object.fromEntries(KINDS.map((kind) => [kind.list, kind]));
+
+/** @type {(list: string) => Kind} */
+export const kindOf = (list) => BY_LIST[list];
+
+/** @type {(journal: Lists, kind: Kind) => Stored[]} */
+export const recordsOf = (journal, { list }) => journal[list];
+
+/** @type {(records: Stored[]) => Map<string, Stored>} */
+const indexed = perRecord(byId);
+
+/** @type {(journal: Lists, kind: Kind) => ReadonlyMap<string, Stored>} */
+export const recordsById = (journal, kind) => indexed(recordsOf(journal, kind));
 
 /** @returns {Journal} */
 export const emptyJournal = () => ({
@@ -46,33 +67,19 @@ export const together = createAction(
 
 /**
  * @param {Journal} journal
- * @param {(kind: Kind, records: any[]) => any[]} change
- * @param {Settings} settings
+ * @param {Patch} patch
  * @returns {Journal} The same object if nothing changed.
  */
-function changeLists(journal, change, settings) {
+export function applyPatch(journal, { put, remove, settings = journal.settings }) {
   let next = settings === journal.settings ? journal : { ...journal, settings };
-  for (const kind of KINDS) {
-    const records = change(kind, journal[kind.list]);
-    if (records !== journal[kind.list]) next = { ...next, [kind.list]: records };
+  for (const { list, order } of KINDS) {
+    const records = patchRecords(
+      /** @type {any[]} */ (journal[list]),
+      put?.[list],
+      remove?.[list],
+      order,
+    );
+    if (records !== journal[list]) next = { ...next, [list]: records };
   }
   return next;
-}
-
-/** @type {(journal: Journal | undefined, action: UnknownAction) => Journal} */
-export function journalReducer(journal = emptyJournal(), action) {
-  if (together.match(action)) return action.payload.reduce(journalReducer, journal);
-  if (journalPatched.match(action)) {
-    const { put, remove, settings = journal.settings } = action.payload;
-    return changeLists(
-      journal,
-      ({ list, order }, records) => patchRecords(records, put?.[list], remove?.[list], order),
-      settings,
-    );
-  }
-  return changeLists(
-    journal,
-    ({ reducer }, records) => reducer(records, action, journal),
-    settingsReducer(journal.settings, action),
-  );
 }

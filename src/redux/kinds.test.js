@@ -1,12 +1,22 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { aBottle, after, aFlight, aRecord, aTasting, journalOf } from '../../test/records.js';
+import {
+  aBottle,
+  aFlight,
+  after,
+  aRecord,
+  aTasting,
+  journalOf,
+  shown,
+} from '../../test/records.js';
 import { bottleDeleted, bottleEdited } from './bottles/kind.js';
 import { linkTo } from './bottles/link.js';
 import { flightDeleted } from './flights/kind.js';
 import { journalPatched, KINDS } from './journal.js';
 import { tastingAdded, tastingEdited } from './tastings/kind.js';
+import { linksOf } from './tastings/form.js';
+import { opening } from './tastings/opening.js';
 import { selectLastTasted } from './tastings/selectors.js';
-import { undone } from './undo.js';
+import { rollBack } from './records/undo.js';
 
 const isValid = (list, record) => KINDS.find((kind) => kind.list === list).isValid(record);
 
@@ -57,28 +67,34 @@ describe('links', () => {
     pairings: [aRecord('pairings', linkTo(oban))],
     unfinishedNotes: [edit, note],
   });
-  const renamed = { ...oban, name: 'Oban' };
+  const renamed = bottleEdited(oban.id, { name: 'Oban' });
 
-  test('what outlives a bottle has its last name and its id, and counts as unedited', () => {
-    const next = after(journal, bottleDeleted({ bottle: renamed, keepTastings: true }));
-    const link = { bottleId: null, bottleNameSnapshot: 'Oban', pourId: oban.id };
-    expect(next.tastings).toEqual([{ ...tasting, ...link }]);
-    expect(next).toMatchObject({ pairings: [link], unfinishedNotes: [link, link] });
-    expect(next.flights[0].bottleSnapshots.map(({ name }) => name)).toEqual(['Oban', 'Jura']);
+  test('what outlives a bottle shows its last name, and is stored as it was', () => {
+    const next = after(journal, renamed, bottleDeleted({ bottle: oban, keepTastings: true }));
+    const link = { bottleId: oban.id, bottleNameSnapshot: 'Oban' };
+    expect(shown(next).tastings).toEqual([{ ...tasting, ...link }]);
+    expect(shown(next)).toMatchObject({ pairings: [link], unfinishedNotes: [link, link] });
+    expect(shown(next).flights[0].bottleSnapshots.map(({ name }) => name)).toEqual([
+      'Oban',
+      'Jura',
+    ]);
+    for (const list of ['tastings', 'pairings', 'flights']) expect(next[list]).toBe(journal[list]);
   });
 
   test('tastings that go with their bottle take their unfinished edits along, but no new note', () => {
-    expect(after(journal, bottleDeleted({ bottle: oban, keepTastings: false }))).toMatchObject({
+    expect(
+      shown(after(journal, bottleDeleted({ bottle: oban, keepTastings: false }))),
+    ).toMatchObject({
       tastings: [],
       pairings: [],
-      unfinishedNotes: [{ id: note.id, bottleId: null }],
+      unfinishedNotes: [{ id: note.id }],
     });
   });
 
-  test('a deleted flight’s id goes from its tastings', () => {
-    expect(after(journal, flightDeleted(flight.id)).tastings).toEqual([
-      { ...tasting, flightId: null },
-    ]);
+  test('a deleted flight’s tastings stay, and open as notes of no flight', () => {
+    const next = after(journal, flightDeleted(flight.id));
+    expect(shown(next).tastings).toEqual([tasting]);
+    expect(opening({ journal: next }, linksOf(tasting)).links.flightId).toBeNull();
   });
 });
 
@@ -89,7 +105,7 @@ test('the newest tasting counts as the last', () => {
   expect(selectLastTasted({ journal: journalOf({ tastings }) }).get(oban.id)).toBe('2026-01-01');
 });
 
-describe('Undo', () => {
+describe('Undo of an import or a restore', () => {
   const [kept, dropped] = [aTasting(oban), aTasting(oban)];
   const before = journalOf({ bottles: [oban], tastings: [kept, dropped] });
   const changed = after(
@@ -100,7 +116,7 @@ describe('Undo', () => {
       settings: { ...before.settings, volumeUnit: 'oz' },
     }),
   );
-  const undo = (current) => after(current, undone(before, changed, current));
+  const undo = (current) => after(current, rollBack(before, changed, current));
 
   test('brings back the journal as it was', () => expect(undo(changed)).toEqual(before));
 

@@ -1,6 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { journalReducer } from './journal.js';
+import { journalReducer } from './records/reducer.js';
 import { isSettings } from './settings/slice.js';
 import { differencesBetween } from './storage/changes.js';
 import { createEngine } from './storage/engine.js';

@@ -1,10 +1,12 @@
 /* eslint-disable import/extensions -- Metro finds a web twin only without one. */
 import { now, today } from '../common/dates.js';
+import { eraseExpired } from '../deleted/thunks.js';
 import { journalToCsv } from '../export/csv.js';
 import { shareFiles } from '../files/shareFiles';
 import { holdPhotos } from '../photos/holds.js';
 import { isPhotoName } from '../photos/photo.js';
 import { listPhotos, photoFile } from '../photos/photoStore';
+import { nextStamp } from '../records/clock.js';
 import { settingsChanged } from '../settings/slice.js';
 import { saved } from '../store.js';
 import { JOURNAL, thumbOf } from './entries.js';
@@ -26,7 +28,7 @@ const PHOTO_WEIGHT = 100;
  * @param {Record<string, string>} damaged
  */
 async function photoNames(journal, damaged) {
-  const names = photosIn(journal);
+  const names = photosIn({ ...journal, versions: [] });
   const unreadable = Object.values(damaged).join();
   for (const name of unreadable ? await listPhotos() : []) {
     if (unreadable.includes(name)) names.add(name);
@@ -59,10 +61,11 @@ async function findPhotos(names, job) {
  * @returns {Thunk<Promise<{handedOver: boolean, missingPhotos: number}>>}
  */
 export const backUp = (job) => async (dispatch, getState) => {
+  dispatch(eraseExpired());
   const { journal, storage } = getState();
   const records = countRecords(journal);
   // The file has these too, so a fresh install knows that all it restored is backed up.
-  const stamp = { lastBackupAt: now(), backedUpRecords: records };
+  const stamp = { lastBackupAt: now(), backedUpTo: nextStamp(journal, now()) };
   const names = await photoNames(journal, storage.damaged);
   const release = holdPhotos(names);
   try {

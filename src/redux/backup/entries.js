@@ -1,3 +1,4 @@
+import { compareText } from '../common/text.js';
 import { isPhotoName } from '../photos/photo.js';
 import { BackupProblem, LIMITS } from './problems.js';
 
@@ -11,8 +12,19 @@ export const JOURNAL = 'journal.json';
 /** @param {string} photo */
 export const thumbOf = (photo) => photo.replace(/\.jpg$/, '.thumb.jpg');
 
-/** At the top, or in one plainly named folder, as when a backup was unpacked and zipped again. */
-const JOURNAL_ENTRY = /^((?:\w[\w ()-]{0,80}\/)?)journal\.json$/;
+/**
+ * The folder that holds the journal: none, or any that a backup was unpacked into and zipped again
+ * in. One that could lead out of where it is unpacked doesn't count.
+ * @param {Entry[]} entries
+ * @returns {string | undefined} With its last slash.
+ */
+const folderOf = (entries) =>
+  entries
+    .filter(
+      ({ name }) => `/${name}`.endsWith(`/${JOURNAL}`) && !/^\/|\\|(^|\/)\.\.?\/|\/\//.test(name),
+    )
+    .map(({ name }) => name.slice(0, -JOURNAL.length))
+    .sort((a, b) => a.split('/').length - b.split('/').length || compareText(a, b))[0];
 
 /** @param {string} name */
 function limitOf(name) {
@@ -27,7 +39,7 @@ function limitOf(name) {
  */
 export function backupEntries(entries) {
   if (entries.length > LIMITS.files) throw new BackupProblem('tooLarge');
-  const [folder] = entries.flatMap(({ name }) => JOURNAL_ENTRY.exec(name)?.[1] ?? []).sort();
+  const folder = folderOf(entries);
   if (folder === undefined) throw new BackupProblem('otherZip');
 
   /** @type {Map<string, Entry>} */

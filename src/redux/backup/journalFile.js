@@ -1,12 +1,12 @@
 import { now } from '../common/dates.js';
 import { inSlices } from '../common/inSlices.js';
-import { emptyJournal, KINDS } from '../journal.js';
+import { applyPatch, emptyJournal, SHARED_KINDS } from '../journal.js';
 import { isPhotoName } from '../photos/photo.js';
 import { FORMAT, parse } from '../storage/format.js';
 import { keysLeftOut } from '../storage/status.js';
-import { SETTINGS, upgrade } from '../storage/upgrade.js';
+import { SETTINGS, upgrade, upgradeLists } from '../storage/upgrade.js';
 import { stepsOf } from './jobs.js';
-import { BackupProblem } from './problems.js';
+import { BackupProblem, LIMITS } from './problems.js';
 
 // journal.json is plain JSON with one record a line, so that it is written and read in slices.
 
@@ -25,7 +25,7 @@ import { BackupProblem } from './problems.js';
 
 const APP = 'whisky-tasting-journal';
 
-const LIST_START = /^"(\w+)":\[$/;
+const LIST_START = /\n"(\w+)":\[\n/g;
 
 /** In code units, of up to three bytes each. Android could not store a longer one. */
 const LONGEST_RECORD = 600000;
@@ -40,9 +40,9 @@ export async function journalText(journal, damaged, job = {}) {
   const lines = [`${JSON.stringify(head).slice(0, -1)},`];
   const steps = stepsOf(
     job,
-    KINDS.map(({ list }) => journal[list].length),
+    SHARED_KINDS.map(({ list }) => journal[list].length),
   );
-  for (const [at, { list }] of KINDS.entries()) {
+  for (const [at, { list }] of SHARED_KINDS.entries()) {
     /** @type {object[]} */
     const records = journal[list];
     lines.push(`"${list}":[`);
@@ -59,31 +59,41 @@ export async function journalText(journal, damaged, job = {}) {
 }
 
 /**
+ * Parsing makes an object or an item for each bracket and comma, and too many would end the app.
+ * @param {string} text
+ */
+function parseWithinLimit(text) {
+  const separator = /[,[{]/g;
+  for (let count = 0; separator.test(text); count += 1) {
+    if (count > LIMITS.values) throw new BackupProblem('tooLarge');
+  }
+  return parse(text.trim());
+}
+
+/**
  * Lifts the lines that are records out of the text, and parses the rest. In a file that was laid
  * out anew, as an editor may do, the rest is everything.
  * @param {string} text
- * @param {JobOptions} job
  */
-async function takeApart(text, { signal }) {
+function takeApart(text) {
   /** @type {Map<string, string[]>} */
   const lifted = new Map();
-  /** @type {string[]} */
   const rest = [];
-  /** @type {string[] | null} */
-  let list = null;
-  /** @param {string} line */
-  function take(line) {
-    if (list && line.startsWith('{"')) {
-      list.push(line.endsWith(',') ? line.slice(0, -1) : line);
-      return;
+  let [start, records] = [0, 0];
+  for (const { 0: heading, 1: list, index } of text.matchAll(LIST_START)) {
+    /** @type {string[]} */
+    const lines = [];
+    lifted.set(list, lines);
+    rest.push(text.slice(start, index + heading.length));
+    for (start = index + heading.length; text.startsWith('{"', start);) {
+      const end = text.indexOf('\n', start) + 1 || text.length;
+      lines.push(text.slice(start, text[end - 2] === ',' ? end - 2 : end));
+      start = end;
+      if ((records += 1) > LIMITS.records) throw new BackupProblem('tooLarge');
     }
-    rest.push(line);
-    const name = LIST_START.exec(line)?.[1];
-    list = null;
-    if (name) lifted.set(name, (list = []));
+    if (rest.length > LIMITS.records) throw new BackupProblem('tooLarge');
   }
-  await inSlices(text.split('\n'), take, { signal });
-  return { lifted, file: parse(rest.join('\n').trim()) };
+  return { lifted, file: parseWithinLimit(rest.join('') + text.slice(start)) };
 }
 
 /**
@@ -107,25 +117,26 @@ function readRecord(text, kind, format) {
  * @returns {Promise<Contents>}
  */
 export async function readJournalText(text, job = {}) {
-  const { lifted, file } = await takeApart(text, job);
+  const { lifted, file } = takeApart(text);
   if (file === undefined) throw new BackupProblem(text.includes(APP) ? 'unreadable' : 'otherZip');
   const { format } = file ?? {};
   if (file?.app !== APP) throw new BackupProblem('otherZip');
   if (!Number.isInteger(format) || format < 1) throw new BackupProblem('unreadable');
   if (format > FORMAT) throw new BackupProblem('newer');
 
-  const texts = KINDS.map(({ list }) => {
+  const texts = SHARED_KINDS.map(({ list }) => {
     const parsed = file[list] ?? [];
     if (!Array.isArray(parsed)) throw new BackupProblem('unreadable');
+    if (parsed.length > LIMITS.records) throw new BackupProblem('tooLarge');
     return (lifted.get(list) ?? []).concat(parsed.map((record) => JSON.stringify(record)));
   });
   const steps = stepsOf(
     job,
     texts.map(({ length }) => length),
   );
-  const { settings: _defaults, ...lists } = emptyJournal();
+  const lists = emptyJournal();
   let damaged = keysLeftOut(typeof file.damaged === 'object' ? { ...file.damaged } : {}).length;
-  for (const [at, kind] of KINDS.entries()) {
+  for (const [at, kind] of SHARED_KINDS.entries()) {
     /** @param {string} line */
     function take(line) {
       const record = readRecord(line, kind, format);
@@ -136,8 +147,11 @@ export async function readJournalText(text, job = {}) {
   }
 
   const madeAt = Date.parse(file.createdAt);
+  const { settings: _defaults, ...upgraded } = applyPatch(lists, {
+    put: upgradeLists(lists, format),
+  });
   return {
-    lists,
+    lists: upgraded,
     settings: upgrade(file.settings, SETTINGS, format),
     madeAt: Number.isNaN(madeAt) ? null : new Date(madeAt),
     damaged,

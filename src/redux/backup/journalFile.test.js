@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { everyKind } from '../../../test/backups.js';
+import { everyKind, sharedPartOf } from '../../../test/backups.js';
 import { memoryDatabase, openOn } from '../../../test/database.js';
 import { aBottle, aTasting, journalOf } from '../../../test/records.js';
 import { KINDS } from '../journal.js';
@@ -17,7 +17,7 @@ test('is plain JSON with every list, and damaged values as they are', async () =
     app: 'whisky-tasting-journal',
     format: FORMAT,
     createdAt: expect.any(String),
-    ...journal,
+    ...sharedPartOf(journal),
     damaged,
   });
   expect(await readJournalText(text)).toMatchObject({ lists, settings, damaged: 1 });
@@ -68,4 +68,17 @@ test('pieces of a text are short, and split no character', () => {
   const pieces = piecesOf(text);
   expect(pieces.length).toBe(4);
   expect(Buffer.concat(pieces.map((piece) => Buffer.from(piece))).toString()).toBe(text);
+});
+
+test('blank lines cost no memory, however many they are', async () => {
+  const text = (await journalText(journal, {})) + '\n'.repeat(150e6);
+  expect((await readJournalText(text)).lists).toEqual(lists);
+});
+
+test.each([
+  ['values', `"bottles":[${'{},'.repeat(6e6)}{}]`],
+  ['lines', `\n"bottles":[\n${'{"":0},\n'.repeat(1e6 + 1)}]`],
+])('too many %s are refused before they are parsed', async (_, list) => {
+  const text = `{"app":"whisky-tasting-journal","format":3,${list}}`;
+  await expect(readJournalText(text)).rejects.toThrow('too large');
 });

@@ -1,74 +1,170 @@
+import { now } from '../common/dates.js';
+import { addTo } from '../common/groups.js';
 import { inSlices } from '../common/inSlices.js';
-import { fold } from '../common/text.js';
-import { KINDS } from '../journal.js';
-import { withBottleLink, withFlightLink } from './links.js';
+import { byId, isSame } from '../common/records.js';
+import { erasureOf, marksLifted } from '../deleted/deleting.js';
+import { deletedItems } from '../deleted/recentlyDeleted.js';
+import { versionsBetween } from '../deleted/versions.js';
+import { applyPatch, kindOf, recordsById, recordsOf, SHARED_KINDS } from '../journal.js';
+import { asArrival, nextStamp } from '../records/clock.js';
+import { reconciled } from '../records/reducer.js';
+import { keyOf } from '../records/references.js';
+import {
+  fieldsOf,
+  groupOf,
+  lastEditOf,
+  laterOf,
+  mergeRecords,
+  stampOf,
+} from '../records/stamps.js';
+import { deletionsOf, liveJournal } from '../records/visible.js';
+import { differencesBetween } from '../storage/changes.js';
 import { countRecords } from './records.js';
 
 /** @import { JobOptions } from '../common/inSlices.js' */
-/** @import { Journal, Kind, ListName, Lists, Patch } from '../journal.js' */
+/** @import { DeletedItem } from '../deleted/recentlyDeleted.js' */
+/** @import { Journal, Kind, Patch } from '../journal.js' */
+/** @import { Stored } from '../records/defineKind.js' */
 /** @import { Contents } from './journalFile.js' */
-
-/**
- * What becomes of a backup's record: it is `added`, it is `newer` and replaces the one here, it is
- * `kept` as it is here because that is newer, or it is the `same`.
- * @typedef {'added' | 'newer' | 'kept' | 'same'} Outcome
- */
 
 /**
  * @typedef {object} Merge
  * @property {Journal} onto The journal that it was worked out for.
- * @property {Patch & {put: Partial<Lists>}} patch
- * @property {Record<Outcome, Map<Kind, number>>} counts
- * @property {number} joined Records here that get their bottle or flight back.
- * @property {number} mended Records that are damaged here and whole in the backup.
- * @property {Set<string>} photos Of the backup's photos, those that the merged journal refers to.
+ * @property {Journal} merged
+ * @property {Required<Pick<Patch, 'put' | 'remove'>> & Patch} patch
+ * @property {DeletedItem[]} deletedSince What the backup has, and stays deleted unless it is asked for.
+ * @property {number} newerHere How many of the backup's records have been edited here since.
  */
-
-/** @type {Record<string, ((record: any) => string) | undefined>} What is one thing under two ids. */
-const IDENTITY = {
-  terms: ({ category, term }) => `${category} ${fold(term)}`,
-  guesses: ({ flightId, label }) => `${flightId} ${label}`,
-};
-
-/** @type {Record<string, ListName | undefined>} An unfinished form has the id of what it becomes. */
-const BECOMES = { unfinishedNotes: 'tastings', unfinishedBottles: 'bottles' };
-
-/** @type {(a: {updatedAt: string}, b: {updatedAt: string}) => boolean} */
-const isLater = (a, b) =>
-  a.updatedAt !== b.updatedAt && Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
 
 /**
- * @param {any[]} records
- * @param {JobOptions} job
+ * Both sides' records, each with the latest of every field.
+ * @type {(journal: Journal, backup: Journal, job: JobOptions) => Promise<{union: Journal, newerHere: number}>}
  */
-async function byId(records, job) {
-  /** @type {Map<string, any>} */
-  const latest = new Map();
-  /** @param {any} record */
-  function add(record) {
-    const twin = latest.get(record.id);
-    if (!twin || isLater(record, twin)) latest.set(record.id, record);
+async function unite(journal, backup, job) {
+  /** @type {Record<string, Stored[]>} */
+  const put = {};
+  let newerHere = 0;
+  for (const kind of SHARED_KINDS) {
+    const here = new Map(recordsById(journal, kind));
+    const records = (put[kind.list] = /** @type {Stored[]} */ ([]));
+    /** @param {Stored} theirs */
+    function take(theirs) {
+      const own = here.get(theirs.id);
+      const record = own ? mergeRecords(kind, own, theirs) : theirs;
+      if (own?.stamps && own.updatedAt > theirs.updatedAt) newerHere += 1;
+      if (record === own) return;
+      // A file may hold one id twice.
+      here.set(record.id, record);
+      records.push(record);
+    }
+    await inSlices(recordsOf(backup, kind), take, job);
   }
-  await inSlices(records, add, job);
-  return latest;
+  // Recently deleted counts its days from when this device learns of a deletion.
+  const keptSince = now();
+  put.deletions = put.deletions.map((mark) => ({ ...mark, keptSince }));
+  return { union: applyPatch(journal, { put }), newerHere };
 }
 
 /**
- * Gives a backup's record the id that the same thing has here, so that it is not doubled.
- * @param {Map<string, any>} here
- * @param {Map<string, any>} theirs
- * @param {(record: any) => string} identityOf
+ * What is deleted on both sides or has been edited since is the backup's own business.
+ * @type {(journal: Journal, backup: Journal, union: Journal) => DeletedItem[]}
  */
-function adoptIds(here, theirs, identityOf) {
-  const onlyHere = [...here.values()].filter(({ id }) => !theirs.has(id));
-  const ids = new Map(onlyHere.map((record) => [identityOf(record), record.id]));
-  for (const record of [...theirs.values()]) {
-    const id = here.has(record.id) ? undefined : ids.get(identityOf(record));
-    if (id === undefined) continue;
-    theirs.delete(record.id);
-    if (!theirs.has(id) || isLater(record, theirs.get(id))) theirs.set(id, { ...record, id });
-  }
+function deletedSince(journal, backup, union) {
+  const items = deletedItems(union);
+  if (items.length === 0) return [];
+  const here = new Set(SHARED_KINDS.flatMap((kind) => [...deletionsOf(journal, kind).keys()]));
+  const there = new Set(
+    SHARED_KINDS.flatMap((kind) =>
+      recordsOf(liveJournal(backup), kind).map((record) => keyOf(kind, record)),
+    ),
+  );
+  return items.filter(({ keys }) => keys.some((key) => here.has(key) && there.has(key)));
 }
+
+/**
+ * The keys of what was erased here, and has had no life on another device since.
+ * @type {(journal: Journal, merged: Journal) => string[]}
+ */
+const stillErased = (journal, merged) =>
+  SHARED_KINDS.flatMap((kind) => {
+    const marks = [...deletionsOf(journal, kind).values()];
+    if (marks.length === 0) return [];
+    const [here, now] = [journal, merged].map((one) => recordsById(one, kind));
+    return marks
+      .filter(({ id: key, updatedAt }) => {
+        const id = key.slice(kind.prefix.length);
+        const [own, record] = [here.get(id), now.get(id)];
+        const isErased = !own || own.labelOnly;
+        const hasLived = record && !record.labelOnly && lastEditOf(record) >= updatedAt;
+        return isErased && !hasLived && deletionsOf(merged, kind).has(key);
+      })
+      .map(({ id }) => id);
+  });
+
+/** @type {(kind: Kind, draft: Stored) => string} Moving to another step is not typing. */
+const lastTypedIn = (kind, draft) =>
+  Object.keys(fieldsOf(kind, draft))
+    .filter((path) => path.startsWith('form.'))
+    .map((path) => stampOf(draft, groupOf(kind, path)))
+    .reduce(laterOf) || draft.updatedAt;
+
+/**
+ * A draft is over if its record has been saved or deleted since anything was typed in it.
+ * @type {(journal: Journal) => Patch}
+ */
+function endedDrafts(journal) {
+  /** @type {Record<string, string[]>} */
+  const remove = {};
+  for (const kind of SHARED_KINDS) {
+    const drafts = recordsOf(liveJournal(journal), kind);
+    if (!kind.draftOf || drafts.length === 0) continue;
+    const target = kindOf(kind.draftOf);
+    const saved = recordsById(journal, target);
+    /** @param {Stored} draft */
+    const isOver = (draft) =>
+      [saved.get(draft.id), deletionsOf(journal, target).get(keyOf(target, draft))].some(
+        (later) => later && later.updatedAt > lastTypedIn(kind, draft),
+      );
+    remove[kind.list] = drafts.filter(isOver).map(({ id }) => id);
+  }
+  return { remove };
+}
+
+/**
+ * Joins a record that arrives to the one that only this device has of the same thing. Both devices
+ * point the higher id at the lower, so they agree without a stamp.
+ * @type {(journal: Journal, backup: Journal, merged: Journal) => Patch}
+ */
+function joins(journal, backup, merged) {
+  /** @type {Record<string, Stored[]>} */
+  const put = {};
+  for (const kind of SHARED_KINDS) {
+    const { list, identity, agree = () => true } = kind;
+    if (!identity || journal[list].length === 0) continue;
+    const [here, there, stored] = [journal, backup, merged].map((one) => recordsById(one, kind));
+    const live = recordsOf(liveJournal(merged), kind).filter(
+      (record) => identity(record) !== null && !record.joinedTo,
+    );
+    /** @type {Map<string | null, Stored[]>} */
+    const onlyHere = new Map();
+    for (const own of live) if (!there.has(own.id)) addTo(onlyHere, identity(own), own);
+    put[list] = live.flatMap((record) => {
+      const namesakes = here.has(record.id) ? [] : (onlyHere.get(identity(record)) ?? []);
+      const at = namesakes.findIndex((own) => agree(own, record));
+      if (at < 0) return [];
+      const [lower, higher] = [record.id, namesakes.splice(at, 1)[0].id].sort();
+      return withJoin(/** @type {Stored} */ (stored.get(higher)), lower);
+    });
+  }
+  return { put };
+}
+
+/** @type {(record: Stored, joinedTo: string) => Stored} */
+const withJoin = (record, joinedTo) => ({
+  ...record,
+  joinedTo,
+  ...(record.stamps?.rest && { stamps: { ...record.stamps, joinedTo: '' } }),
+});
 
 /**
  * A fresh install takes the settings. So does a journal that has lost its own.
@@ -77,83 +173,60 @@ function adoptIds(here, theirs, identityOf) {
  */
 function settingsFor(journal, theirs) {
   const own = journal.settings;
-  if (!theirs || (own.ageConfirmed && countRecords(journal) > 0)) return undefined;
+  if (!theirs || (own.ageConfirmed && countRecords(liveJournal(journal)) > 0)) return undefined;
   const settings = { ...own, ...theirs, ageConfirmed: own.ageConfirmed || theirs.ageConfirmed };
-  return JSON.stringify(settings) === JSON.stringify(own) ? undefined : settings;
+  return isSame(settings, own) ? undefined : settings;
+}
+
+/** @type {(journal: Journal, merged: Journal, settings: Patch['settings']) => Merge['patch']} */
+function patchBetween(journal, merged, settings) {
+  /** @type {{put: Record<string, any[]>, remove: Record<string, string[]>}} */
+  const { put, remove } = { put: {}, remove: {} };
+  for (const { kind, written, replaced } of differencesBetween(journal, merged)) {
+    const [old, kept] = [byId(replaced), byId(written)];
+    // A label that was filled in and erased again is as it was.
+    const changed = written.filter((record) => !isSame(record, old.get(record.id)));
+    const gone = replaced.filter(({ id }) => !kept.has(id)).map(({ id }) => id);
+    // With the backup's settings comes its own account of what has been backed up.
+    if (changed.length > 0) {
+      put[kind.list] = settings
+        ? changed
+        : changed.map((record) => asArrival(record, journal.settings));
+    }
+    if (gone.length > 0) remove[kind.list] = gone;
+  }
+  return { put, remove, settings };
 }
 
 /**
- * Works out what restoring would change. Nothing is removed, the later `updatedAt` wins, and a tie
- * stays as it is here.
+ * Works out what restoring would change. Two journals that restore each other end up alike.
  * @param {Journal} journal
- * @param {Record<string, string>} damaged The values here that can't be read, by key.
- * @param {Pick<Contents, 'lists' | 'settings'>} backup
- * @param {JobOptions} [job]
+ * @param {Pick<Contents, 'lists' | 'settings'>} contents
+ * @param {JobOptions & {bringBack?: string[]}} [options] `bringBack` names items of `deletedSince`.
+ * @returns {Promise<Merge>}
  */
-export async function merge(journal, damaged, { lists, settings }, { signal } = {}) {
-  const job = { signal };
-  /** @type {Record<string, {here: Map<string, any>, theirs: Map<string, any>}>} */
-  const sides = {};
-  for (const { list } of KINDS) {
-    sides[list] = { here: await byId(journal[list], job), theirs: await byId(lists[list], job) };
-    const identityOf = IDENTITY[list];
-    if (identityOf) adoptIds(sides[list].here, sides[list].theirs, identityOf);
-  }
-  /** @param {ListName} list */
-  const inEither = (list) => ({
-    has: (/** @type {string} */ id) => sides[list].here.has(id) || sides[list].theirs.has(id),
-  });
-  const bottles = inEither('bottles');
-  const flightsHere = { all: inEither('flights'), own: sides.flights.here };
-  const flightsThere = { ...flightsHere, own: sides.flights.theirs };
+export async function merge(journal, { lists, settings }, { signal, bringBack = [] } = {}) {
+  const backup = { ...lists, settings: journal.settings };
+  const { union, newerHere } = await unite(journal, backup, { signal });
+  const items = deletedSince(journal, backup, union);
+  const wanted = new Set(bringBack);
+  const keys = items.flatMap((item) => (wanted.has(item.id) ? item.keys : []));
 
-  /** @type {Merge} */
-  const result = {
+  /** @type {((merged: Journal) => Patch)[]} */
+  const steps = [
+    (merged) => ({ put: marksLifted(keys, nextStamp(merged, now())) }),
+    endedDrafts,
+    (merged) => erasureOf(merged, stillErased(journal, merged)),
+    (merged) => joins(journal, backup, merged),
+    (merged) => ({ put: { versions: versionsBetween(journal, merged) } }),
+  ];
+  let merged = reconciled(union);
+  await inSlices(steps, (step) => (merged = applyPatch(merged, step(merged))), { signal });
+  return {
     onto: journal,
-    patch: { put: {}, settings: settingsFor(journal, settings) },
-    counts: { added: new Map(), newer: new Map(), kept: new Map(), same: new Map() },
-    joined: 0,
-    mended: 0,
-    photos: new Set(),
+    merged,
+    patch: patchBetween(journal, merged, settingsFor(journal, settings)),
+    deletedSince: items.filter(({ id }) => !wanted.has(id)),
+    newerHere,
   };
-
-  for (const kind of KINDS) {
-    const { here, theirs } = sides[kind.list];
-    const finished = sides[BECOMES[kind.list] ?? '']?.here;
-    /** @type {any[]} */
-    const put = [];
-
-    /** @type {(record: any, other: any, incoming: boolean) => void} */
-    function keep(record, other, incoming) {
-      const flights = incoming ? flightsThere : flightsHere;
-      const withBottle = withBottleLink(record, other, bottles, incoming);
-      const linked = withFlightLink(withBottle, other, flights, incoming);
-      if (incoming || linked !== record) put.push(linked);
-      if (!incoming && linked !== record) result.joined += 1;
-    }
-
-    /** @param {any} record */
-    function weigh(record) {
-      const own = here.get(record.id);
-      const rival = own ?? finished?.get(record.id);
-      /** @type {Outcome} */
-      let outcome = own ? 'same' : 'added';
-      if (rival && isLater(rival, record)) outcome = 'kept';
-      else if (own && isLater(record, own)) outcome = 'newer';
-      result.counts[outcome].set(kind, (result.counts[outcome].get(kind) ?? 0) + 1);
-      if (outcome === 'added' && kind.prefix + record.id in damaged) result.mended += 1;
-
-      const incoming = outcome === 'added' || outcome === 'newer';
-      if (incoming) keep(record, own, true);
-      else if (own) keep(own, record, false);
-      // An equal record may have lost its file here.
-      const photo = kind.photoOf?.(record);
-      if (photo && (incoming || (own && kind.photoOf?.(own) === photo))) result.photos.add(photo);
-    }
-
-    await inSlices([...theirs.values()], weigh, job);
-    await inSlices([...here.values()], (own) => theirs.has(own.id) || keep(own, null, false), job);
-    if (put.length > 0) result.patch.put[kind.list] = put;
-  }
-  return result;
 }

@@ -1,7 +1,14 @@
 import { causeOf } from '../common/text.js';
 
 /** Well above what 2,000 photos and 200,000 tastings need. */
-export const LIMITS = { allBytes: 8e9, journalBytes: 250e6, photoBytes: 25e6, files: 50000 };
+export const LIMITS = {
+  allBytes: 8e9,
+  journalBytes: 250e6,
+  photoBytes: 25e6,
+  files: 50000,
+  records: 1e6,
+  values: 1e7,
+};
 
 const MESSAGES = {
   notZip: 'This file is not a zip file. Choose the one that “Back up” made.',
@@ -15,7 +22,7 @@ const MESSAGES = {
   locked: 'This zip file is locked with a password. Choose the backup as “Back up” made it.',
   unreadable: 'This backup is damaged: the journal in it can’t be read. Try another backup.',
   newer: 'This backup was made by a newer version of Whisky Journal. Update the app to restore it.',
-  tooLarge: `This file is too large to be a backup. The limit is ${LIMITS.allBytes / 1e9} GB in ${LIMITS.files} files, with ${LIMITS.journalBytes / 1e6} MB of records and ${LIMITS.photoBytes / 1e6} MB a photo.`,
+  tooLarge: `This file is too large to be a backup. The limit is ${LIMITS.allBytes / 1e9} GB in ${LIMITS.files} files, with ${LIMITS.records / 1e6} million records in ${LIMITS.journalBytes / 1e6} MB, and ${LIMITS.photoBytes / 1e6} MB a photo.`,
   diskFull: 'There is not enough space on this device. Free some and try again.',
 };
 

@@ -1,9 +1,10 @@
-import { KINDS } from '../journal.js';
+import { KINDS, RECORD_KINDS } from '../journal.js';
 
 /** @import { Lists } from '../journal.js' */
 
 /** @param {Lists} lists */
-export const countRecords = (lists) => KINDS.reduce((sum, { list }) => sum + lists[list].length, 0);
+export const countRecords = (lists) =>
+  RECORD_KINDS.reduce((sum, { list }) => sum + lists[list].length, 0);
 
 /**
  * The names of the photos that the records refer to.

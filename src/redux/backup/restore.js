@@ -4,10 +4,11 @@ import { holdPhotos } from '../photos/holds.js';
 // eslint-disable-next-line import/extensions -- Metro finds the web twin only without one.
 import { adoptPhoto, hasPhoto, listPhotos } from '../photos/photoStore';
 import { PhotoProblem } from '../photos/problems.js';
+import { rollBack } from '../records/undo.js';
 import { saved } from '../store.js';
-import { undone } from '../undo.js';
 import { aFewAtOnce, stopIfCancelled } from './jobs.js';
 import { merge } from './merge.js';
+import { previewOf } from './preview.js';
 import { photosIn } from './records.js';
 
 /** @import { JobOptions } from '../common/inSlices.js' */
@@ -17,9 +18,13 @@ import { photosIn } from './records.js';
 /** @typedef {Omit<import('./openBackup.js').Backup, 'dispose'>} Source */
 
 /**
- * @typedef {Merge & {newPhotos: string[], missingPhotos: number}} Plan `newPhotos` are in the
- *   backup and not here. The missing ones are in neither.
+ * @typedef {object} PlanDetails
+ * @property {number} mended Records that are damaged here and whole in the backup.
+ * @property {string[]} newPhotos In the backup and not here.
+ * @property {number} missingPhotos In neither.
  */
+
+/** @typedef {Merge & ReturnType<typeof previewOf> & PlanDetails} Plan */
 
 /**
  * @typedef {object} Restored
@@ -32,16 +37,19 @@ import { photosIn } from './records.js';
 /**
  * What restoring would do, for its preview.
  * @param {Source} backup
- * @param {JobOptions} job
+ * @param {JobOptions & {bringBack?: string[]}} job
  * @returns {Thunk<Promise<Plan>>}
  */
 export const planRestore =
-  (backup, { signal }) =>
+  (backup, { signal, bringBack }) =>
   async (_dispatch, getState) => {
     const { journal, storage } = getState();
-    const merged = await merge(journal, storage.damaged, backup, { signal });
+    const result = await merge(journal, backup, { signal, bringBack });
+    const preview = previewOf(journal, result.merged);
+    const mended = preview.added.filter(({ id }) => id in storage.damaged).length;
     /** @type {Plan} */
-    const plan = { ...merged, newPhotos: [], missingPhotos: 0 };
+    const plan = { ...result, ...preview, mended, newPhotos: [], missingPhotos: 0 };
+    const needed = photosIn(result.merged);
     const listed = new Set(await listPhotos());
     /** @param {string} name A kill may have left it listed, but without its thumbnail. */
     async function look(name) {
@@ -49,7 +57,11 @@ export const planRestore =
       if (backup.photo(name)) plan.newPhotos.push(name);
       else plan.missingPhotos += 1;
     }
-    await aFewAtOnce([...merged.photos], look, { signal });
+    await aFewAtOnce(
+      [...photosIn(backup.lists)].filter((name) => needed.has(name)),
+      look,
+      { signal },
+    );
     return plan;
   };
 
@@ -58,7 +70,8 @@ export const planRestore =
  * photos that nothing refers to. The photos leave the backup, so it can be restored only once.
  * @param {Source} backup
  * @param {Plan} previewed
- * @param {JobOptions & {onCommit?: () => void}} job It can't be cancelled after `onCommit`.
+ * @param {JobOptions & {onCommit?: () => void, bringBack?: string[]}} job It can't be cancelled
+ *   after `onCommit`. `bringBack` names the items of `deletedSince` that the user has asked for.
  * @returns {Thunk<Promise<Restored>>}
  */
 export const restore = (backup, previewed, job) => async (dispatch, getState) => {
@@ -84,7 +97,7 @@ export const restore = (backup, previewed, job) => async (dispatch, getState) =>
     }
 
     // The user may edit during the preview or any of these steps, and that edit must be weighed too.
-    let plan = previewed;
+    let plan = job.bringBack?.length ? await dispatch(planRestore(backup, job)) : previewed;
     do {
       if (plan.onto !== journal()) plan = await dispatch(planRestore(backup, job));
       await aFewAtOnce(plan.newPhotos, adopt, job);
@@ -100,7 +113,7 @@ export const restore = (backup, previewed, job) => async (dispatch, getState) =>
     return {
       plan: { ...plan, newPhotos: [...adopted], missingPhotos: plan.missingPhotos + unusable.size },
       stored,
-      undo: () => dispatch(saved(undone(plan.onto, after, journal()))),
+      undo: () => dispatch(saved(rollBack(plan.onto, after, journal()))),
       release,
     };
   } catch (error) {

@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { today } from '../common/dates.js';
+import { byId } from '../common/records.js';
 import { deleteIfThere } from '../files/deleteIfThere.js';
+import { kindOf, recordsById } from '../journal.js';
+import { differencesBetween } from '../storage/changes.js';
 import { journalText, readJournalText } from './journalFile.js';
 import { countRecords } from './records.js';
 import { writeText } from './writeText.js';
@@ -44,14 +47,24 @@ export function findSafetyCopy() {
   };
 }
 
+/** @type {(before: Journal, after: Journal) => boolean} A draft that is saved goes too, but is not erased. */
+const hasErased = (before, after) =>
+  differencesBetween(before, after).some(({ kind, written, replaced }) => {
+    const kept = byId(written.filter(({ labelOnly }) => !labelOnly));
+    const isSaved = (/** @type {{id: string}} */ { id }) =>
+      kind.draftOf && recordsById(after, kindOf(kind.draftOf)).has(id);
+    return replaced.some((record) => !kept.has(record.id) && !isSaved(record));
+  });
+
 /**
  * @param {Journal} journal
  * @param {Record<string, string>} damaged
+ * @param {boolean} isOutdated Whether today's copy holds what has been erased.
  */
-async function replaceCopy(journal, damaged) {
+async function replaceCopy(journal, damaged, isOutdated) {
   if (countRecords(journal) + Object.keys(damaged).length === 0) return deleteIfThere(folder());
   const name = `journal-${today()}.json`;
-  if (latestName() === name) return;
+  if (latestName() === name && !isOutdated) return;
   const partial = () => new File(folder(), 'partial');
   try {
     await writeText(partial(), await journalText(journal, damaged));
@@ -64,7 +77,7 @@ async function replaceCopy(journal, damaged) {
 }
 
 /**
- * Copies the stored journal once a day. A journal that has lost its database is back before the
+ * Copies the stored journal once a day, and again after anything is erased. A journal that has lost its database is back before the
  * age gate, which only follows the offer of the copy, so it never replaces a copy unasked.
  * @param {{getState: () => State, subscribe: (listener: () => void) => () => void}} store
  * @returns {() => void} Stops.
@@ -72,20 +85,24 @@ async function replaceCopy(journal, damaged) {
 export function keepSafetyCopy(store) {
   /** @type {Journal | null} */
   let seen = null;
+  let isCopied = false;
   /** @type {ReturnType<typeof setTimeout> | undefined} Set until the copy is done. */
   let timer;
 
   async function copy() {
     const { stored, damaged } = store.getState().storage;
-    seen = stored;
+    const isOutdated = Boolean(seen && stored && hasErased(seen, stored));
+    [seen, isCopied] = [stored, true];
     // After a failure the last copy stands, and the next change tries again.
-    if (stored?.settings.ageConfirmed) await replaceCopy(stored, damaged).catch(() => {});
+    if (stored?.settings.ageConfirmed)
+      await replaceCopy(stored, damaged, isOutdated).catch(() => {});
     timer = undefined;
   }
 
   function follow() {
     const { stored } = store.getState().storage;
-    if (stored !== seen) timer ??= setTimeout(copy, COPY_AFTER_MS);
+    seen ??= stored;
+    if (stored && (stored !== seen || !isCopied)) timer ??= setTimeout(copy, COPY_AFTER_MS);
   }
 
   const unsubscribe = store.subscribe(follow);

@@ -1,37 +1,51 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { KINDS } from '../journal.js';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { kindOf, SHARED_KINDS } from '../journal.js';
+import { keyOf } from '../records/references.js';
+import { liveJournal } from '../records/visible.js';
 import { countRecords } from './records.js';
 
+/** @import { Journal } from '../journal.js' */
 /** @import { State } from '../store.js' */
 
 const DUE_AFTER_CHANGES = 50;
 const DUE_AFTER_MS = 30 * 24 * 3600 * 1000;
 
 /**
- * How many records were changed since the last backup, and since when something is in none.
- * Deletions, and records that arrive with old stamps, show only in the number of older records, so
- * the count may fall short where they offset each other or new records.
+ * How many records were added, edited, deleted or brought back. Each counts once.
+ * @type {(journal: Journal, backedUpTo: string) => number}
  */
+function countChanges(journal, backedUpTo) {
+  const keys = new Set();
+  for (const kind of SHARED_KINDS) {
+    for (const record of journal[kind.list]) {
+      if (record.updatedAt < backedUpTo && record.arrivedAfter !== backedUpTo) continue;
+      keys.add(kind === kindOf('deletions') ? record.id : keyOf(kind, record));
+    }
+  }
+  return keys.size;
+}
+
+/** @param {Journal} journal */
+function oldestStampIn(journal) {
+  let oldest = '';
+  for (const { list } of SHARED_KINDS) {
+    for (const { updatedAt } of journal[list])
+      if (!oldest || updatedAt < oldest) oldest = updatedAt;
+  }
+  return oldest;
+}
+
+/** How many records were changed since the last backup, and since when something is in none. */
 export const selectBackupStatus = createSelector(
   [(/** @type {State} */ state) => state.journal],
   (journal) => {
-    const { lastBackupAt, backedUpRecords } = journal.settings;
-    let stamped = 0;
-    let oldest = '';
-    for (const { list } of KINDS) {
-      for (const { updatedAt } of journal[list]) {
-        if (lastBackupAt !== null && updatedAt <= lastBackupAt) continue;
-        stamped += 1;
-        if (!oldest || updatedAt < oldest) oldest = updatedAt;
-      }
-    }
-    const older = countRecords(journal) - stamped;
-    const changes =
-      older > backedUpRecords
-        ? stamped + older - backedUpRecords
-        : Math.max(stamped, backedUpRecords - older);
-    return { lastBackupAt, changes, since: lastBackupAt ?? oldest };
+    const { lastBackupAt, backedUpTo } = journal.settings;
+    const changes = backedUpTo
+      ? countChanges(journal, backedUpTo)
+      : countRecords(liveJournal(journal));
+    return { lastBackupAt, changes, since: lastBackupAt ?? oldestStampIn(journal) };
   },
+  { memoize: lruMemoize },
 );
 
 /** @typedef {ReturnType<typeof selectBackupStatus>} BackupStatus */

@@ -1,7 +1,15 @@
 // What users can store beyond a plain bottle and note, through each thing that could lose it.
 import formatTwo from '../../../test/fixtures/format-2.json';
 import { memoryDatabase, openOn } from '../../../test/database.js';
-import { aBottle, aFlight, aRecord, after, aTasting, journalOf } from '../../../test/records.js';
+import {
+  aBottle,
+  aFlight,
+  after,
+  aRecord,
+  aTasting,
+  journalOf,
+  shown,
+} from '../../../test/records.js';
 import { withRound } from '../../../test/rounds.js';
 import { bottleDeleted } from '../bottles/kind.js';
 import { journalPatched } from '../journal.js';
@@ -66,14 +74,14 @@ test('all of it is there after a restart', async () => {
 test('all of it comes back from a backup on a fresh install', async () => {
   const journal = await fullJournal();
   const backup = await readJournalText(await journalText(journal, {}));
-  const { patch } = await merge(journalOf(), {}, backup);
+  const { patch } = await merge(journalOf(), backup);
   expect(after(journalOf(), journalPatched(patch))).toEqual(journal);
 });
 
 test('of all that refers to a deleted guest’s bottle, only an edit of it goes', async () => {
   const journal = await fullJournal();
-  const left = after(journal, bottleDeleted({ bottle: guest, keepTastings: true }));
-  expect(left.tastings).toContainEqual({ ...tasting, bottleId: null });
+  const left = shown(after(journal, bottleDeleted({ bottle: guest, keepTastings: true })));
+  expect(left.tastings).toContainEqual(tasting);
   expect(left.flights).toContainEqual(comparison);
   expect(left.flights).toHaveLength(journal.flights.length);
   expect(left.wishes).toContainEqual(wish);

@@ -1,5 +1,5 @@
 import { ageInWords } from '../bottles/age.js';
-import { QUESTIONS } from './questions.js';
+import { guessInWords, QUESTIONS } from './questions.js';
 
 /** @import { QuestionId, Truth } from './questions.js' */
 /** @import { Result } from './score.js' */
@@ -24,6 +24,6 @@ export const breakdownOf = (result) =>
     guess:
       id === 'bottle' && result[field]
         ? (result.guessBottleName ?? 'a deleted bottle')
-        : result[field],
+        : guessInWords(field, result[field]),
     points: result.marks[id],
   }));

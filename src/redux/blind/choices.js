@@ -23,6 +23,9 @@ import { lineupToday } from './round.js';
 /** @type {(values: readonly string[]) => Option[]} */
 const optionsOf = (values) => values.map((id) => ({ id, title: capitalize(id) }));
 
+/** @type {(bands: Record<string, string>) => Option[]} */
+const bandOptions = (bands) => Object.entries(bands).map(([id, title]) => ({ id, title }));
+
 /**
  * The common regions, then the others in alphabetical order, each meaning once.
  * @param {Facts[]} bottles
@@ -83,12 +86,14 @@ function bottleOptions(bottles) {
 export function choicesFor(round, cellar, bottlesById) {
   const lineup = lineupToday(round, bottlesById);
   const gone = round.deleted.filter(({ id }) => !bottlesById.has(id));
-  const all = [...new Map([...gone, ...lineup, ...cellar].map((one) => [one.id, one])).values()];
+  // A surprise names no bottle for being in the lineup, not even an erased one.
+  const known = [...gone, ...(round.surprise ? [] : lineup), ...cellar];
+  const all = [...new Map(known.map((one) => [one.id, one])).values()];
   return {
     region: optionsOf(regionsOf(all)),
     cask: optionsOf(CASK_FAMILIES),
-    abv: optionsOf(ABV_BANDS),
-    age: optionsOf(AGE_BANDS),
+    abv: bandOptions(ABV_BANDS),
+    age: bandOptions(AGE_BANDS),
     bottle: bottleOptions(round.surprise ? all : lineup),
   };
 }

@@ -1,13 +1,11 @@
-import { defineKind } from '../common/defineKind.js';
-import { removeRecords } from '../common/records.js';
+import { defineKind } from '../records/defineKind.js';
 import { isLine, isLineOrNull, isWhole } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
-import { flightDeleted } from '../flights/kind.js';
 import { MOST_POURS } from '../planner/pour.js';
 import { hasAnswers, NO_ANSWERS, POINTS, QUESTIONS } from './questions.js';
 import { lettersOf } from './round.js';
 
-/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 /** @import { Answers } from './questions.js' */
 
 /**
@@ -30,10 +28,12 @@ export const guesses = defineKind(
       hasAnswers(guess) &&
       (guess.points === null || isWhole(guess.points, { min: 0, max: POINTS * QUESTIONS.length })),
     order: (a, b) => compareText(a.id, b.id),
-    answer: (records, action) =>
-      flightDeleted.match(action)
-        ? removeRecords(records, ({ flightId }) => flightId === action.payload)
-        : records,
+    links: {
+      flightId: { to: 'flights', isPart: () => true },
+      guessBottleId: { to: 'bottles' },
+      actualBottleId: { to: 'bottles' },
+    },
+    groups: { result: ['actualBottleId', 'points'] },
   }),
 );
 
@@ -45,4 +45,4 @@ export const guesses = defineKind(
  * @param {Partial<Answers & Pick<BlindGuess, 'actualBottleId' | 'points'>>} fields
  */
 export const guessed = (flightId, label, fields) =>
-  guesses.added({ id: `${flightId}-${label}`, flightId, label, ...fields });
+  guesses.added({ id: `${flightId}-${label}`, flightId, label, ...fields }, { flightId, label });

@@ -4,7 +4,7 @@ import { regionKey } from '../bottles/regions.js';
 import { compareText, fold, listWords } from '../common/text.js';
 import { round } from '../common/volume.js';
 import { meanOf } from '../tastings/rating.js';
-import { ageBandOf, POINTS, QUESTIONS } from './questions.js';
+import { ageBandOf, guessInWords, POINTS, QUESTIONS } from './questions.js';
 
 /** @import { Tasting } from '../tastings/kind.js' */
 /** @import { QuestionId } from './questions.js' */
@@ -22,10 +22,13 @@ export const accuracyOf = (results) =>
   });
 
 /** @param {string | null} band */
-const strength = (band) => band && band.toLowerCase();
+const strength = (band) => guessInWords('guessAbvBand', band)?.toLowerCase() ?? null;
 
 /** @param {string | null} band */
-const age = (band) => (band && band !== 'NAS' ? `age ${band.toLowerCase()}` : band);
+function age(band) {
+  const title = guessInWords('guessAgeBand', band);
+  return title && band !== 'nas' ? `age ${title.toLowerCase()}` : title;
+}
 
 /** @type {Record<QuestionId, (result: Result) => (string | null)[]>} Truth and guess, within a sentence. */
 const WORDS = {
@@ -78,9 +81,9 @@ export function blindAgainstOpen(tastings, results) {
 
   /** @type {Map<string, {name: string} & Record<'blind' | 'open', {sum: number, count: number}>>} */
   const rated = new Map();
-  const tally = (/** @type {Tasting} */ { pourId, bottleNameSnapshot: name, blind, rating }) => {
-    if (!pourId) return;
-    const id = bottlingOf.get(pourId) ?? pourId;
+  const tally = (/** @type {Tasting} */ { bottleId, bottleNameSnapshot: name, blind, rating }) => {
+    if (!bottleId) return;
+    const id = bottlingOf.get(bottleId) ?? bottleId;
     if (blind && !rated.has(id)) {
       rated.set(id, { name, blind: { sum: 0, count: 0 }, open: { sum: 0, count: 0 } });
     }

@@ -1,7 +1,7 @@
 import { aBottle, aTasting, journalOf } from '../../../test/records.js';
 import { answers, withRound } from '../../../test/rounds.js';
 import { bottleDeleted } from '../bottles/kind.js';
-import { journalReducer } from '../journal.js';
+import { journalReducer } from '../records/reducer.js';
 import { mixUpText } from './progress.js';
 import { selectBlindAgainstOpen, selectPastRounds, selectProgress } from './selectors.js';
 
@@ -17,12 +17,12 @@ test('accuracy and mix-ups count revealed rounds only, and no unknown fact', () 
   journal = withRound(journal, [port, bare], { guesses: { A: answers('Islay', 'rum') } });
   expect(selectProgress({ journal })).toBeNull();
 
-  const B = answers('Japan', 'wine', null, 'Under 10', port);
+  const B = answers('Japan', 'wine', null, 'under10', port);
   journal = revealedAs(journal, '3', [port, bare], {
-    guesses: { A: answers('Speyside', 'sherry', '46–55%'), B },
+    guesses: { A: answers('Speyside', 'sherry', 'from46'), B },
   });
   journal = revealedAs(journal, '1', [spare, bare], {
-    guesses: { A: answers('Speyside', 'sherry', 'Over 60%', 'NAS', port) },
+    guesses: { A: answers('Speyside', 'sherry', 'over60', 'nas', port) },
   });
   journal = revealedAs(journal, '2', [port, bare], {
     guesses: { A: answers('Highlands', 'sherry') },

@@ -7,17 +7,29 @@ import { isLineOrNull } from '../common/shapes.js';
 
 export const POINTS = 2;
 
-export const AGE_BANDS = /** @type {const} */ ([
-  'NAS',
-  'Under 10',
-  '10–14',
-  '15–20',
-  '21 and over',
-]);
+/** Titles by id. Guesses store the ids. */
+export const AGE_BANDS = {
+  nas: 'NAS',
+  under10: 'Under 10',
+  from10: '10–14',
+  from15: '15–20',
+  from21: '21 and over',
+};
 
-/** @param {number | null} years Null is no age statement. */
-export const ageBandOf = (years) =>
-  AGE_BANDS[years === null ? 0 : years < 10 ? 1 : years < 15 ? 2 : years <= 20 ? 3 : 4];
+/** @type {(years: number | null) => keyof typeof AGE_BANDS} Null is no age statement. */
+export function ageBandOf(years) {
+  if (years === null) return 'nas';
+  return years < 10 ? 'under10' : years < 15 ? 'from10' : years < 21 ? 'from15' : 'from21';
+}
+
+/** @type {Record<string, Record<string, string> | undefined>} */
+const BANDS = { guessAbvBand: ABV_BANDS, guessAgeBand: AGE_BANDS };
+
+/**
+ * A guess as the user gave it, whatever id stands for it.
+ * @type {(field: string, guess: string | null) => string | null}
+ */
+export const guessInWords = (field, guess) => guess && (BANDS[field]?.[guess] ?? guess);
 
 /** @typedef {'region' | 'cask' | 'abv' | 'age' | 'bottle'} QuestionId */
 
@@ -90,8 +102,8 @@ export const NO_ANSWERS = {
 export const hasAnswers = (answers) =>
   isLineOrNull(answers?.guessRegion) &&
   [null, ...CASK_FAMILIES].includes(answers.guessCask) &&
-  [null, ...ABV_BANDS].includes(answers.guessAbvBand) &&
-  [null, ...AGE_BANDS].includes(answers.guessAgeBand) &&
+  [null, ...Object.keys(ABV_BANDS)].includes(answers.guessAbvBand) &&
+  [null, ...Object.keys(AGE_BANDS)].includes(answers.guessAgeBand) &&
   isLineOrNull(answers.guessBottleId);
 
 /** @param {Answers} answers */

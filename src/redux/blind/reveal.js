@@ -6,7 +6,8 @@ import { poursToday } from '../flights/flight.js';
 import { flightEdited } from '../flights/kind.js';
 import { together } from '../journal.js';
 import { snapshotOf } from '../planner/pour.js';
-import { finishedNote } from '../unfinishedNotes/blindNotes.js';
+import { selectJournal } from '../records/visible.js';
+import { blindNoteSaved } from '../unfinishedNotes/blindNotes.js';
 import { guessed } from './kind.js';
 import { lettersOf, lineupToday } from './round.js';
 import { marksFor, scoreOf } from './score.js';
@@ -54,7 +55,7 @@ export function revealed(state, id) {
     };
   });
 
-  const notes = state.journal.unfinishedNotes.filter((note) => note.flightId === id);
+  const notes = selectJournal(state).unfinishedNotes.filter((note) => note.flightId === id);
   return together(
     flightEdited(id, {
       status: 'done',
@@ -73,9 +74,7 @@ export function revealed(state, id) {
       }),
       ...notes
         .filter((note) => note.glass === letters[glass])
-        .map((note) =>
-          finishedNote(note, { ...result.truth, deleted: !bottlesById.has(result.truth.id) }),
-        ),
+        .flatMap((note) => blindNoteSaved(note, result.truth)),
     ]),
   );
 }

@@ -1,4 +1,4 @@
-import { changeRecords } from '../common/records.js';
+import { findRecord } from '../common/records.js';
 import { isFlag, isListOf, isWhole } from '../common/shapes.js';
 import { FEWEST_POURS, MOST_POURS } from '../planner/pour.js';
 import { factsOf, isFacts } from './facts.js';
@@ -12,7 +12,7 @@ import { isResult } from './score.js';
 export const WAYS_TO_POUR = /** @type {const} */ (['helper', 'solo']);
 
 /** Only a round on one's own is ever locked. */
-const STAGES = /** @type {const} */ (['pouring', 'guessing', 'locked', 'revealed']);
+export const STAGES = /** @type {const} */ (['pouring', 'guessing', 'locked', 'revealed']);
 
 /** @param {number} glasses */
 export const lettersOf = (glasses) => [...'ABCDEF'.slice(0, glasses)];
@@ -28,6 +28,7 @@ export const lettersOf = (glasses) => [...'ABCDEF'.slice(0, glasses)];
  * @property {(number | null)[]} key For each letter, its index in `lineup`. On one's own it is
  *   null until the glass has been lifted.
  * @property {Facts[]} deleted The bottles that could be guessed and have been deleted since set-up.
+ *   It is derived, on top of those that format 2 stored.
  * @property {Result[]} results One for each letter, from the reveal on.
  */
 
@@ -72,21 +73,27 @@ export const lineupToday = ({ lineup, deleted }, bottlesById) =>
     return { ...factsOf(latest), abv: latest.abv ?? first.abv };
   });
 
+/** @type {(flight: Flight | undefined, letter: string) => Result | undefined} None before the reveal. */
+export const resultOfGlass = (flight, letter) =>
+  flight?.round?.results[lettersOf(MOST_POURS).indexOf(letter)];
+
 /**
- * Keeps a deleted bottle's last facts in the unrevealed rounds that offer it as a guess. A surprise
- * round keeps every bottle of the cellar, or one that stayed among its choices would be a giveaway.
- * @param {Flight[]} flights
- * @param {Bottle} bottle
+ * An unrevealed round with its deleted bottles as they last were. A surprise round goes on offering
+ * every bottle deleted since its set-up, or one that stayed among its choices would be a giveaway.
+ * @type {(round: Round, deletedBottles: Bottle[], isSinceSetUp: (bottle: Bottle) => boolean) => Round}
  */
-export function roundsAfterBottleDeleted(flights, bottle) {
-  /** @param {Flight} flight */
-  const offersIt = ({ round }) =>
-    round !== null &&
-    round.stage !== 'revealed' &&
-    ((round.surprise && bottle.owned) || round.lineup.some(({ id }) => id === bottle.id));
-  return changeRecords(flights, offersIt, (flight) => {
-    const { round } = /** @type {BlindFlight} */ (flight);
-    const others = round.deleted.filter(({ id }) => id !== bottle.id);
-    return { ...flight, round: { ...round, deleted: [...others, factsOf(bottle)] } };
+export function withDeletedBottles(round, deletedBottles, isSinceSetUp) {
+  if (round.stage === 'revealed') return round;
+  const lineup = round.lineup.map((first) => {
+    const last = findRecord(deletedBottles, first.id);
+    return last ? { ...factsOf(last), abv: last.abv ?? first.abv } : first;
   });
+  const decoys = (round.surprise ? deletedBottles : []).filter(
+    (bottle) =>
+      bottle.owned &&
+      !bottle.labelOnly &&
+      isSinceSetUp(bottle) &&
+      !findRecord(round.deleted, bottle.id),
+  );
+  return { ...round, lineup, deleted: round.deleted.concat(decoys.map(factsOf)) };
 }

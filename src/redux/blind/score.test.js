@@ -8,6 +8,9 @@ import { CASK_FAMILIES } from '../bottles/casks.js';
 
 const truthOf = (fields) => ({ ...aBottle(fields), twinIds: [] });
 
+const titlesOfRight = (bands, ...asked) =>
+  rightOf(Object.keys(bands), ...asked).map((id) => bands[id]);
+
 /** Which of the choices earn points against a bottle. */
 const rightOf = (choices, field, question, fields) =>
   choices.filter((guess) => marksFor({ ...NO_ANSWERS, [field]: guess }, truthOf(fields))[question]);
@@ -23,7 +26,7 @@ test.each([
   [60.01, 'Over 60%'],
   [80, 'Over 60%'],
 ])('%d%% ABV is %s and nothing else', (abv, band) => {
-  expect(rightOf(ABV_BANDS, 'guessAbvBand', 'abv', { abv })).toEqual([band]);
+  expect(titlesOfRight(ABV_BANDS, 'guessAbvBand', 'abv', { abv })).toEqual([band]);
 });
 
 test.each([
@@ -37,7 +40,7 @@ test.each([
   [21, '21 and over'],
   [60, '21 and over'],
 ])('an age of %s is %s and nothing else', (ageYears, band) => {
-  expect(rightOf(AGE_BANDS, 'guessAgeBand', 'age', { ageYears })).toEqual([band]);
+  expect(titlesOfRight(AGE_BANDS, 'guessAgeBand', 'age', { ageYears })).toEqual([band]);
 });
 
 test.each([
@@ -70,8 +73,8 @@ test('all of one glass and the region of another make 12 of 20, 60%', () => {
   const a = truthOf({ region: 'Islay', caskType: 'Ex-bourbon', abv: 46, ageYears: 10 });
   const b = truthOf({ region: 'Speyside', caskType: 'Oloroso', abv: 61.2 });
   const marks = [
-    marksFor(answers('Islay', 'bourbon', '46–55%', '10–14', a), a),
-    marksFor(answers('Speyside', 'port', null, '15–20', a), b),
+    marksFor(answers('Islay', 'bourbon', 'from46', 'from10', a), a),
+    marksFor(answers('Speyside', 'port', null, 'from15', a), b),
   ];
   expect(marks[1]).toEqual({ region: 2, cask: 0, abv: 0, age: 0, bottle: 0 });
   expect(scoreOf(marks.map((one) => ({ marks: one })))).toEqual({
@@ -91,7 +94,7 @@ test.each([
   ['none of the three', { owned: false, region: null, caskType: null }, ['region', 'cask', 'age']],
 ])('with %s, what is unknown earns nothing and lowers the maximum', (_, fields, unknown) => {
   const truth = truthOf({ region: 'Islay', caskType: 'Sherry', ...fields });
-  const marks = marksFor(answers('Islay', 'sherry', '46–55%', 'NAS', truth), truth);
+  const marks = marksFor(answers('Islay', 'sherry', 'from46', 'nas', truth), truth);
   expect(Object.keys(marks).filter((id) => marks[id] === null)).toEqual(unknown);
   expect(scoreOf([{ marks }]).most).toBe(10 - 2 * unknown.length);
 });

@@ -5,6 +5,7 @@ import { findRecord } from '../common/records.js';
 import { compareText } from '../common/text.js';
 import { poursToday } from '../flights/flight.js';
 import { MOST_POURS } from '../planner/pour.js';
+import { selectJournal } from '../records/visible.js';
 import { selectTastings } from '../tastings/selectors.js';
 import { choicesFor } from './choices.js';
 import { accuracyOf, blindAgainstOpen, mixUpsOf } from './progress.js';
@@ -23,7 +24,7 @@ const givenId = (_state, id) => id;
 
 /** Newest first. */
 const selectRounds = createSelector(
-  [(/** @type {State} */ state) => state.journal.flights],
+  [(/** @type {State} */ state) => selectJournal(state).flights],
   (flights) => flights.filter(/** @returns {flight is BlindFlight} */ (flight) => !!flight.round),
   LATEST,
 );
@@ -44,7 +45,7 @@ export function selectNextName(state) {
 
 /** The guesses for glasses A to F of a round. */
 export const selectAnswers = createSelector(
-  [(/** @type {State} */ state) => state.journal.guesses, givenId],
+  [(/** @type {State} */ state) => selectJournal(state).guesses, givenId],
   (guesses, id) => {
     const own = guesses.filter(({ flightId }) => flightId === id);
     return lettersOf(MOST_POURS).map((letter) => {

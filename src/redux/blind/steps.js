@@ -74,4 +74,7 @@ export function numberEntered(flight, glass, index) {
  * @param {import('../flights/done.js').Drop[]} drops
  */
 export const levelsLowered = ({ id, date, bottleIds }, drops) =>
-  together(...dropsPoured(drops, dayPoured(date, [])), flightEdited(id, { lowered: bottleIds }));
+  together(
+    ...dropsPoured(drops, id, dayPoured(date, [])),
+    flightEdited(id, { lowered: bottleIds }),
+  );

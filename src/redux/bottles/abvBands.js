@@ -1,4 +1,11 @@
-export const ABV_BANDS = /** @type {const} */ (['Under 46%', '46–55%', '55.1–60%', 'Over 60%']);
+/** Titles by id. Guesses store the ids. */
+export const ABV_BANDS = {
+  under46: 'Under 46%',
+  from46: '46–55%',
+  over55: '55.1–60%',
+  over60: 'Over 60%',
+};
 
-/** @param {number} abv */
-export const abvBandOf = (abv) => ABV_BANDS[abv < 46 ? 0 : abv <= 55 ? 1 : abv <= 60 ? 2 : 3];
+/** @type {(abv: number) => keyof typeof ABV_BANDS} */
+export const abvBandOf = (abv) =>
+  abv < 46 ? 'under46' : abv <= 55 ? 'from46' : abv <= 60 ? 'over55' : 'over60';

@@ -116,8 +116,8 @@ export function formToBottle(form, original, unit) {
 }
 
 /**
- * What the user changed. Level, status and opening day go together, so that they agree whatever
- * has happened to the stored bottle meanwhile.
+ * What the user changed. A level is a reading, which takes the place of the pours so far, so it is
+ * given only if it was changed, or if another size would move it.
  * @param {BottleForm} form One that passed {@link bottleSchema}.
  * @param {Bottle} original
  * @param {VolumeUnit} unit
@@ -126,6 +126,9 @@ export function changesIn(form, original, unit) {
   const fields = formToBottle(form, original, unit);
   const changes = changedFields(formToBottle(bottleToForm(original, unit), original, unit), fields);
   const { levelPct, status, openedAt, keepSealed } = fields;
-  const stock = { levelPct, status, openedAt, keepSealed };
-  return Object.keys(stock).some((name) => name in changes) ? { ...changes, ...stock } : changes;
+  const opening = { status, openedAt, keepSealed };
+  if ('levelPct' in changes || 'volumeMl' in changes) return { ...changes, ...opening, levelPct };
+  return Object.keys(opening).some((name) => name in changes)
+    ? { ...changes, ...opening }
+    : changes;
 }

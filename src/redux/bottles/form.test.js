@@ -1,8 +1,9 @@
-import { aBottle, journalOf } from '../../../test/records.js';
+import { aBottle, journalOf, shown } from '../../../test/records.js';
 import { today } from '../common/dates.js';
-import { journalReducer } from '../journal.js';
+import { pourAdded } from '../pours/kind.js';
+import { journalReducer } from '../records/reducer.js';
 import { bottleToForm, changesIn, formToBottle } from './form.js';
-import { bottlePoured, levelSet, STATUSES } from './kind.js';
+import { levelSet, STATUSES } from './kind.js';
 import { openingDayPicked, statusTapped } from './stockForm.js';
 
 const formOf = (bottle, typed) => ({ ...bottleToForm(bottle, 'ml'), ...typed });
@@ -73,9 +74,10 @@ describe('an edit', () => {
 
 test('a kept bottle is no longer kept once it is opened', () => {
   const kept = aBottle({ status: 'sealed', keepSealed: true });
-  const after = (action) => journalReducer(journalOf({ bottles: [kept] }), action).bottles[0];
+  const after = (action) =>
+    shown(journalReducer(journalOf({ bottles: [kept] }), action)).bottles[0];
   expect(after(levelSet(kept.id, 100)).keepSealed).toBe(true);
   expect(after(levelSet(kept.id, 90)).keepSealed).toBe(false);
-  expect(after(bottlePoured(kept.id, 100, '2024-03-04')).keepSealed).toBe(false);
+  expect(after(pourAdded({ bottleId: kept.id, ml: 30, day: '2024-03-04' })).keepSealed).toBe(false);
   expect(changesIn(tapping(formOf(kept), ['open']), kept, 'ml').keepSealed).toBe(false);
 });

@@ -78,10 +78,10 @@ export function formStartOf(journal, { id, buy, copyOf, wishId }, newId) {
 export function formSaved(form, { original, stored, wish }, unit) {
   const { id } = original;
   return together(
+    unfinishedBottleDropped(id),
     stored
       ? bottleEdited(id, { ...changedFields(stored, original), ...changesIn(form, original, unit) })
       : bottleAdded({ id, owned: true, ...formToBottle(form, original, unit) }),
-    unfinishedBottleDropped(id),
     ...(wish ? [wishDeleted(wish.id)] : []),
   );
 }

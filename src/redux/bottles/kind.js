@@ -1,14 +1,17 @@
 import { createAction } from '@reduxjs/toolkit';
-import { isDayOrNull, now, stampAfter, toDay } from '../common/dates.js';
-import { defineKind, editRecord } from '../common/defineKind.js';
-import { changeRecords, removeRecords } from '../common/records.js';
+import { isDayOrNull, isStamp, now, toDay } from '../common/dates.js';
+import { defineKind } from '../records/defineKind.js';
+import { findRecord } from '../common/records.js';
 import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../common/shapes.js';
+import { compareText } from '../common/text.js';
+import { stampOf } from '../records/stamps.js';
 import { byName } from './byName.js';
-import { afterPour, withLevel } from './level.js';
+import { withLevel } from './level.js';
+import { withPours } from './stock.js';
+import { areTwins, bottlingKey } from './twins.js';
 
-/** @import { ActionCreatorWithPayload } from '@reduxjs/toolkit' */
 /** @import { Day } from '../common/dates.js' */
-/** @import { KindDefinition } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 
 export const SPIRIT_TYPES = /** @type {const} */ ([
   'whisky',
@@ -35,8 +38,7 @@ export const BOTTLE_LIMITS = {
 /** @typedef {typeof STATUSES[number]} Status */
 
 /**
- * @typedef {object} Bottle
- * @property {string} id
+ * @typedef {object} BottleFields
  * @property {string} name
  * @property {boolean} owned Off for a dram that was only tried. Its volume, level and status then
  *   hold their defaults and mean nothing.
@@ -47,7 +49,8 @@ export const BOTTLE_LIMITS = {
  * @property {number | null} ageYears Null is no age statement.
  * @property {number | null} abv An owned bottle always has one.
  * @property {number} volumeMl
- * @property {number} levelPct With its fraction.
+ * @property {number} levelPct With its fraction. It is stored as last read, and shown less the pours since.
+ * @property {string | null} levelAt The stamp of that reading. Null if it is the bottle's first.
  * @property {Status} status
  * @property {number | null} peatLevel
  * @property {Day | null} openedAt
@@ -62,8 +65,9 @@ export const BOTTLE_LIMITS = {
  * @property {Day | null} boughtOn
  * @property {string | null} location
  * @property {string} createdAt
- * @property {string} updatedAt
  */
+
+/** @typedef {Stored & BottleFields} Bottle */
 
 /** @typedef {Bottle & {abv: number}} OwnedBottle */
 
@@ -86,27 +90,16 @@ export const hasStock = (record) =>
 /** @param {unknown} value */
 export const isPriceOrNull = (value) => value === null || isWithin(value, BOTTLE_LIMITS.price);
 
-/**
- * `keepTastings` also decides over its pairings.
- * @type {ActionCreatorWithPayload<{bottle: Bottle, keepTastings: boolean}>}
- */
-export const bottleDeleted = createAction('bottle/deletedWithChoice');
-
 export const favoriteToggled = createAction(
   'bottle/favoriteToggled',
   (/** @type {string} */ id) => ({ payload: { id, at: now() } }),
 );
 
-/** @type {(id: string, levelPct: number) => {payload: {id: string, levelPct: number, at: string}}} */
-const toLevel = (id, levelPct) => ({ payload: { id, levelPct, at: now() } });
-
-export const levelSet = createAction('bottle/levelSet', toLevel);
-
-/** The level after a pour on `day`, which is when a sealed bottle was opened. */
-export const bottlePoured = createAction(
-  'bottle/poured',
-  (/** @type {string} */ id, /** @type {number} */ levelPct, /** @type {Day} */ day) => ({
-    payload: { ...toLevel(id, levelPct).payload, day },
+/** A reading of the level, which takes the place of all pours before it. */
+export const levelSet = createAction(
+  'bottle/levelSet',
+  (/** @type {string} */ id, /** @type {number} */ levelPct) => ({
+    payload: { id, levelPct, at: now() },
   }),
 );
 
@@ -121,23 +114,29 @@ export const detailsFilled = createAction(
   (/** @type {Record<string, Details>} */ byId) => ({ payload: { byId, at: now() } }),
 );
 
-/** @type {(old: Bottle, details: Details, at: string) => Bottle} */
-const withDetails = (old, details, at) => ({
-  ...old,
+/** @type {(old: Bottle, details: Details) => Details} */
+const withDetails = (old, details) => ({
   distillery: old.distillery ?? details.distillery ?? null,
   region: old.region ?? details.region ?? null,
   peatLevel: old.peatLevel ?? details.peatLevel ?? null,
-  updatedAt: stampAfter(old.updatedAt, at),
 });
 
-/**
- * A bottle that has been opened is no longer one to keep sealed.
- * @type {(old: Bottle, stock: import('./level.js').Stock) => Partial<Bottle>}
- */
-const withStock = (old, stock) => ({
-  ...stock,
-  keepSealed: old.keepSealed && stock.status === 'sealed',
-});
+/** @type {NonNullable<KindDefinition<Bottle>['editsFor']>} */
+function editsFor(action, records) {
+  if (detailsFilled.match(action)) {
+    const { byId } = action.payload;
+    const lacking = records.filter(({ id }) => Object.hasOwn(byId, id));
+    return lacking.map((bottle) => [bottle, withDetails(bottle, byId[bottle.id])]);
+  }
+  const bottle = findRecord(records, action.payload.id);
+  if (bottle && favoriteToggled.match(action)) return [[bottle, { favorite: !bottle.favorite }]];
+  if (bottle && levelSet.match(action)) {
+    const stock = withLevel(bottle, action.payload.levelPct, toDay(new Date(action.payload.at)));
+    // A bottle that has been opened is no longer one to keep sealed.
+    return [[bottle, { ...stock, keepSealed: bottle.keepSealed && stock.status === 'sealed' }]];
+  }
+  return [];
+}
 
 export const bottles = defineKind(
   /** @type {KindDefinition<Bottle>} */ ({
@@ -154,6 +153,7 @@ export const bottles = defineKind(
       abv: null,
       volumeMl: 700,
       levelPct: 100,
+      levelAt: null,
       status: 'sealed',
       peatLevel: null,
       openedAt: null,
@@ -172,6 +172,7 @@ export const bottles = defineKind(
     hasShape: (bottle) =>
       hasLabel(bottle) &&
       hasStock(bottle) &&
+      (bottle.levelAt === null || isStamp(bottle.levelAt)) &&
       isFlag(bottle.owned) &&
       (bottle.abv !== null || !bottle.owned) &&
       SPIRIT_TYPES.includes(bottle.spiritType) &&
@@ -191,43 +192,45 @@ export const bottles = defineKind(
       isLine(bottle.createdAt),
     order: byName,
     photoOf: (bottle) => bottle.photoName,
-    answer(records, action) {
-      if (bottleDeleted.match(action)) {
-        return removeRecords(records, ({ id }) => id === action.payload.bottle.id);
-      }
-      if (favoriteToggled.match(action)) {
-        return editRecord(records, action.payload, (old) => ({ favorite: !old.favorite }), byName);
-      }
-      if (levelSet.match(action)) {
-        const { levelPct, at } = action.payload;
-        const day = toDay(new Date(at));
-        return editRecord(
-          records,
-          action.payload,
-          (old) => withStock(old, withLevel(old, levelPct, day)),
-          byName,
-        );
-      }
-      if (bottlePoured.match(action)) {
-        const { levelPct, day } = action.payload;
-        return editRecord(
-          records,
-          action.payload,
-          (old) => withStock(old, afterPour(old, levelPct, day)),
-          byName,
-        );
-      }
-      if (detailsFilled.match(action)) {
-        const { byId, at } = action.payload;
-        return changeRecords(
-          records,
-          ({ id }) => Object.hasOwn(byId, id),
-          (old) => withDetails(old, byId[old.id], at),
-        );
-      }
-      return records;
+    groups: {
+      level: ['levelPct', 'levelAt'],
+      opening: ['status', 'openedAt'],
+      cost: ['price', 'currency'],
     },
+    // A level that came in with a CSV file gives way to the first reading, whose pours may be known.
+    outranks: (group, a, b) =>
+      group === 'level' && !stampOf(a, group) && !stampOf(b, group)
+        ? compareText(b.levelAt ?? '', a.levelAt ?? '')
+        : 0,
+    // Two bottles of one whisky are two bottles, but a dram that was only tried is one.
+    identity: (bottle) => (bottle.owned ? null : bottlingKey(bottle)),
+    agree: areTwins,
+    words: ['notes', 'photoName'],
+    label: [
+      'name',
+      'owned',
+      'distillery',
+      'spiritType',
+      'region',
+      'caskType',
+      'ageYears',
+      'abv',
+      'peatLevel',
+      'bottler',
+      'vintage',
+      'createdAt',
+    ],
+    derive: (records, { pours }) => withPours(records, pours),
+    onEdit: (changes, stamp) => ('levelPct' in changes ? { ...changes, levelAt: stamp } : changes),
+    editsFor,
   }),
 );
 
 export const { added: bottleAdded, edited: bottleEdited } = bottles;
+
+/**
+ * `keepTastings` also decides over its pairings.
+ * @param {{bottle: {id: string}, keepTastings: boolean}} choice
+ */
+export const bottleDeleted = ({ bottle, keepTastings }) =>
+  bottles.deleted(bottle.id, { withLinked: !keepTastings });

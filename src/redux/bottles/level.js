@@ -1,7 +1,7 @@
 import { round } from '../common/volume.js';
 
 /** @import { Day } from '../common/dates.js' */
-/** @import { Bottle, Status } from './kind.js' */
+/** @import { Bottle } from './kind.js' */
 
 /** @typedef {Pick<Bottle, 'levelPct' | 'status' | 'openedAt'>} Stock */
 
@@ -22,29 +22,6 @@ export function withLevel({ status, openedAt }, levelPct, today) {
     openedAt: status === 'sealed' ? (openedAt ?? today) : openedAt,
   };
 }
-
-/**
- * Sets the status, and the level and opening day that follow from it.
- * @param {Stock} stock
- * @param {Status} status
- * @param {Day} today
- * @returns {Stock}
- */
-export function withStatus(stock, status, today) {
-  if (status === 'sealed') return { status, levelPct: 100, openedAt: null };
-  if (status === 'empty') return withLevel(stock, 0, today);
-  const opened = stock.status === 'sealed' ? { ...stock, status, openedAt: today } : stock;
-  return withLevel(opened, stock.levelPct || 100, today);
-}
-
-/**
- * A pour opens a sealed bottle on its day, whatever it leaves.
- * @param {Stock} stock
- * @param {number} levelPct
- * @param {Day} day
- */
-export const afterPour = (stock, levelPct, day) =>
-  withLevel(withStatus(stock, 'open', day), levelPct, day);
 
 /** @param {Pick<Bottle, 'levelPct' | 'volumeMl'>} bottle */
 export const mlLeft = ({ levelPct, volumeMl }) => round((levelPct * volumeMl) / 100, 4);

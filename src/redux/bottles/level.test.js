@@ -1,14 +1,7 @@
-import { aBottle } from '../../../test/records.js';
+import { aBottle, after, journalOf, shown } from '../../../test/records.js';
+import { pourAdded } from '../pours/kind.js';
 import { byName } from './byName.js';
-import {
-  afterPour,
-  isLow,
-  levelAfterPour,
-  mlLeft,
-  shownLevel,
-  withLevel,
-  withStatus,
-} from './level.js';
+import { isLow, levelAfterPour, mlLeft, shownLevel, withLevel } from './level.js';
 
 const TODAY = '2026-03-14';
 const EARLIER = '2024-05-01';
@@ -23,17 +16,8 @@ test.each([
   [stock('open', 40, EARLIER), 100, stock('open', 100, EARLIER)],
   [stock('empty', 0, EARLIER), 20, stock('open', 20, EARLIER)],
   [stock('empty', 0), 100, stock('open', 100)],
-])('%j set to level %d', (before, level, after) => {
-  expect(withLevel(before, level, TODAY)).toEqual(after);
-});
-
-test.each([
-  [stock('sealed', 100), 'open', stock('open', 100, TODAY)],
-  [stock('empty', 0, EARLIER), 'open', stock('open', 100, EARLIER)],
-  [stock('open', 40, EARLIER), 'sealed', stock('sealed', 100)],
-  [stock('open', 40, EARLIER), 'empty', stock('empty', 0, EARLIER)],
-])('%j set to %s', (before, status, after) => {
-  expect(withStatus(before, status, TODAY)).toEqual(after);
+])('%j set to level %d', (before, level, left) => {
+  expect(withLevel(before, level, TODAY)).toEqual(left);
 });
 
 test('a bottle whose opening day is unknown is not given one', () => {
@@ -41,11 +25,17 @@ test('a bottle whose opening day is unknown is not given one', () => {
 });
 
 test.each([
-  [stock('sealed', 100), 95, stock('open', 95, EARLIER)],
-  [stock('sealed', 100), 0, stock('empty', 0, EARLIER)],
+  [stock('sealed', 100), 35, stock('open', 95, EARLIER)],
+  [stock('sealed', 100), 700, stock('empty', 0, EARLIER)],
   [stock('open', 40, '2020-01-01'), 35, stock('open', 35, '2020-01-01')],
-])('%j poured to %d on an earlier day', (before, level, after) => {
-  expect(afterPour(before, level, EARLIER)).toEqual(after);
+  [stock('open', 40), 35, stock('open', 35)],
+])('%j less %d ml, poured on an earlier day', (before, ml, left) => {
+  const bottle = aBottle(before);
+  const journal = after(
+    journalOf({ bottles: [bottle] }),
+    pourAdded({ bottleId: bottle.id, ml, day: EARLIER }),
+  );
+  expect(shown(journal).bottles).toMatchObject([left]);
 });
 
 test.each([

@@ -1,44 +1,45 @@
-import { changeRecords, removeRecords } from '../common/records.js';
+import { memoizeList } from '../common/memo.js';
+import { changeRecords } from '../common/records.js';
 import { isLine, isLineOrNull } from '../common/shapes.js';
-import { bottleDeleted } from './kind.js';
 
-/** @import { UnknownAction } from '@reduxjs/toolkit' */
+/** @import { Bottle } from './kind.js' */
 
 /**
  * How a tasting, an unfinished note or a pairing refers to its bottle.
  * @typedef {object} BottleLink
- * @property {string | null} bottleId Null once the bottle is deleted.
+ * @property {string | null} bottleId It stays when the bottle is deleted. Null if format 1 had lost it.
  * @property {string} bottleNameSnapshot
- * @property {string | null} pourId The bottle's id, kept after its deletion. It ties a note to its
- *   pour in a flight, and lets a restore join the two again. Null if format 1 had lost it.
  */
 
 /** @type {BottleLink} */
-export const NO_BOTTLE = { bottleId: null, bottleNameSnapshot: '', pourId: null };
+export const NO_BOTTLE = { bottleId: null, bottleNameSnapshot: '' };
+
+export const BOTTLE_LINK_FIELDS = Object.keys(NO_BOTTLE);
 
 /** @type {(bottle: {id: string, name: string}) => BottleLink} */
-export const linkTo = ({ id, name }) => ({ bottleId: id, bottleNameSnapshot: name, pourId: id });
+export const linkTo = ({ id, name }) => ({ bottleId: id, bottleNameSnapshot: name });
 
-/** @param {any} record */
+/** @param {any} record One with a `pourId` is still in format 2. */
 export const hasBottleLink = (record) =>
-  isLineOrNull(record.bottleId) && isLine(record.bottleNameSnapshot) && isLineOrNull(record.pourId);
+  isLineOrNull(record.bottleId) && isLine(record.bottleNameSnapshot) && record.pourId === undefined;
 
 /**
- * Answers the deletion of a bottle: its records go with it, or lose their link. Losing it is no
- * edit, so `updatedAt` stays and a restore still sees which copy the user changed last.
+ * Makes a kind's `derive`. It gives the records of a deleted bottle that bottle's last name, so
+ * that a typo corrected since the tasting does not come back.
  * @template {BottleLink} T
- * @param {T[]} records
- * @param {UnknownAction} action
- * @param {(record: T) => boolean} [mayGo] False for a record that outlives its bottle either way.
+ * @returns {(records: T[], live: {deletedBottles: Bottle[]}) => T[]}
  */
-export function afterBottleDeleted(records, action, mayGo = () => true) {
-  if (!bottleDeleted.match(action)) return records;
-  const { bottle, keepTastings } = action.payload;
-  const isLinked = (/** @type {T} */ record) => record.bottleId === bottle.id;
-  return changeRecords(
-    keepTastings ? records : removeRecords(records, (record) => isLinked(record) && mayGo(record)),
-    isLinked,
-    // The bottle's last name, so that a typo corrected since the tasting does not come back.
-    (record) => ({ ...record, ...linkTo(bottle), bottleId: null }),
-  );
+export function withLastNames() {
+  const rename = memoizeList((/** @type {T[]} */ records, /** @type {Bottle[]} */ deleted) => {
+    if (deleted.length === 0) return records;
+    const names = new Map(deleted.map(({ id, name }) => [id, name]));
+    const nameFor = (/** @type {T} */ note) =>
+      names.get(note.bottleId ?? '') ?? note.bottleNameSnapshot;
+    return changeRecords(
+      records,
+      (note) => nameFor(note) !== note.bottleNameSnapshot,
+      (note) => ({ ...note, bottleNameSnapshot: nameFor(note) }),
+    );
+  });
+  return (records, { deletedBottles }) => rename(records, deletedBottles);
 }

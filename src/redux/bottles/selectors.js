@@ -1,10 +1,19 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectJournal } from '../records/visible.js';
+import { bottles as bottleKind } from './kind.js';
 
 /** @import { State } from '../store.js' */
 /** @import { OwnedBottle } from './kind.js' */
 
 /** @param {State} state */
-export const selectBottles = (state) => state.journal.bottles;
+export const selectBottles = (state) => selectJournal(state).bottles;
+
+/** Deleted bottles too, whose kept tastings still say what the user likes. */
+export const selectEveryBottle = createSelector(
+  [selectBottles, (/** @type {State} */ state) => selectJournal(state).deletedBottles],
+  (bottles, deleted) => bottles.concat(deleted),
+  { memoize: lruMemoize },
+);
 
 export const selectBottlesById = createSelector(
   [selectBottles],
@@ -27,3 +36,10 @@ export const selectCellar = createSelector(
 
 /** @param {State} state */
 export const selectHasBottles = (state) => selectBottles(state).some(({ owned }) => owned);
+
+/**
+ * Whether a note's bottle has been deleted. One that is damaged has not, though it is missing too.
+ * @type {(state: State, id: string | null) => boolean}
+ */
+export const selectIsBottleDeleted = (state, id) =>
+  !selectBottle(state, id) && !(`${bottleKind.prefix}${id}` in state.storage.damaged);

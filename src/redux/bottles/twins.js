@@ -14,7 +14,9 @@ import { queryWords } from '../common/words.js';
 const wordsKey = (text) => queryWords(text ?? '').join('') || fold(text);
 
 const labelKey = perText(wordsKey);
-const nameKey = perRecord((/** @type {Bottling} */ { name }) => wordsKey(name));
+
+/** What all spellings of a bottling's name share. */
+export const bottlingKey = perRecord((/** @type {Bottling} */ { name }) => wordsKey(name));
 
 /** @type {(a?: number | null, b?: number | null) => boolean} */
 const numbersAgree = (a, b) => typeof a !== 'number' || typeof b !== 'number' || a === b;
@@ -35,7 +37,7 @@ export const areTwins = (a, b) =>
   textsAgree(a.distillery, b.distillery) &&
   textsAgree(a.bottler, b.bottler) &&
   textsAgree(a.vintage, b.vintage) &&
-  nameKey(a) === nameKey(b);
+  bottlingKey(a) === bottlingKey(b);
 
 /**
  * The other records of a bottle's bottling.
@@ -55,8 +57,8 @@ export const twinsOf = (bottle, bottles) =>
 export function twinFinder(bottles) {
   /** @type {Map<string, T[]>} */
   const namesakes = new Map();
-  for (const bottle of bottles) addTo(namesakes, nameKey(bottle), bottle);
-  return (bottle) => twinsOf(bottle, namesakes.get(nameKey(bottle)) ?? []);
+  for (const bottle of bottles) addTo(namesakes, bottlingKey(bottle), bottle);
+  return (bottle) => twinsOf(bottle, namesakes.get(bottlingKey(bottle)) ?? []);
 }
 
 /**

@@ -23,9 +23,12 @@ export const now = () => new Date().toISOString();
 /** The `updatedAt` of a record that was last changed before such stamps were kept. */
 export const NEVER_STAMPED = '1970-01-01T00:00:00.000Z';
 
+/** @type {(value: unknown) => boolean} Stamps in this form compare as text. */
+export const isStamp = (value) =>
+  typeof value === 'string' && /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(value);
+
 /**
- * The stamp for an edit made `at`. It is later than the record's last one even if the clock has
- * gone back, so that a restore never prefers the older copy.
+ * `at`, or just after `last` if that is no earlier.
  * @param {string} last
  * @param {string} at
  */

@@ -13,7 +13,7 @@ const SCRIPT = `
   const sealed = bottles.create({ id: 'b' });
   console.log(JSON.stringify({
     today: today(),
-    openedAt: bottles.reducer([sealed], levelSet('b', 70))[0].openedAt,
+    openedAt: bottles.editsFor(levelSet('b', 70), [sealed])[0][1].openedAt,
     shown: formatDay(stored),
     roundTrip: toDay(toDate(stored)),
     editable: !dayProblem(stored, stored),

@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 /**
  * Remembers a function's result for each record. Records are immutable, so it never goes stale.
  * @template {object} K
@@ -28,3 +30,13 @@ function remember(cache, compute) {
     return value;
   };
 }
+
+/** @type {(a: unknown[], b: unknown[]) => boolean} */
+export const haveSameItems = (a, b) =>
+  a === b || (a.length === b.length && a.every((item, at) => item === b[at]));
+
+/**
+ * Remembers the last list that a function made, and returns that again while the items are the same.
+ * @type {<F extends (...given: any[]) => any[]>(compute: F) => F}
+ */
+export const memoizeList = (compute) => lruMemoize(compute, { resultEqualityCheck: haveSameItems });

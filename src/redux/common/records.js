@@ -13,6 +13,9 @@ export const newId = () => Date.now().toString(36).padStart(9, '0') + nanoid(9);
  */
 export const findRecord = (records, id) => records.find((record) => record.id === id);
 
+/** @type {<T extends {id: string}>(records: T[]) => Map<string, T>} */
+export const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
 /**
  * Adds the record at its place, or replaces the one with its id.
  * @template {{id: string}} T
@@ -20,7 +23,7 @@ export const findRecord = (records, id) => records.find((record) => record.id ==
  * @param {T} record
  * @param {(a: T, b: T) => number} compare
  */
-export function putRecord(records, record, compare) {
+function putRecord(records, record, compare) {
   const next = records.slice();
   const old = records.findIndex(({ id }) => id === record.id);
   if (old >= 0) next.splice(old, 1);
@@ -57,6 +60,18 @@ export const changeRecords = (records, matches, change) =>
     : records;
 
 /**
+ * Whether two JSON values are alike, whatever the order of their keys.
+ * @type {(a: any, b: any) => boolean}
+ */
+export function isSame(a, b) {
+  if (a === b) return true;
+  if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return false;
+  for (const key in a) if (!isSame(a[key], b[key])) return false;
+  for (const key in b) if (!(key in a) && b[key] !== undefined) return false;
+  return true;
+}
+
+/**
  * The fields of `after` that differ from those of `before`.
  * @template {object} T
  * @param {T} before
@@ -66,8 +81,7 @@ export const changedFields = (before, after) =>
   /** @type {Partial<T>} */ (
     Object.fromEntries(
       Object.entries(after).filter(
-        ([name, value]) =>
-          JSON.stringify(value) !== JSON.stringify(before[/** @type {keyof T} */ (name)]),
+        ([name, value]) => !isSame(value, before[/** @type {keyof T} */ (name)]),
       ),
     )
   );
@@ -82,6 +96,7 @@ export const changedFields = (before, after) =>
  */
 export function patchRecords(records, put = [], remove = [], compare) {
   if (put.length + remove.length === 0) return records;
+  if (put.length === 1 && remove.length === 0) return putRecord(records, put[0], compare);
   const incoming = new Map(put.map((record) => [record.id, record]));
   const removed = new Set(remove);
   return records

@@ -59,3 +59,7 @@ export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1)
 
 /** @param {unknown} error */
 export const causeOf = (error) => (error instanceof Error ? error.message : String(error));
+
+/** @type {(text: string, length: number) => string} */
+export const shortened = (text, length) =>
+  text.length > length ? `${[...text.slice(0, length + 1)].slice(0, -1).join('')}…` : text;

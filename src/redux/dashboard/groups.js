@@ -56,7 +56,7 @@ export const byPeat = (bottles) =>
 
 /** @type {(bottles: Bottle[]) => Group[]} */
 export const byStrength = (bottles) =>
-  ABV_BANDS.map((label) => ({
+  Object.entries(ABV_BANDS).map(([id, label]) => ({
     label,
-    bottles: bottles.filter(({ abv }) => abv !== null && abvBandOf(abv) === label),
+    bottles: bottles.filter(({ abv }) => abv !== null && abvBandOf(abv) === id),
   }));

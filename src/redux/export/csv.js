@@ -2,6 +2,9 @@ import Papa from 'papaparse';
 import { shownLevel } from '../bottles/level.js';
 import { NEVER_STAMPED } from '../common/dates.js';
 import { inSlices } from '../common/inSlices.js';
+import { flights } from '../flights/kind.js';
+import { kindOf } from '../journal.js';
+import { deletionsOf, visibleJournal } from '../records/visible.js';
 import { BOTTLE_COLUMNS, FORMULA, TASTING_COLUMNS } from './columns.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
@@ -36,10 +39,11 @@ function bottleRow(bottle) {
  * In the order of {@link TASTING_COLUMNS}. Spelled out, since there may be tens of thousands.
  * @param {Tasting} tasting
  * @param {Map<string | null, string>} names Of the bottles, by id.
+ * @param {Map<string, unknown>} deleted The marks of deleted flights.
  */
-const tastingRow = (tasting, names) => [
+const tastingRow = (tasting, names, deleted) => [
   tasting.id,
-  tasting.bottleId,
+  names.has(tasting.bottleId) ? tasting.bottleId : null,
   tasting.bottleNameSnapshot,
   tasting.date,
   tasting.rating,
@@ -49,7 +53,7 @@ const tastingRow = (tasting, names) => [
   tasting.finish,
   tasting.glassware,
   tasting.waterMl,
-  tasting.flightId,
+  deleted.has(flights.prefix + tasting.flightId) ? null : tasting.flightId,
   ...tasting.wheel,
   names.get(tasting.bottleId) ?? tasting.bottleNameSnapshot,
   tasting.comment,
@@ -57,7 +61,7 @@ const tastingRow = (tasting, names) => [
   tasting.photoName,
   tasting.waterMeasure,
   tasting.blind,
-  tasting.pourId,
+  tasting.bottleId,
   knownStamp(tasting.updatedAt),
 ];
 
@@ -87,14 +91,18 @@ function fileInParts(name, columns, records, rowOf) {
 }
 
 /**
- * @param {{bottles: Bottle[], tastings: Tasting[]}} journal
+ * @param {import('../journal.js').Journal} journal
  * @param {JobOptions} [options]
  * @returns {Promise<{name: string, parts: string[]}[]>}
  */
-export async function csvInParts({ bottles, tastings }, options) {
+export async function csvInParts(journal, options) {
+  const { bottles, tastings } = visibleJournal(journal);
+  const deleted = deletionsOf(journal, kindOf('flights'));
   const names = new Map(bottles.map(({ id, name }) => [id, name]));
   const files = [
-    fileInParts('tastings.csv', TASTING_COLUMNS, tastings, (tasting) => tastingRow(tasting, names)),
+    fileInParts('tastings.csv', TASTING_COLUMNS, tastings, (tasting) =>
+      tastingRow(tasting, names, deleted),
+    ),
     fileInParts('bottles.csv', BOTTLE_COLUMNS, bottles, bottleRow),
   ];
   await inSlices(

@@ -1,8 +1,8 @@
-import { bottlePoured } from '../bottles/kind.js';
 import { levelAfterPour } from '../bottles/level.js';
 import { NEVER_STAMPED, today } from '../common/dates.js';
 import { together } from '../journal.js';
 import { mlNeeded } from '../planner/pour.js';
+import { pourAdded } from '../pours/kind.js';
 import { tastingOfPour } from './flight.js';
 import { flightEdited } from './kind.js';
 import { planEdited } from './save.js';
@@ -14,7 +14,7 @@ import { planEdited } from './save.js';
 /** @import { Plan } from './flight.js' */
 /** @import { Flight } from './kind.js' */
 
-/** @typedef {{bottle: Bottle, levelPct: number}} Drop A bottle, and its level after the evening. */
+/** @typedef {{bottle: Bottle, ml: number, levelPct: number}} Drop What an evening takes from a bottle, and the level that it leaves. */
 
 /**
  * The bottles of a flight whose levels are still to be offered. A tasting from format 1 had its
@@ -40,13 +40,13 @@ export const dropsFor = (ids, bottlesById, serving) =>
   ids.flatMap((id) => {
     const bottle = bottlesById.get(id);
     return bottle?.owned && bottle.status !== 'empty'
-      ? [{ bottle, levelPct: levelAfterPour(bottle, mlNeeded(serving)) }]
+      ? [{ bottle, ml: mlNeeded(serving), levelPct: levelAfterPour(bottle, mlNeeded(serving)) }]
       : [];
   });
 
-/** @type {(drops: Drop[], day: Day) => import('@reduxjs/toolkit').UnknownAction[]} */
-export const dropsPoured = (drops, day) =>
-  drops.map(({ bottle, levelPct }) => bottlePoured(bottle.id, levelPct, day));
+/** @type {(drops: Drop[], flightId: string, day: Day) => import('@reduxjs/toolkit').UnknownAction[]} */
+export const dropsPoured = (drops, flightId, day) =>
+  drops.map(({ bottle, ml }) => pourAdded({ bottleId: bottle.id, ml, day, flightId }));
 
 /**
  * The day of a flight that has been poured: its own, unless that is still to come, or else that of
@@ -71,7 +71,7 @@ export function flightFinished(flight, plan, drops, tastings, bottlesById) {
   return together(
     planEdited(flight, plan, bottlesById),
     flightEdited(flight.id, { status: 'done', date, lowered }),
-    ...dropsPoured(drops, date),
+    ...dropsPoured(drops, flight.id, date),
   );
 }
 

@@ -103,6 +103,6 @@ export function planFields(plan) {
  * @param {Pour} pour
  */
 export const tastingOfPour = (tastings, pour) =>
-  tastings.find(({ pourId, bottleNameSnapshot }) =>
-    pourId ? pourId === pour.id : pour.deleted && bottleNameSnapshot === pour.name,
+  tastings.find(({ bottleId, bottleNameSnapshot }) =>
+    bottleId ? bottleId === pour.id : pour.deleted && bottleNameSnapshot === pour.name,
   );

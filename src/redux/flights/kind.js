@@ -1,18 +1,20 @@
-import { isRound, roundsAfterBottleDeleted } from '../blind/round.js';
-import { bottleDeleted, hasLabel, hasStock } from '../bottles/kind.js';
+import { isRound, STAGES, withDeletedBottles } from '../blind/round.js';
+import { bottles, hasLabel, hasStock } from '../bottles/kind.js';
 import { isDayOrNull } from '../common/dates.js';
-import { defineKind } from '../common/defineKind.js';
-import { changeRecords } from '../common/records.js';
+import { defineKind } from '../records/defineKind.js';
+import { memoizeList } from '../common/memo.js';
+import { isSame } from '../common/records.js';
 import { isFlag, isLine, isListOf, isNote, isWhole, isWithin } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 import { POUR_LIMITS, POUR_ML } from '../common/volume.js';
 import { MOST_POURS, USUAL_POURS } from '../planner/pour.js';
 import { THEME_IDS } from '../planner/themes.js';
+import { stampOf } from '../records/stamps.js';
 
-/** @import { UnknownAction } from '@reduxjs/toolkit' */
+/** @import { Bottle } from '../bottles/kind.js' */
 /** @import { Round } from '../blind/round.js' */
 /** @import { Day } from '../common/dates.js' */
-/** @import { KindDefinition } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 /** @import { Pour } from '../planner/pour.js' */
 /** @import { ThemeId } from '../planner/themes.js' */
 
@@ -21,8 +23,7 @@ export const FLIGHT_KINDS = /** @type {const} */ (['planned', 'comparative', 'bl
 export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min: 1, max: 50 } };
 
 /**
- * @typedef {object} Flight
- * @property {string} id
+ * @typedef {object} FlightFields
  * @property {typeof FLIGHT_KINDS[number]} kind
  * @property {ThemeId | null} theme
  * @property {string} name
@@ -40,11 +41,43 @@ export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min:
  * @property {'draft' | 'done'} status Readiness, and so "ready", is derived from the cellar.
  * @property {Round | null} round Only a blind flight has one.
  * @property {string} createdAt
- * @property {string} updatedAt
  */
+
+/** @typedef {Stored & FlightFields} Flight */
 
 /** @param {any} pour */
 const isPour = (pour) => hasLabel(pour) && pour.abv !== null && isLine(pour.id) && hasStock(pour);
+
+/**
+ * A round never goes back a stage, and of two reveals the first stands.
+ * @type {(a: Flight, b: Flight) => number}
+ */
+function compareRounds(a, b) {
+  if (!a.round || !b.round) return 0;
+  const lead = STAGES.indexOf(a.round.stage) - STAGES.indexOf(b.round.stage);
+  const isRevealed = a.round.stage === 'revealed';
+  return lead || (isRevealed ? compareText(stampOf(b, 'lineup'), stampOf(a, 'lineup')) : 0);
+}
+
+/** A flight shows a deleted bottle as it last was, as its tastings do. */
+const withLastLabels = memoizeList(
+  /** @type {(records: Flight[], deletedBottles: Bottle[], marks: Stored[]) => Flight[]} */
+  (records, deletedBottles, marks) => {
+    if (deletedBottles.length === 0) return records;
+    const names = new Map(deletedBottles.map(({ id, name }) => [id, name]));
+    const deletedAt = new Map(marks.map(({ id, updatedAt }) => [id, updatedAt]));
+    return records.map((flight) => {
+      const bottleSnapshots = flight.bottleSnapshots.map((pour) =>
+        names.has(pour.id) ? { ...pour, name: String(names.get(pour.id)) } : pour,
+      );
+      const isSinceSetUp = (/** @type {Bottle} */ { id }) =>
+        String(deletedAt.get(bottles.prefix + id)) >= flight.createdAt;
+      const round = flight.round && withDeletedBottles(flight.round, deletedBottles, isSinceSetUp);
+      const shown = { ...flight, bottleSnapshots, round };
+      return isSame(shown, flight) ? flight : shown;
+    });
+  },
+);
 
 export const flights = defineKind(
   /** @type {KindDefinition<Flight>} */ ({
@@ -93,38 +126,13 @@ export const flights = defineKind(
         : flight.round === null) &&
       isLine(flight.createdAt),
     order: (a, b) => compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id),
-    answer(records, action) {
-      if (!bottleDeleted.match(action)) return records;
-      // A flight keeps the bottle's last name, as its tastings do.
-      const { id, name } = action.payload.bottle;
-      const isOutdated = (/** @type {Pour} */ pour) => pour.id === id && pour.name !== name;
-      return changeRecords(
-        roundsAfterBottleDeleted(records, action.payload.bottle),
-        (flight) => flight.bottleSnapshots.some(isOutdated),
-        (flight) => ({
-          ...flight,
-          bottleSnapshots: flight.bottleSnapshots.map((pour) =>
-            isOutdated(pour) ? { ...pour, name } : pour,
-          ),
-        }),
-      );
+    links: { bottleIds: { to: 'bottles' } },
+    groups: {
+      lineup: ['bottleIds', 'bottleSnapshots', 'pourOrder', 'handPicked', 'theme', 'size', 'round'],
     },
+    outranks: (group, a, b) => (group === 'lineup' ? compareRounds(a, b) : 0),
+    derive: (records, live) => withLastLabels(records, live.deletedBottles, live.deletions),
   }),
 );
 
 export const { added: flightAdded, edited: flightEdited, deleted: flightDeleted } = flights;
-
-/**
- * Cuts the links of tastings or unfinished notes to a flight that the action deletes.
- * @template {{flightId: string | null}} T
- * @param {T[]} notes
- * @param {UnknownAction} action
- */
-export const afterFlightDeleted = (notes, action) =>
-  flightDeleted.match(action)
-    ? changeRecords(
-        notes,
-        (note) => note.flightId === action.payload,
-        (note) => ({ ...note, flightId: null }),
-      )
-    : notes;

@@ -113,7 +113,7 @@ describe('wishes for a gap', () => {
 
 test('two deleted bottles of one name keep their own ratings', () => {
   const twins = having('name', 'Oban', 'Oban').map((pour) => ({ ...pour, deleted: true }));
-  const tastings = twins.map((pour, at) => aTasting(pour, { bottleId: null, rating: 80 + at }));
+  const tastings = twins.map((pour, at) => aTasting(pour, { rating: 80 + at }));
   expect(twins.map((pour) => tastingOfPour(tastings, pour).rating)).toEqual([80, 81]);
 });
 

@@ -5,6 +5,7 @@ import { findRecord } from '../common/records.js';
 import { compareText } from '../common/text.js';
 import { isOnOfferFor, longestLineup } from '../planner/pool.js';
 import { THEME_IDS } from '../planner/themes.js';
+import { selectJournal } from '../records/visible.js';
 import { selectLastTasted, selectTastings } from '../tastings/selectors.js';
 
 /** @import { State } from '../store.js' */
@@ -14,7 +15,7 @@ import { selectLastTasted, selectTastings } from '../tastings/selectors.js';
 const LATEST_ONLY = { memoize: lruMemoize };
 
 /** @param {State} state */
-const selectFlights = (state) => state.journal.flights;
+const selectFlights = (state) => selectJournal(state).flights;
 
 /** @type {(state: State, id: string | null | undefined) => Flight | undefined} */
 export const selectFlight = (state, id) => findRecord(selectFlights(state), id);

@@ -1,5 +1,6 @@
+import { Device } from '../../../test/device.js';
 import { fixture, imported } from '../../../test/importing.js';
-import { aBottle, after, aTasting, journalOf } from '../../../test/records.js';
+import { aBottle, after, aTasting, journalOf, shown } from '../../../test/records.js';
 import { bottleDeleted, bottleEdited } from '../bottles/kind.js';
 import { tastingDeleted, tastingEdited } from '../tastings/kind.js';
 
@@ -112,8 +113,53 @@ test("a row's deleted tasting stays deleted, as does a dram whose tastings were 
     tastingDeleted(first.tastings[0].id),
     bottleDeleted({ bottle: first.bottles[0], keepTastings: true }),
   );
-  expect([names(journal.bottles), journal.tastings[0].rating]).toEqual([['Oban'], 80]);
+  expect([names(shown(journal).bottles), shown(journal).tastings[0].rating]).toEqual([
+    ['Oban'],
+    80,
+  ]);
   expect((await imported(files, { journal })).journal).toBe(journal);
+});
+
+describe('a record that you deleted', () => {
+  const LIST = 'Name,ABV,Level,Rating\nOban,43,80,85\nJura,40,50,';
+  const LOG = 'Name,Date,Rating\nLedaig,2020-01-01,80';
+
+  async function afterDeletingRow2Of(file, isErased) {
+    const device = new Device((await imported(file)).journal);
+    device.dispatch(bottleDeleted({ bottle: device.shown.bottles.at(-1), keepTastings: false }));
+    if (isErased) device.emptyRecentlyDeleted();
+    return device.journal;
+  }
+
+  test.each([
+    [LIST, false],
+    [LIST, true],
+    [LOG, false],
+    [LOG, true],
+  ])('stays deleted, and is listed, unless you ask for it (%#)', async (file, isErased) => {
+    const first = shown((await imported(file)).journal);
+    const journal = await afterDeletingRow2Of(file, isErased);
+    const again = await imported(file, { journal });
+    expect(again.journal).toBe(journal);
+    expect([again.asked.deleted, again.leftOut]).toMatchObject([
+      'leave',
+      [{ row: 2, reason: 'You have deleted it.' }],
+    ]);
+
+    const back = shown((await imported(file, { journal, answers: { deleted: 'back' } })).journal);
+    expect([names(back.bottles), back.tastings.length]).toEqual([names(first.bottles), 1]);
+  });
+
+  test('stays deleted when its row has changed', async () => {
+    const journal = await afterDeletingRow2Of(LIST, true);
+    expect((await imported(LIST.replace('80', '60'), { journal })).journal).toBe(journal);
+  });
+
+  test('stays deleted in the app’s own files too', async () => {
+    const files = await new Device((await imported(LIST)).journal).exportCsv();
+    const journal = await afterDeletingRow2Of(LIST, false);
+    expect((await imported(files, { journal })).journal).toBe(journal);
+  });
 });
 
 describe('with records that were typed in', () => {

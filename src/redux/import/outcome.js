@@ -25,6 +25,11 @@ export class Outcome {
     this.leftOut.push({ row, name, reason });
   }
 
+  /** @type {(row: number, name: string) => void} */
+  leaveDeleted(row, name) {
+    this.leaveOut(row, name, 'You have deleted it.');
+  }
+
   /** @type {(row: number, name: string, nameInJournal?: string) => void} */
   haveAlready(row, name, nameInJournal = name) {
     const reason = nameInJournal === name ? '' : `In your journal as ${nameInJournal}.`;

@@ -1,17 +1,23 @@
 import * as fc from 'fast-check';
 import { imported } from '../../../test/importing.js';
-import { aBottle, aRecord, aTasting, journalOf } from '../../../test/records.js';
+import { aBottle, aRecord, aTasting, journalOf, shown } from '../../../test/records.js';
 import { bottleEdited, SPIRIT_TYPES } from '../bottles/kind.js';
 import { NEVER_STAMPED } from '../common/dates.js';
 import { MEASURES } from '../common/volume.js';
 import { journalToCsv } from '../export/csv.js';
-import { journalReducer } from '../journal.js';
+import { journalReducer } from '../records/reducer.js';
 import { GLASSWARE } from '../tastings/kind.js';
 
 async function exported(journal) {
   const [tastings, bottles] = await journalToCsv(journal);
   return { tastings: tastings.text, bottles: bottles.text };
 }
+
+/** A file's level is a reading as of its row's last change. */
+const asRead = (bottle) => ({
+  ...bottle,
+  levelAt: bottle.updatedAt === NEVER_STAMPED ? null : bottle.updatedAt,
+});
 
 const orNull = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const PIECES = [...`'"=+-@,; \t\r\n\xa0aé崎🥃`, 'e\u0301', 'N/A', ', "', '\r\n', '1e3'];
@@ -85,9 +91,8 @@ const journals = fc
     const [bottles, tastings] = [[], []];
     for (const [fields, state, notes, isDeleted] of all) {
       const bottle = aRecord('bottles', { ...fields, ...state });
-      const link = isDeleted && bottles.length > 0 ? { bottleId: null } : {};
-      if (!('bottleId' in link)) bottles.push(bottle);
-      tastings.push(...notes.map((one) => aTasting(bottle, { ...one, ...link })));
+      if (!isDeleted || bottles.length === 0) bottles.push(bottle);
+      tastings.push(...notes.map((one) => aTasting(bottle, one)));
     }
     return journalOf({ bottles, tastings });
   });
@@ -100,7 +105,7 @@ test('any journal comes back unchanged, from both files at once or in either ord
         let journal = journalOf();
         for (const pick of picks)
           ({ journal } = await imported(pick, { journal, photos: ['here.jpg'] }));
-        expect(journal).toEqual(original);
+        expect(journal).toEqual({ ...original, bottles: shown(original).bottles.map(asRead) });
         expect((await imported([bottles, tastings], { journal })).journal).toBe(journal);
       }
     }),
@@ -119,13 +124,12 @@ test('the files of 0.1.0 come back, with their links', async () => {
   const label = { id: 'b1', name: 'Oban', region: 'Highland', ageYears: 14, abv: 43 };
   const updatedAt = '2025-04-01T18:00:00.000Z';
   expect(journal.bottles).toEqual([
-    aBottle({ ...label, levelPct: 45, favorite: true, notes: 'a\r\nb', updatedAt }),
+    asRead(aBottle({ ...label, levelPct: 45, favorite: true, notes: 'a\r\nb', updatedAt })),
   ]);
   expect(journal.tastings).toMatchObject([
     {
       id: 't1',
       bottleId: 'b1',
-      pourId: 'b1',
       nose: '-ish, pear',
       wheel: [1, 0, 0, 0, 0, 2, 0, 0, 0, 0, 0, 5],
     },
@@ -154,8 +158,8 @@ test("a spreadsheet's edits count: a new level, a copied row, a time zone", asyn
     .replace('18:00:00.000Z', '19:00:00+01:00');
   const { bottles } = await imported([head, edited, row].join('\n').replaceAll('true', 'TRUE'));
   expect(bottles).toEqual([
-    { ...bottle, levelPct: 60, status: 'open' },
-    { ...bottle, id: expect.stringMatching(/^r-/) },
+    { ...asRead(bottle), levelPct: 60, status: 'open' },
+    { ...asRead(bottle), id: expect.stringMatching(/^r-/) },
   ]);
 });
 

@@ -12,6 +12,7 @@ import { Outcome } from './outcome.js';
 import { addOwn } from './own/addOwn.js';
 import { likelyAnswers, questionsFor } from './questions.js';
 import { addSheet } from './sheet/addSheet.js';
+import { deletedFinder } from './sheet/known.js';
 import { survey } from './survey.js';
 import { tidyLine } from './values/text.js';
 
@@ -40,6 +41,8 @@ import { tidyLine } from './values/text.js';
  * @property {Answers} answers
  * @property {<Id extends keyof Answers>(id: Id) => Answers[Id]} ask Gives the answer, and has the
  *   preview show the question.
+ * @property {(list: 'bottles' | 'tastings', id: string) => boolean} staysDeleted Whether the record
+ *   that a row would add is one that the user has deleted, and does not want back.
  * @property {boolean} isLog
  * @property {boolean} joins Whether the rows of one name share a bottle.
  * @property {Outcome} outcome
@@ -102,6 +105,12 @@ export async function planFile(table, choices, context) {
   if (!isOwnFormat(format)) asked.add('holds');
   if (found.dates.ambiguous) asked.add('dateOrder');
 
+  /** @type {Sheet['ask']} */
+  const ask = (id) => (asked.add(id), answers[id]);
+  const isDeleted = {
+    bottles: deletedFinder(context.deleted.bottles),
+    tastings: deletedFinder(context.deleted.tastings),
+  };
   const outcome = new Outcome();
   await (isOwnFormat(format) ? addOwn : addSheet)({
     ...context,
@@ -111,7 +120,8 @@ export async function planFile(table, choices, context) {
     columns,
     survey: found,
     answers,
-    ask: (id) => (asked.add(id), answers[id]),
+    ask,
+    staysDeleted: (list, id) => isDeleted[list](id) && ask('deleted') === 'leave',
     isLog: log,
     joins: answers.holds === 'tried' || (log && !columnFor(columns, 'volumeMl')),
     outcome,

@@ -15,6 +15,7 @@ import { bothOrders } from './values/days.js';
  * @property {'sealed' | 'open'} status For bottles that have none.
  * @property {string} level In percent, for open bottles that have none.
  * @property {'same' | 'new'} twins
+ * @property {'leave' | 'back'} deleted
  */
 
 /**
@@ -37,6 +38,7 @@ const QUESTIONS = {
   status: ['Bottles with no status are', { sealed: 'Sealed', open: 'Open' }],
   level: ['Open bottles with no level are at', { 25: '25%', 50: '50%', 75: '75%', 100: '100%' }],
   twins: ['A bottle that you have already is', { same: 'The same one', new: 'Another one' }],
+  deleted: ['Rows that you have deleted', { leave: 'Stay deleted', back: 'Come back' }],
 };
 
 /**
@@ -68,6 +70,7 @@ export function likelyAnswers({ numbers, dates, hasAbv, namesWithAbv, openLevels
     status: file.isLog ? 'open' : 'sealed',
     level: String(Math.max(25, 25 * Math.round(level / 25))),
     twins: 'same',
+    deleted: 'leave',
   };
 }
 

@@ -1,6 +1,8 @@
 import { now, today } from '../common/dates.js';
 import { inSlices } from '../common/inSlices.js';
-import { emptyJournal, KINDS } from '../journal.js';
+import { emptyJournal } from '../journal.js';
+import { visibleJournal } from '../records/visible.js';
+import { deletedRows, putFor } from './journal.js';
 import { Refusal } from './file/refusal.js';
 import { readTable } from './file/table.js';
 import { planFile } from './planFile.js';
@@ -17,6 +19,7 @@ export { Refusal };
 /**
  * @typedef {object} Context
  * @property {Pick<Journal, 'bottles' | 'tastings'>} journal With what earlier files add to it.
+ * @property {Record<'bottles' | 'tastings', string[]>} deleted The ids of what the user has deleted.
  * @property {Set<string>} photos
  * @property {string} at The moment of the import.
  * @property {string} today
@@ -57,22 +60,6 @@ async function tableOf(file, isOneOfSeveral, job) {
     throw needsName ? new Refusal(`${file.name}: ${error.message}`) : error;
   }
 }
-
-/**
- * The journal's tastings, notes and pairings that have lost, or never had, a bottle that now comes.
- * @param {Journal} journal
- * @param {Map<string, Bottle>} bottles
- * @returns {Record<string, any[]>}
- */
-const rejoined = (journal, bottles) =>
-  Object.fromEntries(
-    KINDS.filter(({ defaults }) => 'pourId' in defaults).map(({ list }) => [
-      list,
-      /** @type {any[]} */ (journal[list])
-        .filter(({ bottleId, pourId }) => bottleId === null && bottles.has(pourId))
-        .map((record) => ({ ...record, bottleId: record.pourId })),
-    ]),
-  );
 
 /**
  * Reads CSV files into what they would add to a journal. It changes nothing, and runs in plain
@@ -127,11 +114,13 @@ export async function readImport(files, options = {}) {
   const bottles = new Map();
   /** @type {Journal['tastings']} */
   let tastings = [];
-  const moment = { at: now(), today: today(), photos: new Set(photos), rowLimit, each };
+  const shown = visibleJournal(journal);
+  const deleted = deletedRows(journal);
+  const moment = { at: now(), deleted, today: today(), photos: new Set(photos), rowLimit, each };
   for (const { at, table } of opened) {
     const soFar = {
-      bottles: journal.bottles.filter(({ id }) => !bottles.has(id)).concat([...bottles.values()]),
-      tastings: journal.tastings.concat(tastings),
+      bottles: shown.bottles.filter(({ id }) => !bottles.has(id)).concat([...bottles.values()]),
+      tastings: shown.tastings.concat(tastings),
     };
     const plan = await planFile(table, choices[at] ?? {}, { ...moment, journal: soFar });
     plans[at] = { ...plan, name: files[at].name };
@@ -139,11 +128,5 @@ export async function readImport(files, options = {}) {
     tastings = tastings.concat(plan.tastings);
   }
 
-  const joined = rejoined(journal, bottles);
-  const put = {
-    ...joined,
-    bottles: [...bottles.values()],
-    tastings: joined.tastings.concat(tastings),
-  };
-  return { files: plans, put };
+  return { files: plans, put: putFor(journal, { bottles: [...bottles.values()], tastings }) };
 }

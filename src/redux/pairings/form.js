@@ -5,11 +5,10 @@ import { field, lineField, noteField } from '../input/fields.js';
 
 /** @typedef {ReturnType<typeof pairingToForm>} PairingForm */
 
-/** @param {Pick<Pairing, 'bottleId' | 'bottleNameSnapshot' | 'pourId'> & Partial<Pairing>} pairing */
+/** @param {Pick<Pairing, 'bottleId' | 'bottleNameSnapshot'> & Partial<Pairing>} pairing */
 export const pairingToForm = (pairing) => ({
   bottleId: pairing.bottleId,
   bottleNameSnapshot: pairing.bottleNameSnapshot,
-  pourId: pairing.pourId,
   type: pairing.type ?? 'food',
   subject: pairing.subject ?? '',
   rating: pairing.rating ?? null,

@@ -1,10 +1,10 @@
-import { afterBottleDeleted, hasBottleLink, NO_BOTTLE } from '../bottles/link.js';
-import { defineKind } from '../common/defineKind.js';
+import { BOTTLE_LINK_FIELDS, hasBottleLink, NO_BOTTLE, withLastNames } from '../bottles/link.js';
+import { defineKind } from '../records/defineKind.js';
 import { isLine, isNote, isWhole } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 
 /** @import { BottleLink } from '../bottles/link.js' */
-/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 
 export const PAIRING_TYPES = /** @type {const} */ (['food', 'cigar', 'music']);
 const PAIRING_LIMITS = { rating: { min: 1, max: 5 } };
@@ -26,6 +26,9 @@ export const pairings = defineKind(
       isWhole(pairing.rating, PAIRING_LIMITS.rating) &&
       isNote(pairing.note),
     order: (a, b) => b.rating - a.rating || compareText(b.id, a.id),
-    answer: (records, action) => afterBottleDeleted(records, action),
+    links: { bottleId: { to: 'bottles', mayGoAlong: true } },
+    groups: { bottle: BOTTLE_LINK_FIELDS },
+    words: ['subject', 'note'],
+    derive: withLastNames(),
   }),
 );

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { perRecord } from '../common/memo.js';
 import { fold } from '../common/text.js';
 import { matchesWords, searchForm } from '../common/words.js';
+import { selectJournal } from '../records/visible.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
 /** @import { State } from '../store.js' */
@@ -11,7 +12,7 @@ import { matchesWords, searchForm } from '../common/words.js';
  * Best first.
  * @param {State} state
  */
-export const selectPairings = (state) => state.journal.pairings;
+export const selectPairings = (state) => selectJournal(state).pairings;
 
 export const selectPairingsOfBottle = createSelector(
   [selectPairings, (_, /** @type {string} */ id) => id],

@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { readCask } from '../bottles/casks.js';
-import { selectBottles } from '../bottles/selectors.js';
+import { selectBottles, selectEveryBottle } from '../bottles/selectors.js';
 import { selectRatingsByBottle } from '../tastings/selectors.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
@@ -22,16 +22,13 @@ export const selectBottlesByFamily = createSelector(
   { memoize: lruMemoize },
 );
 
-/** The count and sum of the ratings of a family's bottles. */
+/** The count and sum of the ratings of a family's bottles, deleted ones included. */
 export const selectRatingsOfFamily = createSelector(
-  [
-    (/** @type {State} */ state, /** @type {string} */ family) =>
-      selectBottlesByFamily(state)[family],
-    selectRatingsByBottle,
-  ],
-  (bottles, byBottle) => {
+  [selectEveryBottle, selectRatingsByBottle, (_, /** @type {string} */ family) => family],
+  (bottles, byBottle, family) => {
     const total = { count: 0, sum: 0 };
-    for (const { id } of bottles ?? []) {
+    for (const { id, caskType } of bottles) {
+      if (!readCask(caskType).families.includes(family)) continue;
       total.count += byBottle.get(id)?.count ?? 0;
       total.sum += byBottle.get(id)?.sum ?? 0;
     }

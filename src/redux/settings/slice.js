@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { BOTTLE_LIMITS } from '../bottles/kind.js';
+import { isStamp } from '../common/dates.js';
 import { isFlag, isLineOrNull, isWhole, isWithin } from '../common/shapes.js';
 import { POUR_LIMITS, POUR_ML, VOLUME_UNITS } from '../common/volume.js';
 
@@ -25,7 +26,7 @@ export const CELLAR_SORTS = /** @type {const} */ ([
  * @property {number} pourMl The usual pour.
  * @property {typeof CELLAR_SORTS[number]} cellarSort
  * @property {string | null} lastBackupAt
- * @property {number} backedUpRecords How many records that backup held.
+ * @property {string | null} backedUpTo A stamp that is later than every change in that backup.
  */
 
 /** @type {Settings} */
@@ -36,7 +37,7 @@ export const DEFAULT_SETTINGS = {
   pourMl: POUR_ML,
   cellarSort: 'name',
   lastBackupAt: null,
-  backedUpRecords: 0,
+  backedUpTo: null,
 };
 
 /** @param {any} settings */
@@ -47,7 +48,7 @@ export const isSettings = (settings) =>
   isWithin(settings.pourMl, POUR_LIMITS) &&
   CELLAR_SORTS.includes(settings.cellarSort) &&
   isLineOrNull(settings.lastBackupAt) &&
-  isWhole(settings.backedUpRecords, { min: 0, max: Infinity });
+  (settings.backedUpTo === null || isStamp(settings.backedUpTo));
 
 const slice = createSlice({
   name: 'settings',

@@ -1,7 +1,6 @@
-import { KINDS } from '../journal.js';
+import { KINDS, recordsOf } from '../journal.js';
 import { SETTINGS_KEY } from './format.js';
 
-/** @import { Stored } from '../common/defineKind.js' */
 /** @import { Journal, Kind } from '../journal.js' */
 /** @import { Changes } from './format.js' */
 
@@ -34,10 +33,7 @@ function differingParts(before, after) {
  */
 export const differencesBetween = (before, after) =>
   KINDS.filter(({ list }) => before[list] !== after[list]).map((kind) => {
-    const [old, current] = differingParts(
-      /** @type {Stored[]} */ (before[kind.list]),
-      after[kind.list],
-    );
+    const [old, current] = differingParts(recordsOf(before, kind), recordsOf(after, kind));
     const replaced = new Set(old);
     const written = current.filter((record) => !replaced.delete(record));
     return { kind, written, replaced: [...replaced] };

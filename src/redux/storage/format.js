@@ -1,4 +1,5 @@
 import { toFormat2 } from './migrations/format2.js';
+import { toFormat3 } from './migrations/format3.js';
 
 // The stored layout, which docs/formats.md describes.
 
@@ -25,7 +26,7 @@ import { toFormat2 } from './migrations/format2.js';
  */
 
 /** @type {Migration[]} The first leads from format 1 to 2, and so on. */
-export const MIGRATIONS = [toFormat2];
+export const MIGRATIONS = [toFormat2, toFormat3];
 
 export const FORMAT = MIGRATIONS.length + 1;
 

@@ -1,6 +1,7 @@
-import { emptyJournal, KINDS } from '../journal.js';
+import { applyPatch, emptyJournal, KINDS } from '../journal.js';
+import { changesBetween } from './changes.js';
 import { FORMAT_KEY, parse, SET_ASIDE_PREFIX, SETTINGS_KEY, TOMBSTONE } from './format.js';
-import { SETTINGS, upgrade } from './upgrade.js';
+import { SETTINGS, upgrade, upgradeLists } from './upgrade.js';
 
 /** @import { Journal, Kind } from '../journal.js' */
 /** @import { Changes, Database, Migration } from './format.js' */
@@ -65,5 +66,7 @@ export async function loadJournal(database, migrations) {
   });
 
   for (const { list, order } of KINDS) journal[list].sort(order);
-  return { journal, damaged, migrated, stamped: stamp === String(format), empty };
+  const whole = applyPatch(journal, { put: upgradeLists(journal, found) });
+  changesBetween(journal, whole).forEach((record, key) => migrated.set(key, record));
+  return { journal: whole, damaged, migrated, stamped: stamp === String(format), empty };
 }

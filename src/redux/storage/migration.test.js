@@ -1,3 +1,4 @@
+import { underTodaysNames } from '../../../test/backups.js';
 import { memoryDatabase, openOn } from '../../../test/database.js';
 import formatOne from '../../../test/fixtures/format-1.json';
 import formatTwo from '../../../test/fixtures/format-2.json';
@@ -12,11 +13,11 @@ const parsed = (entries) =>
 
 /** Every record that the entries hold is in the journal, with each of its stored fields. */
 function expectWhole(journal, entries) {
-  expect(journal.settings).toMatchObject(JSON.parse(entries.settings));
+  expect(journal.settings).toMatchObject(underTodaysNames(JSON.parse(entries.settings)));
   for (const { list, prefix } of KINDS) {
     const stored = Object.entries(entries)
       .filter(([key, text]) => key.startsWith(prefix) && text !== '"deleted"' && text !== TORN)
-      .map(([, text]) => JSON.parse(text));
+      .map(([, text]) => underTodaysNames(JSON.parse(text)));
     const byId = new Map(journal[list].map((record) => [record.id, record]));
     expect(byId.size).toBe(stored.length);
     expect(stored.map(({ id }) => byId.get(id))).toMatchObject(stored);
@@ -97,6 +98,41 @@ test('20,000 tastings, a torn record and a tombstone open whole, also after a ki
     expect([...data].filter(([key, text]) => database.data.get(key) !== text)).toEqual([]);
     expect(data.get('bottle:torn')).toBe(TORN);
   }
+});
+
+test.each([
+  [1, formatOne, 'tasting:t000005'],
+  [2, formatTwo, 'tasting:t000006'],
+])(
+  'format %i opens whole after a kill at any write of its migration',
+  async (_, fixture, model) => {
+    const entries = { ...fixture };
+    for (let at = 0; at < 1200; at += 1) {
+      entries[`tasting:m${at}`] = JSON.stringify({ ...JSON.parse(fixture[model]), id: `m${at}` });
+    }
+    const database = memoryDatabase(entries);
+    const killed = [];
+    database.before = (step) => step.startsWith('get') || killed.push(database.entries());
+    const app = await openOn(database);
+    expectWhole(app.journal(), entries);
+    expect(killed.length).toBeGreaterThan(5);
+    for (const left of killed)
+      expect((await openOn(memoryDatabase(left))).journal()).toEqual(app.journal());
+  },
+);
+
+test('format 2’s guesses keep their bands, as ids', async () => {
+  const guessed = (text) =>
+    text.replaceAll(
+      '"guessAbvBand":null,"guessAgeBand":null',
+      '"guessAbvBand":"46–55%","guessAgeBand":"NAS"',
+    );
+  const entries = Object.fromEntries(
+    Object.entries(formatTwo).map(([key, text]) => [key, guessed(text)]),
+  );
+  const { guesses, flights } = (await openOn(memoryDatabase(entries))).journal();
+  const answers = [...guesses, ...flights.flatMap(({ round }) => round?.results ?? [])];
+  expect(answers).toMatchObject(Array(5).fill({ guessAbvBand: 'from46', guessAgeBand: 'nas' }));
 });
 
 describe('later steps', () => {

@@ -1,5 +1,5 @@
 import { memoryDatabase, openOn as open } from '../../../test/database.js';
-import { aBottle, aTasting, entriesOf } from '../../../test/records.js';
+import { aBottle, aTasting, entriesOf, shown } from '../../../test/records.js';
 import { bottleAdded, bottleDeleted, bottleEdited } from '../bottles/kind.js';
 import { journalPatched, together } from '../journal.js';
 import { settingsChanged } from '../settings/slice.js';
@@ -40,10 +40,10 @@ test.each([true, false])(
     const after = app.state().journal;
 
     const survivors = await Promise.all([...atEachStep, database.entries()].map(journalIn));
-    const commit = survivors.findIndex(({ bottles }) => bottles.length === 0);
+    const commit = survivors.findIndex((journal) => shown(journal).bottles.length === 0);
     expect(commit).toBeGreaterThan(0);
     expect(survivors).toEqual(survivors.map((_, at) => (at < commit ? before : after)));
-    expect(after.tastings).toHaveLength(keepTastings ? 1500 : 0);
+    expect(shown(after).tastings).toHaveLength(keepTastings ? 1500 : 0);
     expect(database.entries()).toEqual(entriesOf(after));
   },
 );
@@ -53,7 +53,7 @@ test('a tombstone that could not be swept stays deleted, and goes at the next la
   const database = memoryDatabase(entriesOf({ tastings: [tasting] }));
   const first = await open(database);
   database.failOn('removeMany');
-  await first.save(tastingDeleted(tasting.id));
+  await first.save(tastingDeleted(tasting.id, { erase: true }));
   expect(first.state().storage.saveError).toBeNull();
 
   database.heal();
@@ -171,11 +171,16 @@ test('an edit keeps createdAt, and does not bring back a record that has gone', 
   const app = await open(memoryDatabase(entriesOf({ bottles: [oban] })));
   await app.save(bottleEdited(oban.id, { name: 'Oban 14' }));
   const [edited] = app.journal().bottles;
-  expect(edited).toEqual({ ...oban, name: 'Oban 14', updatedAt: expect.any(String) });
+  expect(edited).toEqual({
+    ...oban,
+    name: 'Oban 14',
+    updatedAt: expect.any(String),
+    stamps: { name: edited.updatedAt },
+  });
   expect(edited.updatedAt > oban.updatedAt).toBe(true);
   await app.save(bottleDeleted({ bottle: edited, keepTastings: true }));
   await app.save(bottleEdited(oban.id, { name: 'Oban 18' }));
-  expect(app.journal().bottles).toEqual([]);
+  expect([app.journal().bottles, shown(app.journal()).bottles]).toEqual([[edited], []]);
 });
 
 test('one unreadable part refuses the whole change', async () => {

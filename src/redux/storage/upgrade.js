@@ -1,5 +1,6 @@
 import { isSettings } from '../settings/slice.js';
 import { MIGRATIONS } from './format.js';
+import { untouchedImports } from './migrations/format3.js';
 
 /** @import { Migration } from './format.js' */
 
@@ -32,3 +33,9 @@ export function upgrade(record, { list, isValid }, format, migrations = MIGRATIO
   }
   return undefined;
 }
+
+/**
+ * What can only be told from all the upgraded records together: those of them that change again.
+ * @type {(lists: import('../journal.js').Lists, format: number) => Partial<import('../journal.js').Lists>}
+ */
+export const upgradeLists = (lists, format) => (format < 3 ? untouchedImports(lists) : {});

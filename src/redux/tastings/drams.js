@@ -30,9 +30,8 @@ export function findByName(bottles, name) {
  */
 export const newDramLinks = (name) => ({
   id: newId(),
-  bottleId: null,
+  bottleId: newId(),
   bottleNameSnapshot: name.trim(),
-  pourId: newId(),
   flightId: null,
   glass: null,
   newDram: true,

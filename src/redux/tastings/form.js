@@ -19,8 +19,8 @@ import { measureOf } from './water.js';
 
 /**
  * Which tasting a form is for. With a `glass` letter it is for a blind pour, whose bottle is not
- * known yet. With `newDram`, saving also adds the dram, under the id in `pourId`.
- * @typedef {Pick<Tasting, 'id' | 'bottleId' | 'bottleNameSnapshot' | 'pourId' | 'flightId'>
+ * known yet. With `newDram`, saving also adds the dram, under the id in `bottleId`.
+ * @typedef {Pick<Tasting, 'id' | 'bottleId' | 'bottleNameSnapshot' | 'flightId'>
  *   & {glass: string | null, newDram: boolean}} NoteLinks
  */
 
@@ -45,7 +45,6 @@ export const linksOf = ({
   id,
   bottleId,
   bottleNameSnapshot,
-  pourId,
   flightId,
   glass = null,
   newDram = false,
@@ -53,7 +52,6 @@ export const linksOf = ({
   id,
   bottleId,
   bottleNameSnapshot,
-  pourId,
   flightId,
   glass,
   newDram,

@@ -46,9 +46,9 @@ function namedGlasses(state, flight, open) {
   const notes = selectUnfinishedNotes(state).filter(({ flightId }) => flightId === flight.id);
   return poursToday(planOf(flight).pours, selectBottlesById(state)).flatMap((pour, at) => {
     const latest = tastingOfPour(tastings, pour);
-    const isOpen = pour.id === open.pourId || latest?.id === open.id;
-    const note = notes.find(({ id, pourId }) =>
-      isOpen ? id === open.id : pourId === pour.id || id === latest?.id,
+    const isOpen = pour.id === open.bottleId || latest?.id === open.id;
+    const note = notes.find(({ id, bottleId }) =>
+      isOpen ? id === open.id : bottleId === pour.id || id === latest?.id,
     );
     const tasting = isOpen ? tastings.find(({ id }) => id === open.id) : latest;
     const begun = note ?? tasting;

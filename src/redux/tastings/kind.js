@@ -1,14 +1,13 @@
-import { afterBottleDeleted, hasBottleLink, NO_BOTTLE } from '../bottles/link.js';
+import { BOTTLE_LINK_FIELDS, hasBottleLink, NO_BOTTLE, withLastNames } from '../bottles/link.js';
 import { isDay } from '../common/dates.js';
-import { defineKind } from '../common/defineKind.js';
+import { defineKind } from '../records/defineKind.js';
 import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 import { MEASURES } from '../common/volume.js';
-import { afterFlightDeleted } from '../flights/kind.js';
 
 /** @import { BottleLink } from '../bottles/link.js' */
 /** @import { Day } from '../common/dates.js' */
-/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 /** @import { Measure } from '../common/volume.js' */
 
 export const WHEEL_AXES = [
@@ -34,6 +33,8 @@ export const GLASSWARE = /** @type {const} */ ([
   'tumbler',
   'other',
 ]);
+
+export const TASTING_WORDS = ['color', 'nose', 'palate', 'finish', 'comment', 'photoName'];
 
 export const TASTING_LIMITS = { rating: { min: 0, max: 100 }, waterMl: { min: 0, max: 500 } };
 
@@ -117,7 +118,10 @@ export const tastings = defineKind(
       isFlag(tasting.blind),
     order: (a, b) => compareText(b.date, a.date) || compareText(b.id, a.id),
     photoOf: (tasting) => tasting.photoName,
-    answer: (records, action) => afterFlightDeleted(afterBottleDeleted(records, action), action),
+    links: { bottleId: { to: 'bottles', mayGoAlong: true }, flightId: { to: 'flights' } },
+    groups: { bottle: BOTTLE_LINK_FIELDS, water: ['waterMl', 'waterMeasure'] },
+    words: TASTING_WORDS,
+    derive: withLastNames(),
   }),
 );
 

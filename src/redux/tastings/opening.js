@@ -1,6 +1,9 @@
 import { today } from '../common/dates.js';
-import { findRecord } from '../common/records.js';
+import { findRecord, isSame } from '../common/records.js';
 import { selectFlight } from '../flights/selectors.js';
+import { selectJournal } from '../records/visible.js';
+import { kindOf } from '../journal.js';
+import { groupOf, stampOf, UNEDITED } from '../records/stamps.js';
 import { selectUnit } from '../settings/slice.js';
 import { nameKey } from './drams.js';
 import { blankTastingForm, linksOf, tastingToForm } from './form.js';
@@ -8,7 +11,30 @@ import { selectTasting, selectUnfinishedNotes } from './selectors.js';
 
 /** @import { State } from '../store.js' */
 /** @import { UnfinishedNote } from '../unfinishedNotes/kind.js' */
-/** @import { NoteLinks } from './form.js' */
+/** @import { NoteLinks, TastingForm } from './form.js' */
+
+/**
+ * An unfinished edit on top of its tasting as that is now. Another device may have saved it since
+ * the edit began, and Save must not take that back.
+ * @type {(note: UnfinishedNote, tasting: import('./kind.js').Tasting, saved: TastingForm) => UnfinishedNote}
+ */
+function rebased(note, tasting, saved) {
+  const blank = blankTastingForm();
+  const fields = /** @type {(keyof TastingForm)[]} */ (Object.keys(saved));
+  const typedAt = (/** @type {string} */ field) =>
+    stampOf(note, groupOf(kindOf('unfinishedNotes'), `form.${field}`));
+  // An edit from format 2 may have no later stamp to go by.
+  if (!fields.some((field) => typedAt(field) > tasting.updatedAt)) return note;
+  const typed = fields.filter((field) =>
+    isSame(saved[field], blank[field])
+      ? typedAt(field) !== UNEDITED
+      : typedAt(field) > tasting.updatedAt,
+  );
+  return {
+    ...note,
+    form: { ...saved, ...Object.fromEntries(typed.map((field) => [field, note.form[field]])) },
+  };
+}
 
 /**
  * What a form starts from. `pristine` is the form with nothing to lose: a blank one, the stored
@@ -18,8 +44,8 @@ import { selectTasting, selectUnfinishedNotes } from './selectors.js';
  */
 export function startingPoint(state, links) {
   const original = selectTasting(state, links.id);
-  const unfinished = findRecord(state.journal.unfinishedNotes, links.id);
-  const kept = links.glass ? unfinished : undefined;
+  const note = findRecord(selectJournal(state).unfinishedNotes, links.id);
+  const kept = links.glass ? note : undefined;
   const flightDay = selectFlight(state, links.flightId)?.date;
   const pristine = original
     ? tastingToForm(original, selectUnit(state))
@@ -27,6 +53,7 @@ export function startingPoint(state, links) {
         ...blankTastingForm(),
         ...(flightDay && flightDay < today() && { date: flightDay }),
       });
+  const unfinished = note && original ? rebased(note, original, pristine) : note;
   return { original, unfinished, kept, pristine };
 }
 
@@ -34,16 +61,18 @@ export function startingPoint(state, links) {
 const isOfSameDram = (note, links) =>
   note.newDram
     ? nameKey(note.bottleNameSnapshot) === nameKey(links.bottleNameSnapshot)
-    : note.pourId !== null && note.pourId === links.pourId;
+    : note.bottleId !== null && note.bottleId === links.bottleId;
 
 /**
  * Which note a form opens. A pour has one note, so that is taken up without a question; any other
  * unfinished note of the same dram is `earlier`, for the user to choose.
  * @param {State} state
- * @param {NoteLinks} links
+ * @param {NoteLinks} given
  * @returns {{links: NoteLinks, earlier?: UnfinishedNote}}
  */
-export function opening(state, links) {
+export function opening(state, given) {
+  // A note whose flight has been deleted is an ordinary one.
+  const links = selectFlight(state, given.flightId) ? given : { ...given, flightId: null };
   const unfinished = selectUnfinishedNotes(state);
   if (links.glass || findRecord(unfinished, links.id) || selectTasting(state, links.id)) {
     return { links };
@@ -55,5 +84,5 @@ export function opening(state, links) {
   const ofPour = notes.find(({ flightId }) => flightId === links.flightId);
   return ofPour
     ? { links: linksOf(ofPour) }
-    : { links, earlier: notes.find(({ flightId }) => !flightId) };
+    : { links, earlier: notes.find(({ flightId }) => !selectFlight(state, flightId)) };
 }

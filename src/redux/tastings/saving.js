@@ -3,6 +3,7 @@ import { selectBottle, selectBottles } from '../bottles/selectors.js';
 import { findRecord, newId } from '../common/records.js';
 import { listWords, plural } from '../common/text.js';
 import { together } from '../journal.js';
+import { selectJournal } from '../records/visible.js';
 import { dramAdded, findByName } from './drams.js';
 import { formToTasting, isComplete, linksOf, tastingChanges } from './form.js';
 import { selectGlasses } from './glasses.js';
@@ -23,9 +24,9 @@ function noteSaved(state, { links: { glass, newDram, ...links }, form, start }) 
 
   // While the note lay unfinished, its dram may have been added.
   const name = links.bottleNameSnapshot;
-  const known = selectBottle(state, links.pourId) ?? findByName(selectBottles(state), name);
+  const known = selectBottle(state, links.bottleId) ?? findByName(selectBottles(state), name);
   if (known) return tastingAdded({ ...fields, ...linkTo(known) });
-  const dram = { id: links.pourId ?? newId(), name };
+  const dram = { id: links.bottleId ?? newId(), name };
   return together(dramAdded(dram), tastingAdded({ ...fields, ...linkTo(dram) }));
 }
 
@@ -41,10 +42,10 @@ export function saving(state, open) {
   const left = [];
   for (const { label, links, isOpen, isSaved } of selectGlasses(state, open.links)) {
     if (isOpen ? isRated : isSaved) continue;
-    const note = isOpen ? undefined : findRecord(state.journal.unfinishedNotes, links.id);
+    const note = isOpen ? undefined : findRecord(selectJournal(state).unfinishedNotes, links.id);
     const start = note && startingPoint(state, note);
-    if (start && isComplete(note.form, start.original)) {
-      ready.push({ links: linksOf(note), form: note.form, start });
+    if (start?.unfinished && isComplete(start.unfinished.form, start.original)) {
+      ready.push({ links: linksOf(start.unfinished), form: start.unfinished.form, start });
     } else left.push(label);
   }
   if (ready.length === 0) return null;

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { findRecord } from '../common/records.js';
+import { selectJournal } from '../records/visible.js';
 import { TASTING_LIMITS } from './kind.js';
 
 /** @import { Day } from '../common/dates.js' */
@@ -9,11 +10,11 @@ import { TASTING_LIMITS } from './kind.js';
 /** @typedef {string | null | undefined} MaybeId */
 
 /** @param {State} state */
-export const selectTastings = (state) => state.journal.tastings;
+export const selectTastings = (state) => selectJournal(state).tastings;
 
 /** Without the notes of blind rounds, which only their round shows. */
 export const selectUnfinishedNotes = createSelector(
-  [(/** @type {State} */ state) => state.journal.unfinishedNotes],
+  [(/** @type {State} */ state) => selectJournal(state).unfinishedNotes],
   (notes) => notes.filter(({ glass }) => !glass),
   { memoize: lruMemoize },
 );

@@ -1,13 +1,12 @@
 import { bottleToForm } from '../bottles/form.js';
-import { BOTTLE_LIMITS, bottleDeleted, bottles, SPIRIT_TYPES, STATUSES } from '../bottles/kind.js';
-import { defineKind } from '../common/defineKind.js';
-import { removeRecords } from '../common/records.js';
+import { BOTTLE_LIMITS, bottles, SPIRIT_TYPES, STATUSES } from '../bottles/kind.js';
+import { defineKind } from '../records/defineKind.js';
 import { isFlag, isLineOrNull, isNote, isWhole } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 
 /** @import { BottleForm } from '../bottles/form.js' */
 /** @import { FormPurpose } from '../bottles/formStart.js' */
-/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 
 /**
  * A bottle form as typed, kept from when the camera opens, since Android may end the app behind it.
@@ -37,18 +36,18 @@ export const unfinishedBottles = defineKind(
       isFlag(buy) && isLineOrNull(copyOf) && isLineOrNull(wishId) && isForm(form),
     order: (a, b) => compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id),
     photoOf: ({ form }) => form.photoName,
-    answer: (records, action) =>
-      bottleDeleted.match(action)
-        ? removeRecords(records, ({ id }) => id === action.payload.bottle.id)
-        : records,
+    draftOf: 'bottles',
+    links: { copyOf: { to: 'bottles' }, wishId: { to: 'wishes' } },
+    words: ['form.notes', 'form.photoName'],
   }),
 );
 
-export const unfinishedBottleDropped = unfinishedBottles.deleted;
+/** @param {string} id */
+export const unfinishedBottleDropped = (id) => unfinishedBottles.deleted(id, { erase: true });
 
 /** @type {(id: string, purpose: FormPurpose, form: BottleForm) => import('@reduxjs/toolkit').UnknownAction} */
 export const unfinishedBottleKept = (id, { buy = false, copyOf, wishId }, form) =>
-  unfinishedBottles.added({ id, buy, copyOf: copyOf ?? null, wishId: wishId ?? null, form });
+  unfinishedBottles.added({ id, buy, copyOf: copyOf ?? null, wishId: wishId ?? null, form }, {});
 
 /** @type {(unfinished: UnfinishedBottle) => FormPurpose} */
 export const purposeOf = ({ id, buy, copyOf, wishId }) =>

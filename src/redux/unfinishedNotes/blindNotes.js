@@ -1,8 +1,7 @@
 import { linkTo, NO_BOTTLE } from '../bottles/link.js';
-import { newId } from '../common/records.js';
+import { selectJournal } from '../records/visible.js';
 import { formToTasting, isComplete, linksOf } from '../tastings/form.js';
 import { tastingAdded } from '../tastings/kind.js';
-import { unfinishedNotes } from './kind.js';
 
 /** @import { State } from '../store.js' */
 /** @import { NoteLinks } from '../tastings/form.js' */
@@ -13,7 +12,9 @@ import { unfinishedNotes } from './kind.js';
  * @type {(state: State, flightId: string, letter: string) => UnfinishedNote | undefined}
  */
 export const selectBlindNote = (state, flightId, letter) =>
-  state.journal.unfinishedNotes.find((note) => note.flightId === flightId && note.glass === letter);
+  selectJournal(state).unfinishedNotes.find(
+    (note) => note.flightId === flightId && note.glass === letter,
+  );
 
 /**
  * What the tasting form needs to open that note, or to begin it.
@@ -22,7 +23,8 @@ export const selectBlindNote = (state, flightId, letter) =>
 export const blindNoteLinks = (state, flightId, letter) =>
   linksOf(
     selectBlindNote(state, flightId, letter) ?? {
-      id: newId(),
+      // The same on every device, so that a glass has one note.
+      id: `${flightId}-${letter}`,
       ...NO_BOTTLE,
       flightId,
       glass: letter,
@@ -30,14 +32,11 @@ export const blindNoteLinks = (state, flightId, letter) =>
   );
 
 /**
- * The action that gives a blind note its bottle. A rated note becomes a tasting marked blind, and
- * any other an ordinary unfinished note.
+ * At the reveal, a rated note becomes a tasting marked blind. Any other stays unfinished.
  * @param {UnfinishedNote} note
- * @param {{id: string, name: string, deleted?: boolean}} bottle
+ * @param {{id: string, name: string}} bottle
  */
-export function finishedNote({ id, flightId, form }, bottle) {
-  const link = { ...linkTo(bottle), ...(bottle.deleted && { bottleId: null }) };
-  return isComplete(form)
-    ? tastingAdded({ id, ...link, flightId, ...formToTasting(form), blind: true })
-    : unfinishedNotes.edited(id, { ...link, glass: null });
-}
+export const blindNoteSaved = ({ id, flightId, form }, bottle) =>
+  isComplete(form)
+    ? [tastingAdded({ id, ...linkTo(bottle), flightId, ...formToTasting(form), blind: true })]
+    : [];

@@ -1,14 +1,20 @@
-import { afterBottleDeleted, hasBottleLink, NO_BOTTLE } from '../bottles/link.js';
-import { defineKind } from '../common/defineKind.js';
-import { findRecord, removeRecords } from '../common/records.js';
+import { resultOfGlass } from '../blind/round.js';
+import {
+  BOTTLE_LINK_FIELDS,
+  hasBottleLink,
+  linkTo,
+  NO_BOTTLE,
+  withLastNames,
+} from '../bottles/link.js';
+import { defineKind } from '../records/defineKind.js';
+import { changeRecords, findRecord } from '../common/records.js';
 import { isFlag, isLineOrNull, isNote } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 import { MEASURES } from '../common/volume.js';
-import { afterFlightDeleted, flightDeleted } from '../flights/kind.js';
 import { blankTastingForm } from '../tastings/form.js';
-import { hasImpressions, tastingAdded, tastingDeleted, tastingEdited } from '../tastings/kind.js';
+import { hasImpressions, TASTING_WORDS } from '../tastings/kind.js';
 
-/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 /** @import { NoteLinks, TastingForm } from '../tastings/form.js' */
 
 /**
@@ -22,6 +28,22 @@ const isForm = (form) =>
   hasImpressions(form) &&
   [form.date, form.color, form.place, form.water, form.rating].every(isNote) &&
   MEASURES.includes(form.waterMeasure);
+
+/**
+ * Gives the note on a glass its bottle once the round is revealed, here or on another device. That
+ * is no edit by the user, so nothing is stamped.
+ * @type {(notes: UnfinishedNote[], journal: {flights: import('../flights/kind.js').Flight[]}) => UnfinishedNote[]}
+ */
+function withRevealedBottles(notes, { flights }) {
+  /** @param {UnfinishedNote} note */
+  const truthOf = ({ glass, flightId }) =>
+    glass ? resultOfGlass(findRecord(flights, flightId), glass)?.truth : undefined;
+  return changeRecords(
+    notes,
+    (note) => truthOf(note) !== undefined,
+    (note) => ({ ...note, ...linkTo(truthOf(note) ?? { id: '', name: '' }), glass: null }),
+  );
+}
 
 export const unfinishedNotes = defineKind(
   /** @type {KindDefinition<UnfinishedNote>} */ ({
@@ -45,25 +67,28 @@ export const unfinishedNotes = defineKind(
       isForm(note.form),
     order: (a, b) => compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id),
     photoOf: (note) => note.form.photoName,
-    answer(notes, action, journal) {
-      if (tastingAdded.match(action) || tastingEdited.match(action)) {
-        return removeRecords(notes, ({ id }) => id === action.payload.id);
-      }
-      if (tastingDeleted.match(action)) {
-        return removeRecords(notes, ({ id }) => id === action.payload);
-      }
-      if (flightDeleted.match(action)) {
-        // Without its round, nothing can tell what was in a blind glass.
-        const rest = removeRecords(
-          notes,
-          (note) => !!note.glass && note.flightId === action.payload,
-        );
-        return afterFlightDeleted(rest, action);
-      }
-      // An edit goes with its tasting, which it would otherwise bring back.
-      return afterBottleDeleted(notes, action, ({ id }) => !!findRecord(journal.tastings, id));
+    draftOf: 'tastings',
+    links: {
+      bottleId: { to: 'bottles' },
+      // Without its round, nothing can tell what was in a blind glass.
+      flightId: { to: 'flights', isPart: ({ glass }) => glass !== null },
     },
+    groups: {
+      bottle: [...BOTTLE_LINK_FIELDS, 'glass', 'newDram'],
+      'form.water': ['form.water', 'form.waterMeasure'],
+    },
+    words: TASTING_WORDS.map((field) => `form.${field}`),
+    derive: withLastNames(),
+    reconcile: withRevealedBottles,
   }),
 );
 
-export const { added: unfinishedNoteKept, deleted: unfinishedNoteDiscarded } = unfinishedNotes;
+/**
+ * Only what differs from `pristine` counts as typed, so a merge can tell it from what was left alone.
+ * @param {Partial<UnfinishedNote> & {id: string}} note
+ * @param {TastingForm} [pristine]
+ */
+export const unfinishedNoteKept = (note, pristine = blankTastingForm()) =>
+  unfinishedNotes.added(note, { ...note, form: pristine });
+
+export const unfinishedNoteDiscarded = unfinishedNotes.deleted;

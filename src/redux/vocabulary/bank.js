@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { matchesWords, searchForm } from '../common/words.js';
 import { field, lineProblem } from '../input/fields.js';
+import { selectJournal } from '../records/visible.js';
 import { AXIS_OF_TERM } from './axes.js';
 import { COLORS, DESCRIPTORS } from './descriptors.js';
 import { phrasesOfTerm } from './phrases.js';
@@ -12,7 +13,7 @@ import { phrasesOfTerm } from './phrases.js';
 /** @typedef {Pick<Term, 'term' | 'category' | 'axis'>} TermForm */
 
 /** @param {State} state */
-export const selectOwnTerms = (state) => state.journal.terms;
+export const selectOwnTerms = (state) => selectJournal(state).terms;
 
 /**
  * The bundled terms of a category, by group.

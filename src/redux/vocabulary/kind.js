@@ -1,9 +1,9 @@
-import { defineKind } from '../common/defineKind.js';
+import { defineKind } from '../records/defineKind.js';
 import { isLine } from '../common/shapes.js';
 import { compareText, fold } from '../common/text.js';
 import { WHEEL_AXES } from '../tastings/kind.js';
 
-/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 
 export const TERM_CATEGORIES = /** @type {const} */ (['nose', 'palate', 'finish', 'color']);
 
@@ -22,5 +22,6 @@ export const terms = defineKind(
       TERM_CATEGORIES.includes(category) &&
       (axis === null || WHEEL_AXES.includes(axis)),
     order: (a, b) => compareText(fold(a.term), fold(b.term)) || compareText(a.id, b.id),
+    identity: ({ category, term }) => `${category} ${fold(term)}`,
   }),
 );

@@ -1,10 +1,10 @@
 import { byName } from '../bottles/byName.js';
 import { hasLabel, isPriceOrNull } from '../bottles/kind.js';
-import { defineKind } from '../common/defineKind.js';
+import { defineKind } from '../records/defineKind.js';
 import { isLineOrNull, isNote, isWhole } from '../common/shapes.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
-/** @import { KindDefinition, Stored } from '../common/defineKind.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 
 const WISH_LIMITS = { priority: { min: 1, max: 3 } };
 
@@ -47,6 +47,9 @@ export const wishes = defineKind(
       isNote(wish.note) &&
       isLineOrNull(wish.sourceId),
     order: (a, b) => a.priority - b.priority || byName(a, b),
+    links: { sourceId: { to: 'bottles' } },
+    groups: { cost: ['estPrice', 'currency'] },
+    words: ['note'],
   }),
 );
 

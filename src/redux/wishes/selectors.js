@@ -1,12 +1,13 @@
 import { regionSearchForm } from '../bottles/search.js';
 import { perRecord } from '../common/memo.js';
 import { matchesWords, searchForm } from '../common/words.js';
+import { selectJournal } from '../records/visible.js';
 
 /** @import { State } from '../store.js' */
 /** @import { Wish } from './kind.js' */
 
 /** @param {State} state */
-export const selectWishes = (state) => state.journal.wishes;
+export const selectWishes = (state) => selectJournal(state).wishes;
 
 const wishSearchForm = perRecord(
   (/** @type {Wish} */ { name, distillery, region, caskType, note }) =>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,8 +12,8 @@ import { useColors } from '../../components/theme';
 import { formatDay, toDay } from '../../redux/common/dates';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectStorage } from '../../redux/storage/status';
-import { MergeCounts } from './MergeCounts';
 import { Saving } from '../shared/Saving';
+import { DeletedSince, RestorePreview } from './RestorePreview';
 import { usePickBackup } from './usePickBackup';
 import { useRestore } from './useRestore';
 
@@ -22,7 +23,19 @@ const WORK = { checking: 'Checking the backup', restoring: 'Restoring photos' };
 
 /** @param {Plan} plan */
 const changesNothing = ({ patch, newPhotos }) =>
-  Object.keys(patch.put).length === 0 && !patch.settings && newPhotos.length === 0;
+  Object.keys({ ...patch.put, ...patch.remove }).length === 0 &&
+  !patch.settings &&
+  newPhotos.length === 0;
+
+/** @param {Plan} plan */
+function explanationOf({ patch, added, changed, deleted, newPhotos }) {
+  if (patch.settings) return 'Your journal is empty, so it takes the backup’s settings too.';
+  if (added.length + changed.length + deleted.length + newPhotos.length === 0) {
+    return 'Your records read the same as the backup’s. Restoring only tells this device what was edited and deleted when.';
+  }
+  const isLosing = deleted.length > 0 || patch.put.versions;
+  return `Each field keeps its latest edit.${isLosing ? ' What is deleted, and any words or photo that are replaced, go to Recently deleted.' : ''}`;
+}
 
 /** @param {import('../../navigation/routes').ScreenProps<'Restore'>} props */
 export function RestoreScreen({ route: { params }, navigation }) {
@@ -36,6 +49,7 @@ function Restore({ pickId, leave }) {
   const show = useToast();
   const picker = usePickBackup();
   const { stage, percent, confirm } = useRestore(pickId);
+  const [chosen, choose] = useState(/** @type {string[]} */ ([]));
   const { good } = useColors();
   const saveFails = useAppSelector((state) => selectStorage(state).saveError !== null);
   const frame = { title: 'Restore', onBack: leave };
@@ -79,8 +93,10 @@ function Restore({ pickId, leave }) {
   const unsaved = stage.name === 'done' && !stage.stored && saveFails;
   const done = <Button label="Done" grow onPress={leave} />;
   let title = `Restore the ${source}?`;
-  let text = 'Nothing here is removed. Where both have a record, the one edited later stays.';
-  let footer = <Button label="Restore now" icon={ArchiveRestoreIcon} grow onPress={confirm} />;
+  let text = explanationOf(plan);
+  let footer = (
+    <Button label="Restore now" icon={ArchiveRestoreIcon} grow onPress={() => confirm(chosen)} />
+  );
 
   if (stage.name === 'done') {
     const undo = async () => {
@@ -99,11 +115,9 @@ function Restore({ pickId, leave }) {
       </>
     );
   } else if (changesNothing(plan)) {
-    title = 'Nothing to restore';
-    text = `Your journal already has all that can be read in the ${source}, or newer.`;
-    footer = done;
-  } else if (plan.patch.settings) {
-    text = 'Your journal is empty, so it takes the backup’s settings too.';
+    const rest = plan.deletedSince.length > 0 ? ', apart from what you have deleted' : '';
+    text = `Your journal already has all that can be read in the ${source}, or newer${rest}.`;
+    if (chosen.length === 0) [title, footer] = [`Nothing ${rest && 'new '}to restore`, done];
   }
 
   return (
@@ -118,7 +132,12 @@ function Restore({ pickId, leave }) {
           </Row>
           <Text tone="muted">{text}</Text>
         </Stack>
-        <MergeCounts plan={plan} damaged={backup.damaged} />
+        <Stack gap="lg">
+          <RestorePreview plan={plan} damaged={backup.damaged} />
+          {stage.name === 'preview' && (
+            <DeletedSince items={plan.deletedSince} chosen={chosen} onChoose={choose} />
+          )}
+        </Stack>
       </Columns>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 import Share from 'react-native-share';
 import { pressBack, settle, shows, tab, tap, TODAY } from '../../../test/app';
-import { everyKind, withoutForms } from '../../../test/backups';
+import { everyKind, sharedPartOf, withoutForms } from '../../../test/backups';
 import { launchOnTabs, leftovers, picturesFor, storePhotos } from '../../../test/backupSteps';
 import { disk, Paths, putFile } from '../../../test/native/expo-file-system';
 import { shareSheet } from '../../../test/native/react-native-share';
@@ -50,8 +50,8 @@ test('shares one zip, named with the day, of the records, the photos and the two
     'tastings.csv': tastings,
     ...pictures
   } = sharedFiles();
-  expect(JSON.parse(json)).toMatchObject(app.journal());
-  expect([bottles, tastings].map((csv) => parse(csv).length)).toEqual([3, 3]);
+  expect(JSON.parse(json)).toMatchObject(sharedPartOf(app.storedJournal()));
+  expect([bottles, tastings].map((csv) => parse(csv).length)).toEqual([4, 3]);
   expect(pictures).toEqual(
     Object.fromEntries(
       Object.entries(photos).flatMap(([name, { full, thumb }]) => [

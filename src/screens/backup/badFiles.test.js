@@ -40,7 +40,7 @@ const UNOPENED = [
   ['a password', () => changed('journal.json', () => ({ encrypted: true })), 'password'],
   ['two journals', () => plus([good[0]]), 'same name'],
   ['a name under a file', () => plus([{ name: 'journal.json\\..\\x', content: '' }]), 'same name'],
-  ['a huge journal', () => changed('journal.json', () => ({ size: 251e6 })), '250 MB of records'],
+  ['a huge journal', () => changed('journal.json', () => ({ size: 251e6 })), 'records in 250 MB'],
   ['a huge photo', () => changed('bottles.jpg', () => ({ size: 26e6 })), '25 MB a photo'],
   ['too much in all', () => plus(many(401, 20e6)), 'The limit is 8 GB'],
 ];

@@ -1,8 +1,13 @@
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 import { RestoreScreen } from './RestoreScreen';
 
 /**
  * @typedef {object} Params
  * @property {{pickId: string}} Restore
+ * @property {undefined} RecentlyDeleted
  */
 
-export const routes = { pages: { Restore: () => RestoreScreen }, forms: {} };
+export const routes = {
+  pages: { Restore: () => RestoreScreen, RecentlyDeleted: () => RecentlyDeletedScreen },
+  forms: {},
+};

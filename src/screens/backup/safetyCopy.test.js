@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { isOffered, launch, launchWith, settle, shows, tap, TODAY } from '../../../test/app';
-import { everyKind } from '../../../test/backups';
-import { picturesFor, storedPhotos, storePhotos } from '../../../test/backupSteps';
+import { everyKind, sharedPartOf } from '../../../test/backups';
+import {
+  emptyRecentlyDeleted,
+  picturesFor,
+  storedPhotos,
+  storePhotos,
+} from '../../../test/backupSteps';
 import { memoryDatabase } from '../../../test/database';
 import { disk, File, files } from '../../../test/native/expo-file-system';
 import { aBottle, entriesOf, journalOf } from '../../../test/records';
@@ -41,14 +46,18 @@ test('one copy is kept, off the launch path and at most daily', async () => {
   expect(copies()).toEqual({});
   await settle(COPY_AFTER_MS);
   const first = copies();
-  expect(JSON.parse(first[`journal-${TODAY}.json`])).toMatchObject(journalOf(records));
+  expect(JSON.parse(first[`journal-${TODAY}.json`])).toMatchObject(
+    sharedPartOf(journalOf(records)),
+  );
 
   await addBottle(app, 'same day');
   expect(copies()).toEqual(first);
   await settle(DAY_MS);
   await addBottle(app, 'next day');
   expect(Object.keys(copies())).toEqual(['journal-2026-03-15.json']);
-  expect(JSON.parse(copies()['journal-2026-03-15.json'])).toMatchObject(app.journal());
+  expect(JSON.parse(copies()['journal-2026-03-15.json'])).toMatchObject(
+    sharedPartOf(app.storedJournal()),
+  );
 });
 
 test('a full disk leaves the last copy whole', async () => {
@@ -68,15 +77,25 @@ test('a kill while the next copy is written leaves the last one to offer', async
   expect(Object.keys(copies())).toContain('partial');
   const next = await afterTheLoss();
   await tap('Restore now');
-  expect(next.journal()).toEqual(journalOf(records));
+  expect(next.storedJournal()).toEqual(journalOf(records));
 });
 
 test('a journal that the user has emptied keeps no copy', async () => {
   const bottle = aBottle();
   const app = await withCopy({ bottles: [bottle] });
   act(() => void app.store.dispatch(bottles.deleted(bottle.id)));
+  await emptyRecentlyDeleted();
   await settle(COPY_AFTER_MS + 100);
   expect(copies()).toEqual({});
+});
+
+test('what is erased leaves the copy on the same day', async () => {
+  const bottle = aBottle({ notes: 'a secret' });
+  const app = await withCopy({ bottles: [bottle, aBottle()] });
+  act(() => void app.store.dispatch(bottles.deleted(bottle.id)));
+  await emptyRecentlyDeleted();
+  await settle(COPY_AFTER_MS);
+  expect(Object.values(copies()).map((text) => text.includes('a secret'))).toEqual([false]);
 });
 
 test('it is offered before the age gate until it is answered, and restores with the photos', async () => {
@@ -93,7 +112,7 @@ test('it is offered before the age gate until it is answered, and restores with 
   expect([shows('records restored'), isOffered('Yes')]).toEqual([true, false]);
   await settle(COPY_AFTER_MS);
   app = await app.restart();
-  expect([app.journal(), storedPhotos()]).toEqual([journalOf(records), picturesFor(records)]);
+  expect([app.storedJournal(), storedPhotos()]).toEqual([journalOf(records), picturesFor(records)]);
 });
 
 test('it is offered too if the database was lost in use, and holds only what came after', async () => {
@@ -103,7 +122,9 @@ test('it is offered too if the database was lost in use, and holds only what cam
   const app = await afterTheLoss(entries);
   await settle(COPY_AFTER_MS);
   await tap('Restore now');
-  expect(app.journal()).toEqual(journalOf({ ...records, bottles: [...records.bottles, late] }));
+  expect(app.storedJournal()).toEqual(
+    journalOf({ ...records, bottles: [...records.bottles, late] }),
+  );
 });
 
 test('a restore that can’t be stored does not cost the copy', async () => {

@@ -46,9 +46,13 @@ export function useRestore(pickId) {
     return () => void Promise.all(started).then((ends) => ends.forEach((end) => end?.()));
   }, [begin, dispatch, pickId]);
 
-  /** @type {(backup: Backup, plan: Plan) => Promise<(() => void) | undefined>} */
-  async function apply(backup, plan) {
-    const job = { ...begin(), onCommit: () => setStage({ name: 'saving', backup, plan }) };
+  /** @type {(backup: Backup, plan: Plan, bringBack: string[]) => Promise<(() => void) | undefined>} */
+  async function apply(backup, plan, bringBack) {
+    const job = {
+      ...begin(),
+      bringBack,
+      onCommit: () => setStage({ name: 'saving', backup, plan }),
+    };
     setStage({ name: 'restoring', backup, plan });
     try {
       const { restore } = await import('./engine');
@@ -61,8 +65,9 @@ export function useRestore(pickId) {
     }
   }
 
-  function confirm() {
-    if (stage.name === 'preview') steps.current.push(apply(stage.backup, stage.plan));
+  /** @param {string[]} bringBack */
+  function confirm(bringBack) {
+    if (stage.name === 'preview') steps.current.push(apply(stage.backup, stage.plan, bringBack));
   }
   return { stage, percent, confirm };
 }

@@ -6,7 +6,7 @@ import { aBottle, aTasting, journalOf } from '../../../test/records';
 import { afterReveal, answers, seeded, withRound } from '../../../test/rounds';
 import { bottleDeleted } from '../../redux/bottles/kind';
 import { journalToCsv } from '../../redux/export/csv';
-import { journalReducer } from '../../redux/journal';
+import { journalReducer } from '../../redux/records/reducer';
 import { blindNoteLinks } from '../../redux/unfinishedNotes/blindNotes';
 
 const ardbeg = aBottle({ name: 'Ardbeg Ten', region: 'Islay', caskType: 'Bourbon', ageYears: 10 });

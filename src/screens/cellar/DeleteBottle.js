@@ -22,14 +22,14 @@ export function DeleteBottle({ bottle, onDeleted }) {
     label,
     onPress() {
       onDeleted?.();
-      void save(bottleDeleted({ bottle, keepTastings }), `Deleted ${bottle.name}`);
+      void save(bottleDeleted({ bottle, keepTastings }), `Deleted ${bottle.name}`, { undo: true });
     },
   });
   return (
     <DeleteButton
       label={`Delete ${nounOf(bottle)}`}
       question={`Delete ${bottle.name}?`}
-      message={`${linked ? `It has ${linked}. ` : ''}This can’t be undone.`}
+      message={linked && `It has ${linked}.`}
       answers={
         linked
           ? [answer(`Delete, keep ${linked}`, true), answer(`Delete with ${linked}`, false)]

@@ -6,27 +6,31 @@ import { Stack } from '../../components/layout';
 import { Slider } from '../../components/forms/Slider';
 import { readLevel } from '../../redux/bottles/fields';
 import { shownLevel } from '../../redux/bottles/level';
-import { bottlePoured, levelSet } from '../../redux/bottles/kind';
+import { levelSet } from '../../redux/bottles/kind';
+import { together } from '../../redux/journal';
 
 /**
  * Sets a bottle's level, by slider or by typing.
  * @param {object} props
  * @param {string} props.bottleId
  * @param {number} props.preset It keeps its fraction unless another figure is given.
- * @param {import('../../redux/common/dates').Day} [props.day] Makes it a pour, which opens a sealed
- *   bottle on that day.
+ * @param {import('@reduxjs/toolkit').UnknownAction} [props.pour] The pour that leaves the preset.
+ *   Only another figure is then a reading.
  * @param {string} props.title
  * @param {() => void} props.onClose
  * @param {string} [props.message]
  * @param {string} [props.cancelLabel]
  */
-export function LevelDialog({ bottleId, preset, day, ...dialog }) {
+export function LevelDialog({ bottleId, preset, pour, ...dialog }) {
   const dispatch = useDispatch();
   const [text, setText] = useState(String(shownLevel(preset)));
   const [refused, setRefused] = useState(false);
   const { value, error } = readLevel(text);
   const level = typeof value !== 'number' || value === shownLevel(preset) ? preset : value;
-  const save = () => dispatch(day ? bottlePoured(bottleId, level, day) : levelSet(bottleId, level));
+  function save() {
+    const reading = pour && level === preset ? [] : [levelSet(bottleId, level)];
+    dispatch(together(...(pour ? [pour] : []), ...reading));
+  }
 
   const allowed = () => {
     setRefused(Boolean(error));

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PlusIcon } from '../../components/icons';
 import { Columns, Stack } from '../../components/layout';
 import { Screen, TabTitle } from '../../components/Screen';
-import { selectBottles, selectHasBottles } from '../../redux/bottles/selectors';
+import { selectBottles, selectEveryBottle, selectHasBottles } from '../../redux/bottles/selectors';
 import { today } from '../../redux/common/dates';
 import { cellarFigures } from '../../redux/dashboard/cellar';
 import { palateProfile, ratingsByTrait } from '../../redux/dashboard/palate';
@@ -36,7 +36,7 @@ export function DashboardScreen({ navigation }) {
     const ratings = selectRatingsByBottle(state);
     return {
       figures: cellarFigures(selectBottles(state), ratings, selectSettings(state).lowLevelPct, day),
-      likes: ratingsByTrait(selectBottles(state), ratings),
+      likes: ratingsByTrait(selectEveryBottle(state), ratings),
     };
   }, [state, day]);
   const profile = useMemo(() => palateProfile(tastings), [tastings]);

@@ -1,13 +1,13 @@
-import { useDispatch } from 'react-redux';
 import { flightDeleted } from '../../redux/flights/kind';
 import { DeleteButton } from '../shared/DeleteButton';
+import { useSave } from '../shared/useSave';
 
 /** @param {{flight: import('../../redux/flights/kind').Flight, onDeleted: () => void}} props */
 export function DeletePlan({ flight, onDeleted }) {
-  const dispatch = useDispatch();
+  const save = useSave();
   const remove = () => {
     onDeleted();
-    dispatch(flightDeleted(flight.id));
+    void save(flightDeleted(flight.id), 'Plan deleted', { undo: true });
   };
   return (
     <DeleteButton

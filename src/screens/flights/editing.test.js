@@ -67,7 +67,12 @@ test('Rename stores the name alone', async () => {
   await type('Name', 'Hogmanay');
   await tap('Save');
   expect(app.journal().flights).toEqual([
-    { ...before, name: 'Hogmanay', updatedAt: expect.any(String) },
+    {
+      ...before,
+      name: 'Hogmanay',
+      updatedAt: expect.any(String),
+      stamps: { name: expect.any(String) },
+    },
   ]);
   expect(pours()).toEqual(['Glenkinchie', 'Talisker']);
   expect(isOffered('Save changes')).toBe(true);

@@ -12,7 +12,7 @@ import {
   TODAY,
   type,
 } from '../../../test/app';
-import { aBottle, aFlight, aTasting } from '../../../test/records';
+import { aBottle, aFlight, aTasting, withoutStamps } from '../../../test/records';
 
 const OBAN = aBottle({ name: 'Oban', abv: 43 });
 const ARRAN = aBottle({ name: 'Arran', abv: 50, levelPct: 15 });
@@ -168,7 +168,7 @@ describe('Mark done', () => {
     expect(stockIn(app)).toMatchObject({ Arran: 15, Oban: 30 });
     expect(app.journal().bottles.at(-1).openedAt).toBe(TODAY);
     await tap('Undo');
-    expect(app.journal()).toEqual(before);
+    expect(withoutStamps(app.journal())).toEqual(withoutStamps(before));
     expect(isOffered('Swap: Oban')).toBe(true);
   });
 
@@ -200,6 +200,11 @@ test('a done flight has its ranking and day, shows no level, and a rename change
   await type('Name', 'Last drops');
   await tap('Save');
   expect(app.journal().flights).toEqual([
-    { ...done, name: 'Last drops', updatedAt: expect.any(String) },
+    {
+      ...done,
+      name: 'Last drops',
+      updatedAt: expect.any(String),
+      stamps: { ...done.stamps, name: expect.any(String) },
+    },
   ]);
 });

@@ -5,13 +5,12 @@ import { Text } from '../../components/Text';
 import { PEAT_NAMES } from '../../redux/bottles/kind';
 import { shownLevel } from '../../redux/bottles/level';
 import { formatDay } from '../../redux/common/dates';
-import { capitalize } from '../../redux/common/text';
+import { capitalize, shortened } from '../../redux/common/text';
 import { formatVolume } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
 import { formatPrice } from '../../redux/input/prices';
 import { selectSettings } from '../../redux/settings/slice';
 import { joinFacts } from '../shared/joinFacts';
-import { shortened } from './words';
 
 /** @import { Bottle } from '../../redux/bottles/kind' */
 /** @import { VolumeUnit } from '../../redux/common/volume' */

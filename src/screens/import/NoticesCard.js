@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Card } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { rowNumbers, shortened } from './words';
+import { shortened } from '../../redux/common/text';
+import { rowNumbers } from './words';
 
 /** @import { FilePlan } from '../../redux/import/planFile' */
 

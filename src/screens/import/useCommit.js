@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useAppDispatch, useAppStore } from '../../redux/hooks';
 import { journalPatched } from '../../redux/journal';
+import { rollBack } from '../../redux/records/undo';
 import { saved } from '../../redux/store';
-import { undone } from '../../redux/undo';
 import { afterPaint } from './afterPaint';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
@@ -43,7 +43,7 @@ export function useCommit() {
     const before = journal();
     const saving = dispatch(saved(journalPatched({ put })));
     const after = journal();
-    const undoing = () => undone(before, withDetails(after, put, journal()), journal());
+    const undoing = () => rollBack(before, withDetails(after, put, journal()), journal());
     if (await saving) return setState({ undoing });
 
     // What is not on disk must not stay on show, nor hold up later saves.

@@ -8,10 +8,6 @@ const ROWS_NAMED = 3;
 export const counted = (count, noun) =>
   `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
 
-/** @type {(text: string, length: number) => string} */
-export const shortened = (text, length) =>
-  text.length > length ? `${[...text.slice(0, length + 1)].slice(0, -1).join('')}…` : text;
-
 /**
  * "Row 4", or "Rows 4, 7, 9 and 12 more".
  * @param {number[]} rows

@@ -81,7 +81,7 @@ describe('loading', () => {
   });
 
   test('a newer format asks for an update and writes nothing', async () => {
-    const { database } = await launch(memoryDatabase({ ...entriesOf(), format: '3' }));
+    const { database } = await launch(memoryDatabase({ ...entriesOf(), format: '99' }));
     expect(shows('Update the app')).toBe(true);
     expect(database.batches).toEqual([]);
   });

@@ -3,11 +3,13 @@ import {
   DropletIcon,
   HeartIcon,
   TagIcon,
+  TrashIcon,
   UtensilsIcon,
 } from '../../components/icons';
 import { Card, Columns, Stack } from '../../components/layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen, TabTitle } from '../../components/Screen';
+import { KEPT_DAYS } from '../../redux/deleted/kind';
 import { BackupRow } from '../backup/BackupRow';
 import { RestoreRow } from '../backup/RestoreRow';
 import { ImportRow } from '../import/ImportRow';
@@ -62,6 +64,12 @@ export function MoreScreen({ navigation }) {
             <RestoreRow />
             <ImportRow />
             <ExportCard />
+            <MenuRow
+              icon={TrashIcon}
+              title="Recently deleted"
+              note={`Kept for ${KEPT_DAYS} days`}
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
           </Card>
           <SettingsCard />
         </Stack>

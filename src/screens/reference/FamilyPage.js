@@ -45,7 +45,7 @@ export function FamilyPage({ page, onOpen }) {
           <Stack gap="xs" style={{ marginTop: space.md }}>
             <Heading>In your journal</Heading>
             <Text tone="muted">
-              {bottles.length
+              {bottles.length + ratings.count
                 ? joinFacts(plural(bottles.length, 'bottle'), rating)
                 : `Nothing yet. A bottle shows here when its cask names ${page.id}.`}
             </Text>

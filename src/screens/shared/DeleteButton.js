@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
 import { TrashIcon } from '../../components/icons';
+import { KEPT_DAYS } from '../../redux/deleted/kind';
 
 /**
  * Deletes only after a question.
  * @param {object} props
  * @param {string} props.label
  * @param {string} props.question
- * @param {string} props.message
+ * @param {string} [props.message]
  * @param {{label: string, onPress: () => void}[]} props.answers
  */
 export function DeleteButton({ label, question, message, answers }) {
@@ -19,7 +20,7 @@ export function DeleteButton({ label, question, message, answers }) {
       {asking && (
         <Dialog
           title={question}
-          message={message}
+          message={`${message ? `${message} ` : ''}It stays in Recently deleted for ${KEPT_DAYS} days.`}
           actions={answers.map((answer) => ({ ...answer, kind: 'danger' }))}
           onClose={() => setAsking(false)}
         />

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppStore } from '../../redux/hooks';
 import { MOST_POURS } from '../../redux/planner/pour';
+import { selectJournal } from '../../redux/records/visible';
 import { differencesBetween } from '../../redux/storage/changes';
 
 /** @import { ListName, Lists } from '../../redux/journal' */
@@ -16,10 +17,10 @@ export function useOnSaved(list, onSaved) {
   const store = useAppStore();
   const tell = useEffectEvent(onSaved);
   useEffect(() => {
-    let last = store.getState().journal;
+    let last = selectJournal(store.getState());
     return store.subscribe(() => {
       const before = last;
-      last = store.getState().journal;
+      last = selectJournal(store.getState());
       if (before[list] === last[list]) return;
       for (const { kind, written, replaced } of differencesBetween(before, last)) {
         if (kind.list !== list || written.length === 0 || written.length > MOST_POURS) continue;

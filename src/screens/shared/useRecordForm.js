@@ -5,7 +5,7 @@ import { useForm } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
 
-/** @import { Stored, defineKind } from '../../redux/common/defineKind' */
+/** @import { Stored, defineKind } from '../../redux/records/defineKind' */
 
 /**
  * A form that adds, edits or deletes one record, and then leaves. Hand `frame` to a

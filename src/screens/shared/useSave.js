@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useToast } from '../../components/overlays/Toast';
 import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import { undoChange } from '../../redux/records/undo';
 import { saved } from '../../redux/store';
-import { undone } from '../../redux/undo';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 
@@ -22,7 +22,7 @@ export function useSave() {
       const saving = dispatch(saved(action));
       const after = journal();
       const stored = await saving;
-      const onPress = () => void dispatch(undone(before, after, journal()));
+      const onPress = () => void dispatch(undoChange(before, after, journal()));
       if (stored) show({ text, action: undo ? { label: 'Undo', onPress } : undefined });
       return stored;
     },

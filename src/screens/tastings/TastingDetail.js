@@ -37,7 +37,7 @@ export function TastingDetail({ tasting, onBack }) {
   );
   function remove() {
     onBack?.();
-    void save(tastingDeleted(tasting.id), 'Tasting deleted');
+    void save(tastingDeleted(tasting.id), 'Tasting deleted', { undo: true });
   }
 
   return (
@@ -81,7 +81,6 @@ export function TastingDetail({ tasting, onBack }) {
       <DeleteButton
         label="Delete tasting"
         question="Delete this tasting?"
-        message="This can’t be undone."
         answers={[{ label: 'Delete', onPress: remove }]}
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Dialog } from '../../components/overlays/Dialog';
+import { KEPT_DAYS } from '../../redux/deleted/kind';
 import { useAppStore } from '../../redux/hooks';
 import { linksOf } from '../../redux/tastings/form';
 import { selectTasting, selectUnfinishedNotes } from '../../redux/tastings/selectors';
@@ -14,13 +15,13 @@ const WORDS = {
     title: 'Finish your tasting?',
     message: 'This note is not in the journal yet, but what you entered is still here.',
     question: 'Discard this note?',
-    loss: 'What you entered will be lost.',
+    loss: `It stays in Recently deleted for ${KEPT_DAYS} days.`,
   },
   edit: {
     title: 'Finish your edit?',
     message: 'The tasting is in the journal as it was, and your changes are still here.',
     question: 'Discard this edit?',
-    loss: 'Your changes will be lost. The tasting stays as it was.',
+    loss: 'The tasting stays as it was.',
   },
 };
 

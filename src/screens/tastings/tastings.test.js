@@ -146,7 +146,12 @@ test('an edit changes only what was touched, and does not offer the level', asyn
   await tap('Save');
   expect(shows('Lower the level?')).toBe(false);
   expect(app.journal().tastings).toEqual([
-    { ...tasting, rating: 90, updatedAt: expect.stringMatching(/^2026/) },
+    {
+      ...tasting,
+      rating: 90,
+      updatedAt: expect.stringMatching(/^2026/),
+      stamps: { rating: expect.any(String) },
+    },
   ]);
 });
 

@@ -35,14 +35,14 @@ export function useTastingForm(links, givenStep) {
   useHeldPhoto(pristine.photoName);
 
   const keeping = useMemo(
-    () => unfinishedNoteKept({ ...links, form: values, step }),
-    [links, step, values],
+    () => unfinishedNoteKept({ ...links, form: values, step }, pristine),
+    [links, pristine, step, values],
   );
   const forgetting = useMemo(
     () =>
       kept
         ? unfinishedNoteKept({ id: kept.id, form: kept.form })
-        : unfinishedNoteDiscarded(links.id),
+        : unfinishedNoteDiscarded(links.id, { erase: true }),
     [kept, links.id],
   );
   useEffect(() => {
@@ -62,7 +62,7 @@ export function useTastingForm(links, givenStep) {
     close: () => setClosed(true),
     discard() {
       setClosed(true);
-      dispatch(forgetting);
+      dispatch(kept ? forgetting : unfinishedNoteDiscarded(links.id));
     },
     photoProps: {
       onBusy: setPhotoBusy,

@@ -87,6 +87,7 @@ export function useWaysOut(links, { form, start, setStep, changed, keepAction, c
       {dialog === 'level' && bottle && (
         <LevelOffer
           bottle={bottle}
+          tastingId={links.id}
           day={form.values.date}
           stored={stored}
           onClose={() => leave()}

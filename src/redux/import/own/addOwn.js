@@ -24,13 +24,11 @@ function linker(shelf) {
       const name = nameDigest(tasting.bottleNameSnapshot);
       tasting.bottleId = shelf.find((bottle) => nameDigest(bottle.name) === name)?.id ?? null;
     }
-    const wanted = tasting.bottleId ?? tasting.pourId;
-    const isHere = wanted !== null && ids.has(wanted);
-    if (tasting.bottleId && !isHere) {
+    if (tasting.bottleId && !ids.has(tasting.bottleId)) {
       remarks.push(['A tasting whose bottle is not here joins it when you import bottles.csv.']);
     }
-    tasting.pourId = wanted;
-    tasting.bottleId = isHere ? wanted : null;
+    // The file keeps a deleted bottle's id in a column of its own.
+    tasting.bottleId ??= cells.pourId?.value ?? null;
   };
 }
 
@@ -62,6 +60,7 @@ export async function addOwn(sheet) {
       const id = earlier ? `r-${digest(given)}-${earlier}` : given;
       if (known.has(id)) return outcome.haveAlready(number, name);
 
+      if (sheet.staysDeleted(list, id)) return outcome.leaveDeleted(number, name);
       const row = new Jottings(cells);
       const record = recordOf(id, row, extras);
       if (typeof record === 'string') return outcome.leaveOut(number, name, record);

@@ -60,6 +60,8 @@ export function ownBottle(id, row, extras) {
   if (!cells.status?.value || levelPct !== cells.exactLevelPct?.value) {
     bottle.status = withLevel({ ...bottle, status }, bottle.levelPct, '').status;
   }
+  // The level already has the pours up to then in it, should a backup bring them along.
+  if (cells.updatedAt?.value) bottle.levelAt = bottle.updatedAt;
   bottle.notes = joinLines(bottle.notes, ...row.lines, ...extras);
   return bottle;
 }

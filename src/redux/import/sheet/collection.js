@@ -2,7 +2,7 @@ import { noteProblem } from '../../input/fields.js';
 import { digest, idMaker, partsOf } from '../identity.js';
 import { factsAgree, tastingLikeness } from './known.js';
 import { LABEL_FACTS } from './label.js';
-import { bottlingDigest, changedBottle, joinParagraphs, newBottle, newTasting } from './records.js';
+import { bottlingDigest, joinParagraphs, newBottle, newTasting } from './records.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
 /** @import { Sheet } from '../planFile.js' */
@@ -43,9 +43,8 @@ function takeTwin({ entry: { nameKey, label, stock }, id }, shelf) {
  * A dram that was only tried becomes the bottle, as with "I bought it". What it has, it keeps.
  * @param {Bottle} dram
  * @param {Entry} entry
- * @param {string} at
  */
-function bought(dram, { label, stock, notes }, at) {
+function bought(dram, { label, stock, notes }) {
   const has = LABEL_FACTS.filter((fact) => dram[fact] !== null).map((fact) => [fact, dram[fact]]);
   const changes = {
     ...stock,
@@ -56,7 +55,7 @@ function bought(dram, { label, stock, notes }, at) {
     createdAt: dram.createdAt,
     notes: dram.notes.includes(notes) ? dram.notes : joinParagraphs(dram.notes, notes),
   };
-  return noteProblem(changes.notes, 'Notes') ? undefined : changedBottle(dram, changes, at);
+  return noteProblem(changes.notes, 'Notes') ? undefined : { ...dram, ...changes };
 }
 
 /**
@@ -64,7 +63,7 @@ function bought(dram, { label, stock, notes }, at) {
  * @param {Known} known
  * @param {Sheet} sheet
  */
-export function collectionAdder(known, { each, outcome, ask, at }) {
+export function collectionAdder(known, { each, outcome, ask, at, staysDeleted }) {
   const makeId = idMaker();
   /** @type {Match[]} Rows that may be in the journal, in another state or by another way. */
   const unsure = [];
@@ -72,7 +71,8 @@ export function collectionAdder(known, { each, outcome, ask, at }) {
   /** @type {(entry: Entry, id: string, found?: Bottle) => void} */
   function add(entry, id, found) {
     const { row, label, tasting, ownDay } = entry;
-    let bottle = found?.owned ? found : found && bought(found, entry, at);
+    if (!found && staysDeleted('bottles', id)) return outcome.leaveDeleted(row, label.name);
+    let bottle = found?.owned ? found : found && bought(found, entry);
     const isKnown = Boolean(found?.owned);
     if (!bottle) outcome.bottles.push((bottle = newBottle(id, entry, at)));
     else if (!isKnown) {
@@ -86,7 +86,7 @@ export function collectionAdder(known, { each, outcome, ask, at }) {
       const isThere =
         known.tastings.byId.has(tastingId) ||
         (found && known.tastings.takeAlike(tastingLikeness(bottle.id, tasting)));
-      if (!isThere) {
+      if (!isThere && !staysDeleted('tastings', tastingId)) {
         outcome.tastings.push(newTasting(tastingId, bottle, tasting, at));
         return outcome.remark(row, entry.tastingRemarks);
       }

@@ -81,6 +81,20 @@ class Shelf {
   }
 }
 
+/**
+ * Tells whether a new id is that of a deleted record, or of a later state of its row. Each deleted
+ * record answers for one row.
+ * @param {string[]} ids
+ * @returns {(id: string) => boolean}
+ */
+export function deletedFinder(ids) {
+  const deleted = new Shelf();
+  for (const id of ids) deleted.add({ id }, '');
+  return (id) =>
+    ids.length > 0 &&
+    Boolean(deleted.take(deleted.byId.get(id)) ?? deleted.takeEarlier(partsOf(id).what ?? ''));
+}
+
 /** @type {(bottleId: string | null, tasting: {date: string, rating: number}) => string} */
 export const tastingLikeness = (bottleId, { date, rating }) => `${bottleId} ${date} ${rating}`;
 

@@ -14,7 +14,7 @@ import { homeOf, whiskyFinder } from './whiskies.js';
 /** @import { Known } from './known.js' */
 /** @import { Whisky } from './whiskies.js' */
 
-/** @typedef {{entry: Entry, whisky: Whisky, id: string, what: string, found?: Tasting}} Match */
+/** @typedef {{entry: Entry, whisky: Whisky, id: string, what: string, found?: Tasting, isDeleted?: boolean}} Match */
 
 const FACTS = /** @type {const} */ ([...LABEL_FACTS, 'price', 'location']);
 
@@ -52,7 +52,7 @@ function digestsOf({ nameKey, ownDay, cells }, { place, nose, palate, finish }) 
  * @param {Sheet} sheet
  */
 export function logAdder(known, sheet) {
-  const { each, outcome, at } = sheet;
+  const { each, outcome, at, staysDeleted } = sheet;
   const makeId = idMaker();
   const whiskyOf = whiskyFinder();
   /** @type {Match[]} */
@@ -69,10 +69,13 @@ export function logAdder(known, sheet) {
   }
 
   /** @param {Match} match */
-  function add({ entry, whisky, id, found }) {
+  function add({ entry, whisky, id, found, isDeleted }) {
     const { row, label, tasting, cells } = entry;
+    if (isDeleted) return outcome.leaveDeleted(row, label.name);
     if (found) return outcome.haveAlready(row, label.name);
-    const { bottle, isNew, noted } = (whisky.home ??= homeOf(whisky, known.bottles, makeId, sheet));
+    const home = (whisky.home ??= homeOf(whisky, known.bottles, makeId, sheet));
+    const { bottle, isNew, noted } = home;
+    if (home.isDeleted) return outcome.leaveDeleted(row, label.name);
     if (!bottle) return outcome.leaveOut(row, label.name, abvProblem(cells));
     const problem = noted.get(entry);
     if (problem) return outcome.leaveOut(row, label.name, problem);
@@ -97,6 +100,9 @@ export function logAdder(known, sheet) {
     await each(matches, (match) => {
       match.found ??= known.tastings.takeEarlier(match.what);
       match.whisky.tastedFrom ??= match.found?.bottleId;
+      if (!match.id || match.found) return;
+      match.isDeleted = staysDeleted('tastings', match.id);
+      match.whisky.isTasted ||= !match.isDeleted;
     });
     await each(matches, add);
   }

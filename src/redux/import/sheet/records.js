@@ -1,5 +1,4 @@
 import { linkTo } from '../../bottles/link.js';
-import { stampAfter } from '../../common/dates.js';
 import { fold } from '../../common/text.js';
 import { blankBottle, blankTasting } from '../blanks.js';
 import { digest } from '../identity.js';
@@ -19,13 +18,6 @@ export const bottlingDigest = (nameKey, { abv, ageYears, distillery, bottler, vi
 /** @type {(id: string, from: Pick<Entry, 'label' | 'stock' | 'notes'>, at: string) => Bottle} */
 export const newBottle = (id, { label, stock, notes }, at) =>
   Object.assign(blankBottle(), { id, notes, createdAt: at, updatedAt: at }, stock, label);
-
-/** @type {(bottle: Bottle, changes: Partial<Bottle>, at: string) => Bottle} */
-export const changedBottle = (bottle, changes, at) => ({
-  ...bottle,
-  ...changes,
-  updatedAt: stampAfter(bottle.updatedAt, at),
-});
 
 /**
  * @param {string} id

@@ -1,7 +1,7 @@
 import { noteProblem } from '../../input/fields.js';
 import { digest } from '../identity.js';
 import { factsAgree } from './known.js';
-import { bottlingDigest, changedBottle, joinParagraphs, newBottle } from './records.js';
+import { bottlingDigest, joinParagraphs, newBottle } from './records.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
 /** @import { idMaker } from '../identity.js' */
@@ -16,13 +16,15 @@ import { bottlingDigest, changedBottle, joinParagraphs, newBottle } from './reco
  * @property {Label} label What they say of it between them.
  * @property {Entry[]} entries
  * @property {string | null} [tastedFrom] The bottle of one of its tastings in the journal.
+ * @property {boolean} [isTasted] Whether one of its rows adds a tasting.
  * @property {Home} [home]
  */
 
 /**
  * Where a whisky's rows go.
  * @typedef {object} Home
- * @property {Bottle | null} bottle Null if it would be owned, but has no ABV.
+ * @property {Bottle | null} bottle Null if it would be owned but has no ABV, or stays deleted.
+ * @property {boolean} [isDeleted]
  * @property {boolean} isNew
  * @property {Map<Entry, string | undefined>} noted Rows whose notes are new, with why they don't fit.
  */
@@ -78,7 +80,12 @@ function withNotesOf(before, entries) {
  * @param {Sheet} sheet
  * @returns {Home}
  */
-export function homeOf({ label, entries, tastedFrom }, shelf, makeId, { outcome, at }) {
+export function homeOf(
+  { label, entries, tastedFrom, isTasted },
+  shelf,
+  makeId,
+  { outcome, at, staysDeleted },
+) {
   const [{ nameKey, stock }] = entries;
   const what = bottlingDigest(nameKey, label);
   const id = makeId(nameKey, what, digest(entries.map(({ notes }) => notes).join('')));
@@ -96,10 +103,13 @@ export function homeOf({ label, entries, tastedFrom }, shelf, makeId, { outcome,
   if (found) {
     const latest = outcome.changed.get(found.id) ?? found;
     const { notes, noted } = withNotesOf(latest.notes, entries);
-    if (notes !== latest.notes) outcome.changed.set(found.id, changedBottle(found, { notes }, at));
+    if (notes !== latest.notes) outcome.changed.set(found.id, { ...found, notes });
     return { bottle: found, isNew: false, noted };
   }
 
+  // A new tasting needs its bottle, deleted or not.
+  if (!isTasted && staysDeleted('bottles', id))
+    return { bottle: null, isNew: false, isDeleted: true, noted: new Map() };
   if (stock.owned && !label.abv) return { bottle: null, isNew: false, noted: new Map() };
   const { notes, noted } = withNotesOf('', entries);
   const favorite = entries.some((entry) => entry.stock.favorite);

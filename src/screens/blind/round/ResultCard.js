@@ -22,7 +22,7 @@ export function ResultCard({ flight: { id, round, bottleSnapshots }, glass }) {
   const { truth } = result;
   const deleted = useAppSelector((state) => !selectBottle(state, truth.id));
   const unrated = useAppSelector((state) =>
-    selectUnfinishedNotes(state).some((note) => note.flightId === id && note.pourId === truth.id),
+    selectUnfinishedNotes(state).some((note) => note.flightId === id && note.bottleId === truth.id),
   );
   const pour = { ...bottleSnapshots[Number(round.key[glass])], name: truth.name, deleted };
   const { points, most } = scoreOf([result]);

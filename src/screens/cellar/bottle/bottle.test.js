@@ -153,9 +153,9 @@ describe('an owned bottle', () => {
   });
 
   test.each([
-    ['Delete, keep 1 pairing', [], [{ subject: 'Stilton', bottleId: null }]],
+    ['Delete, keep 1 pairing', [], [{ subject: 'Stilton', bottleId: oban.id }]],
     ['Delete with 1 pairing', [], []],
-    ['Delete, keep 1 tasting and 1 pairing', [aTasting(oban)], [{ bottleId: null }]],
+    ['Delete, keep 1 tasting and 1 pairing', [aTasting(oban)], [{ bottleId: oban.id }]],
     ['Delete with 1 tasting and 1 pairing', [aTasting(oban)], []],
   ])('lists its pairings, which follow “%s”', async (answer, tastings, left) => {
     const app = await openOban({ pairings, tastings });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { isOffered, launchWith, settle, shows, tap, type } from '../../../../test/app';
-import { aBottle } from '../../../../test/records';
+import { aBottle, withoutStamps } from '../../../../test/records';
 
 const lacking = (name, fields) => aBottle({ name, peatLevel: null, ...fields });
 
@@ -52,7 +52,7 @@ test('all are accepted at once, overwrite nothing, and can be undone', async () 
     'Rab’s first': [null, null],
   });
   await tap('Undo');
-  expect((await app.restart()).journal().bottles).toEqual(before);
+  expect(withoutStamps((await app.restart()).journal().bottles)).toEqual(withoutStamps(before));
 });
 
 test('what the table does not know is set by hand, for a whole distillery if asked', async () => {

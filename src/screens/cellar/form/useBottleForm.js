@@ -3,6 +3,7 @@ import { bottleSchema, bottleToForm } from '../../../redux/bottles/form';
 import { formStartOf } from '../../../redux/bottles/formStart';
 import { newId } from '../../../redux/common/records';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../../redux/hooks';
+import { selectJournal } from '../../../redux/records/visible';
 import { selectUnit } from '../../../redux/settings/slice';
 import { saved } from '../../../redux/store';
 import {
@@ -34,7 +35,7 @@ export function useBottleForm(params) {
   const store = useAppStore();
   const unit = useAppSelector(selectUnit);
   // The id is fixed when the form opens, so a second tap on Save makes no second bottle.
-  const [opening] = useState(() => openingOf(store.getState().journal, params));
+  const [opening] = useState(() => openingOf(selectJournal(store.getState()), params));
   const { start, purpose, unfinished } = opening;
   const { original } = start;
   const initial = useMemo(() => bottleToForm(original, unit), [original, unit]);

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useAppStore } from '../../../redux/hooks';
+import { selectJournal } from '../../../redux/records/visible';
 
 /**
  * For the screen that the app starts on: reopens the form that was open when the app was ended.
@@ -8,7 +9,7 @@ import { useAppStore } from '../../../redux/hooks';
 export function useResumeBottleForm({ navigate }) {
   const store = useAppStore();
   useEffect(() => {
-    const unfinished = store.getState().journal.unfinishedBottles.at(0);
+    const unfinished = selectJournal(store.getState()).unfinishedBottles.at(0);
     if (unfinished) navigate('BottleForm', { resumeId: unfinished.id });
   }, [navigate, store]);
 }

@@ -5,7 +5,7 @@ import { listWords } from '../../../redux/common/text';
 import { html } from '../../../redux/pdf/html';
 
 /** @type {Record<string, readonly string[] | undefined>} The guesses that are ticked, not written. */
-const BANDS = { abv: ABV_BANDS, age: AGE_BANDS };
+const BANDS = { abv: Object.values(ABV_BANDS), age: Object.values(AGE_BANDS) };
 
 export const SCORE_STYLE = html`<style>
   .scores td {

@@ -1,0 +1,87 @@
+import { now } from '../common/dates.js';
+import { findRecord, newId } from '../common/records.js';
+import { fold } from '../common/text.js';
+import { kindOf, RECORD_KINDS, recordsById, recordsOf } from '../journal.js';
+import { nextStamp } from '../records/clock.js';
+import { titleOf } from '../records/describe.js';
+import { keyOf } from '../records/references.js';
+import { fieldsOf, withEdit } from '../records/stamps.js';
+import { aliasesOf, deletionsOf, liveJournal } from '../records/visible.js';
+import { marksLifted } from './deleting.js';
+import { versions } from './kind.js';
+
+// Words and photos that a restore replaces wait in Recently deleted, as an earlier version.
+
+/** @import { Journal, Kind, Patch } from '../journal.js' */
+/** @import { Stored } from '../records/defineKind.js' */
+/** @import { Fields } from '../records/stamps.js' */
+/** @import { Version } from './kind.js' */
+
+/**
+ * The earlier version of a record, if it has words or a photo that its successor does not contain.
+ * @type {(kind: Kind, record: Stored, successor: Fields, journal: Journal) => Version[]}
+ */
+function versionOf(kind, record, successor, journal) {
+  const fields = fieldsOf(kind, record);
+  const paths = (kind.words ?? []).filter(
+    (path) =>
+      fields[path] !== successor[path] && !fold(successor[path]).includes(fold(fields[path])),
+  );
+  if (paths.length === 0) return [];
+  const version = {
+    id: newId(),
+    list: kind.list,
+    title: titleOf(kind, record, journal),
+    record,
+    paths,
+    photoName: kind.photoOf?.(record) ?? null,
+    keptSince: now(),
+  };
+  return [{ ...versions.create(version), updatedAt: record.updatedAt }];
+}
+
+/** @type {(before: Journal, after: Journal) => Version[]} */
+export const versionsBetween = (before, after) =>
+  RECORD_KINDS.flatMap((kind) => {
+    const { list, words, draftOf } = kind;
+    const records = recordsOf(liveJournal(before), kind);
+    if (!words || records.length === 0 || before[list] === after[list]) return [];
+    const [live, stored] = [liveJournal(after), after].map((one) => recordsById(one, kind));
+    const aliases = aliasesOf(after, kind);
+    return records.flatMap((record) => {
+      const next = live.get(aliases.get(record.id) ?? record.id) ?? stored.get(record.id);
+      if (next === record) return [];
+      // A draft that is over lives on in the record that was saved.
+      const form = !next && draftOf && recordsById(after, kindOf(draftOf)).get(record.id);
+      return versionOf(kind, record, fieldsOf(kind, next ?? { form }), before);
+    });
+  });
+
+/**
+ * Puts an earlier version's words back. Those that they replace take its place in Recently deleted.
+ * @type {(journal: Journal, version: Version) => Patch}
+ */
+export function versionRestored(journal, version) {
+  const kind = kindOf(version.list);
+  const id = aliasesOf(journal, kind).get(version.record.id) ?? version.record.id;
+  const [live, stored] = [liveJournal(journal), journal].map((one) =>
+    findRecord(recordsOf(one, kind), id),
+  );
+  const current = stored?.labelOnly ? undefined : stored;
+  const old = fieldsOf(kind, version.record);
+  const stamp = nextStamp(journal, now());
+  const changes = Object.fromEntries(version.paths.map((path) => [path, old[path]]));
+  const record = withEdit(kind, current ?? version.record, changes, stamp);
+  const successor = { ...(live && fieldsOf(kind, live)), ...changes };
+  const key = keyOf(kind, record);
+  return {
+    put: {
+      [kind.list]: [record],
+      versions: current
+        ? versionOf(kind, live ?? current, live ? successor : fieldsOf(kind, record), journal)
+        : [],
+      ...(deletionsOf(journal, kind).has(key) && marksLifted([key], stamp)),
+    },
+    remove: { versions: [version.id] },
+  };
+}

@@ -1,0 +1,157 @@
+// What must be true of journals that exchange backups, worked out from what their users did and
+// saw. It never reads a stamp.
+import { isSame } from '../src/redux/common/records.js';
+import { KINDS, RECORD_KINDS, recordsById, SHARED_KINDS } from '../src/redux/journal.js';
+import { keyOf, parentOf } from '../src/redux/records/references.js';
+import { fieldsOf, groupOf, pathsIn } from '../src/redux/records/stamps.js';
+import { aliasesOf, deletionsOf, liveJournal } from '../src/redux/records/visible.js';
+
+/** Clocks are up to a day apart, so of two changes further apart than this the later must win. */
+const SURELY_LATER_MS = 25 * 3600 * 1000;
+
+const EXISTS = 'exists';
+
+/** The changes that one action of a user made to the records that they see. */
+export function changesBetween(before, after) {
+  const [then, now] = [before, after].map(liveJournal);
+  return RECORD_KINDS.flatMap((kind) => {
+    const [old, current] = [then, now].map((journal) => recordsById(journal, kind));
+    const change = (record, path, value) => ({ kind, id: record.id, path, value, record });
+    const gone = [...old.values()].filter(({ id }) => !current.has(id));
+    return [
+      ...gone.map((record) => change(record, EXISTS, false)),
+      ...[...current.values()].flatMap((record) => {
+        if (record === old.get(record.id)) return [];
+        // What is typed into a new draft or guess counts, since another device may begin the same.
+        const isTyped = (value) => /^w\d+x/.test(value) && !JSON.stringify(before).includes(value);
+        if (!old.has(record.id)) {
+          const typed = Object.entries(fieldsOf(kind, record)).filter(([, value]) =>
+            isTyped(value),
+          );
+          const isShared =
+            kind.draftOf ||
+            parentOf(kind, record) ||
+            deletionsOf(before, kind).has(keyOf(kind, record));
+          return [
+            change(record, EXISTS, true),
+            ...(isShared ? typed : []).map((field) => change(record, ...field)),
+          ];
+        }
+        const [was, is] = [old.get(record.id), record].map((one) => fieldsOf(kind, one));
+        const paths = Object.keys({ ...was, ...is })
+          .filter((path) => !isSame(was[path], is[path]))
+          .flatMap((path) => pathsIn(kind, groupOf(kind, path)))
+          // A round only moves on, whichever change was later.
+          .filter((path) => !record.round || groupOf(kind, path) !== 'lineup');
+        if (paths.length === 0) return [];
+        return [
+          change(record, EXISTS, true),
+          ...paths.map((path) => change(record, path, is[path])),
+        ];
+      }),
+    ];
+  });
+}
+
+const supersedes = (later, change) =>
+  later.seen.has(change) || later.time - change.time > SURELY_LATER_MS;
+
+/**
+ * The fields that hold none of their last changes' values. `changes` have the true `time`, and the
+ * changes that their user had `seen`.
+ */
+export function lostChanges(journal, changes) {
+  const live = liveJournal(journal);
+  const resolved = (kind, value) =>
+    Object.values(kind.links ?? {}).reduce((json, { to }) => {
+      const aliases = aliasesOf(
+        journal,
+        KINDS.find(({ list }) => list === to),
+      );
+      return JSON.parse(JSON.stringify(json), (_, part) => aliases.get(part) ?? part);
+    }, value ?? null);
+
+  const byField = new Map();
+  for (const change of changes) {
+    const field = `${keyOf(change.kind, change)} ${change.path}`;
+    byField.set(field, [...(byField.get(field) ?? []), change]);
+  }
+  return [...byField].flatMap(([field, all]) => {
+    const [{ kind, id, path, record: seen }] = all;
+    const record = recordsById(live, kind).get(id);
+    // A part comes and goes with its whole, and a draft with its Save.
+    const isDerived = kind.draftOf || parentOf(kind, seen);
+    if (path === EXISTS ? isDerived : !record) return [];
+    const value = path === EXISTS ? Boolean(record) : fieldsOf(kind, record)[path];
+    const last = all.filter((change) => !all.some((other) => supersedes(other, change)));
+    const wanted = last.map((change) => resolved(kind, change.value));
+    return wanted.some((one) => isSame(one, value ?? null)) ? [] : { field, value, wanted };
+  });
+}
+
+/** The words and photos that a device shows. */
+export const wordsIn = ({ shown }) =>
+  RECORD_KINDS.flatMap((kind) =>
+    shown[kind.list].flatMap((record) =>
+      (kind.words ?? []).map((path) => fieldsOf(kind, record)[path]),
+    ),
+  ).filter(Boolean);
+
+/** The keys of the stored records that no screen leads to. */
+export function unreachable(device) {
+  const { journal, shown } = device;
+  const keys = new Set([
+    ...device.recentlyDeleted.flatMap((item) => item.keys),
+    ...RECORD_KINDS.flatMap((kind) => [
+      ...shown[kind.list].map((record) => keyOf(kind, record)),
+      ...[...aliasesOf(journal, kind).keys()].map((id) => keyOf(kind, { id })),
+    ]),
+  ]);
+  const glasses = new Set();
+  const isOnItsGlass = ({ flightId, glass }) =>
+    !glasses.has(flightId + glass) &&
+    glasses.add(flightId + glass) &&
+    shown.flights.find(({ id }) => id === flightId).round.stage !== 'revealed';
+  return [
+    ...RECORD_KINDS.flatMap((kind) =>
+      journal[kind.list]
+        .filter((record) => !record.labelOnly)
+        .filter((record) => !keys.has(parentOf(kind, record) ?? keyOf(kind, record)))
+        .map((record) => keyOf(kind, record)),
+    ),
+    ...shown.unfinishedNotes
+      .filter((note) => note.glass && !isOnItsGlass(note))
+      .map(({ id }) => id),
+  ];
+}
+
+export const invalidRecords = ({ journal }) =>
+  KINDS.flatMap(({ list, isValid }) => journal[list].filter((record) => !isValid(record)));
+
+/** What a device shows, without what it notes for itself or takes from its own Recently deleted. */
+export const recordsShown = ({ shown }) =>
+  RECORD_KINDS.map(({ list }) =>
+    shown[list].map(({ arrivedAfter, round, ...record }) => ({
+      ...record,
+      round: round && { ...round, deleted: [] },
+    })),
+  );
+
+/** How many records, or marks of them, a backup does not have as they are now. */
+export function countMissing(journal, backedUp) {
+  const keys = SHARED_KINDS.flatMap((kind) => {
+    const old = recordsById(backedUp, kind);
+    // Erasing a record and revealing a note's glass change nothing that the user wrote.
+    const isNew = (record) =>
+      record !== old.get(record.id) &&
+      !(
+        old.get(record.id)?.updatedAt === record.updatedAt &&
+        old.get(record.id).arrivedAfter === record.arrivedAfter &&
+        (record.labelOnly || kind.draftOf)
+      );
+    return journal[kind.list]
+      .filter(isNew)
+      .map((record) => (kind.list === 'deletions' ? record.id : keyOf(kind, record)));
+  });
+  return new Set(keys).size;
+}
