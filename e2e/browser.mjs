@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { after, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { chromium } from 'playwright-core';
 import { serveDist } from '../scripts/server.mjs';
 import { startingWith } from '../test/names.js';
@@ -46,14 +47,21 @@ async function seed(page, url, entries) {
 /** Serves a web build and starts Chromium. */
 export async function startBrowser(folder) {
   const { server, url } = await serveDist(0, folder);
-  const browser = await chromium.launch({
+  const launch = {
     executablePath: findChromium(),
     args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
-  });
+  };
+  const browser = await chromium.launch(launch);
 
-  /** Opens the app in a fresh profile. `problems` collects errors and foreign requests. */
-  async function open({ entries, ...options } = {}) {
-    const context = await browser.newContext({ viewport: PHONE, ...options });
+  /**
+   * Opens the app in a fresh profile, which is held in memory unless it is `onDisk`. `problems`
+   * collects errors and foreign requests.
+   */
+  async function open({ entries, onDisk, quota, ...given } = {}) {
+    const options = { viewport: PHONE, ...given };
+    const context = await (onDisk
+      ? chromium.launchPersistentContext('', { ...launch, ...options })
+      : browser.newContext(options));
     context.setDefaultTimeout(15000);
     const problems = [];
     context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
@@ -63,6 +71,10 @@ export async function startBrowser(folder) {
       if (!address.startsWith(url) && !address.startsWith('data:')) problems.push(address);
     });
     const page = await context.newPage();
+    if (quota) {
+      const limit = { origin: new URL(url).origin, quotaSize: quota };
+      await (await context.newCDPSession(page)).send('Storage.overrideQuotaForOrigin', limit);
+    }
     if (entries) await seed(page, url, entries);
     await page.goto(url);
     return { page, context, problems, url };
@@ -130,19 +142,25 @@ export async function choose(page, button, files) {
   await chooser.setFiles(files);
 }
 
-/** Resolves once the page's database holds a value with this text in it. */
-export async function stored(page, text) {
+/** Resolves once `check` does to true, and rejects after five seconds. */
+export async function until(check, what = check) {
   for (let tries = 0; tries < 100; tries += 1) {
-    const found = await page.evaluate(async (wanted) => {
-      const done = (request) =>
-        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const database = await done(indexedDB.open('journal'));
-      const values = await done(database.transaction('entries').objectStore('entries').getAll());
-      database.close();
-      return values.some((value) => value.includes(wanted));
-    }, text);
-    if (found) return;
-    await page.waitForTimeout(50);
+    if (await check()) return;
+    await setTimeout(50);
   }
-  throw new Error(`Never stored: ${text}`);
+  throw new Error(`Never came true: ${what}`);
 }
+
+/** In the page. */
+async function isStored(wanted) {
+  const done = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await done(indexedDB.open('journal'));
+  const values = await done(database.transaction('entries').objectStore('entries').getAll());
+  database.close();
+  return values.some((value) => value.includes(wanted));
+}
+
+/** Resolves once the page's database holds a value with this text in it. */
+export const stored = (page, text) =>
+  until(() => page.evaluate(isStored, text), `${text} is stored`);

@@ -26,7 +26,7 @@ async function devtoolsOf({ context, page, url }) {
 const isFavorite = (page, name) => userOf(page).find('checkbox', `Favorite: ${name}`).isChecked();
 
 inBrowser(
-  'format 1 with 20,000 tastings opens whole, before and after it is stored as format 2',
+  'format 1 with 20,000 tastings opens whole, before and after it is stored as today’s format',
   {
     entries: (() => {
       const old = JSON.parse(readFileSync('test/fixtures/format-1.json'));
@@ -146,7 +146,7 @@ const bulky = Array.from({ length: 100 }, () =>
 );
 
 inBrowser(
-  'a full quota is named, and deleting still works',
+  'a full quota is named, and emptying Recently deleted still frees space',
   { entries: entriesOf({ bottles: [oban, aBottle({ name: 'Jura 10' })], tastings: bulky }) },
   async (app) => {
     const devtools = await devtoolsOf(app);
@@ -158,6 +158,10 @@ inBrowser(
     await app.tap('Oban 14');
     await app.tap('Delete bottle');
     await app.tap('Delete with');
+    await app.tab('More');
+    await app.tap('Recently deleted');
+    await app.tap('Empty');
+    await app.tap('Erase');
     await app.page.waitForTimeout(500);
     app.page.once('dialog', (dialog) => dialog.accept());
     await app.page.reload();

@@ -57,9 +57,10 @@ export class Device {
 
   /** Opens the tasting form, types in it, and saves. */
   save(links, typed) {
-    this.type(links, typed);
     const start = startingPoint(this.state, links);
-    this.dispatch(saving(this.state, { links, form: start.unfinished.form, start }).action);
+    const form = { ...(start.unfinished?.form ?? start.pristine), ...typed };
+    this.type(links, typed);
+    this.dispatch(saving(this.state, { links, form, start }).action);
   }
 
   bringBack(item) {

@@ -4,7 +4,7 @@ import { isSame } from '../src/redux/common/records.js';
 import { KINDS, RECORD_KINDS, recordsById, SHARED_KINDS } from '../src/redux/journal.js';
 import { keyOf, parentOf } from '../src/redux/records/references.js';
 import { fieldsOf, groupOf, pathsIn } from '../src/redux/records/stamps.js';
-import { aliasesOf, deletionsOf, liveJournal } from '../src/redux/records/visible.js';
+import { aliasesOf, liveJournal } from '../src/redux/records/visible.js';
 
 /** Clocks are up to a day apart, so of two changes further apart than this the later must win. */
 const SURELY_LATER_MS = 25 * 3600 * 1000;
@@ -16,34 +16,37 @@ export function changesBetween(before, after) {
   const [then, now] = [before, after].map(liveJournal);
   return RECORD_KINDS.flatMap((kind) => {
     const [old, current] = [then, now].map((journal) => recordsById(journal, kind));
-    const change = (record, path, value) => ({ kind, id: record.id, path, value, record });
+    const change = (record, path, value) => {
+      const isBack =
+        path === EXISTS && recordsById(before, kind).has(record.id) && !old.has(record.id);
+      return { kind, id: record.id, path, value, record, isBack };
+    };
     const gone = [...old.values()].filter(({ id }) => !current.has(id));
     return [
       ...gone.map((record) => change(record, EXISTS, false)),
       ...[...current.values()].flatMap((record) => {
         if (record === old.get(record.id)) return [];
-        // What is typed into a new draft or guess counts, since another device may begin the same.
-        const isTyped = (value) => /^w\d+x/.test(value) && !JSON.stringify(before).includes(value);
         if (!old.has(record.id)) {
-          const typed = Object.entries(fieldsOf(kind, record)).filter(([, value]) =>
-            isTyped(value),
-          );
-          const isShared =
-            kind.draftOf ||
-            parentOf(kind, record) ||
-            deletionsOf(before, kind).has(keyOf(kind, record));
-          return [
-            change(record, EXISTS, true),
-            ...(isShared ? typed : []).map((field) => change(record, ...field)),
-          ];
+          // What was just typed into it counts, since another device may add the same id.
+          const isTyped = ([path, value]) =>
+            path === 'rating'
+              ? value < 80
+              : /^w\d+x/.test(value) && !JSON.stringify(before).includes(value);
+          const isBack = recordsById(before, kind).get(record.id)?.updatedAt === record.updatedAt;
+          const typed = isBack ? [] : Object.entries(fieldsOf(kind, record)).filter(isTyped);
+          return [[EXISTS, true], ...typed].map((field) => change(record, ...field));
         }
         const [was, is] = [old.get(record.id), record].map((one) => fieldsOf(kind, one));
         const paths = Object.keys({ ...was, ...is })
           .filter((path) => !isSame(was[path], is[path]))
           .flatMap((path) => pathsIn(kind, groupOf(kind, path)))
           // A round only moves on, whichever change was later.
-          .filter((path) => !record.round || groupOf(kind, path) !== 'lineup');
-        if (paths.length === 0) return [];
+          .filter((path) => !record.round || groupOf(kind, path) !== 'lineup')
+          // A reveal gives a glass's note its bottle, and a guess its points.
+          .filter((path) => groupOf(kind, path) !== (kind.draftOf ? 'bottle' : 'result'));
+        // Such a step may revive a deleted round, or give way to a round that is further on.
+        if (paths.length === 0)
+          return record.round ? { ...change(record, EXISTS, true), mayGiveWay: true } : [];
         return [
           change(record, EXISTS, true),
           ...paths.map((path) => change(record, path, is[path])),
@@ -54,7 +57,7 @@ export function changesBetween(before, after) {
 }
 
 const supersedes = (later, change) =>
-  later.seen.has(change) || later.time - change.time > SURELY_LATER_MS;
+  !later.mayGiveWay && (later.seen.has(change) || later.time - change.time > SURELY_LATER_MS);
 
 /**
  * The fields that hold none of their last changes' values. `changes` have the true `time`, and the
@@ -154,4 +157,18 @@ export function countMissing(journal, backedUp) {
       .map((record) => (kind.list === 'deletions' ? record.id : keyOf(kind, record)));
   });
   return new Set(keys).size;
+}
+
+/** The drafts of tastings that were saved with all that had been typed in them. */
+export function draftsOvertaken({ shown }, changes) {
+  const changesOf = (list, id) =>
+    changes.filter((one) => one.kind.list === list && one.id === id && one.value !== false);
+  return shown.unfinishedNotes.filter(({ id }) => {
+    const typed = changesOf('unfinishedNotes', id);
+    const saves = changesOf('tastings', id).filter(({ isBack }) => !isBack);
+    const isSaved = shown.tastings.some((tasting) => tasting.id === id);
+    return (
+      isSaved && typed.length > 0 && saves.some(({ seen }) => typed.every((one) => seen.has(one)))
+    );
+  });
 }

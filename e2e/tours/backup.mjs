@@ -1,10 +1,16 @@
+import { kindOf } from '../../src/redux/journal.js';
+import { withEdit } from '../../src/redux/records/stamps.js';
 import { backupFiles, backupOf } from '../../test/backups.js';
-import { aBottle, aRecord, aTasting, entriesOf } from '../../test/records.js';
+import { aBottle, aRecord, aTasting, entriesOf, realCellar } from '../../test/records.js';
 import { zipOf } from '../../test/zip.js';
 import { pick, seedPhotos } from '../backups.mjs';
 import { userOf } from '../browser.mjs';
 
-const LATER = '2025-09-01T00:00:00.000Z';
+const edited = (bottle, fields) =>
+  withEdit(kindOf('bottles'), bottle, fields, '2025-09-01T00:00:00.000Z');
+
+const markOf = ({ id }) =>
+  aRecord('deletions', { id: `bottle:${id}`, keptSince: new Date().toISOString() });
 
 /** Holds up every job at its next read of a file, until the function that it resolves to is called. */
 async function holdFiles(page) {
@@ -23,16 +29,32 @@ async function holdFiles(page) {
 }
 
 export async function tour(walk) {
-  const bottles = Array.from({ length: 60 }, () => aBottle());
+  const bottles = [...realCellar(), ...Array.from({ length: 30 }, () => aBottle())];
   const [first, second, ...rest] = bottles;
-  const added = aBottle({ photoName: 'gone.jpg' });
+  const added = aBottle({ name: 'Ledaig 10', photoName: 'gone.jpg' });
   const backup = await backupOf({
-    bottles: [first, { ...second, updatedAt: LATER }, ...rest, added, aBottle({ abv: 0 })],
+    bottles: [
+      first,
+      edited(second, { notes: 'Figs, dates and a little smoke', favorite: true }),
+      ...rest,
+      added,
+      aBottle({ abv: 0 }),
+    ],
     tastings: [aTasting(added), aTasting(added)],
-    wishes: [aRecord('wishes'), aRecord('wishes')],
+    wishes: ['Brora 30', 'Port Ellen 1979', 'Rosebank 12'].map((name) =>
+      aRecord('wishes', { name }),
+    ),
+    pours: [aRecord('pours', { bottleId: second.id })],
+    deletions: [markOf(rest[0])],
   });
   const here = {
-    bottles: [{ ...first, photoName: 'label.jpg', updatedAt: LATER }, second, ...rest],
+    bottles: [
+      edited(first, { photoName: 'label.jpg' }),
+      { ...second, notes: 'From Rab' },
+      { ...rest[0], photoName: 'label.jpg' },
+      ...rest.slice(1),
+    ],
+    deletions: rest.slice(1, 3).map(markOf),
   };
 
   await walk(entriesOf(here), async (page, visit) => {
@@ -58,10 +80,22 @@ export async function tour(walk) {
     await see('Checking the backup');
     await visit('restore-checking');
     await letGo();
-    await see('Newer in the backup');
+    await see('Deleted here since');
     await visit('restore-preview');
+    await tap('Bring back');
+    await visit('restore-bring-back');
+    await tap('Show all');
+    await visit('restore-all');
+    await tap('Cancel');
     await tap('Restore now');
     await see(/^Restored$/);
     await visit('restore-done');
+    await tap('Done');
+    await tap('Recently deleted');
+    await visit('recently-deleted');
+    await tap('Empty');
+    await visit('recently-deleted-question');
+    await tap('Erase');
+    await visit('recently-deleted-empty');
   });
 }

@@ -244,6 +244,17 @@ describe('a note that was begun on both devices', () => {
     expect(tablet.recentlyDeleted).toEqual([]);
   });
 
+  test('that both save has what each typed last, and any edit since', async () => {
+    const [phone, tablet] = await begun();
+    phone.save(links, { finish: 'Long', rating: '85' });
+    phone.dispatch(tastingEdited(links.id, { nose: 'Salt air' }));
+    later();
+    tablet.save(links, { palate: 'Figs', rating: '90' });
+    expect((await exchanged(phone, tablet)).tastings).toMatchObject([
+      { nose: 'Salt air', palate: 'Figs', finish: 'Long', rating: 90 },
+    ]);
+  });
+
   test('leaves the words that only it had in Recently deleted, to be added to the tasting', async () => {
     const [phone, tablet] = await begun();
     tablet.type(links, { palate: 'Figs' });

@@ -45,4 +45,7 @@ export const guesses = defineKind(
  * @param {Partial<Answers & Pick<BlindGuess, 'actualBottleId' | 'points'>>} fields
  */
 export const guessed = (flightId, label, fields) =>
-  guesses.added({ id: `${flightId}-${label}`, flightId, label, ...fields }, { flightId, label });
+  guesses.added(
+    { id: `${flightId}-${label}`, flightId, label, ...fields },
+    { base: { flightId, label } },
+  );

@@ -10,20 +10,38 @@ const SIZES = ['full', 'thumb'];
 /** @type {Promise<import('idb').IDBPDatabase> | undefined} */
 let connection;
 
+/** @type {ReturnType<typeof setTimeout> | undefined} */
+let idle;
+
+/**
+ * Chromium counts what a failed save had written against the quota, until all of a site's
+ * databases have been closed for two seconds. So this one does not stay open unused.
+ */
+const CLOSE_AFTER_MS = 1000;
+
+function disconnect() {
+  connection?.then(
+    (open) => open.close(),
+    () => {},
+  );
+  connection = undefined;
+}
+
 /** The browser may close a connection at any time, and the next use then opens another. */
 function database() {
+  clearTimeout(idle);
   connection ??= openDB('photos', 1, {
     upgrade: (fresh) => SIZES.forEach((size) => fresh.createObjectStore(size)),
     terminated: () => (connection = undefined),
-    blocking() {
-      void connection?.then((open) => open.close());
-      connection = undefined;
-    },
+    blocking: disconnect,
   }).catch((error) => {
     connection = undefined;
     throw error;
   });
-  return connection;
+  return connection.finally(() => {
+    clearTimeout(idle);
+    idle = setTimeout(disconnect, CLOSE_AFTER_MS);
+  });
 }
 
 export const listPhotos = async () =>

@@ -63,20 +63,21 @@ export function defineKind({ hasShape, ...definition }) {
 
   /** @typedef {Partial<Omit<T, 'updatedAt' | 'createdAt'>>} Fields */
 
+  /**
+   * For a record that another device may add too, under the same id.
+   * @typedef {object} Shared
+   * @property {Fields} [base] What it starts from, so that only the rest counts as the user's edit.
+   * @property {boolean} [isResumed] It is saved from a draft that was put aside, and keeps its stamps.
+   */
+
   return {
     ...definition,
 
-    /**
-     * Adding an id again, as a repeated Save does, edits that record. Where two devices may each
-     * add the same id, `base` is what it starts from, so that only the rest counts as the user's.
-     */
+    /** Adding an id again, as a repeated Save does, edits that record. */
     added: createAction(
       `${noun}/added`,
-      (
-        /** @type {Fields & {id: string}} */ fields,
-        /** @type {Fields | undefined} */ base = undefined,
-      ) => ({
-        payload: { id: fields.id, fields, base, at: now() },
+      (/** @type {Fields & {id: string}} */ fields, /** @type {Shared} */ shared = {}) => ({
+        payload: { id: fields.id, fields, ...shared, at: now() },
       }),
     ),
 

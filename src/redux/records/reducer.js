@@ -55,23 +55,38 @@ export function editOf(journal, kind, edits, at) {
 }
 
 /**
+ * When each field of a draft was typed, under the names of the record that it is saved as.
+ * @type {(draft: Stored, saved: string) => Record<string, string>}
+ */
+function stampsFrom({ stamps = {} }, saved) {
+  const typed = Object.entries(stamps).filter(([name]) => name.startsWith('form.'));
+  return {
+    ...Object.fromEntries(typed.map(([name, at]) => [name.slice('form.'.length), at])),
+    saved,
+  };
+}
+
+/**
  * @param {Journal} journal
  * @param {Kind} kind
  * @param {ReturnType<Kind['added']>['payload']} payload
+ * @param {Stored} [draft]
  * @returns {Patch}
  */
-function additionOf(journal, kind, { id, fields, base, at }) {
+function additionOf(journal, kind, { id, fields, base, isResumed, at }, draft) {
   const stamp = nextStamp(journal, at);
   const key = keyOf(kind, { id });
   const wasDeleted = deletionsOf(journal, kind).has(key);
   // Other devices may hold edits of the deleted record, which the new values must outrank.
   const start = base ?? (wasDeleted ? {} : fields);
-  const blank = { ...kind.create({ ...start, id }, at), updatedAt: stamp };
-  const changes = changedFields(
-    fieldsOf(kind, blank),
-    start === fields ? {} : fieldsOf(kind, fields),
-  );
-  const record = Object.keys(changes).length > 0 ? withEdit(kind, blank, changes, stamp) : blank;
+  const first = {
+    ...kind.create({ ...start, id }, at),
+    updatedAt: stamp,
+    ...(isResumed && draft && { stamps: stampsFrom(draft, stamp) }),
+  };
+  const changes =
+    start === fields ? {} : changedFields(fieldsOf(kind, first), fieldsOf(kind, fields));
+  const record = Object.keys(changes).length > 0 ? withEdit(kind, first, changes, stamp) : first;
   return { put: { [kind.list]: [record], ...(wasDeleted && marksLifted([key], stamp)) } };
 }
 
@@ -86,14 +101,12 @@ function additionOf(journal, kind, { id, fields, base, at }) {
 function saveOf(journal, kind, action) {
   const { id, fields, at } = action.payload;
   const shown = findRecord(recordsOf(visibleJournal(journal), kind), id);
-  const drafts = KINDS.filter(({ draftOf }) => draftOf === kind.list);
-  const remove = Object.fromEntries(
-    drafts
-      .filter((draft) => findRecord(recordsOf(liveJournal(journal), draft), id))
-      .map(({ list }) => [list, [id]]),
-  );
+  const drafts = KINDS.find(({ draftOf }) => draftOf === kind.list);
+  const draft = drafts && findRecord(recordsOf(liveJournal(journal), drafts), id);
+  const remove = draft && { [drafts.list]: [id] };
   if (shown) return { ...editOf(journal, kind, [[shown, fields]], at), remove };
-  return kind.added.match(action) ? { ...additionOf(journal, kind, action.payload), remove } : {};
+  if (!kind.added.match(action)) return {};
+  return { ...additionOf(journal, kind, action.payload, draft), remove };
 }
 
 /** @type {(journal: Journal, action: UnknownAction) => Patch} */

@@ -5,6 +5,7 @@ import { compareText } from '../common/text.js';
 // A record remembers when each of its fields was edited, so that two copies merge field by field.
 // A field without a stamp is as it was made or imported, which is older than any edit. The stamp
 // `rest` stands for all fields that have none of their own: format 2 kept one time for a record.
+// The stamp `saved` has no field: it tells when a draft that was put aside became this record.
 
 /** @import { Kind } from '../journal.js' */
 /** @import { Stored } from './defineKind.js' */
@@ -119,7 +120,7 @@ export function mergeRecords(kind, own, other) {
   const stamps = rest ? { rest } : {};
   /** @type {Fields} */
   const taken = {};
-  // A field that an Undo took away has only its stamp left.
+  // `saved`, and a field that an Undo took away, have only a stamp.
   const stamped = Object.keys({ ...own.stamps, ...other.stamps }).filter((name) => name !== 'rest');
   for (const group of new Set([...paths.map((path) => groupOf(kind, path)), ...stamped])) {
     const [a, b] = [

@@ -15,10 +15,13 @@ import { createWriter, isQuotaError } from './writer.js';
 /** @import { Journal } from '../journal.js' */
 /** @import { Database, Migration } from './format.js' */
 
+/** Long enough for unused photos to go, and for a browser to give back what a failed save took. */
+const RETRY_AFTER_MS = 6000;
+
 /** @param {unknown} error A browser's quota error has no message. */
 const whyNotSaved = (error) =>
   isQuotaError(error)
-    ? 'The storage is full. Free some space, or delete something.'
+    ? 'The storage is full. Free some space, or delete something and empty Recently deleted.'
     : causeOf(error);
 
 /**
@@ -34,9 +37,13 @@ export function createEngine(database, migrations, report) {
   let latest;
   let queue = Promise.resolve();
   let wake = () => {};
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let retry;
 
-  async function writeLatest() {
+  /** @param {boolean} [isRetry] */
+  async function writeLatest(isRetry = false) {
     if (!writer) return;
+    clearTimeout(retry);
     const stored = latest;
     try {
       const damaged = await writer.write(stored, (share) => report(saveAdvanced(share)));
@@ -45,11 +52,14 @@ export function createEngine(database, migrations, report) {
       report(
         saveFailed({ cause: whyNotSaved(error), cleared: error instanceof StoreClearedError }),
       );
+      if (isQuotaError(error) && !isRetry) {
+        retry = setTimeout(() => (queue = queue.then(() => writeLatest(true))), RETRY_AFTER_MS);
+      }
     }
   }
 
   /** Saves whatever is not stored yet, after any save that is under way. Never rejects. */
-  const save = () => (queue = queue.then(writeLatest));
+  const save = () => (queue = queue.then(() => writeLatest()));
 
   return {
     /**

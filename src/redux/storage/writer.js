@@ -52,7 +52,7 @@ export function createWriter(database, loaded, format) {
       try {
         await database.write(pending, onProgress);
       } catch (error) {
-        // Deleting is the user's way out of a full quota, so it may pass a save that is stuck.
+        // Erasing is the user's way out of a full quota, so it may pass a save that is stuck.
         if (!isQuotaError(error) || !onlyDeletes(changes)) throw error;
         await database.write(changes);
         await database.write(pending);

@@ -20,14 +20,15 @@ import { startingPoint } from './opening.js';
 function noteSaved(state, { links: { glass, newDram, ...links }, form, start }) {
   if (start.original) return tastingEdited(links.id, tastingChanges(start.pristine, form));
   const fields = { ...links, ...formToTasting(form) };
-  if (!newDram) return tastingAdded(fields);
+  const shared = { isResumed: Boolean(start.unfinished) };
+  if (!newDram) return tastingAdded(fields, shared);
 
   // While the note lay unfinished, its dram may have been added.
   const name = links.bottleNameSnapshot;
   const known = selectBottle(state, links.bottleId) ?? findByName(selectBottles(state), name);
-  if (known) return tastingAdded({ ...fields, ...linkTo(known) });
+  if (known) return tastingAdded({ ...fields, ...linkTo(known) }, shared);
   const dram = { id: links.bottleId ?? newId(), name };
-  return together(dramAdded(dram), tastingAdded({ ...fields, ...linkTo(dram) }));
+  return together(dramAdded(dram), tastingAdded({ ...fields, ...linkTo(dram) }, shared));
 }
 
 /**

@@ -47,7 +47,10 @@ export const unfinishedBottleDropped = (id) => unfinishedBottles.deleted(id, { e
 
 /** @type {(id: string, purpose: FormPurpose, form: BottleForm) => import('@reduxjs/toolkit').UnknownAction} */
 export const unfinishedBottleKept = (id, { buy = false, copyOf, wishId }, form) =>
-  unfinishedBottles.added({ id, buy, copyOf: copyOf ?? null, wishId: wishId ?? null, form }, {});
+  unfinishedBottles.added(
+    { id, buy, copyOf: copyOf ?? null, wishId: wishId ?? null, form },
+    { base: {} },
+  );
 
 /** @type {(unfinished: UnfinishedBottle) => FormPurpose} */
 export const purposeOf = ({ id, buy, copyOf, wishId }) =>

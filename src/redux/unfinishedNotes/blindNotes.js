@@ -38,5 +38,10 @@ export const blindNoteLinks = (state, flightId, letter) =>
  */
 export const blindNoteSaved = ({ id, flightId, form }, bottle) =>
   isComplete(form)
-    ? [tastingAdded({ id, ...linkTo(bottle), flightId, ...formToTasting(form), blind: true })]
+    ? [
+        tastingAdded(
+          { id, ...linkTo(bottle), flightId, ...formToTasting(form), blind: true },
+          { isResumed: true },
+        ),
+      ]
     : [];

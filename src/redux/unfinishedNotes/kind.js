@@ -89,6 +89,6 @@ export const unfinishedNotes = defineKind(
  * @param {TastingForm} [pristine]
  */
 export const unfinishedNoteKept = (note, pristine = blankTastingForm()) =>
-  unfinishedNotes.added(note, { ...note, form: pristine });
+  unfinishedNotes.added(note, { base: { ...note, form: pristine } });
 
 export const unfinishedNoteDiscarded = unfinishedNotes.deleted;

@@ -123,21 +123,21 @@ function Restore({ pickId, leave }) {
   return (
     <Screen {...frame} footer={footer} page={stage.name}>
       <Columns>
-        <Stack gap="sm" aria-live="polite">
-          <Row>
-            {stage.name === 'done' && !unsaved && <CircleCheckIcon size={28} color={good} />}
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-          </Row>
-          <Text tone="muted">{text}</Text>
-        </Stack>
         <Stack gap="lg">
-          <RestorePreview plan={plan} damaged={backup.damaged} />
+          <Stack gap="sm" aria-live="polite">
+            <Row>
+              {stage.name === 'done' && !unsaved && <CircleCheckIcon size={28} color={good} />}
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+            </Row>
+            <Text tone="muted">{text}</Text>
+          </Stack>
           {stage.name === 'preview' && (
             <DeletedSince items={plan.deletedSince} chosen={chosen} onChoose={choose} />
           )}
         </Stack>
+        <RestorePreview plan={plan} damaged={backup.damaged} />
       </Columns>
     </Screen>
   );
