@@ -4,55 +4,77 @@ import { isSame } from '../src/redux/common/records.js';
 import { KINDS, RECORD_KINDS, recordsById, SHARED_KINDS } from '../src/redux/journal.js';
 import { keyOf, parentOf } from '../src/redux/records/references.js';
 import { fieldsOf, groupOf, pathsIn } from '../src/redux/records/stamps.js';
-import { aliasesOf, liveJournal } from '../src/redux/records/visible.js';
+import { aliasesOf, liveJournal, visibleJournal } from '../src/redux/records/visible.js';
 
 /** Clocks are up to a day apart, so of two changes further apart than this the later must win. */
 const SURELY_LATER_MS = 25 * 3600 * 1000;
 
 const EXISTS = 'exists';
 
+/** What was just typed into a new record. It counts, since another device may add the same id. */
+function typedInto(kind, record, before) {
+  const isNewWord = (value) => /^w\d+x/.test(value) && !JSON.stringify(before).includes(value);
+  const fields = fieldsOf(kind, record);
+  return Object.keys(fields).filter((path) =>
+    path === 'rating' ? fields[path] < 80 : isNewWord(fields[path]),
+  );
+}
+
+/** The fields that differ in any of these pairs of a record, each with the rest of its group. */
+const changedIn = (kind, pairs) =>
+  pairs
+    .map((pair) => pair.map((record) => fieldsOf(kind, record)))
+    .flatMap(([was, is]) =>
+      Object.keys({ ...was, ...is }).filter((path) => !isSame(was[path], is[path])),
+    )
+    .map((path) => groupOf(kind, path))
+    // A round only moves on, and its reveal gives a note its bottle and a guess its points.
+    .filter(
+      (group) => group !== (pairs[0][1].round ? 'lineup' : kind.draftOf ? 'bottle' : 'result'),
+    )
+    .flatMap((group) => pathsIn(kind, group));
+
 /** The changes that one action of a user made to the records that they see. */
 export function changesBetween(before, after) {
-  const [then, now] = [before, after].map(liveJournal);
   return RECORD_KINDS.flatMap((kind) => {
-    const [old, current] = [then, now].map((journal) => recordsById(journal, kind));
-    const change = (record, path, value) => {
-      const isBack =
-        path === EXISTS && recordsById(before, kind).has(record.id) && !old.has(record.id);
-      return { kind, id: record.id, path, value, record, isBack };
-    };
+    const [stored, old, current] = [before, liveJournal(before), liveJournal(after)].map(
+      (journal) => recordsById(journal, kind),
+    );
+    const change = (record, path, value, marks) => ({
+      kind,
+      id: record.id,
+      path,
+      value,
+      record,
+      ...marks,
+    });
+
+    function changesOf(record) {
+      const { id } = record;
+      const isBack = stored.has(id) && !old.has(id);
+      const earlier = old.get(id) ?? (kind.draftOf || record.joinedTo ? undefined : stored.get(id));
+      // A reading that opens an emptied bottle changes the status only on screen.
+      const statuses = [before, after].map((journal) => ({
+        status: recordsById(visibleJournal(journal), kind).get(id)?.status,
+      }));
+      const pairs = [[earlier, record], ...(earlier?.levelAt !== record.levelAt ? [statuses] : [])];
+      const paths = earlier ? changedIn(kind, pairs) : typedInto(kind, record, before);
+      // A step of a round may revive it, or give way to a copy that is further on.
+      const mayGiveWay = old.has(id) && paths.length === 0;
+      if (mayGiveWay && !record.round) return [];
+      return [
+        change(record, EXISTS, true, { isBack, mayGiveWay }),
+        ...paths.map((path) => change(record, path, fieldsOf(kind, record)[path])),
+        // What a draft held is as old as its typing, which a Save does not tell.
+        ...(earlier ? [] : [...(kind.words ?? []), 'rating'])
+          .filter((path) => record[path])
+          .map((path) => change(record, path, record[path], { mayGiveWay: true })),
+      ];
+    }
+
     const gone = [...old.values()].filter(({ id }) => !current.has(id));
-    return [
-      ...gone.map((record) => change(record, EXISTS, false)),
-      ...[...current.values()].flatMap((record) => {
-        if (record === old.get(record.id)) return [];
-        if (!old.has(record.id)) {
-          // What was just typed into it counts, since another device may add the same id.
-          const isTyped = ([path, value]) =>
-            path === 'rating'
-              ? value < 80
-              : /^w\d+x/.test(value) && !JSON.stringify(before).includes(value);
-          const isBack = recordsById(before, kind).get(record.id)?.updatedAt === record.updatedAt;
-          const typed = isBack ? [] : Object.entries(fieldsOf(kind, record)).filter(isTyped);
-          return [[EXISTS, true], ...typed].map((field) => change(record, ...field));
-        }
-        const [was, is] = [old.get(record.id), record].map((one) => fieldsOf(kind, one));
-        const paths = Object.keys({ ...was, ...is })
-          .filter((path) => !isSame(was[path], is[path]))
-          .flatMap((path) => pathsIn(kind, groupOf(kind, path)))
-          // A round only moves on, whichever change was later.
-          .filter((path) => !record.round || groupOf(kind, path) !== 'lineup')
-          // A reveal gives a glass's note its bottle, and a guess its points.
-          .filter((path) => groupOf(kind, path) !== (kind.draftOf ? 'bottle' : 'result'));
-        // Such a step may revive a deleted round, or give way to a round that is further on.
-        if (paths.length === 0)
-          return record.round ? { ...change(record, EXISTS, true), mayGiveWay: true } : [];
-        return [
-          change(record, EXISTS, true),
-          ...paths.map((path) => change(record, path, is[path])),
-        ];
-      }),
-    ];
+    const changed = [...current.values()].filter((record) => !isSame(record, old.get(record.id)));
+    return [...gone.map((record) => change(record, EXISTS, false)), ...changed.flatMap(changesOf)];
   });
 }
 
@@ -84,7 +106,8 @@ export function lostChanges(journal, changes) {
     const record = recordsById(live, kind).get(id);
     // A part comes and goes with its whole, and a draft with its Save.
     const isDerived = kind.draftOf || parentOf(kind, seen);
-    if (path === EXISTS ? isDerived : !record) return [];
+    if (path === EXISTS ? isDerived : !record || all.every(({ mayGiveWay }) => mayGiveWay))
+      return [];
     const value = path === EXISTS ? Boolean(record) : fieldsOf(kind, record)[path];
     const last = all.filter((change) => !all.some((other) => supersedes(other, change)));
     const wanted = last.map((change) => resolved(kind, change.value));

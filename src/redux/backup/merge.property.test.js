@@ -31,7 +31,7 @@ import { linksOf, newNoteLinks } from '../tastings/form.js';
 import { blindNoteLinks } from '../unfinishedNotes/blindNotes.js';
 import { selectBackupStatus } from './status.js';
 
-const RUNS = Number(process.env.MERGE_RUNS ?? 200);
+const RUNS = Number(process.env.MERGE_RUNS ?? 300);
 const HOUR = 3600 * 1000;
 const START = journalOf(everyKind());
 const SHEETS = [
