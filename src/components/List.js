@@ -9,8 +9,8 @@ import { TopOnTabPress } from './scrolling';
 import { space, useIsWide } from './theme';
 import { SectionTitle, useListRows } from './useListRows';
 
-/** @import { ReactElement, ReactNode } from 'react' */
 /** @import { FlashListRef } from '@shopify/flash-list' */
+/** @import { ReactElement, ReactNode } from 'react' */
 
 const HALF_GAP = space.xs;
 /** Holding the first row in place would hide a record that is added above it. */

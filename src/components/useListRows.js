@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-/** @import { RefObject } from 'react' */
 /** @import { FlashListRef } from '@shopify/flash-list' */
+/** @import { RefObject } from 'react' */
 
 /** FlashList lays out every item that it is given, so a long list is handed over as it scrolls. */
 const FIRST_PAGE = 100;

@@ -5,7 +5,7 @@ import * as kinds from './kinds.js';
 import { DEFAULT_SETTINGS } from './settings/slice.js';
 
 /** @import { ActionCreatorWithPayload, UnknownAction } from '@reduxjs/toolkit' */
-/** @import { defineKind, Stored } from './records/defineKind.js' */
+/** @import { Stored, defineKind } from './records/defineKind.js' */
 /** @import { Settings } from './settings/slice.js' */
 
 /** @typedef {keyof typeof kinds} ListName */

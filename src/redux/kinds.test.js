@@ -12,11 +12,11 @@ import { bottleDeleted, bottleEdited } from './bottles/kind.js';
 import { linkTo } from './bottles/link.js';
 import { flightDeleted } from './flights/kind.js';
 import { journalPatched, KINDS } from './journal.js';
-import { tastingAdded, tastingEdited } from './tastings/kind.js';
+import { rollBack } from './records/undo.js';
 import { linksOf } from './tastings/form.js';
+import { tastingAdded, tastingEdited } from './tastings/kind.js';
 import { opening } from './tastings/opening.js';
 import { selectLastTasted } from './tastings/selectors.js';
-import { rollBack } from './records/undo.js';
 
 const isValid = (list, record) => KINDS.find((kind) => kind.list === list).isValid(record);
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { FieldFrame } from './FieldFrame';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { space, TOUCH, useColors } from '../theme';
 import { Touchable } from '../Touchable';
+import { FieldFrame } from './FieldFrame';
 
 /** @import { ReactNode } from 'react' */
 

@@ -3,12 +3,12 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { FieldFrame, useFieldBox } from './FieldFrame';
 import { CalendarIcon } from '../icons';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { Touchable } from '../Touchable';
+import { FieldFrame, useFieldBox } from './FieldFrame';
 
 /** @import { FieldFrameProps } from './FieldFrame' */
 

@@ -1,5 +1,5 @@
-import { FieldFrame, useFieldBox } from './FieldFrame';
 import { type, useColors } from '../theme';
+import { FieldFrame, useFieldBox } from './FieldFrame';
 
 /** @param {import('./DateField').DateFieldProps} props */
 export function DateField({ value, onChange, ...frame }) {

@@ -1,11 +1,11 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../Button';
-import { FieldFrame, useFieldBox } from './FieldFrame';
 import { SearchIcon, XIcon } from '../icons';
 import { Text } from '../Text';
-import { LINE_LIMIT, NOTE_LIMIT, useLengthGuard } from './useLengthGuard';
 import { MAX_TEXT_SCALE, radius, space, TOUCH, type, useColors } from '../theme';
+import { FieldFrame, useFieldBox } from './FieldFrame';
+import { LINE_LIMIT, NOTE_LIMIT, useLengthGuard } from './useLengthGuard';
 
 /** @import { Ref } from 'react' */
 /** @import { TextInputProps } from 'react-native' */

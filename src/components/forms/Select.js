@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Chip } from './Chip';
-import { Dialog } from '../overlays/Dialog';
 import { CheckIcon, ChevronDownIcon } from '../icons';
+import { Dialog } from '../overlays/Dialog';
 import { useColors } from '../theme';
+import { Chip } from './Chip';
 
 /**
  * A chip that opens a list of options, for when there are too many to lay out.

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Layer } from './Layer';
 import { AboveKeyboard } from '../keyboard';
 import { Screen } from '../Screen';
 import { useColors } from '../theme';
+import { Layer } from './Layer';
 
 /**
  * A list that covers the whole screen for as long as it is mounted.

@@ -4,7 +4,6 @@ import { keyOf, parentOf } from '../records/references.js';
 import { aliasesOf, visibleJournal } from '../records/visible.js';
 
 /** @import { Journal, Kind } from '../journal.js' */
-/** @import { Stored } from '../records/defineKind.js' */
 
 /**
  * A record that a restore adds, changes or deletes.

@@ -1,6 +1,6 @@
 // What users can store beyond a plain bottle and note, through each thing that could lose it.
-import formatTwo from '../../../test/fixtures/format-2.json';
 import { memoryDatabase, openOn } from '../../../test/database.js';
+import formatTwo from '../../../test/fixtures/format-2.json';
 import {
   aBottle,
   aFlight,

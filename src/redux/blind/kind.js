@@ -1,7 +1,7 @@
-import { defineKind } from '../records/defineKind.js';
 import { isLine, isLineOrNull, isWhole } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 import { MOST_POURS } from '../planner/pour.js';
+import { defineKind } from '../records/defineKind.js';
 import { hasAnswers, NO_ANSWERS, POINTS, QUESTIONS } from './questions.js';
 import { lettersOf } from './round.js';
 

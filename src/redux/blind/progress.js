@@ -1,5 +1,5 @@
-import { readCask } from '../bottles/casks.js';
 import { abvBandOf } from '../bottles/abvBands.js';
+import { readCask } from '../bottles/casks.js';
 import { regionKey } from '../bottles/regions.js';
 import { compareText, fold, listWords } from '../common/text.js';
 import { round } from '../common/volume.js';

@@ -1,10 +1,10 @@
 import { aBottle } from '../../../test/records.js';
 import { answers } from '../../../test/rounds.js';
+import { ABV_BANDS } from '../bottles/abvBands.js';
+import { CASK_FAMILIES } from '../bottles/casks.js';
 import { breakdownOf } from './breakdown.js';
 import { AGE_BANDS, NO_ANSWERS } from './questions.js';
 import { marksFor, scoreOf } from './score.js';
-import { ABV_BANDS } from '../bottles/abvBands.js';
-import { CASK_FAMILIES } from '../bottles/casks.js';
 
 const truthOf = (fields) => ({ ...aBottle(fields), twinIds: [] });
 

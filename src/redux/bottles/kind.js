@@ -1,9 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 import { isDayOrNull, isStamp, now, toDay } from '../common/dates.js';
-import { defineKind } from '../records/defineKind.js';
 import { findRecord } from '../common/records.js';
 import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
+import { defineKind } from '../records/defineKind.js';
 import { stampOf } from '../records/stamps.js';
 import { byName } from './byName.js';
 import { withLevel } from './level.js';

@@ -1,5 +1,5 @@
-/** @import { Label } from './table.js' */
 /** @import { Mention } from './findLabel.js' */
+/** @import { Label } from './table.js' */
 
 /** @type {Map<string, number>} */
 const NUMBER_WORDS = new Map(

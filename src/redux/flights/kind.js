@@ -1,7 +1,6 @@
 import { isRound, STAGES, withDeletedBottles } from '../blind/round.js';
 import { bottles, hasLabel, hasStock } from '../bottles/kind.js';
 import { isDayOrNull } from '../common/dates.js';
-import { defineKind } from '../records/defineKind.js';
 import { memoizeList } from '../common/memo.js';
 import { isSame } from '../common/records.js';
 import { isFlag, isLine, isListOf, isNote, isWhole, isWithin } from '../common/shapes.js';
@@ -9,14 +8,15 @@ import { compareText } from '../common/text.js';
 import { POUR_LIMITS, POUR_ML } from '../common/volume.js';
 import { MOST_POURS, USUAL_POURS } from '../planner/pour.js';
 import { THEME_IDS } from '../planner/themes.js';
+import { defineKind } from '../records/defineKind.js';
 import { stampOf } from '../records/stamps.js';
 
-/** @import { Bottle } from '../bottles/kind.js' */
 /** @import { Round } from '../blind/round.js' */
+/** @import { Bottle } from '../bottles/kind.js' */
 /** @import { Day } from '../common/dates.js' */
-/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 /** @import { Pour } from '../planner/pour.js' */
 /** @import { ThemeId } from '../planner/themes.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 
 export const FLIGHT_KINDS = /** @type {const} */ (['planned', 'comparative', 'blind']);
 

@@ -2,9 +2,9 @@ import { now, today } from '../common/dates.js';
 import { inSlices } from '../common/inSlices.js';
 import { emptyJournal } from '../journal.js';
 import { visibleJournal } from '../records/visible.js';
-import { deletedRows, putFor } from './journal.js';
 import { Refusal } from './file/refusal.js';
 import { readTable } from './file/table.js';
+import { deletedRows, putFor } from './journal.js';
 import { planFile } from './planFile.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */

@@ -1,7 +1,7 @@
 import { BOTTLE_LINK_FIELDS, hasBottleLink, NO_BOTTLE, withLastNames } from '../bottles/link.js';
-import { defineKind } from '../records/defineKind.js';
 import { isLine, isNote, isWhole } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
+import { defineKind } from '../records/defineKind.js';
 
 /** @import { BottleLink } from '../bottles/link.js' */
 /** @import { KindDefinition, Stored } from '../records/defineKind.js' */

@@ -1,7 +1,7 @@
+import { readCask } from '../bottles/casks.js';
 import { PEAT_NAMES } from '../bottles/kind.js';
 import { shownLevel } from '../bottles/level.js';
 import { capitalize, fold, listWords, plural } from '../common/text.js';
-import { readCask } from '../bottles/casks.js';
 import { FEWEST_POURS, isGone, isGuest, isSealed, namesOf, strengthOf } from './pour.js';
 import { isBold } from './themes.js';
 

@@ -1,7 +1,7 @@
+import { readCask } from '../bottles/casks.js';
 import { PEAT_NAMES } from '../bottles/kind.js';
 import { valuesInUse } from '../bottles/search.js';
 import { listWords, plural } from '../common/text.js';
-import { readCask } from '../bottles/casks.js';
 import { formatVolume } from '../common/volume.js';
 import { demandFor } from './pool.js';
 import { mlNeeded } from './pour.js';

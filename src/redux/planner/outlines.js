@@ -1,6 +1,6 @@
+import { readCask } from '../bottles/casks.js';
 import { addTo } from '../common/groups.js';
 import { compareText } from '../common/text.js';
-import { readCask } from '../bottles/casks.js';
 import { cheapestSet } from './cheapestSet.js';
 import { bestLadders } from './ladder.js';
 import { TIER } from './pool.js';

@@ -1,6 +1,6 @@
+import { readCask } from '../bottles/casks.js';
 import { foldLabel } from '../bottles/search.js';
 import { compareText, fold } from '../common/text.js';
-import { readCask } from '../bottles/casks.js';
 import { cheapestSet } from './cheapestSet.js';
 import { outlinesFor, overlaps } from './outlines.js';
 import { demandFor } from './pool.js';

@@ -1,7 +1,7 @@
+import { readCask } from '../bottles/casks.js';
 import { PEAT_NAMES } from '../bottles/kind.js';
 import { regionKey } from '../bottles/regions.js';
 import { listWords } from '../common/text.js';
-import { readCask } from '../bottles/casks.js';
 import { isGuest, isSealed, namesOf, strengthOf } from './pour.js';
 
 /** @import { Pour } from './pour.js' */

@@ -1,5 +1,5 @@
-import { memoizeList } from '../common/memo.js';
 import { isDay } from '../common/dates.js';
+import { memoizeList } from '../common/memo.js';
 import { newId, removeRecords } from '../common/records.js';
 import { isLine, isLineOrNull, isWithin } from '../common/shapes.js';
 import { compareText } from '../common/text.js';

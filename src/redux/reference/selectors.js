@@ -4,7 +4,6 @@ import { selectBottles, selectEveryBottle } from '../bottles/selectors.js';
 import { selectRatingsByBottle } from '../tastings/selectors.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
-/** @import { State } from '../store.js' */
 
 /** The bottles of each cask family that has any, in name order. A bottle may be in several. */
 export const selectBottlesByFamily = createSelector(

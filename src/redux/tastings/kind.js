@@ -1,14 +1,14 @@
 import { BOTTLE_LINK_FIELDS, hasBottleLink, NO_BOTTLE, withLastNames } from '../bottles/link.js';
 import { isDay } from '../common/dates.js';
-import { defineKind } from '../records/defineKind.js';
 import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 import { MEASURES } from '../common/volume.js';
+import { defineKind } from '../records/defineKind.js';
 
 /** @import { BottleLink } from '../bottles/link.js' */
 /** @import { Day } from '../common/dates.js' */
-/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 /** @import { Measure } from '../common/volume.js' */
+/** @import { KindDefinition, Stored } from '../records/defineKind.js' */
 
 export const WHEEL_AXES = [
   'fruity',

@@ -1,9 +1,9 @@
 import { today } from '../common/dates.js';
 import { findRecord, isSame } from '../common/records.js';
 import { selectFlight } from '../flights/selectors.js';
-import { selectJournal } from '../records/visible.js';
 import { kindOf } from '../journal.js';
 import { groupOf, stampOf, UNEDITED } from '../records/stamps.js';
+import { selectJournal } from '../records/visible.js';
 import { selectUnit } from '../settings/slice.js';
 import { nameKey } from './drams.js';
 import { blankTastingForm, linksOf, tastingToForm } from './form.js';

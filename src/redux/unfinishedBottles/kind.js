@@ -1,8 +1,8 @@
 import { bottleToForm } from '../bottles/form.js';
 import { BOTTLE_LIMITS, bottles, SPIRIT_TYPES, STATUSES } from '../bottles/kind.js';
-import { defineKind } from '../records/defineKind.js';
 import { isFlag, isLineOrNull, isNote, isWhole } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
+import { defineKind } from '../records/defineKind.js';
 
 /** @import { BottleForm } from '../bottles/form.js' */
 /** @import { FormPurpose } from '../bottles/formStart.js' */

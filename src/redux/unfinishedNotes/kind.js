@@ -6,11 +6,11 @@ import {
   NO_BOTTLE,
   withLastNames,
 } from '../bottles/link.js';
-import { defineKind } from '../records/defineKind.js';
 import { changeRecords, findRecord } from '../common/records.js';
 import { isFlag, isLineOrNull, isNote } from '../common/shapes.js';
 import { compareText } from '../common/text.js';
 import { MEASURES } from '../common/volume.js';
+import { defineKind } from '../records/defineKind.js';
 import { blankTastingForm } from '../tastings/form.js';
 import { hasImpressions, TASTING_WORDS } from '../tastings/kind.js';
 

@@ -1,6 +1,6 @@
-import { defineKind } from '../records/defineKind.js';
 import { isLine } from '../common/shapes.js';
 import { compareText, fold } from '../common/text.js';
+import { defineKind } from '../records/defineKind.js';
 import { WHEEL_AXES } from '../tastings/kind.js';
 
 /** @import { KindDefinition, Stored } from '../records/defineKind.js' */

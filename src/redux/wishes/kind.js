@@ -1,7 +1,7 @@
 import { byName } from '../bottles/byName.js';
 import { hasLabel, isPriceOrNull } from '../bottles/kind.js';
-import { defineKind } from '../records/defineKind.js';
 import { isLineOrNull, isNote, isWhole } from '../common/shapes.js';
+import { defineKind } from '../records/defineKind.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
 /** @import { KindDefinition, Stored } from '../records/defineKind.js' */

@@ -1,5 +1,5 @@
-import { Row } from '../../components/layout';
 import { LevelBar } from '../../components/charts/LevelBar';
+import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { isLow, shownLevel } from '../../redux/bottles/level';
 import { useAppSelector } from '../../redux/hooks';

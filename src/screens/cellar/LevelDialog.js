@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Dialog } from '../../components/overlays/Dialog';
 import { Field } from '../../components/forms/Field';
-import { Stack } from '../../components/layout';
 import { Slider } from '../../components/forms/Slider';
+import { Stack } from '../../components/layout';
+import { Dialog } from '../../components/overlays/Dialog';
 import { readLevel } from '../../redux/bottles/fields';
-import { shownLevel } from '../../redux/bottles/level';
 import { levelSet } from '../../redux/bottles/kind';
+import { shownLevel } from '../../redux/bottles/level';
 import { together } from '../../redux/journal';
 
 /**

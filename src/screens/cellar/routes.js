@@ -1,8 +1,8 @@
 import { BottleScreen } from './bottle/BottleScreen';
-import { BottleFormScreen } from './form/BottleFormScreen';
 import { BottleListScreen } from './BottleListScreen';
-import { CellarScreen } from './list/CellarScreen';
 import { FillInDetailsScreen } from './details/FillInDetailsScreen';
+import { BottleFormScreen } from './form/BottleFormScreen';
+import { CellarScreen } from './list/CellarScreen';
 
 /** @import { FormPurpose } from '../../redux/bottles/formStart' */
 

@@ -1,5 +1,5 @@
-import { Card } from '../../components/layout';
 import { BarList } from '../../components/charts/BarList';
+import { Card } from '../../components/layout';
 import { ShortBarList } from './ShortBarList';
 import { useLists } from './useLists';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Dialog } from '../../components/overlays/Dialog';
 import { Field } from '../../components/forms/Field';
+import { Dialog } from '../../components/overlays/Dialog';
 import { nameProblem } from '../../redux/flights/flight';
 
 /** @param {{preset: string, noun?: string, onSave: (name: string) => void, onClose: () => void}} props */

@@ -1,10 +1,10 @@
 import { Stack } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
-import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
 import { selectThemeReach } from '../../redux/flights/selectors';
-import { OWN_LINEUP, THEMES } from '../../redux/planner/themes';
 import { useAppSelector } from '../../redux/hooks';
+import { FEWEST_POURS, USUAL_POURS } from '../../redux/planner/pour';
+import { OWN_LINEUP, THEMES } from '../../redux/planner/themes';
 import { Tiles } from './Tiles';
 import { Verdict } from './Verdict';
 

@@ -6,9 +6,9 @@ import { ChevronRightIcon } from '../../components/icons';
 import { Card, Row } from '../../components/layout';
 import { Dialog } from '../../components/overlays/Dialog';
 import { Text } from '../../components/Text';
-import { shortened } from '../../redux/common/text';
 import { space, useColors } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { shortened } from '../../redux/common/text';
 
 /** @import { Column } from '../../redux/import/columns' */
 /** @import { FilePlan } from '../../redux/import/planFile' */

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
-import { Stack } from '../../components/layout';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { Stack } from '../../components/layout';
 import { space } from '../../components/theme';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/overlays/Dialog';
 import { TrashIcon } from '../../components/icons';
+import { Dialog } from '../../components/overlays/Dialog';
 import { KEPT_DAYS } from '../../redux/deleted/kind';
 
 /**

@@ -12,11 +12,11 @@ import { perText } from '../../redux/common/memo';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTastings, selectTastingsByRating } from '../../redux/tastings/selectors';
+import { useOnceShown } from '../shared/useOnceShown';
+import { useOnSaved } from '../shared/useOnSaved';
 import { TastingRow } from './TastingRow';
 import { UnfinishedNotes } from './UnfinishedNotes';
 import { useNoteSearch } from './useNoteSearch';
-import { useOnceShown } from '../shared/useOnceShown';
-import { useOnSaved } from '../shared/useOnSaved';
 
 /** @import { Tasting } from '../../redux/tastings/kind' */
 

@@ -11,8 +11,8 @@ import {
   type,
 } from '../../../test/app';
 import { aBottle } from '../../../test/records';
-import { roundStarted } from '../../redux/blind/steps';
 import { revealed } from '../../redux/blind/reveal';
+import { roundStarted } from '../../redux/blind/steps';
 import { bottleDeleted } from '../../redux/bottles/kind';
 import { flightEdited } from '../../redux/flights/kind';
 

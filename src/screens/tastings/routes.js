@@ -1,7 +1,7 @@
 import { ChooseBottleScreen } from './ChooseBottleScreen';
+import { TastingFormScreen } from './TastingFormScreen';
 import { TastingListScreen } from './TastingListScreen';
 import { TastingScreen } from './TastingScreen';
-import { TastingFormScreen } from './TastingFormScreen';
 import { TastingsScreen } from './TastingsScreen';
 
 /**

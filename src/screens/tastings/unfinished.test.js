@@ -1,4 +1,3 @@
-import { emptyRecentlyDeleted } from '../../../test/backupSteps';
 import {
   input,
   isOffered,
@@ -10,6 +9,7 @@ import {
   tap,
   type,
 } from '../../../test/app';
+import { emptyRecentlyDeleted } from '../../../test/backupSteps';
 import { imagePicker } from '../../../test/native/expo-image-picker';
 import { aPicture } from '../../../test/pictures';
 import { aBottle, aTasting } from '../../../test/records';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Slider } from '../../../components/forms/Slider';
 import { WandSparklesIcon } from '../../../components/icons';
 import { Columns, Row, Stack } from '../../../components/layout';
-import { Slider } from '../../../components/forms/Slider';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { capitalize } from '../../../redux/common/text';
