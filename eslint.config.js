@@ -1,11 +1,18 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const { readdirSync } = require('node:fs');
+const { basename } = require('node:path');
 
 const zone = (target, ...from) => ({
   target: `src/${target}`,
   from: from.map((folder) => `src/${folder}`),
 });
+
+/** Metro chooses between `name.js` and `name.web.js` only where the import has no extension. */
+const WEB_TWINS = readdirSync('src/redux', { recursive: true })
+  .filter((path) => path.endsWith('.web.js'))
+  .map((path) => ({ pattern: `{.,..}/**/${basename(path, '.web.js')}`, action: 'ignore' }));
 
 const NOT_IN_HERMES = 'Hermes, which runs the app on phones, does not have this.';
 
@@ -70,7 +77,13 @@ module.exports = defineConfig([
   {
     // The rules and the store also load in plain Node, which needs file extensions.
     files: ['src/redux/**'],
-    rules: { 'import/extensions': ['error', 'ignorePackages'] },
+    rules: {
+      'import/extensions': [
+        'error',
+        'always',
+        { ignorePackages: true, pathGroupOverrides: WEB_TWINS },
+      ],
+    },
   },
   { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
   {

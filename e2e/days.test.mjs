@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { backUp, pick } from './backups.mjs';
 import { browserTests } from './browser.mjs';
+import { printedBy } from './printing.mjs';
 import { pickFiles } from './pickFiles.mjs';
 
 const { inBrowser } = await browserTests();
@@ -104,19 +105,6 @@ const LEVELS = {
 const GUESTS = { 'Lagavulin 16': '43', 'Talisker 10': '45.8' };
 const SIX = [...Object.keys(LEVELS), ...Object.keys(GUESTS)];
 
-/** The text of the page that a button prints. A headless browser has no dialog to show it in. */
-async function printedBy({ page, tap }, button) {
-  await page.evaluate(() => {
-    window.printed = null;
-    const replaceDialog = ({ target: { srcdoc, contentWindow: sheet } }) => {
-      if (srcdoc) sheet.print = () => (window.printed = sheet.document.body.innerText);
-    };
-    document.addEventListener('load', replaceDialog, { capture: true });
-  });
-  await tap(button);
-  return (await page.waitForFunction(() => window.printed)).jsonValue();
-}
-
 const namesIn = (text) => SIX.filter((name) => text.includes(name));
 
 async function stockTheShelf({ page, tap, type }) {
@@ -156,7 +144,7 @@ async function planSix(user) {
   await tap('Save changes');
   await see('Set out 48 glasses');
   assert.deepEqual((await pours()).sort(), SIX.toSorted());
-  assert.deepEqual(namesIn(await printedBy(user, 'Tasting mat')), SIX);
+  assert.deepEqual(namesIn((await printedBy(user, 'Tasting mat')).text), SIX);
 }
 
 async function pourOpenly({ page, tap, tab, type, see, pours }) {
@@ -187,7 +175,7 @@ async function pourBlind(user) {
   for (const name of SIX) await tap(name, 'checkbox');
   await tap('Use these');
   await tap('Start round');
-  assert.deepEqual(namesIn(await printedBy(user, 'Mat and score sheet')), []);
+  assert.deepEqual(namesIn((await printedBy(user, 'Mat and score sheet')).text), []);
 
   await tap('Hand over');
   await find('button', 'Hold to see').hover();

@@ -70,7 +70,8 @@ inBrowser('the downloaded files come back on another device', { entries: full },
   const { page, context } = await browser.open(empty);
   await pickFiles(page, 'Import', files);
   await userOf(page).tap('Import now');
-  await stored(page, full[`bottle:${bottle.id}`]);
+  // The file has the level, but not when it was read.
+  await stored(page, full[`bottle:${bottle.id}`].split('"levelAt"')[0]);
   await stored(page, '"nose":"=tar 🥃"');
   await context.close();
 });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { roundStarted } from '../src/redux/blind/steps.js';
-import { journalReducer } from '../src/redux/records/reducer.js';
 import { aBottle, aFlight, aTasting, entriesOf, journalOf } from '../test/records.js';
+import { withRound } from '../test/rounds.js';
 import { browserTests } from './browser.mjs';
 import { attach, sidewaysJpeg } from './photoFiles.mjs';
+import { printedBy } from './printing.mjs';
 
 const { inBrowser } = await browserTests();
 
@@ -17,29 +17,9 @@ const PAPERS = ['A4', 'Letter'].flatMap((format) =>
  * Taps a button that prints. Returns what the frame held when it was printed, and its number of
  * pages on each paper.
  */
-async function print({ page, context, tap, url }, button) {
-  // Only the dialog is replaced, which a headless browser lacks.
-  await page.evaluate(() => {
-    window.printed = null;
-    const replaceDialog = ({ target: frame }) => {
-      if (!frame.srcdoc) return;
-      const { contentWindow: inner, contentDocument: sheet } = frame;
-      inner.print = () => {
-        window.printed = {
-          html: frame.srcdoc,
-          fileName: document.title,
-          text: sheet.body.innerText,
-          fonts: [...sheet.fonts].map(({ status }) => status),
-          photos: [...sheet.images].map(({ naturalWidth }) => naturalWidth),
-          scripts: sheet.scripts.length,
-          loaded: inner.performance.getEntriesByType('resource').map(({ name }) => name),
-        };
-      };
-    };
-    document.addEventListener('load', replaceDialog, { capture: true });
-  });
-  await tap(button);
-  const printed = await (await page.waitForFunction(() => window.printed)).jsonValue();
+async function print(user, button) {
+  const { context, url } = user;
+  const printed = await printedBy(user, button);
   assert.equal(printed.scripts, 0);
   assert.deepEqual(printed.fonts, ['loaded', 'loaded']);
   assert.deepEqual(
@@ -137,22 +117,9 @@ inBrowser(
   },
 );
 
-const round = roundStarted(
-  {
-    id: 'round',
-    name: 'Friday blind',
-    way: 'helper',
-    surprise: false,
-    date: null,
-    people: 1,
-    pourMl: 30,
-  },
-  six,
-);
-
 inBrowser(
   'a blind mat and score sheet name no bottle, and the key is the helper’s',
-  { entries: entriesOf(journalReducer(journalOf({ bottles: six }), round)) },
+  { entries: entriesOf(withRound(journalOf({ bottles: six }), six, { stage: 'pouring' })) },
   async (user) => {
     await user.tab('Flights');
     await user.tab('Blind');

@@ -76,7 +76,7 @@ inBrowser(
 );
 
 inBrowser(
-  'a discarded form’s photo goes, and the saved one only with its bottle',
+  'a discarded form’s photo goes, and the saved one only when its bottle is erased',
   withOban,
   async ({ page, tap, find }) => {
     await addPhotoToOban(page);
@@ -97,6 +97,11 @@ inBrowser(
     await find('button', 'Remove photo').waitFor();
     await tap('Delete bottle');
     await tap('Delete');
+    await tap('More', 'tab');
+    await tap('Recently deleted');
+    await photosLeft(page, 1);
+    await tap('Empty');
+    await tap('Erase');
     await photosLeft(page, 0);
   },
 );

@@ -1,13 +1,10 @@
 // Journals and backup files for Jest, the browser tests and the benchmark.
 import { thumbOf } from '../src/redux/backup/entries.js';
 import { journalText } from '../src/redux/backup/journalFile.js';
-import { guessed } from '../src/redux/blind/kind.js';
-import { revealed } from '../src/redux/blind/reveal.js';
-import { roundStarted } from '../src/redux/blind/steps.js';
 import { linkTo } from '../src/redux/bottles/link.js';
 import { RECORD_KINDS } from '../src/redux/journal.js';
-import { journalReducer } from '../src/redux/records/reducer.js';
 import { aBottle, aFlight, aRecord, aTasting, journalOf } from './records.js';
+import { withRound } from './rounds.js';
 import { zipOf } from './zip.js';
 
 const withPhoto = (record, photoName) =>
@@ -17,19 +14,20 @@ const withPhoto = (record, photoName) =>
 function blindRounds(bottles) {
   const setUp = {
     name: 'Blind',
-    date: null,
     people: 2,
     pourMl: 20,
-    way: 'helper',
-    surprise: false,
+    guesses: { A: { guessBottleId: bottles[0].id } },
   };
-  const journal = ['revealed', 'running']
-    .flatMap((id) => [
-      roundStarted({ id, ...setUp }, bottles, () => 0),
-      guessed(id, 'A', { guessBottleId: bottles[0].id }),
-    ])
-    .reduce(journalReducer, journalOf({ bottles }));
-  const { flights, guesses } = journalReducer(journal, revealed({ journal }, 'revealed'));
+  const first = withRound(journalOf({ bottles }), bottles, {
+    ...setUp,
+    id: 'revealed',
+    stage: 'revealed',
+  });
+  const { flights, guesses } = withRound(first, bottles, {
+    ...setUp,
+    id: 'running',
+    stage: 'pouring',
+  });
   // As if played when the other records were made, and not on the day of the test.
   const [{ updatedAt }] = bottles;
   const backdated = ({ stamps, ...record }) => ({ ...record, updatedAt });
@@ -83,8 +81,9 @@ export async function backupFiles(records, { photos = {}, damaged = {} } = {}) {
 
 export const backupOf = async (records, extras) => zipOf(await backupFiles(records, extras));
 
-/** A backup as 0.2.0 made it in a browser. Every later version must restore it. */
+/** Backups as released versions made them in a browser. Every later version must restore them. */
 export const RELEASED_BACKUP = 'test/fixtures/backup-0.2.0.zip';
+export const RELEASED_BACKUP_WITH_GUEST = 'test/fixtures/backup-0.2.0-guests.zip';
 
 /** A record of format 1 or 2 under today's names. A deleted bottle's id was kept in `pourId`. */
 export const underTodaysNames = ({ pourId, backedUpRecords, ...record }) =>

@@ -1,5 +1,6 @@
 import { phoneDatabase } from '../src/redux/storage/phoneDatabase.js';
 import { openJournal } from '../src/redux/store.js';
+import { entriesOf } from './records.js';
 
 /** SQLite's, up to Android 11. */
 const MOST_VARIABLES = 999;
@@ -96,4 +97,10 @@ export async function openOn(database, options) {
       await app.saveNow();
     },
   };
+}
+
+/** The store alone, opened on a database that holds these records. */
+export async function openWith(records) {
+  const database = memoryDatabase(entriesOf(records));
+  return { ...(await openOn(database)), database };
 }

@@ -73,7 +73,12 @@ export function changesBetween(before, after) {
     }
 
     const gone = [...old.values()].filter(({ id }) => !current.has(id));
-    const changed = [...current.values()].filter((record) => !isSame(record, old.get(record.id)));
+    // A link that now shows another id, because its bottle came back, is nobody's edit.
+    const storedNow = recordsById(after, kind);
+    const isUntouched = ({ id }) => old.has(id) && storedNow.get(id) === stored.get(id);
+    const changed = [...current.values()].filter(
+      (record) => !isUntouched(record) && !isSame(record, old.get(record.id)),
+    );
     return [...gone.map((record) => change(record, EXISTS, false)), ...changed.flatMap(changesOf)];
   });
 }

@@ -75,7 +75,7 @@ export function rank(pours, theme, lastTasted, terms) {
     overlaps: [...subsets(casks, 2)].filter(([a, b]) =>
       a.families.some((family) => b.families.includes(family)),
     ).length,
-    bottlings: repeats(pours.map((pour) => pour.name)),
+    bottlings: repeats(pours.map((pour) => `${pour.name} at ${pour.abv}`)),
     sealed: pours.filter((pour) => pour.status === 'sealed').length,
     distilleries: repeats(pours.map((pour) => pour.distillery)),
     tasted: sum(pours.map((pour) => Date.parse(lastTasted.get(pour.id) ?? '1899-01-01'))),

@@ -1,6 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { journalReducer } from './records/reducer.js';
+import { undoChange } from './records/undo.js';
 import { isSettings } from './settings/slice.js';
 import { differencesBetween } from './storage/changes.js';
 import { createEngine } from './storage/engine.js';
@@ -53,6 +54,18 @@ export const saved =
     await saveNow();
     return getState().storage.saveError === null;
   };
+
+/**
+ * {@link saved} for a change that can be taken back. Resolves to its Undo, or to null if it is not on disk.
+ * @type {(action: UnknownAction) => Thunk<Promise<Thunk<void> | null>>}
+ */
+export const saveWithUndo = (action) => async (dispatch, getState) => {
+  const before = getState().journal;
+  const saving = dispatch(saved(action));
+  const after = getState().journal;
+  const undo = () => void dispatch(undoChange(before, after, getState().journal));
+  return (await saving) ? undo : null;
+};
 
 /**
  * Makes the store and starts to load it.

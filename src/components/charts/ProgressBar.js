@@ -4,10 +4,9 @@ import { LevelBar } from './LevelBar';
 
 /**
  * How far a long job has come.
- * @param {{label: string, done: number, total: number}} props
+ * @param {{label: string, percent: number}} props
  */
-export function ProgressBar({ label, done, total }) {
-  const percent = total > 0 ? Math.min(100, Math.floor((100 * done) / total)) : 0;
+export function ProgressBar({ label, percent }) {
   return (
     <Stack
       gap="xs"

@@ -55,11 +55,7 @@ test('a trend has a text form', async () => {
   expect(picture()).toHaveAccessibleName('Score. 1 Mar: 40%, 8 Mar: 62.5%');
 });
 
-test.each([
-  [0, 0, 0],
-  [999, 1000, 99],
-  [7, 7, 100],
-])('progress of %i in %i is %i percent', async (done, total, now) => {
-  await showPart(<ProgressBar label="Backing up" done={done} total={total} />);
-  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now });
+test('a progress bar says how far it is', async () => {
+  await showPart(<ProgressBar label="Backing up" percent={99} />);
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 99 });
 });

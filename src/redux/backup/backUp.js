@@ -1,5 +1,5 @@
-/* eslint-disable import/extensions -- Metro finds a web twin only without one. */
 import { now, today } from '../common/dates.js';
+import { aFewAtOnce, stepsOf, stopIfCancelled } from '../common/jobs.js';
 import { eraseExpired } from '../deleted/thunks.js';
 import { journalToCsv } from '../export/csv.js';
 import { shareFiles } from '../files/shareFiles';
@@ -10,12 +10,11 @@ import { nextStamp } from '../records/clock.js';
 import { settingsChanged } from '../settings/slice.js';
 import { saved } from '../store.js';
 import { JOURNAL, thumbOf } from './entries.js';
-import { aFewAtOnce, stepsOf, stopIfCancelled } from './jobs.js';
 import { journalText } from './journalFile.js';
 import { countRecords, photosIn } from './records.js';
 import { writeZip } from './zipFile';
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Journal } from '../journal.js' */
 /** @import { Thunk } from '../store.js' */
 

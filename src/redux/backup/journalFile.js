@@ -1,16 +1,15 @@
 import { now } from '../common/dates.js';
-import { inSlices } from '../common/inSlices.js';
+import { inSlices, stepsOf } from '../common/jobs.js';
 import { applyPatch, emptyJournal, SHARED_KINDS } from '../journal.js';
 import { isPhotoName } from '../photos/photo.js';
 import { FORMAT, parse } from '../storage/format.js';
 import { keysLeftOut } from '../storage/status.js';
 import { SETTINGS, upgrade, upgradeLists } from '../storage/upgrade.js';
-import { stepsOf } from './jobs.js';
 import { BackupProblem, LIMITS } from './problems.js';
 
 // journal.json is plain JSON with one record a line, so that it is written and read in slices.
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Journal, Kind, Lists } from '../journal.js' */
 /** @import { Settings } from '../settings/slice.js' */
 

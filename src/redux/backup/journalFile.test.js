@@ -4,8 +4,8 @@ import { memoryDatabase, openOn } from '../../../test/database.js';
 import { aBottle, aTasting, journalOf } from '../../../test/records.js';
 import { KINDS } from '../journal.js';
 import { FORMAT } from '../storage/format.js';
-import { piecesOf } from './jobs.js';
 import { journalText, readJournalText } from './journalFile.js';
+import { piecesOf } from './pieces.js';
 
 const journal = journalOf(everyKind());
 const { settings, ...lists } = journal;

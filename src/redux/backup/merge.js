@@ -1,6 +1,6 @@
 import { now } from '../common/dates.js';
 import { addTo } from '../common/groups.js';
-import { inSlices } from '../common/inSlices.js';
+import { inSlices } from '../common/jobs.js';
 import { byId, isSame } from '../common/records.js';
 import { erasureOf, marksLifted } from '../deleted/deleting.js';
 import { deletedItems } from '../deleted/recentlyDeleted.js';
@@ -21,7 +21,7 @@ import { deletionsOf, liveJournal } from '../records/visible.js';
 import { differencesBetween } from '../storage/changes.js';
 import { countRecords } from './records.js';
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { DeletedItem } from '../deleted/recentlyDeleted.js' */
 /** @import { Journal, Kind, Patch } from '../journal.js' */
 /** @import { Stored } from '../records/defineKind.js' */

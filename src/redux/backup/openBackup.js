@@ -1,11 +1,10 @@
+import { stepsOf, stopIfCancelled } from '../common/jobs.js';
 import { backupEntries, JOURNAL, thumbOf } from './entries.js';
-import { stepsOf, stopIfCancelled } from './jobs.js';
 import { readJournalText } from './journalFile.js';
 import { BackupProblem, LIMITS } from './problems.js';
-// eslint-disable-next-line import/extensions -- Metro finds the web twin only without one.
 import { openZip } from './zipFile';
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Entry } from './entries.js' */
 
 /**

@@ -1,17 +1,15 @@
-import { breathe } from '../common/inSlices.js';
+import { aFewAtOnce, breathe, stopIfCancelled } from '../common/jobs.js';
 import { journalPatched } from '../journal.js';
 import { holdPhotos } from '../photos/holds.js';
-// eslint-disable-next-line import/extensions -- Metro finds the web twin only without one.
 import { adoptPhoto, hasPhoto, listPhotos } from '../photos/photoStore';
 import { PhotoProblem } from '../photos/problems.js';
 import { rollBack } from '../records/undo.js';
 import { saved } from '../store.js';
-import { aFewAtOnce, stopIfCancelled } from './jobs.js';
 import { merge } from './merge.js';
 import { previewOf } from './preview.js';
 import { photosIn } from './records.js';
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Thunk } from '../store.js' */
 /** @import { Merge } from './merge.js' */
 

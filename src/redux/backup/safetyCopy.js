@@ -10,7 +10,7 @@ import { writeText } from './writeText.js';
 
 // Android deletes a database that it finds corrupt. One journal.json beside it outlives that.
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Journal } from '../journal.js' */
 /** @import { State } from '../store.js' */
 

@@ -7,16 +7,15 @@ import {
   unzip,
   zip,
 } from 'react-native-zip-archive';
-import { inSlices } from '../common/inSlices.js';
+import { aFewAtOnce, inSlices, stepsOf, stopIfCancelled } from '../common/jobs.js';
 import { newId } from '../common/records.js';
 import { deleteIfThere } from '../files/deleteIfThere.js';
-import { aFewAtOnce, stepsOf, stopIfCancelled } from './jobs.js';
 import { BackupProblem, isDiskFull, whyNotListed } from './problems.js';
 import { writeText } from './writeText.js';
 
 // The native module goes from file to file, so no photo passes through JavaScript.
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Entry } from './entries.js' */
 
 /** @typedef {string} Stored A file as the photo store gives and takes it: here, a uri. */

@@ -6,11 +6,11 @@ import {
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
-import { breathe, inSlices } from '../common/inSlices.js';
-import { aFewAtOnce, piecesOf, stepsOf, stopIfCancelled } from './jobs.js';
+import { aFewAtOnce, breathe, inSlices, stepsOf, stopIfCancelled } from '../common/jobs.js';
+import { piecesOf } from './pieces.js';
 import { BackupProblem, isDiskFull, whyNotListed } from './problems.js';
 
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Entry } from './entries.js' */
 
 /** Compressing a byte takes about as long as storing this many. */

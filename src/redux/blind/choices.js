@@ -2,7 +2,7 @@ import { ABV_BANDS } from '../bottles/abvBands.js';
 import { byName } from '../bottles/byName.js';
 import { CASK_FAMILIES } from '../bottles/casks.js';
 import { COMMON_REGIONS, regionKey } from '../bottles/regions.js';
-import { areTwins } from '../bottles/twins.js';
+import { areTwins, bottlingKey } from '../bottles/twins.js';
 import { addTo } from '../common/groups.js';
 import { perRecord } from '../common/memo.js';
 import { capitalize, compareText, fold } from '../common/text.js';
@@ -72,7 +72,7 @@ function bottleOptions(bottles) {
   /** @type {Map<string, Facts[]>} */
   const groups = new Map();
   for (const bottle of bottles.slice().sort(byName)) {
-    addTo(groups, fold(bottle.name), bottle);
+    addTo(groups, bottlingKey(bottle), bottle);
   }
   return [...groups.values()].flatMap(namesakeOptions);
 }

@@ -1,3 +1,4 @@
+import { bottlingKey } from '../bottles/twins.js';
 import { unsaidDistillery } from './facts.js';
 import { lettersOf, lineupToday } from './round.js';
 
@@ -11,10 +12,10 @@ import { lettersOf, lineupToday } from './round.js';
  * @param {Map<string, Bottle>} bottlesById
  */
 function hintsFor(facts, bottlesById) {
-  const { id, name, bottler, vintage, abv } = facts;
+  const { id, bottler, vintage, abv } = facts;
   const bottle = bottlesById.get(id);
   const hasNamesake = [...bottlesById.values()].some(
-    (other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
+    (other) => other.id !== id && bottlingKey(other) === bottlingKey(facts),
   );
   const stock = bottle?.owned && (hasNamesake || bottle.status === 'sealed') && bottle.status;
   return [

@@ -9,7 +9,7 @@ import { selectJournal } from '../records/visible.js';
 import { selectTastings } from '../tastings/selectors.js';
 import { choicesFor } from './choices.js';
 import { accuracyOf, blindAgainstOpen, mixUpsOf } from './progress.js';
-import { NO_ANSWERS, QUESTIONS } from './questions.js';
+import { countAnswered, NO_ANSWERS, QUESTIONS } from './questions.js';
 import { lettersOf } from './round.js';
 import { scoreOf } from './score.js';
 
@@ -114,3 +114,9 @@ export const selectBlindAgainstOpen = createSelector(
   blindAgainstOpen,
   LATEST,
 );
+
+/** @type {(state: State, flight: BlindFlight) => string[]} The letters that still lack a guess. */
+export const selectUnguessedLetters = (state, { id, round }) =>
+  lettersOf(round.lineup.length).filter(
+    (_, glass) => countAnswered(selectAnswers(state, id)[glass]) < QUESTIONS.length,
+  );

@@ -1,12 +1,15 @@
-import { changedFields, findRecord } from '../common/records.js';
+import { changedFields, findRecord, newId } from '../common/records.js';
 import { together } from '../journal.js';
-import { unfinishedBottleDropped } from '../unfinishedBottles/kind.js';
+import { selectJournal } from '../records/visible.js';
+import { purposeOf, unfinishedBottleDropped } from '../unfinishedBottles/kind.js';
 import { wishDeleted } from '../wishes/kind.js';
 import { changesIn, formToBottle } from './form.js';
 import { bottleAdded, bottleEdited, bottles } from './kind.js';
 
 /** @import { VolumeUnit } from '../common/volume.js' */
 /** @import { Journal } from '../journal.js' */
+/** @import { State } from '../store.js' */
+/** @import { UnfinishedBottle } from '../unfinishedBottles/kind.js' */
 /** @import { Wish } from '../wishes/kind.js' */
 /** @import { BottleForm } from './form.js' */
 /** @import { Bottle } from './kind.js' */
@@ -67,6 +70,18 @@ export function formStartOf(journal, { id, buy, copyOf, wishId }, newId) {
   const copy = { ...(source ?? bottles.create({ id: newId })), id: newId, boughtOn: null };
   const bottle = { ...(stored ?? copy), ...IN_THE_CELLAR, keepSealed: false };
   return { original: wish ? withWish(bottle, wish) : bottle, stored, wish };
+}
+
+/**
+ * What the form opens with, for a purpose or for the unfinished form that is taken up again.
+ * @type {(state: State, params?: FormPurpose & {resumeId?: string}) =>
+ *   {start: FormStart, purpose: FormPurpose, unfinished?: UnfinishedBottle}}
+ */
+export function selectBottleFormStart(state, params = {}) {
+  const journal = selectJournal(state);
+  const unfinished = findRecord(journal.unfinishedBottles, params.resumeId);
+  const purpose = unfinished ? purposeOf(unfinished) : params;
+  return { start: formStartOf(journal, purpose, unfinished?.id ?? newId()), purpose, unfinished };
 }
 
 /**

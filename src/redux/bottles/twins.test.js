@@ -16,6 +16,28 @@ test.each([
   expect([areTwins(glenlivet, other), areTwins(other, glenlivet)]).toEqual([twins, twins]);
 });
 
+test.each([
+  ['Ardbeg Ten', 'Ardbeg 10', true],
+  ['Lagavulin 16', 'Lagavulin 16 Year Old', true],
+  ['Glenfiddich Twenty-One', 'Glenfiddich aged 21 years', true],
+  ['Ardbeg 10 46% 70cl', 'Ardbeg 10', true],
+  ['Ardbeg 10 (46,0 % vol, 0.7 l)', 'ARDBEG TEN 1L', true],
+  ['Wild Turkey Rare Breed 116.8 proof', 'Wild Turkey Rare Breed', true],
+  ['Laphroaig 10 40%', 'Laphroaig 10 43%', false],
+  ['Octomore 10.1', 'Octomore 101', false],
+  ['Ardbeg Ten', 'Ardbeg 19', false],
+])('%s is %s: %s', (a, b, twins) => {
+  expect(areTwins({ name: a }, { name: b })).toBe(twins);
+});
+
+test('a strength in a name must agree with the other’s ABV', () => {
+  const named = { name: 'Laphroaig 10 43%' };
+  expect([40, 43].map((abv) => areTwins(named, { name: 'Laphroaig 10', abv }))).toEqual([
+    false,
+    true,
+  ]);
+});
+
 test.each(['ageYears', 'vintage', 'bottler'])('another %s is another bottling', (field) => {
   const [a, b] = field === 'ageYears' ? [12, 15] : ['1995', '1996'];
   expect(areTwins({ ...glenlivet, [field]: a }, { ...glenlivet, [field]: b })).toBe(false);

@@ -1,7 +1,6 @@
 import { photosIn } from '../backup/records.js';
 import { journalPatched } from '../journal.js';
 import { isHeld } from '../photos/holds.js';
-// eslint-disable-next-line import/extensions -- Metro finds the web twin only without one.
 import { removePhotos } from '../photos/photoStore';
 import { saved } from '../store.js';
 import { erasureOf } from './deleting.js';

@@ -21,7 +21,7 @@ const OLDEST = 90;
  * The whole numbers among the words, in figures or spelled out.
  * @param {string[]} words
  */
-function numbersIn(words) {
+export function numbersIn(words) {
   const numbers = [];
   for (let start = 0; start < words.length; start += 1) {
     const spelled = NUMBER_WORDS.get(words[start]);

@@ -1,14 +1,14 @@
 import Papa from 'papaparse';
 import { shownLevel } from '../bottles/level.js';
 import { NEVER_STAMPED } from '../common/dates.js';
-import { inSlices } from '../common/inSlices.js';
+import { inSlices } from '../common/jobs.js';
 import { flights } from '../flights/kind.js';
 import { kindOf } from '../journal.js';
 import { deletionsOf, visibleJournal } from '../records/visible.js';
 import { BOTTLE_COLUMNS, FORMULA, TASTING_COLUMNS } from './columns.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Tasting } from '../tastings/kind.js' */
 
 /** @typedef {{name: string, text: string}} ExportFile */

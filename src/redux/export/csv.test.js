@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { aBottle, aFlight, after, aTasting, journalOf } from '../../../test/records.js';
 import { bottleDeleted } from '../bottles/kind.js';
 import { NEVER_STAMPED } from '../common/dates.js';
-import { CancelledError } from '../common/inSlices.js';
+import { CancelledError } from '../common/jobs.js';
 import { flightDeleted } from '../flights/kind.js';
 import { pourAdded } from '../pours/kind.js';
 import { WHEEL_AXES } from '../tastings/kind.js';

@@ -1,4 +1,4 @@
-import { inSlices } from '../common/inSlices.js';
+import { inSlices } from '../common/jobs.js';
 import { csvInParts } from './csv.js';
 
 const PARTS_A_BLOB = 20;

@@ -1,6 +1,5 @@
 import { bottleAdded, bottleEdited, bottles } from '../bottles/kind.js';
 import { newId } from '../common/records.js';
-import { fold } from '../common/text.js';
 import { isGuest } from '../planner/pour.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
@@ -18,15 +17,6 @@ export const newGuest = (label) => ({
   abv: label.abv,
   unsaved: true,
 });
-
-/**
- * The tried dram of this name, unless it is known to be of another strength.
- * @type {(among: Bottle[], label: {name: string, abv: number}) => Bottle | undefined}
- */
-export const findGuest = (among, { name, abv }) =>
-  among.find(
-    (dram) => isGuest(dram) && (dram.abv ?? abv) === abv && fold(dram.name) === fold(name),
-  );
 
 /**
  * The actions that store what the user told of guests' bottles: a new one, or a tried dram's ABV.

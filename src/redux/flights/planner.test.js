@@ -6,6 +6,13 @@ import { assessLineup, proposeLineup } from './planner.js';
 
 const having = (key, ...values) => values.map((value) => aBottle({ [key]: value }));
 
+test('two spellings of one whisky are not poured together', () => {
+  const cellar = ['Lagavulin 16', 'Lagavulin 16 Year Old', 'Oban 14'].map((name) =>
+    aBottle({ name, abv: 43, peatLevel: 0, status: name === 'Oban 14' ? 'sealed' : 'open' }),
+  );
+  expect(proposeLineup(cellar, 'gentleIntro', 2).map(({ name }) => name)).toContain('Oban 14');
+});
+
 test.each([
   ['regionContrast', having('region', 'Islay', 'Jura', 'Japan'), 'pass', 100],
   ['regionContrast', having('region', 'Islay', null, null), 'warn', 95],

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { selectCellar } from '../bottles/selectors.js';
+import { selectBottlesById, selectCellar } from '../bottles/selectors.js';
 import { addTo } from '../common/groups.js';
 import { findRecord } from '../common/records.js';
 import { compareText } from '../common/text.js';
@@ -7,6 +7,7 @@ import { isOnOfferFor, longestLineup } from '../planner/pool.js';
 import { THEME_IDS } from '../planner/themes.js';
 import { selectJournal } from '../records/visible.js';
 import { selectLastTasted, selectTastings } from '../tastings/selectors.js';
+import { planOf, poursToday, withPoured } from './flight.js';
 
 /** @import { State } from '../store.js' */
 /** @import { Tasting } from '../tastings/kind.js' */
@@ -83,3 +84,23 @@ const selectOfKind = (kind) =>
 
 export const selectPlanned = selectOfKind('planned');
 export const selectComparative = selectOfKind('comparative');
+
+/**
+ * A saved flight's plan. Its pours follow the cellar until it is done, and from then on stay as they
+ * were poured.
+ */
+export const selectPlanOfFlight = createSelector(
+  [
+    (/** @type {State} */ _, /** @type {Flight} */ flight) => flight,
+    selectBottlesById,
+    (state, flight) => selectFlightTastings(state, flight.id),
+  ],
+  (flight, bottlesById, tastings) => {
+    const plan = planOf(flight);
+    const pours =
+      flight.status === 'done'
+        ? plan.pours.map((pour) => ({ ...pour, deleted: !bottlesById.has(pour.id) }))
+        : withPoured(poursToday(plan.pours, bottlesById), tastings, flight.lowered);
+    return { ...plan, pours };
+  },
+);

@@ -171,6 +171,7 @@ describe('with records that were typed in', () => {
     abv: null,
     region: 'Highland',
     notes: 'wow',
+    favorite: true,
   });
   const journal = journalOf({ bottles: [spare, open, dram], tastings: [aTasting(open)] });
   const THREE = `Name,ABV\n${'TALISKER 10-year-old,45.8\n'.repeat(3)}`;
@@ -181,6 +182,14 @@ describe('with records that were typed in', () => {
     expect(same.known[0].reason).toBe('In your journal as Talisker 10.');
     expect(await imported(THREE, { journal: same.journal })).toMatchObject(NOTHING);
     expect((await imported(THREE, { journal, answers: { twins: 'new' } })).bottles).toHaveLength(3);
+  });
+
+  test.each([
+    ['Glenlivet 12', 'The Glenlivet 12'],
+    ['Ardbeg 10', 'Ardbeg Ten 40% 70cl'],
+  ])('%s is not doubled by a row that says %s', async (name, spelled) => {
+    const own = journalOf({ bottles: [aBottle({ name, abv: 40 })] });
+    expect(await imported(`Name,ABV\n${spelled},40`, { journal: own })).toMatchObject(NOTHING);
   });
 
   test('a log joins the open bottle, skips its tasting, and keeps what the bottle lacks', async () => {
@@ -198,7 +207,14 @@ describe('with records that were typed in', () => {
     const next = await imported(text, { journal });
     expect(next.bottles).toEqual([]);
     expect(next.changed).toMatchObject([
-      { id: dram.id, owned: true, abv: 54.3, region: 'Highland', notes: 'wow\n\nauction' },
+      {
+        id: dram.id,
+        owned: true,
+        abv: 54.3,
+        region: 'Highland',
+        notes: 'wow\n\nauction',
+        favorite: true,
+      },
     ]);
     expect(await imported(text, { journal: next.journal })).toMatchObject(NOTHING);
   });

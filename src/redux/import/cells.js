@@ -45,8 +45,10 @@ function cellReader(column, { read, prose, figures, unique, exact }) {
   function cellOf(raw) {
     const text = exact ? exact(raw) : prose ? tidy(raw) : tidyLine(raw);
     if (exact ? !text : isBlank(text)) return null;
-    const { value, error, keep, key, remark } = read(figures ? plainFigures(text) : text);
-    return { text, column, value, error, keep, key, remark };
+    const { value, error, isNoNumber, keep, key, remark } = read(
+      figures ? plainFigures(text) : text,
+    );
+    return { text, column, value, error, isNoNumber, keep, key, remark };
   }
   if (prose || unique) return cellOf;
   // Most columns repeat a few values, so each is read once.

@@ -1,7 +1,7 @@
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import Papa from 'papaparse';
 import { fileOf, imported } from '../../../test/importing.js';
-import { CancelledError } from '../common/inSlices.js';
+import { CancelledError } from '../common/jobs.js';
 import { readImport, Refusal } from './readImport.js';
 
 const ROWS = [

@@ -24,7 +24,7 @@ const AGE_WORDS = /(\d)[ -]?(?:years?|yrs?|y\.?o|y)\b(?:[ -]old)?/g;
 const NOT_OF_THE_NAME = /[ !-\-/:-@[-`{-~]|\.(?!\d)/g;
 
 /**
- * One digest for "Talisker 10" and "talisker 10-year-old".
+ * Only for ids, and so fixed for good. Which names are one whisky is for `nameKey` to say.
  * @param {string} name
  */
 export const nameDigest = (name) =>

@@ -1,3 +1,4 @@
+import { inSlices } from '../common/jobs.js';
 import { readName } from '../distilleries/readName.js';
 import {
   columnFor,
@@ -35,7 +36,7 @@ import { tidyLine } from './values/text.js';
  * @typedef {object} SheetParts
  * @property {Format} format
  * @property {string[] | null} headers
- * @property {Row[]} rows
+ * @property {(visit: (row: Row) => void) => Promise<void>} eachRow
  * @property {Column[]} columns
  * @property {Survey} survey
  * @property {Answers} answers
@@ -116,7 +117,7 @@ export async function planFile(table, choices, context) {
     ...context,
     format,
     headers,
-    rows: rows.slice(0, context.rowLimit),
+    eachRow: (visit) => inSlices(rows.slice(0, context.rowLimit), visit, context.job),
     columns,
     survey: found,
     answers,

@@ -1,5 +1,5 @@
 import { now, today } from '../common/dates.js';
-import { inSlices } from '../common/inSlices.js';
+import { inSlices, stepsOf } from '../common/jobs.js';
 import { emptyJournal } from '../journal.js';
 import { visibleJournal } from '../records/visible.js';
 import { Refusal } from './file/refusal.js';
@@ -8,7 +8,7 @@ import { deletedRows, putFor } from './journal.js';
 import { planFile } from './planFile.js';
 
 /** @import { Bottle } from '../bottles/kind.js' */
-/** @import { JobOptions } from '../common/inSlices.js' */
+/** @import { JobOptions } from '../common/jobs.js' */
 /** @import { Journal, Patch } from '../journal.js' */
 /** @import { SourceFile } from './file/decode.js' */
 /** @import { Table } from './file/table.js' */
@@ -24,8 +24,9 @@ export { Refusal };
  * @property {string} at The moment of the import.
  * @property {string} today
  * @property {number} rowLimit
- * @property {<T>(items: readonly T[], visit: (item: T) => void, weight?: number) => Promise<void>} each
- *   Visits items in slices. `weight` is the step's share of a file's progress.
+ * @property {<T>(items: readonly T[], visit: (item: T) => void) => Promise<void>} each Visits items
+ *   in slices.
+ * @property {JobOptions} job The file's share of the progress, which its rows fill.
  */
 
 /**
@@ -36,12 +37,9 @@ export { Refusal };
 
 /** Bottles come before the tastings that may join them. */
 const FORMAT_ORDER = ['bottles', 'whiskybase', 'sheet', 'tastings'];
-/** Shares of the progress bar, for each file. */
+/** Shares of the progress bar */
 const PARSING = 3;
 const PLANNING = 10;
-/** A look at the clock costs as much as some steps take for a row. */
-const AT_ONCE = 32;
-
 /** @type {WeakMap<SourceFile, Table>} A file is parsed once, however often the choices change. */
 const tables = new WeakMap();
 
@@ -71,34 +69,19 @@ async function tableOf(file, isOneOfSeveral, job) {
  * @returns {Promise<Plan>}
  */
 export async function readImport(files, options = {}) {
-  const { journal = emptyJournal(), choices = [], photos = [], signal, onProgress } = options;
-  const { rowLimit = Infinity } = options;
-  const total = files.length * (PARSING + PLANNING);
-  let done = 0;
-  /** @type {(weight: number) => JobOptions} The next step, as a part of the whole. */
-  const step = (weight) => {
-    const start = done;
-    done += weight;
-    return {
-      signal,
-      onProgress: (at, of) =>
-        onProgress?.(Math.min(total, start + (weight * at) / (of || 1)), total),
-    };
-  };
+  const { journal = emptyJournal(), choices = [], photos = [], rowLimit = Infinity } = options;
+  const [parsing, planning] = stepsOf(options, [PARSING, PLANNING]).map((phase) =>
+    stepsOf(
+      phase,
+      files.map(() => 1),
+    ),
+  );
   /** @type {Context['each']} */
-  const each = (items, visit, weight = 0.75) =>
-    inSlices(
-      Array.from({ length: Math.ceil(items.length / AT_ONCE) }),
-      (_, batch) => {
-        const end = Math.min(items.length, (batch + 1) * AT_ONCE);
-        for (let at = batch * AT_ONCE; at < end; at += 1) visit(items[at]);
-      },
-      step(weight),
-    );
+  const each = (items, visit) => inSlices(items, visit, { signal: options.signal });
 
   const opened = [];
   for (const [at, file] of files.entries()) {
-    opened.push({ at, table: await tableOf(file, files.length > 1, step(PARSING)) });
+    opened.push({ at, table: await tableOf(file, files.length > 1, parsing[at]) });
   }
   // One of our two files may well have no rows, and must not stop the other.
   if (opened.every(({ table }) => table.named && table.rows.length === 1)) {
@@ -117,12 +100,16 @@ export async function readImport(files, options = {}) {
   const shown = visibleJournal(journal);
   const deleted = deletedRows(journal);
   const moment = { at: now(), deleted, today: today(), photos: new Set(photos), rowLimit, each };
-  for (const { at, table } of opened) {
+  for (const [turn, { at, table }] of opened.entries()) {
     const soFar = {
       bottles: shown.bottles.filter(({ id }) => !bottles.has(id)).concat([...bottles.values()]),
       tastings: shown.tastings.concat(tastings),
     };
-    const plan = await planFile(table, choices[at] ?? {}, { ...moment, journal: soFar });
+    const plan = await planFile(table, choices[at] ?? {}, {
+      ...moment,
+      job: planning[turn],
+      journal: soFar,
+    });
     plans[at] = { ...plan, name: files[at].name };
     await each(plan.bottles.concat(plan.changed), (bottle) => bottles.set(bottle.id, bottle));
     tastings = tastings.concat(plan.tastings);

@@ -4,7 +4,7 @@ import { round } from '../common/volume.js';
  * What a field's text means: a value (null when the field is empty), or why it has none. `offers`
  * are texts that the user may have meant, since a number pad can't type a unit.
  * @typedef {{value: number | null, error?: undefined, offers?: undefined}
- *   | {value?: undefined, error: string, offers?: string[]}} Reading
+ *   | {value?: undefined, error: string, offers?: string[], isNoNumber?: boolean}} Reading
  */
 
 /**
@@ -35,7 +35,7 @@ export function readNumber(text, rule) {
 
   const parts = typed.length <= LONGEST_NUMBER && NUMBER_THEN_REST.exec(typed);
   if (!parts || (parts[2] && !rule.unit.test(parts[2]))) {
-    return { error: `${rule.name} must be a number, like ${rule.example}.` };
+    return { error: `${rule.name} must be a number, like ${rule.example}.`, isNoNumber: true };
   }
   // Adding 0 turns "-0" into 0.
   const value = Number(parts[1].replace(',', '.')) + 0;

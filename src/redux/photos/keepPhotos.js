@@ -1,7 +1,6 @@
 import { KINDS } from '../journal.js';
 import { differencesBetween } from '../storage/changes.js';
 import { isHeld, onRelease } from './holds.js';
-// eslint-disable-next-line import/extensions -- Metro finds the web twin only without one.
 import { listPhotos, removePhotos } from './photoStore';
 
 /** @import { Journal, Kind } from '../journal.js' */

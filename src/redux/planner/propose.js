@@ -1,6 +1,7 @@
 import { readCask } from '../bottles/casks.js';
 import { foldLabel } from '../bottles/search.js';
-import { compareText, fold } from '../common/text.js';
+import { bottlingKey, factsAgree } from '../bottles/twins.js';
+import { compareText } from '../common/text.js';
 import { cheapestSet } from './cheapestSet.js';
 import { outlinesFor, overlaps } from './outlines.js';
 import { demandFor } from './pool.js';
@@ -44,10 +45,6 @@ function caskCost({ caskType }) {
   return namesWood ? VAGUE_CASK * ([2, 0][families.length] ?? 1) : NO_WOOD_NAMED;
 }
 
-/** @type {(a: Candidate<Pour>, b: Candidate<Pour>) => boolean} */
-const sameBottling = (a, b) =>
-  a.name === b.name && (a.distillery === b.distillery || !a.distillery || !b.distillery);
-
 /** @type {(candidate: Candidate<Pour>, chosen: Candidate<Pour>[]) => number} */
 function surcharge(candidate, chosen) {
   let distillery = 0;
@@ -56,7 +53,8 @@ function surcharge(candidate, chosen) {
     if (candidate.distillery && candidate.distillery === other.distillery) {
       distillery = SAME_DISTILLERY;
     }
-    if (sameBottling(candidate, other)) bottling = SAME_BOTTLING;
+    if (candidate.name === other.name && factsAgree(candidate.bottle, other.bottle))
+      bottling = SAME_BOTTLING;
   }
   return distillery + bottling + CASK_OVERLAP * overlaps(candidate, chosen);
 }
@@ -86,7 +84,7 @@ function shortlist(bottles, length, costOf) {
     const distillery = foldLabel(bottle.distillery);
     const own = bottlings.get(distillery) ?? new Set();
     if (own.size >= length) continue;
-    const name = fold(bottle.name);
+    const name = bottlingKey(bottle);
     bottlings.set(distillery, own.add(name));
     names.add(name);
     kept.push({ bottle, cost, name, distillery });

@@ -1,4 +1,4 @@
-import { changedFields, findRecord, isSame } from '../common/records.js';
+import { byId, changedFields, findRecord, isSame } from '../common/records.js';
 import { deletionOf, marksLifted } from '../deleted/deleting.js';
 import {
   applyPatch,
@@ -22,8 +22,11 @@ import { deletionsOf, liveJournal, visibleJournal } from './visible.js';
  * @param {Stored[]} records
  * @param {Set<string>} ids
  */
-const pick = (records, ids) =>
-  new Map(records.filter(({ id }) => ids.has(id)).map((record) => [record.id, record]));
+function pick(records, ids) {
+  // Nearly every edit is of one record, which is found faster by itself.
+  const [only] = ids.size === 1 ? ids : [];
+  return byId(records.filter(only ? ({ id }) => id === only : ({ id }) => ids.has(id)));
+}
 
 /**
  * Stamps the fields that an edit changes, on screen or in storage. The rest of a field's group is

@@ -1,27 +1,9 @@
 import { BOTTLE_LIMITS, bottleAdded } from '../bottles/kind.js';
-import { perRecord } from '../common/memo.js';
 import { newId } from '../common/records.js';
 import { isWhole } from '../common/shapes.js';
-import { fold } from '../common/text.js';
-import { searchForm, wordsOf } from '../common/words.js';
 import { readName } from '../distilleries/readName.js';
 
-/** @import { Bottle } from '../bottles/kind.js' */
 /** @import { NoteLinks } from './form.js' */
-
-/**
- * What two spellings of one name share. A name of nothing but punctuation is itself.
- * @param {string} name
- */
-export const nameKey = (name) => wordsOf(searchForm(name)).join(' ') || fold(name);
-
-const keyOfBottle = perRecord((/** @type {Bottle} */ { name }) => nameKey(name));
-
-/** @type {(bottles: Bottle[], name: string) => Bottle | undefined} */
-export function findByName(bottles, name) {
-  const key = nameKey(name);
-  return bottles.find((bottle) => keyOfBottle(bottle) === key);
-}
 
 /**
  * For a note on a dram that the journal doesn't have. Nothing is added until the note is saved.

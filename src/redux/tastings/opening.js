@@ -1,3 +1,4 @@
+import { areTwins } from '../bottles/twins.js';
 import { today } from '../common/dates.js';
 import { findRecord, isSame } from '../common/records.js';
 import { selectFlight } from '../flights/selectors.js';
@@ -5,7 +6,6 @@ import { kindOf } from '../journal.js';
 import { groupOf, stampOf, UNEDITED } from '../records/stamps.js';
 import { selectJournal } from '../records/visible.js';
 import { selectUnit } from '../settings/slice.js';
-import { nameKey } from './drams.js';
 import { blankTastingForm, linksOf, tastingToForm } from './form.js';
 import { selectTasting, selectUnfinishedNotes } from './selectors.js';
 
@@ -60,7 +60,7 @@ export function startingPoint(state, links) {
 /** @type {(note: UnfinishedNote, links: NoteLinks) => boolean} */
 const isOfSameDram = (note, links) =>
   note.newDram
-    ? nameKey(note.bottleNameSnapshot) === nameKey(links.bottleNameSnapshot)
+    ? areTwins({ name: note.bottleNameSnapshot }, { name: links.bottleNameSnapshot })
     : note.bottleId !== null && note.bottleId === links.bottleId;
 
 /**

@@ -1,17 +1,21 @@
+import { levelSet } from '../bottles/kind.js';
 import { linkTo } from '../bottles/link.js';
 import { selectBottle, selectBottles } from '../bottles/selectors.js';
+import { findTwin } from '../bottles/twins.js';
 import { findRecord, newId } from '../common/records.js';
 import { listWords, plural } from '../common/text.js';
 import { together } from '../journal.js';
+import { pourAdded } from '../pours/kind.js';
 import { selectJournal } from '../records/visible.js';
-import { dramAdded, findByName } from './drams.js';
+import { saved } from '../store.js';
+import { dramAdded } from './drams.js';
 import { formToTasting, isComplete, linksOf, tastingChanges } from './form.js';
 import { selectGlasses } from './glasses.js';
 import { tastingAdded, tastingEdited } from './kind.js';
 import { startingPoint } from './opening.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
-/** @import { State } from '../store.js' */
+/** @import { State, Thunk } from '../store.js' */
 /** @import { NoteLinks, TastingForm } from './form.js' */
 
 /** @typedef {{links: NoteLinks, form: TastingForm, start: ReturnType<typeof startingPoint>}} FilledForm */
@@ -25,7 +29,7 @@ function noteSaved(state, { links: { glass, newDram, ...links }, form, start }) 
 
   // While the note lay unfinished, its dram may have been added.
   const name = links.bottleNameSnapshot;
-  const known = selectBottle(state, links.bottleId) ?? findByName(selectBottles(state), name);
+  const known = selectBottle(state, links.bottleId) ?? findTwin(selectBottles(state), { name });
   if (known) return tastingAdded({ ...fields, ...linkTo(known) }, shared);
   const dram = { id: links.bottleId ?? newId(), name };
   return together(dramAdded(dram), tastingAdded({ ...fields, ...linkTo(dram) }, shared));
@@ -58,3 +62,30 @@ export function saving(state, open) {
     confirmation: left.length ? `${done}. ${rest}` : done,
   };
 }
+
+/**
+ * What a tap on Save has come to.
+ * @typedef {object} SavedNotes
+ * @property {string} confirmation
+ * @property {Promise<boolean>} stored
+ * @property {boolean} offersLevel A new note lowers its bottle's level, unless a flight does that
+ *   for all its bottles when it is done.
+ */
+
+/** @type {(open: FilledForm) => Thunk<SavedNotes | null>} Null, with nothing stored, if nothing has a rating. */
+export const saveNotes = (open) => (dispatch, getState) => {
+  const change = saving(getState(), open);
+  if (!change) return null;
+  const bottle = selectBottle(getState(), open.links.bottleId);
+  const isPourable = Boolean(bottle?.owned) && bottle?.status !== 'empty';
+  const offersLevel = isPourable && !open.start.original && !open.links.flightId;
+  return { confirmation: change.confirmation, offersLevel, stored: dispatch(saved(change.action)) };
+};
+
+/**
+ * The answer to that offer. The usual pour is always recorded, and a figure other than the one that
+ * it leaves is a reading on top of it.
+ * @type {(pour: Parameters<typeof pourAdded>[0], reading: number | null) => UnknownAction}
+ */
+export const levelOfferAccepted = (pour, reading) =>
+  together(pourAdded(pour), ...(reading === null ? [] : [levelSet(pour.bottleId, reading)]));

@@ -1,11 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { findRecord } from '../common/records.js';
 import { selectJournal } from '../records/visible.js';
-import { TASTING_LIMITS } from './kind.js';
 
 /** @import { Day } from '../common/dates.js' */
 /** @import { State } from '../store.js' */
-/** @import { Tasting } from './kind.js' */
 
 /** @typedef {string | null | undefined} MaybeId */
 
@@ -56,14 +54,9 @@ export const selectLastTasted = createSelector(
   { memoize: lruMemoize },
 );
 
-/** Best first, and newest first within a rating. Ratings are few, so no comparing is needed. */
+/** Best first, and newest first within a rating. */
 export const selectTastingsByRating = createSelector(
   [selectTastings],
-  (tastings) => {
-    /** @type {Tasting[][]} */
-    const byRating = Array.from({ length: TASTING_LIMITS.rating.max + 1 }, () => []);
-    for (const tasting of tastings) byRating[tasting.rating].push(tasting);
-    return /** @type {Tasting[]} */ ([]).concat(...byRating.reverse());
-  },
+  (tastings) => tastings.slice().sort((a, b) => b.rating - a.rating),
   { memoize: lruMemoize },
 );

@@ -16,6 +16,10 @@ export const selectBlindNote = (state, flightId, letter) =>
     (note) => note.flightId === flightId && note.glass === letter,
   );
 
+/** @type {(state: State, flightId: string | null) => boolean} */
+export const selectHasBlindNotes = (state, flightId) =>
+  selectJournal(state).unfinishedNotes.some((note) => note.glass && note.flightId === flightId);
+
 /**
  * What the tasting form needs to open that note, or to begin it.
  * @type {(state: State, flightId: string, letter: string) => NoteLinks}

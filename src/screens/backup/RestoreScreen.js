@@ -76,7 +76,7 @@ function Restore({ pickId, leave }) {
           {stage.name === 'saving' ? (
             <Saving />
           ) : (
-            <ProgressBar label={WORK[stage.name]} done={percent} total={100} />
+            <ProgressBar label={WORK[stage.name]} percent={percent} />
           )}
           <Text tone="muted">
             {stage.name === 'checking'

@@ -13,7 +13,7 @@ import { formatDay } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
 import { useAppDispatch } from '../../redux/hooks';
 import { Saving } from '../shared/Saving';
-import { useJob } from './useJob';
+import { useJob } from '../shared/useJob';
 
 /**
  * Stands before the age gate. A copy is only made after that gate, so finding one here means that
@@ -68,7 +68,7 @@ export function SafetyCopyOffer({ children }) {
         {work === 'saving' ? (
           <Saving />
         ) : work ? (
-          <ProgressBar label="Reading the copy" done={percent} total={100} />
+          <ProgressBar label="Reading the copy" percent={percent} />
         ) : (
           <>
             <Button label="Restore now" onPress={restoreCopy} />

@@ -6,7 +6,7 @@ import { useToast } from '../../components/overlays/Toast';
 import { explain } from '../../redux/backup/problems';
 import { plural } from '../../redux/common/text';
 import { useAppDispatch } from '../../redux/hooks';
-import { useJob } from './useJob';
+import { useJob } from '../shared/useJob';
 
 /** Makes a backup behind a dialog with its progress. Render `dialog` in the screen. */
 export function useBackUp() {
@@ -46,7 +46,7 @@ export function useBackUp() {
       actions={[]}
       onClose={stop}
     >
-      <ProgressBar label="Backing up" done={percent} total={100} />
+      <ProgressBar label="Backing up" percent={percent} />
     </Dialog>
   ) : problem ? (
     <Dialog

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { explain } from '../../redux/backup/problems';
 import { useAppDispatch } from '../../redux/hooks';
-import { useJob } from './useJob';
+import { useJob } from '../shared/useJob';
 import { takePicked } from './usePickBackup';
 
 /** @import { Backup } from '../../redux/backup/openBackup' */

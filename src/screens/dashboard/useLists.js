@@ -1,4 +1,4 @@
-import { useAppStore } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectTastings } from '../../redux/tastings/selectors';
 import { useAppNavigation } from '../shared/useAppNavigation';
 
@@ -10,7 +10,7 @@ const idsOf = (records) => records.map(({ id }) => id);
 /** Opens the list behind a figure. */
 export function useLists() {
   const navigation = useAppNavigation();
-  const store = useAppStore();
+  const tastings = useAppSelector(selectTastings);
   return {
     /** @type {(title: string, bottles: {id: string}[]) => void} */
     showBottles: (title, bottles) =>
@@ -20,7 +20,7 @@ export function useLists() {
     showTastings: (title, counted) =>
       navigation.navigate('TastingList', {
         title,
-        ids: idsOf(selectTastings(store.getState()).filter(counted)),
+        ids: idsOf(tastings.filter(counted)),
       }),
   };
 }

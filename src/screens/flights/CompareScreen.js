@@ -4,7 +4,11 @@ import { ListChecksIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { isSecret, tastingOfPour } from '../../redux/flights/flight';
-import { selectFlight } from '../../redux/flights/selectors';
+import {
+  selectFlight,
+  selectFlightTastings,
+  selectPlanOfFlight,
+} from '../../redux/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { joinFacts } from '../shared/joinFacts';
 import { Missing } from '../shared/Missing';
@@ -14,7 +18,6 @@ import { CompareWheels } from './CompareWheels';
 import { flightFacts } from './flightFacts';
 import { MarkDone } from './MarkDone';
 import { Ranking } from './Ranking';
-import { useFlight } from './useFlight';
 
 /** @param {{route: {params: {id: string}}}} props */
 export function CompareScreen({ route }) {
@@ -34,7 +37,8 @@ export function CompareScreen({ route }) {
 /** @param {{flight: import('../../redux/flights/kind').Flight}} props */
 function Comparison({ flight }) {
   const navigation = useAppNavigation();
-  const { plan, tastings } = useFlight(flight);
+  const plan = useAppSelector((state) => selectPlanOfFlight(state, flight));
+  const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
   const { id, kind, status } = flight;
   const columns = plan.pours.map((pour) => ({ pour, tasting: tastingOfPour(tastings, pour) }));
   const rated = columns.filter(({ tasting }) => tasting).length;

@@ -4,6 +4,8 @@ import { Columns, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { flightReopened } from '../../redux/flights/done';
+import { selectFlightTastings, selectPlanOfFlight } from '../../redux/flights/selectors';
+import { useAppSelector } from '../../redux/hooks';
 import { reasonsFor } from '../../redux/planner/advice';
 import { MatButton } from '../pdf/MatButton';
 import { joinFacts } from '../shared/joinFacts';
@@ -14,7 +16,6 @@ import { PourCard } from './PourCard';
 import { PourTasting } from './PourTasting';
 import { Ranking } from './Ranking';
 import { RenamePlan } from './RenamePlan';
-import { useFlight } from './useFlight';
 
 /**
  * A flight as it was poured. It is no longer scored against the cellar, and shows no levels.
@@ -25,7 +26,8 @@ import { useFlight } from './useFlight';
  */
 export function FinishedFlight({ flight, onBack, onDeleted }) {
   const dispatch = useDispatch();
-  const { plan, tastings } = useFlight(flight);
+  const plan = useAppSelector((state) => selectPlanOfFlight(state, flight));
+  const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
   const { pours, theme } = plan;
   const reasons = reasonsFor(pours, theme === 'openBottleRescue' ? null : theme);
 

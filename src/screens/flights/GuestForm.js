@@ -8,11 +8,13 @@ import { useGutter } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { ABV } from '../../redux/bottles/fields';
 import { PEAT_NAMES } from '../../redux/bottles/kind';
+import { findTwin } from '../../redux/bottles/twins';
 import { plural } from '../../redux/common/text';
 import { suggestionFor } from '../../redux/distilleries/suggestion';
-import { findGuest, newGuest } from '../../redux/flights/guests';
+import { newGuest } from '../../redux/flights/guests';
 import { lineProblem } from '../../redux/input/fields';
 import { readNumber } from '../../redux/input/numbers';
+import { isGuest } from '../../redux/planner/pour';
 import { joinFacts } from '../shared/joinFacts';
 
 /** @import { Bottle, OwnedBottle } from '../../redux/bottles/kind' */
@@ -51,7 +53,7 @@ export function GuestForm({ guest, others, onAdd, onClose }) {
   function add() {
     if (nameError || abv.error) return setRefused(true);
     const label = { name: name.trim(), abv: Number(abv.value) };
-    const same = tried ?? findGuest(others, label);
+    const same = tried ?? findTwin(others.filter(isGuest), label);
     onAdd(same ? { ...same, abv: label.abv } : newGuest({ ...(withDetails && known), ...label }));
   }
 

@@ -4,18 +4,20 @@ import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { capitalize, listWords } from '../../redux/common/text';
 import { rankingOf } from '../../redux/flights/done';
+import { selectFlightTastings, selectPlanOfFlight } from '../../redux/flights/selectors';
+import { useAppSelector } from '../../redux/hooks';
 import { namesOf } from '../../redux/planner/pour';
 import { assessLineup } from '../../redux/planner/readiness';
 import { joinFacts } from '../shared/joinFacts';
 import { flightFacts } from './flightFacts';
-import { useFlight } from './useFlight';
 
 /** @import { Flight } from '../../redux/flights/kind' */
 
 export const SavedPlanRow = memo(
   /** @param {{flight: Flight, onPress: (flight: Flight) => void}} props */
   function SavedPlanRow({ flight, onPress }) {
-    const { plan, tastings } = useFlight(flight);
+    const plan = useAppSelector((state) => selectPlanOfFlight(state, flight));
+    const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
     const ranking = rankingOf(plan.pours, tastings);
     const done = flight.status === 'done';
     const score = !done && flight.kind === 'planned' && assessLineup(plan.pours, plan.theme, plan);

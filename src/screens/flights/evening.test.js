@@ -104,6 +104,19 @@ test('a guest’s name that was tried before makes no second dram, and Cancel as
   expect(app.journal().bottles).toHaveLength(4);
 });
 
+test('a guest’s bottle that is entered twice, however spelled, is poured and stored once', async () => {
+  const app = await open('My own lineup');
+  await tap('Oban', 'checkbox');
+  for (const name of ['Ardbeg Ten', 'ardbeg 10yo']) {
+    await tap('Add a guest’s bottle');
+    await type('Name', name);
+    await type('ABV', '46');
+    await tap('Add to the flight');
+  }
+  await tap('Save plan (2)');
+  expect(app.journal().bottles.filter(({ name }) => /ardbeg/i.test(name))).toHaveLength(1);
+});
+
 test('the picker stops at six', async () => {
   const bottles = [...'ABCDEFG'].map((letter) => aBottle({ name: `Glen ${letter}` }));
   await open('My own lineup', { bottles });

@@ -27,9 +27,7 @@ const FORMATS = {
  * @param {(change: (before: Choices) => Choices) => void} props.onChoose
  */
 export function FilePreview({ file, answers, onChoose }) {
-  const { name, format, rowCount, hasNames, questions } = file;
-  // A first look at a long file can't tell how many there are.
-  const { leftOut, known } = file.isWhole ? file : { leftOut: [], known: [] };
+  const { name, format, rowCount, hasNames, questions, leftOut, known } = file;
   return (
     <Columns>
       <Stack gap="lg">
@@ -72,7 +70,7 @@ export function FilePreview({ file, answers, onChoose }) {
         </Card>
         <SkippedRows title="Left out" rows={leftOut} />
         <FirstRecords file={file} />
-        {file.isWhole && <NoticesCard file={file} />}
+        <NoticesCard file={file} />
         <SkippedRows title="In your journal already" rows={known} />
       </Stack>
       <ColumnsCard

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,16 +6,20 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { breathe } from '../../redux/common/jobs';
 import { capitalize, listWords } from '../../redux/common/text';
+import { useAppDispatch } from '../../redux/hooks';
+import { commitImport } from '../../redux/import/thunks';
 import { Saving } from '../shared/Saving';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { FilePreview } from './FilePreview';
 import { ImportResult } from './ImportResult';
-import { useCommit } from './useCommit';
 import { isLong, usePlan } from './usePlan';
 import { additions } from './words';
 
 /** @import { PickedFile } from '../../redux/files/pickFile' */
+/** @import { Plan } from '../../redux/import/readImport' */
+/** @import { Thunk } from '../../redux/store' */
 
 /**
  * From reading the files, through their preview, to the result.
@@ -23,8 +27,23 @@ import { additions } from './words';
  */
 export function ImportFlow({ files, onPickAgain }) {
   const navigation = useAppNavigation();
-  const { plan, error, isReading, progress, choices, choose } = usePlan(files);
-  const saving = useCommit();
+  const { plan, error, isReading, percent, choices, choose } = usePlan(files);
+  const dispatch = useAppDispatch();
+  const [saving, setSaving] = useState(
+    /** @type {{busy?: boolean, error?: string, undo?: Thunk<Promise<boolean>>}} */ ({}),
+  );
+  // A second tap can come before the button is drawn as busy.
+  const isCommitting = useRef(false);
+  /** @param {Plan} previewed */
+  async function commit(previewed) {
+    if (isCommitting.current) return;
+    isCommitting.current = true;
+    setSaving({ busy: true });
+    // The button shows that it is busy before a large change holds up the thread.
+    await breathe();
+    setSaving(await dispatch(commitImport(previewed)));
+    isCommitting.current = false;
+  }
   const frame = { modal: true, title: 'Import', onBack: navigation.goBack };
   const names = listWords(files.map(({ name }) => name));
   const pickAgain = <Button grow label="Choose another file" onPress={onPickAgain} />;
@@ -42,7 +61,7 @@ export function ImportFlow({ files, onPickAgain }) {
     [plan, choices, choose, saving.busy],
   );
 
-  if (plan && saving.undoing) return <ImportResult plan={plan} undoing={saving.undoing} />;
+  if (plan && saving.undo) return <ImportResult plan={plan} undo={saving.undo} />;
   if (error) {
     return (
       <Screen {...frame} footer={pickAgain}>
@@ -56,24 +75,23 @@ export function ImportFlow({ files, onPickAgain }) {
     return (
       <Screen {...frame}>
         <EmptyState title="One moment" text={names}>
-          <ProgressBar label="Reading" {...progress} />
+          <ProgressBar label="Reading" percent={percent} />
         </EmptyState>
       </Screen>
     );
   }
 
-  const isWhole = plan.files.every((file) => file.isWhole);
   const adds = additions(plan);
   const footer = (
     <Stack grow gap="sm">
       {saving.error ? <ErrorBanner text={saving.error} /> : null}
-      {isReading && isLong(plan) && <ProgressBar label="Checking the rows" {...progress} />}
+      {isReading && isLong(plan) && <ProgressBar label="Checking the rows" percent={percent} />}
       {saving.busy && isLong(plan) && <Saving />}
       {adds || isReading ? (
         <Button
           label={saving.busy ? 'Importing…' : 'Import now'}
           busy={isReading || saving.busy}
-          onPress={() => saving.commit(plan)}
+          onPress={() => commit(plan)}
         />
       ) : (
         pickAgain
@@ -84,9 +102,9 @@ export function ImportFlow({ files, onPickAgain }) {
     <Screen {...frame} footer={footer}>
       <Stack gap="xs">
         <Text variant="title" role="heading" aria-live="polite">
-          {isWhole ? capitalize(adds) || 'Nothing new to import' : 'Counting…'}
+          {capitalize(adds) || 'Nothing new to import'}
         </Text>
-        {adds || !isWhole ? <Text tone="muted">Nothing is stored until you import.</Text> : null}
+        {adds ? <Text tone="muted">Nothing is stored until you import.</Text> : null}
       </Stack>
       {previews}
     </Screen>

@@ -2,25 +2,28 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { UndoIcon, WandSparklesIcon } from '../../components/icons';
+import { useToast } from '../../components/overlays/Toast';
 import { Screen } from '../../components/Screen';
+import { useAppDispatch } from '../../redux/hooks';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { useSave } from '../shared/useSave';
 import { additions, counted } from './words';
 
-/** @import { UnknownAction } from '@reduxjs/toolkit' */
 /** @import { Plan } from '../../redux/import/readImport' */
+/** @import { Thunk } from '../../redux/store' */
 
-/** @param {{plan: Plan, undoing: () => UnknownAction}} props */
-export function ImportResult({ plan, undoing }) {
+/** @param {{plan: Plan, undo: Thunk<Promise<boolean>>}} props */
+export function ImportResult({ plan, undo }) {
   const navigation = useAppNavigation();
-  const save = useSave();
+  const dispatch = useAppDispatch();
+  const show = useToast();
   const [ids] = useState(() => (plan.put.bottles ?? []).map(({ id }) => id));
   const leftOut = plan.files.reduce((count, file) => count + file.leftOut.length, 0);
   const rest = leftOut ? ` The import left out ${counted(leftOut, 'row')}.` : '';
 
-  function undo() {
-    void save(undoing(), 'Import undone');
+  async function takeBack() {
+    const undoing = dispatch(undo);
     navigation.goBack();
+    if (await undoing) show({ text: 'Import undone' });
   }
 
   return (
@@ -39,7 +42,7 @@ export function ImportResult({ plan, undoing }) {
             onPress={() => navigation.navigate('FillInDetails', { ids })}
           />
         )}
-        <Button kind="quiet" label="Undo" icon={UndoIcon} onPress={undo} />
+        <Button kind="quiet" label="Undo" icon={UndoIcon} onPress={takeBack} />
       </EmptyState>
     </Screen>
   );

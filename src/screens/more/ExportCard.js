@@ -5,24 +5,25 @@ import { ShareIcon } from '../../components/icons';
 import { MenuRow } from '../../components/MenuRow';
 import { Text } from '../../components/Text';
 import { causeOf, plural } from '../../redux/common/text';
+import { makeCsvFiles } from '../../redux/export/thunks';
 import { shareFiles } from '../../redux/files/shareFiles';
-import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { keysLeftOut } from '../../redux/storage/status';
-import { useProgress } from '../shared/useProgress';
+import { useJob } from '../shared/useJob';
 
 /** @param {string} key */
 const isExported = (key) => /^(bottle|tasting):/.test(key);
 
 /** A row for a menu, with the export's progress or failure below it. */
 export function ExportCard() {
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const damaged = useAppSelector(
     ({ storage }) => keysLeftOut(storage.damaged).filter(isExported).length,
   );
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState('');
-  const { progress, onProgress } = useProgress();
+  const { percent, begin } = useJob();
 
   /** @param {boolean} on */
   function setRunning(on) {
@@ -34,10 +35,8 @@ export function ExportCard() {
     if (running.current) return;
     setRunning(true);
     setError('');
-    onProgress(0, 1);
     try {
-      const { exportFiles } = await import('../../redux/export/exportFiles');
-      const sharing = shareFiles(await exportFiles(store.getState().journal, { onProgress }));
+      const sharing = shareFiles(await dispatch(makeCsvFiles(begin())));
       // The share sheet has the screen from here on.
       setRunning(false);
       await sharing;
@@ -60,7 +59,7 @@ export function ExportCard() {
           The files leave out {plural(damaged, 'damaged record')} that the app cannot read.
         </Text>
       )}
-      {busy && <ProgressBar label="Exporting" {...progress} />}
+      {busy && <ProgressBar label="Exporting" percent={percent} />}
       {error ? <ErrorBanner text={error} /> : null}
     </>
   );

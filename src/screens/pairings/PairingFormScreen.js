@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Chip, Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { Stars } from '../../components/forms/Stars';
@@ -8,7 +8,7 @@ import { selectBottle } from '../../redux/bottles/selectors';
 import { findRecord, newId } from '../../redux/common/records';
 import { capitalize } from '../../redux/common/text';
 import { matchesWords, searchForm } from '../../redux/common/words';
-import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { useAppSelector, useInitialSelector } from '../../redux/hooks';
 import { formToPairing, PAIRING_SCHEMA, pairingToForm } from '../../redux/pairings/form';
 import { PAIRING_TYPES, pairings as pairingKind } from '../../redux/pairings/kind';
 import { selectPairings, subjectsInUse } from '../../redux/pairings/selectors';
@@ -21,11 +21,10 @@ const MOST_SUGGESTIONS = 6;
 
 /** @param {import('../../navigation/routes').ScreenProps<'PairingForm'>} props */
 export function PairingFormScreen({ route }) {
-  const store = useAppStore();
   const pairings = useAppSelector(selectPairings);
-  const [{ id, isNew, initial }] = useState(() => {
+  const { id, isNew, initial } = useInitialSelector((state) => {
     const stored = findRecord(pairings, route.params?.id);
-    const bottle = selectBottle(store.getState(), route.params?.bottleId);
+    const bottle = selectBottle(state, route.params?.bottleId);
     const initial = pairingToForm(stored ?? (bottle ? linkTo(bottle) : NO_BOTTLE));
     return { id: stored?.id ?? newId(), isNew: !stored, initial };
   });

@@ -13,8 +13,7 @@ import { capitalize } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { PAIRING_TYPES } from '../../redux/pairings/kind';
 import { filterPairings, selectPairings } from '../../redux/pairings/selectors';
-import { useOnceShown } from '../shared/useOnceShown';
-import { useOnSaved } from '../shared/useOnSaved';
+import { useSavedRow } from '../shared/useSavedRow';
 import { PairingRow } from './PairingRow';
 
 /** @type {Parameters<typeof filterPairings>[1]} */
@@ -28,10 +27,9 @@ export function PairingsScreen({ navigation }) {
   const pairings = useAppSelector(selectPairings);
   const bottlesById = useAppSelector(selectBottlesById);
   const [filter, setFilter] = useState(NO_FILTER);
-  const [savedId, setSavedId] = useOnceShown();
-  useOnSaved('pairings', ({ id }, old) => {
+  const savedId = useSavedRow(pairings, ([{ record, old }]) => {
     if (!old) setFilter(NO_FILTER);
-    setSavedId(id);
+    return record;
   });
   const found = useMemo(
     () => filterPairings(pairings, filter, bottlesById),

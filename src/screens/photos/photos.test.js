@@ -48,19 +48,31 @@ function keepPickerOpen() {
   return (picture) => act(async () => finish(picture));
 }
 
-test('a photo that is taken is saved, and its thumbnail is listed', async () => {
-  const app = await openNewBottle();
+test('a photo shows in the list and on the bottle, and its file goes when it is removed', async () => {
+  const first = await openNewBottle();
   await tap('Take photo');
   await tap('Save');
-  expect(await photosLeft()).toEqual([savedPhoto(app)]);
-  await app.restart();
+  expect(await photosLeft()).toEqual([savedPhoto(first)]);
+  const app = await first.restart();
+  expect(app.journal().unfinishedBottles).toEqual([]);
   expect(screen.getByTestId('photo-thumb', { hidden: true }).props.source.uri).toBe(
     photoUri(savedPhoto(app), 'thumb'),
   );
+  await tap('Oban 14');
+  expect(isOffered('View photo: Oban 14')).toBe(true);
+  await tap('Edit bottle');
+  await tap('Remove photo');
+  await tap('Save');
+  expect(await photosLeft()).toEqual([]);
 });
 
 test.each([
-  ['a denied camera', { allowed: false }, 'Take photo', 'no permission to use the camera'],
+  [
+    'acceptance 9: a denied camera',
+    { allowed: false },
+    'Take photo',
+    'no permission to use the camera',
+  ],
   ['no camera', { hasCamera: false }, 'Take photo', 'no camera'],
   ['a file that is no picture', { next: Buffer.from('a') }, 'Choose photo', 'not a picture'],
   [
@@ -77,7 +89,9 @@ test.each([
   expect(isOffered('Open Settings')).toBe(!imagePicker.allowed);
   expect(isOffered('Take photo')).toBe(imagePicker.hasCamera);
   await tap('Save');
-  expect(app.journal().bottles).toMatchObject([{ name: 'Oban 14', photoName: null }]);
+  expect((await app.restart()).journal().bottles).toMatchObject([
+    { name: 'Oban 14', photoName: null },
+  ]);
   expect(files.size).toBe(0);
 });
 

@@ -5,5 +5,5 @@ import { selectStorage } from '../../redux/storage/status';
 /** How far a large change has come on its way to the disk. */
 export function Saving() {
   const share = useAppSelector((state) => selectStorage(state).saveShare);
-  return <ProgressBar label="Saving the records" done={share} total={1} />;
+  return <ProgressBar label="Saving the records" percent={Math.floor(100 * share)} />;
 }

@@ -1,6 +1,5 @@
-import { changedFields } from '../../redux/common/records';
+import { changedFields, isSame } from '../../redux/common/records';
 import { capitalize } from '../../redux/common/text';
-import { isSame } from './isSame';
 import { useForm } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';

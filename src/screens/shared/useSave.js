@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 import { useToast } from '../../components/overlays/Toast';
-import { useAppDispatch, useAppStore } from '../../redux/hooks';
-import { undoChange } from '../../redux/records/undo';
-import { saved } from '../../redux/store';
+import { useAppDispatch } from '../../redux/hooks';
+import { saveWithUndo } from '../../redux/store';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 
@@ -12,20 +11,18 @@ import { saved } from '../../redux/store';
  */
 export function useSave() {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const show = useToast();
   return useCallback(
     /** @type {(action: UnknownAction, text: string, options?: {undo?: boolean}) => Promise<boolean>} */
-    async (action, text, { undo = false } = {}) => {
-      const journal = () => store.getState().journal;
-      const before = journal();
-      const saving = dispatch(saved(action));
-      const after = journal();
-      const stored = await saving;
-      const onPress = () => void dispatch(undoChange(before, after, journal()));
-      if (stored) show({ text, action: undo ? { label: 'Undo', onPress } : undefined });
-      return stored;
+    async (action, text, options = {}) => {
+      const undo = await dispatch(saveWithUndo(action));
+      if (!undo) return false;
+      show({
+        text,
+        action: options.undo ? { label: 'Undo', onPress: () => dispatch(undo) } : undefined,
+      });
+      return true;
     },
-    [dispatch, show, store],
+    [dispatch, show],
   );
 }

@@ -9,9 +9,10 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { filterBottles } from '../../redux/bottles/search';
 import { selectBottles } from '../../redux/bottles/selectors';
+import { findTwin } from '../../redux/bottles/twins';
 import { useAppSelector } from '../../redux/hooks';
 import { lineProblem } from '../../redux/input/fields';
-import { findByName, newDramLinks } from '../../redux/tastings/drams';
+import { newDramLinks } from '../../redux/tastings/drams';
 import { newNoteLinks } from '../../redux/tastings/form';
 import { BottleRow } from '../cellar/BottleRow';
 
@@ -31,7 +32,11 @@ export function ChooseBottleScreen({ navigation }) {
     () => LIKELIEST_FIRST.flatMap((shelf) => all.filter((bottle) => shelfOf(bottle) === shelf)),
     [all],
   );
-  const found = useMemo(() => filterBottles(bottles, { query }), [bottles, query]);
+  const twin = useMemo(() => query && findTwin(bottles, { name: query }), [bottles, query]);
+  const found = useMemo(() => {
+    const matches = filterBottles(bottles, { query });
+    return twin && !matches.includes(twin) ? [twin, ...matches] : matches;
+  }, [bottles, query, twin]);
   const choose = useCallback(
     (/** @type {Bottle} */ bottle) => navigation.replace('TastingForm', newNoteLinks(bottle)),
     [navigation],
@@ -43,7 +48,7 @@ export function ChooseBottleScreen({ navigation }) {
 
   const name = query.trim();
   const problem = lineProblem(name, 'The name');
-  const isNew = name && !findByName(found, name);
+  const isNew = name && !twin;
   return (
     <Screen modal title="What is in the glass?" onBack={navigation.goBack} scroll={false}>
       <List

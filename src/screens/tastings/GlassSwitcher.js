@@ -3,10 +3,9 @@ import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { radius, space, usePaint } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { newId } from '../../redux/common/records';
+import { isSame, newId } from '../../redux/common/records';
 import { useAppSelector } from '../../redux/hooks';
 import { selectGlasses } from '../../redux/tastings/glasses';
-import { isSame } from '../shared/isSame';
 
 /** @import { NoteLinks } from '../../redux/tastings/form' */
 

@@ -1,8 +1,8 @@
 import { levelAfterPour, shownLevel } from '../../redux/bottles/level';
 import { formatVolume } from '../../redux/common/volume';
-import { useAppSelector } from '../../redux/hooks';
-import { pourAdded } from '../../redux/pours/kind';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/settings/slice';
+import { levelOfferAccepted } from '../../redux/tastings/saving';
 import { LevelDialog } from '../cellar/LevelDialog';
 
 /**
@@ -16,14 +16,16 @@ import { LevelDialog } from '../cellar/LevelDialog';
  */
 export function LevelOffer({ bottle, tastingId, day, stored, onClose }) {
   const { pourMl, volumeUnit } = useAppSelector(selectSettings);
+  const dispatch = useAppDispatch();
+  const pour = { bottleId: bottle.id, ml: pourMl, day, tastingId };
+  const preset = levelAfterPour(bottle, pourMl);
   const before = `The bottle was at ${shownLevel(bottle.levelPct)}% before this ${formatVolume(pourMl, volumeUnit)} pour.`;
   return (
     <LevelDialog
       title="Lower the level?"
       message={stored ? `Your tasting is in the journal. ${before}` : before}
-      bottleId={bottle.id}
-      preset={levelAfterPour(bottle, pourMl)}
-      pour={pourAdded({ bottleId: bottle.id, ml: pourMl, day, tastingId })}
+      preset={preset}
+      onSave={(level) => dispatch(levelOfferAccepted(pour, level === preset ? null : level))}
       cancelLabel="Leave it"
       onClose={onClose}
     />

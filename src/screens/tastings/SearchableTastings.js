@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { SearchField } from '../../components/forms/Field';
 import { Select } from '../../components/forms/Select';
 import { ArrowUpDownIcon } from '../../components/icons';
@@ -7,18 +7,23 @@ import { Row } from '../../components/layout';
 import { List } from '../../components/List';
 import { TabTitle } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { selectBottlesById } from '../../redux/bottles/selectors';
 import { toDate } from '../../redux/common/dates';
 import { perText } from '../../redux/common/memo';
 import { plural } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
+import { MOST_POURS } from '../../redux/planner/pour';
+import { filterTastings, noteSearchForm } from '../../redux/tastings/search';
 import { selectTastings, selectTastingsByRating } from '../../redux/tastings/selectors';
-import { useOnceShown } from '../shared/useOnceShown';
-import { useOnSaved } from '../shared/useOnSaved';
+import { usePrecomputed } from '../shared/usePrecomputed';
+import { useSavedRow } from '../shared/useSavedRow';
 import { TastingRow } from './TastingRow';
 import { UnfinishedNotes } from './UnfinishedNotes';
-import { useNoteSearch } from './useNoteSearch';
 
 /** @import { Tasting } from '../../redux/tastings/kind' */
+
+/** The search gets ready once the list has been drawn and left alone for this long. */
+const IDLE_MS = 400;
 
 const monthTitle = perText((month) => format(toDate(`${month}-01`), 'MMMM yyyy'));
 
@@ -43,21 +48,30 @@ const SORT_OPTIONS = SORTS.map((sort) => ({ value: sort, title: sort.title }));
 export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState(SORTS[0]);
-  const [savedId, setSavedId] = useOnceShown();
   const query = typed.trim();
   const all = useAppSelector(sort.select);
-  const { found, done } = useNoteSearch(all, query);
+  const bottlesById = useAppSelector(selectBottlesById);
+  const { isReady } = usePrecomputed(all, noteSearchForm, query ? 0 : IDLE_MS);
+  const found = useMemo(
+    () => (query ? filterTastings(isReady ? all : [], query, bottlesById) : all),
+    [all, bottlesById, isReady, query],
+  );
 
-  useOnSaved('tastings', (tasting, old) => {
-    if (old?.date === tasting.date && old.rating === tasting.rating) return;
+  const savedId = useSavedRow(all, (saved) => {
+    const moved = saved.filter(
+      ({ record, old }) => old?.date !== record.date || old.rating !== record.rating,
+    );
+    // More than a flight's worth comes from an import or a restore.
+    if (moved.length === 0 || moved.length > MOST_POURS) return undefined;
+    const [{ record, old }] = moved;
     if (!old) setTyped('');
-    setSavedId(tasting.id);
-    onSaved?.(tasting.id);
+    onSaved?.(record.id);
+    return record;
   });
 
   // Beside the results of a search, another note would be taken for one of them.
-  const isAstray = selectedId && query && !found.some(({ id }) => id === selectedId);
-  const firstMatch = isAstray ? found.at(0)?.id : undefined;
+  const isOutsideResults = selectedId && query && !found.some(({ id }) => id === selectedId);
+  const firstMatch = isOutsideResults ? found.at(0)?.id : undefined;
   useEffect(() => {
     if (firstMatch) onOpen(firstMatch);
   }, [firstMatch, onOpen]);
@@ -76,7 +90,7 @@ export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
   );
 
   const count = plural(all.length, 'note');
-  const outcome = done ? `${found.length} of ${count}` : 'Searching…';
+  const outcome = isReady ? `${found.length} of ${count}` : 'Searching…';
   return (
     <List
       items={found}
@@ -105,7 +119,7 @@ export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
       footer={
         found.length === 0 && (
           <Text tone="muted" center role="status">
-            {done ? 'No note matches. Try fewer words.' : 'Looking through older notes…'}
+            {isReady ? 'No note matches. Try fewer words.' : 'Looking through your notes…'}
           </Text>
         )
       }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Dialog } from '../../components/overlays/Dialog';
-import { useAppStore } from '../../redux/hooks';
+import { useInitialSelector } from '../../redux/hooks';
 import { linksOf } from '../../redux/tastings/form';
 import { opening } from '../../redux/tastings/opening';
 import { GuidedForm } from './GuidedForm';
@@ -12,10 +12,9 @@ import { UnfinishedNoteGist } from './UnfinishedNoteGist';
  * @param {import('../../navigation/routes').ScreenProps<'TastingForm'>} props
  */
 export function TastingFormScreen({ route }) {
-  const store = useAppStore();
+  const first = useInitialSelector((state) => opening(state, route.params));
   const [{ links, step, earlier }, setOpen] = useState(
-    /** @returns {ReturnType<typeof opening> & {step?: number}} */
-    () => opening(store.getState(), route.params),
+    /** @type {typeof first & {step?: number}} */ (first),
   );
   return (
     <>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Dialog } from '../../components/overlays/Dialog';
 import { KEPT_DAYS } from '../../redux/deleted/kind';
-import { useAppStore } from '../../redux/hooks';
+import { useInitialSelector } from '../../redux/hooks';
 import { linksOf } from '../../redux/tastings/form';
 import { selectTasting, selectUnfinishedNotes } from '../../redux/tastings/selectors';
 import { unfinishedNoteDiscarded } from '../../redux/unfinishedNotes/kind';
@@ -31,10 +31,9 @@ const WORDS = {
  */
 export function UnfinishedNoteOffer({ onContinue }) {
   const dispatch = useDispatch();
-  const store = useAppStore();
-  const [offer] = useState(() => {
-    const note = selectUnfinishedNotes(store.getState()).at(0);
-    return note && { note, ...WORDS[selectTasting(store.getState(), note.id) ? 'edit' : 'note'] };
+  const offer = useInitialSelector((state) => {
+    const note = selectUnfinishedNotes(state).at(0);
+    return note && { note, ...WORDS[selectTasting(state, note.id) ? 'edit' : 'note'] };
   });
   const [stage, setStage] = useState(/** @type {'offer' | 'discard' | null} */ ('offer'));
   if (!offer || !stage) return null;

@@ -10,21 +10,17 @@ import {
   TODAY,
   type,
 } from '../../../test/app';
-import { aBottle } from '../../../test/records';
+import { aBottle, journalOf } from '../../../test/records';
+import { withRound } from '../../../test/rounds';
 import { revealed } from '../../redux/blind/reveal';
-import { roundStarted } from '../../redux/blind/steps';
 import { bottleDeleted } from '../../redux/bottles/kind';
 import { flightEdited } from '../../redux/flights/kind';
 
 const bottles = ['Oban 14', 'Ardbeg Ten'].map((name) => aBottle({ name }));
 
 async function openGlassA() {
-  const app = await launchWith({ bottles });
-  const setUp = { id: 'round', name: 'Friday', date: TODAY, people: 1, pourMl: 30 };
-  act(
-    () =>
-      void app.store.dispatch(roundStarted({ ...setUp, way: 'solo', surprise: false }, bottles)),
-  );
+  const setUp = { name: 'Friday', date: TODAY, way: 'solo', stage: 'pouring' };
+  const app = await launchWith(withRound(journalOf({ bottles }), bottles, setUp));
   await tab('Flights');
   await tab('Blind');
   await tap('Friday');

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import {
   control,
@@ -76,11 +76,11 @@ test('a note is found by today’s name of its bottle', async () => {
 test('an old note is found although the search had not read so far', async () => {
   const many = Array.from({ length: 1500 }, () => aTasting(oban, { date: '2026-02-02' }));
   await openList({ ...journal, tastings: [...journal.tastings, ...many] });
-  await type('Search', 'tar');
-  expect(ratings()).toEqual([91]);
-  await type('Search', 'oban');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'tar');
   expect(shows('Searching…')).toBe(true);
   await settle(500);
+  expect(ratings()).toEqual([91]);
+  await type('Search', 'oban');
   expect(shows('1501 of 1502 notes')).toBe(true);
 });
 

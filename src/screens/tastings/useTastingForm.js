@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import { isSame } from '../../redux/common/records';
+import { useAppDispatch, useInitialSelector } from '../../redux/hooks';
 import { saved } from '../../redux/store';
 import { tastingSchema } from '../../redux/tastings/form';
 import { startingPoint } from '../../redux/tastings/opening';
 import { unfinishedNoteDiscarded, unfinishedNoteKept } from '../../redux/unfinishedNotes/kind';
 import { useHeldPhoto } from '../photos/useHeldPhoto';
-import { isSame } from '../shared/isSame';
 import { useForm } from '../shared/useForm';
 import { firstStep, PHOTO_STEP, RATING_STEP } from './steps/steps';
 
@@ -18,10 +18,11 @@ import { firstStep, PHOTO_STEP, RATING_STEP } from './steps/steps';
  */
 export function useTastingForm(links, givenStep) {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const [start] = useState(() => startingPoint(store.getState(), links));
+  const start = useInitialSelector((state) => startingPoint(state, links));
   const { original, unfinished, kept, pristine } = start;
-  const [step, setStep] = useState(() => givenStep ?? firstStep(store.getState(), links, start));
+  const [step, setStep] = useState(
+    useInitialSelector((state) => givenStep ?? firstStep(state, links, start)),
+  );
   // On the other steps Save asks for a missing rating, and a flight's glass may stay without one.
   const needsRating = step === RATING_STEP && !links.flightId;
   const schema = useMemo(() => tastingSchema(original, needsRating), [original, needsRating]);

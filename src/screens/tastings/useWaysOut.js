@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAppStore } from '../../redux/hooks';
-import { selectGlasses } from '../../redux/tastings/glasses';
-import { saving } from '../../redux/tastings/saving';
+import { useToast } from '../../components/overlays/Toast';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { saveNotes } from '../../redux/tastings/saving';
+import { selectHasBlindNotes } from '../../redux/unfinishedNotes/blindNotes';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { useSave } from '../shared/useSave';
 import { LevelOffer } from './LevelOffer';
@@ -28,8 +29,10 @@ function leaveQuestion({ glass, flightId }, isEdit) {
  * @param {ReturnType<typeof import('./useTastingForm').useTastingForm>} note
  */
 export function useWaysOut(links, { form, start, setStep, changed, keepAction, close, discard }) {
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const show = useToast();
   const saveAndSay = useSave();
+  const hasBlindNotes = useAppSelector((state) => selectHasBlindNotes(state, links.flightId));
   const { bottle } = useBottleOf(links);
   const [dialog, setDialog] = useState(/** @type {'rating' | 'level' | null} */ (null));
   const [stored, setStored] = useState(false);
@@ -50,27 +53,22 @@ export function useWaysOut(links, { form, start, setStep, changed, keepAction, c
     leave();
   }
 
-  // A flight lowers all its levels at once, when it is done.
-  const poured =
-    !start.original && !links.flightId && bottle?.owned && bottle.status !== 'empty' && bottle;
-
   async function save() {
     const problem = await form.firstProblem();
     if (problem) return setStep(STEPS.findIndex(({ fields }) => fields.includes(problem)));
     if (done.current) return;
     Keyboard.dismiss();
-    if (links.glass) {
-      const hasNotes = selectGlasses(store.getState(), links).some((glass) => glass.links.id);
-      return hasNotes ? keepAndLeave() : leave();
-    }
+    if (links.glass) return hasBlindNotes ? keepAndLeave() : leave();
 
-    const change = saving(store.getState(), { links, form: form.values, start });
-    if (!change) return setDialog('rating');
+    const result = dispatch(saveNotes({ links, form: form.values, start }));
+    if (!result) return setDialog('rating');
     done.current = true;
     close();
-    void saveAndSay(change.action, change.confirmation).then(setStored);
-    if (poured) setDialog('level');
+    if (result.offersLevel) setDialog('level');
     else leave();
+    if (!(await result.stored)) return;
+    show({ text: result.confirmation });
+    setStored(true);
   }
 
   const dialogs = (

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { Chip, Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { Columns, Row, Stack } from '../../components/layout';
 import { findRecord, newId } from '../../redux/common/records';
 import { capitalize } from '../../redux/common/text';
-import { useAppStore } from '../../redux/hooks';
+import { useInitialSelector } from '../../redux/hooks';
 import { WHEEL_AXES } from '../../redux/tastings/kind';
 import { formToTerm, selectOwnTerms, termSchema } from '../../redux/vocabulary/bank';
 import { TERM_CATEGORIES, terms } from '../../redux/vocabulary/kind';
@@ -14,9 +13,8 @@ import { useRecordForm } from '../shared/useRecordForm';
 
 /** @param {import('../../navigation/routes').ScreenProps<'TermForm'>} props */
 export function TermFormScreen({ route: { params } }) {
-  const store = useAppStore();
-  const [{ id, isNew, initial, schema }] = useState(() => {
-    const own = selectOwnTerms(store.getState());
+  const { id, isNew, initial, schema } = useInitialSelector((state) => {
+    const own = selectOwnTerms(state);
     const original = 'id' in params ? findRecord(own, params.id) : undefined;
     return {
       id: original?.id ?? newId(),

@@ -12,8 +12,7 @@ import { capitalize } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { findTerms, selectOwnTerms } from '../../redux/vocabulary/bank';
 import { TERM_CATEGORIES } from '../../redux/vocabulary/kind';
-import { useOnceShown } from '../shared/useOnceShown';
-import { useOnSaved } from '../shared/useOnSaved';
+import { useSavedRow } from '../shared/useSavedRow';
 import { TermGroup } from './TermGroup';
 
 /** @import { Category } from '../../redux/vocabulary/bank' */
@@ -51,14 +50,13 @@ export function VocabularyScreen({ navigation }) {
   const own = useAppSelector(selectOwnTerms);
   const [category, setCategory] = useState(/** @type {Category} */ ('nose'));
   const [typed, setTyped] = useState('');
-  const [savedId, setSavedId] = useOnceShown();
   const query = typed.trim();
   const rows = useMemo(() => rowsOf(category, own, query), [category, own, query]);
 
-  useOnSaved('terms', (term) => {
+  const savedId = useSavedRow(own, ([{ record }]) => {
     setTyped('');
-    setCategory(term.category);
-    setSavedId(term.id);
+    setCategory(record.category);
+    return record;
   });
 
   const render = useCallback(

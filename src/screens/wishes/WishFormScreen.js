@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { Columns, Pair, Stack } from '../../components/layout';
 import { findRecord, newId } from '../../redux/common/records';
-import { useAppStore } from '../../redux/hooks';
+import { useInitialSelector } from '../../redux/hooks';
 import { formToWish, WISH_SCHEMA, wishToForm } from '../../redux/wishes/form';
 import { wishes } from '../../redux/wishes/kind';
 import { selectWishes } from '../../redux/wishes/selectors';
@@ -16,9 +15,8 @@ import { PRIORITIES, priorityName } from './priorities';
 
 /** @param {import('../../navigation/routes').ScreenProps<'WishForm'>} props */
 export function WishFormScreen({ route }) {
-  const store = useAppStore();
-  const [{ id, isNew, initial }] = useState(() => {
-    const stored = findRecord(selectWishes(store.getState()), route.params?.id);
+  const { id, isNew, initial } = useInitialSelector((state) => {
+    const stored = findRecord(selectWishes(state), route.params?.id);
     const wish = stored ?? wishes.create({ id: newId() });
     return { id: wish.id, isNew: !stored, initial: wishToForm(wish) };
   });

@@ -8,8 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { filterWishes, selectWishes } from '../../redux/wishes/selectors';
-import { useOnceShown } from '../shared/useOnceShown';
-import { useOnSaved } from '../shared/useOnSaved';
+import { useSavedRow } from '../shared/useSavedRow';
 import { priorityName } from './priorities';
 import { WishRow } from './WishRow';
 
@@ -25,10 +24,9 @@ const sectionOf = ({ priority }) => `${priorityName(priority)} priority`;
 export function WishlistScreen({ navigation }) {
   const wishes = useAppSelector(selectWishes);
   const [query, setQuery] = useState('');
-  const [savedId, setSavedId] = useOnceShown();
-  useOnSaved('wishes', ({ id }, old) => {
+  const savedId = useSavedRow(wishes, ([{ record, old }]) => {
     if (!old) setQuery('');
-    setSavedId(id);
+    return record;
   });
   const found = useMemo(() => filterWishes(wishes, query), [wishes, query]);
   const add = (

@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import chardet from 'chardet';
-import { inSlices } from '../../common/inSlices.js';
+import { inSlices } from '../../common/jobs.js';
 import { MOST_MEGABYTES, Refusal } from './refusal.js';
 
-/** @import { JobOptions } from '../../common/inSlices.js' */
+/** @import { JobOptions } from '../../common/jobs.js' */
 
 /** @typedef {{name: string, size: number, bytes: () => Promise<Uint8Array> | Uint8Array}} SourceFile */
 

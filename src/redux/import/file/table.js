@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
-import { inSlices } from '../../common/inSlices.js';
+import { inSlices } from '../../common/jobs.js';
 import { isOwnFormat } from '../columns.js';
 import { tidyLine } from '../values/text.js';
 import { textOf } from './decode.js';
 import { filledCells, findHeader, withUnixLines } from './header.js';
 import { MOST_COLUMNS, MOST_ROWS, Refusal } from './refusal.js';
 
-/** @import { JobOptions } from '../../common/inSlices.js' */
+/** @import { JobOptions } from '../../common/jobs.js' */
 /** @import { Format } from '../columns.js' */
 /** @import { SourceFile } from './decode.js' */
 

@@ -1,3 +1,4 @@
+import { nameKey } from '../../bottles/twins.js';
 import { perText } from '../../common/memo.js';
 import { rowReader } from '../cells.js';
 import { rowIdColumn } from '../columns.js';
@@ -15,23 +16,17 @@ import { sheetRules } from './rules.js';
  * @param {Sheet} sheet
  */
 export async function addSheet(sheet) {
-  const { format, columns, headers, rows, each, outcome } = sheet;
+  const { format, columns, headers, eachRow, outcome } = sheet;
   const numbered = format === 'whiskybase' && rowIdColumn(columns);
   const used = numbered ? [...columns, { ...numbered, field: 'rowId' }] : columns;
   const read = rowReader(used, sheetRules(sheet), headers);
-  // Only where rows share their bottles do names repeat enough to be worth remembering.
-  const keyOf = sheet.joins ? perText((name) => nameDigest(name ?? '')) : nameDigest;
-
+  const namesOf = perText((name) => ({ key: nameKey(name ?? ''), digest: nameDigest(name ?? '') }));
   const known = await knownRecords(sheet);
   const { take, finish } = (sheet.joins ? logAdder : collectionAdder)(known, sheet);
-  await each(
-    rows,
-    (row) => {
-      const entry = entryOf(read(row), sheet, keyOf);
-      if ('reason' in entry) outcome.leftOut.push(entry);
-      else take(entry);
-    },
-    5,
-  );
+  await eachRow((row) => {
+    const entry = entryOf(read(row), sheet, namesOf);
+    if ('reason' in entry) outcome.leftOut.push(entry);
+    else take(entry);
+  });
   await finish();
 }

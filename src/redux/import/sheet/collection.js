@@ -1,6 +1,7 @@
+import { factsAgree } from '../../bottles/twins.js';
 import { noteProblem } from '../../input/fields.js';
 import { digest, idMaker, partsOf } from '../identity.js';
-import { factsAgree, tastingLikeness } from './known.js';
+import { tastingLikeness } from './known.js';
 import { LABEL_FACTS } from './label.js';
 import { bottlingDigest, joinParagraphs, newBottle, newTasting } from './records.js';
 
@@ -27,15 +28,18 @@ const stateDigest = ({ cells: { status, levelPct, openedAt, boughtOn, price, rat
  * @param {Match} match
  * @param {Known['bottles']} shelf
  */
-function takeTwin({ entry: { nameKey, label, stock }, id }, shelf) {
+function takeTwin({ entry: { name, label, stock }, id }, shelf) {
   const numbered = partsOf(id).source === 'w';
   /** @type {(bottle: Bottle) => boolean} Two numbers at Whiskybase are two bottles. */
   const fits = (bottle) =>
     !(numbered && partsOf(bottle.id).source === 'w') && factsAgree(label, bottle);
   return (
-    shelf.takeAlike(nameKey, (one) => one.owned && one.status === stock.status && fits(one)) ??
-    shelf.takeAlike(nameKey, (one) => one.owned && fits(one)) ??
-    shelf.takeAlike(nameKey, fits)
+    shelf.takeAlike(
+      Object.values(name),
+      (one) => one.owned && one.status === stock.status && fits(one),
+    ) ??
+    shelf.takeAlike(Object.values(name), (one) => one.owned && fits(one)) ??
+    shelf.takeAlike(Object.values(name), fits)
   );
 }
 
@@ -85,7 +89,7 @@ export function collectionAdder(known, { each, outcome, ask, at, staysDeleted })
       const tastingId = `t-${digest(`${bottle.id} ${ownDay}`)}`;
       const isThere =
         known.tastings.byId.has(tastingId) ||
-        (found && known.tastings.takeAlike(tastingLikeness(bottle.id, tasting)));
+        (found && known.tastings.takeAlike([tastingLikeness(bottle.id, tasting)]));
       if (!isThere && !staysDeleted('tastings', tastingId)) {
         outcome.tastings.push(newTasting(tastingId, bottle, tasting, at));
         return outcome.remark(row, entry.tastingRemarks);
@@ -96,11 +100,14 @@ export function collectionAdder(known, { each, outcome, ask, at, staysDeleted })
 
   /** @param {Entry} entry */
   function take(entry) {
-    const { row, nameKey, label, cells } = entry;
+    const { row, name, label, cells } = entry;
     const number = cells.rowId?.value;
-    const what = number ? digest(`#${number}`) : bottlingDigest(nameKey, label);
-    const id = makeId(nameKey, what, stateDigest(entry), number ? 'w' : 'i');
-    if (!known.bottles.byWhat.has(what) && !known.bottles.byLikeness.has(nameKey)) {
+    const what = number ? digest(`#${number}`) : bottlingDigest(name.digest, label);
+    const id = makeId(name.digest, what, stateDigest(entry), number ? 'w' : 'i');
+    if (
+      !known.bottles.byWhat.has(what) &&
+      !Object.values(name).some((one) => known.bottles.byLikeness.has(one))
+    ) {
       return add(entry, id);
     }
     const unchanged = known.bottles.take(known.bottles.byId.get(id));

@@ -17,7 +17,7 @@ import { stockOf } from './stock.js';
  * @typedef {object} Entry
  * @property {number} row
  * @property {ReadRow['cells']} cells
- * @property {string} nameKey
+ * @property {{key: string, digest: string}} name What its name is matched by, and what ids are made of.
  * @property {Label} label
  * @property {Partial<Bottle>} stock The bottle's other fields. The label outranks them.
  * @property {string} notes For the bottle.
@@ -83,10 +83,10 @@ function jotUnrated(row) {
 /**
  * @param {ReadRow} read
  * @param {Sheet} sheet
- * @param {(name: string) => string} keyOf
+ * @param {(name: string) => Entry['name']} namesOf
  * @returns {Entry | SkippedRow}
  */
-export function entryOf({ number, cells, extras, fault }, sheet, keyOf) {
+export function entryOf({ number, cells, extras, fault }, sheet, namesOf) {
   const name = nameOf(cells);
   const skipped = (/** @type {string} */ reason) => ({ row: number, name, reason });
   if (fault) return skipped(fault);
@@ -117,7 +117,7 @@ export function entryOf({ number, cells, extras, fault }, sheet, keyOf) {
   return {
     row: number,
     cells,
-    nameKey: keyOf(label.name),
+    name: namesOf(label.name),
     label,
     stock,
     notes,

@@ -1,33 +1,10 @@
-import { areTwins } from '../../bottles/twins.js';
+import { bottlingKey } from '../../bottles/twins.js';
 import { addTo } from '../../common/groups.js';
-import { nameDigest, partsOf } from '../identity.js';
+import { partsOf } from '../identity.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
-/** @import { Bottling } from '../../bottles/twins.js' */
 /** @import { Tasting } from '../../tastings/kind.js' */
 /** @import { Context } from '../readImport.js' */
-
-/** @param {Bottling} bottling */
-const factsOf = ({ abv = null, ageYears = null, distillery, bottler, vintage }) => ({
-  name: '',
-  abv,
-  ageYears,
-  distillery,
-  bottler,
-  vintage,
-});
-
-/** @param {Bottling} bottling */
-const hasFacts = ({ abv, ageYears, distillery, bottler, vintage }) =>
-  Boolean(abv || ageYears || distillery || bottler || vintage);
-
-/**
- * Whether no fact tells apart two bottles that were found under one name.
- * @param {Bottling} a
- * @param {Bottling} b
- */
-export const factsAgree = (a, b) =>
-  !hasFacts(a) || !hasFacts(b) || areTwins(factsOf(a), factsOf(b));
 
 /**
  * The journal's records of one kind, by the ways in which a row can be known again. Each stands
@@ -70,14 +47,19 @@ class Shelf {
     return found;
   }
 
-  /** @param {string} likeness */
-  alike(likeness) {
-    return this.byLikeness.get(likeness) ?? [];
+  /** @param {string[]} likenesses */
+  alike(likenesses) {
+    return likenesses.flatMap((likeness) => this.byLikeness.get(likeness) ?? []);
   }
 
-  /** @type {(likeness: string, fits?: (record: T) => boolean) => T | undefined} */
-  takeAlike(likeness, fits = () => true) {
-    return this.take(this.alike(likeness).find((one) => !this.taken.has(one) && fits(one)));
+  /** @type {(likenesses: string[], fits?: (record: T) => boolean) => T | undefined} */
+  takeAlike(likenesses, fits = () => true) {
+    const isFree = (/** @type {T} */ one) => !this.taken.has(one) && fits(one);
+    for (const likeness of likenesses) {
+      const found = this.byLikeness.get(likeness)?.find(isFree);
+      if (found) return this.take(found);
+    }
+    return undefined;
   }
 }
 
@@ -107,10 +89,9 @@ export async function knownRecords({ journal, each }) {
   const bottles = /** @type {Shelf<Bottle>} */ (new Shelf());
   const tastings = /** @type {Shelf<Tasting>} */ (new Shelf());
   await each(journal.bottles, (bottle) => {
-    const name = nameDigest(bottle.name);
-    bottles.add(bottle, name);
+    bottles.add(bottle, bottlingKey(bottle));
     const first = partsOf(bottle.id).name;
-    if (first !== undefined && first !== name) addTo(bottles.byLikeness, first, bottle);
+    if (first !== undefined) addTo(bottles.byLikeness, first, bottle);
   });
   await each(journal.tastings, (tasting) =>
     tastings.add(tasting, tastingLikeness(tasting.bottleId, tasting)),

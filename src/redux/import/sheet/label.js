@@ -103,7 +103,7 @@ export function abvProblem({ abv, proof }) {
   const cell = abv ?? proof;
   if (!cell?.error) return 'It has no ABV, which a bottle that you own needs.';
   const typed = `“${cell.text.slice(0, 40)}”`;
-  return cell.error.includes('must be a number')
+  return cell.isNoNumber
     ? `Its ABV, ${typed}, is not a number.`
     : `Its ABV is ${typed}. ${cell.error}`;
 }

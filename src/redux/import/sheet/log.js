@@ -41,9 +41,9 @@ function commentFor({ label, stock, cells }, { comment }, bottle) {
  * @param {Entry} entry
  * @param {Impressions} tasting
  */
-function digestsOf({ nameKey, ownDay, cells }, { place, nose, palate, finish }) {
+function digestsOf({ name, ownDay, cells }, { place, nose, palate, finish }) {
   const state = digest(`${cells.rating?.text}|${place}|${nose}|${palate}|${finish}`);
-  return { state, what: digest(`${nameKey}|${ownDay || state}`) };
+  return { state, what: digest(`${name.digest}|${ownDay || state}`) };
 }
 
 /**
@@ -63,7 +63,7 @@ export function logAdder(known, sheet) {
     const whisky = whiskyOf(entry);
     if (!entry.tasting) return void matches.push({ entry, whisky, id: '', what: '' });
     const { what, state } = digestsOf(entry, entry.tasting);
-    const id = makeId(entry.nameKey, what, state);
+    const id = makeId(entry.name.digest, what, state);
     const found = known.tastings.take(known.tastings.byId.get(id));
     matches.push({ entry, whisky, id, what, found });
   }
@@ -81,7 +81,7 @@ export function logAdder(known, sheet) {
     if (problem) return outcome.leaveOut(row, label.name, problem);
 
     const tasted =
-      tasting && (isNew || !known.tastings.takeAlike(tastingLikeness(bottle.id, tasting)));
+      tasting && (isNew || !known.tastings.takeAlike([tastingLikeness(bottle.id, tasting)]));
     if (!tasted && !isNew && !noted.has(entry)) {
       return outcome.haveAlready(row, label.name, bottle.name);
     }

@@ -9,11 +9,11 @@ import { digest } from '../identity.js';
 
 /**
  * What makes a bottle this bottling.
- * @param {string} nameKey
+ * @param {string} name Its digest.
  * @param {Label} label
  */
-export const bottlingDigest = (nameKey, { abv, ageYears, distillery, bottler, vintage }) =>
-  digest(`${nameKey}|${abv}|${ageYears}|${fold(distillery)}|${fold(bottler)}|${fold(vintage)}`);
+export const bottlingDigest = (name, { abv, ageYears, distillery, bottler, vintage }) =>
+  digest(`${name}|${abv}|${ageYears}|${fold(distillery)}|${fold(bottler)}|${fold(vintage)}`);
 
 /** @type {(id: string, from: Pick<Entry, 'label' | 'stock' | 'notes'>, at: string) => Bottle} */
 export const newBottle = (id, { label, stock, notes }, at) =>

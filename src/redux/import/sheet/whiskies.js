@@ -1,6 +1,6 @@
+import { factsAgree } from '../../bottles/twins.js';
 import { noteProblem } from '../../input/fields.js';
 import { digest } from '../identity.js';
-import { factsAgree } from './known.js';
 import { bottlingDigest, joinParagraphs, newBottle } from './records.js';
 
 /** @import { Bottle } from '../../bottles/kind.js' */
@@ -41,11 +41,11 @@ export function whiskyFinder() {
   const byName = new Map();
   /** @param {Entry} entry */
   return (entry) => {
-    const namesakes = byName.get(entry.nameKey) ?? [];
+    const namesakes = byName.get(entry.name.key) ?? [];
     let whisky = namesakes.find(({ label }) => factsAgree(label, entry.label));
     if (!whisky) {
       namesakes.push((whisky = { label: { ...entry.label }, entries: [] }));
-      byName.set(entry.nameKey, namesakes);
+      byName.set(entry.name.key, namesakes);
     }
     const label = /** @type {Record<string, unknown>} */ (whisky.label);
     for (const fact in entry.label) label[fact] ??= entry.label[/** @type {keyof Label} */ (fact)];
@@ -86,9 +86,9 @@ export function homeOf(
   makeId,
   { outcome, at, staysDeleted },
 ) {
-  const [{ nameKey, stock }] = entries;
-  const what = bottlingDigest(nameKey, label);
-  const id = makeId(nameKey, what, digest(entries.map(({ notes }) => notes).join('')));
+  const [{ name, stock }] = entries;
+  const what = bottlingDigest(name.digest, label);
+  const id = makeId(name.digest, what, digest(entries.map(({ notes }) => notes).join('')));
   // These very notes came in before, and are the user's to edit since.
   const unchanged = shelf.byId.get(id);
   if (unchanged) return { bottle: unchanged, isNew: false, noted: new Map() };
@@ -96,7 +96,7 @@ export function homeOf(
   const found =
     shelf.byId.get(tastedFrom ?? '') ??
     shelf
-      .alike(nameKey)
+      .alike(Object.values(name))
       .filter((bottle) => factsAgree(label, bottle))
       .sort((a, b) => rank(a) - rank(b))[0] ??
     shelf.byWhat.get(what)?.[0];

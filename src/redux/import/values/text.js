@@ -3,7 +3,8 @@ import { lineProblem } from '../../input/fields.js';
 /**
  * What a cell means, or why the app can't hold it. `keep` asks for the cell in the notes as well,
  * where the value says less than was typed. `key` stands for a day whatever the date order.
- * @typedef {{value?: any, error?: string, keep?: boolean, key?: string, remark?: string}} Value
+ * @typedef {{value?: any, error?: string, keep?: boolean, key?: string, remark?: string,
+ *   isNoNumber?: boolean}} Value
  */
 
 /** @typedef {(text: string) => Value} Reader */

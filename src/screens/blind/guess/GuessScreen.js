@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { NotebookPenIcon } from '../../../components/icons';
@@ -11,7 +11,7 @@ import { guessed } from '../../../redux/blind/kind';
 import { QUESTIONS } from '../../../redux/blind/questions';
 import { lettersOf, takesGuesses } from '../../../redux/blind/round';
 import { selectAnswers, selectChoices, selectRound } from '../../../redux/blind/selectors';
-import { useAppSelector, useAppStore } from '../../../redux/hooks';
+import { useAppSelector } from '../../../redux/hooks';
 import { blindNoteLinks } from '../../../redux/unfinishedNotes/blindNotes';
 import { Missing } from '../../shared/Missing';
 import { useAppNavigation } from '../../shared/useAppNavigation';
@@ -41,7 +41,6 @@ export function GuessScreen({ navigation, route: { params } }) {
 function Guesses({ flight, first }) {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
-  const store = useAppStore();
   const choices = useAppSelector((state) => selectChoices(state, flight));
   const answers = useAppSelector((state) => selectAnswers(state, flight.id));
   // Next starts a glass from its top. A letter keeps the place, to ask one thing of every glass.
@@ -49,6 +48,10 @@ function Guesses({ flight, first }) {
   const letters = lettersOf(flight.round.lineup.length);
   const [letter, next] = letters.slice(glass);
   const note = useNoteSummary(flight.id, letter);
+  const noteLinks = useAppSelector(
+    (state) => blindNoteLinks(state, flight.id, letter),
+    shallowEqual,
+  );
 
   const guess = useCallback(
     (/** @type {Partial<Answers>} */ fields) => dispatch(guessed(flight.id, letter, fields)),
@@ -94,12 +97,7 @@ function Guesses({ flight, first }) {
             about={`glass ${letter}`}
             kind="secondary"
             icon={NotebookPenIcon}
-            onPress={() =>
-              navigation.navigate(
-                'TastingForm',
-                blindNoteLinks(store.getState(), flight.id, letter),
-              )
-            }
+            onPress={() => navigation.navigate('TastingForm', noteLinks)}
           />
           {next ? (
             <Button

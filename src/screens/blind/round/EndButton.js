@@ -2,30 +2,14 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { EyeIcon, LockIcon } from '../../../components/icons';
 import { Dialog } from '../../../components/overlays/Dialog';
-import { countAnswered, QUESTIONS } from '../../../redux/blind/questions';
-import { revealed } from '../../../redux/blind/reveal';
-import { lettersOf } from '../../../redux/blind/round';
-import { selectAnswers } from '../../../redux/blind/selectors';
+import { selectUnguessedLetters } from '../../../redux/blind/selectors';
 import { guessesLocked } from '../../../redux/blind/steps';
+import { revealRound } from '../../../redux/blind/thunks';
 import { listWords } from '../../../redux/common/text';
-import { useAppDispatch, useAppStore } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { saved } from '../../../redux/store';
 
 /** @import { BlindFlight } from '../../../redux/blind/round' */
-/** @import { State } from '../../../redux/store' */
-
-/**
- * Says which glasses still lack guesses.
- * @param {State} state
- * @param {BlindFlight} flight
- */
-function leftOut(state, { id, round }) {
-  const answers = selectAnswers(state, id);
-  const short = lettersOf(round.lineup.length).filter(
-    (_, glass) => countAnswered(answers[glass]) < QUESTIONS.length,
-  );
-  return short.length ? `You left out guesses for ${listWords(short)}. ` : '';
-}
 
 /**
  * Ends the guessing, after a question: with the reveal if a helper poured, and else with the lock.
@@ -33,7 +17,7 @@ function leftOut(state, { id, round }) {
  */
 export function EndButton({ flight, onEnd, kind }) {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
+  const unguessed = useAppSelector((state) => listWords(selectUnguessedLetters(state, flight)));
   const [asking, setAsking] = useState(false);
   const solo = flight.round.way === 'solo';
   const label = solo ? 'Lock guesses' : 'Reveal';
@@ -43,7 +27,7 @@ export function EndButton({ flight, onEnd, kind }) {
 
   function end() {
     onEnd?.();
-    void dispatch(saved(solo ? guessesLocked(flight) : revealed(store.getState(), flight.id)));
+    void dispatch(solo ? saved(guessesLocked(flight)) : revealRound(flight.id));
   }
 
   return (
@@ -58,7 +42,7 @@ export function EndButton({ flight, onEnd, kind }) {
       {asking && (
         <Dialog
           title={solo ? 'Lock your guesses?' : 'Reveal the bottles?'}
-          message={leftOut(store.getState(), flight) + after}
+          message={unguessed ? `You left out guesses for ${unguessed}. ${after}` : after}
           actions={[{ label, onPress: end }]}
           cancelLabel="Keep guessing"
           onClose={() => setAsking(false)}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/forms/Chip';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
@@ -7,11 +6,11 @@ import { EyeIcon } from '../../../components/icons';
 import { Columns, Row, Stack } from '../../../components/layout';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { Text } from '../../../components/Text';
-import { revealed } from '../../../redux/blind/reveal';
 import { lettersOf } from '../../../redux/blind/round';
 import { numberEntered } from '../../../redux/blind/steps';
+import { revealRound } from '../../../redux/blind/thunks';
 import { listWords } from '../../../redux/common/text';
-import { useAppStore } from '../../../redux/hooks';
+import { useAppDispatch } from '../../../redux/hooks';
 import { RoundFrame } from './RoundFrame';
 
 /**
@@ -19,8 +18,7 @@ import { RoundFrame } from './RoundFrame';
  * @param {import('./RoundFrame').StageProps} props
  */
 export function Lifting({ flight }) {
-  const dispatch = useDispatch();
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
   const [refusal, setRefusal] = useState(/** @type {{glass: number} | null} */ (null));
   const numbers = flight.round.key.map((index) => (index === null ? null : index + 1));
@@ -77,9 +75,7 @@ export function Lifting({ flight }) {
         <Dialog
           title="Reveal the bottles?"
           message={`${listWords(letters.map((letter, glass) => `${letter} is ${numbers[glass]}`))}. After the reveal, no number can be changed.`}
-          actions={[
-            { label: 'Reveal', onPress: () => dispatch(revealed(store.getState(), flight.id)) },
-          ]}
+          actions={[{ label: 'Reveal', onPress: () => dispatch(revealRound(flight.id)) }]}
           cancelLabel="Check again"
           onClose={() => setAsking(false)}
         />

@@ -7,9 +7,7 @@ import { MenuRow } from '../../../components/MenuRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useAppDispatch } from '../../../redux/hooks';
 import { FEWEST_POURS } from '../../../redux/planner/pour';
-import { saved } from '../../../redux/store';
 import { BottlePicker } from '../../flights/BottlePicker';
 import { Evening } from '../../flights/Evening';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
@@ -19,7 +17,6 @@ import { WayChoice } from './WayChoice';
 
 /** @param {import('../../../navigation/routes').ScreenProps<'BlindSetUp'>} props */
 export function SetUpScreen({ navigation, route }) {
-  const dispatch = useAppDispatch();
   const setUp = useSetUp(route.params?.planId);
   const { way, surprise, bottles, chosen } = setUp;
   const [picking, setPicking] = useState(false);
@@ -30,7 +27,7 @@ export function SetUpScreen({ navigation, route }) {
 
   const start = () =>
     leave(() => {
-      void dispatch(saved(setUp.started()));
+      void setUp.start();
       navigation.replace('BlindRound', { id: setUp.id });
     });
   const ready = bottles.length >= FEWEST_POURS;

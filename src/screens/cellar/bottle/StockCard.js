@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
+import { levelSet } from '../../../redux/bottles/kind';
 import { mlLeft } from '../../../redux/bottles/level';
 import { isSpare } from '../../../redux/bottles/twins';
 import { formatDay } from '../../../redux/common/dates';
 import { plural } from '../../../redux/common/text';
 import { formatVolume } from '../../../redux/common/volume';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/settings/slice';
 import { joinFacts } from '../../shared/joinFacts';
 import { useAppNavigation } from '../../shared/useAppNavigation';
@@ -22,6 +23,7 @@ import { LevelDialog } from '../LevelDialog';
  * @param {{bottle: Bottle, twins: Bottle[]}} props
  */
 export function StockCard({ bottle, twins }) {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const unit = useAppSelector(selectUnit);
   const [adjusting, setAdjusting] = useState(false);
@@ -55,7 +57,7 @@ export function StockCard({ bottle, twins }) {
       {adjusting && (
         <LevelDialog
           title="How much is left?"
-          bottleId={id}
+          onSave={(level) => dispatch(levelSet(id, level))}
           preset={levelPct}
           onClose={() => setAdjusting(false)}
         />

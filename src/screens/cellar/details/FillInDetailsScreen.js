@@ -22,7 +22,7 @@ const sectionOf = ({ distillery }) => distillery ?? 'No distillery';
 /** @param {import('../../../navigation/routes').ScreenProps<'FillInDetails'>} props */
 export function FillInDetailsScreen({ navigation, route }) {
   const save = useSave();
-  const { gaps, progress } = useGaps(route.params?.ids);
+  const { gaps, isReady, percent } = useGaps(route.params?.ids);
   const [byHand, setByHand] = useState(/** @type {Gap | null} */ (null));
 
   const fill = useCallback(
@@ -40,10 +40,10 @@ export function FillInDetailsScreen({ navigation, route }) {
   );
 
   const bar = { modal: true, title: 'Fill in details', onBack: navigation.goBack };
-  if (progress) {
+  if (!isReady) {
     return (
       <Screen {...bar}>
-        <ProgressBar label="Reading the names" {...progress} />
+        <ProgressBar label="Reading the names" percent={percent} />
       </Screen>
     );
   }

@@ -1,30 +1,17 @@
 import { useEffect, useMemo, useState } from 'react';
 import { bottleSchema, bottleToForm } from '../../../redux/bottles/form';
-import { formStartOf } from '../../../redux/bottles/formStart';
-import { newId } from '../../../redux/common/records';
-import { useAppDispatch, useAppSelector, useAppStore } from '../../../redux/hooks';
-import { selectJournal } from '../../../redux/records/visible';
+import { selectBottleFormStart } from '../../../redux/bottles/formStart';
+import { isSame } from '../../../redux/common/records';
+import { useAppDispatch, useAppSelector, useInitialSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/settings/slice';
 import { saved } from '../../../redux/store';
 import {
-  purposeOf,
   unfinishedBottleDropped,
   unfinishedBottleKept,
 } from '../../../redux/unfinishedBottles/kind';
-import { isSame } from '../../shared/isSame';
 import { useForm } from '../../shared/useForm';
 
 /** @typedef {ReturnType<typeof useBottleForm>['form']} Form */
-
-/**
- * @param {import('../../../redux/journal').Journal} journal
- * @param {import('../routes').Params['BottleForm']} params
- */
-function openingOf(journal, params = {}) {
-  const unfinished = journal.unfinishedBottles.find(({ id }) => id === params.resumeId);
-  const purpose = unfinished ? purposeOf(unfinished) : params;
-  return { start: formStartOf(journal, purpose, unfinished?.id ?? newId()), purpose, unfinished };
-}
 
 /**
  * The state of the bottle form. Once the camera has been opened, it is also kept in the journal.
@@ -32,11 +19,11 @@ function openingOf(journal, params = {}) {
  */
 export function useBottleForm(params) {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const unit = useAppSelector(selectUnit);
   // The id is fixed when the form opens, so a second tap on Save makes no second bottle.
-  const [opening] = useState(() => openingOf(selectJournal(store.getState()), params));
-  const { start, purpose, unfinished } = opening;
+  const { start, purpose, unfinished } = useInitialSelector((state) =>
+    selectBottleFormStart(state, params),
+  );
   const { original } = start;
   const initial = useMemo(() => bottleToForm(original, unit), [original, unit]);
   const schema = useMemo(() => bottleSchema(original, unit), [original, unit]);

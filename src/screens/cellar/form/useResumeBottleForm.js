@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAppStore } from '../../../redux/hooks';
+import { useInitialSelector } from '../../../redux/hooks';
 import { selectJournal } from '../../../redux/records/visible';
 
 /**
@@ -7,9 +7,8 @@ import { selectJournal } from '../../../redux/records/visible';
  * @param {Pick<import('../../../navigation/routes').Navigation, 'navigate'>} navigation
  */
 export function useResumeBottleForm({ navigate }) {
-  const store = useAppStore();
+  const resumeId = useInitialSelector((state) => selectJournal(state).unfinishedBottles.at(0)?.id);
   useEffect(() => {
-    const unfinished = selectJournal(store.getState()).unfinishedBottles.at(0);
-    if (unfinished) navigate('BottleForm', { resumeId: unfinished.id });
-  }, [navigate, store]);
+    if (resumeId) navigate('BottleForm', { resumeId });
+  }, [navigate, resumeId]);
 }

@@ -42,8 +42,8 @@ export function CellarScreen({ navigation }) {
   }
 
   // Beside the results of a search, another bottle would be taken for one of them.
-  const isAstray = filter.query.trim() && !items.some(({ id }) => id === chosenId);
-  const firstMatch = isAstray ? items.find((item) => 'owned' in item) : undefined;
+  const isOutsideResults = filter.query.trim() && !items.some(({ id }) => id === chosenId);
+  const firstMatch = isOutsideResults ? items.find((item) => 'owned' in item) : undefined;
   const shown = firstMatch ?? chosen ?? (filter.tried ? tried : cellar)[0];
   // Kept, so that the detail does not turn to another bottle when an edit moves this one.
   if (shown.id !== chosenId) setChosenId(shown.id);

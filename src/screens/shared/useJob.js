@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-/** @import { JobOptions } from '../../redux/common/inSlices' */
+/** @import { JobOptions } from '../../redux/common/jobs' */
 
 /** One long job at a time, with its progress. Leaving the screen cancels it. */
 export function useJob() {

@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { inSlices } from '../../redux/common/jobs';
+import { useJob } from './useJob';
+
+/** Fewer items than this are no work to speak of. */
+const AT_ONCE = 200;
+
+/**
+ * Fills a memoized function's cache for a long list in slices, so that the screen answers meanwhile.
+ * @template T
+ * @param {T[]} items
+ * @param {(item: T) => unknown} compute
+ * @param {number} [delayMs]
+ */
+export function usePrecomputed(items, compute, delayMs = 0) {
+  const { percent, begin, cancel } = useJob();
+  const [isReady, setIsReady] = useState(items.length <= AT_ONCE);
+  useEffect(() => {
+    if (isReady) return undefined;
+    const timer = setTimeout(async () => {
+      const job = begin();
+      // A failure other than leaving shows itself when the screen asks for the values.
+      await inSlices(items, compute, job).catch(() => {});
+      if (!job.signal.aborted) setIsReady(true);
+    }, delayMs);
+    return () => {
+      clearTimeout(timer);
+      cancel();
+    };
+  }, [begin, cancel, compute, delayMs, isReady, items]);
+  return { isReady, percent };
+}
