@@ -7,7 +7,7 @@ import { ToastProvider } from './src/components/overlays/Toast';
 import { TapShieldProvider } from './src/components/TapShield';
 import { ThemeProvider } from './src/components/theme';
 import { Root } from './src/navigation/Root';
-import { eraseExpired } from './src/redux/deleted/thunks';
+import { eraseExpired } from './src/redux/features/recentlyDeleted/thunks';
 
 /** Keeps the erasing of what Recently deleted has kept for long enough away from the launch. */
 const ERASE_AFTER_MS = 10000;

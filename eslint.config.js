@@ -3,16 +3,15 @@ const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 const { readdirSync } = require('node:fs');
 const { basename } = require('node:path');
-
-const zone = (target, ...from) => ({
-  target: `src/${target}`,
-  from: from.map((folder) => `src/${folder}`),
-});
+const zones = require('./layers.config');
 
 /** Metro chooses between `name.js` and `name.web.js` only where the import has no extension. */
 const WEB_TWINS = readdirSync('src/redux', { recursive: true })
   .filter((path) => path.endsWith('.web.js'))
-  .map((path) => ({ pattern: `{.,..}/**/${basename(path, '.web.js')}`, action: 'ignore' }));
+  .map((path) => ({
+    pattern: `{.,..,../..,../../..}/**/${basename(path, '.web.js')}`,
+    action: 'ignore',
+  }));
 
 const NOT_IN_HERMES = 'Hermes, which runs the app on phones, does not have this.';
 
@@ -27,19 +26,13 @@ const ITERATOR_HELPER =
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'dist', 'build', '.expo']),
   expo,
+  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
   {
+    files: ['src/**'],
+    ignores: ['**/*.test.js'],
     rules: {
-      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            zone('screens', 'navigation'),
-            zone('components', 'navigation', 'screens', 'redux'),
-            zone('redux', 'navigation', 'screens', 'components'),
-          ],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {

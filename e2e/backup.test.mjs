@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { photosIn } from '../src/redux/backup/records.js';
-import { RECORD_KINDS } from '../src/redux/journal.js';
-import { FORMAT } from '../src/redux/storage/format.js';
+import { FORMAT } from '../src/redux/device/storage/format.js';
+import { photosIn, RECORD_KINDS } from '../src/redux/records/journal/journal.js';
 import {
   backupFiles,
   backupOf,

@@ -215,3 +215,21 @@ test('ESLint refuses what Hermes lacks', async () => {
   }
   assert.ok(!(await isRefused('Object.values({}).map(String); [...new Map().keys()].map(String)')));
 });
+
+test('ESLint refuses an import from a higher layer, at any depth', async () => {
+  const eslint = new ESLint();
+  for (const [filePath, path, isRefused] of [
+    ['src/redux/whisky/twins.js', '../records/kinds/bottles.js', true],
+    ['src/redux/features/import/rows/cells.js', '../planFile.js', true],
+    ['src/redux/store.js', '../components/theme.js', true],
+    ['src/screens/shared/useSave.js', './photos/Photo', true],
+    ['src/screens/shared/photos/Photo.js', '../useSave', false],
+  ]) {
+    const [{ messages }] = await eslint.lintText(`import '${path}';`, { filePath });
+    assert.equal(
+      messages.some(({ ruleId }) => ruleId === 'import/no-restricted-paths'),
+      isRefused,
+      path,
+    );
+  }
+});

@@ -2,8 +2,8 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { BackHandler, Modal } from 'react-native';
 import { App } from '../App';
-import { keepPhotos } from '../src/redux/photos/keepPhotos';
-import { phoneDatabase } from '../src/redux/storage/phoneDatabase';
+import { keepPhotos } from '../src/redux/device/photos/keepPhotos';
+import { phoneDatabase } from '../src/redux/device/storage/phoneDatabase';
 import { openJournal } from '../src/redux/store';
 import { freezeRecords, memoryDatabase } from './database';
 import { startingWith } from './names';

@@ -1,8 +1,7 @@
 // What the Jest tests of backups do alike.
 import { act } from '@testing-library/react-native';
-import { photosIn } from '../src/redux/backup/records';
-import { journalPatched } from '../src/redux/journal';
-import { photoUri } from '../src/redux/photos/photoStore';
+import { photoUri } from '../src/redux/device/photos/photoStore';
+import { journalPatched, photosIn } from '../src/redux/records/journal/journal';
 import { isOffered, launch, settle, tab, tap } from './app';
 import { withoutForms } from './backups';
 import { memoryDatabase } from './database';

@@ -1,8 +1,8 @@
 // Journals and backup files for Jest, the browser tests and the benchmark.
-import { thumbOf } from '../src/redux/backup/entries.js';
-import { journalText } from '../src/redux/backup/journalFile.js';
-import { linkTo } from '../src/redux/bottles/link.js';
-import { RECORD_KINDS } from '../src/redux/journal.js';
+import { thumbOf } from '../src/redux/features/backup/entries.js';
+import { journalText } from '../src/redux/features/backup/journalFile.js';
+import { linkTo } from '../src/redux/records/kinds/bottleLink.js';
+import { RECORD_KINDS } from '../src/redux/records/journal/journal.js';
 import { aBottle, aFlight, aRecord, aTasting, journalOf } from './records.js';
 import { withRound } from './rounds.js';
 import { zipOf } from './zip.js';

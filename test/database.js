@@ -1,4 +1,4 @@
-import { phoneDatabase } from '../src/redux/storage/phoneDatabase.js';
+import { phoneDatabase } from '../src/redux/device/storage/phoneDatabase.js';
 import { openJournal } from '../src/redux/store.js';
 import { entriesOf } from './records.js';
 

@@ -1,21 +1,24 @@
 // One device's journal without its screens. It does what they do, through the real reducers.
-import { journalText, readJournalText } from '../src/redux/backup/journalFile.js';
-import { merge } from '../src/redux/backup/merge.js';
+import { journalText, readJournalText } from '../src/redux/features/backup/journalFile.js';
+import { merge } from '../src/redux/features/backup/merge.js';
 import { now, today } from '../src/redux/common/dates.js';
-import { returnOf, selectRecentlyDeleted } from '../src/redux/deleted/recentlyDeleted.js';
-import { erasureOfItems } from '../src/redux/deleted/thunks.js';
-import { journalToCsv } from '../src/redux/export/csv.js';
-import { readImport } from '../src/redux/import/readImport.js';
-import { journalPatched } from '../src/redux/journal.js';
-import { pourAdded } from '../src/redux/pours/kind.js';
-import { nextStamp } from '../src/redux/records/clock.js';
-import { journalReducer } from '../src/redux/records/reducer.js';
-import { rollBack, undoChange } from '../src/redux/records/undo.js';
-import { visibleJournal } from '../src/redux/records/visible.js';
-import { settingsChanged } from '../src/redux/settings/slice.js';
-import { startingPoint } from '../src/redux/tastings/opening.js';
-import { saving } from '../src/redux/tastings/saving.js';
-import { unfinishedNoteKept } from '../src/redux/unfinishedNotes/kind.js';
+import {
+  returnOf,
+  selectRecentlyDeleted,
+} from '../src/redux/features/recentlyDeleted/recentlyDeleted.js';
+import { erasureOfItems } from '../src/redux/features/recentlyDeleted/thunks.js';
+import { journalToCsv } from '../src/redux/features/export/csv.js';
+import { readImport } from '../src/redux/features/import/readImport.js';
+import { journalPatched } from '../src/redux/records/journal/journal.js';
+import { pourAdded } from '../src/redux/records/kinds/pours.js';
+import { nextStamp } from '../src/redux/records/journal/clock.js';
+import { journalReducer } from '../src/redux/records/journal/reducer.js';
+import { rollBack, undoChange } from '../src/redux/records/journal/undo.js';
+import { visibleJournal } from '../src/redux/records/journal/visible.js';
+import { settingsChanged } from '../src/redux/records/journal/settings.js';
+import { selectNoteStart } from '../src/redux/features/tastings/opening.js';
+import { planSave } from '../src/redux/features/tastings/saving.js';
+import { unfinishedNoteKept } from '../src/redux/records/kinds/unfinishedNotes.js';
 import { fileOf } from './importing.js';
 import { journalOf } from './records.js';
 
@@ -50,17 +53,17 @@ export class Device {
 
   /** Opens the tasting form, types in it, and leaves the note unfinished. */
   type(links, typed) {
-    const { pristine, unfinished } = startingPoint(this.state, links);
+    const { pristine, unfinished } = selectNoteStart(this.state, links);
     const form = { ...(unfinished?.form ?? pristine), ...typed };
     this.dispatch(unfinishedNoteKept({ ...links, form, step: 1 }, pristine));
   }
 
   /** Opens the tasting form, types in it, and saves. */
   save(links, typed) {
-    const start = startingPoint(this.state, links);
+    const start = selectNoteStart(this.state, links);
     const form = { ...(start.unfinished?.form ?? start.pristine), ...typed };
     this.type(links, typed);
-    this.dispatch(saving(this.state, { links, form, start }).action);
+    this.dispatch(planSave(this.state, { links, form, start }).action);
   }
 
   bringBack(item) {

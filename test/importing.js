@@ -1,8 +1,8 @@
 // Reads CSV text as the Import screen does, for tests of the rules.
 import { readFileSync } from 'node:fs';
-import { readImport } from '../src/redux/import/readImport.js';
-import { journalPatched, KINDS } from '../src/redux/journal.js';
-import { journalReducer } from '../src/redux/records/reducer.js';
+import { readImport } from '../src/redux/features/import/readImport.js';
+import { journalPatched, KINDS } from '../src/redux/records/journal/journal.js';
+import { journalReducer } from '../src/redux/records/journal/reducer.js';
 import { journalOf } from './records.js';
 
 export const fixture = (name) => readFileSync(`test/fixtures/import/${name}`);

@@ -1,10 +1,15 @@
 // What must be true of journals that exchange backups, worked out from what their users did and
 // saw. It never reads a stamp.
-import { isSame } from '../src/redux/common/records.js';
-import { KINDS, RECORD_KINDS, recordsById, SHARED_KINDS } from '../src/redux/journal.js';
-import { keyOf, parentOf } from '../src/redux/records/references.js';
-import { fieldsOf, groupOf, pathsIn } from '../src/redux/records/stamps.js';
-import { aliasesOf, liveJournal, visibleJournal } from '../src/redux/records/visible.js';
+import { isSame } from '../src/redux/common/collections.js';
+import {
+  KINDS,
+  RECORD_KINDS,
+  recordsById,
+  SHARED_KINDS,
+} from '../src/redux/records/journal/journal.js';
+import { keyOf, parentOf } from '../src/redux/records/journal/references.js';
+import { fieldsOf, groupOf, pathsIn } from '../src/redux/records/base/stamps.js';
+import { aliasesOf, liveJournal, visibleJournal } from '../src/redux/records/journal/visible.js';
 
 /** Clocks are up to a day apart, so of two changes further apart than this the later must win. */
 const SURELY_LATER_MS = 25 * 3600 * 1000;

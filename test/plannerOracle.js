@@ -1,6 +1,6 @@
 // docs/planner.md written out again in the plainest way, trying every subset. It uses none of the
 // planner's code: only the reading of cask text, which has tests of its own.
-import { readCask } from '../src/redux/bottles/casks.js';
+import { readCask } from '../src/redux/whisky/casks.js';
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const repeats = (values) => values.length - new Set(values).size;

@@ -1,15 +1,15 @@
 // Builders for records, shared by Jest, the browser tests and the benchmark.
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
-import { linkTo } from '../src/redux/bottles/link.js';
 import { perRecord } from '../src/redux/common/memo.js';
-import { planFields } from '../src/redux/flights/flight.js';
-import { flights } from '../src/redux/flights/kind.js';
-import { emptyJournal, journalPatched, KINDS } from '../src/redux/journal.js';
-import { journalReducer } from '../src/redux/records/reducer.js';
-import { visibleJournal } from '../src/redux/records/visible.js';
-import { changesBetween } from '../src/redux/storage/changes.js';
-import { FORMAT, textOf } from '../src/redux/storage/format.js';
+import { FORMAT, textOf } from '../src/redux/device/storage/format.js';
+import { changesBetween } from '../src/redux/device/storage/writes.js';
+import { planFields } from '../src/redux/features/flights/flight.js';
+import { emptyJournal, journalPatched, KINDS } from '../src/redux/records/journal/journal.js';
+import { journalReducer } from '../src/redux/records/journal/reducer.js';
+import { visibleJournal } from '../src/redux/records/journal/visible.js';
+import { linkTo } from '../src/redux/records/kinds/bottleLink.js';
+import { flights } from '../src/redux/records/kinds/flights.js';
 
 const STAMP = '2025-03-01T18:00:00.000Z';
 

@@ -1,12 +1,14 @@
 // Plays blind rounds with the app's own actions, for Jest, the browser tests and the benchmark.
-import { guessed } from '../src/redux/blind/kind.js';
-import { revealed } from '../src/redux/blind/reveal.js';
-import { lettersOf } from '../src/redux/blind/round.js';
-import { roundStarted } from '../src/redux/blind/steps.js';
-import { flightEdited } from '../src/redux/flights/kind.js';
-import { journalReducer } from '../src/redux/records/reducer.js';
-import { blankTastingForm } from '../src/redux/tastings/form.js';
-import { unfinishedNoteKept } from '../src/redux/unfinishedNotes/kind.js';
+import { revealAction } from '../src/redux/features/blind/reveal.js';
+import { roundStarted } from '../src/redux/features/blind/steps.js';
+import { journalReducer } from '../src/redux/records/journal/reducer.js';
+import { flightEdited } from '../src/redux/records/kinds/flights.js';
+import { guessChanged } from '../src/redux/records/kinds/guesses.js';
+import {
+  blankTastingForm,
+  unfinishedNoteKept,
+} from '../src/redux/records/kinds/unfinishedNotes.js';
+import { lettersOf } from '../src/redux/whisky/flights.js';
 
 /** Answers in the order in which they are asked. */
 export const answers = (region, cask, abv, age, bottle) => ({
@@ -18,7 +20,7 @@ export const answers = (region, cask, abv, age, bottle) => ({
 });
 
 export const afterReveal = (journal, id = 'round') =>
-  journalReducer(journal, revealed({ journal }, id));
+  journalReducer(journal, revealAction({ journal }, id));
 
 /**
  * The journal with a round whose glasses A, B… hold `poured`. `guesses` and `notes` are by letter.
@@ -41,7 +43,7 @@ export function withRound(journal, poured, options = {}) {
       },
     }),
     ...lettersOf(poured.length).flatMap((letter) => [
-      guesses[letter] && guessed(setUp.id, letter, guesses[letter]),
+      guesses[letter] && guessChanged(setUp.id, letter, guesses[letter]),
       notes[letter] &&
         unfinishedNoteKept({
           id: `${setUp.id}-note-${letter}`,

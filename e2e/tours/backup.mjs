@@ -1,5 +1,5 @@
-import { kindOf } from '../../src/redux/journal.js';
-import { withEdit } from '../../src/redux/records/stamps.js';
+import { kindOf } from '../../src/redux/records/journal/journal.js';
+import { withEdit } from '../../src/redux/records/base/stamps.js';
 import { backupFiles, backupOf } from '../../test/backups.js';
 import { aBottle, aRecord, aTasting, entriesOf, realCellar } from '../../test/records.js';
 import { zipOf } from '../../test/zip.js';

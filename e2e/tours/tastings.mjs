@@ -1,4 +1,4 @@
-import { linkTo } from '../../src/redux/bottles/link.js';
+import { linkTo } from '../../src/redux/records/kinds/bottleLink.js';
 import { aFlight, aRecord, entriesOf } from '../../test/records.js';
 import { stored, userOf } from '../browser.mjs';
 import { sampleJournal } from '../sampleJournal.mjs';

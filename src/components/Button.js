@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 export const BUTTON_HEIGHT = 50;
 
 /** @satisfies {Record<string, {fill?: Tone, tone: Tone}>} */
-const KINDS = {
+const VARIANTS = {
   primary: { fill: 'accent', tone: 'onAccent' },
   secondary: { fill: 'accentSoft', tone: 'accent' },
   quiet: { fill: undefined, tone: 'accent' },
@@ -22,7 +22,7 @@ const KINDS = {
  * @property {string} label
  * @property {() => void} onPress
  * @property {string} [about] Tells a screen reader which of several like buttons this is.
- * @property {keyof typeof KINDS} [kind]
+ * @property {keyof typeof VARIANTS} [variant]
  * @property {Icon} [icon]
  * @property {boolean} [grow]
  * @property {boolean} [disabled]
@@ -34,7 +34,7 @@ const KINDS = {
 export function Button({
   label,
   about,
-  kind = 'primary',
+  variant = 'primary',
   icon: Glyph,
   grow,
   onPress,
@@ -44,7 +44,7 @@ export function Button({
 }) {
   const colors = useColors();
   const paint = usePaint();
-  const { fill, tone } = KINDS[kind];
+  const { fill, tone } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={about ? `${label}: ${about}` : label}

@@ -15,7 +15,7 @@ export function ErrorBanner({ text, action }) {
       <Text variant="small" role="alert" aria-live="assertive" style={styles.text}>
         {text}
       </Text>
-      {action && <Button kind="quiet" {...action} />}
+      {action && <Button variant="quiet" {...action} />}
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_MS = 300;
 const LONGEST_TAP_MS = 600;
-/** Covers the wander of a finger between two taps, and stays inside the smallest control. */
+/** Wide enough for a finger's drift between two taps, and smaller than the smallest control. */
 const SIZE = 40;
 
 /** @typedef {{x: number, y: number, held?: boolean}} Spot */

@@ -8,7 +8,7 @@ import {
   RouteIcon,
 } from '../components/icons';
 import { useIsWide } from '../components/theme';
-import { UnfinishedNoteOffer } from '../screens/tastings/UnfinishedNoteOffer';
+import { UnfinishedNoteOffer } from '../screens/tastings/list/UnfinishedNoteOffer';
 import { PAGES } from './routes';
 import { stackOf } from './stack';
 import { TabBar } from './TabBar';

@@ -1,7 +1,7 @@
 import { routes as backup } from '../screens/backup/routes';
-import { routes as blind } from '../screens/blind/routes';
 import { routes as cellar } from '../screens/cellar/routes';
 import { routes as dashboard } from '../screens/dashboard/routes';
+import { routes as blind } from '../screens/flights/blind/routes';
 import { routes as flights } from '../screens/flights/routes';
 import { routes as importing } from '../screens/import/routes';
 import { routes as more } from '../screens/more/routes';
@@ -41,7 +41,7 @@ export const FORMS = Object.assign({}, ...FEATURES.map(({ forms }) => forms));
  * Every screen's parameters.
  * @typedef {{Tabs: NavigatorScreenParams<TabRoutes> | undefined}
  *   & import('../screens/backup/routes').Params
- *   & import('../screens/blind/routes').Params
+ *   & import('../screens/flights/blind/routes').Params
  *   & import('../screens/cellar/routes').Params
  *   & import('../screens/dashboard/routes').Params
  *   & import('../screens/flights/routes').Params

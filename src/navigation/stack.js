@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ErrorBoundary } from '../components/frames/ErrorBoundary';
 
 /** @import { ComponentType } from 'react' */
 /** @import { Routes } from './routes' */

@@ -1,6 +1,6 @@
-import { browserDatabase } from './storage/browserDatabase.js';
-import { claimJournal } from './storage/oneWindow.js';
-import { heldElsewhere, loadStarted, selectIsSaved } from './storage/status.js';
+import { browserDatabase } from './device/storage/browserDatabase.js';
+import { claimJournal } from './device/storage/oneWindow.js';
+import { heldElsewhere, loadStarted, selectIsSaved } from './device/storage/status.js';
 import { openJournal } from './store.js';
 
 /** Whether a form would ask before the window closes. */

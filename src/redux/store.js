@@ -1,16 +1,15 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { journalReducer } from './records/reducer.js';
-import { undoChange } from './records/undo.js';
-import { isSettings } from './settings/slice.js';
-import { differencesBetween } from './storage/changes.js';
-import { createEngine } from './storage/engine.js';
-import { MIGRATIONS } from './storage/format.js';
-import { storageReducer } from './storage/status.js';
+import { createEngine } from './device/storage/engine.js';
+import { MIGRATIONS } from './device/storage/format.js';
+import { storageReducer } from './device/storage/status.js';
+import { differencesBetween } from './records/journal/differences.js';
+import { journalReducer } from './records/journal/reducer.js';
+import { isSettings } from './records/journal/settings.js';
 
 /** @import { ThunkAction, UnknownAction } from '@reduxjs/toolkit' */
-/** @import { Journal } from './journal.js' */
-/** @import { Database, Migration } from './storage/format.js' */
+/** @import { Database, Migration } from './device/storage/format.js' */
+/** @import { Journal } from './records/journal/journal.js' */
 
 const slicesReducer = combineReducers({ journal: journalReducer, storage: storageReducer });
 
@@ -39,33 +38,6 @@ function rootReducer(state, action) {
   const noun = state && next.journal !== state.journal && firstInvalid(state.journal, next.journal);
   return noun ? { ...state, storage: { ...state.storage, refused: { noun } } } : next;
 }
-
-/**
- * Makes a change and saves it at once. Resolves to whether it is on disk; if not, a notice says why.
- * @param {UnknownAction} action
- * @returns {Thunk<Promise<boolean>>}
- */
-export const saved =
-  (action) =>
-  async (dispatch, getState, { saveNow }) => {
-    const { refused } = getState().storage;
-    dispatch(action);
-    if (getState().storage.refused !== refused) return false;
-    await saveNow();
-    return getState().storage.saveError === null;
-  };
-
-/**
- * {@link saved} for a change that can be taken back. Resolves to its Undo, or to null if it is not on disk.
- * @type {(action: UnknownAction) => Thunk<Promise<Thunk<void> | null>>}
- */
-export const saveWithUndo = (action) => async (dispatch, getState) => {
-  const before = getState().journal;
-  const saving = dispatch(saved(action));
-  const after = getState().journal;
-  const undo = () => void dispatch(undoChange(before, after, getState().journal));
-  return (await saving) ? undo : null;
-};
 
 /**
  * Makes the store and starts to load it.

@@ -43,7 +43,7 @@ export function Select({
           title={label}
           actions={options.map((option) => ({
             label: option.title,
-            kind: option.value === value ? 'primary' : 'secondary',
+            variant: option.value === value ? 'primary' : 'secondary',
             icon: option.value === value ? CheckIcon : undefined,
             about: option.value === value ? 'selected' : undefined,
             onPress: () => option.value !== value && onChange(option.value),

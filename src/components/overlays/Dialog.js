@@ -45,7 +45,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
   }, [answer]);
 
   if (answer) return null;
-  const cancelButton = <Button label={cancelLabel} kind="quiet" onPress={cancel} />;
+  const cancelButton = <Button label={cancelLabel} variant="quiet" onPress={cancel} />;
   return (
     <Layer transparent title={title} onClose={cancel}>
       <Pressable

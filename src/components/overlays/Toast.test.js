@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { pressBack, settle, shows, tap } from '../../../test/app';
 import { showPart } from '../../../test/parts';
 import { Button } from '../Button';
-import { Screen } from '../Screen';
+import { Screen } from '../frames/Screen';
 import { useToast } from './Toast';
 
 function Toaster({ onUndo }) {

@@ -4,9 +4,9 @@ import { isDay, stampAfter } from './dates.js';
 // A process has one time zone, so each case runs in its own.
 const SCRIPT = `
   import { mock } from 'node:test';
-  import { bottles, levelSet } from './src/redux/bottles/kind.js';
+  import { bottles, levelSet } from './src/redux/records/kinds/bottles.js';
   import { formatDay, toDate, toDay, today } from './src/redux/common/dates.js';
-  import { dayProblem } from './src/redux/input/fields.js';
+  import { dayProblem } from './src/redux/common/input/fields.js';
 
   const [now, stored] = process.argv.slice(1);
   mock.timers.enable({ apis: ['Date'], now: new Date(now) });

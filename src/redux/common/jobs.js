@@ -6,7 +6,7 @@ const SLICE_MS = 8;
  * second in a hidden tab, so there a message is used. Hermes has no message channels.
  * @returns {Promise<void>}
  */
-export const breathe = () =>
+export const yieldToUi = () =>
   new Promise((resolve) => {
     if (typeof MessageChannel === 'undefined') return void setTimeout(resolve);
     const { port1, port2 } = new MessageChannel();
@@ -33,7 +33,7 @@ export async function inSlices(items, visit, { onProgress, signal } = {}) {
   for (let at = 0; at < items.length; at += 1) {
     if (performance.now() > until) {
       onProgress?.(at, items.length);
-      await breathe();
+      await yieldToUi();
       until = performance.now() + SLICE_MS;
     }
     stopIfCancelled({ signal });
@@ -48,7 +48,7 @@ export async function inSlices(items, visit, { onProgress, signal } = {}) {
  * @param {number[]} weights
  * @returns {JobOptions[]}
  */
-export function stepsOf({ onProgress, signal }, weights) {
+export function splitProgress({ onProgress, signal }, weights) {
   const all = weights.reduce((sum, weight) => sum + weight, 0);
   let next = 0;
   return weights.map((weight) => {

@@ -3,13 +3,13 @@ import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { capitalize } from '../../redux/common/text';
-import { Thumbnail } from '../photos/Thumbnail';
 import { joinFacts } from '../shared/joinFacts';
+import { Thumbnail } from '../shared/photos/Thumbnail';
 
 /**
  * Something that was deleted, with the button that brings it back.
  * @param {object} props
- * @param {import('../../redux/deleted/recentlyDeleted').DeletedItem} props.item
+ * @param {import('../../redux/features/recentlyDeleted/recentlyDeleted').DeletedItem} props.item
  * @param {string | false} props.note
  * @param {string} props.label
  * @param {() => void} props.onPress
@@ -31,7 +31,7 @@ export function DeletedRow({ item: { title, noun, detail, photoName }, note, ...
           ) : null}
         </Stack>
       </Row>
-      <Button kind="secondary" about={title} {...button} />
+      <Button variant="secondary" about={title} {...button} />
     </Row>
   );
 }

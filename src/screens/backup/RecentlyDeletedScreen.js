@@ -1,21 +1,24 @@
 import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/frames/List';
+import { Screen } from '../../components/frames/Screen';
 import { TrashIcon } from '../../components/icons';
 import { Card } from '../../components/layout';
-import { List } from '../../components/List';
 import { Dialog } from '../../components/overlays/Dialog';
 import { useToast } from '../../components/overlays/Toast';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { plural } from '../../redux/common/text';
-import { KEPT_DAYS } from '../../redux/deleted/kind';
-import { daysLeft, selectRecentlyDeleted } from '../../redux/deleted/recentlyDeleted';
-import { bringBack, emptyRecentlyDeleted } from '../../redux/deleted/thunks';
+import {
+  daysLeft,
+  selectRecentlyDeleted,
+} from '../../redux/features/recentlyDeleted/recentlyDeleted';
+import { bringBack, emptyRecentlyDeleted } from '../../redux/features/recentlyDeleted/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { KEPT_DAYS } from '../../redux/records/kinds/deletions';
 import { DeletedRow } from './DeletedRow';
 
-/** @import { DeletedItem } from '../../redux/deleted/recentlyDeleted' */
+/** @import { DeletedItem } from '../../redux/features/recentlyDeleted/recentlyDeleted' */
 
 /** @param {import('../../navigation/routes').ScreenProps<'RecentlyDeleted'>} props */
 export function RecentlyDeletedScreen({ navigation }) {
@@ -57,7 +60,12 @@ export function RecentlyDeletedScreen({ navigation }) {
           render={render}
           header={<Text tone="muted">{`After ${KEPT_DAYS} days, each of these is erased.`}</Text>}
           action={
-            <Button label="Empty" kind="danger" icon={TrashIcon} onPress={() => setAsking(true)} />
+            <Button
+              label="Empty"
+              variant="danger"
+              icon={TrashIcon}
+              onPress={() => setAsking(true)}
+            />
           }
         />
       )}
@@ -65,7 +73,7 @@ export function RecentlyDeletedScreen({ navigation }) {
         <Dialog
           title={`Erase ${plural(items.length, 'item')} for good?`}
           message="Their words and photos leave this device, and will be in no later backup."
-          actions={[{ label: 'Erase', kind: 'danger', onPress: empty }]}
+          actions={[{ label: 'Erase', variant: 'danger', onPress: empty }]}
           onClose={() => setAsking(false)}
         />
       )}

@@ -3,13 +3,13 @@ import { Button } from '../../components/Button';
 import { Card, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { capitalize } from '../../redux/common/text';
-import { changesInWords, nounOf, tally, titleOf } from '../../redux/records/describe';
+import { changesInWords, nounOf, tally, titleOf } from '../../redux/records/journal/describe';
 import { ShortList } from '../shared/ShortList';
 import { DeletedRow } from './DeletedRow';
 
-/** @import { Entry } from '../../redux/backup/preview' */
-/** @import { Plan } from '../../redux/backup/restore' */
-/** @import { Journal } from '../../redux/journal' */
+/** @import { Entry } from '../../redux/features/backup/preview' */
+/** @import { Plan } from '../../redux/features/backup/restore' */
+/** @import { Journal } from '../../redux/records/journal/journal' */
 
 const SHOWN_AT_FIRST = 5;
 
@@ -135,7 +135,7 @@ export function DeletedSince({ items, chosen, onChoose }) {
       {items.length > 1 && chosen.length < items.length && (
         <Button
           label="Bring back all"
-          kind="secondary"
+          variant="secondary"
           onPress={() => onChoose(items.map(({ id }) => id))}
         />
       )}

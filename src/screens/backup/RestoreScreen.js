@@ -3,21 +3,21 @@ import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { Screen } from '../../components/frames/Screen';
 import { ArchiveRestoreIcon, CircleCheckIcon, UndoIcon } from '../../components/icons';
 import { Card, Columns, Row, Stack } from '../../components/layout';
 import { useToast } from '../../components/overlays/Toast';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useColors } from '../../components/theme';
 import { formatDay, toDay } from '../../redux/common/dates';
+import { selectStorage } from '../../redux/device/storage/status';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectStorage } from '../../redux/storage/status';
 import { Saving } from '../shared/Saving';
 import { DeletedSince, RestorePreview } from './RestorePreview';
 import { usePickBackup } from './usePickBackup';
 import { useRestore } from './useRestore';
 
-/** @import { Plan } from '../../redux/backup/restore' */
+/** @import { Plan } from '../../redux/features/backup/restore' */
 
 const WORK = { checking: 'Checking the backup', restoring: 'Restoring photos' };
 
@@ -68,7 +68,7 @@ function Restore({ pickId, leave }) {
   if (stage.name !== 'preview' && stage.name !== 'done') {
     const saving = stage.name === 'saving';
     const cancel = (
-      <Button label="Cancel" kind="secondary" grow disabled={saving} onPress={leave} />
+      <Button label="Cancel" variant="secondary" grow disabled={saving} onPress={leave} />
     );
     return (
       <Screen {...frame} footer={cancel}>
@@ -110,7 +110,7 @@ function Restore({ pickId, leave }) {
       : `The ${source} is in your journal. You can undo that until you leave this page.`;
     footer = (
       <>
-        <Button label="Undo" kind="secondary" icon={UndoIcon} grow onPress={undo} />
+        <Button label="Undo" variant="secondary" icon={UndoIcon} grow onPress={undo} />
         {done}
       </>
     );

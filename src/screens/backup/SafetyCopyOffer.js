@@ -3,15 +3,15 @@ import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { Screen } from '../../components/frames/Screen';
 import { Dialog } from '../../components/overlays/Dialog';
 import { useToast } from '../../components/overlays/Toast';
-import { Screen } from '../../components/Screen';
-import { explain } from '../../redux/backup/problems';
-import { countRecords } from '../../redux/backup/records';
-import { findSafetyCopy } from '../../redux/backup/safetyCopy';
 import { formatDay } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
+import { explain } from '../../redux/features/backup/problems';
+import { findSafetyCopy } from '../../redux/features/backup/safetyCopy';
 import { useAppDispatch } from '../../redux/hooks';
+import { countRecords } from '../../redux/records/journal/journal';
 import { Saving } from '../shared/Saving';
 import { useJob } from '../shared/useJob';
 
@@ -72,7 +72,7 @@ export function SafetyCopyOffer({ children }) {
         ) : (
           <>
             <Button label="Restore now" onPress={restoreCopy} />
-            <Button label="Start without it" kind="quiet" onPress={() => setAsking(true)} />
+            <Button label="Start without it" variant="quiet" onPress={() => setAsking(true)} />
           </>
         )}
       </EmptyState>
@@ -80,7 +80,7 @@ export function SafetyCopyOffer({ children }) {
         <Dialog
           title="Delete the safety copy?"
           message="Its bottles, notes and photos will be gone for good, unless you have a backup of your own."
-          actions={[{ label: 'Delete the copy', kind: 'danger', onPress: decline }]}
+          actions={[{ label: 'Delete the copy', variant: 'danger', onPress: decline }]}
           cancelLabel="Keep it"
           onClose={() => setAsking(false)}
         />

@@ -9,9 +9,9 @@ import { shareSheet } from '../../../test/native/react-native-share';
 import { zipArchive } from '../../../test/native/react-native-zip-archive';
 import { aBottle } from '../../../test/records';
 import { filesOfZip } from '../../../test/zip';
-import { countRecords } from '../../redux/backup/records';
-import { favoriteToggled } from '../../redux/bottles/kind';
-import { tastingDeleted } from '../../redux/tastings/kind';
+import { countRecords } from '../../redux/records/journal/journal';
+import { favoriteToggled } from '../../redux/records/kinds/bottles';
+import { tastingDeleted } from '../../redux/records/kinds/tastings';
 
 const records = everyKind();
 const photos = picturesFor(records);

@@ -5,7 +5,7 @@ import { Paths } from '../../../test/native/expo-file-system';
 import { zipArchive } from '../../../test/native/react-native-zip-archive';
 import { aBottle } from '../../../test/records';
 import { zipOf } from '../../../test/zip';
-import { FORMAT } from '../../redux/storage/format';
+import { FORMAT } from '../../redux/device/storage/format';
 
 const records = everyKind();
 let good;

@@ -9,7 +9,7 @@ import {
 import { shareSheet } from '../../../test/native/react-native-share';
 import { aBottle, aFlight, aRecord, aTasting, journalOf, shown } from '../../../test/records';
 import { filesOfZip } from '../../../test/zip';
-import { linkTo } from '../../redux/bottles/link';
+import { linkTo } from '../../redux/records/kinds/bottleLink';
 
 const DAY_MS = 24 * 3600 * 1000;
 

@@ -4,7 +4,7 @@ import { memoryDatabase, openOn } from '../../../test/database';
 import { shareSheet } from '../../../test/native/react-native-share';
 import { showPart } from '../../../test/parts';
 import { aBottle, entriesOf } from '../../../test/records';
-import { BackupReminder } from './BackupReminder';
+import { BackupReminder } from './BackUp';
 
 async function showWithChanges(length) {
   const bottles = Array.from({ length }, () => aBottle({ updatedAt: new Date().toISOString() }));

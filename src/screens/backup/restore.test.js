@@ -19,12 +19,12 @@ import { aPicture } from '../../../test/pictures';
 import { aBottle, aRecord, aTasting, journalOf } from '../../../test/records';
 import { answers, withRound } from '../../../test/rounds';
 import { zipOf } from '../../../test/zip';
-import { bottleDeleted, bottleEdited } from '../../redux/bottles/kind';
-import { kindOf } from '../../redux/journal';
-import { withEdit } from '../../redux/records/stamps';
-import { MIGRATIONS } from '../../redux/storage/format';
-import { loadJournal } from '../../redux/storage/load';
-import { phoneDatabase } from '../../redux/storage/phoneDatabase';
+import { MIGRATIONS } from '../../redux/device/storage/format';
+import { loadJournal } from '../../redux/device/storage/load';
+import { phoneDatabase } from '../../redux/device/storage/phoneDatabase';
+import { withEdit } from '../../redux/records/base/stamps';
+import { kindOf } from '../../redux/records/journal/journal';
+import { bottleDeleted, bottleEdited } from '../../redux/records/kinds/bottles';
 
 const LATER = '2025-09-01T00:00:00.000Z';
 const edited = (bottle, fields) => withEdit(kindOf('bottles'), bottle, fields, LATER);

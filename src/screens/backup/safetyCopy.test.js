@@ -10,8 +10,8 @@ import {
 import { memoryDatabase } from '../../../test/database';
 import { disk, File, files } from '../../../test/native/expo-file-system';
 import { aBottle, entriesOf, journalOf } from '../../../test/records';
-import { COPY_AFTER_MS } from '../../redux/backup/safetyCopy';
-import { bottleAdded, bottles } from '../../redux/bottles/kind';
+import { COPY_AFTER_MS } from '../../redux/features/backup/safetyCopy';
+import { bottleAdded, bottles } from '../../redux/records/kinds/bottles';
 
 const DAY_MS = 24 * 3600 * 1000;
 const records = everyKind();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useToast } from '../../components/overlays/Toast';
-import { explain } from '../../redux/backup/problems';
-import { newId } from '../../redux/common/records';
-import { ZIP_TYPES } from '../../redux/files/fileTypes';
-import { pickFile } from '../../redux/files/pickFile';
+import { newId } from '../../redux/common/collections';
+import { ZIP_TYPES } from '../../redux/device/files/fileTypes';
+import { pickFile } from '../../redux/device/files/pickFile';
+import { explain } from '../../redux/features/backup/problems';
 import { useAppNavigation } from '../shared/useAppNavigation';
 
-/** @import { PickedFile } from '../../redux/files/pickFile' */
+/** @import { PickedFile } from '../../redux/device/files/pickFile' */
 
 /** @type {Map<string, PickedFile>} A route's parameters must be plain data, so files wait here. */
 const waiting = new Map();

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { explain } from '../../redux/backup/problems';
+import { explain } from '../../redux/features/backup/problems';
 import { useAppDispatch } from '../../redux/hooks';
 import { useJob } from '../shared/useJob';
 import { takePicked } from './usePickBackup';
 
-/** @import { Backup } from '../../redux/backup/openBackup' */
-/** @import { Plan, Restored } from '../../redux/backup/restore' */
+/** @import { Backup } from '../../redux/features/backup/openBackup' */
+/** @import { Plan, Restored } from '../../redux/features/backup/restore' */
 
 /**
  * @typedef {{name: 'checking'}
@@ -22,7 +22,7 @@ export function useRestore(pickId) {
   const dispatch = useAppDispatch();
   const { percent, begin } = useJob();
   const [stage, setStage] = useState(/** @type {Stage} */ ({ name: 'checking' }));
-  /** Each resolves, once its step has ended, to what lets go of the step's files. */
+  /** One promise for each step. It resolves to a function that frees that step's files. */
   const steps = useRef(/** @type {Promise<(() => void) | undefined>[]} */ ([]));
 
   useEffect(() => {

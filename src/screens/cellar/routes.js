@@ -1,10 +1,10 @@
-import { BottleScreen } from './bottle/BottleScreen';
-import { BottleListScreen } from './BottleListScreen';
+import { BottleScreen } from './bottle/BottleDetail';
 import { FillInDetailsScreen } from './details/FillInDetailsScreen';
 import { BottleFormScreen } from './form/BottleFormScreen';
+import { BottleListScreen } from './list/BottleListScreen';
 import { CellarScreen } from './list/CellarScreen';
 
-/** @import { FormPurpose } from '../../redux/bottles/formStart' */
+/** @import { FormPurpose } from '../../redux/features/cellar/formStart' */
 
 /**
  * @typedef {object} Params

@@ -13,8 +13,8 @@ import { plural } from '../../redux/common/text';
 import { useLists } from './useLists';
 
 /** @import { Icon } from '../../components/icons' */
-/** @import { Bottle } from '../../redux/bottles/kind' */
-/** @import { CellarFigures } from '../../redux/dashboard/cellar' */
+/** @import { CellarFigures } from '../../redux/features/dashboard/cellar' */
+/** @import { Bottle } from '../../redux/records/kinds/bottles' */
 
 /** @param {{icon: Icon, title: string, note: string, bottles: Bottle[]}} props */
 function Finding({ bottles, ...row }) {

@@ -3,12 +3,12 @@ import { Segments } from '../../components/forms/Segments';
 import { Card } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { plural } from '../../redux/common/text';
-import { FEWEST_TASTINGS } from '../../redux/dashboard/palate';
-import { TASTING_LIMITS } from '../../redux/tastings/kind';
+import { FEWEST_TASTINGS } from '../../redux/features/dashboard/palate';
+import { TASTING_LIMITS } from '../../redux/records/kinds/tastings';
 import { ShortBarList } from './ShortBarList';
 import { useLists } from './useLists';
 
-/** @typedef {ReturnType<typeof import('../../redux/dashboard/palate').ratingsByTrait>} Likes */
+/** @typedef {ReturnType<typeof import('../../redux/features/dashboard/palate').ratingsByTrait>} Likes */
 
 /** @param {{likes: Likes}} props */
 export function LikesCard({ likes }) {

@@ -3,11 +3,11 @@ import { Radar } from '../../components/charts/Radar';
 import { Card, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { plural } from '../../redux/common/text';
-import { FEWEST_TASTINGS, hasWheel } from '../../redux/dashboard/palate';
-import { WHEEL_AXES, WHEEL_MAX } from '../../redux/tastings/kind';
+import { FEWEST_TASTINGS, hasWheel } from '../../redux/features/dashboard/palate';
+import { WHEEL_AXES, WHEEL_MAX } from '../../redux/records/kinds/tastings';
 import { useLists } from './useLists';
 
-/** @param {{profile: ReturnType<typeof import('../../redux/dashboard/palate').palateProfile>}} props */
+/** @param {{profile: ReturnType<typeof import('../../redux/features/dashboard/palate').palateProfile>}} props */
 export function PalateCard({ profile: { wheels, all, best } }) {
   const { showTastings } = useLists();
   if (!all) {
@@ -35,13 +35,13 @@ export function PalateCard({ profile: { wheels, all, best } }) {
       <Row wrap style={{ justifyContent: 'center' }}>
         <Button
           label={`${all.count} with a wheel`}
-          kind="quiet"
+          variant="quiet"
           onPress={() => showTastings('Tastings with a wheel', hasWheel)}
         />
         {best && (
           <Button
             label={`${best.count} ${top}`}
-            kind="quiet"
+            variant="quiet"
             onPress={() =>
               showTastings(
                 `With a wheel, ${top}`,

@@ -24,7 +24,7 @@ export function ShortBarList({ bars, last, ...chart }) {
         <Button
           label={`Show all ${bars.length}`}
           about={chart.name}
-          kind="quiet"
+          variant="quiet"
           onPress={() => setAll(true)}
         />
       )}

@@ -1,8 +1,8 @@
 import { useAppSelector } from '../../redux/hooks';
-import { selectTastings } from '../../redux/tastings/selectors';
+import { selectTastings } from '../../redux/records/selectors/tastings';
 import { useAppNavigation } from '../shared/useAppNavigation';
 
-/** @import { Tasting } from '../../redux/tastings/kind' */
+/** @import { Tasting } from '../../redux/records/kinds/tastings' */
 
 /** @param {{id: string}[]} records */
 const idsOf = (records) => records.map(({ id }) => id);

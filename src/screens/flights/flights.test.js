@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { control, isOffered, launchWith, pours, shows, tab, tap, type } from '../../../test/app';
 import { aBottle, realCellar } from '../../../test/records';
-import { THEMES } from '../../redux/planner/themes';
+import { THEMES } from '../../redux/features/planner/themes';
 
 const THREE = [
   aBottle({ name: 'Caol Ila', peatLevel: 3 }),

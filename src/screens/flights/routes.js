@@ -1,14 +1,14 @@
-import { CompareScreen } from './CompareScreen';
-import { FlightsScreen } from './FlightsScreen';
-import { NewLineupScreen } from './NewLineupScreen';
-import { PlanScreen } from './PlanScreen';
+import { CompareScreen } from './compare/CompareScreen';
+import { FlightsScreen } from './list/FlightsScreen';
+import { NewLineupScreen } from './picker/NewLineupScreen';
+import { PlanScreen } from './plan/PlanScreen';
 
 /**
  * @typedef {object} Params
- * @property {{segment?: import('../../redux/flights/kind').Flight['kind']} | undefined} Flights
+ * @property {{segment?: import('../../redux/records/kinds/flights').Flight['kind']} | undefined} Flights
  * @property {{id: string}} Compare
  * @property {{kind: 'planned' | 'comparative'}} NewLineup
- * @property {{id: string, theme?: import('../../redux/planner/themes').ThemeId}} Plan
+ * @property {{id: string, theme?: import('../../redux/whisky/flights').ThemeId}} Plan
  */
 
 export const routes = {

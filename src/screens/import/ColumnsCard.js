@@ -10,8 +10,8 @@ import { space, useColors } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { shortened } from '../../redux/common/text';
 
-/** @import { Column } from '../../redux/import/columns' */
-/** @import { FilePlan } from '../../redux/import/planFile' */
+/** @import { Column } from '../../redux/features/import/columns/columns' */
+/** @import { FilePlan } from '../../redux/features/import/planFile' */
 
 /**
  * What each column was taken for. A tap changes it.

@@ -1,17 +1,71 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Chip } from '../../components/forms/Chip';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { Card, Columns, Heading, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { shortened } from '../../redux/common/text';
 import { joinFacts } from '../shared/joinFacts';
+import { ShortList } from '../shared/ShortList';
 import { ColumnsCard } from './ColumnsCard';
 import { FirstRecords } from './FirstRecords';
-import { NoticesCard } from './NoticesCard';
-import { SkippedRows } from './SkippedRows';
-import { counted } from './words';
+import { counted, rowNumbers } from './words';
 
-/** @import { Choices } from '../../redux/import/planFile' */
-/** @import { Plan } from '../../redux/import/readImport' */
+/** @import { Choices, FilePlan, SkippedRow } from '../../redux/features/import/planFile' */
+/** @import { Plan } from '../../redux/features/import/readImport' */
+
+/**
+ * Whatever the import does that the file does not spell out.
+ * @param {{file: FilePlan}} props
+ */
+function NoticesCard({ file: { notices, titles } }) {
+  const lines = notices.map(({ text, example, rows }) => {
+    const quoted = example
+      ? `${rows.length > 1 ? ', such as' : ':'} “${shortened(example, 40)}”`
+      : '';
+    return { text, where: rowNumbers(rows) + quoted };
+  });
+  if (titles.length) {
+    const where = titles.map((title) => `“${shortened(title, 40)}”`).join(', ');
+    lines.push({ text: 'What stands above the column names is skipped.', where });
+  }
+  if (lines.length === 0) return null;
+  return (
+    <Card title="Good to know">
+      {lines.map(({ text, where }) => (
+        <View key={text} accessible>
+          <Text>{text}</Text>
+          <Text variant="small" tone="muted">
+            {where}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** @param {SkippedRow & {id: string}} skipped */
+const render = ({ row, name, reason }) => (
+  <View accessible>
+    <Text variant="strong">{joinFacts(`Row ${row}`, shortened(name, 80))}</Text>
+    {reason ? (
+      <Text variant="small" tone="muted">
+        {reason}
+      </Text>
+    ) : null}
+  </View>
+);
+
+/**
+ * Rows that add nothing, each with its number and the reason.
+ * @param {{title: string, rows: SkippedRow[]}} props
+ */
+function SkippedRows({ title, rows }) {
+  const items = useMemo(() => rows.map((row) => ({ ...row, id: String(row.row) })), [rows]);
+  const allLabel = `Show all ${counted(rows.length, 'row')}`;
+  return <ShortList title={title} items={items} render={render} allLabel={allLabel} />;
+}
 
 const FORMATS = {
   sheet: 'A spreadsheet',

@@ -2,20 +2,20 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { PEAT_NAMES } from '../../redux/bottles/kind';
-import { shownLevel } from '../../redux/bottles/level';
 import { formatDay } from '../../redux/common/dates';
+import { formatPrice } from '../../redux/common/input/prices';
 import { capitalize, shortened } from '../../redux/common/text';
 import { formatVolume } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
-import { formatPrice } from '../../redux/input/prices';
-import { selectSettings } from '../../redux/settings/slice';
+import { selectSettings } from '../../redux/records/journal/settings';
+import { shownLevel } from '../../redux/records/kinds/bottleLevel';
+import { PEAT_NAMES } from '../../redux/whisky/label';
 import { joinFacts } from '../shared/joinFacts';
 
-/** @import { Bottle } from '../../redux/bottles/kind' */
 /** @import { VolumeUnit } from '../../redux/common/volume' */
-/** @import { FilePlan } from '../../redux/import/planFile' */
-/** @import { Tasting } from '../../redux/tastings/kind' */
+/** @import { FilePlan } from '../../redux/features/import/planFile' */
+/** @import { Bottle } from '../../redux/records/kinds/bottles' */
+/** @import { Tasting } from '../../redux/records/kinds/tastings' */
 
 const SHOWN = 3;
 

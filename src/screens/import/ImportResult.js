@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/frames/Screen';
 import { UndoIcon, WandSparklesIcon } from '../../components/icons';
 import { useToast } from '../../components/overlays/Toast';
-import { Screen } from '../../components/Screen';
 import { useAppDispatch } from '../../redux/hooks';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { additions, counted } from './words';
 
-/** @import { Plan } from '../../redux/import/readImport' */
+/** @import { Plan } from '../../redux/features/import/readImport' */
 /** @import { Thunk } from '../../redux/store' */
 
 /** @param {{plan: Plan, undo: Thunk<Promise<boolean>>}} props */
@@ -36,13 +36,13 @@ export function ImportResult({ plan, undo }) {
       <EmptyState title="Imported" text={`Your journal has gained ${additions(plan)}.${rest}`}>
         {ids.length > 0 && (
           <Button
-            kind="secondary"
+            variant="secondary"
             label="Fill in details"
             icon={WandSparklesIcon}
             onPress={() => navigation.navigate('FillInDetails', { ids })}
           />
         )}
-        <Button kind="quiet" label="Undo" icon={UndoIcon} onPress={takeBack} />
+        <Button variant="quiet" label="Undo" icon={UndoIcon} onPress={takeBack} />
       </EmptyState>
     </Screen>
   );

@@ -14,7 +14,7 @@ import { documentPicker } from '../../../test/native/expo-document-picker';
 import { files } from '../../../test/native/expo-file-system';
 import { shareSheet } from '../../../test/native/react-native-share';
 import { aBottle, aTasting } from '../../../test/records';
-import { bottleEdited } from '../../redux/bottles/kind';
+import { bottleEdited } from '../../redux/records/kinds/bottles';
 
 async function pick(name, content = fixture(name), button = 'Import') {
   documentPicker.next = { name, content };

@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
+import { holdPhotos } from '../../redux/device/photos/holds';
+import { planImport } from '../../redux/features/import/thunks';
 import { useAppDispatch } from '../../redux/hooks';
-import { planImport } from '../../redux/import/thunks';
-import { holdPhotos } from '../../redux/photos/holds';
 import { useJob } from '../shared/useJob';
 
-/** @import { PickedFile } from '../../redux/files/pickFile' */
-/** @import { Choices } from '../../redux/import/planFile' */
-/** @import { Plan } from '../../redux/import/readImport' */
+/** @import { PickedFile } from '../../redux/device/files/pickFile' */
+/** @import { Choices } from '../../redux/features/import/planFile' */
+/** @import { Plan } from '../../redux/features/import/readImport' */
 
 /**
  * Whether its rows take long enough for anyone to see them being checked.

@@ -1,6 +1,6 @@
 import { listWords } from '../../redux/common/text';
 
-/** @import { Plan } from '../../redux/import/readImport' */
+/** @import { Plan } from '../../redux/features/import/readImport' */
 
 const ROWS_NAMED = 3;
 

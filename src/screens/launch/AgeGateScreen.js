@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { settingsChanged } from '../../redux/settings/slice';
+import { Screen } from '../../components/frames/Screen';
+import { settingsChanged } from '../../redux/records/journal/settings';
 
 export function AgeGateScreen() {
   const dispatch = useDispatch();
@@ -15,7 +15,7 @@ export function AgeGateScreen() {
           title="Come back when you are of age"
           text="Whisky Journal is for adults of legal drinking age. You can close the app now."
         >
-          <Button label="Go back" kind="quiet" onPress={() => setDeclined(false)} />
+          <Button label="Go back" variant="quiet" onPress={() => setDeclined(false)} />
         </EmptyState>
       ) : (
         <EmptyState
@@ -26,7 +26,7 @@ export function AgeGateScreen() {
             label="Yes, I am"
             onPress={() => dispatch(settingsChanged({ ageConfirmed: true }))}
           />
-          <Button label="No" kind="secondary" onPress={() => setDeclined(true)} />
+          <Button label="No" variant="secondary" onPress={() => setDeclined(true)} />
         </EmptyState>
       )}
     </Screen>

@@ -2,10 +2,10 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frames/Screen';
 import { useColors } from '../../components/theme';
+import { selectStorage } from '../../redux/device/storage/status';
 import { useAppSelector } from '../../redux/hooks';
-import { selectStorage } from '../../redux/storage/status';
 
 /**
  * Stands in for the whole app until the journal has loaded.

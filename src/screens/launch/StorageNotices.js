@@ -3,8 +3,12 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Stack } from '../../components/layout';
 import { space } from '../../components/theme';
 import { plural } from '../../redux/common/text';
+import {
+  refusalRead,
+  selectStorage,
+  unreadableNoticeRead,
+} from '../../redux/device/storage/status';
 import { useAppSelector } from '../../redux/hooks';
-import { refusalRead, selectStorage, unreadableNoticeRead } from '../../redux/storage/status';
 
 /**
  * Above every screen, for as long as a change is unsaved or a notice is unread.

@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { isOffered, launch, launchWith, settle, shows, tab, tap } from '../../../test/app';
 import { memoryDatabase } from '../../../test/database';
 import { aBottle, entriesOf } from '../../../test/records';
-import { bottleEdited } from '../../redux/bottles/kind';
 import * as dates from '../../redux/common/dates';
+import { bottleEdited } from '../../redux/records/kinds/bottles';
 
 const oban = aBottle({ name: 'Oban 14' });
 const storedJournal = () => memoryDatabase(entriesOf({ bottles: [oban] }));

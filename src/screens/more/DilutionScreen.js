@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Field } from '../../components/forms/Field';
+import { Screen } from '../../components/frames/Screen';
 import { Card, Columns, Pair, Stack } from '../../components/layout';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatVolume, fromMl } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
-import { selectSettings } from '../../redux/settings/slice';
-import { dilute } from '../../redux/tastings/dilution';
+import { selectSettings } from '../../redux/records/journal/settings';
+import { dilute } from '../../redux/whisky/dilution';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Dilution'>} props */
 export function DilutionScreen({ navigation }) {

@@ -5,10 +5,10 @@ import { ShareIcon } from '../../components/icons';
 import { MenuRow } from '../../components/MenuRow';
 import { Text } from '../../components/Text';
 import { causeOf, plural } from '../../redux/common/text';
-import { makeCsvFiles } from '../../redux/export/thunks';
-import { shareFiles } from '../../redux/files/shareFiles';
+import { shareFiles } from '../../redux/device/files/shareFiles';
+import { keysLeftOut } from '../../redux/device/storage/status';
+import { makeCsvFiles } from '../../redux/features/export/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { keysLeftOut } from '../../redux/storage/status';
 import { useJob } from '../shared/useJob';
 
 /** @param {string} key */

@@ -1,3 +1,4 @@
+import { Screen, TabTitle } from '../../components/frames/Screen';
 import {
   BookOpenIcon,
   DropletIcon,
@@ -8,11 +9,10 @@ import {
 } from '../../components/icons';
 import { Card, Columns, Stack } from '../../components/layout';
 import { MenuRow } from '../../components/MenuRow';
-import { Screen, TabTitle } from '../../components/Screen';
-import { KEPT_DAYS } from '../../redux/deleted/kind';
-import { BackupRow } from '../backup/BackupRow';
-import { RestoreRow } from '../backup/RestoreRow';
-import { ImportRow } from '../import/ImportRow';
+import { KEPT_DAYS } from '../../redux/records/kinds/deletions';
+import { BackupRow } from '../backup/BackUp';
+import { RestoreRow } from '../backup/RestoreButton';
+import { ImportRow } from '../import/ImportButton';
 import { ExportCard } from './ExportCard';
 import { SettingsCard } from './SettingsCard';
 

@@ -5,8 +5,12 @@ import { Field } from '../../components/forms/Field';
 import { Card } from '../../components/layout';
 import { formatVolume, fromMl, VOLUME_UNITS } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
-import { readLowLevel, readPour } from '../../redux/settings/fields';
-import { selectSettings, settingsChanged } from '../../redux/settings/slice';
+import {
+  readLowLevel,
+  readPour,
+  selectSettings,
+  settingsChanged,
+} from '../../redux/records/journal/settings';
 
 export function SettingsCard() {
   const dispatch = useDispatch();
@@ -48,7 +52,7 @@ export function SettingsCard() {
  * @param {string} props.hint
  * @param {string} props.shown The stored value as the field shows it.
  * @param {string} props.described The same with its unit.
- * @param {(text: string) => import('../../redux/input/numbers').Reading} props.read
+ * @param {(text: string) => import('../../redux/common/input/numbers').Reading} props.read
  */
 function NumberSetting({ name, shown, described, read, ...field }) {
   const dispatch = useDispatch();

@@ -8,7 +8,7 @@ export function AddPairingButton({ bottle }) {
   return (
     <Button
       label="Add pairing"
-      kind="secondary"
+      variant="secondary"
       icon={UtensilsIcon}
       onPress={() => navigation.navigate('PairingForm', { bottleId: bottle.id })}
     />

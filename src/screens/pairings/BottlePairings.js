@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import { PlusIcon } from '../../components/icons';
 import { Heading, Row, Stack } from '../../components/layout';
 import { plural } from '../../redux/common/text';
+import { selectPairingsOfBottle } from '../../redux/features/pairings/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectPairingsOfBottle } from '../../redux/pairings/selectors';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { PairingRow } from './PairingRow';
 
@@ -24,7 +24,7 @@ export function BottlePairings({ bottle }) {
         </Heading>
         <Button
           label="Add pairing"
-          kind="quiet"
+          variant="quiet"
           icon={PlusIcon}
           onPress={() => navigation.navigate('PairingForm', { bottleId: bottle.id })}
         />
@@ -35,7 +35,7 @@ export function BottlePairings({ bottle }) {
       {!all && pairings.length > AT_FIRST && (
         <Button
           label={`Show all ${pairings.length} pairings`}
-          kind="quiet"
+          variant="quiet"
           onPress={() => setAll(true)}
         />
       )}

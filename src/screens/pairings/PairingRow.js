@@ -4,9 +4,9 @@ import { CigaretteIcon, MusicIcon, UtensilsIcon } from '../../components/icons';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { useColors } from '../../components/theme';
+import { useBottleOf } from '../shared/bottles/useBottleOf';
 import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { useBottleOf } from '../tastings/useBottleOf';
 
 const ICONS = { food: UtensilsIcon, cigar: CigaretteIcon, music: MusicIcon };
 
@@ -14,7 +14,7 @@ const ICONS = { food: UtensilsIcon, cigar: CigaretteIcon, music: MusicIcon };
 const EXCERPT_LENGTH = 200;
 
 export const PairingRow = memo(
-  /** @param {{pairing: import('../../redux/pairings/kind').Pairing, named?: boolean}} props */
+  /** @param {{pairing: import('../../redux/records/kinds/pairings').Pairing, named?: boolean}} props */
   function PairingRow({ pairing, named }) {
     const navigation = useAppNavigation();
     const { accent } = useColors();

@@ -3,23 +3,23 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Chip } from '../../components/forms/Chip';
 import { SearchField } from '../../components/forms/Field';
+import { List } from '../../components/frames/List';
+import { Screen } from '../../components/frames/Screen';
 import { PlusIcon } from '../../components/icons';
 import { Row } from '../../components/layout';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { selectBottlesById } from '../../redux/bottles/selectors';
 import { capitalize } from '../../redux/common/text';
+import { filterPairings, selectPairings } from '../../redux/features/pairings/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { PAIRING_TYPES } from '../../redux/pairings/kind';
-import { filterPairings, selectPairings } from '../../redux/pairings/selectors';
+import { PAIRING_TYPES } from '../../redux/records/kinds/pairings';
+import { selectBottlesById } from '../../redux/records/selectors/bottles';
 import { useSavedRow } from '../shared/useSavedRow';
 import { PairingRow } from './PairingRow';
 
 /** @type {Parameters<typeof filterPairings>[1]} */
 const NO_FILTER = { query: '', type: null };
 
-/** @param {import('../../redux/pairings/kind').Pairing} pairing */
+/** @param {import('../../redux/records/kinds/pairings').Pairing} pairing */
 const render = (pairing) => <PairingRow pairing={pairing} named />;
 
 /** @param {import('../../navigation/routes').ScreenProps<'Pairings'>} props */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { input, launchWith, shows, tab, tap, type } from '../../../test/app';
 import { aBottle, aRecord, aTasting } from '../../../test/records';
-import { linkTo } from '../../redux/bottles/link';
+import { linkTo } from '../../redux/records/kinds/bottleLink';
 
 const [oban, ardbeg] = [aBottle({ name: 'Oban' }), aBottle({ name: 'Ardbeg' })];
 const aPairing = (bottle, subject, rating, type = 'food') =>

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useIsWide } from '../../components/theme';
 import { PageLinks } from './PageLinks';
 
-/** @import { Page } from '../../redux/reference/pages' */
+/** @import { Page } from '../../redux/whisky/reference/pages' */
 
 /** @param {[string, number[]]} size */
 const sizeBar = ([label, range]) => ({

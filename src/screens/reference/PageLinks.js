@@ -3,7 +3,8 @@ import { Chip } from '../../components/forms/Chip';
 import { BookOpenIcon } from '../../components/icons';
 import { Row } from '../../components/layout';
 import { useColors } from '../../components/theme';
-import { PAGES } from '../../redux/reference/pages';
+import { readCask } from '../../redux/whisky/casks';
+import { PAGES } from '../../redux/whisky/reference/pages';
 
 /** @import { Navigation } from '../../navigation/routes' */
 
@@ -28,4 +29,13 @@ export function PageLinks({ ids }) {
       ))}
     </Row>
   );
+}
+
+/**
+ * Leads to the page of each family that a cask's text names.
+ * @param {{caskType: string | null}} props
+ */
+export function CaskLinks({ caskType }) {
+  const { families } = readCask(caskType);
+  return families.length > 0 ? <PageLinks ids={families} /> : null;
 }

@@ -1,9 +1,9 @@
+import { Screen } from '../../components/frames/Screen';
 import { Columns, Heading, Stack } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { FAMILY_PAGES } from '../../redux/reference/families';
-import { TOPIC_PAGES } from '../../redux/reference/topics';
+import { FAMILY_PAGES } from '../../redux/whisky/reference/families';
+import { TOPIC_PAGES } from '../../redux/whisky/reference/pages';
 
 /** @import { ScreenProps } from '../../navigation/routes' */
 

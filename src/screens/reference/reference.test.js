@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { isOffered, launchWith, shows, tab, tap } from '../../../test/app';
 import { aBottle, aTasting } from '../../../test/records';
-import { CASK_FAMILIES } from '../../redux/bottles/casks';
-import { FAMILY_PAGES } from '../../redux/reference/families';
-import { PAGES } from '../../redux/reference/pages';
+import { CASK_FAMILIES } from '../../redux/whisky/casks';
+import { FAMILY_PAGES } from '../../redux/whisky/reference/families';
+import { PAGES } from '../../redux/whisky/reference/pages';
 
 const oloroso = aBottle({ name: 'Glendronach 15', caskType: 'Oloroso & PX' });
 const both = aBottle({ name: 'Ardbeg Uigeadail', caskType: 'Ex-bourbon and sherry', levelPct: 0 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { TrashIcon } from '../../components/icons';
 import { Dialog } from '../../components/overlays/Dialog';
-import { KEPT_DAYS } from '../../redux/deleted/kind';
+import { KEPT_DAYS } from '../../redux/records/kinds/deletions';
 
 /**
  * Deletes only after a question.
@@ -16,12 +16,17 @@ export function DeleteButton({ label, question, message, answers }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button label={label} kind="quietDanger" icon={TrashIcon} onPress={() => setAsking(true)} />
+      <Button
+        label={label}
+        variant="quietDanger"
+        icon={TrashIcon}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <Dialog
           title={question}
           message={`${message ? `${message} ` : ''}It stays in Recently deleted for ${KEPT_DAYS} days.`}
-          actions={answers.map((answer) => ({ ...answer, kind: 'danger' }))}
+          actions={answers.map((answer) => ({ ...answer, variant: 'danger' }))}
           onClose={() => setAsking(false)}
         />
       )}

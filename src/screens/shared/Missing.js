@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frames/Screen';
 
 /**
  * In place of a screen whose record has been deleted elsewhere.

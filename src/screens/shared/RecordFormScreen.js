@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button';
+import { Screen } from '../../components/frames/Screen';
 import { TrashIcon } from '../../components/icons';
-import { Screen } from '../../components/Screen';
 import { useAppNavigation } from './useAppNavigation';
 
 /**
@@ -27,7 +27,7 @@ export function RecordFormScreen({
       {!isNew && (
         <Button
           label={`Delete ${noun}`}
-          kind="quietDanger"
+          variant="quietDanger"
           icon={TrashIcon}
           onPress={() => remove(name)}
         />

@@ -1,6 +1,6 @@
 import { ProgressBar } from '../../components/charts/ProgressBar';
+import { selectStorage } from '../../redux/device/storage/status';
 import { useAppSelector } from '../../redux/hooks';
-import { selectStorage } from '../../redux/storage/status';
 
 /** How far a large change has come on its way to the disk. */
 export function Saving() {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchField } from '../../components/forms/Field';
-import { List } from '../../components/List';
+import { List } from '../../components/frames/List';
 import { Text } from '../../components/Text';
 
 /**

@@ -1,8 +1,8 @@
 import { Fragment, useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
+import { List } from '../../components/frames/List';
+import { Sheet } from '../../components/frames/Sheet';
 import { Card } from '../../components/layout';
-import { List } from '../../components/List';
-import { Sheet } from '../../components/overlays/Sheet';
 
 /** @import { ReactElement, ReactNode } from 'react' */
 
@@ -28,7 +28,7 @@ export function ShortList({ title, items, render, allLabel, atFirst = 3, childre
         <Fragment key={item.id}>{render(item)}</Fragment>
       ))}
       {items.length > atFirst && (
-        <Button kind="secondary" label={allLabel} about={title} onPress={() => setOpen(true)} />
+        <Button variant="secondary" label={allLabel} about={title} onPress={() => setOpen(true)} />
       )}
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>

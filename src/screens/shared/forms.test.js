@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Disclosure } from '../../components/Disclosure';
 import { DateField } from '../../components/forms/DateField';
 import { Field } from '../../components/forms/Field';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frames/Screen';
 import { useForm } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 

@@ -6,7 +6,7 @@ import { useCloseWarning } from '../../components/useCloseWarning';
 /** @import { NavigationAction } from '@react-navigation/native' */
 /** @import { ButtonProps } from '../../components/Button' */
 
-/** @typedef {Pick<ButtonProps, 'label' | 'kind'> & {onPress?: () => void}} Answer */
+/** @typedef {Pick<ButtonProps, 'label' | 'variant'> & {onPress?: () => void}} Answer */
 
 /**
  * Asks before Back, Cancel or a swipe discards changes. Render `question` in the screen.
@@ -38,7 +38,7 @@ export function useLeaveGuard(changed, onDiscard, options = {}) {
   const leave = (go = () => navigation.goBack()) => setExit((first) => first ?? { go });
 
   /** @type {Answer} */
-  const discard = { label: 'Discard', kind: 'danger', onPress: onDiscard };
+  const discard = { label: 'Discard', variant: 'danger', onPress: onDiscard };
   const question = held && (
     <Dialog
       title={title}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { inSlices } from '../../redux/common/jobs';
 import { useJob } from './useJob';
 
-/** Fewer items than this are no work to speak of. */
+/** A list of up to this many items is computed at once. */
 const AT_ONCE = 200;
 
 /**
@@ -19,7 +19,7 @@ export function usePrecomputed(items, compute, delayMs = 0) {
     if (isReady) return undefined;
     const timer = setTimeout(async () => {
       const job = begin();
-      // A failure other than leaving shows itself when the screen asks for the values.
+      // A real error is thrown again when the screen asks for the values.
       await inSlices(items, compute, job).catch(() => {});
       if (!job.signal.aborted) setIsReady(true);
     }, delayMs);

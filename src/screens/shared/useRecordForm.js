@@ -1,10 +1,10 @@
-import { changedFields, isSame } from '../../redux/common/records';
+import { changedFields, isSame } from '../../redux/common/collections';
 import { capitalize } from '../../redux/common/text';
 import { useForm } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
 
-/** @import { Stored, defineKind } from '../../redux/records/defineKind' */
+/** @import { Stored, defineKind } from '../../redux/records/base/defineKind' */
 
 /**
  * A form that adds, edits or deletes one record, and then leaves. Hand `frame` to a

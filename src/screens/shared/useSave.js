@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useToast } from '../../components/overlays/Toast';
+import { saveWithUndo } from '../../redux/device/storage/save';
 import { useAppDispatch } from '../../redux/hooks';
-import { saveWithUndo } from '../../redux/store';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { byId } from '../../redux/common/records';
+import { byId } from '../../redux/common/collections';
 import { useAppNavigation } from './useAppNavigation';
 
 /**

@@ -12,9 +12,9 @@ import {
 } from '../../../test/app';
 import { aBottle, journalOf } from '../../../test/records';
 import { withRound } from '../../../test/rounds';
-import { revealed } from '../../redux/blind/reveal';
-import { bottleDeleted } from '../../redux/bottles/kind';
-import { flightEdited } from '../../redux/flights/kind';
+import { revealAction } from '../../redux/features/blind/reveal';
+import { bottleDeleted } from '../../redux/records/kinds/bottles';
+import { flightEdited } from '../../redux/records/kinds/flights';
 
 const bottles = ['Oban 14', 'Ardbeg Ten'].map((name) => aBottle({ name }));
 
@@ -82,7 +82,7 @@ test('given its bottle, a rated note is a blind tasting and any other an unfinis
   act(() => {
     app.store.dispatch(flightEdited('round', { round }));
     app.store.dispatch(bottleDeleted({ bottle: { id: b }, keepTastings: false }));
-    app.store.dispatch(revealed(app.store.getState(), 'round'));
+    app.store.dispatch(revealAction(app.store.getState(), 'round'));
   });
   await settle();
   expect(app.journal()).toMatchObject({

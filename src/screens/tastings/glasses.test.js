@@ -10,8 +10,8 @@ import {
   type,
 } from '../../../test/app';
 import { aBottle, aFlight, aRecord, aTasting } from '../../../test/records';
-import { linkTo } from '../../redux/bottles/link';
-import { blankTastingForm } from '../../redux/tastings/form';
+import { linkTo } from '../../redux/records/kinds/bottleLink';
+import { blankTastingForm } from '../../redux/records/kinds/unfinishedNotes';
 
 const bottles = ['Oban 14', 'Talisker 10', 'Ardbeg Ten'].map((name) => aBottle({ name }));
 

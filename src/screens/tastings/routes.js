@@ -1,8 +1,8 @@
-import { ChooseBottleScreen } from './ChooseBottleScreen';
-import { TastingFormScreen } from './TastingFormScreen';
-import { TastingListScreen } from './TastingListScreen';
-import { TastingScreen } from './TastingScreen';
-import { TastingsScreen } from './TastingsScreen';
+import { ChooseBottleScreen } from './form/ChooseBottleScreen';
+import { TastingFormScreen } from './form/TastingFormScreen';
+import { TastingScreen } from './list/TastingDetail';
+import { TastingListScreen } from './list/TastingListScreen';
+import { TastingsScreen } from './list/TastingsScreen';
 
 /**
  * @typedef {object} Params
@@ -10,7 +10,7 @@ import { TastingsScreen } from './TastingsScreen';
  * @property {{id: string}} Tasting
  * @property {{title: string, ids: string[]}} TastingList
  * @property {undefined} ChooseBottle
- * @property {import('../../redux/tastings/form').NoteLinks} TastingForm
+ * @property {import('../../redux/features/tastings/form').NoteLinks} TastingForm
  */
 
 export const routes = {

@@ -13,7 +13,7 @@ import {
   type,
 } from '../../../test/app';
 import { aBottle, aTasting } from '../../../test/records';
-import { bottleEdited } from '../../redux/bottles/kind';
+import { bottleEdited } from '../../redux/records/kinds/bottles';
 
 const oban = aBottle({ name: 'Oban 14' });
 const ardbeg = aBottle({ name: 'Ardbeg Ten' });

@@ -15,7 +15,7 @@ import {
 } from '../../../test/app';
 import { memoryDatabase } from '../../../test/database';
 import { aBottle, aTasting, entriesOf } from '../../../test/records';
-import { listPhotos } from '../../redux/photos/photoStore';
+import { listPhotos } from '../../redux/device/photos/photoStore';
 
 const textOf = (element) => element.children.join('');
 

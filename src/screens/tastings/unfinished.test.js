@@ -13,7 +13,7 @@ import { emptyRecentlyDeleted } from '../../../test/backupSteps';
 import { imagePicker } from '../../../test/native/expo-image-picker';
 import { aPicture } from '../../../test/pictures';
 import { aBottle, aTasting } from '../../../test/records';
-import { listPhotos } from '../../redux/photos/photoStore';
+import { listPhotos } from '../../redux/device/photos/photoStore';
 
 const oban = aBottle({ name: 'Oban 14', levelPct: 50 });
 

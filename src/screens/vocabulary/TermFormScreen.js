@@ -2,12 +2,12 @@ import { Chip, Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { Columns, Row, Stack } from '../../components/layout';
-import { findRecord, newId } from '../../redux/common/records';
+import { findRecord, newId } from '../../redux/common/collections';
 import { capitalize } from '../../redux/common/text';
+import { formToTerm, selectOwnTerms, termSchema } from '../../redux/features/vocabulary/bank';
 import { useInitialSelector } from '../../redux/hooks';
-import { WHEEL_AXES } from '../../redux/tastings/kind';
-import { formToTerm, selectOwnTerms, termSchema } from '../../redux/vocabulary/bank';
-import { TERM_CATEGORIES, terms } from '../../redux/vocabulary/kind';
+import { WHEEL_AXES } from '../../redux/records/kinds/tastings';
+import { TERM_CATEGORIES, terms } from '../../redux/records/kinds/terms';
 import { RecordFormScreen } from '../shared/RecordFormScreen';
 import { useRecordForm } from '../shared/useRecordForm';
 

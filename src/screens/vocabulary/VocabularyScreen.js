@@ -1,22 +1,56 @@
 import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/forms/Field';
 import { Segments } from '../../components/forms/Segments';
+import { List } from '../../components/frames/List';
+import { Screen } from '../../components/frames/Screen';
 import { PencilIcon, PlusIcon } from '../../components/icons';
+import { Card, Row } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useColors } from '../../components/theme';
 import { capitalize } from '../../redux/common/text';
+import { findTerms, selectOwnTerms } from '../../redux/features/vocabulary/bank';
 import { useAppSelector } from '../../redux/hooks';
-import { findTerms, selectOwnTerms } from '../../redux/vocabulary/bank';
-import { TERM_CATEGORIES } from '../../redux/vocabulary/kind';
+import { TERM_CATEGORIES } from '../../redux/records/kinds/terms';
+import { AXIS_OF_TERM, shadeOf } from '../../redux/whisky/terms/descriptors';
+import { Swatch } from '../shared/tastings/Swatch';
 import { useSavedRow } from '../shared/useSavedRow';
-import { TermGroup } from './TermGroup';
 
-/** @import { Category } from '../../redux/vocabulary/bank' */
-/** @import { Term } from '../../redux/vocabulary/kind' */
+/** @import { Category } from '../../redux/features/vocabulary/bank' */
+/** @import { Term } from '../../redux/records/kinds/terms' */
+
+/**
+ * Some bundled terms, each with its axis or its swatch.
+ * @param {{title: string, terms: string[], swatches: boolean}} props
+ */
+function TermGroup({ title, terms, swatches }) {
+  return (
+    <Card gap="sm" style={styles.card}>
+      <Text variant="label" tone="accent">
+        {title}
+      </Text>
+      <Row wrap top>
+        {terms.map((term) => {
+          const shade = swatches && shadeOf(term);
+          const axis = AXIS_OF_TERM.get(term);
+          return (
+            <View key={term} accessible style={styles.term}>
+              <Row>
+                {shade && <Swatch shade={shade} />}
+                <Text>
+                  {term}
+                  {axis && <Text variant="small" tone="muted">{` · ${axis}`}</Text>}
+                </Text>
+              </Row>
+            </View>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
 
 /** @typedef {(Term | {id: string, category: Category, title: string, terms: string[]}) & {section: string}} Row */
 
@@ -114,3 +148,8 @@ export function VocabularyScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  term: { minWidth: '48%', maxWidth: '100%' },
+});

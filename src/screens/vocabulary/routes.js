@@ -4,7 +4,7 @@ import { VocabularyScreen } from './VocabularyScreen';
 /**
  * @typedef {object} Params
  * @property {undefined} Vocabulary
- * @property {{id: string} | {term: string, category: import('../../redux/vocabulary/bank').Category}} TermForm
+ * @property {{id: string} | {term: string, category: import('../../redux/features/vocabulary/bank').Category}} TermForm
  *   A term to edit, or what a new one starts with.
  */
 

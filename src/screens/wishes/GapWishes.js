@@ -2,14 +2,14 @@ import { Button } from '../../components/Button';
 import { HeartIcon } from '../../components/icons';
 import { Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { newId } from '../../redux/common/records';
+import { newId } from '../../redux/common/collections';
+import { selectWishes } from '../../redux/features/wishes/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { wishAdded } from '../../redux/wishes/kind';
-import { selectWishes } from '../../redux/wishes/selectors';
+import { wishAdded } from '../../redux/records/kinds/wishes';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useSave } from '../shared/useSave';
 
-/** @import { Wish } from '../../redux/wishes/kind' */
+/** @import { Wish } from '../../redux/records/kinds/wishes' */
 
 const MOST_SHOWN = 3;
 
@@ -31,7 +31,7 @@ export function GapWishes({ closes, suggestion }) {
       suggestion && (
         <Button
           label={`Add to wishlist: ${suggestion.name}`}
-          kind="secondary"
+          variant="secondary"
           icon={HeartIcon}
           onPress={add}
         />
@@ -49,7 +49,7 @@ export function GapWishes({ closes, suggestion }) {
           <Button
             label="Got it"
             about={name}
-            kind="secondary"
+            variant="secondary"
             onPress={() => navigation.navigate('BottleForm', { wishId: id })}
           />
         </Row>

@@ -1,16 +1,16 @@
 import { Button } from '../../components/Button';
 import { HeartIcon } from '../../components/icons';
-import { newId } from '../../redux/common/records';
+import { newId } from '../../redux/common/collections';
+import { wishFor } from '../../redux/features/wishes/form';
+import { selectWishes } from '../../redux/features/wishes/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { wishFor } from '../../redux/wishes/form';
-import { wishAdded } from '../../redux/wishes/kind';
-import { selectWishes } from '../../redux/wishes/selectors';
+import { wishAdded } from '../../redux/records/kinds/wishes';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useSave } from '../shared/useSave';
 
 /**
  * Wishes for a tried dram or an empty bottle, or leads to the wish that is there.
- * @param {{bottle: import('../../redux/bottles/kind').Bottle}} props
+ * @param {{bottle: import('../../redux/records/kinds/bottles').Bottle}} props
  */
 export function WantItButton({ bottle }) {
   const navigation = useAppNavigation();
@@ -23,7 +23,7 @@ export function WantItButton({ bottle }) {
   return (
     <Button
       label={wish ? 'On your wishlist' : 'Want it'}
-      kind={wish ? 'quiet' : 'secondary'}
+      variant={wish ? 'quiet' : 'secondary'}
       icon={HeartIcon}
       onPress={wish ? () => navigation.navigate('WishForm', { id: wish.id }) : want}
     />

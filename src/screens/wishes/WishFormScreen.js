@@ -1,17 +1,17 @@
 import { Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { Columns, Pair, Stack } from '../../components/layout';
-import { findRecord, newId } from '../../redux/common/records';
+import { findRecord, newId } from '../../redux/common/collections';
+import { formToWish, WISH_SCHEMA, wishToForm } from '../../redux/features/wishes/form';
+import { selectWishes } from '../../redux/features/wishes/selectors';
 import { useInitialSelector } from '../../redux/hooks';
-import { formToWish, WISH_SCHEMA, wishToForm } from '../../redux/wishes/form';
-import { wishes } from '../../redux/wishes/kind';
-import { selectWishes } from '../../redux/wishes/selectors';
-import { NameSuggestion } from '../cellar/NameSuggestion';
-import { PeatChoice } from '../cellar/PeatChoice';
-import { SuggestField } from '../cellar/SuggestField';
+import { wishes } from '../../redux/records/kinds/wishes';
+import { NameSuggestion } from '../shared/bottles/NameSuggestion';
+import { PeatChoice } from '../shared/bottles/PeatChoice';
+import { SuggestField } from '../shared/bottles/SuggestField';
 import { RecordFormScreen } from '../shared/RecordFormScreen';
 import { useRecordForm } from '../shared/useRecordForm';
-import { PRIORITIES, priorityName } from './priorities';
+import { PRIORITIES, priorityName } from './WishRow';
 
 /** @param {import('../../navigation/routes').ScreenProps<'WishForm'>} props */
 export function WishFormScreen({ route }) {

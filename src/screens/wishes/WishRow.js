@@ -5,17 +5,22 @@ import { Row } from '../../components/layout';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { radius, space, useColors } from '../../components/theme';
+import { formatPrice } from '../../redux/common/input/prices';
 import { useAppSelector } from '../../redux/hooks';
-import { formatPrice } from '../../redux/input/prices';
-import { selectRatingsByBottle } from '../../redux/tastings/selectors';
+import { selectRatingsByBottle } from '../../redux/records/selectors/tastings';
 import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
+
+export const PRIORITIES = [1, 2, 3];
+
+/** @param {number} priority */
+export const priorityName = (priority) => ['High', 'Medium', 'Low'][priority - 1];
 
 /** Far less than a whole note for a screen reader to sit through. */
 const EXCERPT_LENGTH = 120;
 
 export const WishRow = memo(
-  /** @param {{wish: import('../../redux/wishes/kind').Wish}} props */
+  /** @param {{wish: import('../../redux/records/kinds/wishes').Wish}} props */
   function WishRow({ wish }) {
     const navigation = useAppNavigation();
     const { surface } = useColors();
@@ -49,7 +54,7 @@ export const WishRow = memo(
         <Button
           label="Got it"
           about={name}
-          kind="secondary"
+          variant="secondary"
           onPress={() => navigation.navigate('BottleForm', { wishId: id })}
         />
       </Row>

@@ -2,17 +2,16 @@ import { useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/forms/Field';
+import { List } from '../../components/frames/List';
+import { Screen } from '../../components/frames/Screen';
 import { PlusIcon } from '../../components/icons';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { filterWishes, selectWishes } from '../../redux/features/wishes/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { filterWishes, selectWishes } from '../../redux/wishes/selectors';
 import { useSavedRow } from '../shared/useSavedRow';
-import { priorityName } from './priorities';
-import { WishRow } from './WishRow';
+import { priorityName, WishRow } from './WishRow';
 
-/** @import { Wish } from '../../redux/wishes/kind' */
+/** @import { Wish } from '../../redux/records/kinds/wishes' */
 
 /** @param {Wish} wish */
 const render = (wish) => <WishRow wish={wish} />;

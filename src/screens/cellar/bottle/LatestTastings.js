@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Heading, Stack } from '../../../components/layout';
 import { plural } from '../../../redux/common/text';
+import { useTastingRows } from '../../shared/tastings/TastingRow';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { useTastingRows } from '../../tastings/TastingRow';
 
-/** @import { Bottle } from '../../../redux/bottles/kind' */
-/** @import { Tasting } from '../../../redux/tastings/kind' */
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
+/** @import { Tasting } from '../../../redux/records/kinds/tastings' */
 
 /** The rest are a tap away, so that years of notes don't bury what stands below them. */
 const MOST_SHOWN = 5;
@@ -27,7 +27,7 @@ function Section({ heading, listTitle, tastings }) {
         <Button
           label={`Show all ${tastings.length}`}
           about={heading}
-          kind="quiet"
+          variant="quiet"
           onPress={showAll}
         />
       )}

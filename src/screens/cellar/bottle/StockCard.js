@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { levelSet } from '../../../redux/bottles/kind';
-import { mlLeft } from '../../../redux/bottles/level';
-import { isSpare } from '../../../redux/bottles/twins';
 import { formatDay } from '../../../redux/common/dates';
 import { plural } from '../../../redux/common/text';
 import { formatVolume } from '../../../redux/common/volume';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectUnit } from '../../../redux/settings/slice';
+import { selectUnit } from '../../../redux/records/journal/settings';
+import { mlLeft } from '../../../redux/records/kinds/bottleLevel';
+import { levelSet } from '../../../redux/records/kinds/bottles';
+import { isSpare } from '../../../redux/whisky/twins';
+import { BottleLevel } from '../../shared/bottles/BottleLevel';
+import { LevelDialog } from '../../shared/bottles/LevelDialog';
 import { joinFacts } from '../../shared/joinFacts';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { WantItButton } from '../../wishes/WantItButton';
-import { BottleLevel } from '../BottleLevel';
-import { LevelDialog } from '../LevelDialog';
 
-/** @import { Bottle } from '../../../redux/bottles/kind' */
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
 /**
  * How much there is of a bottle and its spares, and the ways to change that.
@@ -45,10 +45,10 @@ export function StockCard({ bottle, twins }) {
       ) : null}
       {spares > 0 && <Text variant="label">{`${plural(spares, 'spare')} in the cellar`}</Text>}
       <Row wrap>
-        <Button label="Adjust level" kind="secondary" grow onPress={() => setAdjusting(true)} />
+        <Button label="Adjust level" variant="secondary" grow onPress={() => setAdjusting(true)} />
         <Button
           label="Add another"
-          kind="quiet"
+          variant="quiet"
           grow
           onPress={() => navigation.navigate('BottleForm', { copyOf: id })}
         />

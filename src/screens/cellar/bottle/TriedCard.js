@@ -7,7 +7,7 @@ import { plural } from '../../../redux/common/text';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { WantItButton } from '../../wishes/WantItButton';
 
-/** @import { Bottle } from '../../../redux/bottles/kind' */
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
 /**
  * In place of the level, for a dram that was only tried.
@@ -28,7 +28,7 @@ export function TriedCard({ bottle, twins }) {
         <Button
           grow
           label="I bought it"
-          kind="secondary"
+          variant="secondary"
           icon={ShoppingBagIcon}
           onPress={() => navigation.navigate('BottleForm', { id: bottle.id, buy: true })}
         />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { input, isOffered, launchWith, shows, tap, type } from '../../../../test/app';
 import { aBottle, aRecord, aTasting } from '../../../../test/records';
-import { linkTo } from '../../../redux/bottles/link';
+import { linkTo } from '../../../redux/records/kinds/bottleLink';
 
 describe('a dram that was only tried', () => {
   const dram = aBottle({ name: 'Brora', owned: false, abv: null, status: 'sealed' });

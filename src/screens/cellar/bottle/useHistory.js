@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { selectBottles } from '../../../redux/bottles/selectors';
-import { twinsOf } from '../../../redux/bottles/twins';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectTastings, selectTastingsOfBottle } from '../../../redux/tastings/selectors';
+import { selectBottles } from '../../../redux/records/selectors/bottles';
+import { selectTastings, selectTastingsOfBottle } from '../../../redux/records/selectors/tastings';
+import { twinsOf } from '../../../redux/whisky/twins';
 
 /**
  * A bottle's twins, its own tastings and theirs.
- * @param {import('../../../redux/bottles/kind').Bottle} bottle
+ * @param {import('../../../redux/records/kinds/bottles').Bottle} bottle
  */
 export function useHistory(bottle) {
   const selectTwins = useMemo(

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { CheckRow } from '../../../components/forms/CheckRow';
 import { Dialog } from '../../../components/overlays/Dialog';
+import { lineProblem } from '../../../redux/common/input/fields';
 import { plural } from '../../../redux/common/text';
-import { lineProblem } from '../../../redux/input/fields';
-import { PeatChoice } from '../PeatChoice';
-import { SuggestField } from '../SuggestField';
+import { PeatChoice } from '../../shared/bottles/PeatChoice';
+import { SuggestField } from '../../shared/bottles/SuggestField';
 
-/** @import { Details } from '../../../redux/bottles/kind' */
-/** @import { Gap } from '../../../redux/distilleries/missingDetails' */
+/** @import { Gap } from '../../../redux/features/cellar/missingDetails' */
+/** @import { Details } from '../../../redux/records/kinds/bottles' */
 
 /**
  * Sets by hand what a bottle lacks, and if asked, what the others of its distillery lack too.

@@ -1,20 +1,39 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/charts/ProgressBar';
 import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/frames/List';
+import { Screen } from '../../../components/frames/Screen';
 import { WandSparklesIcon } from '../../../components/icons';
-import { List } from '../../../components/List';
-import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { detailsFilled } from '../../../redux/bottles/kind';
 import { plural } from '../../../redux/common/text';
+import { gapOf, gapsByDistillery } from '../../../redux/features/cellar/missingDetails';
+import { useAppSelector } from '../../../redux/hooks';
+import { detailsFilled, lacksDetails } from '../../../redux/records/kinds/bottles';
+import { selectBottles } from '../../../redux/records/selectors/bottles';
+import { usePrecomputed } from '../../shared/usePrecomputed';
 import { useSave } from '../../shared/useSave';
 import { DetailsDialog } from './DetailsDialog';
 import { GapRow } from './GapRow';
-import { useGaps } from './useGaps';
 
-/** @import { Details } from '../../../redux/bottles/kind' */
-/** @import { Gap } from '../../../redux/distilleries/missingDetails' */
+/** @import { Gap } from '../../../redux/features/cellar/missingDetails' */
+/** @import { Details } from '../../../redux/records/kinds/bottles' */
+
+/**
+ * The bottles that lack details, by distillery, or how far the reading of their names has come.
+ * @param {string[]} [ids] Those to look at. Without them, the cellar.
+ */
+function useGaps(ids) {
+  const bottles = useAppSelector(selectBottles);
+  const lacking = useMemo(() => {
+    const given = ids && new Set(ids);
+    return bottles.filter((one) => lacksDetails(one) && (given ? given.has(one.id) : one.owned));
+  }, [bottles, ids]);
+
+  const { isReady, percent } = usePrecomputed(lacking, gapOf);
+  const gaps = useMemo(() => (isReady ? gapsByDistillery(lacking) : []), [isReady, lacking]);
+  return { gaps, isReady, percent };
+}
 
 /** @param {Gap} gap */
 const sectionOf = ({ distillery }) => distillery ?? 'No distillery';

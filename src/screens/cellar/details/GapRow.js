@@ -6,11 +6,11 @@ import { Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { radius, space, useColors, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { PEAT_NAMES } from '../../../redux/bottles/kind';
 import { capitalize } from '../../../redux/common/text';
+import { PEAT_NAMES } from '../../../redux/whisky/label';
 import { joinFacts } from '../../shared/joinFacts';
 
-/** @import { Gap } from '../../../redux/distilleries/missingDetails' */
+/** @import { Gap } from '../../../redux/features/cellar/missingDetails' */
 
 export const GapRow = memo(
   /** @param {{gap: Gap, onAccept: (gaps: Gap[]) => void, onEdit: (gap: Gap) => void}} props */
@@ -40,7 +40,7 @@ export const GapRow = memo(
           <Button
             label="Accept"
             about={`${bottle.name}, ${offered}`}
-            kind="secondary"
+            variant="secondary"
             onPress={() => onAccept([gap])}
           />
         )}

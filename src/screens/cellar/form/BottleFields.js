@@ -2,18 +2,18 @@ import { CheckRow } from '../../../components/forms/CheckRow';
 import { Choice } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
 import { Columns, Pair, Stack } from '../../../components/layout';
-import { SPIRIT_TYPES } from '../../../redux/bottles/kind';
 import { capitalize } from '../../../redux/common/text';
-import { NameSuggestion } from '../NameSuggestion';
-import { PeatChoice } from '../PeatChoice';
-import { SuggestField } from '../SuggestField';
+import { SPIRIT_TYPES } from '../../../redux/whisky/label';
+import { NameSuggestion } from '../../shared/bottles/NameSuggestion';
+import { PeatChoice } from '../../shared/bottles/PeatChoice';
+import { SuggestField } from '../../shared/bottles/SuggestField';
 import { CollectorFields } from './CollectorFields';
 import { StockFields } from './StockFields';
 
 /**
  * @param {object} props
  * @param {import('./useBottleForm').Form} props.form
- * @param {import('../../../redux/bottles/kind').Bottle} props.original
+ * @param {import('../../../redux/records/kinds/bottles').Bottle} props.original
  * @param {import('../../../redux/common/volume').VolumeUnit} props.unit
  * @param {import('react').ReactNode} props.photo
  */

@@ -1,13 +1,12 @@
 import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { formSaved } from '../../../redux/bottles/formStart';
+import { Screen } from '../../../components/frames/Screen';
 import { capitalize } from '../../../redux/common/text';
-import { PhotoField } from '../../photos/PhotoField';
+import { formSaved } from '../../../redux/features/cellar/formStart';
+import { PhotoField } from '../../shared/photos/PhotoField';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
-import { DeleteBottle } from '../DeleteBottle';
-import { nounOf } from '../nounOf';
 import { BottleFields } from './BottleFields';
+import { DeleteBottle, nounOf } from './DeleteBottle';
 import { useBottleForm } from './useBottleForm';
 
 /** @param {import('../../../navigation/routes').ScreenProps<'BottleForm'>} props */

@@ -2,22 +2,22 @@ import { CheckRow } from '../../../components/forms/CheckRow';
 import { Chip, Choice } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
 import { Pair, Row, Stack } from '../../../components/layout';
-import { readSize } from '../../../redux/bottles/form';
-import { STATUSES } from '../../../redux/bottles/kind';
+import { capitalize } from '../../../redux/common/text';
+import { readSize } from '../../../redux/features/cellar/form';
 import {
   openingDayOf,
   openingDayPicked,
   statusOf,
   statusTapped,
-} from '../../../redux/bottles/stockForm';
-import { capitalize } from '../../../redux/common/text';
+} from '../../../redux/features/cellar/stockForm';
+import { STATUSES } from '../../../redux/whisky/label';
 import { OptionalDay } from './OptionalDay';
 
 /**
  * What only an owned bottle has: its status, size, level and opening day.
  * @param {object} props
  * @param {import('./useBottleForm').Form} props.form
- * @param {import('../../../redux/bottles/kind').Bottle} props.original
+ * @param {import('../../../redux/records/kinds/bottles').Bottle} props.original
  * @param {import('../../../redux/common/volume').VolumeUnit} props.unit
  */
 export function StockFields({ form, original, unit }) {

@@ -16,7 +16,7 @@ import {
   type,
 } from '../../../../test/app';
 import { aBottle, aTasting } from '../../../../test/records';
-import { levelSet } from '../../../redux/bottles/kind';
+import { levelSet } from '../../../redux/records/kinds/bottles';
 
 async function newBottle(fields, records) {
   const app = await launchWith(records);

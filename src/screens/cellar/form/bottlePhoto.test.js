@@ -2,7 +2,7 @@ import { fill, input, isOffered, launchWith, settle, shows, tap, type } from '..
 import { imagePicker } from '../../../../test/native/expo-image-picker';
 import { aPicture } from '../../../../test/pictures';
 import { aBottle, aRecord } from '../../../../test/records';
-import { listPhotos } from '../../../redux/photos/photoStore';
+import { listPhotos } from '../../../redux/device/photos/photoStore';
 
 async function newBottle() {
   const app = await launchWith();

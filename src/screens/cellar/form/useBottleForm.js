@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
-import { bottleSchema, bottleToForm } from '../../../redux/bottles/form';
-import { selectBottleFormStart } from '../../../redux/bottles/formStart';
-import { isSame } from '../../../redux/common/records';
+import { isSame } from '../../../redux/common/collections';
+import { saveChange } from '../../../redux/device/storage/save';
+import { bottleSchema, bottleToForm } from '../../../redux/features/cellar/form';
+import { selectBottleFormStart } from '../../../redux/features/cellar/formStart';
 import { useAppDispatch, useAppSelector, useInitialSelector } from '../../../redux/hooks';
-import { selectUnit } from '../../../redux/settings/slice';
-import { saved } from '../../../redux/store';
+import { selectUnit } from '../../../redux/records/journal/settings';
 import {
   unfinishedBottleDropped,
   unfinishedBottleKept,
-} from '../../../redux/unfinishedBottles/kind';
+} from '../../../redux/records/kinds/unfinishedBottles';
 import { useForm } from '../../shared/useForm';
 
 /** @typedef {ReturnType<typeof useBottleForm>['form']} Form */
@@ -51,7 +51,7 @@ export function useBottleForm(params) {
       onChange: (/** @type {string | null} */ photoName) => form.change({ photoName }),
       onCamera() {
         setIsKept(true);
-        return dispatch(saved(unfinishedBottleKept(original.id, purpose, values)));
+        return dispatch(saveChange(unfinishedBottleKept(original.id, purpose, values)));
       },
       onBusy: setPhotoBusy,
       resumed: Boolean(unfinished),

@@ -4,10 +4,10 @@ import { Chip } from '../../../components/forms/Chip';
 import { Select } from '../../../components/forms/Select';
 import { Row } from '../../../components/layout';
 import { space, useIsWideWindow } from '../../../components/theme';
-import { STATUSES } from '../../../redux/bottles/kind';
-import { regionKey } from '../../../redux/bottles/regions';
-import { valuesInUse } from '../../../redux/bottles/search';
 import { capitalize } from '../../../redux/common/text';
+import { valuesInUse } from '../../../redux/features/cellar/search';
+import { STATUSES } from '../../../redux/whisky/label';
+import { regionKey } from '../../../redux/whisky/regions';
 
 /** @import { Filter } from './useCellarList' */
 
@@ -21,7 +21,7 @@ const STATUS_OPTIONS = [
 /**
  * @param {object} props
  * @param {Filter} props.filter
- * @param {import('../../../redux/bottles/kind').Bottle[]} props.bottles Those that it narrows.
+ * @param {import('../../../redux/records/kinds/bottles').Bottle[]} props.bottles Those that it narrows.
  * @param {boolean} props.hasTried
  * @param {(filter: Filter) => void} props.onChange
  */

@@ -1,24 +1,73 @@
 import { useCallback, useMemo } from 'react';
-import { Button } from '../../../components/Button';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Button, IconButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/forms/Field';
-import { WandSparklesIcon } from '../../../components/icons';
-import { List } from '../../../components/List';
+import { Select } from '../../../components/forms/Select';
+import { List } from '../../../components/frames/List';
+import { TabTitle } from '../../../components/frames/Screen';
+import { ArrowUpDownIcon, WandSparklesIcon } from '../../../components/icons';
+import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { lacksDetails } from '../../../redux/bottles/kind';
-import { selectCellarSort } from '../../../redux/bottles/sorting';
 import { plural } from '../../../redux/common/text';
+import { selectCellarSort } from '../../../redux/features/cellar/sorting';
 import { useAppSelector } from '../../../redux/hooks';
+import { CELLAR_SORTS, settingsChanged } from '../../../redux/records/journal/settings';
+import { lacksDetails } from '../../../redux/records/kinds/bottles';
+import { BottleRow } from '../../shared/bottles/BottleRow';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { WishRow } from '../../wishes/WishRow';
-import { BottleRow } from '../BottleRow';
-import { AddBottleButton } from './AddBottleButton';
 import { CellarFilters } from './CellarFilters';
-import { CellarTitle } from './CellarTitle';
+import { AddBottleButton } from './EmptyCellar';
 import { NO_FILTER } from './useCellarList';
 
-/** @import { Bottle } from '../../../redux/bottles/kind' */
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 /** @import { Item, useCellarList } from './useCellarList' */
+
+const TITLES = {
+  name: 'Name',
+  rating: 'Rating',
+  level: 'Level',
+  abv: 'ABV',
+  age: 'Age',
+  lastTasted: 'Last tasted',
+  added: 'Added',
+};
+const SORTS = CELLAR_SORTS.map((value) => ({ value, title: TITLES[value] }));
+
+/**
+ * The title, with the list's two controls beside it to keep the header short.
+ * @param {{count: string, onFillIn?: () => void}} props
+ */
+function CellarTitle({ count, onFillIn }) {
+  const dispatch = useDispatch();
+  const sort = useAppSelector(selectCellarSort);
+  return (
+    <View>
+      <Row wrap spread gap="xs" style={styles.line}>
+        <TabTitle title="Cellar" />
+        <Row gap="xs">
+          {onFillIn && (
+            <IconButton label="Fill in details" icon={WandSparklesIcon} onPress={onFillIn} />
+          )}
+          <Select
+            neutral
+            label="Sort"
+            icon={ArrowUpDownIcon}
+            options={SORTS}
+            value={sort}
+            onChange={(cellarSort) => dispatch(settingsChanged({ cellarSort }))}
+          />
+        </Row>
+      </Row>
+      {/* On a line of its own, so that a longer count never moves the search while it is typed in. */}
+      <Text variant="small" tone="muted">
+        {count}
+      </Text>
+    </View>
+  );
+}
 
 /** @param {Item} item */
 const sectionOf = (item) =>
@@ -87,7 +136,7 @@ export function CellarList({ selectedId, onOpen, ...list }) {
           <EmptyState title={filter.tried ? 'No dram matches' : 'No bottle matches'}>
             <Button
               label="Show all bottles"
-              kind="secondary"
+              variant="secondary"
               onPress={() => setFilter(NO_FILTER)}
             />
           </EmptyState>
@@ -100,7 +149,7 @@ export function CellarList({ selectedId, onOpen, ...list }) {
               </Text>
               <Button
                 label="Fill in details"
-                kind="quiet"
+                variant="quiet"
                 icon={WandSparklesIcon}
                 onPress={fillIn}
               />
@@ -111,3 +160,7 @@ export function CellarList({ selectedId, onOpen, ...list }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-end' },
+});

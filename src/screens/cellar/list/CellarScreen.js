@@ -1,15 +1,26 @@
-import { useCallback, useState } from 'react';
-import { Screen } from '../../../components/Screen';
-import { selectBottle } from '../../../redux/bottles/selectors';
-import { useAppSelector } from '../../../redux/hooks';
+import { useCallback, useEffect, useState } from 'react';
+import { Screen } from '../../../components/frames/Screen';
+import { useAppSelector, useInitialSelector } from '../../../redux/hooks';
+import { selectJournal } from '../../../redux/records/journal/visible';
+import { selectBottle } from '../../../redux/records/selectors/bottles';
 import { ListAndDetail, useHasRoomForDetail } from '../../shared/ListAndDetail';
 import { BottleDetail } from '../bottle/BottleDetail';
-import { useResumeBottleForm } from '../form/useResumeBottleForm';
 import { CellarList } from './CellarList';
 import { EmptyCellar } from './EmptyCellar';
 import { NO_FILTER, useCellarList } from './useCellarList';
 
-/** @import { Bottle } from '../../../redux/bottles/kind' */
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
+
+/**
+ * For the screen that the app starts on: reopens the form that was open when the app was ended.
+ * @param {Pick<import('../../../navigation/routes').Navigation, 'navigate'>} navigation
+ */
+function useResumeBottleForm({ navigate }) {
+  const resumeId = useInitialSelector((state) => selectJournal(state).unfinishedBottles.at(0)?.id);
+  useEffect(() => {
+    if (resumeId) navigate('BottleForm', { resumeId });
+  }, [navigate, resumeId]);
+}
 
 /** @param {import('../../../navigation/routes').ScreenProps<'Cellar'>} props */
 export function CellarScreen({ navigation }) {

@@ -1,9 +1,17 @@
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Screen, TabTitle } from '../../../components/Screen';
+import { Screen, TabTitle } from '../../../components/frames/Screen';
+import { PlusIcon } from '../../../components/icons';
 import { RestoreButton } from '../../backup/RestoreButton';
 import { ImportButton } from '../../import/ImportButton';
-import { AddBottleButton } from './AddBottleButton';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+
+export function AddBottleButton() {
+  const navigation = useAppNavigation();
+  return (
+    <Button label="Add bottle" icon={PlusIcon} onPress={() => navigation.navigate('BottleForm')} />
+  );
+}
 
 /** @param {{tried: number, onShowTried: () => void}} props `tried` counts the drams not owned. */
 export function EmptyCellar({ tried, onShowTried }) {
@@ -18,7 +26,7 @@ export function EmptyCellar({ tried, onShowTried }) {
         <ImportButton />
         <RestoreButton />
         {tried > 0 && (
-          <Button label={`Tried, not owned (${tried})`} kind="quiet" onPress={onShowTried} />
+          <Button label={`Tried, not owned (${tried})`} variant="quiet" onPress={onShowTried} />
         )}
       </EmptyState>
     </Screen>

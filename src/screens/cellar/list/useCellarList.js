@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
-import { filterBottles } from '../../../redux/bottles/search';
-import { selectSortedCellar, selectSortedTried } from '../../../redux/bottles/sorting';
+import { filterBottles } from '../../../redux/features/cellar/search';
+import { selectSortedCellar, selectSortedTried } from '../../../redux/features/cellar/sorting';
+import { filterWishes, selectWishes } from '../../../redux/features/wishes/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { filterWishes, selectWishes } from '../../../redux/wishes/selectors';
 import { useSavedRow } from '../../shared/useSavedRow';
 
-/** @import { Bottle } from '../../../redux/bottles/kind' */
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
-/** @typedef {import('../../../redux/bottles/search').CellarFilter & {tried?: boolean}} Filter */
-/** @typedef {Bottle | import('../../../redux/wishes/kind').Wish} Item */
+/** @typedef {import('../../../redux/features/cellar/search').CellarFilter & {tried?: boolean}} Filter */
+/** @typedef {Bottle | import('../../../redux/records/kinds/wishes').Wish} Item */
 
 /** @type {Filter} */
 export const NO_FILTER = { query: '' };
@@ -39,7 +39,7 @@ export function useCellarList(onArrival) {
   }, [cellar, filter, tried, wishes]);
 
   const revealId = useSavedRow(cellar, (saved) => {
-    // Only a new name stands where the user has not seen it.
+    // Only a new or renamed bottle moves, so only that one is scrolled to.
     const arrivals = saved
       .filter(({ record, old }) => record.name !== old?.name)
       .map(({ record }) => record);

@@ -1,12 +1,12 @@
-import { lettersOf } from '../../../redux/blind/round';
-import { ageInWords } from '../../../redux/bottles/age';
-import { html } from '../../../redux/pdf/html';
+import { html } from '../../../redux/device/printing/html';
+import { lettersOf } from '../../../redux/whisky/flights';
+import { ageInWords } from '../../../redux/whisky/label';
 import { joinFacts } from '../../shared/joinFacts';
 import { MAT_STYLE, places } from './mat';
 import { header, page } from './page';
 import { SCORE_STYLE, scoreSheet } from './scoreSheet';
 
-/** @import { Facts } from '../../../redux/blind/facts' */
+/** @import { Facts } from '../../../redux/records/round/facts' */
 
 const TABLE_STYLE = html`<style>
   .next-sheet {
@@ -47,9 +47,10 @@ export function blindMat(name, glasses) {
     `Blind mat - ${name}`,
     html`${MAT_STYLE}${TABLE_STYLE}${SCORE_STYLE}`,
     html`
-      ${header({ kind: 'Blind tasting', title: name })} ${places(letters.map((mark) => ({ mark })))}
+      ${header({ heading: 'Blind tasting', title: name })}
+      ${places(letters.map((mark) => ({ mark })))}
       <div class="next-sheet">
-        ${header({ kind: 'Score sheet', title: name })}${scoreSheet(letters)}
+        ${header({ heading: 'Score sheet', title: name })}${scoreSheet(letters)}
       </div>
     `,
   );
@@ -68,7 +69,7 @@ export const blindKey = (name, pours) =>
     `Blind key - ${name}`,
     TABLE_STYLE,
     html`
-      ${header({ kind: 'The key', title: name, detail: 'Keep it from the tasters' })}
+      ${header({ heading: 'The key', title: name, detail: 'Keep it from the tasters' })}
       <table class="key">
         ${pours.map(
           (pour, index) =>

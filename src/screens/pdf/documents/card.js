@@ -1,17 +1,55 @@
-import { PEAT_NAMES } from '../../../redux/bottles/kind';
+import { pointOn, radarShape } from '../../../components/charts/radarShape';
 import { formatDay } from '../../../redux/common/dates';
 import { capitalize, plural } from '../../../redux/common/text';
-import { html } from '../../../redux/pdf/html';
-import { describeWater } from '../../../redux/tastings/water';
-import { SENSES, shadeOf } from '../../../redux/vocabulary/descriptors';
+import { html } from '../../../redux/device/printing/html';
+import { describeWater } from '../../../redux/features/tastings/form';
+import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
+import { PEAT_NAMES } from '../../../redux/whisky/label';
+import { SENSES, shadeOf } from '../../../redux/whisky/terms/descriptors';
 import { joinFacts } from '../../shared/joinFacts';
 import { header, page } from './page';
-import { wheelPicture } from './wheel';
 
-/** @import { Bottle } from '../../../redux/bottles/kind' */
 /** @import { VolumeUnit } from '../../../redux/common/volume' */
-/** @import { Piece } from '../../../redux/pdf/html' */
-/** @import { Tasting } from '../../../redux/tastings/kind' */
+/** @import { Piece } from '../../../redux/device/printing/html' */
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
+/** @import { Tasting } from '../../../redux/records/kinds/tastings' */
+
+const RADIUS = 92;
+
+const { grid, pointsOf } = radarShape({
+  radius: RADIUS,
+  spokes: WHEEL_AXES.length,
+  max: WHEEL_MAX,
+});
+
+/** @type {(value: number, axis: number) => import('../../../redux/device/printing/html').Html} */
+function label(value, axis) {
+  const [x, y] = pointOn(axis, WHEEL_AXES.length, RADIUS + 8);
+  const anchor = x === 0 ? 'middle' : x > 0 ? 'start' : 'end';
+  const text = value ? `${WHEEL_AXES[axis]} ${value}` : WHEEL_AXES[axis];
+  const look = value ? 'fill: var(--ink); font-family: var(--strong)' : 'fill: var(--muted)';
+  return html`<text x="${x}" y="${y * 1.06 + 4}" text-anchor="${anchor}" style="${look}">
+    ${text}
+  </text>`;
+}
+
+/**
+ * The flavor wheel, with each value beside its axis.
+ * @param {number[]} wheel
+ */
+const wheelPicture = (wheel) => html`
+  <svg viewBox="-160 -120 320 240" style="width: 76mm; height: 57mm; font-size: 13.5px">
+    <path d="${grid}" fill="none" style="stroke: var(--line)" />
+    <path
+      d="M${pointsOf(wheel).join('L')}Z"
+      fill-opacity="0.25"
+      stroke-width="2"
+      stroke-linejoin="round"
+      style="fill: var(--spirit); stroke: var(--spirit)"
+    />
+    ${wheel.map(label)}
+  </svg>
+`;
 
 const STYLE = html`<style>
   .rating {
@@ -138,7 +176,7 @@ export function tastingCard({ tasting, unit, bottle, flightName, photo }) {
     STYLE,
     html`
       ${header({
-        kind: tasting.blind ? 'Tasted blind' : 'Tasting note',
+        heading: tasting.blind ? 'Tasted blind' : 'Tasting note',
         title,
         detail: joinFacts(formatDay(date), tasting.place),
         aside: html`<p class="rating small"><span class="strong">${rating}</span> of 100</p>`,

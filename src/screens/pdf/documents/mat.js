@@ -1,12 +1,12 @@
 import { formatDay } from '../../../redux/common/dates';
 import { capitalize } from '../../../redux/common/text';
-import { html } from '../../../redux/pdf/html';
-import { THEMES } from '../../../redux/planner/themes';
-import { SENSES } from '../../../redux/vocabulary/descriptors';
+import { html } from '../../../redux/device/printing/html';
+import { THEMES } from '../../../redux/features/planner/themes';
+import { SENSES } from '../../../redux/whisky/terms/descriptors';
 import { joinFacts } from '../../shared/joinFacts';
 import { header, page } from './page';
 
-/** @import { ThemeId } from '../../../redux/planner/themes' */
+/** @import { ThemeId } from '../../../redux/whisky/flights' */
 
 /** @typedef {{name: string, date?: string | null, theme?: ThemeId | null}} MatFlight */
 /**
@@ -126,6 +126,6 @@ export function tastingMat({ name, date, theme }, pours) {
   return page(
     `Tasting mat - ${name}`,
     MAT_STYLE,
-    html`${header({ kind: 'Tasting mat', title: name, detail })}${places(glasses)}`,
+    html`${header({ heading: 'Tasting mat', title: name, detail })}${places(glasses)}`,
   );
 }

@@ -1,9 +1,9 @@
 import { contourPath } from '../../../components/Contours';
 import { light, type } from '../../../components/theme';
-import { html } from '../../../redux/pdf/html';
-import { MARGIN_MM } from '../../../redux/pdf/paper';
+import { html } from '../../../redux/device/printing/html';
+import { MARGIN_MM } from '../../../redux/device/printing/paper';
 
-/** @import { Html, Piece } from '../../../redux/pdf/html' */
+/** @import { Html, Piece } from '../../../redux/device/printing/html' */
 
 // Every layout here fits 170 by 235 mm. That is the width of A4 and the height of Letter, less the
 // margins, on iOS, whose WebKit prints everything a fifteenth larger.
@@ -63,7 +63,7 @@ const STYLE = html`<style>
     flex: 1;
     padding: 1mm 0 2mm;
   }
-  header .kind {
+  header .heading {
     color: var(--accent);
   }
   .contours {
@@ -81,15 +81,15 @@ const LONG_TITLE = 36;
 
 /**
  * The top of a sheet.
- * @param {{kind: string, title: string, detail?: string, aside?: Piece}} parts
+ * @param {{heading: string, title: string, detail?: string, aside?: Piece}} parts
  */
-export const header = ({ kind, title, detail, aside }) => html`
+export const header = ({ heading, title, detail, aside }) => html`
   <header>
     <svg class="contours" viewBox="-165 -60 210 120" preserveAspectRatio="xMaxYMid slice">
       <path d="${HILL}" fill="none" stroke="${light.line}" />
     </svg>
     <div>
-      <p class="small"><span class="kind strong">${kind}</span>${detail && ` · ${detail}`}</p>
+      <p class="small"><span class="heading strong">${heading}</span>${detail && ` · ${detail}`}</p>
       <h1 class="${title.length > LONG_TITLE && 'long'}" dir="auto">${title}</h1>
     </div>
     ${aside}
@@ -101,7 +101,7 @@ export const header = ({ kind, title, detail, aside }) => html`
  * @param {string} name
  * @param {Html} style
  * @param {Html} body
- * @returns {import('../../../redux/pdf/paper').Printable}
+ * @returns {import('../../../redux/device/printing/paper').Printable}
  */
 export const page = (name, style, body) => ({
   name,

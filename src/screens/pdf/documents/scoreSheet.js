@@ -1,8 +1,8 @@
-import { AGE_BANDS, POINTS, QUESTIONS } from '../../../redux/blind/questions';
-import { ABV_BANDS } from '../../../redux/bottles/abvBands';
-import { CASK_FAMILIES } from '../../../redux/bottles/casks';
 import { listWords } from '../../../redux/common/text';
-import { html } from '../../../redux/pdf/html';
+import { html } from '../../../redux/device/printing/html';
+import { POINTS, QUESTIONS } from '../../../redux/records/round/questions';
+import { CASK_FAMILIES } from '../../../redux/whisky/casks';
+import { ABV_BANDS, AGE_BANDS } from '../../../redux/whisky/label';
 
 /** @type {Record<string, readonly string[] | undefined>} The guesses that are ticked, not written. */
 const BANDS = { abv: Object.values(ABV_BANDS), age: Object.values(AGE_BANDS) };

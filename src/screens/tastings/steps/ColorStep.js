@@ -1,11 +1,11 @@
 import { Chip } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
 import { Columns, Row } from '../../../components/layout';
+import { selectOwnTerms, termsIn } from '../../../redux/features/vocabulary/bank';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectOwnTerms, termsIn } from '../../../redux/vocabulary/bank';
-import { shadeOf } from '../../../redux/vocabulary/descriptors';
-import { chooseOne, hasPhrase, phrasesOf } from '../../../redux/vocabulary/phrases';
-import { Swatch } from '../Swatch';
+import { shadeOf } from '../../../redux/whisky/terms/descriptors';
+import { chooseOne, hasPhrase, phrasesOf } from '../../../redux/whisky/terms/phrases';
+import { Swatch } from '../../shared/tastings/Swatch';
 
 /** @param {import('./steps').StepProps} props */
 export function ColorStep({ form: { values, change, textProps } }) {

@@ -3,8 +3,8 @@ import { Field } from '../../../components/forms/Field';
 import { Columns, Stack } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectUnit } from '../../../redux/settings/slice';
-import { GLASSWARE } from '../../../redux/tastings/kind';
+import { selectUnit } from '../../../redux/records/journal/settings';
+import { GLASSWARE } from '../../../redux/records/kinds/tastings';
 
 /** @param {import('./steps').StepProps} props */
 export function GlassStep({ form: { values, change, textProps } }) {

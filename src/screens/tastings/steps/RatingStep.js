@@ -4,8 +4,8 @@ import { Field } from '../../../components/forms/Field';
 import { Columns, Row, Stack } from '../../../components/layout';
 import { fold } from '../../../redux/common/text';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectRecentPlaces } from '../../../redux/tastings/places';
-import { RatingPicker } from '../RatingPicker';
+import { selectRecentPlaces } from '../../../redux/records/selectors/tastings';
+import { RatingPicker } from '../parts/RatingPicker';
 
 /** @param {import('./steps').StepProps} props */
 export function RatingStep({ form: { values, change, textProps, dateProps } }) {

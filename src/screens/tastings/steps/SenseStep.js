@@ -1,21 +1,58 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
-import { Columns, Stack } from '../../../components/layout';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { Columns, Row, Stack } from '../../../components/layout';
+import { noteProblem } from '../../../redux/common/input/fields';
 import { capitalize } from '../../../redux/common/text';
+import { selectChipGroups } from '../../../redux/features/vocabulary/usage';
 import { useAppSelector } from '../../../redux/hooks';
-import { noteProblem } from '../../../redux/input/fields';
 import {
   completePhrase,
   completions,
+  hasPhrase,
   phrasesOf,
   togglePhrase,
-} from '../../../redux/vocabulary/phrases';
-import { selectChipGroups } from '../../../redux/vocabulary/usage';
-import { TermChips } from './TermChips';
+} from '../../../redux/whisky/terms/phrases';
 
-/** @param {Pick<import('./steps').StepProps, 'form'> & {sense: import('../../../redux/vocabulary/descriptors').Sense}} props */
+/** @typedef {{onPick: (term: string) => void, instant?: boolean}} Picking */
+
+// Memoized, so that a keystroke in the note does not render fifty chips.
+const TermChip = memo(
+  /** @param {Picking & {term: string, picked: boolean}} props */
+  function TermChip({ term, picked, onPick, instant }) {
+    return (
+      <Chip
+        role="checkbox"
+        label={term}
+        selected={picked}
+        instant={instant}
+        onPress={() => onPick(term)}
+      />
+    );
+  },
+);
+
+/**
+ * A group of terms, with those lit that the note has.
+ * @param {Picking & {title: string, terms: string[], phrases: string[], children?: import('react').ReactNode}} props
+ */
+function TermChips({ title, terms, phrases, children, ...picking }) {
+  return (
+    <FieldFrame label={title}>
+      <Row wrap role="group" aria-label={title}>
+        {terms.map((term) => (
+          <TermChip key={term} term={term} picked={hasPhrase(phrases, term)} {...picking} />
+        ))}
+        {children}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+/** @param {Pick<import('./steps').StepProps, 'form'> & {sense: import('../../../redux/whisky/terms/descriptors').Sense}} props */
 export function SenseStep({ sense, form: { values, change, textProps } }) {
   const groups = useAppSelector((state) => selectChipGroups(state, sense));
   // Only a word that is being typed narrows the chips, not one that a chip has just written.
@@ -65,7 +102,7 @@ export function SenseStep({ sense, form: { values, change, textProps } }) {
             change({ [sense]: completePhrase(note, matching.from, term) });
           }}
         >
-          <Button label="All words" kind="quiet" onPress={() => setTyping(false)} />
+          <Button label="All words" variant="quiet" onPress={() => setTyping(false)} />
         </TermChips>
       )}
       {/* Hidden, not removed: mounting every chip again would slow the typing. */}
@@ -80,4 +117,7 @@ export function SenseStep({ sense, form: { values, change, textProps } }) {
 }
 
 // Not inline: public/index.html lets whatever is hidden inline keep its room.
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -7,11 +7,11 @@ import { Columns, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { capitalize } from '../../../redux/common/text';
+import { selectOwnTerms } from '../../../redux/features/vocabulary/bank';
+import { wheelFromWords } from '../../../redux/features/vocabulary/usage';
 import { useAppSelector } from '../../../redux/hooks';
-import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/tastings/kind';
-import { selectOwnTerms } from '../../../redux/vocabulary/bank';
-import { wheelFromWords } from '../../../redux/vocabulary/usage';
-import { FlavorRadar } from '../FlavorRadar';
+import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
+import { FlavorRadar } from '../parts/FlavorRadar';
 
 /** @param {import('./steps').StepProps} props */
 export function WheelStep({ form: { values, change } }) {
@@ -26,7 +26,7 @@ export function WheelStep({ form: { values, change } }) {
           <Stack gap="xs">
             <Button
               label="Start from your words"
-              kind="secondary"
+              variant="secondary"
               icon={WandSparklesIcon}
               disabled={offer.wheel.every((value, at) => !value || wheel[at])}
               onPress={() => change({ wheel: wheel.map((set, at) => set || offer.wheel[at]) })}

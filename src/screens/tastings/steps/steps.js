@@ -1,12 +1,28 @@
-import { selectBottle } from '../../../redux/bottles/selectors';
+import { View } from 'react-native';
+import { Columns } from '../../../components/layout';
+import { selectBottle } from '../../../redux/records/selectors/bottles';
+import { PhotoField } from '../../shared/photos/PhotoField';
 import { ColorStep } from './ColorStep';
 import { GlassStep } from './GlassStep';
-import { PhotoStep } from './PhotoStep';
 import { RatingStep } from './RatingStep';
 import { SenseStep } from './SenseStep';
 import { WheelStep } from './WheelStep';
 
-/** @import { NoteLinks, TastingForm } from '../../../redux/tastings/form' */
+/** @import { NoteLinks, TastingForm } from '../../../redux/features/tastings/form' */
+
+/** @param {StepProps} props */
+function PhotoStep({ form: { values, change }, photoProps }) {
+  return (
+    <Columns>
+      <PhotoField
+        value={values.photoName}
+        onChange={(photoName) => change({ photoName })}
+        {...photoProps}
+      />
+      <View />
+    </Columns>
+  );
+}
 
 /**
  * @typedef {object} StepProps
@@ -15,7 +31,8 @@ import { WheelStep } from './WheelStep';
  */
 
 /**
- * Unfinished notes store a step by its place here. From a step that `isEnough`, Save leads.
+ * Unfinished notes store a step by its place here. On a step that `isEnough`, Save is the main
+ * button.
  * @type {{title: string, prompt: string, fields: string[], Step: import('react').FC<StepProps>, isEnough?: boolean}[]}
  */
 export const STEPS = [
@@ -68,7 +85,7 @@ export const PHOTO_STEP = STEPS.findIndex(({ Step }) => Step === PhotoStep);
  * Where a form opens. A dram that one doesn't own is often had in a hurry, so it opens at the rating.
  * @param {import('../../../redux/store').State} state
  * @param {NoteLinks} links
- * @param {ReturnType<typeof import('../../../redux/tastings/opening').startingPoint>} start
+ * @param {ReturnType<typeof import('../../../redux/features/tastings/opening').selectNoteStart>} start
  */
 export function firstStep(state, links, { original, unfinished }) {
   if (unfinished) return Math.min(unfinished.step, STEPS.length - 1);

@@ -1,0 +1,131 @@
+import { openDB } from 'idb';
+import { FORMAT_KEY, StoreClearedError, textOf } from './format.js';
+
+/** @import { IDBPDatabase } from 'idb' */
+/** @import { Database } from './format.js' */
+
+// The names that AsyncStorage gave them, under which format 1 journals are stored.
+const NAME = 'journal';
+const STORE = 'entries';
+
+/** Records are read in ranges, since one request for each key is slow in IndexedDB. */
+const RANGE_SIZE = 4000;
+/** After this many writes, the page gets a turn. */
+const WRITES_AT_ONCE = 250;
+/** While the browser clears a store, it closes new connections too. */
+const CLEARING_MS = 500;
+
+/**
+ * @param {any} store TypeScript does not know `getAllRecords` yet, and nor do older browsers.
+ * @param {IDBKeyRange | null} query
+ * @returns {Promise<{key: string, value: unknown}[]>}
+ */
+async function readRange(store, query) {
+  if (store.getAllRecords) return store.getAllRecords({ query, count: RANGE_SIZE });
+  const [keys, values] = await Promise.all([
+    store.getAllKeys(query, RANGE_SIZE),
+    store.getAll(query, RANGE_SIZE),
+  ]);
+  return keys.map((/** @type {string} */ key, /** @type {number} */ at) => ({
+    key,
+    value: values[at],
+  }));
+}
+
+/**
+ * The journal's database on IndexedDB, where any change is one transaction.
+ * @param {() => void} onLost Called if the browser closes the connection, as when data is cleared.
+ * @returns {Database}
+ */
+export function browserDatabase(onLost) {
+  /** @type {Promise<IDBPDatabase> | undefined} */
+  let connection;
+  /** Whether the store has held a journal. If its format number is gone then, it was cleared. */
+  let inUse = false;
+
+  function disconnect() {
+    connection?.then(
+      (database) => database.close(),
+      () => {},
+    );
+    connection = undefined;
+  }
+
+  function lose() {
+    disconnect();
+    setTimeout(onLost, CLEARING_MS);
+  }
+
+  /**
+   * Any failure drops the connection, so that a retry starts on a new one.
+   * @template T
+   * @param {(database: IDBPDatabase) => Promise<T>} task
+   */
+  async function connected(task) {
+    connection ??= openDB(NAME, 1, {
+      upgrade: (database) => void database.createObjectStore(STORE),
+      blocking: lose,
+      terminated: lose,
+    });
+    try {
+      return await task(await connection);
+    } catch (error) {
+      disconnect();
+      throw error;
+    }
+  }
+
+  return {
+    read: (key) => connected(async (database) => (await database.get(STORE, key)) ?? null),
+
+    readAll: (visit) =>
+      connected(async (database) => {
+        const { store } = database.transaction(STORE);
+        for (let next = readRange(store, null); ;) {
+          const entries = await next;
+          const more = entries.length === RANGE_SIZE;
+          // The browser reads the next range while this one is parsed.
+          if (more)
+            next = readRange(store, IDBKeyRange.lowerBound(entries[RANGE_SIZE - 1].key, true));
+          for (const { key, value } of entries) {
+            inUse ||= key === FORMAT_KEY;
+            visit(key, String(value));
+          }
+          if (!more) return;
+        }
+      }),
+
+    write: (changes, onProgress) =>
+      connected(async (database) => {
+        // "Saved" must hold through a power cut too.
+        const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' });
+        async function send() {
+          if (inUse && !changes.has(FORMAT_KEY) && !(await store.count(FORMAT_KEY))) {
+            throw new StoreClearedError('This site’s data was cleared.');
+          }
+          let requests = [];
+          let sent = 0;
+          for (const [key, value] of changes) {
+            requests.push(value === null ? store.delete(key) : store.put(textOf(value), key));
+            if (requests.length < WRITES_AT_ONCE) continue;
+            await Promise.all(requests);
+            onProgress?.((sent += requests.length) / changes.size);
+            requests = [];
+          }
+          await Promise.all(requests);
+        }
+        await Promise.all([done, send().catch(abort)]);
+        inUse ||= changes.has(FORMAT_KEY);
+
+        /** @param {unknown} error A put that throws would otherwise leave the earlier ones to commit. */
+        function abort(error) {
+          try {
+            store.transaction.abort();
+          } catch {
+            // The browser has aborted it already.
+          }
+          throw error;
+        }
+      }),
+  };
+}

@@ -1,7 +1,0 @@
-import { journalToCsv } from './csv.js';
-
-/**
- * The two files, ready for `shareFiles`.
- * @type {(...given: Parameters<typeof journalToCsv>) => Promise<import('../files/shareFiles.js').SharedFile[]>}
- */
-export const exportFiles = journalToCsv;

@@ -1,0 +1,121 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { findRecord } from '../../common/collections.js';
+import { compareText } from '../../common/text.js';
+import { selectJournal } from '../../records/journal/visible.js';
+import { countAnswered, NO_ANSWERS, QUESTIONS } from '../../records/round/questions.js';
+import { scoreOf } from '../../records/round/score.js';
+import { selectBottlesById, selectCellar } from '../../records/selectors/bottles.js';
+import { selectTastings } from '../../records/selectors/tastings.js';
+import { lettersOf, MOST_POURS } from '../../whisky/flights.js';
+import { poursToday } from '../flights/flight.js';
+import { choicesFor } from './choices.js';
+import { accuracyOf, blindAgainstOpen, mixUpsOf } from './progress.js';
+
+/** @import { Answers } from '../../records/round/questions.js' */
+/** @import { BlindFlight } from '../../records/round/round.js' */
+/** @import { State } from '../../store.js' */
+
+const LATEST = { memoize: lruMemoize };
+
+/** @type {(state: State, id: string) => string} */
+const givenId = (_state, id) => id;
+
+/** Newest first. */
+const selectRounds = createSelector(
+  [(/** @type {State} */ state) => selectJournal(state).flights],
+  (flights) => flights.filter(/** @returns {flight is BlindFlight} */ (flight) => !!flight.round),
+  LATEST,
+);
+
+/** @type {(state: State, id: string) => BlindFlight | undefined} */
+export const selectRound = (state, id) => findRecord(selectRounds(state), id);
+
+/**
+ * A name for a new round, which says nothing of its bottles.
+ * @param {State} state
+ */
+export function selectNextName(state) {
+  const names = selectRounds(state).map(({ name }) => name);
+  let number = names.length + 1;
+  while (names.includes(`Blind round ${number}`)) number += 1;
+  return `Blind round ${number}`;
+}
+
+/** The guesses for glasses A to F of a round. */
+export const selectAnswers = createSelector(
+  [(/** @type {State} */ state) => selectJournal(state).guesses, givenId],
+  (guesses, id) => {
+    const own = guesses.filter(({ flightId }) => flightId === id);
+    return lettersOf(MOST_POURS).map((letter) => {
+      const guess = own.find(({ label }) => label === letter) ?? NO_ANSWERS;
+      const fields = QUESTIONS.map(({ field }) => [field, guess[field]]);
+      return /** @type {Answers} */ (Object.fromEntries(fields));
+    });
+  },
+  LATEST,
+);
+
+/** A round's pours as the cellar has them today, in the lineup's order. */
+export const selectPours = createSelector(
+  [(/** @type {State} */ state, /** @type {BlindFlight} */ flight) => flight, selectBottlesById],
+  (flight, bottlesById) => poursToday(flight.bottleSnapshots, bottlesById),
+  LATEST,
+);
+
+export const selectChoices = createSelector(
+  [
+    (/** @type {State} */ state, /** @type {BlindFlight} */ flight) => flight.round,
+    selectCellar,
+    selectBottlesById,
+  ],
+  choicesFor,
+  LATEST,
+);
+
+export const selectOpenRounds = createSelector(
+  [selectRounds],
+  (rounds) => rounds.filter(({ round }) => round.stage !== 'revealed'),
+  LATEST,
+);
+
+/** Latest evening first. */
+export const selectPastRounds = createSelector(
+  [selectRounds],
+  (rounds) =>
+    rounds
+      .filter(({ round }) => round.stage === 'revealed')
+      .sort(
+        (a, b) => compareText(b.date ?? '', a.date ?? '') || compareText(b.createdAt, a.createdAt),
+      ),
+  // A change to any other flight leaves the progress as it is.
+  { ...LATEST, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+const selectResults = createSelector(
+  [selectPastRounds],
+  (rounds) => rounds.flatMap(({ round }) => round.results),
+  LATEST,
+);
+
+/** Null before the first reveal. */
+export const selectProgress = createSelector(
+  [selectResults],
+  (results) =>
+    results.length
+      ? { score: scoreOf(results), accuracy: accuracyOf(results), mixUps: mixUpsOf(results) }
+      : null,
+  LATEST,
+);
+
+export const selectBlindAgainstOpen = createSelector(
+  [selectTastings, selectResults],
+  blindAgainstOpen,
+  LATEST,
+);
+
+/** @type {(state: State, flight: BlindFlight) => string[]} The letters that still lack a guess. */
+export const selectUnguessedLetters = (state, { id, round }) =>
+  lettersOf(round.lineup.length).filter(
+    (_, glass) => countAnswered(selectAnswers(state, id)[glass]) < QUESTIONS.length,
+  );

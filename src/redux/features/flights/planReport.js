@@ -1,0 +1,53 @@
+import { notesFor, reasonsFor } from '../planner/advice.js';
+import { cellarGap } from '../planner/gaps.js';
+import { without } from '../planner/lineup.js';
+import { assessLineup } from '../planner/readiness.js';
+import { idsToFillIn, wishesFor } from '../planner/remedies.js';
+import { checklistOf } from './flight.js';
+import { proposalAround, termsOf } from './revise.js';
+
+/** @import { VolumeUnit } from '../../common/volume.js' */
+/** @import { Plan } from './flight.js' */
+/** @import { Cellar } from './revise.js' */
+
+/** @typedef {ReturnType<typeof reportOnPlan>} PlanReport */
+
+/**
+ * What a plan lacks, and what would help: pours that the cellar has for it by now, bottles whose
+ * details are missing, and wishes.
+ * @param {Plan} plan
+ * @param {Cellar} cellar
+ * @param {VolumeUnit} unit
+ */
+function shortfallOf(plan, cellar, unit) {
+  const { pours, theme, size } = plan;
+  const terms = { ...termsOf(plan), kept: pours, unit };
+  const short = theme !== null && pours.length < size;
+  const lack = short ? cellarGap(cellar.bottles, theme, size, terms) : undefined;
+  return {
+    lack,
+    offered: short ? without(proposalAround(plan, pours, cellar), pours) : [],
+    toFillIn: theme ? idsToFillIn(lack ? cellar.bottles : [], theme, terms) : [],
+    wishes: theme && lack ? wishesFor(cellar.bottles, theme, size, terms) : null,
+  };
+}
+
+/**
+ * All that the planner has to say about a plan.
+ * @param {Plan} plan
+ * @param {Cellar} cellar
+ * @param {VolumeUnit} unit
+ */
+export function reportOnPlan(plan, cellar, unit) {
+  const { pours, theme } = plan;
+  const assessment = assessLineup(pours, theme, { ...termsOf(plan), unit });
+  const { lack, ...remedies } = shortfallOf(plan, cellar, unit);
+  return {
+    ...assessment,
+    ...remedies,
+    gaps: lack ? [lack, ...assessment.gaps] : assessment.gaps,
+    reasons: reasonsFor(pours, theme),
+    notes: notesFor(pours, theme),
+    checklist: checklistOf(plan),
+  };
+}

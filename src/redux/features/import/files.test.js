@@ -1,0 +1,155 @@
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
+import Papa from 'papaparse';
+import { fileOf, imported } from '../../../../test/importing.js';
+import { CancelledError } from '../../common/jobs.js';
+import { readImport, Refusal } from './readImport.js';
+
+const ROWS = [
+  ['Name', 'ABV', 'Price', 'Notes'],
+  ['Laphroaig Càirdeas', '52,2', '£85', 'Tar, "rope";\nsalt'],
+  ['Writers’ Tears', '40', '', ''],
+];
+const RIGHT = [
+  { name: 'Laphroaig Càirdeas', abv: 52.2, price: 85, currency: '£', notes: 'Tar, "rope";\nsalt' },
+  { name: 'Writers’ Tears', abv: 40, price: null, notes: '' },
+];
+const csv = (options, rows = ROWS) => Papa.unparse(rows, { newline: '\n', ...options });
+const windows = createSinglebyteEncoder('windows-1252');
+
+test.each([
+  ['commas', csv()],
+  ['semicolons', csv({ delimiter: ';' })],
+  ['tabs', csv({ delimiter: '\t' })],
+  ['a space after each comma', csv({ delimiter: ', ', quotes: true })],
+  ['a byte-order mark', `\ufeff${csv()}`],
+  ['UTF-16', Buffer.from(`\ufeff${csv({ delimiter: '\t' })}`, 'utf16le')],
+  ['big-endian UTF-16 with no mark', Buffer.from(csv(), 'utf16le').swap16()],
+  ['Windows-1252', windows(csv({ delimiter: ';' }))],
+  ['Windows line ends', csv().replaceAll('\n', '\r\n')],
+  ['old Mac line ends', csv().replaceAll('\n', '\r')],
+  ['mixed line ends', csv().replace('\n', '\r\n')],
+  ['accents as marks of their own', csv().normalize('NFD')],
+  ['no-break spaces', csv().replaceAll(' ', '\xa0')],
+  ['a title that is a column name', `Whisky\n\nExported 2024, by me\n${csv({ delimiter: ';' })}`],
+  ['a line that names the separator', `sep=;\n${csv({ delimiter: ';' })}`],
+  ['empty rows', csv({}, [ROWS[0], [], ROWS[1], ['', ' ', '', ''], ROWS[2], []])],
+  [
+    'empty columns',
+    csv(
+      {},
+      ROWS.map((row) => ['', ...row, '', '']),
+    ),
+  ],
+  [
+    'headers in any dress',
+    csv({}, [[' WHISKY ', '% vol.', 'price_paid', 'My notes:'], ...ROWS.slice(1)]),
+  ],
+])('a file with %s gives the same bottles', async (_, content) => {
+  expect(await imported(content)).toMatchObject({ bottles: RIGHT, leftOut: [] });
+});
+
+const PROSE = 'This is one of the best of the year, and the finish is long with a hint of the sea.';
+
+test.each([
+  ['Kyrö', (text) => text],
+  ['£45', windows],
+  ['Añejo', windows],
+  ['山崎', (text) => text],
+])('a lone %s is read right, however late in the file', async (name, encode) => {
+  for (const rows of [0, 5, 400]) {
+    const text = `Name,Notes\n${`Oban,"${PROSE}"\n`.repeat(rows)}${name},"${PROSE}"`;
+    expect((await imported(encode(text))).bottles.at(-1).name).toBe(name);
+  }
+});
+
+test('a long file keeps every row, wherever its parts are cut', async () => {
+  const rows = Array.from({ length: 3000 }, (_, at) => [`Cask ${at}`, 46, `"${at}",\n${PROSE}`]);
+  const { bottles } = await imported(csv({ newline: '\r\n' }, [['Name', 'ABV', 'Notes'], ...rows]));
+  expect(bottles.map(({ name, abv, notes }) => [name, abv, notes])).toEqual(rows);
+});
+
+test('repeated and empty headers lose nothing', async () => {
+  const { bottles } = await imported('Name,Notes,,Notes\nOban,one,two,three');
+  expect(bottles[0].notes).toBe('one\nColumn 3: two\nNotes: three');
+});
+
+test('a bare list of names needs no header, and its commas stay', async () => {
+  const list = await imported('Oban 14\nArdbeg Ten\n');
+  expect(list.bottles.map(({ name }) => name)).toEqual(['Oban 14', 'Ardbeg Ten']);
+  expect(list.asked.firstRow).toBe('data');
+  expect((await imported('Name\nOban, 14 years')).bottles[0].name).toBe('Oban, 14 years');
+});
+
+test('headers that we do not know are asked about', async () => {
+  const { bottles, asked } = await imported('Nimi;Hylly\nOban;ylin');
+  expect(asked.firstRow).toBe('columns');
+  expect(bottles).toMatchObject([{ name: 'Oban', notes: 'Hylly: ylin' }]);
+});
+
+test('rows that are no records are listed by the number that a spreadsheet shows', async () => {
+  const { bottles, leftOut } = await imported(
+    'Cellar\nName,ABV,Notes\nOban,43,"two\nlines"\n\nName,ABV,Notes\nArran,46,3,nice\n,40,\nJura,,\nStagg,128,\nTotal,89,',
+  );
+  expect(bottles).toHaveLength(1);
+  expect(leftOut.map(({ row, reason }) => `${row} ${reason}`)).toEqual([
+    '5 It repeats the column names.',
+    expect.stringMatching(/^6 It has more values than the file has columns/),
+    '7 It has no name.',
+    expect.stringMatching(/^8 It has no ABV/),
+    expect.stringMatching(/^9 .*128 US proof, that is 64%/),
+    '10 It is a row of totals.',
+  ]);
+});
+
+const noise = Buffer.from(Array.from({ length: 4000 }, (_, at) => (at * at * 31 + at) % 256));
+
+test.each([
+  ['a workbook', fileOf('anything', 'Cellar.XLSX'), 'Save it as CSV first'],
+  ['a renamed workbook', fileOf('PK\x03\x04rest'), 'Save it as CSV first'],
+  ['an old workbook', fileOf([0xd0, 0xcf, 0x11, 0xe0, 1], 'a.xls'), 'Save it as CSV first'],
+  ['a backup', fileOf('PK\x03\x04', 'journal.zip'), 'open it with Restore'],
+  ['an empty file', fileOf(''), 'is empty'],
+  ['bare separators', fileOf('\ufeff;;;\r\n \r\n'), 'is empty'],
+  ['only a header', fileOf('Name,ABV\n'), 'no rows below'],
+  ['binary data', fileOf(noise), 'not a text file'],
+  ['only zeros', fileOf(Buffer.alloc(500)), 'not a text file'],
+  ['a PDF', fileOf('%PDF-1.7\n1 0 obj'), 'not a text file'],
+  ['an open quote', fileOf('Name,ABV\nOban,43\n"Jura,40\nArran,46'), 'row 3 never closes'],
+  ['one that a later quote ends', fileOf('Name,ABV\n"Jura,40\n"Arran",46'), 'row 2 never closes'],
+  ['one in a long file', fileOf(`Name,ABV\n"${'Jura,40\n'.repeat(99999)}`), 'row 2 never closes'],
+  ['too many rows', fileOf(`Name\n${'a\n'.repeat(50001)}`), 'more than 50,000 rows'],
+  ['too many columns', fileOf(`Name,ABV\n${'a,'.repeat(300)}`), 'more than 200 columns'],
+  ['too many bytes, unread', { name: 'a.csv', size: 20 * 2 ** 20 + 1 }, 'over 20 MB'],
+])('%s is refused with the cause', async (_, file, cause) => {
+  const refusal = await readImport([file]).catch((error) => error);
+  expect(refusal).toBeInstanceOf(Refusal);
+  expect(refusal.message).toContain(cause);
+});
+
+test('a refusal names its file among several', async () => {
+  await expect(readImport([fileOf('Name\nOban'), fileOf('', 'b.csv')])).rejects.toThrow(/^b.csv: /);
+});
+
+test('50,000 rows are taken, with progress that only grows', async () => {
+  const shares = [];
+  const onProgress = (done, total) => shares.push(done / total);
+  const { put } = await readImport([fileOf(`Name,ABV\n${'Oban,43\n'.repeat(50000)}`)], {
+    onProgress,
+  });
+  expect(new Set(put.bottles.map(({ id }) => id)).size).toBe(50000);
+  expect(shares).toEqual([...shares].sort((a, b) => a - b));
+  expect(shares.at(-1)).toBeGreaterThan(0.8);
+});
+
+test('a first look reads its few rows as the whole file suggests', async () => {
+  const file = fileOf('Name,Date,Score\nOban,3/4/2019,5\nJura,12/25/2019,9\nArran,1/1/2020,8');
+  const {
+    files: [look],
+  } = await readImport([file], { rowLimit: 1 });
+  expect(look).toMatchObject({ isWhole: false, tastings: [{ date: '2019-03-04', rating: 50 }] });
+});
+
+test('reading can be stopped', async () => {
+  const reading = readImport([fileOf('Name\nOban')], { signal: { aborted: true } });
+  await expect(reading).rejects.toThrow(CancelledError);
+});

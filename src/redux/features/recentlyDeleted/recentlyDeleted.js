@@ -1,0 +1,120 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { now } from '../../common/dates.js';
+import { compareText } from '../../common/text.js';
+import { nextStamp } from '../../records/journal/clock.js';
+import { marksLifted } from '../../records/journal/deleting.js';
+import { labelOf, nounOf, tally, titleOf, valueInWords } from '../../records/journal/describe.js';
+import { kindOf, RECORD_KINDS, recordsOf } from '../../records/journal/journal.js';
+import { keyOf, referencesOf } from '../../records/journal/references.js';
+import { deletionsOf } from '../../records/journal/visible.js';
+import { KEPT_DAYS } from '../../records/kinds/deletions.js';
+import { versionRestored } from './versions.js';
+
+/** @import { Stored } from '../../records/base/defineKind.js' */
+/** @import { Journal, Kind } from '../../records/journal/journal.js' */
+/** @import { Deletion, Version } from '../../records/kinds/deletions.js' */
+/** @import { State } from '../../store.js' */
+
+const DAY_MS = 24 * 3600 * 1000;
+
+/** @type {(item: {keptSince: string}) => number} 0 once it is due to be erased. */
+export const daysLeft = ({ keptSince }) =>
+  Math.max(0, Math.ceil(KEPT_DAYS - Math.max(0, Date.now() - Date.parse(keptSince)) / DAY_MS));
+
+/**
+ * One row of Recently deleted: a record with all that was deleted along with it, or an earlier version.
+ * @typedef {object} DeletedItem
+ * @property {string} id
+ * @property {string} title
+ * @property {string} noun
+ * @property {string} detail What went along, or the words that were replaced.
+ * @property {string | null} photoName
+ * @property {string} keptSince
+ * @property {string[]} keys Of its records.
+ * @property {Version} [version]
+ */
+
+/** @typedef {{key: string, kind: Kind, record: Stored, mark: Deletion}} Marked */
+
+/** @type {(others: Marked[]) => string} */
+function alongWith(others) {
+  const counted = others.filter(({ record }) => !record.joinedTo);
+  return counted.length > 0 ? `With ${tally(counted)}` : '';
+}
+
+/**
+ * The deleted records that can be brought back, latest first.
+ * @param {Journal} journal
+ * @returns {DeletedItem[]}
+ */
+export function deletedItems(journal) {
+  /** @type {Map<string, Marked>} */
+  const marked = new Map();
+  for (const kind of RECORD_KINDS) {
+    const marks = deletionsOf(journal, kind);
+    for (const record of marks.size > 0 ? recordsOf(journal, kind) : []) {
+      const key = keyOf(kind, record);
+      const mark = marks.get(key);
+      if (mark && !record.labelOnly) marked.set(key, { key, kind, record, mark });
+    }
+  }
+
+  /** @type {(one: Marked) => Marked} What went along with a record has the same stamp. */
+  function rootOf(one) {
+    const parent = referencesOf(one.kind, one.record)
+      .map((key) => marked.get(key))
+      .find(
+        (other) =>
+          other?.mark.updatedAt === one.mark.updatedAt &&
+          (other.kind !== one.kind || other.key < one.key),
+      );
+    return parent ? rootOf(parent) : one;
+  }
+
+  /** @type {Map<Marked, Marked[]>} */
+  const groups = new Map();
+  for (const one of marked.values()) {
+    const root = rootOf(one);
+    if (!groups.has(root)) groups.set(root, []);
+    if (root !== one) groups.get(root)?.push(one);
+  }
+  return [...groups]
+    .sort(([a], [b]) => compareText(b.mark.updatedAt, a.mark.updatedAt))
+    .map(([{ key, kind, record, mark }, others]) => ({
+      id: key,
+      title: titleOf(kind, record, journal),
+      noun: nounOf(kind, record),
+      detail: alongWith(others),
+      photoName: kind.photoOf?.(record) ?? null,
+      keptSince: mark.keptSince,
+      keys: [key, ...others.map((other) => other.key)],
+    }));
+}
+
+/** @type {(version: Version, journal: Journal) => DeletedItem} */
+function itemOf(version, journal) {
+  const { id, list, title, record, paths, photoName, keptSince } = version;
+  const lines = paths.map(
+    (path) => `${labelOf(path)}: ${valueInWords(kindOf(list), record, path, journal)}`,
+  );
+  const noun = 'replaced by a restore';
+  return { id, title, noun, detail: lines.join('\n'), photoName, keptSince, keys: [], version };
+}
+
+export const selectRecentlyDeleted = createSelector(
+  [(/** @type {Pick<State, 'journal'>} */ state) => state.journal],
+  (journal) =>
+    [...journal.versions.map((version) => itemOf(version, journal)), ...deletedItems(journal)].sort(
+      (a, b) => compareText(b.keptSince, a.keptSince),
+    ),
+  { memoize: lruMemoize },
+);
+
+/**
+ * No link was cut when the records were deleted, so lifting their marks is all that it takes.
+ * @type {(journal: Journal, item: DeletedItem) => import('../../records/journal/journal.js').Patch}
+ */
+export const returnOf = (journal, { version, keys }) =>
+  version
+    ? versionRestored(journal, version)
+    : { put: marksLifted(keys, nextStamp(journal, now())) };

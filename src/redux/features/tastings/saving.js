@@ -1,0 +1,96 @@
+import { findRecord, newId } from '../../common/collections.js';
+import { listWords, plural } from '../../common/text.js';
+import { saveChange } from '../../device/storage/save.js';
+import { batchActions } from '../../records/journal/journal.js';
+import { selectJournal } from '../../records/journal/visible.js';
+import { linkTo } from '../../records/kinds/bottleLink.js';
+import { levelSet } from '../../records/kinds/bottles.js';
+import { pourAdded } from '../../records/kinds/pours.js';
+import { tastingAdded, tastingEdited } from '../../records/kinds/tastings.js';
+import { selectBottle, selectBottles } from '../../records/selectors/bottles.js';
+import { findTwin } from '../../whisky/twins.js';
+import { dramAdded } from './drams.js';
+import { formToTasting, isComplete, linksOf, tastingChanges } from './form.js';
+import { selectGlasses } from './glasses.js';
+import { selectNoteStart } from './opening.js';
+
+/** @import { UnknownAction } from '@reduxjs/toolkit' */
+/** @import { State, Thunk } from '../../store.js' */
+/** @import { NoteLinks, TastingForm } from './form.js' */
+
+/** @typedef {{links: NoteLinks, form: TastingForm, start: ReturnType<typeof selectNoteStart>}} FilledForm */
+
+/** @type {(state: State, filled: FilledForm) => UnknownAction} */
+function noteSaved(state, { links: { glass, newDram, ...links }, form, start }) {
+  if (start.original) return tastingEdited(links.id, tastingChanges(start.pristine, form));
+  const fields = { ...links, ...formToTasting(form) };
+  const shared = { isResumed: Boolean(start.unfinished) };
+  if (!newDram) return tastingAdded(fields, shared);
+
+  // While the note lay unfinished, its dram may have been added.
+  const name = links.bottleNameSnapshot;
+  const known = selectBottle(state, links.bottleId) ?? findTwin(selectBottles(state), { name });
+  if (known) return tastingAdded({ ...fields, ...linkTo(known) }, shared);
+  const dram = { id: links.bottleId ?? newId(), name };
+  return batchActions(dramAdded(dram), tastingAdded({ ...fields, ...linkTo(dram) }, shared));
+}
+
+/**
+ * What Save does: one change that stores the open note if it is rated, and every other rated glass
+ * of its flight. Null if nothing has a rating.
+ * @param {State} state
+ * @param {FilledForm} open One without an error, though its rating may be missing.
+ */
+export function planSave(state, open) {
+  const isRated = open.form.rating.trim() !== '';
+  const ready = isRated ? [open] : [];
+  const left = [];
+  for (const { label, links, isOpen, isSaved } of selectGlasses(state, open.links)) {
+    if (isOpen ? isRated : isSaved) continue;
+    const note = isOpen ? undefined : findRecord(selectJournal(state).unfinishedNotes, links.id);
+    const start = note && selectNoteStart(state, note);
+    if (start?.unfinished && isComplete(start.unfinished.form, start.original)) {
+      ready.push({ links: linksOf(start.unfinished), form: start.unfinished.form, start });
+    } else left.push(label);
+  }
+  if (ready.length === 0) return null;
+
+  const done = `${ready.length === 1 ? 'Tasting' : plural(ready.length, 'tasting')} saved`;
+  const rest = `Still to finish: ${left.length === 1 ? 'glass' : 'glasses'} ${listWords(left)}.`;
+  return {
+    action: batchActions(...ready.map((filled) => noteSaved(state, filled))),
+    confirmation: left.length ? `${done}. ${rest}` : done,
+  };
+}
+
+/**
+ * The outcome of a tap on Save.
+ * @typedef {object} SavedNotes
+ * @property {string} confirmation
+ * @property {Promise<boolean>} stored
+ * @property {boolean} offersLevel A new note lowers its bottle's level, unless a flight does that
+ *   for all its bottles when it is done.
+ */
+
+/** @type {(open: FilledForm) => Thunk<SavedNotes | null>} Null, with nothing stored, if nothing has a rating. */
+export const saveNotes = (open) => (dispatch, getState) => {
+  const change = planSave(getState(), open);
+  if (!change) return null;
+  const bottle = selectBottle(getState(), open.links.bottleId);
+  const isPourable = Boolean(bottle?.owned) && bottle?.status !== 'empty';
+  const offersLevel = isPourable && !open.start.original && !open.links.flightId;
+  return {
+    confirmation: change.confirmation,
+    offersLevel,
+    stored: dispatch(saveChange(change.action)),
+  };
+};
+
+/**
+ * Accepts the offer to lower the level after a tasting. The usual pour is always recorded, and a
+ * figure other than the one that
+ * it leaves is a reading on top of it.
+ * @type {(pour: Parameters<typeof pourAdded>[0], reading: number | null) => UnknownAction}
+ */
+export const levelOfferAccepted = (pour, reading) =>
+  batchActions(pourAdded(pour), ...(reading === null ? [] : [levelSet(pour.bottleId, reading)]));

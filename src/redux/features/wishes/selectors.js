@@ -1,0 +1,24 @@
+import { perRecord } from '../../common/memo.js';
+import { matchesWords, searchForm } from '../../common/words.js';
+import { selectJournal } from '../../records/journal/visible.js';
+import { regionSearchForm } from '../cellar/search.js';
+
+/** @import { Wish } from '../../records/kinds/wishes.js' */
+/** @import { State } from '../../store.js' */
+
+/** @param {State} state */
+export const selectWishes = (state) => selectJournal(state).wishes;
+
+const wishSearchForm = perRecord(
+  (/** @type {Wish} */ { name, distillery, region, caskType, note }) =>
+    `${searchForm([name, distillery, caskType, note].join('\n'))}\n${regionSearchForm(region)}`,
+);
+
+/**
+ * @param {Wish[]} wishes
+ * @param {string} query
+ */
+export function filterWishes(wishes, query) {
+  const matches = matchesWords(query);
+  return wishes.filter((wish) => matches(wishSearchForm(wish)));
+}

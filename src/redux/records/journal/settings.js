@@ -1,0 +1,95 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { isStamp } from '../../common/dates.js';
+import { readNumber } from '../../common/input/numbers.js';
+import { readVolume } from '../../common/input/volumes.js';
+import { isFlag, isLineOrNull, isWhole, isWithin } from '../../common/shapes.js';
+import { fromMl, POUR_LIMITS, POUR_ML, VOLUME_UNITS } from '../../common/volume.js';
+import { LEVEL } from '../../whisky/fields.js';
+import { BOTTLE_LIMITS } from '../../whisky/label.js';
+
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { VolumeUnit } from '../../common/volume.js' */
+/** @import { State } from '../../store.js' */
+
+export const CELLAR_SORTS = /** @type {const} */ ([
+  'name',
+  'rating',
+  'level',
+  'abv',
+  'age',
+  'lastTasted',
+  'added',
+]);
+
+/**
+ * @typedef {object} Settings
+ * @property {boolean} ageConfirmed
+ * @property {VolumeUnit} volumeUnit
+ * @property {number} lowLevelPct
+ * @property {number} pourMl The usual pour.
+ * @property {typeof CELLAR_SORTS[number]} cellarSort
+ * @property {string | null} lastBackupAt
+ * @property {string | null} backedUpTo A stamp that is later than every change in that backup.
+ */
+
+/** @type {Settings} */
+export const DEFAULT_SETTINGS = {
+  ageConfirmed: false,
+  volumeUnit: 'ml',
+  lowLevelPct: 20,
+  pourMl: POUR_ML,
+  cellarSort: 'name',
+  lastBackupAt: null,
+  backedUpTo: null,
+};
+
+/** @param {any} settings */
+export const isSettings = (settings) =>
+  isFlag(settings?.ageConfirmed) &&
+  VOLUME_UNITS.includes(settings.volumeUnit) &&
+  isWhole(settings.lowLevelPct, BOTTLE_LIMITS.levelPct) &&
+  isWithin(settings.pourMl, POUR_LIMITS) &&
+  CELLAR_SORTS.includes(settings.cellarSort) &&
+  isLineOrNull(settings.lastBackupAt) &&
+  (settings.backedUpTo === null || isStamp(settings.backedUpTo));
+
+const slice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged(settings, /** @type {PayloadAction<Partial<Settings>>} */ { payload }) {
+      Object.assign(settings, payload);
+    },
+  },
+});
+
+export const { settingsChanged } = slice.actions;
+export const settingsReducer = slice.reducer;
+
+/** @param {State} state */
+export const selectSettings = (state) => state.journal.settings;
+
+/** @param {State} state */
+export const selectUnit = (state) => selectSettings(state).volumeUnit;
+
+/** @param {string} text */
+export const readLowLevel = (text) =>
+  readNumber(text, {
+    ...LEVEL,
+    name: 'Low level',
+    example: '20',
+    missing: 'Enter a level from 0 to 100.',
+  });
+
+/**
+ * The size of one pour, in ml.
+ * @param {string} text
+ * @param {VolumeUnit} unit
+ */
+export const readPour = (text, unit) =>
+  readVolume(text, unit, {
+    name: 'Pour',
+    example: String(fromMl(POUR_ML, unit)),
+    ...POUR_LIMITS,
+    missing: 'Enter the size of a pour.',
+  });

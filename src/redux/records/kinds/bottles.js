@@ -1,0 +1,213 @@
+import { createAction } from '@reduxjs/toolkit';
+import { byName, findRecord } from '../../common/collections.js';
+import { isDayOrNull, isStamp, now, toDay } from '../../common/dates.js';
+import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../../common/shapes.js';
+import { compareText } from '../../common/text.js';
+import { BOTTLE_LIMITS, SPIRIT_TYPES, STATUSES } from '../../whisky/label.js';
+import { areTwins, bottlingKey } from '../../whisky/twins.js';
+import { defineKind } from '../base/defineKind.js';
+import { stampOf } from '../base/stamps.js';
+import { withLevel, withPours } from './bottleLevel.js';
+
+/** @import { Day } from '../../common/dates.js' */
+/** @import { KindDefinition, Stored } from '../base/defineKind.js' */
+
+/** @typedef {typeof STATUSES[number]} Status */
+
+/**
+ * @typedef {object} BottleFields
+ * @property {string} name
+ * @property {boolean} owned Off for a dram that was only tried. Its volume, level and status then
+ *   hold their defaults and mean nothing.
+ * @property {string | null} distillery
+ * @property {typeof SPIRIT_TYPES[number]} spiritType
+ * @property {string | null} region
+ * @property {string | null} caskType
+ * @property {number | null} ageYears Null is no age statement.
+ * @property {number | null} abv An owned bottle always has one.
+ * @property {number} volumeMl
+ * @property {number} levelPct With its fraction. It is stored as last read, and shown less the pours since.
+ * @property {string | null} levelAt The stamp of that reading. Null if it is the bottle's first.
+ * @property {Status} status
+ * @property {number | null} peatLevel
+ * @property {Day | null} openedAt
+ * @property {boolean} favorite
+ * @property {boolean} keepSealed
+ * @property {string} notes
+ * @property {string | null} photoName
+ * @property {string | null} bottler
+ * @property {string | null} vintage
+ * @property {number | null} price
+ * @property {string | null} currency
+ * @property {Day | null} boughtOn
+ * @property {string | null} location
+ * @property {string} createdAt
+ */
+
+/** @typedef {Stored & BottleFields} Bottle */
+
+/** @typedef {Bottle & {abv: number}} OwnedBottle */
+
+/**
+ * What a label tells. Wishes and a flight's pours hold these fields too.
+ * @param {any} record
+ */
+export const hasLabel = (record) =>
+  isLine(record?.name) &&
+  isLineOrNull(record.distillery) &&
+  isLineOrNull(record.region) &&
+  isLineOrNull(record.caskType) &&
+  (record.abv === null || isWithin(record.abv, BOTTLE_LIMITS.abv)) &&
+  (record.peatLevel === null || isWhole(record.peatLevel, BOTTLE_LIMITS.peatLevel));
+
+/** @param {any} record */
+export const hasStock = (record) =>
+  isWithin(record.levelPct, BOTTLE_LIMITS.levelPct) && STATUSES.includes(record.status);
+
+/** @param {unknown} value */
+export const isPriceOrNull = (value) => value === null || isWithin(value, BOTTLE_LIMITS.price);
+
+export const favoriteToggled = createAction(
+  'bottle/favoriteToggled',
+  (/** @type {string} */ id) => ({ payload: { id, at: now() } }),
+);
+
+/** A reading of the level, which takes the place of all pours before it. */
+export const levelSet = createAction(
+  'bottle/levelSet',
+  (/** @type {string} */ id, /** @type {number} */ levelPct) => ({
+    payload: { id, levelPct, at: now() },
+  }),
+);
+
+/** @typedef {Partial<Pick<Bottle, 'distillery' | 'region' | 'peatLevel'>>} Details */
+
+/** @param {Bottle} bottle */
+export const lacksDetails = (bottle) => bottle.region === null || bottle.peatLevel === null;
+
+/** Gives any number of bottles, by id, the details that they lack. It overwrites nothing. */
+export const detailsFilled = createAction(
+  'bottle/detailsFilled',
+  (/** @type {Record<string, Details>} */ byId) => ({ payload: { byId, at: now() } }),
+);
+
+/** @type {(old: Bottle, details: Details) => Details} */
+const withDetails = (old, details) => ({
+  distillery: old.distillery ?? details.distillery ?? null,
+  region: old.region ?? details.region ?? null,
+  peatLevel: old.peatLevel ?? details.peatLevel ?? null,
+});
+
+/** @type {NonNullable<KindDefinition<Bottle>['editsFor']>} */
+function editsFor(action, records) {
+  if (detailsFilled.match(action)) {
+    const { byId } = action.payload;
+    const lacking = records.filter(({ id }) => Object.hasOwn(byId, id));
+    return lacking.map((bottle) => [bottle, withDetails(bottle, byId[bottle.id])]);
+  }
+  const bottle = findRecord(records, action.payload.id);
+  if (bottle && favoriteToggled.match(action)) return [[bottle, { favorite: !bottle.favorite }]];
+  if (bottle && levelSet.match(action)) {
+    const stock = withLevel(bottle, action.payload.levelPct, toDay(new Date(action.payload.at)));
+    // A bottle that has been opened is no longer one to keep sealed.
+    return [[bottle, { ...stock, keepSealed: bottle.keepSealed && stock.status === 'sealed' }]];
+  }
+  return [];
+}
+
+export const bottles = defineKind(
+  /** @type {KindDefinition<Bottle>} */ ({
+    prefix: 'bottle:',
+    noun: 'bottle',
+    defaults: {
+      name: '',
+      owned: false,
+      distillery: null,
+      spiritType: 'whisky',
+      region: null,
+      caskType: null,
+      ageYears: null,
+      abv: null,
+      volumeMl: 700,
+      levelPct: 100,
+      levelAt: null,
+      status: 'sealed',
+      peatLevel: null,
+      openedAt: null,
+      favorite: false,
+      keepSealed: false,
+      notes: '',
+      photoName: null,
+      bottler: null,
+      vintage: null,
+      price: null,
+      currency: null,
+      boughtOn: null,
+      location: null,
+      createdAt: '',
+    },
+    hasShape: (bottle) =>
+      hasLabel(bottle) &&
+      hasStock(bottle) &&
+      (bottle.levelAt === null || isStamp(bottle.levelAt)) &&
+      isFlag(bottle.owned) &&
+      (bottle.abv !== null || !bottle.owned) &&
+      SPIRIT_TYPES.includes(bottle.spiritType) &&
+      (bottle.ageYears === null || isWhole(bottle.ageYears, BOTTLE_LIMITS.ageYears)) &&
+      isWithin(bottle.volumeMl, BOTTLE_LIMITS.volumeMl) &&
+      isDayOrNull(bottle.openedAt) &&
+      isFlag(bottle.favorite) &&
+      isFlag(bottle.keepSealed) &&
+      isNote(bottle.notes) &&
+      isLineOrNull(bottle.photoName) &&
+      isLineOrNull(bottle.bottler) &&
+      isLineOrNull(bottle.vintage) &&
+      isPriceOrNull(bottle.price) &&
+      isLineOrNull(bottle.currency) &&
+      isDayOrNull(bottle.boughtOn) &&
+      isLineOrNull(bottle.location) &&
+      isLine(bottle.createdAt),
+    order: byName,
+    photoOf: (bottle) => bottle.photoName,
+    groups: {
+      level: ['levelPct', 'levelAt'],
+      opening: ['status', 'openedAt'],
+      cost: ['price', 'currency'],
+    },
+    // A level that came in with a CSV file gives way to the first reading, whose pours may be known.
+    outranks: (group, a, b) =>
+      group === 'level' && !stampOf(a, group) && !stampOf(b, group)
+        ? compareText(b.levelAt ?? '', a.levelAt ?? '')
+        : 0,
+    // Two bottles of one whisky are two bottles, but a dram that was only tried is one.
+    identity: (bottle) => (bottle.owned ? null : bottlingKey(bottle)),
+    agree: areTwins,
+    words: ['notes', 'photoName'],
+    label: [
+      'name',
+      'owned',
+      'distillery',
+      'spiritType',
+      'region',
+      'caskType',
+      'ageYears',
+      'abv',
+      'peatLevel',
+      'bottler',
+      'vintage',
+      'createdAt',
+    ],
+    derive: (records, { pours }) => withPours(records, pours),
+    onEdit: (changes, stamp) => ('levelPct' in changes ? { ...changes, levelAt: stamp } : changes),
+    editsFor,
+  }),
+);
+
+export const { added: bottleAdded, edited: bottleEdited } = bottles;
+
+/**
+ * `keepTastings` also decides over its pairings.
+ * @param {{bottle: {id: string}, keepTastings: boolean}} choice
+ */
+export const bottleDeleted = ({ bottle, keepTastings }) =>
+  bottles.deleted(bottle.id, { withLinked: !keepTastings });

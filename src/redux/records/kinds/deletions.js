@@ -1,0 +1,69 @@
+import { isStamp, NEVER_STAMPED } from '../../common/dates.js';
+import { isFlag, isLine, isLineOrNull, isListOf } from '../../common/shapes.js';
+import { compareText } from '../../common/text.js';
+import { defineKind } from '../base/defineKind.js';
+
+/** @import { KindDefinition, Stored } from '../base/defineKind.js' */
+
+/** How long Recently deleted keeps something. */
+export const KEPT_DAYS = 30;
+
+/**
+ * The mark that a record was deleted, or was brought back since. Its id is that record's key. It
+ * stays for good, so that no backup brings the record back unasked.
+ * @typedef {Stored & {deleted: boolean, keptSince: string}} Deletion `keptSince` is when this
+ *   device learned of it, by its own clock.
+ */
+
+export const deletions = defineKind(
+  /** @type {KindDefinition<Deletion>} */ ({
+    prefix: 'deletion:',
+    noun: 'deletion',
+    defaults: { deleted: true, keptSince: NEVER_STAMPED },
+    hasShape: ({ deleted, keptSince }) => isFlag(deleted) && isStamp(keptSince),
+    order: (a, b) => compareText(a.id, b.id),
+    merge: (own, other) =>
+      (compareText(other.updatedAt, own.updatedAt) || Number(own.deleted) - Number(other.deleted)) >
+      0
+        ? other
+        : own,
+  }),
+);
+
+/**
+ * A record as it was before a restore replaced some of its words, or its photo.
+ * @typedef {object} VersionFields
+ * @property {string} list
+ * @property {string} title
+ * @property {any} record
+ * @property {string[]} paths The fields that were replaced.
+ * @property {string | null} photoName
+ * @property {string} keptSince
+ */
+
+/** @typedef {Stored & VersionFields} Version */
+
+export const versions = defineKind(
+  /** @type {KindDefinition<Version>} */ ({
+    prefix: 'version:',
+    noun: 'earlier version',
+    local: true,
+    defaults: {
+      list: 'bottles',
+      title: '',
+      record: { id: '' },
+      paths: [],
+      photoName: null,
+      keptSince: NEVER_STAMPED,
+    },
+    hasShape: ({ list, title, record, paths, photoName, keptSince }) =>
+      isLine(list) &&
+      typeof title === 'string' &&
+      isLine(record?.id) &&
+      isListOf(paths, isLine) &&
+      isLineOrNull(photoName) &&
+      isStamp(keptSince),
+    order: (a, b) => compareText(a.id, b.id),
+    photoOf: (version) => version.photoName,
+  }),
+);

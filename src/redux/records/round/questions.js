@@ -1,0 +1,99 @@
+import { isLineOrNull } from '../../common/shapes.js';
+import { CASK_FAMILIES, readCask } from '../../whisky/casks.js';
+import { ABV_BANDS, abvBandOf, AGE_BANDS, ageBandOf } from '../../whisky/label.js';
+import { regionKey } from '../../whisky/regions.js';
+
+/** @import { Facts } from './facts.js' */
+
+export const POINTS = 2;
+
+/** @type {Record<string, Record<string, string> | undefined>} */
+const BANDS = { guessAbvBand: ABV_BANDS, guessAgeBand: AGE_BANDS };
+
+/**
+ * A guess as the user gave it, whatever id stands for it.
+ * @type {(field: string, guess: string | null) => string | null}
+ */
+export const guessInWords = (field, guess) => guess && (BANDS[field]?.[guess] ?? guess);
+
+/** @typedef {'region' | 'cask' | 'abv' | 'age' | 'bottle'} QuestionId */
+
+/**
+ * What was guessed of one glass. A guess that was left out is null.
+ * @typedef {Record<`guess${'Region' | 'Cask' | 'AbvBand' | 'AgeBand' | 'BottleId'}`, string | null>} Answers
+ */
+
+/** @typedef {Facts & {twinIds: string[]}} Truth What was in a glass. */
+
+/**
+ * @typedef {object} Question
+ * @property {QuestionId} id
+ * @property {string} title
+ * @property {keyof Answers} field
+ * @property {(facts: Facts) => boolean} isKnown An unknown fact is not scored.
+ * @property {(guess: string, truth: Truth) => boolean} isRight
+ */
+
+/** @type {Question[]} In the order in which they are asked. */
+export const QUESTIONS = [
+  {
+    id: 'region',
+    title: 'Region',
+    field: 'guessRegion',
+    isKnown: ({ region }) => regionKey(region) !== '',
+    isRight: (guess, { region }) => regionKey(guess) === regionKey(region),
+  },
+  {
+    id: 'cask',
+    title: 'Cask',
+    field: 'guessCask',
+    isKnown: ({ caskType }) => readCask(caskType).families.length > 0,
+    isRight: (guess, { caskType }) => readCask(caskType).families.includes(guess),
+  },
+  {
+    id: 'abv',
+    title: 'ABV',
+    field: 'guessAbvBand',
+    isKnown: ({ abv }) => abv !== null,
+    isRight: (guess, { abv }) => abv !== null && guess === abvBandOf(abv),
+  },
+  {
+    id: 'age',
+    title: 'Age',
+    field: 'guessAgeBand',
+    // No age means NAS only on a label that the user has at home.
+    isKnown: ({ ageYears, owned }) => owned || ageYears !== null,
+    isRight: (guess, { ageYears }) => guess === ageBandOf(ageYears),
+  },
+  {
+    id: 'bottle',
+    title: 'Bottle',
+    field: 'guessBottleId',
+    isKnown: () => true,
+    isRight: (guess, { id, twinIds }) => guess === id || twinIds.includes(guess),
+  },
+];
+
+/** @type {Answers} */
+export const NO_ANSWERS = {
+  guessRegion: null,
+  guessCask: null,
+  guessAbvBand: null,
+  guessAgeBand: null,
+  guessBottleId: null,
+};
+
+/** @param {any} answers */
+export const hasAnswers = (answers) =>
+  isLineOrNull(answers?.guessRegion) &&
+  [null, ...CASK_FAMILIES].includes(answers.guessCask) &&
+  [null, ...Object.keys(ABV_BANDS)].includes(answers.guessAbvBand) &&
+  [null, ...Object.keys(AGE_BANDS)].includes(answers.guessAgeBand) &&
+  isLineOrNull(answers.guessBottleId);
+
+/** @param {Answers} answers */
+export const countAnswered = (answers) =>
+  QUESTIONS.filter(({ field }) => answers[field] !== null).length;
+
+/** @param {Facts} facts */
+export const unknownsOf = (facts) => QUESTIONS.filter(({ isKnown }) => !isKnown(facts));

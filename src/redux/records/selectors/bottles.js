@@ -1,0 +1,45 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectJournal } from '../journal/visible.js';
+import { bottles as bottleKind } from '../kinds/bottles.js';
+
+/** @import { State } from '../../store.js' */
+/** @import { OwnedBottle } from '../kinds/bottles.js' */
+
+/** @param {State} state */
+export const selectBottles = (state) => selectJournal(state).bottles;
+
+/** Deleted bottles too, whose kept tastings still say what the user likes. */
+export const selectEveryBottle = createSelector(
+  [selectBottles, (/** @type {State} */ state) => selectJournal(state).deletedBottles],
+  (bottles, deleted) => bottles.concat(deleted),
+  { memoize: lruMemoize },
+);
+
+export const selectBottlesById = createSelector(
+  [selectBottles],
+  (bottles) => new Map(bottles.map((bottle) => [bottle.id, bottle])),
+  { memoize: lruMemoize },
+);
+
+/**
+ * @param {State} state
+ * @param {string | null | undefined} id
+ */
+export const selectBottle = (state, id) => (id ? selectBottlesById(state).get(id) : undefined);
+
+/** The bottles that the user owns, without the drams that were only tried. */
+export const selectCellar = createSelector(
+  [selectBottles],
+  (bottles) => bottles.filter(/** @returns {bottle is OwnedBottle} */ (bottle) => bottle.owned),
+  { memoize: lruMemoize },
+);
+
+/** @param {State} state */
+export const selectHasBottles = (state) => selectBottles(state).some(({ owned }) => owned);
+
+/**
+ * Whether a note's bottle has been deleted. One that is damaged has not, though it is missing too.
+ * @type {(state: State, id: string | null) => boolean}
+ */
+export const selectIsBottleDeleted = (state, id) =>
+  !selectBottle(state, id) && !(`${bottleKind.prefix}${id}` in state.storage.damaged);

@@ -1,0 +1,100 @@
+import { perText } from '../../common/memo.js';
+import { fold } from '../../common/text.js';
+import { searchForm, wordsOf } from '../../common/words.js';
+import { findLabel } from './findLabel.js';
+import { abvInName, ageInName } from './numbersInName.js';
+
+/**
+ * @typedef {object} NameFacts
+ * @property {string} [distillery]
+ * @property {string} [region] The Scotch region, the US state, or else the country.
+ * @property {number} [ageYears]
+ * @property {number} [abv]
+ * @property {number} [peatLevel]
+ */
+
+/** Strengths, dates and ranges: figures that only their punctuation gives away. */
+const NO_AGES =
+  /\b\d\d?(?:[.,]\d+)? ?(?:[%°度]|proof\b|abv\b(?!:? ?\d)|vol\b)|\b\d+(?:[/-]\d+)+(?![\d.,]* ?%)|(?:^| )'\d\d\b/g;
+const PROOF = /\b(\d{2,3}(?:\.\d)?)[ -]?proof\b/;
+const UNPEATED = /\b(?:un|non|not) ?peated\b/;
+const OTHER_PEAT =
+  /peat|smok|\b(?:rauch|torf|tourb|fume|rok\b|ppm\b)|islay (?:cask|barrel|finish)|ひ\u309aー[とて]|すもーき/;
+
+/** Japanese has no spaces, but a maker's kanji stand out among the kana around them. */
+const KANJI_NAME = /[\u4e00-\u9fff]+/g;
+
+/** @param {string | null} text */
+const nameWords = (text) =>
+  wordsOf(
+    searchForm(
+      fold(text)
+        .replace(/#|\bn°/g, ' no ')
+        .replace(NO_AGES, ' '),
+    ).replace(KANJI_NAME, ' $& '),
+  );
+
+const labelOfDistillery = perText((text) => findLabel(nameWords(text)));
+
+/**
+ * The maker's usual peat, unless the name hints at another.
+ * @param {string[]} words
+ * @param {ReturnType<typeof findLabel>} known
+ */
+function peatInName(words, { label, mention, others }) {
+  const rest = words
+    .filter((_, at) => !mention || at < mention.start || at >= mention.end)
+    .join(' ');
+  if (UNPEATED.test(rest)) return OTHER_PEAT.test(rest.replace(UNPEATED, '')) ? undefined : 0;
+  if (others.some(({ peatLevel }) => peatLevel !== label?.peatLevel)) return undefined;
+  return OTHER_PEAT.test(rest) ? undefined : label?.peatLevel;
+}
+
+/**
+ * US proof is twice the ABV. Elsewhere a label may mean British proof.
+ * @param {string} name
+ */
+function abvFromUsProof(name) {
+  const proof = Number(PROOF.exec(name.toLowerCase())?.[1]);
+  return proof >= 80 && proof <= 160 ? proof / 2 : undefined;
+}
+
+/** @type {(name: string, distillery?: string | null) => [string[], ReturnType<typeof findLabel>]} */
+function lookUp(name, distillery) {
+  const words = nameWords(name);
+  return [words, findLabel(words, distillery ? labelOfDistillery(distillery).label : undefined)];
+}
+
+/** @type {(words: string[], known: ReturnType<typeof findLabel>) => NameFacts} */
+function makerFacts(words, known) {
+  const maker = known.label?.maker;
+  return {
+    distillery: maker?.isDistillery ? maker.name : undefined,
+    region: maker?.region,
+    peatLevel: peatInName(words, known),
+  };
+}
+
+/**
+ * The part of {@link readName} that follows from the maker, for callers that read a whole cellar.
+ * @type {(name: string, distillery?: string | null) => NameFacts}
+ */
+export const readMaker = (name, distillery) => makerFacts(...lookUp(name, distillery));
+
+/**
+ * What a bottle's name tells, with the help of the table of distilleries. What it doesn't tell has
+ * no key.
+ * @param {string} name
+ * @param {string | null} [distillery] As the user gave it.
+ * @returns {NameFacts}
+ */
+export function readName(name, distillery) {
+  const [words, known] = lookUp(name, distillery);
+  const isAmerican = known.label?.maker.country === 'USA';
+  const facts = {
+    ...makerFacts(words, known),
+    ageYears: ageInName(words, known),
+    abv: abvInName(name) ?? (isAmerican ? abvFromUsProof(name) : undefined),
+  };
+  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
+}

@@ -1,0 +1,59 @@
+import { PRICE_LIMITS } from '../common/input/prices.js';
+import { plural } from '../common/text.js';
+
+export const SPIRIT_TYPES = /** @type {const} */ ([
+  'whisky',
+  'rum',
+  'brandy',
+  'agave',
+  'gin',
+  'other',
+]);
+
+export const STATUSES = /** @type {const} */ (['sealed', 'open', 'empty']);
+
+/** By peat level. */
+export const PEAT_NAMES = ['unpeated', 'a trace of peat', 'medium peat', 'peaty', 'heavy peat'];
+
+export const BOTTLE_LIMITS = {
+  abv: { min: 1, max: 80 },
+  ageYears: { min: 0, max: 60 },
+  volumeMl: { min: 5, max: 30000 },
+  levelPct: { min: 0, max: 100 },
+  peatLevel: { min: 0, max: PEAT_NAMES.length - 1 },
+  price: PRICE_LIMITS,
+};
+
+/** Titles by id. Guesses store the ids. */
+export const ABV_BANDS = {
+  under46: 'Under 46%',
+  from46: '46–55%',
+  over55: '55.1–60%',
+  over60: 'Over 60%',
+};
+
+/** @type {(abv: number) => keyof typeof ABV_BANDS} */
+export const abvBandOf = (abv) =>
+  abv < 46 ? 'under46' : abv <= 55 ? 'from46' : abv <= 60 ? 'over55' : 'over60';
+
+/**
+ * No age means NAS only on a bottle that the user owns. On any other it is unknown, and null.
+ * @param {Pick<import('../records/kinds/bottles.js').Bottle, 'ageYears' | 'owned'>} bottle
+ */
+export const ageInWords = ({ ageYears, owned }) =>
+  ageYears === null ? (owned ? 'NAS' : null) : plural(ageYears, 'year');
+
+/** Titles by id. Guesses store the ids. */
+export const AGE_BANDS = {
+  nas: 'NAS',
+  under10: 'Under 10',
+  from10: '10–14',
+  from15: '15–20',
+  from21: '21 and over',
+};
+
+/** @type {(years: number | null) => keyof typeof AGE_BANDS} Null is no age statement. */
+export function ageBandOf(years) {
+  if (years === null) return 'nas';
+  return years < 10 ? 'under10' : years < 15 ? 'from10' : years < 21 ? 'from15' : 'from21';
+}

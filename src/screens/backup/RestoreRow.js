@@ -1,9 +1,0 @@
-import { ArchiveRestoreIcon } from '../../components/icons';
-import { MenuRow } from '../../components/MenuRow';
-import { usePickBackup } from './usePickBackup';
-
-export function RestoreRow() {
-  const { pick, busy } = usePickBackup();
-  const note = busy ? 'Waiting for the file…' : 'Merge a backup into this journal';
-  return <MenuRow icon={ArchiveRestoreIcon} title="Restore" note={note} onPress={pick} />;
-}

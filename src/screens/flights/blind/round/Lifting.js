@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { Button } from '../../../../components/Button';
+import { Chip } from '../../../../components/forms/Chip';
+import { FieldFrame } from '../../../../components/forms/FieldFrame';
+import { EyeIcon } from '../../../../components/icons';
+import { Columns, Row, Stack } from '../../../../components/layout';
+import { Dialog } from '../../../../components/overlays/Dialog';
+import { Text } from '../../../../components/Text';
+import { listWords } from '../../../../redux/common/text';
+import { numberEntered } from '../../../../redux/features/blind/steps';
+import { revealRound } from '../../../../redux/features/blind/thunks';
+import { useAppDispatch } from '../../../../redux/hooks';
+import { lettersOf } from '../../../../redux/whisky/flights';
+import { RoundFrame } from './RoundFrame';
+
+/**
+ * On one's own, with the guesses locked: the number under each glass. No bottle is named here.
+ * @param {import('./RoundFrame').StageProps} props
+ */
+export function Lifting({ flight }) {
+  const dispatch = useAppDispatch();
+  const [asking, setAsking] = useState(false);
+  const [refusal, setRefusal] = useState(/** @type {{glass: number} | null} */ (null));
+  const numbers = flight.round.key.map((index) => (index === null ? null : index + 1));
+  const letters = lettersOf(numbers.length);
+
+  function ask() {
+    const glass = numbers.indexOf(null);
+    if (glass < 0) setAsking(true);
+    else setRefusal({ glass });
+  }
+
+  return (
+    <RoundFrame
+      flight={flight}
+      footer={<Button label="Reveal" icon={EyeIcon} grow onPress={ask} />}
+    >
+      <Columns>
+        <Stack gap="sm">
+          <Text variant="title" role="heading">
+            Lift each glass
+          </Text>
+          <Text tone="muted">
+            Your guesses are locked. Enter the number under each glass. If you slip, tap the right
+            one: a number is never there twice.
+          </Text>
+        </Stack>
+        <Stack>
+          {letters.map((letter, glass) => (
+            <FieldFrame
+              key={letter}
+              label={`Under glass ${letter}`}
+              error={refusal && numbers[glass] === null ? 'Enter this glass’s number.' : undefined}
+              wanted={refusal?.glass === glass ? refusal : undefined}
+            >
+              <Row gap="xs" role="radiogroup" aria-label={`Under glass ${letter}`}>
+                {letters.map((_, index) => (
+                  <Stack key={index} grow>
+                    <Chip
+                      role="radio"
+
+                      label={String(index + 1)}
+                      name={`Under glass ${letter} ${index + 1}`}
+                      selected={numbers[glass] === index + 1}
+                      onPress={() => dispatch(numberEntered(flight, glass, index))}
+                    />
+                  </Stack>
+                ))}
+              </Row>
+            </FieldFrame>
+          ))}
+        </Stack>
+      </Columns>
+      {asking && (
+        <Dialog
+          title="Reveal the bottles?"
+          message={`${listWords(letters.map((letter, glass) => `${letter} is ${numbers[glass]}`))}. After the reveal, no number can be changed.`}
+          actions={[{ label: 'Reveal', onPress: () => dispatch(revealRound(flight.id)) }]}
+          cancelLabel="Check again"
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </RoundFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+import { newId } from '../../../../redux/common/collections';
+import { drawSurprise } from '../../../../redux/features/blind/chance';
+import { pickedToday, selectSetUpStart, startRound } from '../../../../redux/features/blind/thunks';
+import { useAppDispatch, useAppSelector, useInitialSelector } from '../../../../redux/hooks';
+import { selectBottlesById, selectCellar } from '../../../../redux/records/selectors/bottles';
+import { USUAL_POURS } from '../../../../redux/whisky/flights';
+
+/** @import { Round } from '../../../../redux/records/round/round' */
+/** @import { Fill } from './ChosenBottles' */
+
+/**
+ * A round in the making. Nothing is stored until it starts, what was filled in included.
+ * @param {string} [planId] The saved plan that it starts from.
+ */
+export function useSetUp(planId) {
+  const dispatch = useAppDispatch();
+  const cellar = useAppSelector(selectCellar);
+  const bottlesById = useAppSelector(selectBottlesById);
+  const start = useInitialSelector((state) => selectSetUpStart(state, planId));
+  const [id] = useState(newId);
+  const [way, setWay] = useState(/** @type {Round['way']} */ ('helper'));
+  const [evening, setEvening] = useState(start.evening);
+  const [picked, setPicked] = useState(start.picked);
+  const [fills, setFills] = useState(/** @type {Record<string, Fill>} */ ({}));
+  const [unseen, setUnseen] = useState(false);
+  const [size, setSize] = useState(USUAL_POURS);
+
+  const surprise = unseen && way === 'helper';
+  const drawn = useMemo(
+    () => (surprise ? drawSurprise(cellar, evening) : []),
+    [cellar, evening, surprise],
+  );
+  const chosen = pickedToday(picked, fills, bottlesById);
+  const bottles = surprise ? drawn.slice(0, size) : chosen;
+
+  return {
+    id,
+    way,
+    setWay,
+    evening,
+    setEvening,
+    surprise,
+    setUnseen,
+    setSize,
+    mostUnseen: drawn.length,
+    bottles,
+    chosen,
+    setPicked,
+
+    /** @type {(bottleId: string, fill: Fill) => void} */
+    fillIn: (bottleId, fill) => setFills({ ...fills, [bottleId]: { ...fills[bottleId], ...fill } }),
+
+    start: () => dispatch(startRound({ id, way, surprise, ...evening }, bottles, fills)),
+  };
+}

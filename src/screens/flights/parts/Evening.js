@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { DateField } from '../../../components/forms/DateField';
+import { Field } from '../../../components/forms/Field';
+import { Stepper } from '../../../components/forms/Stepper';
+import { CalendarIcon } from '../../../components/icons';
+import { MenuRow } from '../../../components/MenuRow';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { formatDay } from '../../../redux/common/dates';
+import { formatVolume, fromMl } from '../../../redux/common/volume';
+import { eveningDayProblem } from '../../../redux/features/flights/flight';
+import { mlNeeded } from '../../../redux/features/planner/pour';
+import { useAppSelector } from '../../../redux/hooks';
+import { readPour, selectUnit } from '../../../redux/records/journal/settings';
+import { FLIGHT_LIMITS } from '../../../redux/records/kinds/flights';
+import { joinFacts } from '../../shared/joinFacts';
+import { peopleInWords } from './facts';
+
+/** @import { Evening as Value } from '../../../redux/features/flights/flight' */
+
+/** @typedef {{value: Value, onChange: (evening: Value) => void}} Props */
+
+/**
+ * A flight's date, people and pour size in one line, which opens their fields.
+ * @param {Props} props
+ */
+export function Evening({ value, onChange }) {
+  const unit = useAppSelector(selectUnit);
+  const [open, setOpen] = useState(false);
+  const { date, people, pourMl } = value;
+  return (
+    <>
+      <MenuRow
+        icon={CalendarIcon}
+        title="The evening"
+        note={joinFacts(
+          date ? formatDay(date) : 'No date',
+          peopleInWords(people),
+          formatVolume(pourMl, unit),
+        )}
+        onPress={() => setOpen(true)}
+      />
+      {open && <EveningDialog value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** @param {Props & {onClose: () => void}} props */
+function EveningDialog({ value, onChange, onClose }) {
+  const unit = useAppSelector(selectUnit);
+  const [date, setDate] = useState(value.date ?? '');
+  const [people, setPeople] = useState(value.people);
+  // Untouched, the size stays as it is stored, however the unit rounds it.
+  const [typed, setTyped] = useState(/** @type {string | null} */ (null));
+  const [refused, setRefused] = useState(false);
+  const pour = typed === null ? { value: value.pourMl, error: undefined } : readPour(typed, unit);
+  const pourMl = pour.value ?? value.pourMl;
+  const dateError = eveningDayProblem(date);
+
+  function allowed() {
+    setRefused(true);
+    return !dateError && !pour.error;
+  }
+  return (
+    <Dialog
+      title="The evening"
+      actions={[
+        { label: 'Done', allowed, onPress: () => onChange({ date: date || null, people, pourMl }) },
+      ]}
+      onClose={onClose}
+    >
+      <DateField
+        label="Date"
+        value={date}
+        onChange={setDate}
+        error={refused ? dateError : undefined}
+      />
+      <Stepper label="People" {...FLIGHT_LIMITS.people} value={people} onChange={setPeople} />
+      <Field
+        label={`Pour size (${unit})`}
+        inputMode="decimal"
+        selectTextOnFocus
+        value={typed ?? String(fromMl(value.pourMl, unit))}
+        onChangeText={setTyped}
+        hint={`That takes ${formatVolume(mlNeeded({ people, pourMl }), unit)} from each bottle.`}
+        error={typed || refused ? pour.error : undefined}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,37 @@
+import { formatDay } from '../../../redux/common/dates';
+import { isGuest } from '../../../redux/features/planner/pour';
+import { titleOf } from '../../../redux/features/planner/themes';
+import { shownLevel } from '../../../redux/records/kinds/bottleLevel';
+import { joinFacts } from '../../shared/joinFacts';
+
+/** @import { Pour } from '../../../redux/features/planner/pour' */
+/** @import { Flight } from '../../../redux/records/kinds/flights' */
+
+/** @param {number} people */
+export const peopleInWords = (people) => (people === 1 ? '1 person' : `${people} people`);
+
+/**
+ * A flight's day, theme and company in one line. One that was done without a date has that of its
+ * tastings.
+ * @type {(flight: Flight, tastings: {date: string}[]) => string}
+ */
+export function flightFacts({ kind, theme, status, date, people }, tastings) {
+  const day = date ?? (status === 'done' && tastings[0]?.date);
+  return joinFacts(
+    day && formatDay(day),
+    kind === 'planned' && titleOf(theme),
+    kind === 'blind' && 'Tasted blind',
+    people > 1 && peopleInWords(people),
+  );
+}
+
+/** @param {Pick<Pour, 'owned' | 'deleted' | 'status' | 'levelPct' | 'keepSealed'>} pour */
+export function stockOf(pour) {
+  if (pour.deleted) return 'deleted bottle';
+  if (isGuest(pour)) return 'guest’s bottle';
+  if (pour.status === 'open') return `${shownLevel(pour.levelPct)}% left`;
+  return pour.keepSealed && pour.status === 'sealed' ? 'kept sealed' : pour.status;
+}
+
+/** @param {{abv: number | null}} pour */
+export const abvOf = ({ abv }) => abv !== null && `${abv}% ABV`;

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../../components/Button';
+import { CheckRow } from '../../../components/forms/CheckRow';
+import { Field } from '../../../components/forms/Field';
+import { useGutter } from '../../../components/frames/Screen';
+import { Card } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { lineProblem } from '../../../redux/common/input/fields';
+import { readNumber } from '../../../redux/common/input/numbers';
+import { plural } from '../../../redux/common/text';
+import { suggestionFor } from '../../../redux/features/cellar/nameSuggestion';
+import { newGuest } from '../../../redux/features/flights/guests';
+import { isGuest } from '../../../redux/features/planner/pour';
+import { ABV } from '../../../redux/whisky/fields';
+import { PEAT_NAMES } from '../../../redux/whisky/label';
+import { findTwin } from '../../../redux/whisky/twins';
+import { joinFacts } from '../../shared/joinFacts';
+
+/** @import { Bottle, OwnedBottle } from '../../../redux/records/kinds/bottles' */
+
+const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatLevel: null };
+
+/**
+ * Asks for what a flight needs of a guest's bottle: its ABV and, if it is new, its name. It takes the
+ * list's place, since that may be in a sheet, and one modal over another is unsafe on iOS.
+ * @param {object} props
+ * @param {Bottle | string} props.guest A dram that was tried, or the start of a new name.
+ * @param {Bottle[]} props.others A name that is among their tried drams makes no second one.
+ * @param {(bottle: OwnedBottle) => void} props.onAdd
+ * @param {() => void} props.onClose
+ */
+export function GuestForm({ guest, others, onAdd, onClose }) {
+  const gutter = useGutter();
+  const tried = typeof guest === 'string' ? undefined : guest;
+  const [name, setName] = useState(typeof guest === 'string' ? guest : guest.name);
+  const [typedAbv, setTypedAbv] = useState(/** @type {string | null} */ (null));
+  const [withDetails, setWithDetails] = useState(false);
+  const [refused, setRefused] = useState(false);
+
+  const { abv: abvInName = '', ageYears, ...told } = suggestionFor({ ...NOTHING_KNOWN, name });
+  const abvText = typedAbv ?? abvInName;
+  const abv = readNumber(abvText, ABV);
+  const nameError = lineProblem(name, 'Name', 'Enter the name on the label.');
+  const known = { ...told, ageYears: ageYears ? Number(ageYears) : null };
+  const details = joinFacts(
+    known.distillery,
+    known.region,
+    known.ageYears !== null && plural(known.ageYears, 'year'),
+    typeof known.peatLevel === 'number' && PEAT_NAMES[known.peatLevel],
+  );
+
+  function add() {
+    if (nameError || abv.error) return setRefused(true);
+    const label = { name: name.trim(), abv: Number(abv.value) };
+    const same = tried ?? findTwin(others.filter(isGuest), label);
+    onAdd(same ? { ...same, abv: label.abv } : newGuest({ ...(withDetails && known), ...label }));
+  }
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: gutter }}>
+      <Card
+        title={tried?.name ?? 'A guest’s bottle'}
+        style={{ width: '100%', maxWidth: 440, alignSelf: 'center' }}
+      >
+        <Text tone="muted">It stays out of your cellar, and has no level.</Text>
+        {!tried && (
+          <Field
+            label="Name"
+            autoCapitalize="words"
+            value={name}
+            onChangeText={setName}
+            error={refused ? nameError : undefined}
+          />
+        )}
+        <Field
+          label="ABV (%)"
+          inputMode="decimal"
+          value={abvText}
+          onChangeText={setTypedAbv}
+          error={refused ? abv.error : undefined}
+        />
+        {details && !tried ? (
+          <CheckRow
+            label={`Use these details: ${details}`}
+            checked={withDetails}
+            onToggle={() => setWithDetails(!withDetails)}
+          />
+        ) : null}
+        <Button label="Add to the flight" onPress={add} />
+        <Button label="Back to the list" variant="quiet" onPress={onClose} />
+      </Card>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FileTextIcon, PrinterIcon } from '../../components/icons';
+import { Stack } from '../../components/layout';
+import { causeOf } from '../../redux/common/text';
+import { photoDataUri } from '../../redux/device/photos/photoStore';
+import { selectFlight } from '../../redux/features/flights/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { selectUnit } from '../../redux/records/journal/settings';
+import { selectBottle } from '../../redux/records/selectors/bottles';
+
+/** @import { Printable } from '../../redux/device/printing/paper' */
+/** @import { MatFlight, MatPour } from './documents/mat' */
+
+/**
+ * Makes a document, and shares or prints it.
+ * @param {object} props
+ * @param {string} props.label
+ * @param {(documents: typeof import('./printing')) => Printable | Promise<Printable>} props.make
+ * @param {import('../../components/icons').Icon} [props.icon]
+ */
+function PdfButton({ label, make, icon = PrinterIcon }) {
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState('');
+
+  async function print() {
+    setBusy(true);
+    setError('');
+    try {
+      const printing = await import('./printing');
+      await printing.printDocument(await make(printing), () => setBusy(false));
+    } catch (cause) {
+      setBusy(false);
+      setError(`The PDF failed, and your journal is unchanged. The cause: ${causeOf(cause)}`);
+    }
+  }
+
+  return (
+    <Stack gap="sm">
+      <Button
+        variant="secondary"
+        label={busy ? 'Making the PDF…' : label}
+        icon={icon}
+        disabled={busy}
+        onPress={print}
+      />
+      {error ? <ErrorBanner text={error} /> : null}
+    </Stack>
+  );
+}
+
+/** @param {{tasting: import('../../redux/records/kinds/tastings').Tasting}} props */
+export function TastingCardButton({ tasting }) {
+  const unit = useAppSelector(selectUnit);
+  const bottle = useAppSelector((state) => selectBottle(state, tasting.bottleId));
+  const flightName = useAppSelector((state) => selectFlight(state, tasting.flightId)?.name);
+  return (
+    <PdfButton
+      label="Export PDF card"
+      icon={FileTextIcon}
+      make={async ({ tastingCard }) => {
+        const photo = tasting.photoName && (await photoDataUri(tasting.photoName, 'full'));
+        return tastingCard({ tasting, unit, bottle, flightName, photo });
+      }}
+    />
+  );
+}
+
+/** @param {{flight: MatFlight, pours: MatPour[]}} props The pours in their order. */
+export function MatButton({ flight, pours }) {
+  return <PdfButton label="Tasting mat" make={({ tastingMat }) => tastingMat(flight, pours)} />;
+}
+
+/** @param {{name: string, glasses: number}} props */
+export function BlindMatButton({ name, glasses }) {
+  return <PdfButton label="Mat and score sheet" make={({ blindMat }) => blindMat(name, glasses)} />;
+}
+
+/** @param {{name: string, pours: import('../../redux/records/round/facts').Facts[]}} props Glass A first. */
+export function BlindKeyButton({ name, pours }) {
+  return <PdfButton label="Print the key" make={({ blindKey }) => blindKey(name, pours)} />;
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { readRating } from '../../../redux/features/tastings/form';
+import { RatingPicker } from '../parts/RatingPicker';
+
+/**
+ * Asks for the one thing that a note can't be saved without.
+ * @param {object} props
+ * @param {import('../steps/steps').StepProps['form']} props.form
+ * @param {() => void} props.onSave
+ * @param {() => void} [props.onKeep] Only for a note with something in it.
+ * @param {() => void} props.onClose
+ */
+export function RatingDialog({ form, onSave, onKeep, onClose }) {
+  // As it was at first, so that no button comes or goes under the finger.
+  const [canKeep] = useState(Boolean(onKeep));
+  const [refused, setRefused] = useState(false);
+  const { error } = readRating(form.values.rating);
+  const allowed = () => {
+    setRefused(Boolean(error));
+    return !error;
+  };
+  /** @type {import('../../../components/overlays/Dialog').Action[]} */
+  const actions = [{ label: 'Save', allowed, onPress: onSave }];
+  if (canKeep && onKeep)
+    actions.push({ label: 'Keep for later', variant: 'secondary', onPress: onKeep });
+  return (
+    <Dialog title="Give it a rating" actions={actions} cancelLabel="Keep editing" onClose={onClose}>
+      <RatingPicker
+        value={form.values.rating}
+        onChange={(rating) => form.change({ rating })}
+        error={refused ? error : undefined}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { List } from '../../../components/frames/List';
+import { Screen } from '../../../components/frames/Screen';
+import { Text } from '../../../components/Text';
+import { plural } from '../../../redux/common/text';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectTastings } from '../../../redux/records/selectors/tastings';
+import { useTastingRows } from '../../shared/tastings/TastingRow';
+
+/**
+ * The tastings behind a figure, newest first.
+ * @param {import('../../../navigation/routes').ScreenProps<'TastingList'>} props
+ */
+export function TastingListScreen({ navigation, route }) {
+  const { title, ids } = route.params;
+  const all = useAppSelector(selectTastings);
+  const tastings = useMemo(() => {
+    const wanted = new Set(ids);
+    return all.filter(({ id }) => wanted.has(id));
+  }, [all, ids]);
+  const render = useTastingRows(navigation, true);
+  const count = tastings.length ? plural(tastings.length, 'note') : 'No note is left here.';
+  return (
+    <Screen title={title} onBack={navigation.goBack} scroll={false}>
+      <List items={tastings} render={render} header={<Text tone="muted">{count}</Text>} />
+    </Screen>
+  );
+}

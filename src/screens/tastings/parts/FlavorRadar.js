@@ -1,0 +1,15 @@
+import { Radar } from '../../../components/charts/Radar';
+import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
+
+/** @param {{wheel: number[], showValues?: boolean}} props */
+export function FlavorRadar({ wheel, showValues }) {
+  return (
+    <Radar
+      name="Flavor wheel"
+      axes={WHEEL_AXES}
+      values={wheel}
+      max={WHEEL_MAX}
+      showValues={showValues}
+    />
+  );
+}
