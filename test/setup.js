@@ -13,3 +13,8 @@ jest.mock(
 // Loaded here, since a stand-in that is first imported inside a test could not add its `beforeEach`.
 const { readdirSync } = require('node:fs');
 for (const file of readdirSync(`${__dirname}/native`)) require(`./native/${file}`);
+
+// redux-persist stops its interval on the next tick. If the next test had faked the timers by then,
+// the interval would run for ever, and keep Jest's worker from exiting.
+const realSetTimeout = setTimeout;
+afterEach(() => new Promise((resolve) => realSetTimeout(resolve, 2)));

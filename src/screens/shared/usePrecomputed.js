@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { inSlices } from '../../redux/common/jobs';
 import { useJob } from './useJob';
@@ -7,6 +8,7 @@ const AT_ONCE = 200;
 
 /**
  * Fills a memoized function's cache for a long list in slices, so that the screen answers meanwhile.
+ * It pauses while another screen is shown.
  * @template T
  * @param {T[]} items
  * @param {(item: T) => unknown} compute
@@ -15,8 +17,9 @@ const AT_ONCE = 200;
 export function usePrecomputed(items, compute, delayMs = 0) {
   const { percent, begin, cancel } = useJob();
   const [isReady, setIsReady] = useState(items.length <= AT_ONCE);
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isReady) return undefined;
+    if (isReady || !isFocused) return undefined;
     const timer = setTimeout(async () => {
       const job = begin();
       // A real error is thrown again when the screen asks for the values.
@@ -27,6 +30,6 @@ export function usePrecomputed(items, compute, delayMs = 0) {
       clearTimeout(timer);
       cancel();
     };
-  }, [begin, cancel, compute, delayMs, isReady, items]);
+  }, [begin, cancel, compute, delayMs, isFocused, isReady, items]);
   return { isReady, percent };
 }
