@@ -5,6 +5,7 @@ import { formatVolume } from '../../common/volume.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
 import { fieldsOf } from '../base/stamps.js';
 import { shownLevel } from '../kinds/bottleLevel.js';
+import { bottleNoun } from '../kinds/bottles.js';
 import { WHEEL_AXES } from '../kinds/tastings.js';
 import { guessInWords, QUESTIONS } from '../round/questions.js';
 import { kindOf, recordsById } from './journal.js';
@@ -46,7 +47,7 @@ export const titleOf = ({ list }, record, journal) =>
 
 /** @type {(kind: Kind, record: any) => string} */
 export function nounOf({ list, noun }, record) {
-  if (list === 'bottles' && !record.owned) return 'dram';
+  if (list === 'bottles') return bottleNoun(record);
   return list === 'flights' && record.round ? 'blind round' : noun;
 }
 

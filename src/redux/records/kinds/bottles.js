@@ -211,3 +211,9 @@ export const { added: bottleAdded, edited: bottleEdited } = bottles;
  */
 export const bottleDeleted = ({ bottle, keepTastings }) =>
   bottles.deleted(bottle.id, { withLinked: !keepTastings });
+
+/**
+ * What the screens call a record: one that was only tried is no bottle of the user's.
+ * @param {{owned: boolean}} bottle
+ */
+export const bottleNoun = ({ owned }) => (owned ? 'bottle' : 'dram');

@@ -14,6 +14,7 @@ import { capitalize } from '../../../redux/common/text';
 import { formatVolume } from '../../../redux/common/volume';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
+import { bottleNoun } from '../../../redux/records/kinds/bottles';
 import { selectBottle } from '../../../redux/records/selectors/bottles';
 import { averageRating } from '../../../redux/records/selectors/tastings';
 import { ageInWords, PEAT_NAMES } from '../../../redux/whisky/label';
@@ -24,7 +25,7 @@ import { Missing } from '../../shared/Missing';
 import { Photo } from '../../shared/photos/Photo';
 import { useStartTasting } from '../../shared/tastings/useStartTasting';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { DeleteBottle, nounOf } from '../form/DeleteBottle';
+import { DeleteBottle } from '../form/DeleteBottle';
 import { LatestTastings } from './LatestTastings';
 import { StockCard } from './StockCard';
 import { TriedCard } from './TriedCard';
@@ -68,7 +69,7 @@ export const BottleDetail = memo(
     const startTasting = useStartTasting();
     const { twins, own, ofTwins } = useHistory(bottle);
     const rated = own.length ? own : ofTwins;
-    const noun = nounOf(bottle);
+    const noun = bottleNoun(bottle);
 
     const actions = (
       <>

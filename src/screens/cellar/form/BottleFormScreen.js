@@ -2,11 +2,12 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/frames/Screen';
 import { capitalize } from '../../../redux/common/text';
 import { formSaved } from '../../../redux/features/cellar/formStart';
+import { bottleNoun } from '../../../redux/records/kinds/bottles';
 import { PhotoField } from '../../shared/photos/PhotoField';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { BottleFields } from './BottleFields';
-import { DeleteBottle, nounOf } from './DeleteBottle';
+import { DeleteBottle } from './DeleteBottle';
 import { useBottleForm } from './useBottleForm';
 
 /** @param {import('../../../navigation/routes').ScreenProps<'BottleForm'>} props */
@@ -18,7 +19,7 @@ export function BottleFormScreen({ navigation, route }) {
   const { leave, question } = useLeaveGuard(changed, discard);
   const { original, stored } = start;
   const isEdit = original === stored;
-  const noun = nounOf(original);
+  const noun = bottleNoun(original);
 
   async function submit() {
     if (await form.firstProblem()) return;

@@ -1,16 +1,10 @@
 import { listWords, plural } from '../../../redux/common/text';
 import { selectPairingsOfBottle } from '../../../redux/features/pairings/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { bottleDeleted } from '../../../redux/records/kinds/bottles';
+import { bottleDeleted, bottleNoun } from '../../../redux/records/kinds/bottles';
 import { selectTastingsOfBottle } from '../../../redux/records/selectors/tastings';
 import { DeleteButton } from '../../shared/DeleteButton';
 import { useSave } from '../../shared/useSave';
-
-/**
- * What the screens call a record: one that was only tried is no bottle of the user's.
- * @param {{owned: boolean}} bottle
- */
-export const nounOf = ({ owned }) => (owned ? 'bottle' : 'dram');
 
 /** @param {{bottle: import('../../../redux/records/kinds/bottles').Bottle, onDeleted?: () => void}} props */
 export function DeleteBottle({ bottle, onDeleted }) {
@@ -32,7 +26,7 @@ export function DeleteBottle({ bottle, onDeleted }) {
   });
   return (
     <DeleteButton
-      label={`Delete ${nounOf(bottle)}`}
+      label={`Delete ${bottleNoun(bottle)}`}
       question={`Delete ${bottle.name}?`}
       message={linked && `It has ${linked}.`}
       answers={
