@@ -1,8 +1,9 @@
 // Journals and backup files for Jest, the browser tests and the benchmark.
 import { thumbOf } from '../src/redux/features/backup/entries.js';
 import { journalText } from '../src/redux/features/backup/journalFile.js';
-import { linkTo } from '../src/redux/records/kinds/bottleLink.js';
 import { RECORD_KINDS } from '../src/redux/records/journal/journal.js';
+import { linkTo } from '../src/redux/records/kinds/bottleLink.js';
+import { seatId } from '../src/redux/records/kinds/scores.js';
 import { aBottle, aFlight, aRecord, aTasting, journalOf } from './records.js';
 import { withRound } from './rounds.js';
 import { zipOf } from './zip.js';
@@ -42,7 +43,10 @@ export function everyKind() {
   const ardbeg = aBottle({ name: 'Ardbeg Uigeadail', notes: 'Line one\n"two", \\ 余市 🥃\u2028' });
   const oban = aBottle({ name: 'Oban 14', levelPct: 33.25 });
   const talisker = aBottle({ name: 'Talisker Storm' });
-  const flight = aFlight([ardbeg, oban]);
+  const people = ['Guest 1', 'Guest 2'].map((name) => aRecord('people', { name }));
+  const flight = aFlight([ardbeg, oban], { guestIds: people.map(({ id }) => id), people: 3 });
+  const seated = (list, seat, fields) => aRecord(list, { id: seatId(seat), ...seat, ...fields });
+  const personId = people[0].id;
   const rounds = blindRounds([ardbeg, oban]);
   const lists = {
     bottles: [ardbeg, oban, talisker],
@@ -52,6 +56,15 @@ export function everyKind() {
     pairings: [aRecord('pairings', { ...linkTo(oban), subject: 'Stilton', rating: 4 })],
     unfinishedNotes: [aRecord('unfinishedNotes', linkTo(oban))],
     pours: [aRecord('pours', { bottleId: talisker.id, day: '2025-03-01' })],
+    people,
+    scores: [seated('scores', { flightId: flight.id, personId, pour: oban.id }, { rating: 87.5 })],
+    guestGuesses: [
+      seated(
+        'guestGuesses',
+        { flightId: 'running', personId, pour: 'A' },
+        { guessRegion: 'Islay' },
+      ),
+    ],
     terms: [aRecord('terms', { term: 'Wet dog' })],
     wishes: [aRecord('wishes', { name: 'Brora 30' })],
   };

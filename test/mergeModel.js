@@ -7,7 +7,7 @@ import {
   recordsById,
   SHARED_KINDS,
 } from '../src/redux/records/journal/journal.js';
-import { keyOf, parentOf } from '../src/redux/records/journal/references.js';
+import { isPartOf, keyOf } from '../src/redux/records/journal/references.js';
 import { fieldsOf, groupOf, pathsIn } from '../src/redux/records/base/stamps.js';
 import { aliasesOf, liveJournal, visibleJournal } from '../src/redux/records/journal/visible.js';
 
@@ -115,7 +115,7 @@ export function lostChanges(journal, changes) {
     const [{ kind, id, path, record: seen }] = all;
     const record = recordsById(live, kind).get(id);
     // A part comes and goes with its whole, and a draft with its Save.
-    const isDerived = kind.draftOf || parentOf(kind, seen);
+    const isDerived = kind.draftOf || isPartOf(kind, seen, () => true);
     if (path === EXISTS ? isDerived : !record || all.every(({ mayGiveWay }) => mayGiveWay))
       return [];
     const value = path === EXISTS ? Boolean(record) : fieldsOf(kind, record)[path];
@@ -152,7 +152,11 @@ export function unreachable(device) {
     ...RECORD_KINDS.flatMap((kind) =>
       journal[kind.list]
         .filter((record) => !record.labelOnly)
-        .filter((record) => !keys.has(parentOf(kind, record) ?? keyOf(kind, record)))
+        .filter((record) =>
+          isPartOf(kind, record, () => true)
+            ? isPartOf(kind, record, (key) => !keys.has(key))
+            : !keys.has(keyOf(kind, record)),
+        )
         .map((record) => keyOf(kind, record)),
     ),
     ...shown.unfinishedNotes

@@ -14,8 +14,8 @@ export const today = () => toDay(new Date());
  */
 export const toDate = (day) => parseISO(`${day}T12:00`);
 
-/** @param {Day} day */
-export const formatDay = (day) => format(toDate(day), 'd MMM yyyy');
+/** @param {Day | null} day */
+export const formatDay = (day) => (day ? format(toDate(day), 'd MMM yyyy') : 'No date');
 
 /** The moment, as records are stamped with it. */
 export const now = () => new Date().toISOString();

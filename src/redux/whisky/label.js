@@ -57,3 +57,11 @@ export function ageBandOf(years) {
   if (years === null) return 'nas';
   return years < 10 ? 'under10' : years < 15 ? 'from10' : years < 21 ? 'from15' : 'from21';
 }
+
+export const STRENGTH_UNITS = /** @type {const} */ (['abv', 'proof']);
+
+/** @typedef {typeof STRENGTH_UNITS[number]} StrengthUnit */
+
+/** @type {(abv: number, unit: StrengthUnit) => string} "46% ABV", or "92 proof" as the US counts it. */
+export const formatStrength = (abv, unit) =>
+  unit === 'proof' ? `${2 * abv} proof` : `${abv}% ABV`;

@@ -9,7 +9,7 @@ import { abvInName, numbersIn } from './distilleries/numbersInName.js';
 
 /**
  * @typedef {Pick<Bottle, 'name'>
- *   & Partial<Pick<Bottle, 'abv' | 'ageYears' | 'distillery' | 'bottler' | 'vintage'>>} Bottling
+ *   & Partial<Pick<Bottle, 'abv' | 'ageYears' | 'distillery' | 'bottler' | 'vintage' | 'batch'>>} Bottling
  */
 
 const STRENGTH =
@@ -84,6 +84,7 @@ export const factsAgree = (a, b) =>
   textsAgree(a.distillery, b.distillery) &&
   textsAgree(a.bottler, b.bottler) &&
   textsAgree(a.vintage, b.vintage) &&
+  textsAgree(a.batch, b.batch) &&
   strengthsAgree(a, b);
 
 /**

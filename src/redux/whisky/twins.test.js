@@ -38,10 +38,13 @@ test('a strength in a name must agree with the other’s ABV', () => {
   ]);
 });
 
-test.each(['ageYears', 'vintage', 'bottler'])('another %s is another bottling', (field) => {
-  const [a, b] = field === 'ageYears' ? [12, 15] : ['1995', '1996'];
-  expect(areTwins({ ...glenlivet, [field]: a }, { ...glenlivet, [field]: b })).toBe(false);
-});
+test.each(['ageYears', 'vintage', 'bottler', 'batch'])(
+  'another %s is another bottling',
+  (field) => {
+    const [a, b] = field === 'ageYears' ? [12, 15] : ['1995', '1996'];
+    expect(areTwins({ ...glenlivet, [field]: a }, { ...glenlivet, [field]: b })).toBe(false);
+  },
+);
 
 test('names without letters are told apart', () => {
   expect(areTwins(aBottle({ name: '???' }), aBottle({ name: '!!!' }))).toBe(false);

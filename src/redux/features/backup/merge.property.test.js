@@ -16,12 +16,13 @@ import {
 import { journalOf } from '../../../../test/records.js';
 import { seeded } from '../../../../test/rounds.js';
 import { fieldsOf } from '../../records/base/stamps.js';
-import { kindOf, RECORD_KINDS, recordsById } from '../../records/journal/journal.js';
+import { kindOf, RECORD_KINDS, recordsById, recordsJoined } from '../../records/journal/journal.js';
 import { keyOf } from '../../records/journal/references.js';
 import { visibleJournal } from '../../records/journal/visible.js';
 import { mlLeft } from '../../records/kinds/bottleLevel.js';
 import { favoriteToggled, levelSet } from '../../records/kinds/bottles.js';
 import { guessChanged } from '../../records/kinds/guesses.js';
+import { guestGuessChanged, scoreChanged } from '../../records/kinds/scores.js';
 import { revealAction } from '../blind/reveal.js';
 import { glassesPoured, levelsLowered, roundStarted } from '../blind/steps.js';
 import { dropsFor, flightFinished } from '../flights/done.js';
@@ -42,7 +43,7 @@ const SERVING = { people: 2, pourMl: 20 };
 
 /** Only the app's own actions set these. */
 const NOT_TYPED =
-  /^(createdAt|levelAt|points|bottleNameSnapshot|glass|newDram|step|label|kind|joinedTo|lowered)$/;
+  /^(createdAt|levelAt|points|bottleNameSnapshot|glass|newDram|step|label|kind|joinedTo|lowered|pour)$/;
 
 /** An edit of any one field of any kind, with the first value that the kind's shape takes. */
 function anyEdit(kind, record, among, n) {
@@ -89,10 +90,19 @@ const anyNote = ({ shown }, among) =>
     newDramLinks('Ledaig 10'),
   ]);
 
+const MADE_BY_DEEDS = ['pours', 'scores', 'guestGuesses'];
+
+function anySeat({ shown }, flight, among, pours) {
+  const person = among(shown.people, 3);
+  return (
+    flight && person && { flightId: flight.id, personId: person.id, pour: among(pours(flight), 5) }
+  );
+}
+
 /** What a user does. Each returns its Undo, if the app offers one. */
 const DEEDS = {
   add({ device, kind, among, n }) {
-    const action = kind.list !== 'pours' && anyAddition(kind, device.shown, among, n);
+    const action = !MADE_BY_DEEDS.includes(kind.list) && anyAddition(kind, device.shown, among, n);
     return action && device.dispatch(action);
   },
   edit({ device, kind, among, n }) {
@@ -103,7 +113,7 @@ const DEEDS = {
   },
   delete({ device, kind, among, n }) {
     const record = among(device.shown[kind.list]);
-    const mayGo = record && !['pours', 'guesses'].includes(kind.list);
+    const mayGo = record && ![...MADE_BY_DEEDS, 'guesses'].includes(kind.list);
     return mayGo && device.dispatch(kind.deleted(record.id, { withLinked: n % 2 === 0 }));
   },
   star: ({ device, bottle }) => bottle && device.dispatch(favoriteToggled(bottle.id)),
@@ -149,6 +159,21 @@ const DEEDS = {
   lowerLevels({ device, among }) {
     const round = among(roundsOf(device, true).filter(({ lowered }) => !lowered));
     return round && device.dispatch(levelsLowered(round, dropsOf(device, round)));
+  },
+  score({ device, among, n }) {
+    const flight = among(device.shown.flights.filter(({ bottleIds }) => bottleIds.length > 0));
+    const seat = anySeat(device, flight, among, ({ bottleIds }) => bottleIds);
+    if (seat) device.dispatch(scoreChanged(seat, 50 + n));
+  },
+  guestGuess({ device, round, among, n }) {
+    const seat = anySeat(device, round, among, () => ['A', 'B']);
+    if (seat) device.dispatch(guestGuessChanged(seat, { guessRegion: `w${n}x` }));
+  },
+  joinPeople({ device, among }) {
+    const [a, b] = [1, 3].map((by) => among(device.shown.people, by));
+    return (
+      a !== b && device.dispatch(recordsJoined(kindOf('people'), [a.id, b.id], { name: a.name }))
+    );
   },
   bringBack({ device, among }) {
     // `expectedLevels` takes an undone pour to be gone.

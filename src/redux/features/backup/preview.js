@@ -1,6 +1,6 @@
 import { changedPaths } from '../../records/journal/describe.js';
 import { kindOf, RECORD_KINDS, recordsById, recordsOf } from '../../records/journal/journal.js';
-import { keyOf, parentOf } from '../../records/journal/references.js';
+import { isPartOf, keyOf } from '../../records/journal/references.js';
 import { aliasesOf, visibleJournal } from '../../records/journal/visible.js';
 
 /** @import { Journal, Kind } from '../../records/journal/journal.js' */
@@ -46,5 +46,5 @@ export function previewOf(before, after) {
 /** @param {Entry[]} entries */
 function withoutParts(entries) {
   const keys = new Set(entries.map(({ id }) => id));
-  return entries.filter(({ kind, record }) => !keys.has(parentOf(kind, record) ?? ''));
+  return entries.filter(({ kind, record }) => !isPartOf(kind, record, (key) => keys.has(key)));
 }

@@ -2,7 +2,7 @@ import { MOST_POURS } from '../../whisky/flights.js';
 import { areTwins } from '../../whisky/twins.js';
 import { mayNotPourFor } from '../planner/pour.js';
 
-/** @import { OwnedBottle } from '../../records/kinds/bottles.js' */
+/** @import { BottleWithAbv } from '../../records/kinds/bottles.js' */
 /** @import { Serving } from '../planner/pour.js' */
 
 /**
@@ -23,14 +23,14 @@ export function shuffled(items, random = Math.random) {
 /**
  * Up to six bottles drawn by chance: open before sealed, each with enough for everyone, none kept
  * sealed, and no two of one bottling. A smaller round takes the first few.
- * @param {OwnedBottle[]} cellar
+ * @param {BottleWithAbv[]} cellar
  * @param {Serving} serving
  * @param {() => number} [random]
  */
 export function drawSurprise(cellar, serving, random) {
   const mayNotPour = mayNotPourFor(serving);
   const pourable = cellar.filter((bottle) => !bottle.keepSealed && !mayNotPour(bottle));
-  /** @type {OwnedBottle[]} */
+  /** @type {BottleWithAbv[]} */
   const drawn = [];
   for (const status of ['open', 'sealed']) {
     const pool = pourable.filter((bottle) => bottle.status === status);

@@ -9,13 +9,13 @@ import { checklistFor } from './checklist.js';
 
 // The actions that take a round from stage to stage. The reveal has a file of its own.
 
-/** @import { OwnedBottle } from '../../records/kinds/bottles.js' */
+/** @import { BottleWithAbv } from '../../records/kinds/bottles.js' */
 /** @import { Flight } from '../../records/kinds/flights.js' */
 /** @import { BlindFlight, Round } from '../../records/round/round.js' */
 
 /**
  * @param {Pick<Flight, 'id' | 'name' | 'date' | 'people' | 'pourMl'> & Pick<Round, 'way' | 'surprise'>} setUp
- * @param {OwnedBottle[]} bottles In any order.
+ * @param {BottleWithAbv[]} bottles In any order.
  * @param {() => number} [random]
  */
 export function roundStarted({ way, surprise, ...fields }, bottles, random) {

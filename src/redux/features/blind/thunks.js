@@ -11,7 +11,7 @@ import { revealAction } from './reveal.js';
 import { selectNextName } from './selectors.js';
 import { roundStarted } from './steps.js';
 
-/** @import { Bottle, OwnedBottle } from '../../records/kinds/bottles.js' */
+/** @import { Bottle, BottleWithAbv } from '../../records/kinds/bottles.js' */
 /** @import { Round } from '../../records/round/round.js' */
 /** @import { State, Thunk } from '../../store.js' */
 /** @import { Evening } from '../flights/flight.js' */
@@ -20,29 +20,29 @@ import { roundStarted } from './steps.js';
 
 /**
  * What set-up starts with: nothing, or the evening and bottles of a saved plan.
- * @type {(state: State, planId?: string) => {evening: Evening, picked: OwnedBottle[]}}
+ * @type {(state: State, planId?: string) => {evening: Evening, picked: BottleWithAbv[]}}
  */
 export function selectSetUpStart(state, planId) {
   const plan = selectFlight(state, planId);
   const { date = null, people = 1, pourMl = selectSettings(state).pourMl } = plan ?? {};
   const pours = poursToday(plan?.bottleSnapshots ?? [], selectBottlesById(state));
-  const picked = /** @type {OwnedBottle[]} */ (pours.filter((pour) => !isGone(pour)));
+  const picked = /** @type {BottleWithAbv[]} */ (pours.filter((pour) => !isGone(pour)));
   return { evening: { date, people, pourMl }, picked };
 }
 
 /**
  * The picked bottles as they are now, with what was filled in. The other tabs are within reach of
  * set-up, so one may have been changed or deleted since.
- * @type {(picked: OwnedBottle[], fills: Fills, bottlesById: Map<string, Bottle>) => OwnedBottle[]}
+ * @type {(picked: BottleWithAbv[], fills: Fills, bottlesById: Map<string, Bottle>) => BottleWithAbv[]}
  */
 export const pickedToday = (picked, fills, bottlesById) =>
   poursToday(picked, bottlesById)
     .filter(({ deleted }) => !deleted)
-    .map((pour) => /** @type {OwnedBottle} */ ({ ...pour, ...fills[pour.id] }));
+    .map((pour) => /** @type {BottleWithAbv} */ ({ ...pour, ...fills[pour.id] }));
 
 /**
  * Stores a new round with its guests' bottles and the facts that were filled in, as one change.
- * @type {(setUp: {id: string} & Evening & Pick<Round, 'way' | 'surprise'>, bottles: OwnedBottle[], fills: Fills) => Thunk<Promise<boolean>>}
+ * @type {(setUp: {id: string} & Evening & Pick<Round, 'way' | 'surprise'>, bottles: BottleWithAbv[], fills: Fills) => Thunk<Promise<boolean>>}
  */
 export const startRound = (setUp, bottles, fills) => (dispatch, getState) =>
   dispatch(

@@ -40,6 +40,8 @@ export const bottleToForm = (bottle, unit) => ({
   abv: String(bottle.abv ?? ''),
   distillery: bottle.distillery ?? '',
   spiritType: bottle.spiritType,
+  style: bottle.style ?? '',
+  batch: bottle.batch ?? '',
   region: bottle.region ?? '',
   caskType: bottle.caskType ?? '',
   ageYears: String(bottle.ageYears ?? ''),
@@ -55,6 +57,8 @@ export const bottleToForm = (bottle, unit) => ({
   currency: bottle.currency ?? '',
   boughtOn: bottle.boughtOn,
   location: bottle.location ?? '',
+  sample: bottle.sample,
+  cameFrom: bottle.cameFrom ?? '',
   ...stockToForm(bottle),
 });
 
@@ -68,6 +72,8 @@ export const bottleSchema = (original, unit) =>
     abv: numberField((text) => readAbv(text, original)),
     ageYears: numberField(readAge),
     distillery: lineField('Distillery'),
+    style: lineField('Style'),
+    batch: lineField('Batch or barrel'),
     region: lineField('Region'),
     caskType: lineField('Cask'),
     volume: numberField((text) => readSize(text, original, unit)),
@@ -80,6 +86,7 @@ export const bottleSchema = (original, unit) =>
     currency: lineField('Currency'),
     boughtOn: field((_, form) => optionalDayProblem(form.boughtOn, original.boughtOn)),
     location: lineField('Location'),
+    cameFrom: lineField('From'),
   });
 
 /**
@@ -94,6 +101,8 @@ export function formToBottle(form, original, unit) {
     name: form.name.trim(),
     distillery: form.distillery.trim() || null,
     spiritType: form.spiritType,
+    style: form.style.trim() || null,
+    batch: form.batch.trim() || null,
     region: form.region.trim() || null,
     caskType: form.caskType.trim() || null,
     ageYears: readAge(form.ageYears).value ?? null,
@@ -112,6 +121,8 @@ export function formToBottle(form, original, unit) {
     currency: price.currency ?? (form.currency.trim() || null),
     boughtOn: form.boughtOn,
     location: form.location.trim() || null,
+    sample: form.sample,
+    cameFrom: form.cameFrom.trim() || null,
   };
 }
 

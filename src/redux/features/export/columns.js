@@ -31,6 +31,10 @@ export const BOTTLE_COLUMNS = /** @type {const} */ ([
   'location',
   'exactLevelPct',
   'exactVolumeMl',
+  'style',
+  'batch',
+  'sample',
+  'cameFrom',
 ]);
 
 export const TASTING_COLUMNS = [

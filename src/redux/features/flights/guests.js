@@ -3,14 +3,14 @@ import { bottleAdded, bottleEdited, bottles } from '../../records/kinds/bottles.
 import { isGuest } from '../planner/pour.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
-/** @import { Bottle, OwnedBottle } from '../../records/kinds/bottles.js' */
+/** @import { Bottle, BottleWithAbv } from '../../records/kinds/bottles.js' */
 /** @import { Pour } from '../planner/pour.js' */
 
 /**
  * A guest's bottle that is new to the journal. It is stored only with its flight, so that a plan
  * which is given up leaves no dram behind.
  * @param {Partial<Bottle> & {name: string, abv: number}} label
- * @returns {OwnedBottle & {unsaved: true}}
+ * @returns {BottleWithAbv & {unsaved: true}}
  */
 export const newGuest = (label) => ({
   ...bottles.create({ ...label, id: newId(), owned: false }),

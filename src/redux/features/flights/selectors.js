@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addTo, findRecord } from '../../common/collections.js';
 import { compareText } from '../../common/text.js';
 import { selectJournal } from '../../records/journal/visible.js';
-import { selectBottlesById, selectCellar } from '../../records/selectors/bottles.js';
+import { selectBottlesById, selectCellarWithAbv } from '../../records/selectors/bottles.js';
 import { selectLastTasted, selectTastings } from '../../records/selectors/tastings.js';
 import { THEME_IDS } from '../../whisky/flights.js';
 import { isOnOfferFor, longestLineup } from '../planner/pool.js';
@@ -44,14 +44,14 @@ export const selectFlightTastings = (state, id) => selectTastingsByFlight(state)
 
 /** What the planner proposes from. */
 export const selectPlannerCellar = createSelector(
-  [selectCellar, selectLastTasted],
+  [selectCellarWithAbv, selectLastTasted],
   (bottles, lastTasted) => ({ bottles, lastTasted }),
   LATEST_ONLY,
 );
 
 /** How many pours the cellar can give each theme. */
 export const selectThemeReach = createSelector(
-  [selectCellar],
+  [selectCellarWithAbv],
   (bottles) =>
     THEME_IDS.map((theme) => ({ theme, pours: longestLineup(bottles, theme, isOnOfferFor({})) })),
   LATEST_ONLY,

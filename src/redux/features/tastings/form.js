@@ -32,8 +32,8 @@ export function describeWater(water, unit) {
 }
 
 /**
- * @typedef {Pick<Tasting, 'date' | 'color' | 'nose' | 'palate' | 'finish' | 'comment' | 'wheel'
- *   | 'glassware' | 'photoName'> & {place: string, water: string, waterMeasure: Measure, rating: string}} TastingForm
+ * @typedef {Pick<Tasting, 'color' | 'nose' | 'palate' | 'finish' | 'comment' | 'wheel'
+ *   | 'glassware' | 'photoName'> & {date: string, place: string, water: string, waterMeasure: Measure, rating: string}} TastingForm
  */
 
 /**
@@ -86,7 +86,7 @@ export function tastingToForm(tasting, unit) {
     tasting;
   const measure = measureOf(tasting, unit);
   return {
-    date,
+    date: date ?? '',
     color,
     nose,
     palate,
@@ -138,7 +138,9 @@ export const tastingSchema = (original, needsRating = true) =>
     rating: field((text) => (needsRating || text.trim() ? readRating(text).error : undefined)),
     comment: noteField('The comment'),
     place: lineField('Place'),
-    date: field((day) => dayProblem(day, original?.date)),
+    date: field((day) =>
+      !day && original?.date === null ? undefined : dayProblem(day, original?.date),
+    ),
   });
 
 /**
@@ -156,7 +158,7 @@ export function formToTasting(form) {
   const water = readWater(form.water, form.waterMeasure).value ?? null;
   const typedIn = MEASURES.find((measure) => measure === splitVolume(form.water).unit);
   return {
-    date: form.date,
+    date: form.date || null,
     color: form.color.trim(),
     nose: form.nose.trim(),
     palate: form.palate.trim(),

@@ -2,7 +2,7 @@ import { findRecord } from '../../common/collections.js';
 import { NEVER_STAMPED } from '../../common/dates.js';
 import { nextStamp } from './clock.js';
 import { KINDS, recordsOf } from './journal.js';
-import { keyOf, parentOf, referencedKeys } from './references.js';
+import { isPartOf, keyOf, referencedKeys } from './references.js';
 import { aliasesOf, liveJournal } from './visible.js';
 
 // Deleting marks a record, and leaves it and all links to it as they are. Erasing removes it.
@@ -73,7 +73,7 @@ export function erasureOf(journal, keys) {
   const goes = (kind, record) =>
     Boolean(record.labelOnly) ||
     (erased.size > 0 &&
-      (erased.has(keyOf(kind, record)) || erased.has(parentOf(kind, record) ?? '')));
+      (erased.has(keyOf(kind, record)) || isPartOf(kind, record, (key) => erased.has(key))));
   const going = KINDS.flatMap((kind) =>
     recordsOf(journal, kind)
       .filter((record) => goes(kind, record))

@@ -28,6 +28,10 @@ const bottleName = ({ bottleId, bottleNameSnapshot }, journal) =>
 const glassName = (letter, flightId, journal) =>
   `Glass ${letter} of ${nameIn(journal, 'flights', flightId) ?? 'a deleted round'}`;
 
+/** @type {(seat: any, journal: Journal) => string} */
+const seatName = ({ flightId, personId, pour }, journal) =>
+  `${nameIn(journal, 'people', personId) ?? 'A guest'} on ${nameIn(journal, 'bottles', pour) ?? glassName(pour, flightId, journal)}`;
+
 /** @type {Record<string, ((record: any, journal: Journal) => string) | undefined>} */
 const TITLES = {
   tastings: (tasting, journal) => `${bottleName(tasting, journal)}, ${formatDay(tasting.date)}`,
@@ -39,6 +43,8 @@ const TITLES = {
     note.glass ? glassName(note.glass, note.flightId, journal) : bottleName(note, journal),
   unfinishedBottles: ({ form }) => form.name,
   terms: ({ term }) => term,
+  scores: seatName,
+  guestGuesses: seatName,
 };
 
 /** @type {(kind: Kind, record: any, journal: Journal) => string} */
@@ -82,12 +88,15 @@ const LABELS = {
   ageYears: 'Age',
   bottleId: 'Bottle',
   boughtOn: 'Bought',
+  cameFrom: 'From',
   caskType: 'Cask',
   estPrice: 'Estimated price',
   flightId: 'Flight',
+  guestIds: 'Guests',
   levelPct: 'Level',
   openedAt: 'Opened',
   peatLevel: 'Peat',
+  personId: 'Person',
   photoName: 'Photo',
   pourMl: 'Pour',
   pourOrder: 'Lineup',
@@ -126,7 +135,11 @@ export function valueInWords(kind, record, path, journal) {
   const [field, value] = [fieldOf(path), fieldsOf(kind, record)[path]];
   const link = kind.links?.[field];
   if ((value ?? '') === '') return 'none';
-  if (link) return nameIn(journal, link.to, value) ?? `a deleted ${kindOf(link.to).noun}`;
+  if (link) {
+    const nameOf = (/** @type {string} */ id) =>
+      nameIn(journal, link.to, id) ?? `a deleted ${kindOf(link.to).noun}`;
+    return listWords([value].flat().map(nameOf)) || 'none';
+  }
   if (VALUES[field]) return VALUES[field](value, record, journal) || 'none';
   if (field.endsWith('Ml')) return formatVolume(value, journal.settings.volumeUnit);
   if (typeof value === 'boolean') return value ? 'yes' : 'no';

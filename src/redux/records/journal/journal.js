@@ -103,3 +103,15 @@ export function photosIn(lists) {
   }
   return names;
 }
+
+/**
+ * Shows two records of one thing as one, with all that links to either. The kind needs an `identity`.
+ * `fields` is what the joined record has where the two differ.
+ * @type {<Fields>(kind: {edited: (id: string, fields: Fields) => UnknownAction}, ids: [string, string],
+ *   fields: Fields) => UnknownAction}
+ */
+export function recordsJoined(kind, ids, fields) {
+  const [lower, higher] = ids.slice().sort();
+  const join = /** @type {any} */ ({ joinedTo: lower });
+  return batchActions(kind.edited(higher, join), kind.edited(lower, fields));
+}

@@ -25,14 +25,15 @@ export function referencesOf(kind, record) {
 }
 
 /**
- * The key of the record that this one is a part of.
- * @type {(kind: Kind, record: any) => string | undefined}
+ * Whether a record is a part of one whose key passes a test.
+ * @type {(kind: Kind, record: any, test: (key: string) => boolean) => boolean}
  */
-export function parentOf({ links }, record) {
+export function isPartOf({ links }, record, test) {
   for (const field in links) {
-    if (links[field].isPart?.(record)) return kindOf(links[field].to).prefix + record[field];
+    const { to, isPart } = links[field];
+    if (isPart?.(record) && test(kindOf(to).prefix + record[field])) return true;
   }
-  return undefined;
+  return false;
 }
 
 /**

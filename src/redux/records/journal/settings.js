@@ -5,7 +5,7 @@ import { readVolume } from '../../common/input/volumes.js';
 import { isFlag, isLineOrNull, isWhole, isWithin } from '../../common/shapes.js';
 import { fromMl, POUR_LIMITS, POUR_ML, VOLUME_UNITS } from '../../common/volume.js';
 import { LEVEL } from '../../whisky/fields.js';
-import { BOTTLE_LIMITS } from '../../whisky/label.js';
+import { BOTTLE_LIMITS, STRENGTH_UNITS } from '../../whisky/label.js';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { VolumeUnit } from '../../common/volume.js' */
@@ -21,13 +21,18 @@ export const CELLAR_SORTS = /** @type {const} */ ([
   'added',
 ]);
 
+const TASTING_SORTS = /** @type {const} */ (['date', 'rating']);
+
 /**
  * @typedef {object} Settings
  * @property {boolean} ageConfirmed
  * @property {VolumeUnit} volumeUnit
+ * @property {import('../../whisky/label.js').StrengthUnit} strengthUnit
+ * @property {number} bottleMl The size of a new bottle.
  * @property {number} lowLevelPct
  * @property {number} pourMl The usual pour.
  * @property {typeof CELLAR_SORTS[number]} cellarSort
+ * @property {typeof TASTING_SORTS[number]} tastingSort
  * @property {string | null} lastBackupAt
  * @property {string | null} backedUpTo A stamp that is later than every change in that backup.
  */
@@ -36,9 +41,12 @@ export const CELLAR_SORTS = /** @type {const} */ ([
 export const DEFAULT_SETTINGS = {
   ageConfirmed: false,
   volumeUnit: 'ml',
+  strengthUnit: 'abv',
+  bottleMl: 700,
   lowLevelPct: 20,
   pourMl: POUR_ML,
   cellarSort: 'name',
+  tastingSort: 'date',
   lastBackupAt: null,
   backedUpTo: null,
 };
@@ -47,6 +55,9 @@ export const DEFAULT_SETTINGS = {
 export const isSettings = (settings) =>
   isFlag(settings?.ageConfirmed) &&
   VOLUME_UNITS.includes(settings.volumeUnit) &&
+  STRENGTH_UNITS.includes(settings.strengthUnit) &&
+  isWithin(settings.bottleMl, BOTTLE_LIMITS.volumeMl) &&
+  TASTING_SORTS.includes(settings.tastingSort) &&
   isWhole(settings.lowLevelPct, BOTTLE_LIMITS.levelPct) &&
   isWithin(settings.pourMl, POUR_LIMITS) &&
   CELLAR_SORTS.includes(settings.cellarSort) &&

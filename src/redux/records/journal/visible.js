@@ -4,7 +4,7 @@ import { memoizeList, perRecord } from '../../common/memo.js';
 import { compareText } from '../../common/text.js';
 import { lastEditOf, mergeRecords } from '../base/stamps.js';
 import { kindOf, KINDS } from './journal.js';
-import { keyOf, parentOf } from './references.js';
+import { isPartOf, keyOf } from './references.js';
 
 // The stored journal keeps deleted records, and both records of a thing that two devices added.
 // Screens see neither. Each step here returns the very list that it was given if it has nothing to
@@ -95,7 +95,7 @@ const NO_ALIASES = new Map();
 /** One kind's steps, each of which remembers its last result. */
 const stepsFor = perRecord((/** @type {Kind} */ kind) => {
   const links = Object.entries(kind.links ?? {});
-  const parent = links.find(([, { isPart }]) => isPart)?.[1].to;
+  const parents = links.flatMap(([, { to, isPart }]) => (isPart ? to : []));
   const joinable = links.filter(([, { to }]) => kindOf(to).identity);
 
   const marksOf = memoizeList((/** @type {Deletion[]} */ marks) =>
@@ -103,16 +103,16 @@ const stepsFor = perRecord((/** @type {Kind} */ kind) => {
   );
   const inForce = lruMemoize(marksInForce, { resultEqualityCheck: haveSameEntries });
   const undeleted = memoizeList(
-    /** @type {(records: Stored[], marks: Map<string, Deletion>, ofParents: Map<string, Deletion>) => Stored[]} */
-    (records, marks, ofParents) =>
-      marks.size + ofParents.size === 0 && !kind.label
+    /** @type {(records: Stored[], marks: Map<string, Deletion>, ...ofParents: Map<string, Deletion>[]) => Stored[]} */
+    (records, marks, ...ofParents) =>
+      [marks, ...ofParents].every(({ size }) => size === 0) && !kind.label
         ? records
         : removeRecords(
             records,
             (record) =>
               Boolean(record.labelOnly) ||
               marks.has(keyOf(kind, record)) ||
-              ofParents.has(parentOf(kind, record) ?? ''),
+              isPartOf(kind, record, (key) => ofParents.some((deleted) => deleted.has(key))),
           ),
   );
   const aliases = lruMemoize(aliasesIn, { resultEqualityCheck: haveSameEntries });
@@ -128,7 +128,7 @@ const stepsFor = perRecord((/** @type {Kind} */ kind) => {
     undeleted(
       journal[kind.list],
       deletionsOf(journal, kind),
-      deletionsOf(journal, parent ? kindOf(parent) : kind),
+      ...parents.map((list) => deletionsOf(journal, kindOf(list))),
     );
 
   return {

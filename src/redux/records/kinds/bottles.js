@@ -21,10 +21,12 @@ import { withLevel, withPours } from './bottleLevel.js';
  *   hold their defaults and mean nothing.
  * @property {string | null} distillery
  * @property {typeof SPIRIT_TYPES[number]} spiritType
+ * @property {string | null} style Such as bourbon, single malt or reposado.
+ * @property {string | null} batch Its batch or barrel.
  * @property {string | null} region
  * @property {string | null} caskType
  * @property {number | null} ageYears Null is no age statement.
- * @property {number | null} abv An owned bottle always has one.
+ * @property {number | null} abv The form asks for it, but an import may not know it.
  * @property {number} volumeMl
  * @property {number} levelPct With its fraction. It is stored as last read, and shown less the pours since.
  * @property {string | null} levelAt The stamp of that reading. Null if it is the bottle's first.
@@ -41,12 +43,14 @@ import { withLevel, withPours } from './bottleLevel.js';
  * @property {string | null} currency
  * @property {Day | null} boughtOn
  * @property {string | null} location
+ * @property {boolean} sample
+ * @property {string | null} cameFrom Whom it came from.
  * @property {string} createdAt
  */
 
 /** @typedef {Stored & BottleFields} Bottle */
 
-/** @typedef {Bottle & {abv: number}} OwnedBottle */
+/** @typedef {Bottle & {abv: number}} BottleWithAbv What a flight can pour. */
 
 /**
  * What a label tells. Wishes and a flight's pours hold these fields too.
@@ -124,6 +128,8 @@ export const bottles = defineKind(
       owned: false,
       distillery: null,
       spiritType: 'whisky',
+      style: null,
+      batch: null,
       region: null,
       caskType: null,
       ageYears: null,
@@ -144,6 +150,8 @@ export const bottles = defineKind(
       currency: null,
       boughtOn: null,
       location: null,
+      sample: false,
+      cameFrom: null,
       createdAt: '',
     },
     hasShape: (bottle) =>
@@ -151,7 +159,8 @@ export const bottles = defineKind(
       hasStock(bottle) &&
       (bottle.levelAt === null || isStamp(bottle.levelAt)) &&
       isFlag(bottle.owned) &&
-      (bottle.abv !== null || !bottle.owned) &&
+      isLineOrNull(bottle.style) &&
+      isLineOrNull(bottle.batch) &&
       SPIRIT_TYPES.includes(bottle.spiritType) &&
       (bottle.ageYears === null || isWhole(bottle.ageYears, BOTTLE_LIMITS.ageYears)) &&
       isWithin(bottle.volumeMl, BOTTLE_LIMITS.volumeMl) &&
@@ -166,6 +175,8 @@ export const bottles = defineKind(
       isLineOrNull(bottle.currency) &&
       isDayOrNull(bottle.boughtOn) &&
       isLineOrNull(bottle.location) &&
+      isFlag(bottle.sample) &&
+      isLineOrNull(bottle.cameFrom) &&
       isLine(bottle.createdAt),
     order: byName,
     photoOf: (bottle) => bottle.photoName,
@@ -188,6 +199,8 @@ export const bottles = defineKind(
       'owned',
       'distillery',
       'spiritType',
+      'style',
+      'batch',
       'region',
       'caskType',
       'ageYears',

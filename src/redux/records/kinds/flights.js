@@ -19,6 +19,9 @@ import { bottles, hasLabel, hasStock } from './bottles.js';
 
 export const FLIGHT_KINDS = /** @type {const} */ (['planned', 'comparative', 'blind']);
 
+/** An evening that is imported from a club's sheet may have had more pours than can be planned. */
+const MOST_PAST_POURS = 200;
+
 export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min: 1, max: 50 } };
 
 /**
@@ -28,6 +31,7 @@ export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min:
  * @property {string} name
  * @property {Day | null} date
  * @property {number} people
+ * @property {string[]} guestIds The people who are named. `people` also counts the owner and the unnamed.
  * @property {number} pourMl
  * @property {number} size The pours asked for, which the cellar may not have filled.
  * @property {boolean} openOnly
@@ -88,6 +92,7 @@ export const flights = defineKind(
       name: '',
       date: null,
       people: 1,
+      guestIds: [],
       pourMl: POUR_ML,
       size: USUAL_POURS,
       openOnly: false,
@@ -106,11 +111,12 @@ export const flights = defineKind(
       isLine(flight.name) &&
       isDayOrNull(flight.date) &&
       isWhole(flight.people, FLIGHT_LIMITS.people) &&
+      isListOf(flight.guestIds, isLine) &&
       isWithin(flight.pourMl, POUR_LIMITS) &&
       isWhole(flight.size, FLIGHT_LIMITS.size) &&
       isFlag(flight.openOnly) &&
       isListOf(flight.bottleIds, isLine) &&
-      flight.bottleIds.length <= MOST_POURS &&
+      flight.bottleIds.length <= MOST_PAST_POURS &&
       isListOf(flight.bottleSnapshots, isPour) &&
       flight.bottleSnapshots.length === flight.bottleIds.length &&
       isListOf(flight.pourOrder, (at) =>
@@ -125,7 +131,7 @@ export const flights = defineKind(
         : flight.round === null) &&
       isLine(flight.createdAt),
     order: (a, b) => compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id),
-    links: { bottleIds: { to: 'bottles' } },
+    links: { bottleIds: { to: 'bottles' }, guestIds: { to: 'people' } },
     groups: {
       lineup: ['bottleIds', 'bottleSnapshots', 'pourOrder', 'handPicked', 'theme', 'size', 'round'],
     },

@@ -5,6 +5,8 @@ export { bottles } from './bottles.js';
 export { deletions, versions } from './deletions.js';
 export { flights } from './flights.js';
 export { pairings } from './pairings.js';
+export { people } from './people.js';
+export { guestGuesses, scores } from './scores.js';
 export { pours } from './pours.js';
 export { tastings } from './tastings.js';
 export { unfinishedBottles } from './unfinishedBottles.js';

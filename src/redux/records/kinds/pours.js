@@ -13,7 +13,7 @@ import { defineKind } from '../base/defineKind.js';
  * What was taken from a bottle. It is never edited, so `updatedAt` tells whether it came after the
  * bottle's last reading.
  * @typedef {Stored & {bottleId: string, day: Day, ml: number, tastingId: string | null,
- *   flightId: string | null}} PourRecord
+ *   flightId: string | null, personId: string | null}} PourRecord
  */
 
 /** As much as the largest bottle holds. */
@@ -37,22 +37,31 @@ export const pours = defineKind(
   /** @type {KindDefinition<PourRecord>} */ ({
     prefix: 'pour:',
     noun: 'pour',
-    defaults: { bottleId: '', day: '1900-01-01', ml: POUR_ML, tastingId: null, flightId: null },
-    hasShape: ({ bottleId, day, ml, tastingId, flightId }) =>
+    defaults: {
+      bottleId: '',
+      day: '1900-01-01',
+      ml: POUR_ML,
+      tastingId: null,
+      flightId: null,
+      personId: null,
+    },
+    hasShape: ({ bottleId, day, ml, tastingId, flightId, personId }) =>
       isLine(bottleId) &&
       isDay(day) &&
       isWithin(ml, ML_LIMITS) &&
       isLineOrNull(tastingId) &&
-      isLineOrNull(flightId),
+      isLineOrNull(flightId) &&
+      isLineOrNull(personId),
     order: (a, b) => compareText(a.updatedAt, b.updatedAt) || compareText(a.id, b.id),
     links: {
       bottleId: { to: 'bottles', isPart: () => true },
       tastingId: { to: 'tastings' },
       flightId: { to: 'flights' },
+      personId: { to: 'people' },
     },
     derive: (records) => withoutRepeats(records),
   }),
 );
 
-/** @param {Pick<PourRecord, 'bottleId' | 'day' | 'ml'> & Partial<Pick<PourRecord, 'tastingId' | 'flightId'>>} pour */
+/** @param {Pick<PourRecord, 'bottleId' | 'day' | 'ml'> & Partial<Pick<PourRecord, 'tastingId' | 'flightId' | 'personId'>>} pour */
 export const pourAdded = (pour) => pours.added({ id: newId(), ...pour });

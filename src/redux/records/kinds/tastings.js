@@ -1,4 +1,4 @@
-import { isDay } from '../../common/dates.js';
+import { isDayOrNull } from '../../common/dates.js';
 import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../../common/shapes.js';
 import { compareText } from '../../common/text.js';
 import { MEASURES } from '../../common/volume.js';
@@ -40,7 +40,7 @@ export const TASTING_LIMITS = { rating: { min: 0, max: 100 }, waterMl: { min: 0,
 
 /**
  * @typedef {object} TastingFields
- * @property {Day} date
+ * @property {Day | null} date An imported one may have none. Those come last.
  * @property {string} color
  * @property {string} nose
  * @property {string} palate
@@ -108,7 +108,7 @@ export const tastings = defineKind(
     hasShape: (tasting) =>
       hasBottleLink(tasting) &&
       hasImpressions(tasting) &&
-      isDay(tasting.date) &&
+      isDayOrNull(tasting.date) &&
       isLine(tasting.color) &&
       isLineOrNull(tasting.place) &&
       isWithin(tasting.waterMl, TASTING_LIMITS.waterMl) &&
@@ -116,7 +116,7 @@ export const tastings = defineKind(
       isWhole(tasting.rating, TASTING_LIMITS.rating) &&
       isLineOrNull(tasting.flightId) &&
       isFlag(tasting.blind),
-    order: (a, b) => compareText(b.date, a.date) || compareText(b.id, a.id),
+    order: (a, b) => compareText(b.date ?? '', a.date ?? '') || compareText(b.id, a.id),
     photoOf: (tasting) => tasting.photoName,
     links: { bottleId: { to: 'bottles', mayGoAlong: true }, flightId: { to: 'flights' } },
     groups: { bottle: BOTTLE_LINK_FIELDS, water: ['waterMl', 'waterMeasure'] },

@@ -3,7 +3,7 @@ import { selectJournal } from '../journal/visible.js';
 import { bottles as bottleKind } from '../kinds/bottles.js';
 
 /** @import { State } from '../../store.js' */
-/** @import { OwnedBottle } from '../kinds/bottles.js' */
+/** @import { BottleWithAbv } from '../kinds/bottles.js' */
 
 /** @param {State} state */
 export const selectBottles = (state) => selectJournal(state).bottles;
@@ -30,7 +30,15 @@ export const selectBottle = (state, id) => (id ? selectBottlesById(state).get(id
 /** The bottles that the user owns, without the drams that were only tried. */
 export const selectCellar = createSelector(
   [selectBottles],
-  (bottles) => bottles.filter(/** @returns {bottle is OwnedBottle} */ (bottle) => bottle.owned),
+  (bottles) => bottles.filter(({ owned }) => owned),
+  { memoize: lruMemoize },
+);
+
+/** The cellar without the bottles whose ABV is unknown, which no flight can pour. */
+export const selectCellarWithAbv = createSelector(
+  [selectCellar],
+  (cellar) =>
+    cellar.filter(/** @returns {bottle is BottleWithAbv} */ (bottle) => bottle.abv !== null),
   { memoize: lruMemoize },
 );
 

@@ -28,7 +28,7 @@ export const selectTastingsOfBottle = createSelector([selectTastings, givenId], 
   id ? tastings.filter(({ bottleId }) => bottleId === id) : [],
 );
 
-/** @typedef {{count: number, sum: number, lastDay: Day, lastRating: number}} Ratings */
+/** @typedef {{count: number, sum: number, lastDay: Day | null, lastRating: number}} Ratings */
 
 /** Each tasted bottle's ratings, by its id, from one pass over the tastings. */
 export const selectRatingsByBottle = createSelector(
@@ -52,7 +52,8 @@ export const selectRatingsByBottle = createSelector(
 /** The day on which each bottle was last tasted, by bottle id. */
 export const selectLastTasted = createSelector(
   [selectRatingsByBottle],
-  (byBottle) => new Map([...byBottle].map(([id, { lastDay }]) => [id, lastDay])),
+  (byBottle) =>
+    new Map([...byBottle].flatMap(([id, { lastDay }]) => (lastDay ? [[id, lastDay]] : []))),
   { memoize: lruMemoize },
 );
 

@@ -13,7 +13,7 @@ export const peopleInWords = (people) => (people === 1 ? '1 person' : `${people}
 /**
  * A flight's day, theme and company in one line. One that was done without a date has that of its
  * tastings.
- * @type {(flight: Flight, tastings: {date: string}[]) => string}
+ * @type {(flight: Flight, tastings: {date: string | null}[]) => string}
  */
 export function flightFacts({ kind, theme, status, date, people }, tastings) {
   const day = date ?? (status === 'done' && tastings[0]?.date);

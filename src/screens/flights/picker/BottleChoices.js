@@ -11,7 +11,7 @@ import { filterBottles } from '../../../redux/features/cellar/search';
 import { GuestForm } from './GuestForm';
 
 /** @import { ReactElement, ReactNode } from 'react' */
-/** @import { Bottle, OwnedBottle } from '../../../redux/records/kinds/bottles' */
+/** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
 
 /** @param {Bottle} bottle */
 const sectionOf = (bottle) => (bottle.owned || 'unsaved' in bottle ? null : 'Tried, not owned');
@@ -22,8 +22,8 @@ const sectionOf = (bottle) => (bottle.owned || 'unsaved' in bottle ? null : 'Tri
  * @param {object} props
  * @param {Bottle[]} props.bottles
  * @param {(bottle: Bottle, onPress: (bottle: Bottle) => void) => ReactElement} props.render
- * @param {(bottle: OwnedBottle) => void} props.onPick
- * @param {(bottle: OwnedBottle) => void} [props.onAdd] For a guest's bottle whose ABV has just been
+ * @param {(bottle: BottleWithAbv) => void} props.onPick
+ * @param {(bottle: BottleWithAbv) => void} [props.onAdd] For a guest's bottle whose ABV has just been
  *   given. Left out, it is `onPick`.
  * @param {boolean} [props.full] No guest's bottle can be added.
  * @param {ReactNode} [props.header]

@@ -14,7 +14,7 @@ import { joinFacts } from '../../shared/joinFacts';
 import { abvOf, stockOf } from '../parts/facts';
 import { BottleChoices } from './BottleChoices';
 
-/** @import { Bottle, OwnedBottle } from '../../../redux/records/kinds/bottles' */
+/** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
 
 const PickRow = memo(
   /**
@@ -55,9 +55,9 @@ const PickRow = memo(
  * Two to six bottles, ticked in one list. It stores nothing: see `guestsStored`.
  * @param {object} props
  * @param {string} props.confirmLabel
- * @param {(bottles: OwnedBottle[]) => void} props.onDone In the order in which they were ticked.
- * @param {(bottles: OwnedBottle[]) => void} [props.onChange]
- * @param {OwnedBottle[]} [props.initial]
+ * @param {(bottles: BottleWithAbv[]) => void} props.onDone In the order in which they were ticked.
+ * @param {(bottles: BottleWithAbv[]) => void} [props.onChange]
+ * @param {BottleWithAbv[]} [props.initial]
  * @param {import('react').ReactNode} [props.header]
  */
 export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], header }) {
@@ -76,13 +76,13 @@ export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], hea
     ];
   }, [stored, guests]);
 
-  const add = useCallback((/** @type {OwnedBottle} */ bottle) => {
-    const withIt = (/** @type {OwnedBottle[]} */ all) => [...without(all, [bottle]), bottle];
+  const add = useCallback((/** @type {BottleWithAbv} */ bottle) => {
+    const withIt = (/** @type {BottleWithAbv[]} */ all) => [...without(all, [bottle]), bottle];
     if (isGuest(bottle)) setGuests((all) => (all.some(isAmong([bottle])) ? all : withIt(all)));
     setPicked((all) => withIt(all).slice(0, MOST_POURS));
   }, []);
   const toggle = useCallback(
-    (/** @type {OwnedBottle} */ bottle) =>
+    (/** @type {BottleWithAbv} */ bottle) =>
       isAmong(picked)(bottle) ? setPicked((all) => without(all, [bottle])) : add(bottle),
     [picked, add],
   );

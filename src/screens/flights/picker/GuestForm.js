@@ -17,7 +17,7 @@ import { PEAT_NAMES } from '../../../redux/whisky/label';
 import { findTwin } from '../../../redux/whisky/twins';
 import { joinFacts } from '../../shared/joinFacts';
 
-/** @import { Bottle, OwnedBottle } from '../../../redux/records/kinds/bottles' */
+/** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
 
 const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatLevel: null };
 
@@ -27,7 +27,7 @@ const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatL
  * @param {object} props
  * @param {Bottle | string} props.guest A dram that was tried, or the start of a new name.
  * @param {Bottle[]} props.others A name that is among their tried drams makes no second one.
- * @param {(bottle: OwnedBottle) => void} props.onAdd
+ * @param {(bottle: BottleWithAbv) => void} props.onAdd
  * @param {() => void} props.onClose
  */
 export function GuestForm({ guest, others, onAdd, onClose }) {

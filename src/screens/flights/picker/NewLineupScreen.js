@@ -12,7 +12,7 @@ import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { BottlePicker } from './BottlePicker';
 
-/** @import { OwnedBottle } from '../../../redux/records/kinds/bottles' */
+/** @import { BottleWithAbv } from '../../../redux/records/kinds/bottles' */
 
 const KINDS = {
   planned: { title: OWN_LINEUP, confirm: 'Save plan', saved: 'Plan saved', page: 'Plan' },
@@ -35,10 +35,10 @@ export function NewLineupScreen({ navigation, route }) {
   const bottlesById = useAppSelector(selectBottlesById);
   const { pourMl } = useAppSelector(selectSettings);
   const [id] = useState(newId);
-  const [picked, setPicked] = useState(/** @type {OwnedBottle[]} */ ([]));
+  const [picked, setPicked] = useState(/** @type {BottleWithAbv[]} */ ([]));
   const { leave, question } = useLeaveGuard(picked.length > 0);
 
-  /** @param {OwnedBottle[]} pours */
+  /** @param {BottleWithAbv[]} pours */
   function create(pours) {
     const plan = ownPlan(pours, pourMl);
     void save(planAdded({ id, kind, name: firstNameOf(plan, kind) }, plan, bottlesById), saved);

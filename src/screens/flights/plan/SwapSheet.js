@@ -15,7 +15,7 @@ import { joinFacts } from '../../shared/joinFacts';
 import { abvOf, stockOf } from '../parts/facts';
 import { BottleChoices } from '../picker/BottleChoices';
 
-/** @import { Bottle, OwnedBottle } from '../../../redux/records/kinds/bottles' */
+/** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
 
 const EFFECTS = /** @type {const} */ ({
   pass: { tone: 'good', text: 'Keeps the theme' },
@@ -58,12 +58,12 @@ const SwapRow = memo(
  * @param {object} props
  * @param {import('../../../redux/features/flights/flight').Plan} props.plan
  * @param {number} props.slot
- * @param {(bottle: OwnedBottle) => void} props.onPick
+ * @param {(bottle: BottleWithAbv) => void} props.onPick
  * @param {() => void} props.onClose
  */
 export function SwapSheet({ plan, slot, onPick, onClose }) {
   // A dram that was only tried may have no ABV. It is listed, but judged only once it has one.
-  const stored = /** @type {OwnedBottle[]} */ (useAppSelector(selectBottles));
+  const stored = /** @type {BottleWithAbv[]} */ (useAppSelector(selectBottles));
   const unit = useAppSelector(selectUnit);
 
   const { bottles, render } = useMemo(() => {
@@ -78,7 +78,7 @@ export function SwapSheet({ plan, slot, onPick, onClose }) {
       bottles: swapChoices(stored, pours, judge, serving),
       /** @type {(bottle: Bottle, onPress: (bottle: Bottle) => void) => import('react').ReactElement} */
       render(choice, onPress) {
-        const bottle = /** @type {OwnedBottle} */ (choice);
+        const bottle = /** @type {BottleWithAbv} */ (choice);
         const short = mayNotPour(bottle);
         return (
           <SwapRow

@@ -31,7 +31,8 @@ const SORTS = [
   {
     title: 'Date',
     select: selectTastings,
-    sectionOf: (/** @type {Tasting} */ { date }) => monthTitle(date.slice(0, 7)),
+    sectionOf: (/** @type {Tasting} */ { date }) =>
+      date ? monthTitle(date.slice(0, 7)) : 'No date',
   },
   { title: 'Rating', select: selectTastingsByRating, sectionOf: undefined },
 ];

@@ -1,7 +1,7 @@
 import { isStamp, NEVER_STAMPED } from '../../../common/dates.js';
 
-// Format 3 stamps each field, never cuts a link, and stores ids for a guess's bands. All values are
-// spelled out here, so that this step gives the same result in every later version.
+// Format 3 stamps each field, never cuts a link, stores ids for a guess's bands, and adds fields. All
+// values are spelled out here, so that this step gives the same result in every later version.
 
 /** @import { Lists } from '../../../records/journal/journal.js' */
 
@@ -57,25 +57,46 @@ function relinked({ pourId, ...note }) {
 function toFlight(flight) {
   const { round, status, lowered, date } = flight;
   return stamped(
-    { ...flight, round: round && { ...round, results: round.results.map(withBandIds) } },
-    { status: status === 'draft' && lowered === undefined, date: round !== null && date === null },
+    {
+      guestIds: [],
+      ...flight,
+      round: round && { ...round, results: round.results.map(withBandIds) },
+    },
+    {
+      status: status === 'draft' && lowered === undefined,
+      date: round !== null && date === null,
+      guestIds: true,
+    },
   );
 }
+
+const NEW_IN_BOTTLE = { style: true, batch: true, sample: true, cameFrom: true };
 
 /** @type {import('../format.js').Migration} */
 export const toFormat3 = {
   settings: ({ backedUpRecords, ...settings }) => ({
     backedUpTo: isStamp(settings.lastBackupAt) ? settings.lastBackupAt : null,
+    strengthUnit: 'abv',
+    bottleMl: 700,
+    tastingSort: 'date',
     ...settings,
   }),
-  bottles: (bottle) => stamped({ levelAt: null, ...bottle }),
+  bottles: (bottle) =>
+    stamped(
+      { levelAt: null, style: null, batch: null, sample: false, cameFrom: null, ...bottle },
+      NEW_IN_BOTTLE,
+    ),
   tastings: relinked,
   pairings: relinked,
   unfinishedNotes: relinked,
   flights: toFlight,
   guesses: (guess) => stamped(withBandIds(guess), { result: guess.points === null }),
   terms: (term) => stamped(term),
-  unfinishedBottles: (form) => stamped(form),
+  unfinishedBottles: (draft) =>
+    stamped({
+      ...draft,
+      form: { style: '', batch: '', sample: false, cameFrom: '', ...draft.form },
+    }),
   wishes: (wish) => stamped(wish),
 };
 

@@ -99,6 +99,10 @@ export function ownRules({ headers, answers }) {
     currency: line,
     boughtOn: day,
     location: line,
+    style: line,
+    batch: line,
+    sample: flag,
+    cameFrom: line,
     exactLevelPct: amount(BOTTLE_LIMITS.levelPct),
     exactVolumeMl: amount(BOTTLE_LIMITS.volumeMl),
 

@@ -77,7 +77,7 @@ export function deletedFinder(ids) {
     Boolean(deleted.take(deleted.byId.get(id)) ?? deleted.takeEarlier(partsOf(id).what ?? ''));
 }
 
-/** @type {(bottleId: string | null, tasting: {date: string, rating: number}) => string} */
+/** @type {(bottleId: string | null, tasting: {date: string | null, rating: number}) => string} */
 export const tastingLikeness = (bottleId, { date, rating }) => `${bottleId} ${date} ${rating}`;
 
 /**

@@ -14,7 +14,7 @@ import { readAge } from '../../../../redux/whisky/fields';
 import { SuggestField } from '../../../shared/bottles/SuggestField';
 import { stockOf } from '../../parts/facts';
 
-/** @import { Bottle, OwnedBottle } from '../../../../redux/records/kinds/bottles' */
+/** @import { Bottle, BottleWithAbv } from '../../../../redux/records/kinds/bottles' */
 
 /** @typedef {Partial<Pick<Bottle, 'region' | 'caskType' | 'ageYears'>>} Fill */
 
@@ -90,12 +90,12 @@ function FillDialog({ bottle, onSave, onClose }) {
 /**
  * The lineup in name order, with an offer to fill in whatever could not be scored.
  * @param {object} props
- * @param {OwnedBottle[]} props.bottles
+ * @param {BottleWithAbv[]} props.bottles
  * @param {import('../../../../redux/features/planner/pour').Serving} props.serving
  * @param {(id: string, fill: Fill) => void} props.onFill
  */
 export function ChosenBottles({ bottles, serving, onFill }) {
-  const [filling, setFilling] = useState(/** @type {OwnedBottle | null} */ (null));
+  const [filling, setFilling] = useState(/** @type {BottleWithAbv | null} */ (null));
   if (bottles.length === 0) return null;
   const mayNotPour = mayNotPourFor(serving);
   return (

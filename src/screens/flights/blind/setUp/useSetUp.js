@@ -3,7 +3,10 @@ import { newId } from '../../../../redux/common/collections';
 import { drawSurprise } from '../../../../redux/features/blind/chance';
 import { pickedToday, selectSetUpStart, startRound } from '../../../../redux/features/blind/thunks';
 import { useAppDispatch, useAppSelector, useInitialSelector } from '../../../../redux/hooks';
-import { selectBottlesById, selectCellar } from '../../../../redux/records/selectors/bottles';
+import {
+  selectBottlesById,
+  selectCellarWithAbv,
+} from '../../../../redux/records/selectors/bottles';
 import { USUAL_POURS } from '../../../../redux/whisky/flights';
 
 /** @import { Round } from '../../../../redux/records/round/round' */
@@ -15,7 +18,7 @@ import { USUAL_POURS } from '../../../../redux/whisky/flights';
  */
 export function useSetUp(planId) {
   const dispatch = useAppDispatch();
-  const cellar = useAppSelector(selectCellar);
+  const cellar = useAppSelector(selectCellarWithAbv);
   const bottlesById = useAppSelector(selectBottlesById);
   const start = useInitialSelector((state) => selectSetUpStart(state, planId));
   const [id] = useState(newId);

@@ -1,0 +1,59 @@
+import { Device, exchange } from '../../../../test/device.js';
+import { aBottle, aFlight, aRecord, journalOf } from '../../../../test/records.js';
+import { recordsJoined } from '../journal/journal.js';
+import { flights } from './flights.js';
+import { people } from './people.js';
+import { scoreChanged } from './scores.js';
+
+const pours = [aBottle(), aBottle()];
+const flight = aFlight(pours);
+const [one, two] = ['Guest 1', 'Guest 2'].map((name) => aRecord('people', { name }));
+const aDevice = () =>
+  new Device(journalOf({ bottles: pours, flights: [flight], people: [one, two] }));
+
+const scored = (person, at, rating) =>
+  scoreChanged({ flightId: flight.id, personId: person.id, pour: pours[at].id }, rating);
+const scoresOn = ({ shown }) => shown.scores.map(({ personId, rating }) => [personId, rating]);
+
+test('two devices score different people on one evening, and both keep all of it', async () => {
+  const [phone, tablet] = [aDevice(), aDevice()];
+  phone.dispatch(scored(one, 0, 80));
+  tablet.dispatch(scored(two, 0, 90));
+  await exchange(phone, tablet);
+  const both = [
+    [one.id, 80],
+    [two.id, 90],
+  ];
+  expect([phone, tablet].map(scoresOn)).toEqual([both, both]);
+});
+
+test.each([
+  ['its guest', people.deleted(one.id)],
+  ['its flight', flights.deleted(flight.id)],
+])('a score goes and comes back with %s, and is erased with it', (_, deletion) => {
+  const device = aDevice();
+  device.dispatch(scored(one, 0, 80));
+  const undo = device.dispatch(deletion);
+  expect(scoresOn(device)).toEqual([]);
+  undo();
+  expect(scoresOn(device)).toEqual([[one.id, 80]]);
+  device.dispatch(deletion);
+  device.emptyRecentlyDeleted();
+  expect(device.journal.scores).toEqual([]);
+});
+
+test('joined guests have the chosen name and one score a pour, until that is undone', () => {
+  const device = aDevice();
+  for (const action of [scored(one, 0, 80), scored(two, 0, 85), scored(two, 1, 90)])
+    device.dispatch(action);
+  const undo = device.dispatch(recordsJoined(people, [two.id, one.id], { name: two.name }));
+  const [{ id }] = device.shown.people;
+  expect(device.shown.people).toMatchObject([{ name: 'Guest 2' }]);
+  expect(scoresOn(device)).toEqual([
+    [id, 85],
+    [id, 90],
+  ]);
+  undo();
+  expect(device.shown.people.map(({ name }) => name)).toEqual(['Guest 1', 'Guest 2']);
+  expect(scoresOn(device)).toHaveLength(3);
+});
