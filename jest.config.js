@@ -9,6 +9,7 @@ const SHIPPED_AS_SOURCE = [
   '@shopify/flash-list',
   'expo',
   'immer',
+  'leven',
   'react-redux',
   '@reduxjs',
   'standard-navigation',

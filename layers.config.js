@@ -9,19 +9,19 @@ const LAYERS = {
   'src/redux/common': '* input',
   'src/redux/whisky': 'distilleries terms reference *',
   'src/redux/records': 'base round kinds journal selectors',
-  'src/redux/device': 'storage files photos printing',
+  'src/redux/device': 'storage files photos printing install',
   'src/redux/device/storage': 'migrations *',
   'src/redux/features':
-    'cellar vocabulary wishes pairings planner flights tastings blind dashboard export recentlyDeleted backup import',
+    'cellar money vocabulary wishes pairings planner flights tastings blind club lookup dashboard share export recentlyDeleted backup import',
   'src/redux/features/import': 'values columns file rows sheet own *',
   'src/screens':
-    'shared pdf wishes pairings reference vocabulary import backup tastings cellar flights dashboard more launch',
+    'shared pdf share lookup wishes pairings reference vocabulary import backup install tastings cellar flights dashboard more launch',
   'src/screens/shared': '* photos bottles tastings',
   'src/screens/pdf': 'documents *',
   'src/screens/tastings': 'parts steps form list *',
   'src/screens/cellar': 'form bottle details list *',
-  'src/screens/flights': 'parts picker compare blind plan list *',
-  'src/screens/flights/blind': 'setUp round guess key list *',
+  'src/screens/flights': 'parts picker compare blind club plan list *',
+  'src/screens/flights/blind': 'setUp table round guess key list *',
 };
 
 /** A zone of `import/no-restricted-paths` for each layer under `folder`. An unlisted folder throws. */
