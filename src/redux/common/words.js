@@ -1,8 +1,10 @@
 import { plainLetters } from './text.js';
 
 // The one matcher behind every search. A query matches if each of its words does, in any order:
-// - A word matches inside a word ("fiddich"). A number or a word of up to three Latin letters must
-//   begin one, so that "rum" is not in "crumble" and "16" is not in "2016".
+// - A word matches the start of a word, or a whole word in its other number ("oysters", "cherry").
+//   A long one may also end a compound ("fiddich", "berry"), but "pear" is not in "spearmint".
+// - A number matches only the same number, so "10" is in neither "100%" nor "2010".
+// - A lone letter must follow the word before it ("shelf a", "B&B").
 // - A word also matches several in a row, from the start of the first ("glengrant", "wl").
 // - No word matches across a line break, so callers put "\n" between the fields of a record.
 
@@ -10,12 +12,16 @@ const NOT_ASCII = /[^\n -~]/;
 const PUNCTUATION = /[\t\r!-+\-/:-@[-`{-~¡-¿\u2000-\u206f\u3001-\u3004\u3008-\u3020・]|[.,](?!\d)/g;
 const AGE_UNIT =
   /(\d) *(?:y *o|yrs?|y(?:e(?:a(?:rs?)?)?)?|ans|anos|anni|jahre|年)(?: +o(?:ld?)?)?(?![a-z])/g;
+const STRENGTH_UNIT = /(\d) *(?:abv|vol|alc)(?![a-z])/g;
 const FILLERS = new Set(['the', 'and']);
 const SHORT_WORD = /^[a-z]{1,3}$/;
 const KATAKANA_TO_HIRAGANA = -0x60;
 
 /** After this many letters of whole words, the last word of a run may be unfinished: "glengr". */
 const SURE_START = 4;
+
+/** The least letters of a compound's two parts. */
+const COMPOUND = { first: 3, second: 5 };
 
 /**
  * The step that changes a text's length. It treats each character on its own.
@@ -69,7 +75,7 @@ export const singular = (word) => word.replace(/^(.{2,}[^s])s$/, '$1');
  * @param {string} query
  */
 export function queryWords(query) {
-  const words = wordsOf(searchForm(query).replace(AGE_UNIT, '$1 '));
+  const words = wordsOf(searchForm(query).replace(AGE_UNIT, '$1 ').replace(STRENGTH_UNIT, '$1 '));
   const telling = words.filter((word) => !FILLERS.has(word));
   return telling.length ? telling : words;
 }
@@ -93,38 +99,92 @@ function endOfRun(form, word, start) {
  * @typedef {(start: number, end: number) => boolean} OnMatch
  */
 
+/** @typedef {(form: string, onMatch: OnMatch) => boolean} Finder True if `onMatch` ended the search. */
+
 /**
  * @param {string} word
- * @returns {(form: string, onMatch: OnMatch) => boolean} Whether `onMatch` ended the search.
+ * @param {(form: string, start: number, end: number) => number | false} endOf For each place where
+ *   the word stands: where the match ends, if it is one.
+ * @returns {Finder}
  */
-function finderOf(word) {
-  const isNumber = isDigit(word[0]);
-  const mayNotFollow = isNumber ? isDigit : SHORT_WORD.test(word) ? isLetter : () => false;
-  const first = word[0];
-  return (form, onMatch) => {
-    for (let at = form.indexOf(word); at >= 0; at = form.indexOf(word, at + 1)) {
-      if (!mayNotFollow(form[at - 1]) && onMatch(at, at + word.length)) return true;
-    }
-    if (isNumber) return false;
-    for (let at = form.indexOf(first); at >= 0; at = form.indexOf(first, at + 1)) {
-      const end = isLetter(form[at - 1]) ? 0 : endOfRun(form, word, at);
-      if (end && onMatch(at, end)) return true;
-    }
-    return false;
-  };
+const finder = (word, endOf) => (form, onMatch) => {
+  for (let at = form.indexOf(word); at >= 0; at = form.indexOf(word, at + 1)) {
+    const end = endOf(form, at, at + word.length);
+    if (end && onMatch(at, end)) return true;
+  }
+  return false;
+};
+
+/** @param {string} number "15" is in "15.2", as the first of a series is, but "2" is not. */
+const numberFinder = (number) =>
+  finder(
+    number,
+    (form, at, end) => !isDigit(form[at - 1]) && form[at - 1] !== '.' && !isDigit(form[end]) && end,
+  );
+
+/** @param {string} word */
+const wholeWordFinder = (word) =>
+  finder(word, (form, at, end) => !isLetter(form[at - 1]) && !isLetter(form[end]) && end);
+
+/** @param {string} word */
+function wordFinder(word) {
+  const mayEndCompound = word.length >= COMPOUND.second;
+  // Scripts without spaces have no word starts to go by.
+  const standsAnywhere = !isLetter(word[0]);
+  return finder(word, (form, at, end) => {
+    let before = 0;
+    while (before < COMPOUND.first && isLetter(form[at - 1 - before])) before += 1;
+    return (standsAnywhere || before === 0 || (mayEndCompound && before === COMPOUND.first)) && end;
+  });
+}
+
+/** @param {string} word */
+const runFinder = (word) =>
+  finder(word[0], (form, at) => !isLetter(form[at - 1]) && endOfRun(form, word, at));
+
+/** @type {(word: string, letter: string) => Finder} */
+function letterFinder(word, letter) {
+  // "w l" is in "WL Weller", but "b b" is not in "BBQ".
+  const rest = new RegExp(
+    ` +(?:(?:and|the) +)*${letter}|${letter}${word[1] ? '' : '(?![a-z])'}`,
+    'y',
+  );
+  return finder(word, (form, at, end) => {
+    rest.lastIndex = end;
+    return (word.length > 1 || !isLetter(form[at - 1])) && rest.test(form) && rest.lastIndex;
+  });
 }
 
 /**
- * For each word of a query, the ways to find it. A short word is also found joined to the one
- * before it, as "caol ila" is in "Caolila".
- * @param {string} query
+ * A word's plural or singular, where a match by its start would not find it.
+ * @param {string} word
  */
+function otherNumbers(word) {
+  if (/..ies$/.test(word)) return [singular(word), word.replace(/ies$/, 'y')];
+  if (/(?:[cs]h|[osx])es$/.test(word)) return [singular(word), word.slice(0, -2)];
+  if (/..[^aeiou]y$/.test(word)) return [word.replace(/y$/, 'ies')];
+  return singular(word) === word ? [] : [singular(word)];
+}
+
+/**
+ * The ways to find a word of a query.
+ * @param {string} word
+ * @param {string} [previous] The query's word before it.
+ * @returns {Finder[]}
+ */
+function waysToFind(word, previous = '') {
+  if (isDigit(word[0])) return [numberFinder(word)];
+  if (word.length === 1 && isLetter(word) && isLetter(previous[0]))
+    return [letterFinder(previous, word)];
+  const ways = [wordFinder(word), ...otherNumbers(word).map(wholeWordFinder), runFinder(word)];
+  // "caol ila" is in "Caolila", and "a bunadh" in "A’bunadh".
+  const mayBeJoined = previous && (SHORT_WORD.test(word) || SHORT_WORD.test(previous));
+  return mayBeJoined ? [...ways, wordFinder(previous + word)] : ways;
+}
+
+/** @param {string} query */
 const findersOf = (query) =>
-  queryWords(query).map((word, at, words) =>
-    at > 0 && SHORT_WORD.test(word)
-      ? [finderOf(word), finderOf(words[at - 1] + word)]
-      : [finderOf(word)],
-  );
+  queryWords(query).map((word, at, words) => waysToFind(word, words[at - 1]));
 
 const stop = () => true;
 

@@ -22,6 +22,11 @@ test.each([
   ['no7', 'No. 7'],
   ['山崎12年', '山崎 １２'],
   ['イチローズモルト', 'ｲﾁﾛｰｽﾞ・もると'],
+  ['oysters', 'Oyster'],
+  ['peaches', 'Peach'],
+  ['cherries', 'Cherry'],
+  ['B&B', 'B and B'],
+  ['springbank 10 46% ABV', 'Springbank 10 46'],
   ['HOST ximenez', 'Ximénez Høst'],
 ])('"%s" and "%s" find each other', (a, b) => {
   expect([finds(a, b), finds(b, a)]).toEqual([true, true]);
@@ -41,6 +46,22 @@ test.each([
   ['16', 'Stagg 2016', false],
   ['12', 'Batch 1 2', false],
   ['15.3', 'Octomore 15.2, batch 3', false],
+  ['springbank 10', 'Springbank 15\n100% Oloroso', false],
+  ['glenfarclas 10', 'Glenfarclas 105', false],
+  ['3', '46.3%', false],
+  ['octomore 15', 'Octomore 15.2', true],
+  ['shelf a', 'Shelf A', true],
+  ['shelf a', 'Ardbeg\nShelf B\na gift', false],
+  ['glen g', 'Glen Grant', true],
+  ['gordon & m', 'Gordon & MacPhail', true],
+  ['w l weller', 'WL Weller', true],
+  ['B&B', 'big and bold, like bread', false],
+  ['B&B', 'BBQ and rhubarb bitters', false],
+  ['pear', 'spearmint that disappears', false],
+  ['pear', 'Pears', true],
+  ['peated', 'unpeated', false],
+  ['berry', 'blackberry', true],
+  ['mists', 'mistletoe', false],
   ['12 yellow', 'Green Spot 12', false],
 ])('"%s" in %j: %s', (query, text, found) => expect(finds(query, text)).toBe(found));
 
@@ -58,8 +79,8 @@ test.each([
   ['smoke', '', []],
 ])('in "%s", "%s" marks %j', (text, query, words) => expect(marked(text, query)).toEqual(words));
 
-test('any text finds itself, and marks something if it has a word', () => {
-  const unit = fc.constantFrom(...'aby o12.,-&’é山ガ🥃\n');
+test('any line finds itself, and marks something if it has a word', () => {
+  const unit = fc.constantFrom(...'aby o12.,-&’é山ガ🥃');
   fc.assert(
     fc.property(fc.string({ unit }), (text) => {
       expect(finds(text, text)).toBe(true);
