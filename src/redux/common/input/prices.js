@@ -1,3 +1,4 @@
+import { perText } from '../memo.js';
 import { LONGEST_NUMBER, readNumber } from './numbers.js';
 
 /** @import { Reading } from './numbers.js' */
@@ -33,12 +34,57 @@ export function readPrice(text, name = 'Price') {
 }
 
 /**
- * "39.90 EUR", "£45", or the bare amount.
+ * A price as a form's field holds it. {@link readPrice} reads it back in any locale.
+ * @param {number} price
+ */
+export const priceText = (price) => (Number.isInteger(price) ? String(price) : price.toFixed(2));
+
+// Making a formatter is slow on Hermes, so each is made once. Signs are placed by hand, since a
+// currency is whatever the user typed, and Intl takes only codes.
+const WHOLE = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
+const CENTS = new Intl.NumberFormat(undefined, {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
+/**
+ * "39.90 EUR", "£1,250", or the bare amount, grouped as the device's locale does.
  * @param {number} price
  * @param {string | null} currency
  */
 export function formatPrice(price, currency) {
-  const amount = Number.isInteger(price) ? String(price) : price.toFixed(2);
+  const cents = Math.round(price * 100);
+  const amount = (cents % 100 ? CENTS : WHOLE).format(cents / 100);
   if (!currency) return amount;
   return /[$€£¥₹₩]$/.test(currency) ? currency + amount : `${amount} ${currency}`;
 }
+
+/** @type {Record<string, string[]>} "$", "¥" and "kr" each stand for several, so they join none. */
+const SPELLINGS = {
+  EUR: ['€', 'EURO', 'EUROS'],
+  GBP: ['£'],
+  USD: ['US$', 'USD$'],
+  CAD: ['C$', 'CA$', 'CAD$'],
+  AUD: ['A$', 'AU$', 'AUD$'],
+  NZD: ['NZ$', 'NZD$'],
+  SGD: ['S$', 'SG$'],
+  HKD: ['HK$'],
+  TWD: ['NT$', 'NTD'],
+  BRL: ['R$'],
+  JPY: ['円', 'JP¥', 'YEN'],
+  CNY: ['CN¥', 'RMB'],
+  CHF: ['FR', 'SFR'],
+  INR: ['₹'],
+  KRW: ['₩'],
+  ILS: ['₪'],
+  TRY: ['₺'],
+  RUB: ['₽'],
+  PLN: ['ZŁ'],
+  CZK: ['KČ'],
+};
+
+/** What all spellings of a currency share: "€", "eur" and "Euro" give "EUR", and none gives "". */
+export const currencyKey = perText((currency) => {
+  const typed = (currency ?? '').toUpperCase().replace(/[\s.]/g, '');
+  return Object.keys(SPELLINGS).find((code) => SPELLINGS[code].includes(typed)) ?? typed;
+});
