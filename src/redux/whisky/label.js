@@ -1,5 +1,6 @@
 import { PRICE_LIMITS } from '../common/input/prices.js';
 import { plural } from '../common/text.js';
+import { mayStateAge } from './distilleries/readName.js';
 
 export const SPIRIT_TYPES = /** @type {const} */ ([
   'whisky',
@@ -36,12 +37,24 @@ export const ABV_BANDS = {
 export const abvBandOf = (abv) =>
   abv < 46 ? 'under46' : abv <= 55 ? 'from46' : abv <= 60 ? 'over55' : 'over60';
 
+/** @typedef {{ageYears: number | null, owned: boolean, name?: string, distillery?: string | null}} Aged */
+
 /**
- * No age means NAS only on a bottle that the user owns. On any other it is unknown, and null.
- * @param {Pick<import('../records/kinds/bottles.js').Bottle, 'ageYears' | 'owned'>} bottle
+ * An empty age means no age statement only on a label that the user has at home, and only if the
+ * name has no age in it, as "Bunnahabhain 12" has. Any other empty age is unknown.
+ * @param {Aged} bottle
  */
-export const ageInWords = ({ ageYears, owned }) =>
-  ageYears === null ? (owned ? 'NAS' : null) : plural(ageYears, 'year');
+export const isAgeKnown = ({ ageYears, owned, name = '', distillery }) =>
+  ageYears !== null || (owned && !mayStateAge(name, distillery));
+
+/**
+ * "12 years" or "NAS", and null if the age is unknown.
+ * @param {Aged} bottle
+ */
+export function ageInWords(bottle) {
+  if (!isAgeKnown(bottle)) return null;
+  return bottle.ageYears === null ? 'NAS' : plural(bottle.ageYears, 'year');
+}
 
 /** Titles by id. Guesses store the ids. */
 export const AGE_BANDS = {

@@ -66,7 +66,11 @@ const PLACES_WITHIN = {
     'Speyside, spey side, spey, spayside, speside, speyeside, speysid, スペイサイド',
     'Islands, isle, inseln, iles, アイランズ',
   ],
-  Islands: ['Skye', 'Orkney', 'Jura', 'Mull', 'Arran', 'Lewis', 'Harris', 'Raasay'],
+  Islands: [
+    ...['Arran', 'Barra', 'Benbecula', 'Bute', 'Harris', 'Jura', 'Lewis', 'Mull', 'North Uist'],
+    ...['Orkney/Orcadian', 'Raasay', 'Shetland', 'Skye', 'South Uist', 'Tiree', 'Uist'],
+    'Outer Hebrides, western isles',
+  ],
   USA: [
     'Kentucky, ky, kentuky, kentuckey, kentucky bourbon, ケンタッキー',
     'Tennessee, tn, tennesse, tenessee, tennesee, テネシー',
@@ -106,7 +110,11 @@ export const COMMON_REGIONS = [
 const FILLERS = /\b(?:the|(?:isle|island|state) of|and|region|single|malt|whiske?y)\b/g;
 const LONGEST_NAME = 4;
 
-/** @typedef {{names: string[], within: string[]}} Place Its usual names, and what it lies in. */
+/**
+ * @typedef {object} Place
+ * @property {string[]} names Its usual ones.
+ * @property {string[]} [within] What it lies in, if it is a place of the table.
+ */
 
 /** @param {string | null} text */
 const tellingWords = (text) => wordsOf(searchForm(text).replace(FILLERS, ' ')).map(singular);
@@ -119,7 +127,7 @@ function indexPlaces() {
   const places = new Map();
   for (const [parent, entries] of Object.entries(PLACES_WITHIN)) {
     const around = places.get(tellingWords(parent).join(' '));
-    const within = around ? [parent, ...around.within] : [];
+    const within = around ? [parent, ...(around.within ?? [])] : [];
     for (const entry of entries) {
       const [usual, ...others] = entry.split(', ');
       const place = { names: usual.split('/'), within };
@@ -143,9 +151,9 @@ const placesIn = perText((text) => {
     let length = Math.min(LONGEST_NAME, words.length);
     while (length > 1 && !placesBySpelling.has(words.slice(0, length).join(' '))) length -= 1;
     const spelling = words.splice(0, length).join(' ');
-    named.add(placesBySpelling.get(spelling) ?? { names: [spelling], within: [] });
+    named.add(placesBySpelling.get(spelling) ?? { names: [spelling] });
   }
-  const implied = [...named].flatMap(({ within }) => within);
+  const implied = [...named].flatMap(({ within = [] }) => within);
   return [...named].filter(({ names }) => !implied.includes(names[0]));
 });
 
@@ -166,3 +174,21 @@ export const regionKey = perText(
  * @param {string | null} text
  */
 export const regionNames = (text) => placesIn(text).flatMap(({ names }) => names);
+
+/**
+ * The whisky region that a place counts as: "Islands" for Orkney or the Isle of Skye. Any other
+ * text is its own region, since nobody who asks for the Highlands means Speyside too.
+ */
+export const regionOf = perText((text) => {
+  const known = placesIn(text).filter(({ within }) => within);
+  if (known.some(({ names }) => names[0] === 'Islay')) return 'Islay';
+  const isIsland = known.length > 0 && known.every(({ within }) => within?.[0] === 'Islands');
+  return isIsland ? 'Islands' : text;
+});
+
+/**
+ * Whether a place is that region, or belongs to it. Orkney is in the Islands, but not in Skye.
+ * @type {(place: string | null, region: string | null) => boolean}
+ */
+export const isInRegion = (place, region) =>
+  regionKey(place) === regionKey(region) || regionKey(regionOf(place)) === regionKey(region);

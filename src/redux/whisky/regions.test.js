@@ -1,4 +1,4 @@
-import { COMMON_REGIONS, regionKey } from './regions.js';
+import { COMMON_REGIONS, isInRegion, regionKey, regionOf } from './regions.js';
 
 const MEANINGS = [
   ['Highlands', 'Highland', 'The Scottish Highlands', 'highland region', 'Highlands, Scotland, UK'],
@@ -32,3 +32,27 @@ test('different regions have different keys, and only no region has none', () =>
   }
   expect([null, '', '  '].map(regionKey)).toEqual(['', '', '']);
 });
+
+test.each([
+  ['Orkney', 'Islands'],
+  ['Isle of Skye', 'Islands'],
+  ['Kirkwall, Orkney Islands, Scotland', 'Islands'],
+  ['Lewis and Harris', 'Islands'],
+  ['Isle of Tiree', 'Islands'],
+  ['Isle of Islay', 'Islay'],
+  ['Islands (Islay)', 'Islay'],
+  ['Jura, France', 'Jura, France'],
+  ['Rhode Island', 'Rhode Island'],
+  ['Speyside', 'Speyside'],
+  [null, null],
+])('%s counts as %s', (place, region) => expect(regionOf(place)).toBe(region));
+
+test.each([
+  ['Orkney', 'The Isles', true],
+  ['Orkney', 'Orkney Islands', true],
+  ['Orkney', 'Skye', false],
+  ['Islands', 'Orkney', false],
+  ['Islay', 'Islands', false],
+  ['Speyside', 'Highlands', false],
+  ['Skye', 'Highlands', false],
+])('%s is in %s: %s', (place, region, isIn) => expect(isInRegion(place, region)).toBe(isIn));

@@ -75,14 +75,31 @@ export function numbersIn(words) {
 }
 
 /**
+ * The numbers of a name that neither count nor measure anything, and so may be an age.
+ * @param {string[]} words Of the name, without its strength.
+ * @param {{label?: Label, mention?: Mention}} known
+ */
+export function bareNumbersIn(words, { label, mention }) {
+  if (label?.numbered) return [];
+  return numbersIn(words).filter(({ start, end }) => {
+    if (mention && start >= mention.start && start < mention.end) return false;
+    // In "Double Cask 12" the cask is a style, and in "Cask 12" it is counted.
+    const isStyle =
+      /^(?:double|triple|caribbean|sherry|rum|port|bourbon)$/.test(words[start - 2] ?? '') &&
+      words[start - 1] === 'cask';
+    if (!isStyle && COUNTS_SOMETHING.test(words[start - 1] ?? '')) return false;
+    return !MEASURES_SOMETHING.test(words[end] ?? '');
+  });
+}
+
+/**
  * The age that a name states. A number without "years" counts right after a known name, or
  * elsewhere if whisky is often sold at that age.
  * @param {string[]} words Of the name, without its strength.
  * @param {{label?: Label, mention?: Mention}} known
  */
 export function ageInName(words, { label, mention }) {
-  const numbers = numbersIn(words);
-  const stated = numbers.find(
+  const stated = numbersIn(words).find(
     ({ start, end }) => YEARS.test(words[end] ?? '') || words[start - 1] === 'aged',
   );
   if (stated) {
@@ -90,18 +107,8 @@ export function ageInName(words, { label, mention }) {
     const isAge = !isJubilee && !MEASURES_SOMETHING.test(words[stated.end] ?? '');
     if (isAge) return stated.value <= OLDEST ? stated.value : undefined;
   }
-  if (label?.numbered) return undefined;
-
-  return numbers.find((number) => {
-    const { value, spelled, start, end } = number;
-    if (number === stated || (mention && start >= mention.start && start < mention.end))
-      return false;
-    // In "Double Cask 12" the cask is a style, and in "Cask 12" it is counted.
-    const isStyle =
-      /^(?:double|triple|caribbean|sherry|rum|port|bourbon)$/.test(words[start - 2] ?? '') &&
-      words[start - 1] === 'cask';
-    if (!isStyle && COUNTS_SOMETHING.test(words[start - 1] ?? '')) return false;
-    if (MEASURES_SOMETHING.test(words[end] ?? '')) return false;
+  return bareNumbersIn(words, { label, mention }).find(({ value, spelled, start }) => {
+    if (start === stated?.start) return false;
     if (mention?.end === start) return value >= (spelled ? 8 : 3) && (value <= 40 || value === 50);
     return USUAL_AGES.has(value) && (label !== undefined || (!spelled && start > 0));
   })?.value;

@@ -2,7 +2,7 @@ import { perText } from '../../common/memo.js';
 import { fold } from '../../common/text.js';
 import { searchForm, wordsOf } from '../../common/words.js';
 import { findLabel } from './findLabel.js';
-import { abvInName, ageInName } from './numbersInName.js';
+import { abvInName, ageInName, bareNumbersIn } from './numbersInName.js';
 
 /**
  * @typedef {object} NameFacts
@@ -97,4 +97,15 @@ export function readName(name, distillery) {
     abv: abvInName(name) ?? (isAmerican ? abvFromUsProof(name) : undefined),
   };
   return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
+}
+
+/**
+ * Whether a name states an age, or has a number that could be one.
+ * @param {string} name
+ * @param {string | null} [distillery]
+ */
+export function mayStateAge(name, distillery) {
+  const [words, known] = lookUp(name, distillery);
+  if (ageInName(words, known) !== undefined) return true;
+  return bareNumbersIn(words, known).some(({ value }) => value >= 3 && value <= 50);
 }
