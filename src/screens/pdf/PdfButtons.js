@@ -20,7 +20,7 @@ import { selectBottle } from '../../redux/records/selectors/bottles';
  * @param {(documents: typeof import('./printing')) => Printable | Promise<Printable>} props.make
  * @param {import('../../components/icons').Icon} [props.icon]
  */
-function PdfButton({ label, make, icon = PrinterIcon }) {
+export function PdfButton({ label, make, icon = PrinterIcon }) {
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState('');
 

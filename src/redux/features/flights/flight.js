@@ -9,7 +9,7 @@ import { snapshotOf } from '../planner/pour.js';
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
 /** @import { Pour } from '../planner/pour.js' */
 
-/** @typedef {Pick<Flight, 'date' | 'people' | 'pourMl'>} Evening */
+/** @typedef {Pick<Flight, 'date' | 'people' | 'pourMl'> & Partial<Pick<Flight, 'guestIds'>>} Evening */
 
 /**
  * The part of a flight that the user edits.
@@ -36,6 +36,7 @@ export const planOf = (flight) => ({
   size: flight.size,
   date: flight.date,
   people: flight.people,
+  guestIds: flight.guestIds,
   pourMl: flight.pourMl,
   openOnly: flight.openOnly,
   handPicked: flight.handPicked,

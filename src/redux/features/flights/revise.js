@@ -140,6 +140,7 @@ export const emptyPlan = (size, pourMl) => ({
   size,
   date: null,
   people: 1,
+  guestIds: [],
   pourMl,
   openOnly: false,
   handPicked: [],

@@ -56,7 +56,7 @@ export function amountsOf(pour, serving) {
 }
 
 /** @type {(pour: Pour, serving: Serving) => string} */
-function whyMayNotPour(pour, serving) {
+export function whyMayNotPour(pour, serving) {
   if (pour.deleted) return 'it has been deleted';
   if (pour.status === 'empty') return 'it is empty';
   return isShared(serving)

@@ -20,7 +20,7 @@ import { bottles, hasLabel, hasStock } from './bottles.js';
 export const FLIGHT_KINDS = /** @type {const} */ (['planned', 'comparative', 'blind']);
 
 /** An evening that is imported from a club's sheet may have had more pours than can be planned. */
-const MOST_PAST_POURS = 200;
+export const MOST_PAST_POURS = 200;
 
 export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min: 1, max: 50 } };
 
@@ -36,7 +36,8 @@ export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min:
  * @property {number} size The pours asked for, which the cellar may not have filled.
  * @property {boolean} openOnly
  * @property {string[]} bottleIds
- * @property {Pour[]} bottleSnapshots One for each id, so that the flight outlives its bottles.
+ * @property {Pour[]} bottleSnapshots One for each id, so that the flight outlives its bottles. Only
+ *   in a past evening from a sheet may one have no ABV.
  * @property {number[]} pourOrder Indexes into `bottleIds`.
  * @property {string[]} handPicked The ids of the bottles that the user chose.
  * @property {{id: string, text: string, done: boolean}[]} checklist
@@ -49,7 +50,7 @@ export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min:
 /** @typedef {Stored & FlightFields} Flight */
 
 /** @param {any} pour */
-const isPour = (pour) => hasLabel(pour) && pour.abv !== null && isLine(pour.id) && hasStock(pour);
+const isPour = (pour) => hasLabel(pour) && isLine(pour.id) && hasStock(pour);
 
 /**
  * A round never goes back a stage, and of two reveals the first stands.

@@ -7,6 +7,7 @@ import { MenuRow } from '../../../components/MenuRow';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { formatDay } from '../../../redux/common/dates';
 import { formatVolume, fromMl } from '../../../redux/common/volume';
+import { headCount } from '../../../redux/features/flights/company';
 import { eveningDayProblem } from '../../../redux/features/flights/flight';
 import { mlNeeded } from '../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../redux/hooks';
@@ -14,19 +15,21 @@ import { readPour, selectUnit } from '../../../redux/records/journal/settings';
 import { FLIGHT_LIMITS } from '../../../redux/records/kinds/flights';
 import { joinFacts } from '../../shared/joinFacts';
 import { peopleInWords } from './facts';
+import { GuestNames, useGuestNames } from './GuestNames';
 
 /** @import { Evening as Value } from '../../../redux/features/flights/flight' */
 
-/** @typedef {{value: Value, onChange: (evening: Value) => void}} Props */
+/** @typedef {{value: Value, onChange: (evening: Required<Value>) => void, flightId?: string}} Props */
 
 /**
- * A flight's date, people and pour size in one line, which opens their fields.
+ * A flight's date, people and pour size in one line, which opens their fields. New names are
+ * remembered as the fields close.
  * @param {Props} props
  */
-export function Evening({ value, onChange }) {
+export function Evening(props) {
   const unit = useAppSelector(selectUnit);
   const [open, setOpen] = useState(false);
-  const { date, people, pourMl } = value;
+  const { date, people, pourMl } = props.value;
   return (
     <>
       <MenuRow
@@ -39,16 +42,19 @@ export function Evening({ value, onChange }) {
         )}
         onPress={() => setOpen(true)}
       />
-      {open && <EveningDialog value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+      {open && <EveningDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
 /** @param {Props & {onClose: () => void}} props */
-function EveningDialog({ value, onChange, onClose }) {
+function EveningDialog({ value, onChange, flightId, onClose }) {
   const unit = useAppSelector(selectUnit);
   const [date, setDate] = useState(value.date ?? '');
-  const [people, setPeople] = useState(value.people);
+  const names = useGuestNames(value.guestIds ?? [], flightId);
+  // Names fill the unnamed heads first. With none of those, the count follows the names.
+  const [heads, setHeads] = useState(value.people > names.guests.length + 1 ? value.people : 1);
+  const people = headCount(heads, names.guests);
   // Untouched, the size stays as it is stored, however the unit rounds it.
   const [typed, setTyped] = useState(/** @type {string | null} */ (null));
   const [refused, setRefused] = useState(false);
@@ -58,14 +64,14 @@ function EveningDialog({ value, onChange, onClose }) {
 
   function allowed() {
     setRefused(true);
-    return !dateError && !pour.error;
+    return !dateError && !pour.error && !names.error;
   }
+  const done = () => onChange({ date: date || null, people, guestIds: names.remember(), pourMl });
+
   return (
     <Dialog
       title="The evening"
-      actions={[
-        { label: 'Done', allowed, onPress: () => onChange({ date: date || null, people, pourMl }) },
-      ]}
+      actions={[{ label: 'Done', allowed, onPress: done }]}
       onClose={onClose}
     >
       <DateField
@@ -74,7 +80,15 @@ function EveningDialog({ value, onChange, onClose }) {
         onChange={setDate}
         error={refused ? dateError : undefined}
       />
-      <Stepper label="People" {...FLIGHT_LIMITS.people} value={people} onChange={setPeople} />
+      <GuestNames names={names} onSameAsLast={setHeads} />
+      <Stepper
+        label="People"
+        min={headCount(1, names.guests)}
+        max={FLIGHT_LIMITS.people.max}
+        value={people}
+        onChange={setHeads}
+        hint={people > 1 ? 'With you. Guests who are named can give scores.' : undefined}
+      />
       <Field
         label={`Pour size (${unit})`}
         inputMode="decimal"

@@ -21,7 +21,7 @@ const SIZES = [2, 3, 4, 5, 6];
  *   is `themed`: it can be given a theme.
  */
 export function PlanSetup({ planning, themed }) {
-  const { plan, setTheme, setSize, setOpenOnly, setEvening, another } = planning;
+  const { id, plan, setTheme, setSize, setOpenOnly, setEvening, another } = planning;
   const { theme, size, openOnly, pours } = plan;
   return (
     <Stack gap="sm">
@@ -51,7 +51,7 @@ export function PlanSetup({ planning, themed }) {
           onChange={(next) => next !== size && setSize(next)}
         />
       )}
-      <Evening value={plan} onChange={setEvening} />
+      <Evening flightId={id} value={plan} onChange={setEvening} />
       {theme && (
         <Row wrap spread gap="xs">
           <Text variant="small" tone="muted" style={{ flexBasis: '45%', flexGrow: 1 }}>

@@ -124,6 +124,7 @@ export function usePlan(id, flight, firstTheme) {
   }
 
   return {
+    id,
     plan,
     report,
     changed,
