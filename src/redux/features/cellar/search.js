@@ -1,7 +1,7 @@
 import { perRecord, perText } from '../../common/memo.js';
 import { compareText, fold } from '../../common/text.js';
 import { matchesWords, searchForm } from '../../common/words.js';
-import { regionKey, regionNames } from '../../whisky/regions.js';
+import { isInRegion, regionKey, regionNames, regionOf } from '../../whisky/regions.js';
 
 /** @import { Bottle, Status } from '../../records/kinds/bottles.js' */
 
@@ -10,34 +10,49 @@ import { regionKey, regionNames } from '../../whisky/regions.js';
  * @property {string} query
  * @property {Status | 'notEmpty' | null} [status] Only an owned bottle has one.
  * @property {string | null} [region]
+ * @property {string | null} [location]
+ * @property {Bottle['spiritType'] | null} [spirit]
  * @property {boolean} [favorites]
+ * @property {boolean} [samples]
  */
 
-/** {@link fold} for a region, cask or distillery. */
+/** {@link fold} for a region, cask, distillery or location. */
 export const foldLabel = perText(fold);
 
-/** The search form of a region: as it was typed, and under its usual names. */
+/** The search form of a region: as it was typed, under its usual names, and as the Islands if it is one. */
 export const regionSearchForm = perText((text) =>
-  searchForm([text, ...regionNames(text)].join('\n')),
+  searchForm([text, ...regionNames(text), regionOf(text)].join('\n')),
 );
 
 /** @type {Record<string, string>} Where a spirit type is not simply searched by its name. */
 const SPIRIT_WORDS = { whisky: 'whisky\nwhiskey', other: '' };
 
-const labelSearchForm = perText(searchForm);
+const repeatedSearchForm = perText(searchForm);
 
-/** Everything by which a bottle can be found, for `matchesWords`. */
-const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
+/** What a bottle's label says, for `matchesWords`. */
+export const labelSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
   [
     searchForm(bottle.name),
-    labelSearchForm(bottle.distillery),
+    repeatedSearchForm(bottle.distillery),
     regionSearchForm(bottle.region),
-    labelSearchForm(bottle.caskType),
+    repeatedSearchForm(bottle.caskType),
     bottle.ageYears,
+    repeatedSearchForm(String(bottle.abv ?? '')),
     SPIRIT_WORDS[bottle.spiritType] ?? bottle.spiritType,
-    labelSearchForm(bottle.bottler),
-    labelSearchForm(bottle.vintage),
-    labelSearchForm(bottle.location),
+    repeatedSearchForm(bottle.style),
+    repeatedSearchForm(bottle.batch),
+    repeatedSearchForm(bottle.bottler),
+    repeatedSearchForm(bottle.vintage),
+  ].join('\n'),
+);
+
+/** Everything by which a bottle can be found. */
+const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
+  [
+    labelSearchForm(bottle),
+    repeatedSearchForm(bottle.location),
+    repeatedSearchForm(bottle.cameFrom),
+    bottle.sample ? 'sample' : '',
     searchForm(bottle.notes),
   ].join('\n'),
 );
@@ -51,30 +66,41 @@ const hasStatus = ({ owned, status }, wanted) =>
  * @param {T[]} bottles
  * @param {CellarFilter} filter
  */
-export function filterBottles(bottles, { query, status, region, favorites }) {
+export function filterBottles(
+  bottles,
+  { query, status, region, location, spirit, favorites, samples },
+) {
   const matches = matchesWords(query);
-  const wantedRegion = regionKey(region ?? null);
-  const queriedRegion = regionKey(query);
+  const wantedLocation = fold(location);
   /** @param {T} bottle */
   const isFound = (bottle) =>
     matches(bottleSearchForm(bottle)) ||
-    (queriedRegion !== '' && regionKey(bottle.region) === queriedRegion);
+    (bottle.region !== null && isInRegion(bottle.region, query));
   return bottles.filter(
     (bottle) =>
       (!status || hasStatus(bottle, status)) &&
       (!favorites || bottle.favorite) &&
-      (!wantedRegion || regionKey(bottle.region) === wantedRegion) &&
+      (!samples || bottle.sample) &&
+      (!spirit || bottle.spiritType === spirit) &&
+      (!location || foldLabel(bottle.location) === wantedLocation) &&
+      (!region || isInRegion(bottle.region, region)) &&
       (!query || isFound(bottle)),
   );
 }
 
 /** What two values of a field share if they are one value. Oloroso and PX stay two casks here. */
-export const VALUE_KEYS = { region: regionKey, caskType: foldLabel };
+export const VALUE_KEYS = {
+  region: regionKey,
+  caskType: foldLabel,
+  style: foldLabel,
+  location: foldLabel,
+  cameFrom: foldLabel,
+};
 
 /**
  * The values that a field takes in the cellar, most used first, each in one spelling.
  * @param {Bottle[]} bottles
- * @param {'region' | 'caskType'} key
+ * @param {keyof typeof VALUE_KEYS} key
  */
 export function valuesInUse(bottles, key) {
   const keyOf = VALUE_KEYS[key];
@@ -90,4 +116,15 @@ export function valuesInUse(bottles, key) {
   return [...seen.values()]
     .sort((a, b) => b.count - a.count || compareText(a.text, b.text))
     .map(({ text }) => text);
+}
+
+/**
+ * The regions that can be filtered by: those in use, and the Islands if any lies there.
+ * @param {Bottle[]} bottles
+ */
+export function regionsInUse(bottles) {
+  const named = valuesInUse(bottles, 'region').flatMap((name) => [regionOf(name) ?? name, name]);
+  return named.filter(
+    (name, at) => named.findIndex((other) => regionKey(other) === regionKey(name)) === at,
+  );
 }

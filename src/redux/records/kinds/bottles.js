@@ -84,10 +84,11 @@ export const levelSet = createAction(
   }),
 );
 
-/** @typedef {Partial<Pick<Bottle, 'distillery' | 'region' | 'peatLevel'>>} Details */
+/** @typedef {Partial<Pick<Bottle, 'distillery' | 'region' | 'peatLevel' | 'abv'>>} Details */
 
 /** @param {Bottle} bottle */
-export const lacksDetails = (bottle) => bottle.region === null || bottle.peatLevel === null;
+export const lacksDetails = (bottle) =>
+  bottle.region === null || bottle.peatLevel === null || (bottle.owned && bottle.abv === null);
 
 /** Gives any number of bottles, by id, the details that they lack. It overwrites nothing. */
 export const detailsFilled = createAction(
@@ -100,6 +101,7 @@ const withDetails = (old, details) => ({
   distillery: old.distillery ?? details.distillery ?? null,
   region: old.region ?? details.region ?? null,
   peatLevel: old.peatLevel ?? details.peatLevel ?? null,
+  abv: old.abv ?? details.abv ?? null,
 });
 
 /** @type {NonNullable<KindDefinition<Bottle>['editsFor']>} */
