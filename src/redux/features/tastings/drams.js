@@ -1,9 +1,12 @@
 import { newId } from '../../common/collections.js';
 import { isWhole } from '../../common/shapes.js';
-import { bottleAdded } from '../../records/kinds/bottles.js';
+import { bottleAdded, bottles } from '../../records/kinds/bottles.js';
+import { selectBottle } from '../../records/selectors/bottles.js';
 import { readName } from '../../whisky/distilleries/readName.js';
 import { BOTTLE_LIMITS } from '../../whisky/label.js';
 
+/** @import { Bottle } from '../../records/kinds/bottles.js' */
+/** @import { State } from '../../store.js' */
 /** @import { NoteLinks } from './form.js' */
 
 /**
@@ -21,12 +24,23 @@ export const newDramLinks = (name) => ({
 });
 
 /**
- * Adds a dram with what its name says. Peat is only a maker's habit, and nobody is asked here.
- * @param {{id: string, name: string}} dram
+ * What a dram's name says. Peat is only a maker's habit, and nobody is asked here.
+ * @param {string} name
  */
-export function dramAdded({ id, name }) {
+function labelOf(name) {
   const { peatLevel, ageYears, ...facts } = readName(name);
   // An age that a bottle can't hold stays in the name, rather than have the note refused.
   const age = isWhole(ageYears, BOTTLE_LIMITS.ageYears) && { ageYears };
-  return bottleAdded({ id, name, owned: false, ...facts, ...age });
+  return { name, ...facts, ...age };
 }
+
+/** @param {{id: string, name: string}} dram */
+export const dramAdded = ({ id, name }) => bottleAdded({ id, owned: false, ...labelOf(name) });
+
+/**
+ * What is in the glass: the note's bottle, or else what its name says. A blind glass has no name.
+ * @type {(state: State, links: NoteLinks) => Bottle}
+ */
+export const selectDramOfNote = (state, { bottleId, bottleNameSnapshot }) =>
+  selectBottle(state, bottleId) ??
+  bottles.create({ id: bottleId ?? '', ...labelOf(bottleNameSnapshot) });

@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { object, ValidationError } from 'yup';
 import { changedFields, newId } from '../../common/collections.js';
 import { dayProblem, field, lineField, noteField, numberField } from '../../common/input/fields.js';
 import { readNumber } from '../../common/input/numbers.js';
@@ -149,6 +149,20 @@ export const tastingSchema = (original, needsRating = true) =>
  * @param {Tasting} [original]
  */
 export const isComplete = (form, original) => tastingSchema(original).isValidSync(form);
+
+/**
+ * What is wrong with a form that is not on screen, apart from a rating that is still to come.
+ * @param {TastingForm} form
+ */
+export function problemOfNote(form) {
+  try {
+    tastingSchema(undefined, false).validateSync(form);
+    return undefined;
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return error.message;
+  }
+}
 
 /**
  * The fields of a tasting that a form gives.

@@ -1,9 +1,11 @@
 import { object } from 'yup';
 import { field, lineProblem } from '../../common/input/fields.js';
+import { capitalize } from '../../common/text.js';
 import { matchesWords, searchForm } from '../../common/words.js';
 import { selectJournal } from '../../records/journal/visible.js';
 import { AXIS_OF_TERM, COLORS, DESCRIPTORS } from '../../whisky/terms/descriptors.js';
 import { phrasesOfTerm } from '../../whisky/terms/phrases.js';
+import { SPIRIT_DESCRIPTORS } from '../../whisky/terms/spirits.js';
 
 /** @import { Term } from '../../records/kinds/terms.js' */
 /** @import { State } from '../../store.js' */
@@ -15,14 +17,26 @@ import { phrasesOfTerm } from '../../whisky/terms/phrases.js';
 export const selectOwnTerms = (state) => selectJournal(state).terms;
 
 /**
- * The bundled terms of a category, by group.
+ * The bundled terms of a category that belong to no one spirit, by group.
  * @type {(category: Category) => Record<string, string[]>}
  */
 export const bundledIn = (category) =>
   category === 'color' ? { 'Pale to dark': Object.keys(COLORS) } : DESCRIPTORS[category];
 
+/**
+ * The terms of a category that some spirits have for themselves, a group for each.
+ * @type {(category: Category, spirits?: string[]) => Record<string, string[]>}
+ */
+export const spiritTermsIn = (category, spirits = Object.keys(SPIRIT_DESCRIPTORS)) =>
+  Object.fromEntries(
+    spirits.flatMap((spirit) => {
+      const terms = category !== 'color' && SPIRIT_DESCRIPTORS[spirit]?.[category];
+      return terms ? [[capitalize(spirit), Object.keys(terms)]] : [];
+    }),
+  );
+
 /** What two spellings of one term share. */
-const termKey = (/** @type {string} */ term) => phrasesOfTerm(term).join(' ');
+export const termKey = (/** @type {string} */ term) => phrasesOfTerm(term).join(' ');
 
 /**
  * The bundled terms of a category and then the user's own, each once: a restore can bring in one
@@ -53,7 +67,7 @@ export function findTerms(category, own, query) {
     matches(searchForm(texts.join('\n')));
   return {
     own: own.filter((term) => term.category === category && isFound(term.term, term.axis)),
-    groups: Object.entries(bundledIn(category))
+    groups: Object.entries({ ...bundledIn(category), ...spiritTermsIn(category) })
       .map(([title, terms]) => ({
         title,
         terms: terms.filter((term) => isFound(term, title, AXIS_OF_TERM.get(term))),

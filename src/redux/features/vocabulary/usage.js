@@ -1,73 +1,61 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { perText } from '../../common/memo.js';
-import { searchForm } from '../../common/words.js';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { perRecord } from '../../common/memo.js';
 import { WHEEL_AXES, WHEEL_MAX } from '../../records/kinds/tastings.js';
-import { selectTastings } from '../../records/selectors/tastings.js';
-import { SENSES } from '../../whisky/terms/descriptors.js';
-import { bundledIn, selectOwnTerms, termsIn } from './bank.js';
+import { AXIS_OF_TERM, DESCRIPTORS, PLAIN_WORDS, SENSES } from '../../whisky/terms/descriptors.js';
+import { mentionFinder } from '../../whisky/terms/mentions.js';
+import { selectOwnTerms, spiritTermsIn } from './bank.js';
 
-/** @import { Term } from '../../records/kinds/terms.js' */
 /** @import { State } from '../../store.js' */
 /** @import { Sense } from '../../whisky/terms/descriptors.js' */
 
-/** Habits are read from this many of the latest notes, so a long journal costs no more. */
-const RECENT_NOTES = 200;
-const MOST_USED = 10;
+/** @typedef {{term: string, axis: string | null}} Mention */
 
-/** Single spaces around every word, so that `includes` finds only whole ones. */
-const spaced = (/** @type {string | null} */ text) =>
-  ` ${searchForm(text).trim().replace(/\s+/g, ' ')} `;
-const spacedTerm = perText(spaced);
+/**
+ * Gives the function that finds terms in a text: the user's own and the bundled ones, of any step.
+ * @type {(state: State) => (text: string) => Mention[]}
+ */
+export const selectTermsOfText = createSelector(
+  [selectOwnTerms],
+  (own) =>
+    mentionFinder([
+      ...own.filter(({ category }) => category !== 'color'),
+      ...SENSES.flatMap((sense) =>
+        Object.values({ ...DESCRIPTORS[sense], ...spiritTermsIn(sense) }).flat(),
+      ).map((term) => ({ term, axis: AXIS_OF_TERM.get(term) ?? null })),
+      ...PLAIN_WORDS,
+    ]),
+  { memoize: lruMemoize },
+);
 
-/** @type {(terms: string[], notes: string[]) => string[]} */
-function mostUsed(terms, notes) {
-  const texts = notes.map(spaced);
-  return terms
-    .map((term) => ({ term, uses: texts.filter((text) => text.includes(spacedTerm(term))).length }))
-    .filter(({ uses }) => uses > 0)
-    .sort((a, b) => b.uses - a.uses)
-    .slice(0, MOST_USED)
-    .map(({ term }) => term);
-}
-
-/** A step's chips by group, each term once: the most used, one's own, then the bundled ones. */
-export const selectChipGroups = createSelector(
-  [selectTastings, selectOwnTerms, (/** @type {State} */ _, /** @type {Sense} */ sense) => sense],
-  (tastings, own, sense) => {
-    const bank = termsIn(sense, own);
-    const notes = [];
-    for (const tasting of tastings) {
-      if (tasting[sense] && notes.push(tasting[sense]) === RECENT_NOTES) break;
-    }
-    const favorites = mostUsed(
-      bank.map(({ term }) => term),
-      notes,
-    );
-    const others = Object.entries({
-      'Your terms': bank.filter(({ id }) => id).map(({ term }) => term),
-      ...bundledIn(sense),
-    }).map(([title, terms]) => ({
-      title,
-      terms: terms.filter((term) => !favorites.includes(term)),
-    }));
-    return [{ title: 'Most used', terms: favorites }, ...others].filter(
-      ({ terms }) => terms.length > 0,
-    );
-  },
+/**
+ * Gives the function that lists the terms in a note's nose, palate and finish, each once and
+ * without those that the note denies. It remembers its result for each note.
+ * @type {(state: State) => (note: Record<Sense, string>) => Mention[]}
+ */
+export const selectTermsOfNote = createSelector(
+  [selectTermsOfText],
+  (termsOf) =>
+    perRecord((/** @type {Record<Sense, string>} */ note) => [
+      ...new Set(
+        SENSES.flatMap((sense) =>
+          // Elsewhere, "long" or "medium" says nothing of the finish.
+          termsOf(note[sense]).filter(
+            ({ term }) => sense === 'finish' || !DESCRIPTORS.finish.Length.includes(term),
+          ),
+        ),
+      ),
+    ]),
+  { memoize: lruMemoize },
 );
 
 /**
  * A first wheel from the terms in a note: 2 for an axis with one of them, and 1 for each further one.
- * @param {Record<Sense, string>} note
- * @param {Term[]} own
+ * @type {(state: State, note: Record<Sense, string>) => {words: string[], wheel: number[]}}
  */
-export function wheelFromWords(note, own) {
-  const used = SENSES.flatMap((sense) => {
-    const text = spaced(note[sense]);
-    return termsIn(sense, own).filter(({ term, axis }) => axis && text.includes(spacedTerm(term)));
-  });
+export function selectWheelFromWords(state, note) {
+  const used = selectTermsOfNote(state)(note).filter(({ axis }) => axis);
   return {
-    words: [...new Set(used.map(({ term }) => term))],
+    words: used.map(({ term }) => term),
     wheel: WHEEL_AXES.map((name) => {
       const { length } = used.filter(({ axis }) => axis === name);
       return length && Math.min(WHEEL_MAX, length + 1);

@@ -1,4 +1,5 @@
 import { hasPhrase, phrasesOf } from './phrases.js';
+import { SPIRIT_DESCRIPTORS } from './spirits.js';
 
 export const SENSES = /** @type {const} */ (['nose', 'palate', 'finish']);
 
@@ -199,8 +200,36 @@ const TERMS_BY_AXIS = {
   briny: 'seaweed, sea spray, oyster shell, brine, olive, sea salt',
 };
 
-export const AXIS_OF_TERM = new Map(
-  Object.entries(TERMS_BY_AXIS).flatMap(([axis, terms]) =>
-    terms.split(/,\s+/).map((term) => [term, axis]),
-  ),
+/** Everyday words that are understood in a note, though too broad for a chip. Model-labelled. */
+const PLAIN_WORDS_BY_AXIS = {
+  fruity: 'fruit, fruity, dried fruit, tropical fruit, apple, pear, cherry, plum, berry',
+  floral: 'floral, flowers',
+  sweet: 'sweet, sweetness, sugar, chocolate',
+  spicy: 'spice, spicy, pepper, peppery',
+  woody: 'oak, oaky, woody',
+  smoky: 'smoke, smoky, smokey, campfire',
+  peaty: 'peat, peaty',
+  nutty: 'nuts, nutty',
+  malty: 'malty, cereal, biscuit',
+  vanilla: 'vanilla',
+  citrus: 'citrus, lemon, orange',
+  briny: 'salt, salty, briny',
+};
+
+/** @type {(byAxis: Record<string, string>) => {term: string, axis: string | null}[]} */
+const withAxes = (byAxis) =>
+  Object.entries(byAxis).flatMap(([axis, terms]) =>
+    terms.split(/,\s+/).map((term) => ({ term, axis })),
+  );
+
+export const PLAIN_WORDS = withAxes(PLAIN_WORDS_BY_AXIS).concat(
+  ['sherry', 'coffee', 'tobacco', 'sulfur', 'sulphur'].map((term) => ({ term, axis: null })),
 );
+
+/** Of every bundled descriptor that has an axis. */
+export const AXIS_OF_TERM = new Map([
+  ...withAxes(TERMS_BY_AXIS).map(({ term, axis }) => /** @type {const} */ ([term, axis])),
+  ...Object.values(SPIRIT_DESCRIPTORS)
+    .flatMap((bySense) => Object.values(bySense).flatMap((terms) => Object.entries(terms)))
+    .filter(([, axis]) => axis),
+]);

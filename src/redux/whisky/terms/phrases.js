@@ -6,7 +6,7 @@ import { fold } from '../../common/text.js';
 // stands alone, so a chip never cuts words out of a sentence.
 
 // Captured, so that splitting a note keeps its separators at the odd positions.
-const SEPARATOR = /([,;.:!?…\n、。，！？]+[ \t]*)/;
+export const SEPARATOR = /([,;.:!?…\n、。，！？]+[ \t]*)/;
 
 /** Further back than this, nothing can be the start of a term. */
 const LONGEST_START = 60;

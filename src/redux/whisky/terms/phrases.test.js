@@ -1,6 +1,7 @@
 import { WHEEL_AXES } from '../../records/kinds/tastings.js';
 import { AXIS_OF_TERM, DESCRIPTORS } from './descriptors.js';
 import { completePhrase, completions, hasPhrase, phrasesOf, togglePhrase } from './phrases.js';
+import { SPIRIT_DESCRIPTORS } from './spirits.js';
 
 test.each([
   ['', 'fig'],
@@ -30,7 +31,8 @@ test('every descriptor is offered once, and can be picked and unpicked', () => {
 });
 
 test('every term with an axis is a descriptor, and every axis has one', () => {
-  const terms = Object.values(DESCRIPTORS).flatMap(Object.values).flat();
+  const ofSpirits = Object.values(SPIRIT_DESCRIPTORS).flatMap(Object.values).flatMap(Object.keys);
+  const terms = Object.values(DESCRIPTORS).flatMap(Object.values).flat().concat(ofSpirits);
   expect([...AXIS_OF_TERM.keys()].filter((term) => !terms.includes(term))).toEqual([]);
   expect([...new Set(AXIS_OF_TERM.values())]).toEqual(WHEEL_AXES);
 });

@@ -4,6 +4,8 @@ import { Screen } from '../../../components/frames/Screen';
 import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../components/theme';
+import { selectDramOfNote } from '../../../redux/features/tastings/drams';
+import { useInitialSelector } from '../../../redux/hooks';
 import { useBottleOf } from '../../shared/bottles/useBottleOf';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { STEPS } from '../steps/steps';
@@ -24,6 +26,7 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
   const navigation = useAppNavigation();
   const wide = useIsWide();
   const { name } = useBottleOf(links);
+  const { spiritType: spirit } = useInitialSelector((state) => selectDramOfNote(state, links));
   const note = useTastingForm(links, givenStep);
   const { form, step, setStep, photoBusy, photoProps } = note;
   const { save, dialogs } = useSaveAndLeave(links, note);
@@ -77,7 +80,7 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
         ))}
       </Row>
       <Text variant="heading">{prompt}</Text>
-      <Step form={form} photoProps={photoProps} />
+      <Step form={form} spirit={spirit} photoProps={photoProps} />
       {dialogs}
     </Screen>
   );

@@ -8,16 +8,16 @@ import { selectTastings } from '../../../redux/records/selectors/tastings';
 import { useTastingRows } from '../../shared/tastings/TastingRow';
 
 /**
- * The tastings behind a figure, newest first.
+ * The tastings of some bottles, newest first.
  * @param {import('../../../navigation/routes').ScreenProps<'TastingList'>} props
  */
 export function TastingListScreen({ navigation, route }) {
-  const { title, ids } = route.params;
+  const { title, ids, bottleIds } = route.params;
   const all = useAppSelector(selectTastings);
   const tastings = useMemo(() => {
-    const wanted = new Set(ids);
-    return all.filter(({ id }) => wanted.has(id));
-  }, [all, ids]);
+    const wanted = new Set(ids ?? bottleIds);
+    return all.filter(({ id, bottleId }) => wanted.has(ids ? id : (bottleId ?? '')));
+  }, [all, bottleIds, ids]);
   const render = useTastingRows(navigation, true);
   const count = tastings.length ? plural(tastings.length, 'note') : 'No note is left here.';
   return (

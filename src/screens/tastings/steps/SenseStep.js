@@ -7,7 +7,7 @@ import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { Columns, Row, Stack } from '../../../components/layout';
 import { noteProblem } from '../../../redux/common/input/fields';
 import { capitalize } from '../../../redux/common/text';
-import { selectChipGroups } from '../../../redux/features/vocabulary/usage';
+import { selectChipGroups } from '../../../redux/features/vocabulary/chips';
 import { useAppSelector } from '../../../redux/hooks';
 import {
   completePhrase,
@@ -52,9 +52,9 @@ function TermChips({ title, terms, phrases, children, ...picking }) {
   );
 }
 
-/** @param {Pick<import('./steps').StepProps, 'form'> & {sense: import('../../../redux/whisky/terms/descriptors').Sense}} props */
-export function SenseStep({ sense, form: { values, change, textProps } }) {
-  const groups = useAppSelector((state) => selectChipGroups(state, sense));
+/** @param {Pick<import('./steps').StepProps, 'form' | 'spirit'> & {sense: import('../../../redux/whisky/terms/descriptors').Sense}} props */
+export function SenseStep({ sense, spirit, form: { values, change, textProps } }) {
+  const groups = useAppSelector((state) => selectChipGroups(state, sense, spirit));
   // Only a word that is being typed narrows the chips, not one that a chip has just written.
   const [typing, setTyping] = useState(false);
   const note = values[sense];

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Slider } from '../../../components/forms/Slider';
@@ -7,18 +6,18 @@ import { Columns, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { capitalize } from '../../../redux/common/text';
-import { selectOwnTerms } from '../../../redux/features/vocabulary/bank';
-import { wheelFromWords } from '../../../redux/features/vocabulary/usage';
-import { useAppSelector } from '../../../redux/hooks';
+import { selectWheelFromWords } from '../../../redux/features/vocabulary/usage';
+import { useInitialSelector } from '../../../redux/hooks';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
 import { FlavorRadar } from '../parts/FlavorRadar';
 
 /** @param {import('./steps').StepProps} props */
 export function WheelStep({ form: { values, change } }) {
   const { wheel } = values;
-  const own = useAppSelector(selectOwnTerms);
   // Decided once, so that no slider moves from under the finger when the offer would go.
-  const [offer] = useState(() => (wheel.some(Boolean) ? null : wheelFromWords(values, own)));
+  const offer = useInitialSelector((state) =>
+    wheel.some(Boolean) ? null : selectWheelFromWords(state, values),
+  );
   return (
     <Columns>
       <Stack>

@@ -27,6 +27,7 @@ function PhotoStep({ form: { values, change }, photoProps }) {
 /**
  * @typedef {object} StepProps
  * @property {ReturnType<typeof import('../../shared/useForm').useForm<TastingForm>>} form
+ * @property {string} spirit
  * @property {{onBusy: (busy: boolean) => void, onCamera: () => unknown, resumed: boolean}} photoProps
  */
 
@@ -46,19 +47,19 @@ export const STEPS = [
     title: 'Nose',
     prompt: 'Short sniffs, lips a little apart.',
     fields: ['nose'],
-    Step: ({ form }) => <SenseStep sense="nose" form={form} />,
+    Step: (props) => <SenseStep sense="nose" {...props} />,
   },
   {
     title: 'Palate',
     prompt: 'Hold a small sip on the tongue.',
     fields: ['palate'],
-    Step: ({ form }) => <SenseStep sense="palate" form={form} />,
+    Step: (props) => <SenseStep sense="palate" {...props} />,
   },
   {
     title: 'Finish',
     prompt: 'What stays, and for how long?',
     fields: ['finish'],
-    Step: ({ form }) => <SenseStep sense="finish" form={form} />,
+    Step: (props) => <SenseStep sense="finish" {...props} />,
   },
   { title: 'Wheel', prompt: 'How strong is each, from 0 to 5?', fields: [], Step: WheelStep },
   { title: 'Glass', prompt: 'How did you take it?', fields: ['water'], Step: GlassStep },
