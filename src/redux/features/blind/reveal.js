@@ -1,3 +1,4 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { findRecord } from '../../common/collections.js';
 import { batchActions } from '../../records/journal/journal.js';
 import { selectJournal } from '../../records/journal/visible.js';
@@ -14,7 +15,7 @@ import { snapshotOf } from '../planner/pour.js';
 import { blindNoteSaved } from '../tastings/blindNotes.js';
 import { selectAnswers, selectRound } from './selectors.js';
 
-/** @import { Round } from '../../records/round/round.js' */
+/** @import { BlindFlight, Round } from '../../records/round/round.js' */
 /** @import { Result } from '../../records/round/score.js' */
 /** @import { State } from '../../store.js' */
 
@@ -23,7 +24,48 @@ import { selectAnswers, selectRound } from './selectors.js';
  * @param {Round} round
  * @returns {round is Round & {key: number[]}}
  */
-const canReveal = (round) => round.stage !== 'revealed' && !round.key.includes(null);
+export const canReveal = (round) => round.stage !== 'revealed' && !round.key.includes(null);
+
+/** The owner's results for every glass, as a reveal would fix them now. They give the key away. */
+const selectComingResults = createSelector(
+  [
+    (/** @type {State} */ _, /** @type {BlindFlight} */ flight) => flight.round,
+    (state, flight) => selectAnswers(state, flight.id),
+    selectBottles,
+    selectBottlesById,
+  ],
+  /** @returns {Result[]} */
+  (round, answers, bottles, bottlesById) => {
+    const lineup = lineupToday(round, bottlesById);
+    const gone = [...round.deleted, ...lineup].filter((bottle) => !bottlesById.has(bottle.id));
+    const candidates = [...bottles, ...gone];
+    return round.key.map((index, glass) => {
+      const facts = lineup[Number(index)];
+      const twins = candidates.filter((other) => other.id !== facts.id && areTwins(facts, other));
+      const truth = { ...facts, twinIds: [...new Set(twins.map((twin) => twin.id))] };
+      return {
+        ...answers[glass],
+        guessBottleName: findRecord(candidates, answers[glass].guessBottleId)?.name ?? null,
+        truth,
+        marks: marksFor(answers[glass], truth),
+      };
+    });
+  },
+  { memoize: lruMemoize },
+);
+
+const firstOf = lruMemoize((/** @type {Result[]} */ results, /** @type {number} */ count) =>
+  results.slice(0, count),
+);
+
+/**
+ * The owner's results for the glasses that have been named so far.
+ * @type {(state: State, flight: BlindFlight) => Result[]}
+ */
+export function selectShownResults(state, flight) {
+  const { stage, shown = 0, results } = flight.round;
+  return stage === 'revealing' ? firstOf(selectComingResults(state, flight), shown) : results;
+}
 
 /**
  * The one change that ends a round: it fixes each glass's guesses, truth and points, and gives its
@@ -33,34 +75,19 @@ const canReveal = (round) => round.stage !== 'revealed' && !round.key.includes(n
  */
 export function revealAction(state, id) {
   const flight = selectRound(state, id);
-  const round = flight?.round;
-  if (!flight || !round || !canReveal(round)) return batchActions();
+  if (!flight || !canReveal(flight.round)) return batchActions();
 
+  const { shown, ...round } = flight.round;
   const bottlesById = selectBottlesById(state);
   const lineup = lineupToday(round, bottlesById);
-  const gone = [...round.deleted, ...lineup].filter((bottle) => !bottlesById.has(bottle.id));
-  const candidates = [...selectBottles(state), ...gone];
   const letters = lettersOf(lineup.length);
-  const answers = selectAnswers(state, id);
-
-  /** @type {Result[]} */
-  const results = round.key.map((index, glass) => {
-    const facts = lineup[Number(index)];
-    const twins = candidates.filter((other) => other.id !== facts.id && areTwins(facts, other));
-    const truth = { ...facts, twinIds: [...new Set(twins.map((twin) => twin.id))] };
-    return {
-      ...answers[glass],
-      guessBottleName: findRecord(candidates, answers[glass].guessBottleId)?.name ?? null,
-      truth,
-      marks: marksFor(answers[glass], truth),
-    };
-  });
-
+  const results = selectComingResults(state, flight);
   const notes = selectJournal(state).unfinishedNotes.filter((note) => note.flightId === id);
+  const done = { status: /** @type {const} */ ('done'), date: dayPoured(flight.date, []) };
+
   return batchActions(
     flightEdited(id, {
-      status: 'done',
-      date: dayPoured(flight.date, []),
+      ...done,
       bottleSnapshots: poursToday(flight.bottleSnapshots, bottlesById).map((pour, index) => {
         const { name, distillery, region, caskType, abv } = lineup[index];
         return snapshotOf({ ...pour, name, distillery, region, caskType, abv: abv ?? pour.abv });
@@ -68,6 +95,7 @@ export function revealAction(state, id) {
       pourOrder: round.key,
       round: { ...round, stage: 'revealed', deleted: [], results },
     }),
+    ...(round.planId ? [flightEdited(round.planId, done)] : []),
     ...results.flatMap((result, glass) => [
       guessChanged(id, letters[glass], {
         actualBottleId: result.truth.id,

@@ -196,10 +196,14 @@ describe('a damaged record fails its shape', () => {
       `result without ${name}`,
       withResult({ [name]: undefined }),
     ]),
-    ...Object.keys(result.truth).map((name) => [
-      `truth without ${name}`,
-      withResult({ truth: { ...result.truth, [name]: undefined } }),
-    ]),
+    // Rounds of format 2 have no batch.
+    ...Object.keys(result.truth)
+      .filter((name) => name !== 'batch')
+      .map((name) => [
+        `truth without ${name}`,
+        withResult({ truth: { ...result.truth, [name]: undefined } }),
+      ]),
+    ['a batch that is no text', withResult({ truth: { ...result.truth, batch: 7 } })],
     ['one bottle in two glasses', { key: [0, 0] }],
     ['a glass beyond the lineup', { key: [0, 2] }],
     ['an unknown glass', { key: [0, null] }],

@@ -3,7 +3,8 @@ import { shallowEqual } from 'react-redux';
 import { findRecord } from '../../common/collections.js';
 import { compareText } from '../../common/text.js';
 import { selectJournal } from '../../records/journal/visible.js';
-import { countAnswered, NO_ANSWERS, QUESTIONS } from '../../records/round/questions.js';
+import { answersIn, countAnswered, NO_ANSWERS, QUESTIONS } from '../../records/round/questions.js';
+import { ownerPlayed } from '../../records/round/round.js';
 import { scoreOf } from '../../records/round/score.js';
 import { selectBottlesById, selectCellar } from '../../records/selectors/bottles.js';
 import { selectTastings } from '../../records/selectors/tastings.js';
@@ -12,7 +13,6 @@ import { poursToday } from '../flights/flight.js';
 import { choicesFor } from './choices.js';
 import { accuracyOf, blindAgainstOpen, mixUpsOf } from './progress.js';
 
-/** @import { Answers } from '../../records/round/questions.js' */
 /** @import { BlindFlight } from '../../records/round/round.js' */
 /** @import { State } from '../../store.js' */
 
@@ -31,6 +31,10 @@ const selectRounds = createSelector(
 /** @type {(state: State, id: string) => BlindFlight | undefined} */
 export const selectRound = (state, id) => findRecord(selectRounds(state), id);
 
+/** @type {(state: State, planId: string) => BlindFlight | undefined} */
+export const selectRoundOfPlan = (state, planId) =>
+  selectRounds(state).find(({ round }) => round.planId === planId);
+
 /**
  * A name for a new round, which says nothing of its bottles.
  * @param {State} state
@@ -42,16 +46,14 @@ export function selectNextName(state) {
   return `Blind round ${number}`;
 }
 
-/** The guesses for glasses A to F of a round. */
+/** The owner's guesses for glasses A to F of a round. */
 export const selectAnswers = createSelector(
   [(/** @type {State} */ state) => selectJournal(state).guesses, givenId],
   (guesses, id) => {
     const own = guesses.filter(({ flightId }) => flightId === id);
-    return lettersOf(MOST_POURS).map((letter) => {
-      const guess = own.find(({ label }) => label === letter) ?? NO_ANSWERS;
-      const fields = QUESTIONS.map(({ field }) => [field, guess[field]]);
-      return /** @type {Answers} */ (Object.fromEntries(fields));
-    });
+    return lettersOf(MOST_POURS).map((letter) =>
+      answersIn(own.find(({ label }) => label === letter) ?? NO_ANSWERS),
+    );
   },
   LATEST,
 );
@@ -92,8 +94,15 @@ export const selectPastRounds = createSelector(
   { ...LATEST, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-const selectResults = createSelector(
+/** The past rounds that count for the owner's progress. */
+export const selectPlayedRounds = createSelector(
   [selectPastRounds],
+  (rounds) => rounds.filter(ownerPlayed),
+  { ...LATEST, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+const selectResults = createSelector(
+  [selectPlayedRounds],
   (rounds) => rounds.flatMap(({ round }) => round.results),
   LATEST,
 );

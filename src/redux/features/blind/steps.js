@@ -14,7 +14,7 @@ import { checklistFor } from './checklist.js';
 /** @import { BlindFlight, Round } from '../../records/round/round.js' */
 
 /**
- * @param {Pick<Flight, 'id' | 'name' | 'date' | 'people' | 'pourMl'> & Pick<Round, 'way' | 'surprise'>} setUp
+ * @param {Pick<Flight, 'id' | 'name' | 'date' | 'people' | 'guestIds' | 'pourMl'> & Pick<Round, 'way' | 'surprise'>} setUp
  * @param {BottleWithAbv[]} bottles In any order.
  * @param {() => number} [random]
  */

@@ -20,14 +20,19 @@ import { roundStarted } from './steps.js';
 
 /**
  * What set-up starts with: nothing, or the evening and bottles of a saved plan.
- * @type {(state: State, planId?: string) => {evening: Evening, picked: BottleWithAbv[]}}
+ * @type {(state: State, planId?: string) => {evening: Required<Evening>, picked: BottleWithAbv[]}}
  */
 export function selectSetUpStart(state, planId) {
   const plan = selectFlight(state, planId);
-  const { date = null, people = 1, pourMl = selectSettings(state).pourMl } = plan ?? {};
+  const {
+    date = null,
+    people = 1,
+    guestIds = [],
+    pourMl = selectSettings(state).pourMl,
+  } = plan ?? {};
   const pours = poursToday(plan?.bottleSnapshots ?? [], selectBottlesById(state));
   const picked = /** @type {BottleWithAbv[]} */ (pours.filter((pour) => !isGone(pour)));
-  return { evening: { date, people, pourMl }, picked };
+  return { evening: { date, people, guestIds, pourMl }, picked };
 }
 
 /**
@@ -42,7 +47,7 @@ export const pickedToday = (picked, fills, bottlesById) =>
 
 /**
  * Stores a new round with its guests' bottles and the facts that were filled in, as one change.
- * @type {(setUp: {id: string} & Evening & Pick<Round, 'way' | 'surprise'>, bottles: BottleWithAbv[], fills: Fills) => Thunk<Promise<boolean>>}
+ * @type {(setUp: {id: string} & Required<Evening> & Pick<Round, 'way' | 'surprise'>, bottles: BottleWithAbv[], fills: Fills) => Thunk<Promise<boolean>>}
  */
 export const startRound = (setUp, bottles, fills) => (dispatch, getState) =>
   dispatch(

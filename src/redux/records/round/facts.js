@@ -7,7 +7,7 @@ import { BOTTLE_LIMITS } from '../../whisky/label.js';
 /**
  * What a round keeps of a bottle: all that can be guessed, and all that tells twins apart.
  * @typedef {Pick<Bottle, 'id' | 'name' | 'owned' | 'distillery' | 'bottler' | 'vintage' | 'region'
- *   | 'caskType' | 'abv' | 'ageYears'>} Facts
+ *   | 'caskType' | 'abv' | 'ageYears'> & Partial<Pick<Bottle, 'batch'>>} Facts Format 2 had no batch.
  */
 
 /**
@@ -16,7 +16,8 @@ import { BOTTLE_LIMITS } from '../../whisky/label.js';
  */
 export function factsOf(bottle) {
   const { id, name, owned, distillery, bottler, vintage, region, caskType, abv, ageYears } = bottle;
-  return { id, name, owned, distillery, bottler, vintage, region, caskType, abv, ageYears };
+  const batch = bottle.batch ?? null;
+  return { id, name, owned, distillery, bottler, vintage, batch, region, caskType, abv, ageYears };
 }
 
 /**
@@ -34,5 +35,6 @@ export const isFacts = (facts) =>
   [facts.distillery, facts.bottler, facts.vintage, facts.region, facts.caskType].every(
     isLineOrNull,
   ) &&
+  isLineOrNull(facts.batch ?? null) &&
   (facts.abv === null || isWithin(facts.abv, BOTTLE_LIMITS.abv)) &&
   (facts.ageYears === null || isWhole(facts.ageYears, BOTTLE_LIMITS.ageYears));

@@ -1,7 +1,7 @@
 import { isLineOrNull } from '../../common/shapes.js';
 import { CASK_FAMILIES, readCask } from '../../whisky/casks.js';
-import { ABV_BANDS, abvBandOf, AGE_BANDS, ageBandOf } from '../../whisky/label.js';
-import { regionKey } from '../../whisky/regions.js';
+import { ABV_BANDS, abvBandOf, AGE_BANDS, ageBandOf, isAgeKnown } from '../../whisky/label.js';
+import { isInRegion, regionKey } from '../../whisky/regions.js';
 
 /** @import { Facts } from './facts.js' */
 
@@ -41,7 +41,7 @@ export const QUESTIONS = [
     title: 'Region',
     field: 'guessRegion',
     isKnown: ({ region }) => regionKey(region) !== '',
-    isRight: (guess, { region }) => regionKey(guess) === regionKey(region),
+    isRight: (guess, { region }) => isInRegion(region, guess),
   },
   {
     id: 'cask',
@@ -61,8 +61,7 @@ export const QUESTIONS = [
     id: 'age',
     title: 'Age',
     field: 'guessAgeBand',
-    // No age means NAS only on a label that the user has at home.
-    isKnown: ({ ageYears, owned }) => owned || ageYears !== null,
+    isKnown: isAgeKnown,
     isRight: (guess, { ageYears }) => guess === ageBandOf(ageYears),
   },
   {
@@ -91,9 +90,16 @@ export const hasAnswers = (answers) =>
   [null, ...Object.keys(AGE_BANDS)].includes(answers.guessAgeBand) &&
   isLineOrNull(answers.guessBottleId);
 
+/** @type {(record: Answers) => Answers} Without the record's other fields. */
+export const answersIn = (record) =>
+  /** @type {Answers} */ (Object.fromEntries(QUESTIONS.map(({ field }) => [field, record[field]])));
+
 /** @param {Answers} answers */
 export const countAnswered = (answers) =>
   QUESTIONS.filter(({ field }) => answers[field] !== null).length;
+
+/** @param {Answers} answers */
+export const isBegun = (answers) => countAnswered(answers) > 0;
 
 /** @param {Facts} facts */
 export const unknownsOf = (facts) => QUESTIONS.filter(({ isKnown }) => !isKnown(facts));

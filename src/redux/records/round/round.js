@@ -1,7 +1,8 @@
 import { findRecord } from '../../common/collections.js';
-import { isFlag, isListOf, isWhole } from '../../common/shapes.js';
+import { isFlag, isLineOrNull, isListOf, isWhole } from '../../common/shapes.js';
 import { FEWEST_POURS, lettersOf, MOST_POURS } from '../../whisky/flights.js';
 import { factsOf, isFacts } from './facts.js';
+import { isBegun } from './questions.js';
 import { isResult } from './score.js';
 
 /** @import { Bottle } from '../kinds/bottles.js' */
@@ -9,10 +10,17 @@ import { isResult } from './score.js';
 /** @import { Facts } from './facts.js' */
 /** @import { Result } from './score.js' */
 
-export const WAYS_TO_POUR = /** @type {const} */ (['helper', 'solo']);
+/** A host pours for the guests, knows the key, and so doesn't play. */
+export const WAYS_TO_POUR = /** @type {const} */ (['helper', 'solo', 'host']);
 
-/** Only a round on one's own is ever locked. */
-export const STAGES = /** @type {const} */ (['pouring', 'guessing', 'locked', 'revealed']);
+/** Only a round on one's own is ever locked, and only a reveal glass by glass takes time. */
+export const STAGES = /** @type {const} */ ([
+  'pouring',
+  'guessing',
+  'locked',
+  'revealing',
+  'revealed',
+]);
 
 /**
  * What a blind flight has beyond the others. Until the reveal, `key` is the only field of any
@@ -27,6 +35,8 @@ export const STAGES = /** @type {const} */ (['pouring', 'guessing', 'locked', 'r
  * @property {Facts[]} deleted The bottles that could be guessed and have been deleted since set-up.
  *   It is derived, on top of those that format 2 stored.
  * @property {Result[]} results One for each letter, from the reveal on.
+ * @property {number} [shown] While it is revealing, how many glasses have been named.
+ * @property {string} [planId] The plan that it was poured from, and has finished.
  */
 
 /** @typedef {Flight & {round: Round}} BlindFlight */
@@ -35,7 +45,8 @@ export const STAGES = /** @type {const} */ (['pouring', 'guessing', 'locked', 'r
 function hasKey({ key, lineup, way, stage }) {
   const isIndex = (/** @type {unknown} */ at) => isWhole(at, { min: 0, max: lineup.length - 1 });
   if (!Array.isArray(key) || key.length !== lineup.length) return false;
-  const known = way === 'solo' && stage !== 'revealed' ? key.filter((at) => at !== null) : key;
+  const mayLackNumbers = way === 'solo' && stage !== 'revealing' && stage !== 'revealed';
+  const known = mayLackNumbers ? key.filter((at) => at !== null) : key;
   return known.every(isIndex) && new Set(known).size === known.length;
 }
 
@@ -48,6 +59,8 @@ export const isRound = (round) =>
   isListOf(round.lineup, isFacts) &&
   isWhole(round.lineup.length, { min: FEWEST_POURS, max: MOST_POURS }) &&
   hasKey(round) &&
+  (round.stage !== 'revealing' || isWhole(round.shown, { min: 1, max: round.lineup.length })) &&
+  isLineOrNull(round.planId ?? null) &&
   isListOf(round.deleted, isFacts) &&
   isListOf(round.results, isResult) &&
   round.results.length === (round.stage === 'revealed' ? round.lineup.length : 0);
@@ -57,6 +70,19 @@ export const isRound = (round) =>
  * @param {Round} round
  */
 export const takesGuesses = ({ stage }) => stage === 'pouring' || stage === 'guessing';
+
+/**
+ * Whether a revealed round has a score of the owner's. Among guests, making no guess is not playing.
+ * @param {BlindFlight} flight
+ */
+export const ownerPlayed = ({ guestIds, round }) =>
+  round.way !== 'host' && (guestIds.length === 0 || round.results.some(isBegun));
+
+/**
+ * What a flight's glass is called: its number, or its letter in a blind round.
+ * @type {(flight: Pick<Flight, 'round'>, at: number) => string}
+ */
+export const glassLabel = ({ round }, at) => (round ? lettersOf(MOST_POURS)[at] : String(at + 1));
 
 /**
  * The lineup as the journal has it today, or last had it.

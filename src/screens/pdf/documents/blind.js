@@ -57,8 +57,13 @@ export function blindMat(name, glasses) {
 }
 
 /** @param {Facts} facts */
-const describe = ({ region, caskType, abv, ageYears, owned }) =>
-  joinFacts(region, caskType, abv ? `${abv}% ABV` : null, ageInWords({ ageYears, owned }));
+const describe = (facts) =>
+  joinFacts(
+    facts.region,
+    facts.caskType,
+    facts.abv ? `${facts.abv}% ABV` : null,
+    ageInWords(facts),
+  );
 
 /**
  * @param {string} name

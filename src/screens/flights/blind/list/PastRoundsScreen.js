@@ -17,6 +17,7 @@ const NEXT_STEP = {
   pouring: 'Ready to pour',
   guessing: 'Continue guessing',
   locked: 'Guesses locked: lift the glasses',
+  revealing: 'Continue the reveal',
 };
 
 const RoundRow = memo(

@@ -47,7 +47,13 @@ function Pouring({ flight }) {
   );
 }
 
-const STAGES = { pouring: Pouring, guessing: Guessing, locked: Lifting, revealed: Reveal };
+const STAGES = {
+  pouring: Pouring,
+  guessing: Guessing,
+  locked: Lifting,
+  revealing: Guessing,
+  revealed: Reveal,
+};
 
 /** @param {import('../../../../navigation/routes').ScreenProps<'BlindRound'>} props */
 export function RoundScreen({ navigation, route }) {

@@ -29,6 +29,7 @@ import { useSetUp } from './useSetUp';
 const WAYS = {
   helper: { title: 'A helper pours', text: 'They see the key, and you don’t.', Icon: UsersIcon },
   solo: { title: 'On my own', text: 'Number the glasses, then mix them up.', Icon: UserIcon },
+  host: { title: 'I pour', text: 'Your guests guess, and you don’t play.', Icon: BottleWineIcon },
 };
 
 /** @param {{value: Way, onChange: (way: Way) => void}} props */
@@ -37,7 +38,7 @@ function WayChoice({ value, onChange }) {
   const { fill } = usePaint();
   return (
     <Row wrap role="radiogroup" aria-label="Who pours?" style={styles.ways}>
-      {WAYS_TO_POUR.map((way) => {
+      {WAYS_TO_POUR.filter((way) => way !== 'host').map((way) => {
         const { title, text, Icon } = WAYS[way];
         const selected = way === value;
         return (
