@@ -88,7 +88,7 @@ export const toFormat3 = {
     ),
   tastings: relinked,
   pairings: relinked,
-  unfinishedNotes: relinked,
+  unfinishedNotes: (note) => relinked({ blind: false, ...note }),
   flights: toFlight,
   guesses: (guess) => stamped(withBandIds(guess), { result: guess.points === null }),
   terms: (term) => stamped(term),
