@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Row } from './layout';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 import { radius, space, useColors } from './theme';
 
 /**
@@ -12,9 +12,9 @@ export function ErrorBanner({ text, action }) {
   const { badSoft } = useColors();
   return (
     <Row wrap style={[styles.notice, { backgroundColor: badSoft }]}>
-      <Text variant="small" role="alert" aria-live="assertive" style={styles.text}>
+      <LiveText variant="small" role="alert" aria-live="assertive" style={styles.text}>
         {text}
-      </Text>
+      </LiveText>
       {action && <Button variant="quiet" {...action} />}
     </Row>
   );

@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../Button';
 import { SearchIcon, XIcon } from '../icons';
-import { Text } from '../Text';
+import { LiveText } from '../LiveText';
 import { MAX_TEXT_SCALE, radius, space, TOUCH, type, useColors } from '../theme';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 
@@ -123,9 +123,9 @@ export function SearchField({ label, value, onChangeText }) {
         ) : null}
       </View>
       {refusal && (
-        <Text variant="label" tone="bad" role="alert" aria-live="polite">
+        <LiveText variant="label" tone="bad" role="alert">
           {refusal}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { LiveText } from '../LiveText';
 import { useScrollIntoView } from '../scrolling';
 import { Text } from '../Text';
 import { radius, space, useColors } from '../theme';
@@ -26,9 +27,9 @@ export function FieldFrame({ label, hint, error, wanted, children }) {
       </Text>
       {children}
       {error ? (
-        <Text variant="label" tone="bad" role="alert" aria-live="polite">
+        <LiveText variant="label" tone="bad" role="alert">
           {error}
-        </Text>
+        </LiveText>
       ) : hint ? (
         <Text variant="small" tone="muted">
           {hint}

@@ -6,6 +6,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/frames/Screen';
 import { ArchiveRestoreIcon, CircleCheckIcon, UndoIcon } from '../../components/icons';
 import { Card, Columns, Row, Stack } from '../../components/layout';
+import { LiveText } from '../../components/LiveText';
 import { useToast } from '../../components/overlays/Toast';
 import { Text } from '../../components/Text';
 import { useColors } from '../../components/theme';
@@ -124,12 +125,12 @@ function Restore({ pickId, leave }) {
     <Screen {...frame} footer={footer} page={stage.name}>
       <Columns>
         <Stack gap="lg">
-          <Stack gap="sm" aria-live="polite">
+          <Stack gap="sm">
             <Row>
               {stage.name === 'done' && !unsaved && <CircleCheckIcon size={28} color={good} />}
-              <Text variant="title" role="heading" aria-level={2}>
+              <LiveText variant="title" role="heading" aria-level={2}>
                 {title}
-              </Text>
+              </LiveText>
             </Row>
             <Text tone="muted">{text}</Text>
           </Stack>

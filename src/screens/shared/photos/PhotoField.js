@@ -5,7 +5,7 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { CameraIcon, ImageIcon, TrashIcon } from '../../../components/icons';
 import { Row, Stack } from '../../../components/layout';
-import { Text } from '../../../components/Text';
+import { LiveText } from '../../../components/LiveText';
 import { useColors } from '../../../components/theme';
 import { holdPhotos } from '../../../redux/device/photos/holds';
 import { newPhotoName } from '../../../redux/device/photos/photo';
@@ -104,9 +104,9 @@ export function PhotoField({ value, onChange, onCamera, onBusy, resumed }) {
         {busy && (
           <Row>
             <ActivityIndicator aria-hidden color={accent} />
-            <Text variant="small" tone="muted" aria-live="polite">
+            <LiveText variant="small" tone="muted" role="status">
               Adding the photo…
-            </Text>
+            </LiveText>
           </Row>
         )}
         {problem && (
