@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { Button } from '../Button';
 import { CalendarIcon } from '../icons';
 import { Row } from '../layout';
 import { Text } from '../Text';
@@ -56,6 +57,10 @@ export function DateField({ value, onChange, ...frame }) {
           accentColor={colors.accent}
           onValueChange={onValueChange}
         />
+      )}
+      {/* An empty field's picker starts on today, and reports no tap on the day that it is on. */}
+      {open && !value && (
+        <Button label="Today" variant="secondary" onPress={() => onValueChange(null, new Date())} />
       )}
     </FieldFrame>
   );
