@@ -8,6 +8,7 @@ const SHIPPED_AS_SOURCE = [
   '@react-navigation',
   '@shopify/flash-list',
   'expo',
+  'hucre',
   'immer',
   'leven',
   'react-redux',
@@ -28,12 +29,16 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transform: {
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', { plugins: [require.resolve('./test/importAsRequire')] }],
+    '^.+\\.(m?js|ts|tsx)$': [
+      'babel-jest',
+      { plugins: [require.resolve('./test/importAsRequire')] },
+    ],
   },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
   moduleNameMapper: {
     ...STAND_INS,
-    // Jest would pick the .mjs build, which the preset does not transform.
+    '^expo-file-system/legacy$': STAND_INS['^expo-file-system$'],
+    // The .mjs build would have to be transformed, icon by icon.
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

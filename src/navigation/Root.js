@@ -11,6 +11,7 @@ import { useAppSelector } from '../redux/hooks';
 import { selectSettings } from '../redux/records/journal/settings';
 import { SafetyCopyOffer } from '../screens/backup/SafetyCopyOffer';
 import { AgeGateScreen } from '../screens/launch/AgeGateScreen';
+import { FileQuestion } from '../screens/launch/FileQuestion';
 import { LoadingScreen } from '../screens/launch/LoadingScreen';
 import { StorageNotices } from '../screens/launch/StorageNotices';
 import { FORMS } from './routes';
@@ -65,6 +66,7 @@ export function Root({ journal }) {
           </SafetyCopyOffer>
         )}
       </ErrorBoundary>
+      <FileQuestion />
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import { extname } from 'node:path';
-import { Paths, putFile } from './expo-file-system';
+import { handOver } from './expo-file-system';
 
 /** `next` is what the user picks: `{name, content, mimeType?}`, several, null to cancel, or an Error. */
 export const documentPicker = { next: null };
 
 const USUAL_TYPES = { '.csv': 'text/comma-separated-values', '.zip': 'application/zip' };
 
-let picks = 0;
 let open = false;
 
 beforeEach(() => {
@@ -14,16 +13,17 @@ beforeEach(() => {
   open = false;
 });
 
-function copyOf({ name, content, ...file }, types) {
+function assetOf({ name, content, ...file }, types) {
   const mimeType = file.mimeType ?? USUAL_TYPES[extname(name)] ?? 'application/octet-stream';
   const offered = ['*/*', mimeType, mimeType.replace(/\/.*/, '/*')];
   if (!types.some((one) => offered.includes(one))) throw new Error(`${name} is greyed out`);
-  const uri = putFile(`${Paths.cache.uri}DocumentPicker/${++picks}${extname(name)}`, content);
   // Android providers need not tell the size.
-  return { name, uri, mimeType, size: null };
+  return { name, uri: handOver(name, content), mimeType, size: null };
 }
 
-export async function getDocumentAsync({ type = '*/*', multiple = false } = {}) {
+export async function getDocumentAsync({ type = '*/*', multiple, copyToCacheDirectory = true }) {
+  if (copyToCacheDirectory)
+    throw new Error('This copy freezes Android, and is a second one on iOS');
   const types = [type].flat();
   if (types.length === 0) throw new Error('The list of types is empty');
   if (open) throw new Error('Different document picking in progress');
@@ -35,5 +35,5 @@ export async function getDocumentAsync({ type = '*/*', multiple = false } = {}) 
 
   const chosen = [picked].flat();
   if (chosen.length > 1 && !multiple) throw new Error('Only one file can be chosen');
-  return { canceled: false, assets: chosen.map((file) => copyOf(file, types)) };
+  return { canceled: false, assets: chosen.map((file) => assetOf(file, types)) };
 }

@@ -1,5 +1,6 @@
 // A disk in memory, which refuses what the module's Kotlin and Swift refuse.
 import { posix } from 'node:path';
+import { Platform } from 'react-native';
 
 const APP = 'file:///app';
 
@@ -7,15 +8,25 @@ const APP = 'file:///app';
 export const files = new Map();
 const folders = new Set();
 
-/** Once `full` is set, every write fails. Moving and deleting still work. */
-export const disk = { full: false };
+/** The files that other apps lend on Android, by their uris. */
+const lent = new Map();
+
+/**
+ * Once `full` is set, every write fails. Moving and deleting still work. `crashed` tells of a failure
+ * that JavaScript could not have caught. `pickedFolder` is null for a cancel.
+ */
+export const disk = {};
 
 beforeEach(() => {
-  disk.full = false;
+  Object.assign(disk, { full: false, crashed: false, pickedFolder: `${APP}/picked` });
+  lent.clear();
   files.clear();
   folders.clear();
-  folders.add(`${APP}/cache`).add(`${APP}/documents`).add(`${APP}/bundle`);
+  for (const name of ['cache', 'documents', 'bundle', 'tmp', 'picked'])
+    folders.add(`${APP}/${name}`);
 });
+
+afterEach(() => expect(disk.crashed).toBe(false));
 
 const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
 const under = (path, paths) => [...paths].filter((other) => other.startsWith(`${path}/`));
@@ -38,6 +49,23 @@ export function putFile(uri, content) {
   file.write(content);
   return file.uri;
 }
+
+/** The uri that a picker or "Open with" gives: on Android the user's own file, on iOS a copy. */
+export function handOver(name, content) {
+  if (Platform.OS !== 'android') return putFile(`${APP}/tmp/Inbox/${encodeURI(name)}`, content);
+  const uri = `content://documents/${lent.size}/${encodeURIComponent(name)}`;
+  lent.set(uri, Buffer.from(content));
+  return uri;
+}
+
+/** From expo-file-system/legacy. */
+export async function copyAsync({ from, to }) {
+  await null;
+  refuseIf(!lent.has(from), 'Permission Denial: opening provider');
+  store(to, lent.get(from));
+}
+
+const coded = (code, message) => Object.assign(new Error(message), { code });
 
 class Entry {
   constructor(...parts) {
@@ -79,6 +107,9 @@ class Entry {
     const inside = destination instanceof Directory && (this instanceof File || destination.exists);
     const target = inside ? new this.constructor(destination, this.name) : destination;
     refuseIf(target.constructor !== this.constructor, 'Unable to move a folder to a file');
+    if (target.exists && !overwrite) {
+      throw coded('ERR_DESTINATION_ALREADY_EXISTS', 'Destination already exists');
+    }
     target.prepare({ overwrite });
     if (target.exists) target.delete();
     const renamed = (path) => target.path + path.slice(this.path.length);
@@ -94,6 +125,10 @@ class Entry {
     if (!moving) return;
     this.delete();
     this.path = target.path;
+  }
+
+  rename(name) {
+    this.moveSync(new this.constructor(this.parentDirectory, name));
   }
 
   copySync(destination, options) {
@@ -117,6 +152,11 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!disk.pickedFolder) throw coded('ERR_PICKER_CANCELLED', 'The file picker was cancelled');
+    return new Directory(disk.pickedFolder);
+  }
+
   get uri() {
     return `${this.path}/`;
   }
@@ -161,6 +201,7 @@ export class File extends Entry {
 
   /** As on Android, the old content is gone even if the write then fails. */
   write(content, { append, encoding } = {}) {
+    disk.crashed ||= Boolean(append && disk.full && Platform.OS === 'ios');
     if (!append || !this.exists) this.create({ overwrite: true });
     store(this.path, Buffer.concat([this.read(), Buffer.from(content, encoding)]));
   }

@@ -1,21 +1,21 @@
+import { Platform } from 'react-native';
 import { File, Paths } from './expo-file-system';
 
-/** `shared` has each file that reached another app, as `{name, type, bytes}`. */
+/** `shared` has each file that reached another app, as `{name, type, bytes}`, or `{message}`. */
 export const shareSheet = { dismissed: false, shared: [] };
 
-async function open({ url, urls = [url], type, failOnCancel = true }) {
+async function open({ message, url, urls = url ? [url] : [], type, failOnCancel = true }) {
   const handed = urls.map((uri) => {
     // Android's file provider serves only the cache.
     if (!uri.startsWith(Paths.cache.uri)) throw new Error(`Failed to find a root for ${uri}`);
     const file = new File(uri);
     return { name: file.name, type, bytes: file.read() };
   });
-  if (shareSheet.dismissed) {
-    if (failOnCancel) throw new Error('User did not share');
-    return { success: false, dismissedAction: true };
-  }
-  shareSheet.shared.push(...handed);
-  return { success: true };
+  if (!shareSheet.dismissed) shareSheet.shared.push(...handed, ...(message ? [{ message }] : []));
+  // Android's chooser reports a cancel either way, and the module never hears which app was chosen.
+  if (!shareSheet.dismissed && Platform.OS !== 'android') return { success: true };
+  if (failOnCancel) throw new Error('User did not share');
+  return { success: false, dismissedAction: true };
 }
 
 const Share = { open: jest.fn() };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -10,6 +10,7 @@ import { useToast } from '../../components/overlays/Toast';
 import { Text } from '../../components/Text';
 import { formatDay, toDay } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
+import { onQuestion, openQuestion } from '../../redux/device/files/question';
 import { explain } from '../../redux/features/backup/problems';
 import { isBackupDue, selectBackupStatus } from '../../redux/features/backup/status';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -32,6 +33,7 @@ function useBackUp() {
   const { percent, begin, cancel } = useJob();
   const [working, setWorking] = useState(false);
   const [problem, setProblem] = useState('');
+  const isAsking = useSyncExternalStore(onQuestion, openQuestion) !== null;
 
   async function start() {
     const job = begin();
@@ -55,28 +57,29 @@ function useBackUp() {
     show({ text: 'Backup cancelled' });
   }
 
-  const dialog = working ? (
-    <Dialog
-      key="working"
-      title="Making your backup"
-      message="One zip file with every record and photo. Keep it somewhere other than this device."
-      actions={[]}
-      onClose={stop}
-    >
-      <ProgressBar label="Backing up" percent={percent} />
-    </Dialog>
-  ) : problem ? (
-    <Dialog
-      key="failed"
-      title="No backup was made"
-      message="Your journal is unchanged."
-      actions={[{ label: 'Try again', onPress: start }]}
-      cancelLabel="Close"
-      onClose={() => setProblem('')}
-    >
-      <ErrorBanner text={problem} />
-    </Dialog>
-  ) : null;
+  const dialog =
+    working && !isAsking ? (
+      <Dialog
+        key="working"
+        title="Making your backup"
+        message="One zip file with every record and photo. Keep it somewhere other than this device."
+        actions={[]}
+        onClose={stop}
+      >
+        <ProgressBar label="Backing up" percent={percent} />
+      </Dialog>
+    ) : problem ? (
+      <Dialog
+        key="failed"
+        title="No backup was made"
+        message="Your journal is unchanged."
+        actions={[{ label: 'Try again', onPress: start }]}
+        cancelLabel="Close"
+        onClose={() => setProblem('')}
+      >
+        <ErrorBanner text={problem} />
+      </Dialog>
+    ) : null;
   return { start, dialog };
 }
 

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { pressBack, settle, shows, tab, tap, TODAY } from '../../../test/app';
 import { everyKind, sharedPartOf, withoutForms } from '../../../test/backups';
 import { launchOnTabs, leftovers, picturesFor, storePhotos } from '../../../test/backupSteps';
-import { disk, Paths, putFile } from '../../../test/native/expo-file-system';
+import { disk, files, Paths, putFile } from '../../../test/native/expo-file-system';
 import { shareSheet } from '../../../test/native/react-native-share';
 import { zipArchive } from '../../../test/native/react-native-zip-archive';
 import { aBottle } from '../../../test/records';
@@ -138,4 +139,51 @@ test.each([
   zipArchive.beforeFile = () => {};
   await tap('Try again');
   expect([shareSheet.shared.length, shows('No backup was made')]).toEqual([1, false]);
+});
+
+describe('on Android', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  const inFolder = () => [...files].filter(([uri]) => uri.startsWith(`${disk.pickedFolder}/`));
+
+  test('a backup goes to a folder that the user picks, beside one of the same day', async () => {
+    const earlier = putFile(`${disk.pickedFolder}/whisky-journal-${TODAY}.zip`, 'earlier');
+    const app = await onMore();
+    await tap('Back up');
+    await tap('Save to a folder');
+    const [[, kept], [uri, saved]] = inFolder();
+    expect([`${kept}`, uri]).toEqual(['earlier', earlier.replace('.zip', '-2.zip')]);
+    expect(filesOfZip(saved).map(({ name }) => name)).toContain('journal.json');
+    expect([shows('Backup made'), leftovers()]).toEqual([true, []]);
+    expect(app.journal().settings.lastBackupAt).not.toBeNull();
+  });
+
+  test.each(['Cancel', 'Save to a folder'])('%s with no folder is no backup', async (answer) => {
+    disk.pickedFolder = null;
+    const app = await onMore();
+    await tap('Back up');
+    await tap(answer);
+    expect(shows('No backup made')).toBe(true);
+    expectNoBackup(app);
+  });
+
+  test('a full folder is no backup', async () => {
+    const app = await onMore();
+    await tap('Back up');
+    disk.full = true;
+    await tap('Save to a folder');
+    expect(shows('not enough space')).toBe(true);
+    expectNoBackup(app);
+  });
+
+  test.each([
+    ['Yes, it is saved', true],
+    ['No', false],
+  ])('a shared backup counts by the user’s word: %s', async (answer, counts) => {
+    const app = await onMore();
+    await tap('Back up');
+    await tap('Share');
+    expect(shareSheet.shared).toHaveLength(1);
+    await tap(answer);
+    expect(app.journal().settings.lastBackupAt !== null).toBe(counts);
+  });
 });

@@ -1,7 +1,7 @@
 // A picker greys out every file of another type, and mail and cloud apps label files loosely.
 // Browsers go by the endings as well.
 
-/** Offered too, so that their owner can be told to save them as CSV. */
+/** Those that can't be read are offered too, so that their owner can be told how to save them. */
 const WORKBOOK_TYPES = [
   '.xlsx',
   '.xls',

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { documentPicker } from '../../../../test/native/expo-document-picker.js';
 import { disk, files, Paths, putFile } from '../../../../test/native/expo-file-system.js';
 import { shareSheet } from '../../../../test/native/react-native-share.js';
@@ -5,7 +6,19 @@ import { CSV_TYPES, ZIP_TYPES } from './fileTypes.js';
 import { pickFile, pickFiles } from './pickFile.js';
 import { shareFiles } from './shareFiles.js';
 
-describe('picking', () => {
+describe.each(['ios', 'android'])('picking on %s', (system) => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', system));
+  afterEach(() => jest.restoreAllMocks());
+
+  test('keeps one copy, and removes those that a kill left behind', async () => {
+    putFile(`${Paths.cache.uri}incoming/left`, 'old');
+    documentPicker.next = { name: 'a.csv', content: 'a' };
+    await pickFile({ types: CSV_TYPES });
+    documentPicker.next = { name: 'b.csv', content: 'b' };
+    await pickFile({ types: CSV_TYPES });
+    expect([...files.values()].map(String)).toEqual(['a', 'b']);
+  });
+
   test('gives the size, then the bytes, and leaves no copy behind', async () => {
     documentPicker.next = { name: 'Cellar.csv', content: 'é' };
     const file = await pickFile({ types: CSV_TYPES });

@@ -1,6 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
-import { deleteIfThere } from './deleteIfThere.js';
+import { takeFile } from './takeFile.js';
 
 /**
  * @typedef {object} PickedFile
@@ -19,20 +18,11 @@ import { deleteIfThere } from './deleteIfThere.js';
 export async function pickFiles({ types, multiple = true }) {
   const { assets } = await getDocumentAsync({
     type: types.filter((type) => !type.startsWith('.')),
-    copyToCacheDirectory: true,
+    // Android would copy on the thread that draws, and iOS would keep two copies.
+    copyToCacheDirectory: false,
     multiple,
   });
-  return (assets ?? []).map(({ name, uri }) => {
-    const copy = new File(uri);
-    return {
-      name,
-      uri,
-      // Some Android providers tell the picker no size.
-      size: copy.size,
-      bytes: () => copy.bytes(),
-      dispose: () => deleteIfThere(copy),
-    };
-  });
+  return Promise.all((assets ?? []).map(takeFile));
 }
 
 /**

@@ -15,7 +15,7 @@ import { deleteIfThere } from './deleteIfThere.js';
 /**
  * Hands files of one type to one share sheet. Dismissing the sheet is no error.
  * @param {SharedFile[]} files
- * @returns {Promise<boolean>} False if the sheet was dismissed.
+ * @returns {Promise<boolean>} Whether an app took them. Android mostly says false even so.
  */
 export async function shareFiles(files) {
   const { type = 'text/csv' } = files[0];

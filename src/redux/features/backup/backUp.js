@@ -1,6 +1,6 @@
 import { now, today } from '../../common/dates.js';
 import { aFewAtOnce, splitProgress, stopIfCancelled } from '../../common/jobs.js';
-import { shareFiles } from '../../device/files/shareFiles';
+import { saveFile } from '../../device/files/saveFile';
 import { holdPhotos } from '../../device/photos/holds.js';
 import { isPhotoName } from '../../device/photos/photo.js';
 import { listPhotos, photoFile } from '../../device/photos/photoStore';
@@ -55,7 +55,7 @@ async function findPhotos(names, job) {
 }
 
 /**
- * Hands a zip of the whole journal to the share sheet, and only then counts it as a backup.
+ * Hands over a zip of the whole journal, and only then counts it as a backup.
  * @param {JobOptions} job
  * @returns {Thunk<Promise<{handedOver: boolean, missingPhotos: number}>>}
  */
@@ -84,7 +84,7 @@ export const backUp = (job) => async (dispatch, getState) => {
     try {
       stopIfCancelled(job);
       const name = `whisky-journal-${today()}.zip`;
-      const handedOver = await shareFiles([{ name, type: 'application/zip', ...zip.file }]);
+      const handedOver = await saveFile({ name, type: 'application/zip', ...zip.file });
       if (handedOver) await dispatch(saveChange(settingsChanged(stamp)));
       return { handedOver, missingPhotos: photos.missing };
     } finally {

@@ -1,3 +1,4 @@
+import { FileMode } from 'expo-file-system';
 import { inSlices } from '../../common/jobs.js';
 import { piecesOf } from './pieces.js';
 
@@ -9,5 +10,12 @@ import { piecesOf } from './pieces.js';
  */
 export async function writeText(file, text, job) {
   file.create({ intermediates: true, overwrite: true });
-  await inSlices(piecesOf(text), (piece) => file.write(piece, { append: true }), job);
+  // On a full iPhone, appending with `file.write` ends the app. A handle throws.
+  const handle = file.open(FileMode.Append);
+  const encoder = new TextEncoder();
+  try {
+    await inSlices(piecesOf(text), (piece) => handle.writeBytes(encoder.encode(piece)), job);
+  } finally {
+    handle.close();
+  }
 }

@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   BEST_SPEED,
   listContents,
@@ -11,6 +11,7 @@ import { newId } from '../../common/collections.js';
 import { aFewAtOnce, inSlices, splitProgress, stopIfCancelled } from '../../common/jobs.js';
 import { deleteIfThere } from '../../device/files/deleteIfThere.js';
 import { isDiskFull } from '../../device/files/isDiskFull.js';
+import { pathOf, startOf } from '../../device/files/zips.js';
 import { BackupProblem, whyNotListed } from './problems.js';
 import { writeText } from './writeText.js';
 
@@ -26,9 +27,6 @@ const MOST_FILES_COMPRESSED = 200;
 
 /** The module compares each wanted name with every entry, and iOS frees nothing until it returns. */
 const NAMES_AT_ONCE = 200;
-
-/** The module drops "file://" from a uri, but does not decode it. */
-const pathOf = (/** @type {string} */ uri) => decodeURIComponent(uri);
 
 /** @type {Set<string>} */
 const foldersInUse = new Set();
@@ -115,16 +113,6 @@ export async function writeZip(texts, photos, job) {
   } catch (error) {
     dispose();
     throw error;
-  }
-}
-
-/** @param {string} uri */
-function startOf(uri) {
-  const handle = new File(uri).open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(Math.min(2, handle.size ?? 0));
-  } finally {
-    handle.close();
   }
 }
 
