@@ -45,7 +45,7 @@ function fit({ room, width, height }) {
  * @param {number} props.max
  * @param {number[]} [props.values]
  * @param {Series[]} [props.series] In place of `values`: up to six, with a legend.
- * @param {boolean} [props.showValues] Beside each axis's name, while one shape is shown.
+ * @param {boolean} [props.showValues] Those of the first shape that is shown, beside each axis's name.
  */
 export function Radar({ name, axes, max, values = [], series, showValues }) {
   const [off, setOff] = useState(/** @type {number[]} */ ([]));
@@ -90,7 +90,7 @@ export function Radar({ name, axes, max, values = [], series, showValues }) {
     );
   };
   const words = axes.map((axis, at) =>
-    showValues && shapes.length === 1 ? `${axis} ${rounded(shapes[0].values[at])}` : axis,
+    showValues && shapes.length > 0 ? `${axis} ${rounded(shapes[0].values[at])}` : axis,
   );
   const middle = radius + GAP + sizes.height;
 

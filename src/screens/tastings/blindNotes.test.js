@@ -40,6 +40,15 @@ async function noteBoth() {
   return app;
 }
 
+async function reveal({ journal, store }) {
+  const round = { ...journal().flights[0].round, stage: 'locked', key: [0, 1] };
+  act(() => {
+    store.dispatch(flightEdited('round', { round }));
+    store.dispatch(revealAction(store.getState(), 'round'));
+  });
+  await settle(2000);
+}
+
 test('Save keeps each glass without a bottle, and no card or offer shows it', async () => {
   const first = await noteBoth();
   expect(shows('Kept for the reveal')).toBe(true);
@@ -78,15 +87,51 @@ test('Save with nothing entered keeps nothing, and does not say that it did', as
 test('given its bottle, a rated note is a blind tasting and any other an unfinished note', async () => {
   const app = await noteBoth();
   const [b, a] = bottles.map(({ id }) => id);
-  const round = { ...app.journal().flights[0].round, stage: 'locked', key: [0, 1] };
-  act(() => {
-    app.store.dispatch(flightEdited('round', { round }));
-    app.store.dispatch(bottleDeleted({ bottle: { id: b }, keepTastings: false }));
-    app.store.dispatch(revealAction(app.store.getState(), 'round'));
-  });
-  await settle();
+  act(() => void app.store.dispatch(bottleDeleted({ bottle: { id: b }, keepTastings: false })));
+  await reveal(app);
   expect(app.journal()).toMatchObject({
     tastings: [{ bottleId: a, flightId: 'round', rating: 85, blind: true }],
     unfinishedNotes: [{ glass: null, bottleId: b, form: { nose: 'tar' } }],
   });
+});
+
+describe('a rating of 87.5', () => {
+  async function rate() {
+    const app = await openGlassA();
+    await tab('Rating');
+    await type('Rating', '87.5');
+    return app;
+  }
+
+  test('holds the form on its glass', async () => {
+    await rate();
+    await tab('Nose');
+    await tab('Glass B');
+    expect(input('Rating').props.value).toBe('87.5');
+    expect(shows('must be a whole number')).toBe(true);
+  });
+
+  test('is not said to be ready, and is blind when it is corrected after the reveal', async () => {
+    const first = await rate();
+    await tap('Cancel');
+    await tap('Keep for later');
+    expect([shows('Kept for the reveal'), shows('correct it before')]).toEqual([false, true]);
+    await reveal(first);
+    const app = await first.restart();
+    await tap('Continue');
+    await type('Rating', '88');
+    await tap('Save');
+    expect(app.journal().tastings).toMatchObject([{ rating: 88, blind: true }]);
+  });
+});
+
+test('a note that is first rated after the reveal is not blind', async () => {
+  const first = await noteBoth();
+  await reveal(first);
+  const app = await first.restart();
+  await tap('Continue');
+  await tab('Rating');
+  await tap('70 points');
+  await tap('Save');
+  expect(app.journal().tastings.find(({ rating }) => rating === 70).blind).toBe(false);
 });

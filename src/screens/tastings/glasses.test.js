@@ -132,3 +132,19 @@ test('Start tasting on a pour takes up its unfinished note', async () => {
   expect(input('Nose').props.value).toBe('pepper');
   expect(app.journal().unfinishedNotes).toHaveLength(1);
 });
+
+test('an old note that is taken into a flight gets the flight’s day', async () => {
+  const form = { ...blankTastingForm(), date: '2025-05-05', rating: '82' };
+  const app = await launchWith({
+    bottles,
+    flights: [aFlight(bottles, { date: '2026-03-13' })],
+    unfinishedNotes: [aRecord('unfinishedNotes', { ...linkTo(bottles[1]), form })],
+  });
+  await tap('Later');
+  await tab('Flights');
+  await tap('Burns Night');
+  await tap('Start tasting: Talisker 10');
+  await tap('Continue');
+  await tap('Save');
+  expect(app.journal().tastings).toMatchObject([{ rating: 82, date: '2026-03-13' }]);
+});

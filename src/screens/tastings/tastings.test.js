@@ -266,9 +266,7 @@ test('the screen shows the wheel’s values, a blind mark and the ways on', asyn
   await tap('Cancel');
   expect(shows('Tasted blind')).toBe(true);
   expect(screen.getByText(/^smoky\s4$/i, { includeHiddenElements: true })).toBeTruthy();
-  expect(['Export PDF card', 'Add pairing', 'View bottle'].every((name) => isOffered(name))).toBe(
-    true,
-  );
+  expect(['Share', 'Add pairing', 'View bottle'].every((name) => isOffered(name))).toBe(true);
 });
 
 test('only a bottle that was deleted is called so, and not a damaged one', async () => {

@@ -75,6 +75,7 @@ describe('an interrupted tasting', () => {
     const app = await interrupt();
     await tap('Continue');
     await tap('Cancel');
+    expect(shows('Discard deletes the whole note')).toBe(true);
     expect(app.journal().unfinishedNotes).toHaveLength(1);
     await tap('Discard');
     await app.restart();
@@ -144,6 +145,17 @@ describe('an interrupted edit', () => {
     await tap('Cancel');
     await tab('Tastings');
     expect(isOffered('Unfinished edit')).toBe(true);
+  });
+
+  test('says so when Edit opens it, and when Discard would drop it', async () => {
+    await interrupt();
+    await tap('Later');
+    await tap('Oban 14');
+    await tap('14 Jun 2025');
+    await tap('Edit tasting');
+    expect(shows('This is your unfinished edit')).toBe(true);
+    await tap('Cancel');
+    expect(shows('Discard drops the whole edit')).toBe(true);
   });
 
   test('leaves the tasting as it was when it is discarded', async () => {

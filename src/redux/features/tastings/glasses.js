@@ -1,4 +1,5 @@
 import { linkTo } from '../../records/kinds/bottleLink.js';
+import { glassLabel } from '../../records/round/round.js';
 import { selectBottlesById } from '../../records/selectors/bottles.js';
 import { selectUnfinishedNotes } from '../../records/selectors/tastings.js';
 import { lettersOf } from '../../whisky/flights.js';
@@ -54,7 +55,7 @@ function namedGlasses(state, flight, open) {
     const begun = note ?? tasting;
     if (pour.deleted && !begun && !isOpen) return [];
     return {
-      label: String(at + 1),
+      label: glassLabel(flight, at),
       name: pour.name,
       rating: note ? ratingIn(note) : (tasting?.rating ?? null),
       isOpen,

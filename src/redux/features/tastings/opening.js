@@ -54,7 +54,12 @@ export function selectNoteStart(state, links) {
         ...blankTastingForm(),
         ...(flightDay && flightDay < today() && { date: flightDay }),
       });
-  const unfinished = note && original ? rebased(note, original, pristine) : note;
+  let unfinished = note;
+  if (note && original) unfinished = rebased(note, original, pristine);
+  // A note that is taken into a flight is of that evening, whenever it was begun.
+  else if (note && links.flightId && links.flightId !== note.flightId) {
+    unfinished = { ...note, form: { ...note.form, date: pristine.date } };
+  }
   return { original, unfinished, kept, pristine };
 }
 

@@ -8,6 +8,7 @@ import { levelSet } from '../../records/kinds/bottles.js';
 import { pourAdded } from '../../records/kinds/pours.js';
 import { tastingAdded, tastingEdited } from '../../records/kinds/tastings.js';
 import { selectBottle, selectBottles } from '../../records/selectors/bottles.js';
+import { selectUnfinishedNotes } from '../../records/selectors/tastings.js';
 import { findTwin } from '../../whisky/twins.js';
 import { dramAdded } from './drams.js';
 import { formToTasting, isComplete, linksOf, tastingChanges } from './form.js';
@@ -15,6 +16,7 @@ import { selectGlasses } from './glasses.js';
 import { selectNoteStart } from './opening.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
+/** @import { UnfinishedNote } from '../../records/kinds/unfinishedNotes.js' */
 /** @import { State, Thunk } from '../../store.js' */
 /** @import { NoteLinks, TastingForm } from './form.js' */
 
@@ -23,7 +25,7 @@ import { selectNoteStart } from './opening.js';
 /** @type {(state: State, filled: FilledForm) => UnknownAction} */
 function noteSaved(state, { links: { glass, newDram, ...links }, form, start }) {
   if (start.original) return tastingEdited(links.id, tastingChanges(start.pristine, form));
-  const fields = { ...links, ...formToTasting(form) };
+  const fields = { ...links, ...formToTasting(form), blind: Boolean(start.unfinished?.blind) };
   const shared = { isResumed: Boolean(start.unfinished) };
   if (!newDram) return tastingAdded(fields, shared);
 
@@ -34,6 +36,26 @@ function noteSaved(state, { links: { glass, newDram, ...links }, form, start }) 
   const dram = { id: links.bottleId ?? newId(), name };
   return batchActions(dramAdded(dram), tastingAdded({ ...fields, ...linkTo(dram) }, shared));
 }
+
+/**
+ * An unfinished note as its form would hand it over, if it can be saved as it stands.
+ * @type {(state: State, note: UnfinishedNote) => FilledForm | undefined}
+ */
+function completeForm(state, note) {
+  const start = selectNoteStart(state, note);
+  const { form } = start.unfinished ?? note;
+  return isComplete(form, start.original) ? { links: linksOf(note), form, start } : undefined;
+}
+
+/**
+ * Saves each of a flight's new notes that was rated and kept for later.
+ * @type {(state: State, flightId: string) => UnknownAction[]}
+ */
+export const keptNotesSaved = (state, flightId) =>
+  selectUnfinishedNotes(state).flatMap((note) => {
+    const filled = note.flightId === flightId && completeForm(state, note);
+    return filled && !filled.start.original ? noteSaved(state, filled) : [];
+  });
 
 /**
  * What Save does: one change that stores the open note if it is rated, and every other rated glass
@@ -48,10 +70,9 @@ export function planSave(state, open) {
   for (const { label, links, isOpen, isSaved } of selectGlasses(state, open.links)) {
     if (isOpen ? isRated : isSaved) continue;
     const note = isOpen ? undefined : findRecord(selectJournal(state).unfinishedNotes, links.id);
-    const start = note && selectNoteStart(state, note);
-    if (start?.unfinished && isComplete(start.unfinished.form, start.original)) {
-      ready.push({ links: linksOf(start.unfinished), form: start.unfinished.form, start });
-    } else left.push(label);
+    const filled = note && completeForm(state, note);
+    if (filled) ready.push(filled);
+    else left.push(label);
   }
   if (ready.length === 0) return null;
 

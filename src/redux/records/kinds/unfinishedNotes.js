@@ -36,8 +36,8 @@ export const blankTastingForm = () => ({
 
 /**
  * A tasting form as typed, kept until it is saved or discarded. It has the id of its tasting, so it
- * is an edit if that tasting exists.
- * @typedef {Stored & NoteLinks & {form: TastingForm, step: number}} UnfinishedNote
+ * is an edit if that tasting exists. It is `blind` if it had a rating when its glass was revealed.
+ * @typedef {Stored & NoteLinks & {form: TastingForm, step: number, blind: boolean}} UnfinishedNote
  */
 
 /** @param {any} form */
@@ -58,7 +58,12 @@ function withRevealedBottles(notes, { flights }) {
   return changeRecords(
     notes,
     (note) => truthOf(note) !== undefined,
-    (note) => ({ ...note, ...linkTo(truthOf(note) ?? { id: '', name: '' }), glass: null }),
+    (note) => ({
+      ...note,
+      ...linkTo(truthOf(note) ?? { id: '', name: '' }),
+      glass: null,
+      blind: note.form.rating.trim() !== '',
+    }),
   );
 }
 
@@ -71,6 +76,7 @@ export const unfinishedNotes = defineKind(
       flightId: null,
       glass: null,
       newDram: false,
+      blind: false,
       step: 0,
       form: blankTastingForm(),
     },
@@ -79,6 +85,7 @@ export const unfinishedNotes = defineKind(
       isLineOrNull(note.flightId) &&
       isLineOrNull(note.glass) &&
       isFlag(note.newDram) &&
+      isFlag(note.blind) &&
       Number.isInteger(note.step) &&
       note.step >= 0 &&
       isForm(note.form),
@@ -91,7 +98,7 @@ export const unfinishedNotes = defineKind(
       flightId: { to: 'flights', isPart: ({ glass }) => glass !== null },
     },
     groups: {
-      bottle: [...BOTTLE_LINK_FIELDS, 'glass', 'newDram'],
+      bottle: [...BOTTLE_LINK_FIELDS, 'glass', 'newDram', 'blind'],
       'form.water': ['form.water', 'form.waterMeasure'],
     },
     words: TASTING_WORDS.map((field) => `form.${field}`),

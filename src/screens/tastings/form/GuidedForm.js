@@ -28,10 +28,16 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
   const { name } = useBottleOf(links);
   const { spiritType: spirit } = useInitialSelector((state) => selectDramOfNote(state, links));
   const note = useTastingForm(links, givenStep);
-  const { form, step, setStep, photoBusy, photoProps } = note;
-  const { save, dialogs } = useSaveAndLeave(links, note);
+  const { form, start, step, setStep, photoBusy, photoProps } = note;
+  const { save, showProblem, dialogs } = useSaveAndLeave(links, note);
   const { prompt, Step, isEnough } = STEPS[step];
   const next = STEPS[step + 1];
+
+  /** @param {NoteLinks} glass */
+  async function switchGlass(glass) {
+    // Nothing checks a blind note again until the reveal.
+    if (!links.glass || !(await showProblem())) onSwitch(glass, step);
+  }
 
   return (
     <Screen
@@ -42,11 +48,7 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
       footer={
         <>
           {links.flightId && (
-            <GlassSwitcher
-              open={links}
-              disabled={photoBusy}
-              onSwitch={(glass) => onSwitch(glass, step)}
-            />
+            <GlassSwitcher open={links} disabled={photoBusy} onSwitch={switchGlass} />
           )}
           <Button
             label="Save"
@@ -79,6 +81,11 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
           />
         ))}
       </Row>
+      {start.original && start.unfinished && (
+        <Text variant="label" tone="accent" role="status">
+          This is your unfinished edit. The tasting changes when you save it.
+        </Text>
+      )}
       <Text variant="heading">{prompt}</Text>
       <Step form={form} spirit={spirit} photoProps={photoProps} />
       {dialogs}

@@ -2,8 +2,10 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useToast } from '../../../components/overlays/Toast';
 import { selectHasBlindNotes } from '../../../redux/features/tastings/blindNotes';
+import { problemOfNote } from '../../../redux/features/tastings/form';
 import { saveNotes } from '../../../redux/features/tastings/saving';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { KEPT_DAYS } from '../../../redux/records/kinds/deletions';
 import { useBottleOf } from '../../shared/bottles/useBottleOf';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
@@ -13,20 +15,36 @@ import { RatingDialog } from './RatingDialog';
 
 /** @import { NoteLinks } from '../../../redux/features/tastings/form' */
 
-/** @type {(links: NoteLinks, isEdit: boolean) => {title?: string, message: string}} */
-function leaveQuestion({ glass, flightId }, isEdit) {
-  const where = glass ? 'in this round' : 'on the Tastings tab';
-  const others = flightId ? ' The other glasses keep their notes either way.' : '';
-  return {
-    title: isEdit ? 'Leave this edit unfinished?' : 'Leave this note unfinished?',
-    message: `If you keep it, it waits ${where}.${others}`,
-  };
+/** @typedef {ReturnType<typeof import('./useTastingForm').useTastingForm>} Note */
+
+/**
+ * What Discard would do to a note that was opened again, which is more than to undo this visit.
+ * @param {Note['start']} start
+ */
+function lossOf({ original, unfinished, kept }) {
+  if (!unfinished) return '';
+  if (kept) return 'Discard takes back only what you have changed since opening it.';
+  return original
+    ? 'Discard drops the whole edit, with your earlier changes. The tasting stays as it was.'
+    : `Discard deletes the whole note, with what you wrote earlier. It stays in Recently deleted for ${KEPT_DAYS} days.`;
 }
+
+/** @type {(links: NoteLinks, start: Note['start']) => {title: string, message: string}} */
+const leaveQuestion = ({ glass, flightId }, start) => ({
+  title: start.original ? 'Leave this edit unfinished?' : 'Leave this note unfinished?',
+  message: [
+    `If you keep it, it waits ${glass ? 'in this round' : 'on the Tastings tab'}.`,
+    lossOf(start),
+    flightId && 'The other glasses keep their notes either way.',
+  ]
+    .filter(Boolean)
+    .join(' '),
+});
 
 /**
  * Save, Keep for later and Discard, with what each may ask first. Render `dialogs` in the screen.
  * @param {NoteLinks} links
- * @param {ReturnType<typeof import('./useTastingForm').useTastingForm>} note
+ * @param {Note} note
  */
 export function useSaveAndLeave(
   links,
@@ -43,11 +61,16 @@ export function useSaveAndLeave(
 
   function keep() {
     close();
-    void saveAndSay(keepAction, links.glass ? 'Kept for the reveal' : 'Kept for later');
+    if (!links.glass) return void saveAndSay(keepAction, 'Kept for later');
+    const problem = problemOfNote(form.values);
+    void saveAndSay(
+      keepAction,
+      problem ? `Kept, but correct it before the reveal. ${problem}` : 'Kept for the reveal',
+    );
   }
   const keepForLater = { label: 'Keep for later', onPress: keep };
   const { leave, question } = useLeaveGuard(changed, discard, {
-    ...leaveQuestion(links, Boolean(start.original)),
+    ...leaveQuestion(links, start),
     answers: [keepForLater],
     stored: true,
   });
@@ -56,10 +79,15 @@ export function useSaveAndLeave(
     leave();
   }
 
-  async function save() {
+  /** Resolves to whether a field is wrong, and goes to its step. */
+  async function showProblem() {
     const problem = await form.firstProblem();
-    if (problem) return setStep(STEPS.findIndex(({ fields }) => fields.includes(problem)));
-    if (done.current) return;
+    if (problem) setStep(STEPS.findIndex(({ fields }) => fields.includes(problem)));
+    return Boolean(problem);
+  }
+
+  async function save() {
+    if ((await showProblem()) || done.current) return;
     Keyboard.dismiss();
     if (links.glass) return hasBlindNotes ? keepAndLeave() : leave();
 
@@ -96,5 +124,5 @@ export function useSaveAndLeave(
       )}
     </>
   );
-  return { save, dialogs };
+  return { save, showProblem, dialogs };
 }

@@ -17,7 +17,7 @@ import { tastingDeleted } from '../../../redux/records/kinds/tastings';
 import { selectTasting } from '../../../redux/records/selectors/tastings';
 import { SENSES, shadeOf } from '../../../redux/whisky/terms/descriptors';
 import { AddPairingButton } from '../../pairings/AddPairingButton';
-import { TastingCardButton } from '../../pdf/PdfButtons';
+import { ShareNoteButton } from '../../share/ShareNoteButton';
 import { useBottleOf } from '../../shared/bottles/useBottleOf';
 import { DeleteButton } from '../../shared/DeleteButton';
 import { joinFacts } from '../../shared/joinFacts';
@@ -75,12 +75,15 @@ export function TastingDetail({ tasting, onBack }) {
   const navigation = useAppNavigation();
   const save = useSave();
   const { bottle, name, deletedMark } = useBottleOf(tasting);
-  const edit = (
-    <IconButton
-      label="Edit tasting"
-      icon={PencilIcon}
-      onPress={() => navigation.navigate('TastingForm', linksOf(tasting))}
-    />
+  const actions = (
+    <>
+      <ShareNoteButton tasting={tasting} />
+      <IconButton
+        label="Edit tasting"
+        icon={PencilIcon}
+        onPress={() => navigation.navigate('TastingForm', linksOf(tasting))}
+      />
+    </>
   );
   function remove() {
     onBack?.();
@@ -88,7 +91,7 @@ export function TastingDetail({ tasting, onBack }) {
   }
 
   return (
-    <Screen title="Tasting" onBack={onBack} actions={edit} page={tasting.id}>
+    <Screen title="Tasting" onBack={onBack} actions={actions} page={tasting.id}>
       <Row gap="md" style={!onBack && { paddingTop: space.xl }}>
         <Stack gap="xs" grow>
           <Text variant="title" role="heading">
@@ -98,7 +101,7 @@ export function TastingDetail({ tasting, onBack }) {
             {joinFacts(formatDay(tasting.date), tasting.blind && 'Tasted blind', deletedMark)}
           </Text>
         </Stack>
-        {!onBack && edit}
+        {!onBack && actions}
         <Badge name="rated" value={tasting.rating} />
       </Row>
       <Columns>
@@ -121,7 +124,6 @@ export function TastingDetail({ tasting, onBack }) {
               </LinkCard>
             )}
             {bottle && <AddPairingButton bottle={bottle} />}
-            <TastingCardButton tasting={tasting} />
           </Stack>
         </Stack>
       </Columns>
