@@ -16,7 +16,7 @@ import { useAppNavigation } from '../shared/useAppNavigation';
 let waiting = [];
 
 /** @param {PickedFile[]} files */
-function handOver(files) {
+export function handOver(files) {
   waiting = files;
 }
 

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/frames/Screen';
 import { Stack } from '../../components/layout';
+import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
 import { yieldToUi } from '../../redux/common/jobs';
 import { capitalize, listWords } from '../../redux/common/text';
@@ -102,9 +103,9 @@ function ImportFlow({ files, onPickAgain }) {
   return (
     <Screen {...frame} footer={footer}>
       <Stack gap="xs">
-        <Text variant="title" role="heading" aria-live="polite">
+        <LiveText variant="title" role="heading">
           {capitalize(adds) || 'Nothing new to import'}
-        </Text>
+        </LiveText>
         {adds ? <Text tone="muted">Nothing is stored until you import.</Text> : null}
       </Stack>
       {previews}
