@@ -18,23 +18,28 @@ const PROOF = /\b(\d{2,3}(?:\.\d+)?)[ °-]*proof\b/;
 const SIZE = /\b\d+(?:[.,]\d+)? ?(?:[mc]?l|ltr|lit(?:re|er)s?|oz)\b/g;
 
 /**
- * The words of a text run together, with numbers in figures and kept apart.
+ * The words of a text, with numbers in figures.
  * @param {string} text
  */
-function wordsKey(text) {
+function plainWords(text) {
   const words = wordsOf(searchForm(text)).filter((word) => word !== 'aged');
   for (const { start, end, value } of numbersIn(words).reverse())
     words.splice(start, end - start, String(value));
-  return queryWords(words.join(' '))
-    .join(' ')
-    .replace(/(\d) (?=\d)| /g, (_, digit) => (digit ? `${digit} ` : ''));
+  return queryWords(words.join(' '));
 }
 
 /**
- * What all spellings of a name share. "The Ardbeg Ten 46% 70cl" and "ardbeg 10yo" have one key.
+ * Runs words together, but keeps numbers apart.
+ * @param {string[]} words
+ */
+const keyOf = (words) =>
+  words.join(' ').replace(/(\d) (?=\d)| /g, (_, digit) => (digit ? `${digit} ` : ''));
+
+/**
+ * The words that name a whisky, which its strength and size do not.
  * @param {string} name
  */
-export function nameKey(name) {
+export function bottlingWords(name) {
   const abv = abvInName(name);
   const bare = fold(name)
     // Another percentage belongs to the name, as in "51% Rye".
@@ -43,13 +48,19 @@ export function nameKey(name) {
     )
     .replace(PROOF, ' ')
     .replace(SIZE, ' ');
-  return wordsKey(bare) || fold(name);
+  return plainWords(bare);
 }
+
+/**
+ * What all spellings of a name share. "The Ardbeg Ten 46% 70cl" and "ardbeg 10yo" have one key.
+ * @param {string} name
+ */
+export const nameKey = (name) => keyOf(bottlingWords(name)) || fold(name);
 
 /** {@link nameKey} of a record. */
 export const bottlingKey = perRecord((/** @type {Bottling} */ { name }) => nameKey(name));
 
-const labelKey = perText((text) => wordsKey(text ?? '') || fold(text));
+const labelKey = perText((text) => keyOf(plainWords(text ?? '')) || fold(text));
 
 /**
  * The ABVs that a record may have, by its field or else its name. A proof may be American or British.

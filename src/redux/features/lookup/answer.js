@@ -1,0 +1,106 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectJournal } from '../../records/journal/visible.js';
+import { tastings as tastingKind } from '../../records/kinds/tastings.js';
+import { readMaker } from '../../whisky/distilleries/readName.js';
+import { areTwins } from '../../whisky/twins.js';
+import { nearMatches } from './nearMatches.js';
+
+/** @import { Tasting } from '../../records/kinds/tastings.js' */
+/** @import { State } from '../../store.js' */
+/** @import { Bottling } from '../../whisky/twins.js' */
+
+/** In the order in which they answer "Have I had this?". `gone` is known only by its notes. */
+const STANDINGS = /** @type {const} */ (['owned', 'finished', 'tried', 'gone', 'wished']);
+
+/**
+ * All that the journal has on one whisky.
+ * @typedef {object} Whisky
+ * @property {Bottling & {id: string}} record The one that stands highest.
+ * @property {typeof STANDINGS[number][]} standings
+ * @property {Tasting} [lastNote]
+ */
+
+/** With more rows than this, the user is browsing or still typing. */
+const MOST_ROWS = 3;
+const MOST_WHISKIES = 5;
+
+/** Every record that names a whisky. */
+const selectKnown = createSelector(
+  [selectJournal],
+  ({ bottles, deletedBottles, wishes, tastings }) => {
+    /** @type {Map<string, Tasting>} */
+    const lastNotes = new Map();
+    for (const note of tastings) {
+      const key = note.bottleId ?? note.bottleNameSnapshot;
+      if (!lastNotes.has(key)) lastNotes.set(key, note);
+    }
+
+    /** @type {Map<Whisky['record'], Whisky>} */
+    const known = new Map();
+    /** @type {(record: Whisky['record'], standing: Whisky['standings'][number]) => void} */
+    const add = (record, standing) => {
+      known.set(record, { record, standings: [standing], lastNote: lastNotes.get(record.id) });
+      lastNotes.delete(record.id);
+    };
+    for (const bottle of bottles)
+      add(bottle, !bottle.owned ? 'tried' : bottle.status === 'empty' ? 'finished' : 'owned');
+    for (const bottle of deletedBottles) if (lastNotes.has(bottle.id)) add(bottle, 'gone');
+    for (const [id, note] of lastNotes) add({ id, name: note.bottleNameSnapshot }, 'gone');
+    for (const wish of wishes) add(wish, 'wished');
+    return known;
+  },
+  { memoize: lruMemoize },
+);
+
+/**
+ * Makes one whisky of each set of twins.
+ * @param {Whisky[]} found
+ */
+function joinTwins(found) {
+  /** @type {Whisky[][]} */
+  const groups = [];
+  for (const one of found) {
+    const twins = groups.find((group) => group.every(({ record }) => areTwins(record, one.record)));
+    if (twins) twins.push(one);
+    else if (groups.length < MOST_WHISKIES) groups.push([one]);
+  }
+  return groups.map((group) => {
+    const ranked = STANDINGS.flatMap((wanted) =>
+      group.filter((one) => one.standings[0] === wanted),
+    );
+    return {
+      record: ranked[0].record,
+      standings: [...new Set(ranked.flatMap(({ standings }) => standings))],
+      lastNote: group.flatMap(({ lastNote }) => lastNote ?? []).sort(tastingKind.order)[0],
+    };
+  });
+}
+
+const NO_ANSWER = { listed: [], near: [], mayBeNew: false };
+
+/**
+ * What a search of the cellar leaves unsaid: the last notes of the whiskies that it `listed`, those
+ * that are `near` if it listed none, and whether the name `mayBeNew` to the user.
+ * @type {(state: State, query: string, rows: {id: string}[]) => {listed: Whisky[], near: Whisky[], mayBeNew: boolean}}
+ */
+export const selectAnswer = createSelector(
+  [
+    (/** @type {State} */ state, _query, rows) => rows.length <= MOST_ROWS && selectKnown(state),
+    (_state, /** @type {string} */ query) => query,
+    (_state, _query, /** @type {{id: string}[]} */ rows) => rows,
+  ],
+  (known, query, rows) => {
+    if (!known) return NO_ANSWER;
+    const matches = nearMatches([...known.keys()], query);
+    const whiskiesOf = (/** @type {typeof matches} */ some) =>
+      joinTwins(some.flatMap(({ record }) => known.get(record) ?? []));
+
+    const whole = matches.filter(({ hasAllWords }) => hasAllWords);
+    if (whole.some(({ record }) => rows.some(({ id }) => id === record.id)))
+      return { ...NO_ANSWER, listed: whiskiesOf(whole).filter(({ lastNote }) => lastNote) };
+    // Rows for a text that names no maker were found by their shelf, cask or the like.
+    if (rows.length > 0 && !readMaker(query).region) return NO_ANSWER;
+    return { listed: [], near: whiskiesOf(matches), mayBeNew: whole.length === 0 };
+  },
+  { memoize: lruMemoize },
+);
