@@ -111,7 +111,7 @@ export const findTwin = (bottles, label) => bottles.find((bottle) => areTwins(la
 /**
  * The other records of a bottle's bottling.
  * @template {Bottle} T
- * @param {Bottle} bottle
+ * @param {Bottling & {id: string}} bottle
  * @param {T[]} bottles
  */
 export const twinsOf = (bottle, bottles) =>
@@ -121,7 +121,7 @@ export const twinsOf = (bottle, bottles) =>
  * {@link twinsOf} for asking about many bottles.
  * @template {Bottle} T
  * @param {T[]} bottles
- * @returns {(bottle: Bottle) => T[]}
+ * @returns {(bottle: Bottling & {id: string}) => T[]}
  */
 export function twinFinder(bottles) {
   /** @type {Map<string, T[]>} */

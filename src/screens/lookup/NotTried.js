@@ -20,7 +20,7 @@ export function NotTried({ name, isSure }) {
   const navigation = useAppNavigation();
   const save = useSave();
   const label = useMemo(() => ({ name }), [name]);
-  const kin = useAppSelector((state) => selectKin(state, label).kin);
+  const kin = useAppSelector((state) => selectKin(state, label));
   const want = () =>
     save(wishAdded({ id: newId(), name }), 'Added to your wishlist', { undo: true });
   return (

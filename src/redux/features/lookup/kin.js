@@ -6,10 +6,11 @@ import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { meanOf, selectRatingsByBottle } from '../../records/selectors/tastings.js';
 import { readMaker } from '../../whisky/distilleries/readName.js';
 import { regionKey, regionOf } from '../../whisky/regions.js';
-import { areTwins } from '../../whisky/twins.js';
+import { areTwins, twinFinder } from '../../whisky/twins.js';
 import { isTypo, knownDistillery, tellingWords } from './nearMatches.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
+/** @import { Wish } from '../../records/kinds/wishes.js' */
 /** @import { Ratings } from '../../records/selectors/tastings.js' */
 /** @import { State } from '../../store.js' */
 /** @import { Bottling } from '../../whisky/twins.js' */
@@ -29,6 +30,9 @@ const makerKey = perRecord((/** @type {Label} */ label) => {
   return first.length < SHORTEST_BRAND && !/\d/.test(second) ? first + second : first;
 });
 
+/** @type {(a: Ratings, b: Ratings) => number} */
+const latestFirst = (a, b) => compareText(b.lastDay ?? '', a.lastDay ?? '');
+
 const selectRated = createSelector(
   [selectEveryBottle, selectRatingsByBottle],
   (bottles, ratingsByBottle) => {
@@ -44,8 +48,7 @@ const selectRated = createSelector(
       const { sum = 0, count = 0 } = byRegion.get(key) ?? {};
       if (key) byRegion.set(key, { sum: sum + ratings.sum, count: count + ratings.count });
     }
-    for (const rated of byMaker.values())
-      rated.sort((a, b) => compareText(b.ratings.lastDay ?? '', a.ratings.lastDay ?? ''));
+    for (const rated of byMaker.values()) rated.sort((a, b) => latestFirst(a.ratings, b.ratings));
     return { byMaker, byRegion };
   },
   { memoize: lruMemoize },
@@ -53,10 +56,8 @@ const selectRated = createSelector(
 
 /**
  * The user's own ratings of a whisky's relatives, such as "Lagavulin 16: 90. Islay: 88 over 5
- * notes." They are facts, and no forecast. `lastRating` is that of the whisky itself.
- * @param {State} state
- * @param {Label} label
- * @returns {{lastRating?: number, kin: string}}
+ * notes." They are facts, and no forecast. Empty if there are none.
+ * @type {(state: State, label: Label) => string}
  */
 export function selectKin(state, label) {
   const { byMaker, byRegion } = selectRated(state);
@@ -81,13 +82,23 @@ export function selectKin(state, label) {
       null,
   );
   const inRegion = byRegion.get(regionKey(region));
-  return {
-    lastRating: rated.find(({ bottle }) => areTwins(label, bottle))?.ratings.lastRating,
-    kin: [
-      ...latest.map(({ bottle, ratings }) => `${bottle.name}: ${ratings.lastRating}.`),
-      ...(inRegion
-        ? [`${region}: ${meanOf(inRegion)} over ${plural(inRegion.count, 'note')}.`]
-        : []),
-    ].join(' '),
-  };
+  return [
+    ...latest.map(({ bottle, ratings }) => `${bottle.name}: ${ratings.lastRating}.`),
+    ...(inRegion ? [`${region}: ${meanOf(inRegion)} over ${plural(inRegion.count, 'note')}.`] : []),
+  ].join(' ');
+}
+
+const selectTwinFinder = createSelector([selectEveryBottle], twinFinder, { memoize: lruMemoize });
+
+/**
+ * What the wishlist says of a wish: the last rating of that whisky, or else those of its kin.
+ * @type {(state: State, wish: Wish) => string}
+ */
+export function selectWishHistory(state, wish) {
+  const ratings = selectRatingsByBottle(state);
+  const had = selectTwinFinder(state)(wish);
+  const [last] = had.flatMap(({ id }) => ratings.get(id) ?? []).sort(latestFirst);
+  if (last) return `Last rated ${last.lastRating}.`;
+  const kin = selectKin(state, wish);
+  return kin && had.length === 0 ? `Not tried. ${kin}` : kin;
 }
