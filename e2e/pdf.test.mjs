@@ -70,6 +70,7 @@ inBrowser(
     await user.find('button', 'Remove photo').waitFor();
     await user.tap('Save');
 
+    await user.tap('Share');
     const card = await print(user, 'Export PDF card');
     assert.deepEqual(card.photos, [1536]);
     assert.deepEqual(card.pages, [1, 1, 1, 1]);
@@ -77,7 +78,7 @@ inBrowser(
     assert.match(card.text, /Islay[^]*smoky 5[^]*Old gold/);
 
     assert.notEqual(await user.page.title(), card.fileName);
-    await user.tap('Back');
+    await user.tap('Cancel');
     assert.equal(await user.page.locator('iframe').count(), 0);
   },
 );
@@ -91,6 +92,7 @@ inBrowser(
   async (user) => {
     await user.tab('Tastings');
     await user.tap('Odd');
+    await user.tap('Share');
     const card = await print(user, 'Export PDF card');
     assert.ok(Math.min(...card.pages) >= 4, `${card.pages} pages`);
     assert.equal(card.text.split(HOSTILE).length - 1, 3);

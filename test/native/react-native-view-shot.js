@@ -9,7 +9,7 @@ export const captureRef = jest.fn();
 beforeEach(() =>
   captureRef.mockReset().mockImplementation(async (view, { format }) => {
     if (!view) throw new Error('findNodeHandle failed to resolve view=null');
-    const path = `/elsewhere/ReactNative-snapshot-image${(taken += 1)}.${format}`;
+    const path = `/app/tmp/ReactNative/snapshot-${(taken += 1)}.${format}`;
     putFile(`file://${path}`, 'a picture');
     return Platform.OS === 'ios' ? path : `file://${path}`;
   }),

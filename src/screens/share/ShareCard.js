@@ -17,7 +17,7 @@ function Header({ card: { heading, title, detail, score } }) {
   const colors = useColors();
   const { fill } = usePaint();
   return (
-    <Row gap="md" top wrap style={[styles.header, fill.accent]}>
+    <Row wrap style={[styles.header, fill.accent]}>
       <View aria-hidden style={styles.hill}>
         <Svg width={320} height={280} viewBox="-258 -62 320 280">
           <Path d={HILL} fill="none" stroke={colors.onAccent} strokeOpacity={0.16} />
@@ -30,11 +30,6 @@ function Header({ card: { heading, title, detail, score } }) {
         <Text variant="title" tone="onAccent" role="heading" aria-level={2}>
           {title}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="onAccent">
-            {detail}
-          </Text>
-        ) : null}
       </Stack>
       {score && (
         <View style={[styles.score, fill.surface, { borderColor: colors.spirit }]}>
@@ -44,6 +39,11 @@ function Header({ card: { heading, title, detail, score } }) {
           <Text variant="small" tone="muted">{`of ${score.outOf}`}</Text>
         </View>
       )}
+      {detail ? (
+        <Text variant="small" tone="onAccent" style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
     </Row>
   );
 }
@@ -81,9 +81,9 @@ function RankedRow({ row: { place, name, detail, value } }) {
  * @param {{card: Shareable, ref: import('react').Ref<View>}} props
  */
 export function ShareCard({ card, ref }) {
-  const { line } = useColors();
   const { fill } = usePaint();
   const { figures, sections, wheel, photoName, footnote } = card;
+  const hasBody = Boolean(figures || sections.length || wheel);
   return (
     // Android would fold a view that only lays out into its parent, and leave nothing to draw.
     <View ref={ref} collapsable={false} testID="share-card" style={fill.surface}>
@@ -95,7 +95,7 @@ export function ShareCard({ card, ref }) {
           </StoredImage>
         </View>
       ) : null}
-      <Stack gap="lg" style={styles.body}>
+      <Stack gap="lg" style={hasBody && styles.body}>
         {figures && (
           <Row wrap top gap="md">
             {figures.map(({ value, label }) => (
@@ -115,7 +115,8 @@ export function ShareCard({ card, ref }) {
                 {title}
               </Text>
             ) : null}
-            {text ? <Text>{text}</Text> : null}
+            {/* Each paragraph runs in the direction of its own script. */}
+            {text ? text.split(/\n+/).map((line, index) => <Text key={index}>{line}</Text>) : null}
             {rows?.map((row, index) => (
               <RankedRow key={index} row={row} />
             ))}
@@ -129,17 +130,15 @@ export function ShareCard({ card, ref }) {
             max={WHEEL_MAX}
           />
         )}
-        {footnote ? (
-          <Text variant="small" tone="muted">
-            {footnote}
-          </Text>
-        ) : null}
       </Stack>
-      <View style={[styles.footer, { borderColor: line }]}>
-        <Text variant="label" tone="muted">
+      <Row wrap spread style={[styles.footer, fill.ground]}>
+        <Text variant="small" tone="muted">
+          {footnote}
+        </Text>
+        <Text variant="label" tone="accent">
           Whisky Journal
         </Text>
-      </View>
+      </Row>
     </View>
   );
 }
@@ -148,6 +147,7 @@ const styles = StyleSheet.create({
   header: { padding: space.xl, overflow: 'hidden' },
   hill: { position: 'absolute', top: 0, right: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  detail: { width: '100%' },
   score: {
     minWidth: 76,
     minHeight: 76,
@@ -176,5 +176,5 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   value: { flexShrink: 0 },
-  footer: { marginHorizontal: space.xl, paddingVertical: space.md, borderTopWidth: 1 },
+  footer: { paddingHorizontal: space.xl, paddingVertical: space.md },
 });

@@ -57,7 +57,7 @@ export function ShareSheet({ make, switches = [], pdf, onClose }) {
   const isCopied = format === 'text' && copied === text;
 
   async function share() {
-    const name = fileNameOf(shareable.title);
+    const name = fileNameOf(shareable.title) || fileNameOf(shareable.heading);
     setBusy(true);
     setError('');
     try {
