@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { seededJournal, SIZES } from '../bench/journal.mjs';
 import { aBottle, aTasting, entriesOf } from '../test/records.js';
-import { browserTests, stored } from './browser.mjs';
+import { browserTests, stored, until } from './browser.mjs';
 
 const { inBrowser } = await browserTests();
 
@@ -91,5 +91,80 @@ inBrowser(
       const box = document.querySelector('[aria-label="rated 70"]')?.getBoundingClientRect();
       return box && box.top > 0 && box.bottom < innerHeight;
     });
+  },
+);
+
+/** Drags a real touch through some points, given from the middle of a drawing. */
+async function dragOn({ page, context }, testId, points) {
+  const { x, y, width } = await page.getByTestId(testId).boundingBox();
+  const devtools = await context.newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (const [at, [right, down]] of points.entries()) {
+    const place = { x: x + width / 2 + right, y: y + width / 2 + down };
+    await touch(at ? 'touchMove' : 'touchStart', [place]);
+  }
+  await touch('touchEnd', []);
+}
+
+inBrowser(
+  'the wheel and the dial follow a finger, and the screen holds still',
+  { entries: entriesOf({ bottles: [oban] }), hasTouch: true },
+  async (session) => {
+    const { page, find, tap, tab } = session;
+    const wheelIs = (words) => page.getByLabel(`Flavor wheel: ${words}`, { exact: true }).waitFor();
+    await tap('Oban 14');
+    await tap('Start tasting');
+    await tab('Wheel');
+    await page.getByTestId('radar').click({ trial: true });
+    const place = await page.getByTestId('radar').boundingBox();
+
+    await dragOn(session, 'radar', [[78, 0]]);
+    await wheelIs('spicy 3 of 5');
+    // Out from the middle, and astray over the next spoke.
+    await dragOn(session, 'radar', [
+      [0, 0],
+      [0, -40],
+      [10, -90],
+      [80, -160],
+    ]);
+    await wheelIs('fruity 5 of 5, spicy 3 of 5');
+    await dragOn(session, 'radar', [
+      [78, 0],
+      [40, 0],
+      [-30, 0],
+    ]);
+    await wheelIs('fruity 5 of 5');
+    assert.equal(await find('slider', 'Fruity').inputValue(), '5');
+    assert.deepEqual(await page.getByTestId('radar').boundingBox(), place);
+
+    await tab('Rating');
+    const rating = find('textbox', 'Rating');
+    await dragOn(session, 'dial', [[0, -112]]);
+    await until(async () => (await rating.inputValue()) === '75');
+    await dragOn(session, 'dial', [
+      [0, -112],
+      [60, -90],
+      [91, -66],
+    ]);
+    await until(async () => (await rating.inputValue()) === '90');
+  },
+);
+
+inBrowser(
+  'a double tap on a swatch or a term picks it once',
+  { entries: entriesOf({ bottles: [oban] }) },
+  async ({ page, find, tap, tab }) => {
+    await tap('Oban 14');
+    await tap('Start tasting');
+    for (const [step, role, name] of [
+      ['Color', 'radio', 'Amber'],
+      ['Nose', 'checkbox', 'fig'],
+    ]) {
+      await tab(step);
+      await find(role, name).dblclick();
+      await page.waitForTimeout(400);
+      assert.equal(await find('textbox', step).inputValue(), name);
+    }
   },
 );

@@ -46,8 +46,9 @@ function fit({ room, width, height }) {
  * @param {number[]} [props.values]
  * @param {Series[]} [props.series] In place of `values`: up to six, with a legend.
  * @param {boolean} [props.showValues] Those of the first shape that is shown, beside each axis's name.
+ * @param {(axis: number, value: number) => void} [props.onChange] Lets a finger tap and drag `values`.
  */
-export function Radar({ name, axes, max, values = [], series, showValues }) {
+export function Radar({ name, axes, max, values = [], series, showValues, onChange }) {
   const [off, setOff] = useState(/** @type {number[]} */ ([]));
   const [sizes, setSizes] = useState(USUAL);
   const { numbered, radius } = fit(sizes);
@@ -109,6 +110,7 @@ export function Radar({ name, axes, max, values = [], series, showValues }) {
             max={max}
             shapes={shapes}
             marked={several}
+            onChange={onChange}
           />
           {words.map((word, at) => {
             const [x] = pointOn(at, axes.length, radius + GAP);
@@ -151,7 +153,7 @@ export function Radar({ name, axes, max, values = [], series, showValues }) {
 
 const styles = StyleSheet.create({
   plot: { alignItems: 'center', justifyContent: 'center' },
-  spokeEnd: { position: 'absolute' },
+  spokeEnd: { position: 'absolute', pointerEvents: 'none' },
   centered: { left: 0, right: 0, alignItems: 'center' },
   right: { left: '50%' },
   left: { right: '50%' },

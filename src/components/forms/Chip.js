@@ -20,7 +20,7 @@ const GAP_PCT = 3.2;
  * @param {number} [props.perRow] Shares a wrapping row evenly, unless its text needs more.
  * @param {ReactNode} [props.before] Lines the content up at the start, as in a list.
  * @param {ReactNode} [props.after]
- * @param {boolean} [props.instant] False if a tap opens or moves something, so a double tap acts once.
+ * @param {boolean} [props.instant] Counts a second tap, however quick.
  */
 export function Chip({
   label,
@@ -30,7 +30,7 @@ export function Chip({
   perRow,
   before,
   after,
-  instant = true,
+  instant,
   onPress,
 }) {
   const colors = useColors();

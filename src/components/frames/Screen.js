@@ -27,11 +27,22 @@ export const useGutter = () => (useIsWide() ? space.xl : space.lg);
  * @param {() => void} [props.onBack]
  * @param {boolean} [props.modal] Covers the tabs, so it is cancelled and reaches the home bar.
  * @param {ReactNode} [props.actions] At the end of the bar.
+ * @param {ReactNode} [props.pinned] Stays under the bar while the content scrolls.
  * @param {ReactNode} [props.footer]
  * @param {boolean} [props.scroll] False if the content scrolls by itself.
  * @param {string | number} [props.page] A new value starts the content from its top.
  */
-export function Screen({ title, onBack, modal, actions, footer, scroll = true, page, children }) {
+export function Screen({
+  title,
+  onBack,
+  modal,
+  actions,
+  pinned,
+  footer,
+  scroll = true,
+  page,
+  children,
+}) {
   const colors = useColors();
   const wide = useIsWide();
   const gutter = useGutter();
@@ -56,6 +67,7 @@ export function Screen({ title, onBack, modal, actions, footer, scroll = true, p
           {actions}
         </Row>
       )}
+      {pinned}
       {scroll ? (
         <FieldScrollView
           key={page}

@@ -240,6 +240,73 @@ test('a swatch keeps the words that were typed', async () => {
   expect(input('Color').props.value).toBe('slow legs');
 });
 
+test.each(['amber, copper, a red rim', 'Amber, a red rim'])(
+  'swatches leave %j as typed',
+  async (typed) => {
+    await startTasting();
+    await type('Color', typed);
+    await tap('Tawny', 'radio');
+    await tap('Gold', 'radio');
+    expect(input('Color').props.value).toBe(`Gold, ${typed}`);
+    expect(control('Gold', 'radio')).toBeChecked();
+    await tap('Gold', 'radio');
+    expect(input('Color').props.value).toBe(typed);
+  },
+);
+
+test('a swatch replaces the one of a saved note', async () => {
+  await editTasting({ color: 'Copper, slow legs' });
+  await tap('Gold', 'radio');
+  expect(input('Color').props.value).toBe('Gold, slow legs');
+});
+
+test('the row of steps marks those that hold something', async () => {
+  await editTasting({ nose: 'fig', glassware: 'tulip' });
+  const filled = () =>
+    screen.getAllByHintText('Filled in').map(({ props }) => props.accessibilityLabel);
+  expect(filled()).toEqual(['Nose', 'Glass', 'Rating']);
+  await tap('Gold', 'radio');
+  await tab('Nose');
+  await type('Nose', ' ');
+  expect(filled()).toEqual(['Color', 'Glass', 'Rating']);
+});
+
+test('the last rating of that whisky shows only once a new one is given', async () => {
+  const twin = aBottle({ name: 'Oban 14yo', levelPct: 0 });
+  const tastings = [
+    aTasting(oban, { date: '2024-02-03', rating: 79 }),
+    aTasting(twin, { date: '2025-06-14', rating: 88 }),
+  ];
+  await launchWith({ bottles: [oban, twin], tastings });
+  await tab('Tastings');
+  await tap('Start tasting');
+  await tap('Oban 14');
+  await tab('Rating');
+  expect(shows('Last time')).toBe(false);
+  await type('Rating', '62');
+  expect(['Weak', 'Last time: 88, 14 Jun 2025'].every(shows)).toBe(true);
+  await pickDate('Tasted on', new Date(2025, 0, 1));
+  expect(shows('Last time: 79, 3 Feb 2024')).toBe(true);
+});
+
+test('a note with no day comes last, and an edit gives it none', async () => {
+  const tastings = [aTasting(oban, { date: null }), aTasting(oban, { date: '2001-01-01' })];
+  const first = await launchWith({ bottles: [oban], tastings });
+  await tab('Tastings');
+  expect(screen.getAllByRole('heading').slice(-2).map(textOf)).toEqual(['January 2001', 'No date']);
+  fireEvent.press(screen.getByRole('button', { name: 'No date' }));
+  await settle();
+  await tap('Edit tasting');
+  await tab('Rating');
+  expect(isOffered('Tasted on: Not set')).toBe(true);
+  await tap('One point more');
+  await settle(2000);
+  const app = await first.restart();
+  await tap('Continue');
+  await tap('Save');
+  expect(app.journal().tastings[1]).toMatchObject({ date: null, rating: 86 });
+});
+
 test('a comment and a place are stored, and recent places are one tap away', async () => {
   const places = ['the pot still', 'Home', 'The Pot Still'];
   const tastings = places.map((place) => aTasting(oban, { place }));

@@ -110,6 +110,27 @@ describe('the form', () => {
     expect(input('Nose').props.value.trim()).toBe(text);
   });
 
+  test('lights a term that was completed inside a sentence, and never writes it twice', async () => {
+    await openStep('Nose');
+    await type('Nose', 'Lots of peat s');
+    await tap('peat smoke', 'checkbox');
+    expect(control('peat smoke', 'checkbox')).toBeChecked();
+    await tap('peat smoke', 'checkbox');
+    expect(input('Nose').props.value).toBe('Lots of ');
+
+    await type('Nose', 'The figs come late, and no tar.');
+    expect(control('tar', 'checkbox')).not.toBeChecked();
+    await tap('fig', 'checkbox');
+    expect(input('Nose').props.value).toBe('The figs come late, and no tar.');
+    expect(shows('“fig” is among your own words')).toBe(true);
+  });
+
+  test('offers the terms of the bottle’s spirit', async () => {
+    await openStep('Nose', { bottles: [{ ...oban, spiritType: 'agave' }] });
+    expect(chips()[0]).toBe('cooked agave');
+    expect(chips()).not.toContain('peat smoke');
+  });
+
   test('offers one’s own colors', async () => {
     await openStep('Color', { terms: [aRecord('terms', { term: 'Rosé', category: 'color' })] });
     await tap('Gold', 'radio');

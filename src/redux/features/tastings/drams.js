@@ -38,9 +38,11 @@ function labelOf(name) {
 export const dramAdded = ({ id, name }) => bottleAdded({ id, owned: false, ...labelOf(name) });
 
 /**
- * What is in the glass: the note's bottle, or else what its name says. A blind glass has no name.
- * @type {(state: State, links: NoteLinks) => Bottle}
+ * What is in the glass: the note's bottle, or else what its name says. Null in a blind round.
+ * @type {(state: State, links: NoteLinks) => Bottle | null}
  */
-export const selectDramOfNote = (state, { bottleId, bottleNameSnapshot }) =>
-  selectBottle(state, bottleId) ??
-  bottles.create({ id: bottleId ?? '', ...labelOf(bottleNameSnapshot) });
+export const selectDramOfNote = (state, { glass, bottleId, bottleNameSnapshot }) =>
+  glass
+    ? null
+    : (selectBottle(state, bottleId) ??
+      bottles.create({ id: bottleId ?? '', ...labelOf(bottleNameSnapshot) }));

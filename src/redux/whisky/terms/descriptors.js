@@ -1,4 +1,4 @@
-import { hasPhrase, phrasesOf } from './phrases.js';
+import { namesIn } from './phrases.js';
 import { SPIRIT_DESCRIPTORS } from './spirits.js';
 
 export const SENSES = /** @type {const} */ (['nose', 'palate', 'finish']);
@@ -22,13 +22,13 @@ export const COLORS = {
 };
 
 /**
- * The swatch for a color, picked or typed, if it has one.
+ * The swatch of the first color that a text names, if it names any.
  * @param {string} color
  */
-export function shadeOf(color) {
-  const phrases = phrasesOf(color);
-  return Object.entries(COLORS).find(([name]) => hasPhrase(phrases, name))?.[1];
-}
+export const shadeOf = (color) =>
+  /** @type {Record<string, string | undefined>} */ (COLORS)[
+    namesIn(color, Object.keys(COLORS))[0]
+  ];
 
 /** @type {Record<Sense, Record<string, string[]>>} Descriptors, by group. */
 export const DESCRIPTORS = {

@@ -1,7 +1,7 @@
 import { addTo } from '../../common/collections.js';
 import { perText } from '../../common/memo.js';
 import { searchForm, singular, wordsOf } from '../../common/words.js';
-import { SEPARATOR } from './phrases.js';
+import { MARKS, phrasesOfTerm, SEPARATOR } from './phrases.js';
 
 // Finds the terms that a text claims for the glass: "lots of raisins" has raisin, and "no peat smoke
 // or iodine" has neither. Denials are read in English only.
@@ -27,16 +27,27 @@ const LINKING_VERBS = stemsOf('is are has have was');
 /** How many other words may stand between a denial and its term: "not a single trace of". */
 const REACH = 4;
 
+/** A run of punctuation, or of anything else between spaces. */
+const PIECE = new RegExp(`[${MARKS}]+|[^\\s${MARKS}]{1,60}`, 'g');
+
+/** Remembered, since a long note is read again at every keystroke. */
+const tokensOfPiece = perText((piece) =>
+  piece === ','
+    ? [',']
+    : SEPARATOR.test(piece ?? '')
+      ? ['.']
+      : wordsOf(searchForm(piece)).map(stemOf),
+);
+
 /**
  * The stems of a text's words, with "," for a comma and "." for any other punctuation.
  * @param {string} text
  */
-const tokensOf = (text) =>
-  text
-    .split(SEPARATOR)
-    .flatMap((part, at) =>
-      at % 2 ? (/^,[ \t]*$/.test(part) ? ',' : '.') : wordsOf(searchForm(part)).map(stemOf),
-    );
+function tokensOf(text) {
+  const tokens = [];
+  for (const piece of text.match(PIECE) ?? []) tokens.push(...tokensOfPiece(piece));
+  return tokens;
+}
 
 /**
  * Whether the comma at `at` lies in a list of terms that ends in "or".
@@ -56,14 +67,19 @@ const isSaidToBeAbsent = (parts, at) =>
 function undenied(parts) {
   let reach = 0;
   let isListing = false;
-  return parts.flatMap((part, at) => {
-    if (typeof part === 'object') return reach > 0 || isSaidToBeAbsent(parts, at) ? [] : part;
+  const claimed = [];
+  for (let at = 0; at < parts.length; at += 1) {
+    const part = parts[at];
+    if (typeof part === 'object') {
+      if (reach <= 0 && !isSaidToBeAbsent(parts, at)) claimed.push(part);
+      continue;
+    }
     isListing = part === ',' && reach > 0 && (isListing || leadsToOr(parts, at));
     if (DENIALS.has(part)) reach = REACH + 1;
     else if (part === '.' || TURNS.has(part) || (part === ',' && !isListing)) reach = 0;
     else if (part !== ',' && part !== 'or') reach -= 1;
-    return [];
-  });
+  }
+  return claimed;
 }
 
 /**
@@ -78,7 +94,7 @@ export function mentionFinder(entries) {
   const byFirstWord = new Map();
   const spelled = entries.map((entry) => ({
     entry,
-    tokens: tokensOf(entry.term.replace(/^[\s,;.:!?…]+|[\s,;.:!?…]+$/g, '')),
+    tokens: tokensOf(phrasesOfTerm(entry.term).join('.')),
   }));
   for (const one of spelled.sort((a, b) => b.tokens.length - a.tokens.length)) {
     addTo(byFirstWord, one.tokens[0], one);
@@ -91,7 +107,11 @@ export function mentionFinder(entries) {
     for (let at = 0; at < tokens.length;) {
       const found = byFirstWord
         .get(tokens[at])
-        ?.find((term) => term.tokens.every((token, step) => tokens[at + step] === token));
+        ?.find((term) =>
+          term.tokens.every((token, step) =>
+            token === '.' ? /^[.,]$/.test(tokens[at + step]) : tokens[at + step] === token,
+          ),
+        );
       parts.push(found?.entry ?? tokens[at]);
       at += found?.tokens.length ?? 1;
     }

@@ -2,11 +2,13 @@ import { perText } from '../../common/memo.js';
 import { NOTE_LIMIT } from '../../common/shapes.js';
 import { fold } from '../../common/text.js';
 
-// A note is a run of phrases with punctuation between them. A term counts as picked only where it
-// stands alone, so a chip never cuts words out of a sentence.
+// A note is a run of phrases with punctuation between them.
+
+/** The punctuation that ends a phrase. */
+export const MARKS = ',;.:!?…\n、。，！？';
 
 // Captured, so that splitting a note keeps its separators at the odd positions.
-export const SEPARATOR = /([,;.:!?…\n、。，！？]+[ \t]*)/;
+export const SEPARATOR = new RegExp(`([${MARKS}]+[ \t]*)`);
 
 /** Further back than this, nothing can be the start of a term. */
 const LONGEST_START = 60;
@@ -15,7 +17,7 @@ const LONGEST_START = 60;
  * The folded phrases of a note.
  * @param {string} note
  */
-export const phrasesOf = (note) =>
+const phrasesOf = (note) =>
   note
     .split(SEPARATOR)
     .filter((_, at) => at % 2 === 0)
@@ -34,7 +36,7 @@ function placeOf(phrases, term) {
 }
 
 /** @type {(phrases: string[], term: string) => boolean} */
-export const hasPhrase = (phrases, term) => placeOf(phrases, term) >= 0;
+const hasPhrase = (phrases, term) => placeOf(phrases, term) >= 0;
 
 /**
  * A chip can't take a note past what can be kept, any more than a paste can.
@@ -43,21 +45,29 @@ export const hasPhrase = (phrases, term) => placeOf(phrases, term) >= 0;
 const withinLimit = (note, longer) => (longer.length > 2 * NOTE_LIMIT ? note : longer);
 
 /** @type {(note: string, term: string) => string} */
-function withPhrase(note, term) {
+function joined(note, term) {
   const text = note.trimEnd();
   if (!text) return term;
   if (/\n[ \t]*$/.test(note.slice(text.length))) return note + term;
   return `${text}${SEPARATOR.test(text.slice(-1)) ? '' : ','} ${term}`;
 }
 
+/** @type {(note: string, term: string) => string} Adds a term to the end of a note. */
+export const withTerm = (note, term) => withinLimit(note, joined(note, term));
+
 /**
- * Adds a term to the end of a note, or takes it out if it is there.
- * @param {string} note
- * @param {string} term
+ * Takes a term out where it stands alone or is the last thing written. It stays inside a sentence,
+ * which would break without it.
+ * @type {(note: string, term: string) => string}
  */
-export function togglePhrase(note, term) {
+export function withoutTerm(note, term) {
   const at = 2 * placeOf(phrasesOf(note), term);
-  if (at < 0) return withinLimit(note, withPhrase(note, term));
+  if (at < 0) {
+    const text = note.trimEnd();
+    return fold(text.slice(-term.length - 2)).endsWith(` ${fold(term)}`)
+      ? text.slice(0, -term.length)
+      : note;
+  }
   const parts = note.split(SEPARATOR);
   // A comma goes with the term, but a full stop stays with the sentence that it ends.
   const commaBefore = at > 0 && /^[,;]/.test(parts[at - 1]);
@@ -66,15 +76,19 @@ export function togglePhrase(note, term) {
 }
 
 /**
- * Picks one of some names, in front of whatever else was typed. Picking it again takes it out.
- * @param {string} text
- * @param {string} name
- * @param {string[]} names
+ * Those of some names that stand alone in a text, in the text's order.
+ * @type {(text: string, names: string[]) => string[]}
  */
-export function chooseOne(text, name, names) {
-  if (hasPhrase(phrasesOf(text), name)) return togglePhrase(text, name);
-  const old = names.find((other) => hasPhrase(phrasesOf(text), other));
-  const rest = (old ? togglePhrase(text, old) : text).trim();
+export function namesIn(text, names) {
+  const phrases = phrasesOf(text);
+  return names
+    .filter((name) => hasPhrase(phrases, name))
+    .sort((a, b) => placeOf(phrases, a) - placeOf(phrases, b));
+}
+
+/** @type {(text: string, name: string) => string} Puts a name in front of a text, or moves it there. */
+export function withNameFirst(text, name) {
+  const rest = (hasPhrase(phrasesOf(text), name) ? withoutTerm(text, name) : text).trim();
   return rest ? `${name}, ${rest}` : name;
 }
 
@@ -88,7 +102,11 @@ const foldTerm = perText(fold);
  * @returns {{from: number, terms: string[]} | null}
  */
 export function completions(note, terms) {
-  const phrase = note.split(SEPARATOR).at(-1) ?? '';
+  const phrase =
+    note
+      .slice(-LONGEST_START - 1)
+      .split(SEPARATOR)
+      .at(-1) ?? '';
   for (const { index } of phrase.matchAll(/\S+/g)) {
     const typed = phrase.slice(index);
     if (typed.length > LONGEST_START) continue;

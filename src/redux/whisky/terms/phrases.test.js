@@ -1,6 +1,6 @@
 import { WHEEL_AXES } from '../../records/kinds/tastings.js';
 import { AXIS_OF_TERM, DESCRIPTORS } from './descriptors.js';
-import { completePhrase, completions, hasPhrase, phrasesOf, togglePhrase } from './phrases.js';
+import { completePhrase, completions, namesIn, withoutTerm, withTerm } from './phrases.js';
 import { SPIRIT_DESCRIPTORS } from './spirits.js';
 
 test.each([
@@ -8,25 +8,31 @@ test.each([
   ['Wet wool ', 'Wet wool, fig'],
   ['Closed at first.', 'Closed at first. fig'],
   ['Neat:\n', 'Neat:\nfig'],
-  ['a fig tree', 'a fig tree, fig'],
   ['With water:', 'With water: fig'],
+])('adding "fig" to %j gives %j', (note, after) => {
+  expect(withTerm(note, 'fig')).toBe(after);
+});
+
+test.each([
   ['With water: fig, tar', 'With water: tar'],
   ['Lovely! Fig', 'Lovely! '],
   ['fig', ''],
   ['Fig, tar', 'tar'],
   ['tar, fig, hay', 'tar, hay'],
   ['tar, fig. Opens up at 46.5%', 'tar. Opens up at 46.5%'],
-])('toggling "fig" in %j gives %j', (note, after) => {
-  expect(togglePhrase(note, 'fig')).toBe(after);
+  ['Lots of fig', 'Lots of '],
+  ['a fig tree', 'a fig tree'],
+])('taking "fig" out of %j gives %j', (note, after) => {
+  expect(withoutTerm(note, 'fig')).toBe(after);
 });
 
 test('every descriptor is offered once, and can be picked and unpicked', () => {
   const terms = Object.values(DESCRIPTORS).flatMap(Object.values).flat();
   expect(new Set(terms).size).toBe(terms.length);
   for (const term of terms) {
-    const picked = togglePhrase('My words', term);
-    expect(phrasesOf(picked)).toContain(term);
-    expect(togglePhrase(picked, term)).toBe('My words');
+    const picked = withTerm('My words', term);
+    expect(namesIn(picked, terms)).toEqual([term]);
+    expect(withoutTerm(picked, term)).toBe('My words');
   }
 });
 
@@ -39,9 +45,9 @@ test('every term with an axis is a descriptor, and every axis has one', () => {
 
 test('a term with punctuation is picked and unpicked whole', () => {
   const term = 'St. John’s wort';
-  const picked = `${togglePhrase('tar', term)}, hay`;
-  expect(hasPhrase(phrasesOf(picked), term)).toBe(true);
-  expect(togglePhrase(picked, term)).toBe('tar, hay');
+  const picked = `${withTerm('tar', term)}, hay`;
+  expect(namesIn(picked, [term])).toEqual([term]);
+  expect(withoutTerm(picked, term)).toBe('tar, hay');
 });
 
 test.each([

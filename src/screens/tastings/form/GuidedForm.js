@@ -1,14 +1,12 @@
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/forms/Chip';
+import { StepBar } from '../../../components/forms/StepBar';
 import { Screen } from '../../../components/frames/Screen';
-import { Row } from '../../../components/layout';
+import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
-import { useIsWide } from '../../../components/theme';
-import { selectDramOfNote } from '../../../redux/features/tastings/drams';
-import { useInitialSelector } from '../../../redux/hooks';
+import { useScreenOn } from '../../../components/useScreenOn';
 import { useBottleOf } from '../../shared/bottles/useBottleOf';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { STEPS } from '../steps/steps';
+import { progressOf, STEPS } from '../steps/steps';
 import { GlassSwitcher } from './GlassSwitcher';
 import { useSaveAndLeave } from './useSaveAndLeave';
 import { useTastingForm } from './useTastingForm';
@@ -24,14 +22,13 @@ import { useTastingForm } from './useTastingForm';
  */
 export function GuidedForm({ links, givenStep, onSwitch }) {
   const navigation = useAppNavigation();
-  const wide = useIsWide();
   const { name } = useBottleOf(links);
-  const { spiritType: spirit } = useInitialSelector((state) => selectDramOfNote(state, links));
   const note = useTastingForm(links, givenStep);
-  const { form, start, step, setStep, photoBusy, photoProps } = note;
+  const { form, start, dram, step, setStep, photoBusy, photoProps } = note;
   const { save, showProblem, dialogs } = useSaveAndLeave(links, note);
   const { prompt, Step, isEnough } = STEPS[step];
   const next = STEPS[step + 1];
+  useScreenOn(Boolean(links.flightId));
 
   /** @param {NoteLinks} glass */
   async function switchGlass(glass) {
@@ -45,6 +42,7 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
       title={links.glass ? `Glass ${links.glass}` : name}
       page={step}
       onBack={navigation.goBack}
+      pinned={<StepBar steps={progressOf(form.values)} current={step} onChange={setStep} />}
       footer={
         <>
           {links.flightId && (
@@ -69,25 +67,13 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
         </>
       }
     >
-      <Row wrap gap="xs" role="tablist" aria-label="Steps">
-        {STEPS.map(({ title }, index) => (
-          <Chip
-            key={title}
-            role="tab"
-            label={title}
-            perRow={wide ? STEPS.length : 4}
-            selected={index === step}
-            onPress={() => setStep(index)}
-          />
-        ))}
-      </Row>
       {start.original && start.unfinished && (
-        <Text variant="label" tone="accent" role="status">
+        <LiveText variant="label" tone="accent" role="status">
           This is your unfinished edit. The tasting changes when you save it.
-        </Text>
+        </LiveText>
       )}
       <Text variant="heading">{prompt}</Text>
-      <Step form={form} spirit={spirit} photoProps={photoProps} />
+      <Step form={form} noteId={links.id} dram={dram} photoProps={photoProps} />
       {dialogs}
     </Screen>
   );

@@ -3,15 +3,19 @@ import { Dialog } from '../../../components/overlays/Dialog';
 import { readRating } from '../../../redux/features/tastings/form';
 import { RatingPicker } from '../parts/RatingPicker';
 
+/** @import { StepProps } from '../steps/steps' */
+
 /**
  * Asks for the one thing that a note can't be saved without.
  * @param {object} props
- * @param {import('../steps/steps').StepProps['form']} props.form
+ * @param {StepProps['form']} props.form
+ * @param {StepProps['noteId']} props.noteId
+ * @param {StepProps['dram']} props.dram
  * @param {() => void} props.onSave
  * @param {() => void} [props.onKeep] Only for a note with something in it.
  * @param {() => void} props.onClose
  */
-export function RatingDialog({ form, onSave, onKeep, onClose }) {
+export function RatingDialog({ form, noteId, dram, onSave, onKeep, onClose }) {
   // As it was at first, so that no button comes or goes under the finger.
   const [canKeep] = useState(Boolean(onKeep));
   const [refused, setRefused] = useState(false);
@@ -27,7 +31,9 @@ export function RatingDialog({ form, onSave, onKeep, onClose }) {
   return (
     <Dialog title="Give it a rating" actions={actions} cancelLabel="Keep editing" onClose={onClose}>
       <RatingPicker
-        value={form.values.rating}
+        values={form.values}
+        noteId={noteId}
+        dram={dram}
         onChange={(rating) => form.change({ rating })}
         error={refused ? error : undefined}
       />

@@ -48,7 +48,7 @@ const leaveQuestion = ({ glass, flightId }, start) => ({
  */
 export function useSaveAndLeave(
   links,
-  { form, start, setStep, changed, keepAction, close, discard },
+  { form, start, dram, setStep, changed, keepAction, close, discard },
 ) {
   const dispatch = useAppDispatch();
   const show = useToast();
@@ -82,7 +82,8 @@ export function useSaveAndLeave(
   /** Resolves to whether a field is wrong, and goes to its step. */
   async function showProblem() {
     const problem = await form.firstProblem();
-    if (problem) setStep(STEPS.findIndex(({ fields }) => fields.includes(problem)));
+    if (problem)
+      setStep(STEPS.findIndex(({ fields }) => fields.some((field) => field === problem)));
     return Boolean(problem);
   }
 
@@ -108,6 +109,8 @@ export function useSaveAndLeave(
       {dialog === 'rating' && (
         <RatingDialog
           form={form}
+          noteId={links.id}
+          dram={dram}
           onSave={save}
           onKeep={changed ? keepAndLeave : undefined}
           onClose={() => setDialog((open) => (open === 'rating' ? null : open))}

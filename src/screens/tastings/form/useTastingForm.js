@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { isSame } from '../../../redux/common/collections';
 import { saveChange } from '../../../redux/device/storage/save';
+import { selectDramOfNote } from '../../../redux/features/tastings/drams';
 import { tastingSchema } from '../../../redux/features/tastings/form';
 import { selectNoteStart } from '../../../redux/features/tastings/opening';
 import { useAppDispatch, useInitialSelector } from '../../../redux/hooks';
@@ -22,6 +23,7 @@ import { firstStep, PHOTO_STEP, RATING_STEP } from '../steps/steps';
 export function useTastingForm(links, givenStep) {
   const dispatch = useAppDispatch();
   const start = useInitialSelector((state) => selectNoteStart(state, links));
+  const dram = useInitialSelector((state) => selectDramOfNote(state, links));
   const { original, unfinished, kept, pristine } = start;
   const [step, setStep] = useState(
     useInitialSelector((state) => givenStep ?? firstStep(state, links, start)),
@@ -56,6 +58,7 @@ export function useTastingForm(links, givenStep) {
   return {
     form,
     start,
+    dram,
     step,
     setStep,
     changed,

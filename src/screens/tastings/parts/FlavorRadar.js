@@ -1,15 +1,7 @@
 import { Radar } from '../../../components/charts/Radar';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
 
-/** @param {{wheel: number[], showValues?: boolean}} props */
-export function FlavorRadar({ wheel, showValues }) {
-  return (
-    <Radar
-      name="Flavor wheel"
-      axes={WHEEL_AXES}
-      values={wheel}
-      max={WHEEL_MAX}
-      showValues={showValues}
-    />
-  );
+/** @param {{wheel: number[], showValues?: boolean, onChange?: (axis: number, value: number) => void}} props */
+export function FlavorRadar({ wheel, ...rest }) {
+  return <Radar name="Flavor wheel" axes={WHEEL_AXES} values={wheel} max={WHEEL_MAX} {...rest} />;
 }

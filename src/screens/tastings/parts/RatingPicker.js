@@ -1,74 +1,158 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Chip } from '../../../components/forms/Chip';
-import { Field } from '../../../components/forms/Field';
+import { Dial } from '../../../components/forms/Dial';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { MinusIcon, PlusIcon } from '../../../components/icons';
 import { Row, Stack } from '../../../components/layout';
+import { LiveText } from '../../../components/LiveText';
+import { Text } from '../../../components/Text';
+import { type, useColors } from '../../../components/theme';
+import { formatDay } from '../../../redux/common/dates';
+import { LINE_LIMIT } from '../../../redux/common/shapes';
 import { readRating } from '../../../redux/features/tastings/form';
+import {
+  rangeOf,
+  selectEarlierTasting,
+  USUAL_RANGES,
+} from '../../../redux/features/tastings/rating';
+import { useAppSelector } from '../../../redux/hooks';
 import { TASTING_LIMITS } from '../../../redux/records/kinds/tastings';
 
-/** With the two steppers, these reach the usual scores in three taps and without the keyboard. */
-const MARKS = [
-  [70, 75, 80],
-  [85, 90, 95],
-];
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
-/** On a narrower phone, large steppers leave a dialog no room for three marks in a line. */
-const LARGE_STEPPERS_FROM = 360;
+const LABEL = 'Rating (0–100)';
+
+/** Hardly any rating is lower, and over the whole scale a point would be too fine for a finger. */
+const DIAL_FROM = 50;
 
 /**
- * @param {{value: string, onChange: (text: string) => void, error?: string, wanted?: object,
- *   onBlur?: () => void}} props
+ * With the two steppers, these reach the usual ratings in three taps and without the keyboard.
+ * @param {{rating: number | null, onPick: (rating: number) => void}} props
  */
-export function RatingPicker({ value, onChange, ...field }) {
-  const roomy = useWindowDimensions().width >= LARGE_STEPPERS_FROM;
-  const rating = readRating(value).value ?? null;
+function Ranges({ rating, onPick }) {
+  // In halves, so that a narrow screen gets two even rows.
+  const halves = [USUAL_RANGES.slice(0, 3), USUAL_RANGES.slice(3)];
+  return (
+    <Row wrap gap="xs">
+      {halves.map((ranges) => (
+        <Row key={ranges[0].from} wrap gap="xs" style={styles.half}>
+          {ranges.map((range) => (
+            <Stack key={range.from} style={styles.range}>
+              <Chip
+                label={String(range.from)}
+                name={`${range.from} points`}
+                selected={rating !== null && rangeOf(rating) === range}
+                onPress={() => onPick(range.from)}
+              />
+              <Text variant="small" tone="muted" center style={styles.caption}>
+                {range.word}
+              </Text>
+            </Stack>
+          ))}
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {{rating: string, date: string}} props.values
+ * @param {(text: string) => void} props.onChange
+ * @param {string} props.noteId
+ * @param {Bottle | null} props.dram Null in a blind round.
+ * @param {string} [props.error]
+ * @param {object} [props.wanted]
+ * @param {() => void} [props.onBlur]
+ */
+export function RatingPicker({ values, onChange, noteId, dram, error, wanted, onBlur }) {
+  const colors = useColors();
+  const rating = readRating(values.rating).value ?? null;
   const set = (/** @type {number} */ points) => onChange(String(points));
+  // Only once this rating is given, so that the last one does not lead it.
+  const earlier = useAppSelector((state) =>
+    dram && rating !== null ? selectEarlierTasting(state, dram, noteId, values.date) : undefined,
+  );
+  const { max } = TASTING_LIMITS.rating;
   return (
     <Stack>
-      <Field
-        label="Rating (0–100)"
-        large
-        inputMode="numeric"
-        selectTextOnFocus
-        value={value}
-        onChangeText={onChange}
-        {...field}
-      />
-      <Row>
-        <IconButton
-          label="One point less"
-          icon={MinusIcon}
-          filled={roomy}
-          instant
-          disabled={!rating}
-          onPress={() => set(Number(rating) - 1)}
-        />
-        <Stack gap="sm" grow>
-          {MARKS.map((line) => (
-            <Row key={line[0]} gap="xs" wrap>
-              {line.map((mark) => (
-                <Chip
-                  key={mark}
-                  label={String(mark)}
-                  name={`${mark} points`}
-                  perRow={line.length}
-                  selected={mark === rating}
-                  onPress={() => set(mark)}
-                />
-              ))}
-            </Row>
-          ))}
-        </Stack>
-        <IconButton
-          label="One point more"
-          icon={PlusIcon}
-          filled={roomy}
-          instant
-          disabled={rating === null || rating === TASTING_LIMITS.rating.max}
-          onPress={() => set(Number(rating) + 1)}
-        />
-      </Row>
+      <FieldFrame label={LABEL} error={error} wanted={wanted}>
+        <Dial value={rating} min={DIAL_FROM} max={max} onChange={set}>
+          <TextInput
+            aria-label={LABEL}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error}
+            inputMode="numeric"
+            autoComplete="off"
+            selectTextOnFocus
+            allowFontScaling={false}
+            maxLength={LINE_LIMIT}
+            placeholder="?"
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.accent}
+            value={values.rating}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            style={[
+              styles.number,
+              { color: colors.ink, borderColor: error ? colors.bad : colors.outline },
+            ]}
+          />
+        </Dial>
+        <Row style={styles.verdict}>
+          <IconButton
+            label="One point less"
+            icon={MinusIcon}
+            filled
+            instant
+            disabled={!rating}
+            onPress={() => set(Number(rating) - 1)}
+          />
+          <Stack grow style={styles.words}>
+            {rating === null ? (
+              <Text variant="small" tone="muted" center>
+                Slide, tap or type
+              </Text>
+            ) : (
+              <LiveText variant="heading" center>
+                {rangeOf(rating).word}
+              </LiveText>
+            )}
+            {earlier && (
+              <Text variant="small" tone="muted" center>
+                {`Last time: ${earlier.rating}${earlier.date ? `, ${formatDay(earlier.date)}` : ''}`}
+              </Text>
+            )}
+          </Stack>
+          <IconButton
+            label="One point more"
+            icon={PlusIcon}
+            filled
+            instant
+            disabled={rating === null || rating === max}
+            onPress={() => set(Number(rating) + 1)}
+          />
+        </Row>
+      </FieldFrame>
+      <Ranges rating={rating} onPick={set} />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  number: {
+    width: 116,
+    height: 80,
+    padding: 0,
+    borderBottomWidth: 1,
+    fontFamily: type.display.fontFamily,
+    fontSize: 60,
+    textAlign: 'center',
+  },
+  verdict: { alignSelf: 'center', width: '100%', maxWidth: 360 },
+  words: { gap: 0 },
+  half: { flexGrow: 1, maxWidth: '100%' },
+  range: { flexGrow: 1, minWidth: 50, gap: 2 },
+  caption: { fontSize: 13, lineHeight: 18 },
+});

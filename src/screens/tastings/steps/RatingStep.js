@@ -8,8 +8,8 @@ import { selectRecentPlaces } from '../../../redux/records/selectors/tastings';
 import { RatingPicker } from '../parts/RatingPicker';
 
 /** @param {import('./steps').StepProps} props */
-export function RatingStep({ form: { values, change, textProps, dateProps } }) {
-  const { onChangeText, ...rating } = textProps('rating');
+export function RatingStep({ form: { values, change, textProps, dateProps }, noteId, dram }) {
+  const { value, onChangeText, ...rating } = textProps('rating');
   const typed = fold(values.place);
   // Only those that carry on from what is typed, so that a chip never replaces other words.
   const recent = useAppSelector(selectRecentPlaces);
@@ -17,7 +17,13 @@ export function RatingStep({ form: { values, change, textProps, dateProps } }) {
   const places = isRecent ? recent : recent.filter((place) => fold(place).includes(typed));
   return (
     <Columns>
-      <RatingPicker {...rating} onChange={onChangeText} />
+      <RatingPicker
+        {...rating}
+        values={values}
+        noteId={noteId}
+        dram={dram}
+        onChange={onChangeText}
+      />
       <Stack gap="lg">
         <Field label="Comment" placeholder="Your verdict" multiline {...textProps('comment')} />
         <Stack gap="sm">

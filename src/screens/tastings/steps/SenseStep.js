@@ -1,50 +1,46 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { Columns, Row, Stack } from '../../../components/layout';
+import { useToast } from '../../../components/overlays/Toast';
 import { noteProblem } from '../../../redux/common/input/fields';
 import { capitalize } from '../../../redux/common/text';
+import { termKey } from '../../../redux/features/vocabulary/bank';
 import { selectChipGroups } from '../../../redux/features/vocabulary/chips';
+import { selectTermsOfText } from '../../../redux/features/vocabulary/usage';
 import { useAppSelector } from '../../../redux/hooks';
 import {
   completePhrase,
   completions,
-  hasPhrase,
-  phrasesOf,
-  togglePhrase,
+  withoutTerm,
+  withTerm,
 } from '../../../redux/whisky/terms/phrases';
 
-/** @typedef {{onPick: (term: string) => void, instant?: boolean}} Picking */
+/** @typedef {(term: string, isPicked: boolean) => void} OnPick */
 
 // Memoized, so that a keystroke in the note does not render fifty chips.
 const TermChip = memo(
-  /** @param {Picking & {term: string, picked: boolean}} props */
-  function TermChip({ term, picked, onPick, instant }) {
+  /** @param {{term: string, picked: boolean, onPick: OnPick}} props */
+  function TermChip({ term, picked, onPick }) {
     return (
-      <Chip
-        role="checkbox"
-        label={term}
-        selected={picked}
-        instant={instant}
-        onPress={() => onPick(term)}
-      />
+      <Chip role="checkbox" label={term} selected={picked} onPress={() => onPick(term, picked)} />
     );
   },
 );
 
 /**
  * A group of terms, with those lit that the note has.
- * @param {Picking & {title: string, terms: string[], phrases: string[], children?: import('react').ReactNode}} props
+ * @param {{title: string, terms: string[], used: Set<string>, onPick: OnPick, children?: import('react').ReactNode}} props
  */
-function TermChips({ title, terms, phrases, children, ...picking }) {
+function TermChips({ title, terms, used, onPick, children }) {
   return (
     <FieldFrame label={title}>
       <Row wrap role="group" aria-label={title}>
         {terms.map((term) => (
-          <TermChip key={term} term={term} picked={hasPhrase(phrases, term)} {...picking} />
+          <TermChip key={term} term={term} picked={used.has(termKey(term))} onPick={onPick} />
         ))}
         {children}
       </Row>
@@ -52,13 +48,16 @@ function TermChips({ title, terms, phrases, children, ...picking }) {
   );
 }
 
-/** @param {Pick<import('./steps').StepProps, 'form' | 'spirit'> & {sense: import('../../../redux/whisky/terms/descriptors').Sense}} props */
-export function SenseStep({ sense, spirit, form: { values, change, textProps } }) {
+/** @param {Pick<import('./steps').StepProps, 'form' | 'dram'> & {sense: import('../../../redux/whisky/terms/descriptors').Sense}} props */
+export function SenseStep({ sense, dram, form: { values, change, textProps } }) {
+  const show = useToast();
+  const spirit = dram?.spiritType ?? 'whisky';
+  const termsOf = useAppSelector(selectTermsOfText);
   const groups = useAppSelector((state) => selectChipGroups(state, sense, spirit));
   // Only a word that is being typed narrows the chips, not one that a chip has just written.
   const [typing, setTyping] = useState(false);
   const note = values[sense];
-  const phrases = phrasesOf(note);
+  const used = new Set([...new Set(termsOf(note))].map(({ term }) => termKey(term)));
   const field = textProps(sense);
   const matching =
     typing &&
@@ -67,15 +66,22 @@ export function SenseStep({ sense, spirit, form: { values, change, textProps } }
       groups.flatMap(({ terms }) => terms),
     );
 
+  // Read at the tap, so that the chips need no new handler at every keystroke.
+  const latest = useRef(note);
+  useEffect(() => void (latest.current = note), [note]);
   const toggle = useCallback(
-    (/** @type {string} */ term) => {
+    /** @type {OnPick} */
+    (term, isPicked) => {
       setTyping(false);
-      change((form) => ({ [sense]: togglePhrase(form[sense], term) }));
+      const edit = isPicked ? withoutTerm : withTerm;
+      if (isPicked && edit(latest.current, term) === latest.current) {
+        show({ text: `“${term}” is among your own words. Edit them to take it out.` });
+      } else change((form) => ({ [sense]: edit(form[sense], term) }));
     },
-    [change, sense],
+    [change, sense, show],
   );
   const chips = groups.map((group) => (
-    <TermChips key={group.title} {...group} phrases={phrases} onPick={toggle} />
+    <TermChips key={group.title} {...group} used={used} onPick={toggle} />
   ));
   const half = Math.floor(chips.length / 2);
   return (
@@ -95,8 +101,7 @@ export function SenseStep({ sense, spirit, form: { values, change, textProps } }
         <TermChips
           title="Tap to complete"
           terms={matching.terms}
-          phrases={phrases}
-          instant={false}
+          used={used}
           onPick={(term) => {
             setTyping(false);
             change({ [sense]: completePhrase(note, matching.from, term) });
@@ -117,7 +122,6 @@ export function SenseStep({ sense, spirit, form: { values, change, textProps } }
 }
 
 // Not inline: public/index.html lets whatever is hidden inline keep its room.
-
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
 });

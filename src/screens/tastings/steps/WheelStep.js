@@ -18,6 +18,9 @@ export function WheelStep({ form: { values, change } }) {
   const offer = useInitialSelector((state) =>
     wheel.some(Boolean) ? null : selectWheelFromWords(state, values),
   );
+  /** @type {(axis: number, value: number) => void} */
+  const set = (axis, value) =>
+    change((form) => ({ wheel: form.wheel.map((old, at) => (at === axis ? value : old)) }));
   return (
     <Columns>
       <Stack>
@@ -35,7 +38,7 @@ export function WheelStep({ form: { values, change } }) {
             </Text>
           </Stack>
         ) : null}
-        <FlavorRadar wheel={wheel} />
+        <FlavorRadar wheel={wheel} onChange={set} />
       </Stack>
       <View style={styles.grid}>
         {WHEEL_AXES.map((axis, index) => (
@@ -50,9 +53,7 @@ export function WheelStep({ form: { values, change } }) {
               label={capitalize(axis)}
               value={wheel[index]}
               max={WHEEL_MAX}
-              onChange={(value) =>
-                change({ wheel: wheel.map((old, at) => (at === index ? value : old)) })
-              }
+              onChange={(value) => set(index, value)}
             />
           </View>
         ))}

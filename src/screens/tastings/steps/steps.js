@@ -27,14 +27,15 @@ function PhotoStep({ form: { values, change }, photoProps }) {
 /**
  * @typedef {object} StepProps
  * @property {ReturnType<typeof import('../../shared/useForm').useForm<TastingForm>>} form
- * @property {string} spirit
+ * @property {string} noteId
+ * @property {import('../../../redux/records/kinds/bottles').Bottle | null} dram Null in a blind round.
  * @property {{onBusy: (busy: boolean) => void, onCamera: () => unknown, resumed: boolean}} photoProps
  */
 
 /**
  * Unfinished notes store a step by its place here. On a step that `isEnough`, Save is the main
  * button.
- * @type {{title: string, prompt: string, fields: string[], Step: import('react').FC<StepProps>, isEnough?: boolean}[]}
+ * @type {{title: string, prompt: string, fields: (keyof TastingForm)[], Step: import('react').FC<StepProps>, isEnough?: boolean}[]}
  */
 export const STEPS = [
   {
@@ -61,8 +62,18 @@ export const STEPS = [
     fields: ['finish'],
     Step: (props) => <SenseStep sense="finish" {...props} />,
   },
-  { title: 'Wheel', prompt: 'How strong is each, from 0 to 5?', fields: [], Step: WheelStep },
-  { title: 'Glass', prompt: 'How did you take it?', fields: ['water'], Step: GlassStep },
+  {
+    title: 'Wheel',
+    prompt: 'Pull out each flavor that you find.',
+    fields: ['wheel'],
+    Step: WheelStep,
+  },
+  {
+    title: 'Glass',
+    prompt: 'How did you take it?',
+    fields: ['glassware', 'water'],
+    Step: GlassStep,
+  },
   {
     title: 'Rating',
     prompt: 'All in all, how good is it?',
@@ -73,11 +84,25 @@ export const STEPS = [
   {
     title: 'Photo',
     prompt: 'The glass, the label or the company.',
-    fields: [],
+    fields: ['photoName'],
     Step: PhotoStep,
     isEnough: true,
   },
 ];
+
+/** @param {TastingForm[keyof TastingForm]} value */
+const saysSomething = (value) =>
+  Array.isArray(value) ? value.some(Boolean) : /\S/.test(value ?? '');
+
+/**
+ * Each step's title, and whether it holds anything. The day is there from the start, and so does not count.
+ * @param {TastingForm} form
+ */
+export const progressOf = (form) =>
+  STEPS.map(({ title, fields }) => ({
+    title,
+    isFilled: fields.some((field) => field !== 'date' && saysSomething(form[field])),
+  }));
 
 export const RATING_STEP = STEPS.findIndex(({ Step }) => Step === RatingStep);
 export const PHOTO_STEP = STEPS.findIndex(({ Step }) => Step === PhotoStep);

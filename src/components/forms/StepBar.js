@@ -1,0 +1,122 @@
+import { useEffect, useId, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CheckIcon } from '../icons';
+import { Text } from '../Text';
+import { radius, space, useColors, useIsWide } from '../theme';
+import { Touchable } from '../Touchable';
+
+const MARK = 18;
+const FILLED_IN = 'Filled in';
+
+/**
+ * A form's steps in one row, as stops on a trail. Those with something in them are ticked. Where the
+ * row is too long for the screen, it scrolls with the current step.
+ * @param {object} props
+ * @param {{title: string, isFilled: boolean}[]} props.steps
+ * @param {number} props.current
+ * @param {(step: number) => void} props.onChange
+ */
+export function StepBar({ steps, current, onChange }) {
+  const colors = useColors();
+  const wide = useIsWide();
+  const id = useId();
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const [widths, setWidths] = useState({ room: 0, row: 0 });
+  const x = ((widths.row - widths.room) * current) / (steps.length - 1);
+  useEffect(() => scroller.current?.scrollTo({ x }), [x]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidths((old) => ({ ...old, room: layout.width }))
+      }
+      onContentSizeChange={(row) => setWidths((old) => ({ ...old, row }))}
+      style={[styles.bar, { borderColor: colors.line }]}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" aria-label="Steps" style={styles.row}>
+        {steps.map(({ title, isFilled }, at) => {
+          const isCurrent = at === current;
+          const trail = (/** @type {boolean} */ isDrawn) => (
+            <View
+              style={[styles.trail, isDrawn && !isCurrent && { backgroundColor: colors.rim }]}
+            />
+          );
+          const ink = isCurrent ? colors.onAccent : colors.accent;
+          return (
+            <Touchable
+              key={title}
+              role="tab"
+              aria-label={title}
+              aria-selected={isCurrent}
+              accessibilityHint={isFilled ? FILLED_IN : undefined}
+              aria-describedby={isFilled ? id + at : undefined}
+              instant
+              onPress={() => onChange(at)}
+              style={[styles.step, isCurrent && { backgroundColor: colors.accent }]}
+            >
+              <View style={styles.stop}>
+                {trail(at > 0)}
+                {isFilled ? (
+                  <View
+                    id={id + at}
+                    role="img"
+                    aria-label={FILLED_IN}
+                    style={[styles.tick, { backgroundColor: ink }]}
+                  >
+                    <CheckIcon
+                      size={12}
+                      strokeWidth={3.5}
+                      color={isCurrent ? colors.accent : colors.onAccent}
+                    />
+                  </View>
+                ) : (
+                  <View style={[styles.ring, { borderColor: isCurrent ? ink : colors.outline }]} />
+                )}
+                {trail(at < steps.length - 1)}
+              </View>
+              <Text
+                variant="label"
+                tone={isCurrent ? 'onAccent' : isFilled ? 'ink' : 'muted'}
+                style={[styles.title, !wide && styles.narrowTitle]}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, marginBottom: space.sm },
+  content: { flexGrow: 1, paddingHorizontal: space.xs, paddingBottom: space.sm },
+  row: { flexGrow: 1, flexDirection: 'row' },
+  step: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 7,
+    paddingBottom: space.xs,
+    borderRadius: radius.field,
+  },
+  stop: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', height: MARK },
+  trail: { flex: 1, height: 1.5 },
+  ring: { width: 12, height: 12, borderRadius: radius.round, borderWidth: 1.5 },
+  tick: {
+    width: MARK,
+    height: MARK,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  title: { paddingHorizontal: 3 },
+  narrowTitle: { fontSize: 13, lineHeight: 18 },
+});
