@@ -3,8 +3,8 @@ import { Text } from './Text';
 import { radius, space, usePaint } from './theme';
 
 /**
- * A number in a disc: a rating, a score or a place.
- * @param {{value: number, name: string, small?: boolean}} props
+ * A number in a disc: a rating, a score or a place. A blind glass has a letter.
+ * @param {{value: number | string, name: string, small?: boolean}} props
  */
 export function Badge({ value, name, small }) {
   const { fill } = usePaint();

@@ -1,17 +1,28 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { IconButton } from '../Button';
 import { MinusIcon, PlusIcon } from '../icons';
 import { Row } from '../layout';
-import { Text } from '../Text';
-import { radius, useColors } from '../theme';
+import { LiveText } from '../LiveText';
+import { MAX_TEXT_SCALE, radius, TOUCH, type, useColors } from '../theme';
 import { FieldFrame } from './FieldFrame';
 
 /**
  * A number between a minus and a plus.
  * @param {import('./FieldFrame').FieldFrameProps & {value: number, min: number, max: number,
- *   step?: number, textOf?: (value: number) => string, onChange: (value: number) => void}} props
+ *   step?: number, textOf?: (value: number) => string, onChange: (value: number) => void,
+ *   typing?: {value: string, onChangeText: (text: string) => void}}} props With `typing`, the number
+ *   is a field too.
  */
-export function Stepper({ value, min, max, step = 1, textOf = String, onChange, ...frame }) {
+export function Stepper({
+  value,
+  min,
+  max,
+  step = 1,
+  textOf = String,
+  onChange,
+  typing,
+  ...frame
+}) {
   const colors = useColors();
   // Rounded, or steps of 0.1 would drift.
   const move = (/** @type {number} */ by) =>
@@ -29,9 +40,22 @@ export function Stepper({ value, min, max, step = 1, textOf = String, onChange, 
           disabled={value <= min}
           onPress={() => move(-step)}
         />
-        <Text variant="strong" center aria-live="polite" style={styles.value}>
-          {textOf(value)}
-        </Text>
+        {typing ? (
+          <TextInput
+            {...typing}
+            aria-label={frame.label}
+            aria-invalid={Boolean(frame.error)}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            cursorColor={colors.accent}
+            style={[styles.input, { color: colors.ink }]}
+          />
+        ) : (
+          <LiveText variant="strong" center style={styles.value}>
+            {textOf(value)}
+          </LiveText>
+        )}
         <IconButton
           instant
           label={`Increase ${frame.label}`}
@@ -47,4 +71,13 @@ export function Stepper({ value, min, max, step = 1, textOf = String, onChange, 
 const styles = StyleSheet.create({
   box: { borderWidth: 1.5, borderRadius: radius.round },
   value: { flexGrow: 1 },
+  input: {
+    flex: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    padding: 0,
+    fontFamily: type.strong.fontFamily,
+    fontSize: type.strong.fontSize,
+    textAlign: 'center',
+  },
 });

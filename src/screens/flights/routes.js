@@ -1,3 +1,7 @@
+import { PeopleScreen } from './club/PeopleScreen';
+import { PersonScreen } from './club/PersonScreen';
+import { ResultScreen } from './club/ResultScreen';
+import { ScoresScreen } from './club/ScoresScreen';
 import { CompareScreen } from './compare/CompareScreen';
 import { FlightsScreen } from './list/FlightsScreen';
 import { NewLineupScreen } from './picker/NewLineupScreen';
@@ -9,9 +13,20 @@ import { PlanScreen } from './plan/PlanScreen';
  * @property {{id: string}} Compare
  * @property {{kind: 'planned' | 'comparative'}} NewLineup
  * @property {{id: string, theme?: import('../../redux/whisky/flights').ThemeId}} Plan
+ * @property {{id: string}} Scores
+ * @property {{id: string}} Result
+ * @property {undefined} People
+ * @property {{id: string}} Person
  */
 
 export const routes = {
-  pages: { Flights: () => FlightsScreen, Plan: () => PlanScreen, Compare: () => CompareScreen },
-  forms: { NewLineup: () => NewLineupScreen },
+  pages: {
+    Flights: () => FlightsScreen,
+    Plan: () => PlanScreen,
+    Compare: () => CompareScreen,
+    Result: () => ResultScreen,
+    People: () => PeopleScreen,
+    Person: () => PersonScreen,
+  },
+  forms: { NewLineup: () => NewLineupScreen, Scores: () => ScoresScreen },
 };

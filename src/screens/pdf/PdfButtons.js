@@ -5,10 +5,12 @@ import { FileTextIcon, PrinterIcon } from '../../components/icons';
 import { Stack } from '../../components/layout';
 import { causeOf } from '../../redux/common/text';
 import { photoDataUri } from '../../redux/device/photos/photoStore';
+import { headCount } from '../../redux/features/flights/company';
 import { selectFlight } from '../../redux/features/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectUnit } from '../../redux/records/journal/settings';
+import { selectSettings, selectUnit } from '../../redux/records/journal/settings';
 import { selectBottle } from '../../redux/records/selectors/bottles';
+import { selectPeople } from '../../redux/records/selectors/people';
 
 /** @import { Printable } from '../../redux/device/printing/paper' */
 /** @import { MatFlight, MatPour } from './documents/mat' */
@@ -67,9 +69,32 @@ export function TastingCardButton({ tasting }) {
   );
 }
 
-/** @param {{flight: MatFlight, pours: MatPour[]}} props The pours in their order. */
-export function MatButton({ flight, pours }) {
-  return <PdfButton label="Tasting mat" make={({ tastingMat }) => tastingMat(flight, pours)} />;
+/**
+ * One mat and, where guests are named, one for each person, with a blank one for the unnamed.
+ * @param {{flight: MatFlight & {people: number, guestIds?: string[]}, pours: MatPour[]}} props The
+ *   pours in their order.
+ */
+export function MatButtons({ flight, pours }) {
+  const { strengthUnit: unit } = useAppSelector(selectSettings);
+  const named = useAppSelector(selectPeople).filter(({ id }) => flight.guestIds?.includes(id));
+  const guests = Array.from(
+    { length: headCount(flight.people, named) },
+    (_, at) => named[at]?.name ?? null,
+  );
+  return (
+    <>
+      <PdfButton
+        label="Tasting mat"
+        make={({ tastingMat }) => tastingMat(flight, pours, { unit })}
+      />
+      {named.length > 0 && (
+        <PdfButton
+          label="A mat for each person"
+          make={({ tastingMat }) => tastingMat(flight, pours, { unit, guests })}
+        />
+      )}
+    </>
+  );
 }
 
 /** @param {{name: string, glasses: number}} props */

@@ -9,40 +9,25 @@ import { wishAdded } from '../../redux/records/kinds/wishes';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useSave } from '../shared/useSave';
 
-/** @import { Wish } from '../../redux/records/kinds/wishes' */
-
-const MOST_SHOWN = 3;
+const MOST_SHOWN = 6;
 
 /**
- * The wishes that would close a planner's gap, or else the offer to add one.
- * @param {object} props
- * @param {(wish: Wish) => boolean} props.closes
- * @param {(Pick<Wish, 'name'> & Partial<Wish>) | null} props.suggestion
+ * The wishes that would close a planner's gap, and the offer to add those that are still missing.
+ * @param {NonNullable<ReturnType<typeof import('../../redux/features/planner/remedies').wishesFor>>} props
  */
-export function GapWishes({ closes, suggestion }) {
+export function GapWishes({ closes, ideasBeside }) {
   const navigation = useAppNavigation();
   const save = useSave();
-  const closing = useAppSelector(selectWishes).filter(closes).slice(0, MOST_SHOWN);
+  const wishes = useAppSelector(selectWishes);
+  const closing = wishes.filter(closes).slice(0, MOST_SHOWN);
 
-  if (closing.length === 0) {
-    const add = () =>
-      save(wishAdded({ ...suggestion, id: newId() }), 'Added to your wishlist', { undo: true });
-    return (
-      suggestion && (
-        <Button
-          label={`Add to wishlist: ${suggestion.name}`}
-          variant="secondary"
-          icon={HeartIcon}
-          onPress={add}
-        />
-      )
-    );
-  }
   return (
-    <Stack gap="xs">
-      <Text variant="label" tone="muted">
-        On your wishlist
-      </Text>
+    <Stack gap="sm">
+      {closing.length > 0 && (
+        <Text variant="label" tone="muted">
+          On your wishlist
+        </Text>
+      )}
       {closing.map(({ id, name }) => (
         <Row key={id} spread>
           <Text>{name}</Text>
@@ -53,6 +38,17 @@ export function GapWishes({ closes, suggestion }) {
             onPress={() => navigation.navigate('BottleForm', { wishId: id })}
           />
         </Row>
+      ))}
+      {ideasBeside(wishes).map((idea) => (
+        <Button
+          key={idea.name}
+          label={`Add to wishlist: ${idea.name}`}
+          variant="secondary"
+          icon={HeartIcon}
+          onPress={() =>
+            save(wishAdded({ ...idea, id: newId() }), 'Added to your wishlist', { undo: true })
+          }
+        />
       ))}
     </Stack>
   );

@@ -1,8 +1,9 @@
 import { newId } from '../../common/collections.js';
 import { lineProblem } from '../../common/input/fields.js';
+import { readNumber } from '../../common/input/numbers.js';
 import { compareText } from '../../common/text.js';
 import { selectJournal } from '../../records/journal/visible.js';
-import { FLIGHT_LIMITS } from '../../records/kinds/flights.js';
+import { FLIGHT_LIMITS, flightEdited } from '../../records/kinds/flights.js';
 import { findPerson, people } from '../../records/kinds/people.js';
 import { selectGuests } from '../../records/selectors/people.js';
 
@@ -50,8 +51,24 @@ export const newPeopleAdded = (guests, known) =>
 export const headCount = (heads, guests) =>
   Math.min(FLIGHT_LIMITS.people.max, Math.max(heads, guests.length + 1));
 
+/** @type {(text: string, guests: unknown[]) => import('../../common/input/numbers.js').Reading} */
+export const readHeads = (text, guests) =>
+  readNumber(text, {
+    name: 'People',
+    example: '8',
+    unit: /^(people|persons?)$/i,
+    min: headCount(1, guests),
+    max: FLIGHT_LIMITS.people.max,
+    decimals: 0,
+    missing: 'Enter how many people there are, with you.',
+  });
+
+/** @type {(flight: Flight, guestIds: string[]) => ReturnType<typeof flightEdited>} */
+export const guestsNamed = (flight, guestIds) =>
+  flightEdited(flight.id, { guestIds, people: headCount(flight.people, guestIds) });
+
 /** @param {Flight} flight */
-const dayOf = ({ date, createdAt }) => date ?? createdAt.slice(0, 10);
+const dayOf = ({ date, createdAt }) => date ?? createdAt;
 
 /** @type {(a: Flight, b: Flight) => number} */
 export const latestEveningFirst = (a, b) => compareText(dayOf(b), dayOf(a));

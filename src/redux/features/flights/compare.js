@@ -1,4 +1,5 @@
 import { WHEEL_AXES } from '../../records/kinds/tastings.js';
+import { nameOf } from '../planner/pour.js';
 
 /** @typedef {{name: string, values: number[]}} Wheel */
 
@@ -6,12 +7,12 @@ const MOST_AXES = 3;
 
 /**
  * The wheels that were touched. All zeros says nothing of the dram.
- * @param {{pour: {name: string}, tasting?: {wheel: number[]}}[]} columns
+ * @param {{pour: {name: string, shownName?: string}, tasting?: {wheel: number[]}}[]} columns
  * @returns {Wheel[]}
  */
 export const wheelsOf = (columns) =>
   columns.flatMap(({ pour, tasting }) =>
-    tasting?.wheel.some(Boolean) ? [{ name: pour.name, values: tasting.wheel }] : [],
+    tasting?.wheel.some(Boolean) ? [{ name: nameOf(pour), values: tasting.wheel }] : [],
   );
 
 /**

@@ -4,7 +4,7 @@ import { levelAfterPour } from '../../records/kinds/bottleLevel.js';
 import { flightEdited } from '../../records/kinds/flights.js';
 import { pourAdded } from '../../records/kinds/pours.js';
 import { mlNeeded } from '../planner/pour.js';
-import { tastingOfPour } from './flight.js';
+import { fitsAPlan, tastingOfPour } from './flight.js';
 import { planEdited } from './save.js';
 
 /** @import { Day } from '../../common/dates.js' */
@@ -69,8 +69,8 @@ export function flightFinished(flight, plan, drops, tastings, bottlesById) {
   const date = dayPoured(plan.date, tastings);
   const lowered = [...(flight.lowered ?? []), ...drops.map(({ bottle }) => bottle.id)];
   return batchActions(
-    planEdited(flight, plan, bottlesById),
-    flightEdited(flight.id, { status: 'done', date, lowered }),
+    planEdited(flight, { ...plan, date }, bottlesById),
+    flightEdited(flight.id, { status: 'done', lowered }),
     ...dropsPoured(drops, flight.id, date),
   );
 }
@@ -83,19 +83,37 @@ export const flightReopened = ({ id, lowered, bottleIds }) =>
   flightEdited(id, { status: 'draft', lowered: lowered ?? bottleIds });
 
 /**
- * The rated pours, best first. Equal ratings share a place.
+ * An evening from a sheet may be no plan that the planner could work on.
+ * @param {Flight} flight
+ */
+export const canReopen = (flight) =>
+  fitsAPlan(flight) && flight.bottleSnapshots.every(({ abv }) => abv !== null);
+
+/**
+ * Puts entries in order, best first. Equal values share a place.
+ * @template T
+ * @param {T[]} entries
+ * @param {(entry: T) => number} valueOf
+ */
+export function withPlaces(entries, valueOf) {
+  const ordered = entries.slice().sort((a, b) => valueOf(b) - valueOf(a));
+  const values = ordered.map(valueOf);
+  return ordered.map((entry, at) => ({
+    ...entry,
+    place: 1 + values.indexOf(values[at]),
+    isTie: values[at - 1] === values[at] || values[at + 1] === values[at],
+  }));
+}
+
+/**
+ * The pours that the owner rated, best first.
  * @param {Pour[]} pours
  * @param {Tasting[]} tastings
  */
 export function rankingOf(pours, tastings) {
-  const rated = pours
-    .flatMap((pour) => {
-      const tasting = tastingOfPour(tastings, pour);
-      return tasting ? [{ pour, rating: tasting.rating }] : [];
-    })
-    .sort((a, b) => b.rating - a.rating);
-  return rated.map((entry) => ({
-    ...entry,
-    place: 1 + rated.findIndex(({ rating }) => rating === entry.rating),
-  }));
+  const rated = pours.flatMap((pour) => {
+    const tasting = tastingOfPour(tastings, pour);
+    return tasting ? [{ pour, rating: tasting.rating }] : [];
+  });
+  return withPlaces(rated, ({ rating }) => rating);
 }

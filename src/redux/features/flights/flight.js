@@ -1,6 +1,8 @@
+import { byId } from '../../common/collections.js';
 import { isDay } from '../../common/dates.js';
 import { lineProblem } from '../../common/input/fields.js';
 import { compareText } from '../../common/text.js';
+import { MOST_POURS } from '../../whisky/flights.js';
 import { tasksFor } from '../planner/advice.js';
 import { snapshotOf } from '../planner/pour.js';
 
@@ -28,6 +30,15 @@ export const eveningDayProblem = (day) =>
   !day || (isDay(day) && day >= '1900') ? undefined : 'Pick a full date, from 1900 on.';
 
 /**
+ * The pours in their order. Two that have been joined since are one, except in a round's glasses.
+ * @param {Flight} flight
+ */
+function lineupOf({ kind, pourOrder, bottleSnapshots }) {
+  const pours = pourOrder.map((index) => bottleSnapshots[index]);
+  return kind === 'blind' ? pours : [...byId(pours).values()];
+}
+
+/**
  * @param {Flight} flight
  * @returns {Plan}
  */
@@ -40,7 +51,7 @@ export const planOf = (flight) => ({
   pourMl: flight.pourMl,
   openOnly: flight.openOnly,
   handPicked: flight.handPicked,
-  pours: flight.pourOrder.map((index) => flight.bottleSnapshots[index]),
+  pours: lineupOf(flight),
   ticked: flight.checklist.filter(({ done }) => done).map(({ id }) => id),
 });
 
@@ -53,7 +64,8 @@ export const planOf = (flight) => ({
 export const poursToday = (pours, bottlesById) =>
   pours.map((pour) => {
     const bottle = bottlesById.get(pour.id);
-    if (bottle) return { ...bottle, abv: bottle.abv ?? pour.abv };
+    if (bottle)
+      return { ...bottle, abv: bottle.abv ?? pour.abv, cameFrom: bottle.cameFrom ?? pour.cameFrom };
     return pour.unsaved ? pour : { ...pour, deleted: true };
   });
 
@@ -61,19 +73,28 @@ export const poursToday = (pours, bottlesById) =>
  * Marks the pours that have been tasted, or taken from their bottles already.
  * @param {Pour[]} pours
  * @param {Tasting[]} tastings The flight's.
+ * @param {{pour: string}[]} scores Its guests'.
  * @param {string[]} [lowered]
  * @returns {Pour[]}
  */
-export const withPoured = (pours, tastings, lowered = []) =>
-  pours.map((pour) =>
-    lowered.includes(pour.id) || tastingOfPour(tastings, pour) ? { ...pour, poured: true } : pour,
+export function withPoured(pours, tastings, scores, lowered = []) {
+  const ids = new Set([...lowered, ...scores.map(({ pour }) => pour)]);
+  return pours.map((pour) =>
+    ids.has(pour.id) || tastingOfPour(tastings, pour) ? { ...pour, poured: true } : pour,
   );
+}
 
 /**
  * A blind round's lineup is a secret until it is done.
  * @param {Flight} flight
  */
 export const isSecret = ({ kind, status }) => kind === 'blind' && status !== 'done';
+
+/**
+ * Whether the planner, the columns and a mat have room for it. An evening from a sheet may be longer.
+ * @param {Flight} flight
+ */
+export const fitsAPlan = ({ bottleIds }) => bottleIds.length <= MOST_POURS;
 
 /** @typedef {Pick<Plan, 'theme' | 'size' | 'pours' | 'ticked'> & Partial<Plan>} PlanOutline */
 

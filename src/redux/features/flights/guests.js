@@ -1,6 +1,5 @@
 import { newId } from '../../common/collections.js';
 import { bottleAdded, bottleEdited, bottles } from '../../records/kinds/bottles.js';
-import { isGuest } from '../planner/pour.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 /** @import { Bottle, BottleWithAbv } from '../../records/kinds/bottles.js' */
@@ -19,17 +18,24 @@ export const newGuest = (label) => ({
 });
 
 /**
- * The actions that store what the user told of guests' bottles: a new one, or a tried dram's ABV.
+ * The actions that store what the user told while picking: a guest's new bottle, or the facts that one lacked.
  * @param {(Pour & Partial<Pick<Bottle, 'ageYears'>>)[]} pours
  * @param {Map<string, Bottle>} bottlesById
  */
 export const guestsStored = (pours, bottlesById) =>
-  pours.filter(isGuest).flatMap(
+  pours.flatMap(
     /** @returns {UnknownAction[]} */ (pour) => {
-      const { id, name, distillery, region, caskType, abv, peatLevel, ageYears = null } = pour;
+      const { id, name, distillery, region, caskType, abv, peatLevel } = pour;
+      const { ageYears = null, cameFrom = null } = pour;
       const bottle = bottlesById.get(id);
-      if (bottle) return bottle.abv === null ? [bottleEdited(id, { abv })] : [];
-      const label = { id, name, distillery, region, caskType, abv, peatLevel, ageYears };
+      if (bottle) {
+        const told = {
+          ...(bottle.abv === null && { abv }),
+          ...(!bottle.cameFrom && cameFrom && { cameFrom }),
+        };
+        return Object.keys(told).length ? [bottleEdited(id, told)] : [];
+      }
+      const label = { id, name, distillery, region, caskType, abv, peatLevel, ageYears, cameFrom };
       return pour.unsaved ? [bottleAdded({ ...label, owned: false })] : [];
     },
   );

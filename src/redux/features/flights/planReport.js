@@ -46,6 +46,11 @@ export function reportOnPlan(plan, cellar, unit) {
     ...assessment,
     ...remedies,
     gaps: lack ? [lack, ...assessment.gaps] : assessment.gaps,
+    // The cellar check, which comes last, is worth a word only when it fails.
+    checks: assessment.checks.filter(
+      ({ result }, at, all) => result !== 'pass' || at < all.length - 1,
+    ),
+    withoutAbv: theme ? (cellar.withoutAbv ?? []) : [],
     reasons: reasonsFor(pours, theme),
     notes: notesFor(pours, theme),
     checklist: checklistOf(plan),

@@ -14,7 +14,10 @@ import { assessLineup } from '../planner/readiness.js';
 
 // The ways in which a plan changes. Each takes a plan and returns the next.
 
-/** @typedef {{bottles: Pour[], lastTasted: Map<string, Day>}} Cellar */
+/**
+ * `withoutAbv` has the ids of the bottles that are left out for want of one.
+ * @typedef {{bottles: Pour[], lastTasted: Map<string, Day>, withoutAbv?: string[]}} Cellar
+ */
 
 /** @param {Plan} plan */
 export const termsOf = ({ people, pourMl, openOnly }) => ({ people, pourMl, openOnly });

@@ -84,7 +84,7 @@ describe('wishes for a gap', () => {
       const bottles = [aBottle(first)];
       const size = theme === 'peatLadder' ? 5 : 6;
       while (bottles.length < size) {
-        const { suggestion } = wishesFor(bottles, theme, size, {});
+        const [suggestion] = wishesFor(bottles, theme, size, {}).ideasBeside([]);
         bottles.push(aBottle({ peatLevel: null, ...suggestion, status: 'sealed' }));
         expect(proposeLineup(bottles, theme, size)).toHaveLength(bottles.length);
       }
@@ -101,6 +101,13 @@ describe('wishes for a gap', () => {
     ['gentleIntro', { peatLevel: 0, abv: null }, false],
   ])('%s is closed by %j: %s', (theme, wish, closes) => {
     expect(wishesFor([aBottle(first)], theme, 3, {}).closes(wish)).toBe(closes);
+  });
+
+  test('a gap of two regions gets two, less those on the wishlist', () => {
+    const { ideasBeside } = wishesFor(having('region', 'Islay'), 'regionContrast', 3, {});
+    const namesBeside = (...wishes) => ideasBeside(wishes).map(({ name }) => name);
+    expect(namesBeside()).toEqual(['A Highland whisky', 'A Speyside whisky']);
+    expect(namesBeside({ name: 'Oban 14', region: 'Highland' })).toEqual(['A Speyside whisky']);
   });
 
   test('there are none where a new bottle would not help', () => {

@@ -1,5 +1,5 @@
 import { changedFields } from '../../common/collections.js';
-import { formatDay, today } from '../../common/dates.js';
+import { formatDay, isStamp, toDay, today } from '../../common/dates.js';
 import { batchActions } from '../../records/journal/journal.js';
 import { flightAdded, flightEdited } from '../../records/kinds/flights.js';
 import { THEMES } from '../planner/themes.js';
@@ -12,10 +12,23 @@ import { guestsStored } from './guests.js';
 
 /** @typedef {Map<string, Bottle>} BottlesById */
 
-/** @type {(plan: Plan, kind: Flight['kind']) => string} */
+/** @type {(plan: Pick<Plan, 'theme' | 'date'>, kind: Flight['kind']) => string} */
 export function firstNameOf({ theme, date }, kind) {
   const own = kind === 'comparative' ? 'Comparison' : 'Lineup';
   return `${theme ? THEMES[theme].title : own}, ${formatDay(date ?? today())}`;
+}
+
+/**
+ * A name that the app gave follows the plan's theme and day. One that the user gave stays.
+ * @type {(flight: Flight, plan: Plan) => string}
+ */
+export function nameFor(flight, { theme, date }) {
+  const { name, kind, createdAt } = flight;
+  const madeOn = isStamp(createdAt) ? toDay(new Date(createdAt)) : null;
+  const isTheApps = [flight.date, madeOn].some(
+    (day) => day && name === firstNameOf({ theme: flight.theme, date: day }, kind),
+  );
+  return isTheApps ? firstNameOf({ theme, date: date ?? madeOn }, kind) : name;
 }
 
 /**
@@ -37,5 +50,8 @@ export const planAdded = (flight, plan, bottlesById) =>
 export const planEdited = (flight, plan, bottlesById) =>
   batchActions(
     ...guestsStored(plan.pours, bottlesById),
-    flightEdited(flight.id, changedFields(flight, planFields(plan))),
+    flightEdited(
+      flight.id,
+      changedFields(flight, { ...planFields(plan), name: nameFor(flight, plan) }),
+    ),
   );

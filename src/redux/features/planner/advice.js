@@ -3,7 +3,7 @@ import { shownLevel } from '../../records/kinds/bottleLevel.js';
 import { readCask } from '../../whisky/casks.js';
 import { FEWEST_POURS } from '../../whisky/flights.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
-import { isGone, isGuest, isSealed, namesOf, strengthOf } from './pour.js';
+import { isGone, isGuest, isSealed, nameOf, namesOf, strengthOf } from './pour.js';
 import { isBold } from './themes.js';
 
 /** @import { ThemeId } from '../../whisky/flights.js' */
@@ -14,7 +14,7 @@ const wantsWater = ({ abv }) => abv > 55;
 
 /** @type {Record<ThemeId, (pour: Pour, before: Pour | undefined) => string>} */
 const REASONS = {
-  regionContrast: ({ region }) => (region ? `Speaks for ${region}` : 'No region recorded'),
+  regionContrast: ({ region }) => (region ? '' : 'No region recorded'),
   caskContrast({ caskType }) {
     const { families } = readCask(caskType);
     if (!families.length) return caskType ?? 'No cask recorded';
@@ -40,12 +40,12 @@ const REASONS = {
         }[pour.status],
   gentleIntro: (pour) =>
     pour.peatLevel === null
-      ? `${pour.abv}%, with no peat level recorded`
-      : `${isBold(pour) ? 'Bold' : 'Easy'} at ${pour.abv}%, ${PEAT_NAMES[pour.peatLevel]}`,
+      ? 'No peat level recorded'
+      : `${isBold(pour) ? 'Bold' : 'Easy'}, ${PEAT_NAMES[pour.peatLevel]}`,
 };
 
 /**
- * Why each pour is in the lineup. Without a theme, the user knows best.
+ * What each pour brings to the theme, where its card does not say so already.
  * @param {Pour[]} pours
  * @param {ThemeId | null} theme
  */
@@ -55,7 +55,7 @@ export const reasonsFor = (pours, theme) =>
 /** @type {Record<ThemeId, (first: Pour, last: Pour, pours: Pour[]) => string>} */
 const THEME_NOTES = {
   regionContrast: (first, last) =>
-    `Nose them all before you sip, then set ${first.name} beside ${last.name}.`,
+    `Nose them all before you sip, then set ${nameOf(first)} beside ${nameOf(last)}.`,
   caskContrast(_first, _last, pours) {
     const families = pours.flatMap(({ caskType }) => readCask(caskType).families);
     const shared = new Set(families.filter((family, index) => families.indexOf(family) < index));
@@ -68,16 +68,16 @@ const THEME_NOTES = {
       : 'No cask family appears twice, so each glass shows its own wood.';
   },
   peatLadder: (first, last) =>
-    `Go back to ${first.name} after ${last.name} to see how much the smoke has hidden.`,
-  proofLadder: (first, last) =>
-    `The ladder runs from ${first.abv}% to ${last.abv}%. Watch the texture as much as the heat.`,
+    `Go back to ${nameOf(first)} after ${nameOf(last)} to see how much the smoke has hidden.`,
+  proofLadder: () => 'Watch the texture as much as the heat.',
   openBottleRescue(_first, _last, pours) {
     const own = pours.filter((pour) => !isGuest(pour));
     if (!own.length) return 'Every bottle here is a guest’s, so none of yours is rescued.';
     const lowest = own.reduce((a, b) => (b.levelPct < a.levelPct ? b : a));
-    return `${lowest.name} has the most air in the bottle. Compare it with your earlier notes.`;
+    return `${nameOf(lowest)} has the most air in the bottle. Compare it with your earlier notes.`;
   },
-  gentleIntro: (first) => `Start guests on a small sip of ${first.name}, to let the palate settle.`,
+  gentleIntro: (first) =>
+    `Start guests on a small sip of ${nameOf(first)}, to let the palate settle.`,
 };
 
 /**
@@ -91,9 +91,11 @@ export function notesFor(pours, theme) {
   pours.slice(1).forEach((pour, index) => {
     const before = pours[index];
     if (pour.peatLevel !== null && Number(before.peatLevel) - pour.peatLevel >= 2) {
-      notes.push(`The smoke of ${before.name} will linger. Take a break before ${pour.name}.`);
+      notes.push(
+        `The smoke of ${nameOf(before)} will linger. Take a break before ${nameOf(pour)}.`,
+      );
     } else if (before.abv - pour.abv >= 8) {
-      notes.push(`${pour.name} may seem thin after ${before.name}. Sip water between them.`);
+      notes.push(`${nameOf(pour)} may seem thin after ${nameOf(before)}. Sip water between them.`);
     }
   });
   const strong = pours.filter(wantsWater);
@@ -145,6 +147,6 @@ export function tasksFor(pours, theme, { people = 1 } = {}) {
     ...(theme ? [{ id: theme, text: THEME_TASKS[theme] }] : []),
     ...pours
       .filter((pour) => isSealed(pour) && !isGone(pour))
-      .map(({ id, name }) => ({ id: `open:${id}`, text: `Open ${name}` })),
+      .map((pour) => ({ id: `open:${pour.id}`, text: `Open ${nameOf(pour)}` })),
   ];
 }

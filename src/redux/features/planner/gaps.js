@@ -2,11 +2,10 @@ import { listWords, plural } from '../../common/text.js';
 import { formatVolume } from '../../common/volume.js';
 import { readCask } from '../../whisky/casks.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
-import { valuesInUse } from '../cellar/search.js';
+import { regionKey, regionOf } from '../../whisky/regions.js';
 import { demandFor } from './pool.js';
 import { mlNeeded } from './pour.js';
 
-/** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { ThemeId } from '../../whisky/flights.js' */
 /** @import { Terms } from './pool.js' */
 /** @import { Pour } from './pour.js' */
@@ -19,8 +18,11 @@ const needsAnother = (noun, have, missing) =>
 
 /** @type {Record<ThemeId, (pool: Pour[], missing: number, size: number) => string>} */
 const WHAT_IS_MISSING = {
-  regionContrast: (pool, missing) =>
-    needsAnother('region', valuesInUse(/** @type {Bottle[]} */ (pool), 'region'), missing),
+  regionContrast(pool, missing) {
+    const regions = pool.map(({ region }) => String(regionOf(region)));
+    const byKey = new Map(regions.reverse().map((region) => [regionKey(region), region]));
+    return needsAnother('region', [...byKey.values()].sort(), missing);
+  },
   caskContrast(pool, missing) {
     const casks = new Map();
     for (const { caskType } of pool) {

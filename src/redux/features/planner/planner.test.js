@@ -109,7 +109,7 @@ test.each([
   [
     'regionContrast',
     6,
-    'Needs 2 more regions: the cellar has only Islay, Speyside, Campbeltown and Kentucky.',
+    'Needs 2 more regions: the cellar has only Campbeltown, Islay, Kentucky and Speyside.',
   ],
   ['peatLadder', 6, 'Peat has five levels, so a ladder ends at five pours.'],
   ['peatLadder', 5, undefined],
@@ -148,7 +148,7 @@ test('in plain Node, it takes bottles and arguments as 0.1.0 documents them', ()
     status: 'ready',
     checks: [
       { result: 'pass', text: 'Each pour is peatier than the one before.' },
-      { result: 'pass', text: 'Every bottle is still in the cellar.' },
+      { result: 'pass', text: 'No pour is missing its bottle.' },
     ],
     gaps: ['Bottle 0 may not pour: only 5% is left.'],
     deductions: [{ points: 10, reason: 'Bottle 0 is below 10%' }],

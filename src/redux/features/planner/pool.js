@@ -31,6 +31,8 @@ export const TIER = { kept: -MOST_POURS - 1, sound: 0, low: 1 };
 export function isOnOfferFor(terms) {
   const runsShort = isShared(terms) ? runsShortFor(terms) : undefined;
   return (bottle) =>
+    // An imported bottle may have no ABV, and so no place in the pour order.
+    typeof bottle.abv === 'number' &&
     !isGone(bottle) &&
     !isGuest(bottle) &&
     !bottle.keepSealed &&

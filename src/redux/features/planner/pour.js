@@ -7,12 +7,13 @@ import { mlLeft } from '../../records/kinds/bottleLevel.js';
 /**
  * What the planner needs of a bottle, and what a saved plan keeps of it.
  * @typedef {Pick<Bottle, 'id' | 'name' | 'distillery' | 'region' | 'caskType' | 'peatLevel'
- *   | 'levelPct' | 'status'> & Partial<Pick<Bottle, 'owned' | 'keepSealed' | 'volumeMl'>>
+ *   | 'levelPct' | 'status'> & Partial<Pick<Bottle, 'owned' | 'keepSealed' | 'volumeMl' | 'cameFrom'>>
  *   & {abv: number} & PourState} Pour
  */
 
 /**
  * @typedef {object} PourState
+ * @property {string} [shownName] Its name, with what tells it from a namesake. It is never stored.
  * @property {boolean} [deleted]
  * @property {boolean} [poured] It is in the glass, so what is left in the bottle no longer matters.
  * @property {boolean} [unsaved] A guest's bottle that enters the journal with its flight.
@@ -84,8 +85,11 @@ export function mayNotPourFor(serving) {
  */
 export const strengthOf = (pour) => Math.round(pour.abv * 100);
 
+/** @param {Pick<Pour, 'name' | 'shownName'>} pour */
+export const nameOf = ({ name, shownName }) => shownName ?? name;
+
 /** @param {Pour[]} pours */
-export const namesOf = (pours) => pours.map(({ name }) => name);
+export const namesOf = (pours) => pours.map(nameOf);
 
 /**
  * @param {Pour} pour

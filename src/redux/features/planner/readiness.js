@@ -4,11 +4,11 @@ import { shownLevel } from '../../records/kinds/bottleLevel.js';
 import { FEWEST_POURS, USUAL_POURS } from '../../whisky/flights.js';
 import {
   isGone,
-  isGuest,
   isShared,
   mayNotPourFor,
   mlIn,
   mlNeeded,
+  nameOf,
   namesOf,
   PENALTY,
 } from './pour.js';
@@ -38,11 +38,7 @@ function checkStock(pours) {
   if (gone.length) {
     return { result: 'fail', text: `Emptied or deleted: ${listWords(namesOf(gone))}.` };
   }
-  const allHere = !pours.some((pour) => isGone(pour) || isGuest(pour));
-  return {
-    result: 'pass',
-    text: allHere ? 'Every bottle is still in the cellar.' : 'No pour is missing its bottle.',
-  };
+  return { result: 'pass', text: 'No pour is missing its bottle.' };
 }
 
 /**
@@ -89,8 +85,8 @@ export function assessLineup(pours, theme, serving = {}) {
     deductions.push({ points: PENALTY.fail, reason: 'Cellar check failed' });
   }
   const lack = isShared(serving) ? 'can’t serve everyone' : 'is below 10%';
-  for (const { name } of low) {
-    deductions.push({ points: PENALTY.mayNotPour, reason: `${name} ${lack}` });
+  for (const pour of low) {
+    deductions.push({ points: PENALTY.mayNotPour, reason: `${nameOf(pour)} ${lack}` });
   }
   if (pours.length < USUAL_POURS) {
     deductions.push({ points: PENALTY.short, reason: 'Fewer than three pours' });
@@ -104,7 +100,7 @@ export function assessLineup(pours, theme, serving = {}) {
     readiness,
     status: readiness >= READY_FROM ? 'ready' : 'draft',
     checks: themeCheck ? [themeCheck, stockCheck] : [stockCheck],
-    gaps: low.map((pour) => `${pour.name} may not pour: ${whyMayNotPour(pour, serving)}.`),
+    gaps: low.map((pour) => `${nameOf(pour)} may not pour: ${whyMayNotPour(pour, serving)}.`),
     deductions,
   };
 }

@@ -60,11 +60,12 @@ const IDEAS = {
       .filter((abv) => pool.every((pour) => Math.abs(pour.abv - abv) >= 2))
       .map((abv) => ({ name: `A whisky at ${abv}%`, abv })),
   openBottleRescue: () => [],
-  gentleIntro: () => [{ name: 'An unpeated whisky at 43%', abv: 43, peatLevel: 0 }],
+  gentleIntro: () =>
+    [43, 40, 46].map((abv) => ({ name: `An unpeated whisky at ${abv}%`, abv, peatLevel: 0 })),
 };
 
 /**
- * Which wishes would give a short flight one more pour, and one to suggest. Null where no new
+ * Which wishes would give a short flight one more pour, and new ones to suggest. Null where no new
  * bottle would, as it is sealed or too small, or the ladder is complete.
  * @param {Pour[]} bottles
  * @param {ThemeId} theme
@@ -72,21 +73,30 @@ const IDEAS = {
  * @param {Terms<Pour>} terms
  */
 export function wishesFor(bottles, theme, size, terms) {
-  const { pool } = demandFor(bottles, theme, size, terms);
+  const { pool, misfits, demand } = demandFor(bottles, theme, size, terms);
   const { admits, distinct } = THEMES[theme];
   const isOnOffer = isOnOfferFor(terms);
   const taken = new Set(distinct ? pool.map(distinct) : []);
 
+  /** @type {(wish: Idea) => Pour} An unknown strength is not taken for a gentle one. */
+  const bought = ({ name, region = null, caskType = null, peatLevel = null, abv }) => ({
+    ...{ id: '', name, distillery: null, levelPct: 100, status: 'sealed' },
+    ...{ region, caskType, peatLevel, abv: abv ?? Infinity },
+  });
   /** @param {Idea} wish */
-  function closes({ name, region = null, caskType = null, peatLevel = null, abv }) {
-    /** @type {Pour} An unknown strength is not taken for a gentle one. */
-    const bought = {
-      ...{ id: '', name, distillery: null, levelPct: 100, status: 'sealed' },
-      ...{ region, caskType, peatLevel, abv: abv ?? Infinity },
-    };
-    if (theme === 'caskContrast' && !readCask(caskType).namesWood) return false;
-    return isOnOffer(bought) && admits(bought) && !(distinct && taken.has(distinct(bought)));
+  const keyOf = (wish) => (distinct ? distinct(bought(wish)) : wish.name);
+  /** @param {Idea} wish */
+  function closes(wish) {
+    if (theme === 'caskContrast' && !readCask(wish.caskType ?? null).namesWood) return false;
+    return isOnOffer(bought(wish)) && admits(bought(wish)) && !(distinct && taken.has(keyOf(wish)));
   }
-  const suggestion = IDEAS[theme](pool).find(closes);
-  return suggestion ? { closes, suggestion } : null;
+  const ideas = IDEAS[theme](pool).filter(closes);
+
+  /** @type {(wishes: Idea[]) => Idea[]} One for each pour that these wishes still leave missing. */
+  function ideasBeside(wishes) {
+    const covered = new Set(wishes.filter(closes).map(keyOf));
+    const missing = size - misfits.length - demand.length - covered.size;
+    return ideas.filter((idea) => !covered.has(keyOf(idea))).slice(0, Math.max(0, missing));
+  }
+  return ideas.length > 0 ? { closes, ideasBeside } : null;
 }

@@ -40,7 +40,7 @@ export function judgeBeside(others, theme) {
 
 /**
  * The bottles that could take a slot: first those that keep the theme, and within each kind those
- * that are sure to pour and not kept sealed. Guests' bottles come last.
+ * that are sure to pour and not kept sealed. Those with no ABV follow, and guests' come last.
  * @template {Pour} T
  * @param {T[]} bottles
  * @param {Pour[]} pours
@@ -51,14 +51,15 @@ export function swapChoices(bottles, pours, judge, serving) {
   const taken = new Set(pours.map(({ id }) => id));
   const mayNotPour = mayNotPourFor(serving);
   /** @type {T[][]} */
-  const [guests, ...ranks] = [[], [], [], [], [], [], []];
+  const [guests, unjudged, ...ranks] = [[], [], [], [], [], [], [], []];
   for (const bottle of bottles) {
     if (isGone(bottle) || taken.has(bottle.id)) continue;
     if (isGuest(bottle)) guests.push(bottle);
+    else if (bottle.abv === null) unjudged.push(bottle);
     else {
       const doubtful = bottle.keepSealed || mayNotPour(bottle);
       ranks[2 * RESULTS.indexOf(judge(bottle)) + Number(doubtful)].push(bottle);
     }
   }
-  return ranks[0].concat(...ranks.slice(1), guests);
+  return ranks[0].concat(...ranks.slice(1), unjudged, guests);
 }

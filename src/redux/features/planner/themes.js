@@ -1,8 +1,8 @@
 import { listWords } from '../../common/text.js';
 import { readCask } from '../../whisky/casks.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
-import { regionKey } from '../../whisky/regions.js';
-import { isGuest, isSealed, namesOf, strengthOf } from './pour.js';
+import { regionKey, regionOf } from '../../whisky/regions.js';
+import { isGuest, isSealed, nameOf, namesOf, strengthOf } from './pour.js';
 
 /** @import { ThemeId } from '../../whisky/flights.js' */
 /** @import { Pour } from './pour.js' */
@@ -66,7 +66,7 @@ const differentCasks = contrast('cask type', (pour) => readCask(pour.caskType).k
  */
 function firstStumble(pours, climbs) {
   const at = pours.findIndex((pour, index) => index > 0 && !climbs(pours[index - 1], pour));
-  return at < 0 ? undefined : { before: pours[at - 1].name, name: pours[at].name };
+  return at < 0 ? undefined : { before: nameOf(pours[at - 1]), name: nameOf(pours[at]) };
 }
 
 /** @param {Pour} pour */
@@ -88,7 +88,7 @@ export const THEMES = {
   regionContrast: {
     title: 'Region Contrast',
     teaches: 'How place shapes a spirit.',
-    ...contrast('region', (pour) => regionKey(pour.region)),
+    ...contrast('region', (pour) => regionKey(regionOf(pour.region))),
   },
   caskContrast: {
     title: 'Cask Contrast',

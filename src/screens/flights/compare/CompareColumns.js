@@ -9,10 +9,12 @@ import { Text } from '../../../components/Text';
 import { radius, space, type, useColors, useIsWide, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { capitalize } from '../../../redux/common/text';
+import { nameOf } from '../../../redux/features/planner/pour';
 import { linksOf } from '../../../redux/features/tastings/form';
+import { glassLabel } from '../../../redux/records/round/round';
 import { useStartTasting } from '../../shared/tastings/useStartTasting';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { abvOf } from '../parts/facts';
+import { useStrength } from '../../shared/useStrength';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Pour } from '../../../redux/features/planner/pour' */
@@ -30,7 +32,7 @@ function ColumnNote({ pour, tasting, flightId }) {
   if (!tasting && pour.deleted) return null;
   return (
     <Touchable
-      aria-label={`${tasting ? `Rated ${tasting.rating}, edit` : 'Start tasting'}: ${pour.name}`}
+      aria-label={`${tasting ? `Rated ${tasting.rating}, edit` : 'Start tasting'}: ${nameOf(pour)}`}
       onPress={() =>
         tasting
           ? navigation.navigate('TastingForm', linksOf(tasting))
@@ -65,11 +67,12 @@ const columnsThatFit = ({ width, height }) =>
 
 /**
  * The pours' notes in columns whose rows line up: all on a tablet, and any two on a phone. Where
- * large text leaves no room for columns, each row lists its pours by number.
- * @param {{columns: Column[], flightId: string}} props
+ * large text leaves no room for columns, each row lists its pours.
+ * @param {{columns: Column[], flight: import('../../../redux/records/kinds/flights').Flight}} props
  */
-export function CompareColumns({ columns, flightId }) {
+export function CompareColumns({ columns, flight }) {
   const wide = useIsWide();
+  const strength = useStrength();
   const { line } = useColors();
   // The last two that were asked for. The first pours stand in until then.
   const [asked, setAsked] = useState(/** @type {number[]} */ ([]));
@@ -88,7 +91,7 @@ export function CompareColumns({ columns, flightId }) {
       <Stack gap="sm">
         {inView.map((column) => (
           <Row key={column.pour.id} top gap="md">
-            <Badge small name="Pour" value={column.at + 1} />
+            <Badge small name="Pour" value={glassLabel(flight, column.at)} />
             <Stack grow gap="xs">
               {cellOf(column)}
             </Stack>
@@ -120,8 +123,8 @@ export function CompareColumns({ columns, flightId }) {
               <View key={pour.id} style={styles.number}>
                 <Chip
                   role="checkbox"
-                  label={String(at + 1)}
-                  name={`Pour ${at + 1}: ${pour.name}`}
+                  label={glassLabel(flight, at)}
+                  name={`Pour ${glassLabel(flight, at)}: ${nameOf(pour)}`}
                   selected={pair.includes(at)}
                   onPress={() => setAsked([at, ...pair])}
                 />
@@ -135,21 +138,21 @@ export function CompareColumns({ columns, flightId }) {
           <>
             {!listed && (
               <Row>
-                <Badge small name="Pour" value={at + 1} />
+                <Badge small name="Pour" value={glassLabel(flight, at)} />
               </Row>
             )}
             <Text variant="strong" testID="column-name">
-              {pour.name}
+              {nameOf(pour)}
             </Text>
             <Text variant="small" tone="muted">
-              {[abvOf(pour), pour.region, pour.deleted && 'deleted bottle']
+              {[strength(pour.abv), pour.region, pour.deleted && 'deleted bottle']
                 .filter(Boolean)
                 .join('\n')}
             </Text>
           </>
         ))}
         {cells((column) => (
-          <ColumnNote {...column} flightId={flightId} />
+          <ColumnNote {...column} flightId={flight.id} />
         ))}
         {rows.map((sense) => (
           <View key={sense} style={[styles.row, { borderColor: line }]}>
@@ -166,7 +169,7 @@ export function CompareColumns({ columns, flightId }) {
               <View
                 accessible
                 role="group"
-                aria-label={`${pour.name}, ${sense}: ${tasting?.[sense] || 'not noted'}`}
+                aria-label={`${nameOf(pour)}, ${sense}: ${tasting?.[sense] || 'not noted'}`}
               >
                 <Text variant="small" tone={tasting?.[sense] ? 'ink' : 'muted'}>
                   {tasting?.[sense] || '–'}

@@ -3,19 +3,23 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/frames/Screen';
 import { ListChecksIcon } from '../../../components/icons';
 import { Text } from '../../../components/Text';
+import { useScreenOn } from '../../../components/useScreenOn';
 import { isSecret, tastingOfPour } from '../../../redux/features/flights/flight';
 import {
   selectFlight,
   selectFlightTastings,
   selectPlanOfFlight,
+  selectPoured,
 } from '../../../redux/features/flights/selectors';
 import { useAppSelector } from '../../../redux/hooks';
+import { MOST_POURS } from '../../../redux/whisky/flights';
 import { joinFacts } from '../../shared/joinFacts';
 import { Missing } from '../../shared/Missing';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { flightFacts } from '../parts/facts';
 import { MarkDone } from '../parts/MarkDone';
 import { Ranking } from '../parts/Ranking';
+import { TableScores } from '../parts/TableScores';
 import { CompareColumns } from './CompareColumns';
 import { CompareWheels } from './CompareWheels';
 
@@ -40,9 +44,12 @@ function Comparison({ flight }) {
   const plan = useAppSelector((state) => selectPlanOfFlight(state, flight));
   const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
   const { id, kind, status } = flight;
-  const columns = plan.pours.map((pour) => ({ pour, tasting: tastingOfPour(tastings, pour) }));
+  const pours = useAppSelector((state) => selectPoured(state, flight)).slice(0, MOST_POURS);
+  const columns = pours.map((pour) => ({ pour, tasting: tastingOfPour(tastings, pour) }));
   const rated = columns.filter(({ tasting }) => tasting).length;
   const progress = status === 'done' ? 'Done' : `${rated} of ${columns.length} rated`;
+
+  useScreenOn(status !== 'done');
 
   return (
     <Screen
@@ -63,8 +70,9 @@ function Comparison({ flight }) {
       }
     >
       <Text tone="muted">{joinFacts(progress, flightFacts(flight, tastings))}</Text>
-      {status === 'done' && rated > 1 && <Ranking pours={plan.pours} tastings={tastings} />}
-      <CompareColumns columns={columns} flightId={id} />
+      {status === 'done' && rated > 1 && <Ranking flight={flight} />}
+      <CompareColumns columns={columns} flight={flight} />
+      <TableScores flight={flight} />
       <CompareWheels columns={columns} />
     </Screen>
   );

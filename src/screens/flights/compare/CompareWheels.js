@@ -4,6 +4,7 @@ import { Card, Columns, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { capitalize, listWords } from '../../../redux/common/text';
 import { wheelsOf, widestAxes } from '../../../redux/features/flights/compare';
+import { nameOf } from '../../../redux/features/planner/pour';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
 
 /** @param {{name: string, value: number, names: string[]}} props */
@@ -43,7 +44,7 @@ export function CompareWheels({ columns }) {
               ? 'Fill in the Wheel step of each tasting, and the shapes meet here.'
               : wheels.length === 1
                 ? `Only ${wheels[0].name} has a wheel so far.`
-                : `No wheel yet for ${listWords(untouched.map(({ pour }) => pour.name))}.`}
+                : `No wheel yet for ${listWords(untouched.map(({ pour }) => nameOf(pour)))}.`}
           </Text>
         )}
       </Card>

@@ -4,11 +4,13 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Segments } from '../../../components/forms/Segments';
 import { List } from '../../../components/frames/List';
 import { Screen, TabTitle } from '../../../components/frames/Screen';
-import { PlusIcon } from '../../../components/icons';
+import { PlusIcon, UsersIcon } from '../../../components/icons';
+import { Row } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
-import { selectComparative } from '../../../redux/features/flights/selectors';
+import { selectCompared } from '../../../redux/features/flights/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { FLIGHT_KINDS } from '../../../redux/records/kinds/flights';
+import { selectPeople } from '../../../redux/records/selectors/people';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { BlindSegment } from '../blind/list/BlindSegment';
 import { PlannedSegment } from './PlannedSegment';
@@ -19,7 +21,7 @@ import { SavedPlanRow } from './SavedPlanRow';
 /** @param {{header: import('react').ReactNode}} props */
 function ComparativeSegment({ header }) {
   const navigation = useAppNavigation();
-  const { all } = useAppSelector(selectComparative);
+  const all = useAppSelector(selectCompared);
   const open = useCallback(
     (/** @type {{id: string}} */ { id }) => navigation.navigate('Compare', { id }),
     [navigation],
@@ -64,12 +66,23 @@ const BODIES = { planned: PlannedSegment, comparative: ComparativeSegment, blind
 /** @param {import('../../../navigation/routes').ScreenProps<'Flights'>} props */
 export function FlightsScreen({ navigation, route }) {
   const segment = route.params?.segment ?? 'planned';
+  const hasPeople = useAppSelector((state) => selectPeople(state).length > 0);
   const Body = BODIES[segment];
   return (
     <Body
       header={
         <>
-          <TabTitle title="Flights" />
+          <Row wrap spread style={{ alignItems: 'flex-end' }}>
+            <TabTitle title="Flights" />
+            {hasPeople && (
+              <Button
+                label="People"
+                variant="quiet"
+                icon={UsersIcon}
+                onPress={() => navigation.navigate('People')}
+              />
+            )}
+          </Row>
           <Segments
             label="Kind of flight"
             options={OPTIONS}

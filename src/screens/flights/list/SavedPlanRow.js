@@ -3,12 +3,14 @@ import { Badge } from '../../../components/Badge';
 import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
 import { capitalize, listWords } from '../../../redux/common/text';
+import { selectResult } from '../../../redux/features/club/result';
 import { rankingOf } from '../../../redux/features/flights/done';
 import {
   selectFlightTastings,
   selectPlanOfFlight,
+  selectPoured,
 } from '../../../redux/features/flights/selectors';
-import { namesOf } from '../../../redux/features/planner/pour';
+import { nameOf, namesOf } from '../../../redux/features/planner/pour';
 import { assessLineup } from '../../../redux/features/planner/readiness';
 import { useAppSelector } from '../../../redux/hooks';
 import { joinFacts } from '../../shared/joinFacts';
@@ -21,11 +23,17 @@ export const SavedPlanRow = memo(
   function SavedPlanRow({ flight, onPress }) {
     const plan = useAppSelector((state) => selectPlanOfFlight(state, flight));
     const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
-    const ranking = rankingOf(plan.pours, tastings);
+    const pours = useAppSelector((state) => selectPoured(state, flight));
+    const ofGuests = useAppSelector((state) => selectResult(state, flight).ranking);
+    const ranking = rankingOf(pours, tastings);
     const done = flight.status === 'done';
     const score = !done && flight.kind === 'planned' && assessLineup(plan.pours, plan.theme, plan);
-    const winners = ranking.filter(({ place }) => place === 1).map(({ pour }) => pour);
-    const progress = done ? 'Done' : `${ranking.length} of ${plan.pours.length} rated`;
+    const [title, places] =
+      ofGuests.length > 1
+        ? ['Guests’ first place', ofGuests.map(({ glass, place }) => ({ name: glass.name, place }))]
+        : ['First place', ranking.map(({ pour, place }) => ({ name: nameOf(pour), place }))];
+    const winners = places.filter(({ place }) => place === 1).map(({ name }) => name);
+    const progress = done ? 'Done' : `${ranking.length} of ${pours.length} rated`;
     return (
       <LinkCard
         onPress={() => onPress(flight)}
@@ -40,8 +48,8 @@ export const SavedPlanRow = memo(
           {joinFacts(score ? capitalize(score.status) : progress, flightFacts(flight, tastings))}
         </Text>
         <Text variant="small" numberOfLines={2}>
-          {done && ranking.length > 1
-            ? `First place: ${listWords(namesOf(winners))}`
+          {done && places.length > 1
+            ? `${title}: ${listWords(winners)}`
             : namesOf(plan.pours).join(', ')}
         </Text>
       </LinkCard>

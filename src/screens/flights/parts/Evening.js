@@ -7,7 +7,7 @@ import { MenuRow } from '../../../components/MenuRow';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { formatDay } from '../../../redux/common/dates';
 import { formatVolume, fromMl } from '../../../redux/common/volume';
-import { headCount } from '../../../redux/features/flights/company';
+import { headCount, readHeads } from '../../../redux/features/flights/company';
 import { eveningDayProblem } from '../../../redux/features/flights/flight';
 import { mlNeeded } from '../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../redux/hooks';
@@ -54,7 +54,9 @@ function EveningDialog({ value, onChange, flightId, onClose }) {
   const names = useGuestNames(value.guestIds ?? [], flightId);
   // Names fill the unnamed heads first. With none of those, the count follows the names.
   const [heads, setHeads] = useState(value.people > names.guests.length + 1 ? value.people : 1);
-  const people = headCount(heads, names.guests);
+  const [typedHeads, setTypedHeads] = useState(/** @type {string | null} */ (null));
+  const count = typedHeads === null ? null : readHeads(typedHeads, names.guests);
+  const people = headCount(count?.value ?? heads, names.guests);
   // Untouched, the size stays as it is stored, however the unit rounds it.
   const [typed, setTyped] = useState(/** @type {string | null} */ (null));
   const [refused, setRefused] = useState(false);
@@ -62,9 +64,14 @@ function EveningDialog({ value, onChange, flightId, onClose }) {
   const pourMl = pour.value ?? value.pourMl;
   const dateError = eveningDayProblem(date);
 
+  /** @param {number} next */
+  function step(next) {
+    setHeads(next);
+    setTypedHeads(null);
+  }
   function allowed() {
     setRefused(true);
-    return !dateError && !pour.error && !names.error;
+    return !dateError && !pour.error && !names.error && !count?.error;
   }
   const done = () => onChange({ date: date || null, people, guestIds: names.remember(), pourMl });
 
@@ -80,13 +87,15 @@ function EveningDialog({ value, onChange, flightId, onClose }) {
         onChange={setDate}
         error={refused ? dateError : undefined}
       />
-      <GuestNames names={names} onSameAsLast={setHeads} />
+      <GuestNames names={names} onSameAsLast={step} />
       <Stepper
         label="People"
         min={headCount(1, names.guests)}
         max={FLIGHT_LIMITS.people.max}
         value={people}
-        onChange={setHeads}
+        onChange={step}
+        typing={{ value: typedHeads ?? String(people), onChangeText: setTypedHeads }}
+        error={refused ? count?.error : undefined}
         hint={people > 1 ? 'With you. Guests who are named can give scores.' : undefined}
       />
       <Field

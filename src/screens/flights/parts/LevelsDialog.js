@@ -9,12 +9,13 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
 import { shownLevel } from '../../../redux/records/kinds/bottleLevel';
 import { selectBottlesById } from '../../../redux/records/selectors/bottles';
+import { useNameOf } from './useNameOf';
 
 /** @import { Drop } from '../../../redux/features/flights/done' */
 
-/** @param {Drop} drop */
-const inWords = ({ bottle, levelPct }) =>
-  `${bottle.name}: ${shownLevel(bottle.levelPct)}%\u00a0→\u00a0${levelPct ? `${shownLevel(levelPct)}%` : 'empty'}`;
+/** @type {(name: string, drop: Drop) => string} */
+const inWords = (name, { bottle, levelPct }) =>
+  `${name}: ${shownLevel(bottle.levelPct)}%\u00a0→\u00a0${levelPct ? `${shownLevel(levelPct)}%` : 'empty'}`;
 
 /**
  * Offers every level of a flight at once. Guests' bottles have none.
@@ -30,6 +31,7 @@ const inWords = ({ bottle, levelPct }) =>
 export function LevelsDialog({ confirmLabel, bottleIds, serving, onConfirm, ...dialog }) {
   const unit = useAppSelector(selectUnit);
   const drops = dropsFor(bottleIds, useAppSelector(selectBottlesById), serving);
+  const nameOf = useNameOf(drops.map(({ bottle }) => bottle));
   const [spared, setSpared] = useState(/** @type {string[]} */ ([]));
   const isTicked = (/** @type {Drop} */ { bottle }) => !spared.includes(bottle.id);
 
@@ -47,7 +49,7 @@ export function LevelsDialog({ confirmLabel, bottleIds, serving, onConfirm, ...d
           return (
             <CheckRow
               key={id}
-              label={inWords(drop)}
+              label={inWords(nameOf(drop.bottle), drop)}
               checked={isTicked(drop)}
               onToggle={() =>
                 setSpared(isTicked(drop) ? [...spared, id] : spared.filter((other) => other !== id))

@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { CheckIcon } from '../../../components/icons';
-import { dropsFor, flightFinished, idsToLower } from '../../../redux/features/flights/done';
-import { selectFlightTastings } from '../../../redux/features/flights/selectors';
-import { useAppSelector } from '../../../redux/hooks';
+import { plural } from '../../../redux/common/text';
+import { dropsFor, idsToLower } from '../../../redux/features/flights/done';
+import { selectFlightTastings, selectTasted } from '../../../redux/features/flights/selectors';
+import { without } from '../../../redux/features/planner/lineup';
+import { planFinish } from '../../../redux/features/club/finish';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectBottlesById } from '../../../redux/records/selectors/bottles';
 import { useSave } from '../../shared/useSave';
 import { LevelsDialog } from './LevelsDialog';
 
 /**
- * Ends a flight and lowers its levels, in one change.
+ * Ends a flight, saves its rated notes and lowers its levels, in one change.
  * @param {object} props
  * @param {import('../../../redux/records/kinds/flights').Flight} props.flight
  * @param {import('../../../redux/features/flights/flight').Plan} props.plan As it is on screen.
@@ -17,16 +20,20 @@ import { LevelsDialog } from './LevelsDialog';
  * @param {boolean} [props.grow]
  */
 export function MarkDone({ flight, plan, ...look }) {
+  const dispatch = useAppDispatch();
   const save = useSave();
   const bottlesById = useAppSelector(selectBottlesById);
   const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
   const [asking, setAsking] = useState(false);
-  const ids = idsToLower(flight, plan.pours, tastings);
+  const tasted = useAppSelector((state) => selectTasted(state, flight));
+  const ids = idsToLower(flight, [...plan.pours, ...without(tasted, plan.pours)], tastings);
 
   /** @param {import('../../../redux/features/flights/done').Drop[]} drops */
   const finish = (drops) =>
-    save(flightFinished(flight, plan, drops, tastings, bottlesById), 'Flight marked done', {
-      undo: true,
+    dispatch((_, getState) => {
+      const { action, notesSaved } = planFinish(getState(), flight, plan, drops);
+      const also = notesSaved ? `, and ${plural(notesSaved, 'note')} saved` : '';
+      return save(action, `Flight marked done${also}`, { undo: true });
     });
 
   return (

@@ -3,9 +3,10 @@ import { Badge } from '../../../components/Badge';
 import { Card, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { radius, usePaint } from '../../../components/theme';
-import { isGuest } from '../../../redux/features/planner/pour';
+import { isGuest, nameOf } from '../../../redux/features/planner/pour';
 import { joinFacts } from '../../shared/joinFacts';
-import { abvOf, stockOf } from './facts';
+import { useStrength } from '../../shared/useStrength';
+import { stockOf } from './facts';
 
 /**
  * One glass of a flight, by its number or, in a blind round, its letter.
@@ -19,6 +20,7 @@ import { abvOf, stockOf } from './facts';
  */
 export function PourCard({ pour, index = 0, letter, reason, past, children }) {
   const { fill } = usePaint();
+  const strength = useStrength();
   return (
     <Card gap="sm">
       <Row top gap="md">
@@ -33,12 +35,12 @@ export function PourCard({ pour, index = 0, letter, reason, past, children }) {
         )}
         <Stack grow style={styles.words}>
           <Text variant="strong" testID="pour-name">
-            {pour?.name ?? `Glass ${letter}`}
+            {pour ? nameOf(pour) : `Glass ${letter}`}
           </Text>
           {pour && (
             <Text variant="small" tone="muted">
               {joinFacts(
-                abvOf(pour),
+                strength(pour.abv),
                 pour.region,
                 (!past || pour.deleted || isGuest(pour)) && stockOf(pour),
               )}

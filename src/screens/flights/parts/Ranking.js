@@ -1,38 +1,37 @@
-import { StyleSheet } from 'react-native';
-import { Badge } from '../../../components/Badge';
-import { TrophyIcon } from '../../../components/icons';
-import { Card, Row, Stack } from '../../../components/layout';
+import { Card, Heading, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { useColors } from '../../../components/theme';
+import { shareableRanking } from '../../../redux/features/club/shareables';
 import { rankingOf } from '../../../redux/features/flights/done';
-
-const PLACES = ['1st', '2nd', '3rd', '4th', '5th', '6th'];
+import { selectFlightTastings, selectPoured } from '../../../redux/features/flights/selectors';
+import { nameOf } from '../../../redux/features/planner/pour';
+import { useAppSelector } from '../../../redux/hooks';
+import { ShareButton } from '../../share/ShareButton';
+import { PlaceRow } from './PlaceRow';
 
 /**
- * @param {object} props
- * @param {import('../../../redux/features/planner/pour').Pour[]} props.pours
- * @param {import('../../../redux/records/kinds/tastings').Tasting[]} props.tastings
+ * The owner's own.
+ * @param {{flight: import('../../../redux/records/kinds/flights').Flight}} props
  */
-export function Ranking({ pours, tastings }) {
-  const { spirit } = useColors();
+export function Ranking({ flight }) {
+  const pours = useAppSelector((state) => selectPoured(state, flight));
+  const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
   const ranking = rankingOf(pours, tastings);
   return (
-    <Card title="Ranking" gap="sm">
+    <Card gap="sm">
+      <Row spread>
+        <Heading>Ranking</Heading>
+        {ranking.length > 1 && <ShareButton inBar make={() => shareableRanking(flight, ranking)} />}
+      </Row>
       {ranking.map(({ pour, place, rating }) => (
-        <Row key={pour.id} accessible testID="place">
-          <Text variant="label" tone="muted" style={styles.place}>
-            {PLACES[place - 1]}
-          </Text>
-          <Stack grow>
-            <Text variant={place === 1 ? 'strong' : 'body'}>{pour.name}</Text>
-          </Stack>
-          {place === 1 && <TrophyIcon size={20} color={spirit} />}
-          <Badge small name="rated" value={rating} />
-        </Row>
+        <PlaceRow
+          key={pour.id}
+          place={place}
+          name={nameOf(pour)}
+          value={rating}
+          valueName="rated"
+        />
       ))}
       {ranking.length === 0 && <Text tone="muted">Rate the pours to see which came first.</Text>}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ place: { minWidth: 30, flexShrink: 0 } });

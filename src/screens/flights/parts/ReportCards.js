@@ -43,11 +43,11 @@ export function ReportCards({
     <Stack gap="sm">
       <Card>
         <Heading>Readiness {readiness}</Heading>
-        <Text variant="small" tone="muted">
-          {deductions.length
-            ? `Out of 100. A flight is ready from ${READY_FROM}.`
-            : 'Full marks: nothing stands in the way.'}
-        </Text>
+        {deductions.length > 0 && (
+          <Text variant="small" tone="muted">
+            Out of 100. A flight is ready from {READY_FROM}.
+          </Text>
+        )}
         {deductions.map(({ points, reason }, index) => (
           <Row key={index} top spread accessible>
             <Text>{reason}</Text>
@@ -56,9 +56,11 @@ export function ReportCards({
             </Text>
           </Row>
         ))}
-        <Text variant="label" tone="muted" role="heading" aria-level={3}>
-          Checks
-        </Text>
+        {checks.length > 0 && (
+          <Text variant="label" tone="muted" role="heading" aria-level={3}>
+            Checks
+          </Text>
+        )}
         {checks.map(({ result, text }) => (
           <Stack key={text} accessible style={{ gap: 2 }}>
             <Verdict result={result} />

@@ -19,19 +19,22 @@ export function flightFacts({ kind, theme, status, date, people }, tastings) {
   const day = date ?? (status === 'done' && tastings[0]?.date);
   return joinFacts(
     day && formatDay(day),
-    kind === 'planned' && titleOf(theme),
+    theme && titleOf(theme),
     kind === 'blind' && 'Tasted blind',
     people > 1 && peopleInWords(people),
   );
 }
 
-/** @param {Pick<Pour, 'owned' | 'deleted' | 'status' | 'levelPct' | 'keepSealed'>} pour */
+/** @param {Pick<Pour, 'owned' | 'deleted' | 'status' | 'levelPct' | 'keepSealed' | 'cameFrom'>} pour */
 export function stockOf(pour) {
   if (pour.deleted) return 'deleted bottle';
-  if (isGuest(pour)) return 'guest’s bottle';
+  if (isGuest(pour)) return pour.cameFrom ? `brought by ${pour.cameFrom}` : 'guest’s bottle';
   if (pour.status === 'open') return `${shownLevel(pour.levelPct)}% left`;
   return pour.keepSealed && pour.status === 'sealed' ? 'kept sealed' : pour.status;
 }
 
-/** @param {{abv: number | null}} pour */
-export const abvOf = ({ abv }) => abv !== null && `${abv}% ABV`;
+const ENDINGS = ['th', 'st', 'nd', 'rd'];
+
+/** @type {(place: number) => string} "1st", "12th", "23rd". */
+export const ordinal = (place) =>
+  place + ((Math.floor(place / 10) % 10 !== 1 && ENDINGS[place % 10]) || 'th');

@@ -23,7 +23,7 @@ const sectionOf = (bottle) => (bottle.owned || 'unsaved' in bottle ? null : 'Tri
  * @param {Bottle[]} props.bottles
  * @param {(bottle: Bottle, onPress: (bottle: Bottle) => void) => ReactElement} props.render
  * @param {(bottle: BottleWithAbv) => void} props.onPick
- * @param {(bottle: BottleWithAbv) => void} [props.onAdd] For a guest's bottle whose ABV has just been
+ * @param {(bottle: BottleWithAbv) => void} [props.onAdd] For a bottle whose ABV has just been
  *   given. Left out, it is `onPick`.
  * @param {boolean} [props.full] No guest's bottle can be added.
  * @param {ReactNode} [props.header]

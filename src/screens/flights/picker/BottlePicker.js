@@ -2,27 +2,33 @@ import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckIcon } from '../../../components/icons';
+import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { radius, space, useColors, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { byId } from '../../../redux/common/collections';
 import { isAmong, without } from '../../../redux/features/planner/lineup';
 import { isGuest } from '../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectBottles } from '../../../redux/records/selectors/bottles';
 import { FEWEST_POURS, MOST_POURS } from '../../../redux/whisky/flights';
 import { joinFacts } from '../../shared/joinFacts';
-import { abvOf, stockOf } from '../parts/facts';
+import { useStrength } from '../../shared/useStrength';
+import { stockOf } from '../parts/facts';
+import { useNameOf } from '../parts/useNameOf';
 import { BottleChoices } from './BottleChoices';
 
 /** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
 
 const PickRow = memo(
   /**
-   * @param {{bottle: Bottle, picked: boolean, disabled: boolean, onPress: (bottle: Bottle) => void}} props
+   * @param {{bottle: Bottle, name: string, picked: boolean, disabled: boolean,
+   *   onPress: (bottle: Bottle) => void}} props
    */
-  function PickRow({ bottle, picked, disabled, onPress }) {
+  function PickRow({ bottle, name, picked, disabled, onPress }) {
     const colors = useColors();
     const { fill } = usePaint();
+    const strength = useStrength();
     return (
       <Touchable
         instant
@@ -41,9 +47,9 @@ const PickRow = memo(
           {picked && <CheckIcon size={18} color={colors.onAccent} />}
         </View>
         <View style={styles.words}>
-          <Text variant="strong">{bottle.name}</Text>
+          <Text variant="strong">{name}</Text>
           <Text variant="small" tone="muted">
-            {joinFacts(abvOf(bottle), bottle.region, stockOf(bottle))}
+            {joinFacts(strength(bottle.abv), bottle.region, stockOf(bottle))}
           </Text>
         </View>
       </Touchable>
@@ -63,28 +69,32 @@ const PickRow = memo(
 export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], header }) {
   const stored = useAppSelector(selectBottles);
   const [picked, setPicked] = useState(initial);
-  // A guest's bottle keeps what was typed for it, also while it is unticked.
-  const [guests, setGuests] = useState(() => initial.filter(isGuest));
+  // A bottle keeps what was typed for it, also while it is unticked.
+  const [typed, setTyped] = useState(initial);
   const full = picked.length >= MOST_POURS;
 
   const bottles = useMemo(() => {
-    const told = new Map(guests.map((guest) => [guest.id, guest]));
+    const told = byId(typed);
     return [
-      ...guests.filter((guest) => 'unsaved' in guest),
+      ...typed.filter((guest) => 'unsaved' in guest),
       ...stored.filter(({ owned, status }) => owned && status !== 'empty'),
-      ...stored.filter(isGuest).map((dram) => told.get(dram.id) ?? dram),
-    ];
-  }, [stored, guests]);
+      ...stored.filter(isGuest),
+    ].map((bottle) => (bottle.abv === null && told.get(bottle.id)) || bottle);
+  }, [stored, typed]);
+  const nameOf = useNameOf(bottles);
 
-  const add = useCallback((/** @type {BottleWithAbv} */ bottle) => {
-    const withIt = (/** @type {BottleWithAbv[]} */ all) => [...without(all, [bottle]), bottle];
-    if (isGuest(bottle)) setGuests((all) => (all.some(isAmong([bottle])) ? all : withIt(all)));
-    setPicked((all) => withIt(all).slice(0, MOST_POURS));
+  const pick = useCallback((/** @type {BottleWithAbv} */ bottle) => {
+    setPicked((all) => [...without(all, [bottle]), bottle].slice(0, MOST_POURS));
   }, []);
+  /** @param {BottleWithAbv} bottle */
+  function add(bottle) {
+    setTyped([...without(typed, [bottle]), bottle]);
+    pick(bottle);
+  }
   const toggle = useCallback(
     (/** @type {BottleWithAbv} */ bottle) =>
-      isAmong(picked)(bottle) ? setPicked((all) => without(all, [bottle])) : add(bottle),
-    [picked, add],
+      isAmong(picked)(bottle) ? setPicked((all) => without(all, [bottle])) : pick(bottle),
+    [picked, pick],
   );
   useEffect(() => {
     onChange?.(picked);
@@ -95,10 +105,16 @@ export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], hea
     (bottle, onPress) => {
       const isPicked = picked.some(({ id }) => id === bottle.id);
       return (
-        <PickRow bottle={bottle} picked={isPicked} disabled={full && !isPicked} onPress={onPress} />
+        <PickRow
+          bottle={bottle}
+          name={nameOf(bottle)}
+          picked={isPicked}
+          disabled={full && !isPicked}
+          onPress={onPress}
+        />
       );
     },
-    [picked, full],
+    [picked, full, nameOf],
   );
 
   return (
@@ -111,11 +127,11 @@ export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], hea
       header={
         <>
           {header}
-          <Text variant="small" tone="muted" aria-live="polite">
+          <LiveText variant="small" tone="muted">
             {full
               ? 'Six is a full flight. Untick one to choose another.'
               : `Tick ${FEWEST_POURS} to ${MOST_POURS} bottles.`}
-          </Text>
+          </LiveText>
         </>
       }
       action={

@@ -22,26 +22,28 @@ import { joinFacts } from '../../shared/joinFacts';
 const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatLevel: null };
 
 /**
- * Asks for what a flight needs of a guest's bottle: its ABV and, if it is new, its name. It takes the
+ * Asks for what a flight needs of a bottle: its ABV and, if it is a guest's new one, its name. It takes the
  * list's place, since that may be in a sheet, and one modal over another is unsafe on iOS.
  * @param {object} props
- * @param {Bottle | string} props.guest A dram that was tried, or the start of a new name.
+ * @param {Bottle | string} props.guest One whose ABV is unknown, or the start of a new name.
  * @param {Bottle[]} props.others A name that is among their tried drams makes no second one.
  * @param {(bottle: BottleWithAbv) => void} props.onAdd
  * @param {() => void} props.onClose
  */
 export function GuestForm({ guest, others, onAdd, onClose }) {
   const gutter = useGutter();
-  const tried = typeof guest === 'string' ? undefined : guest;
+  const stored = typeof guest === 'string' ? undefined : guest;
   const [name, setName] = useState(typeof guest === 'string' ? guest : guest.name);
   const [typedAbv, setTypedAbv] = useState(/** @type {string | null} */ (null));
   const [withDetails, setWithDetails] = useState(false);
+  const [from, setFrom] = useState('');
   const [refused, setRefused] = useState(false);
 
   const { abv: abvInName = '', ageYears, ...told } = suggestionFor({ ...NOTHING_KNOWN, name });
   const abvText = typedAbv ?? abvInName;
   const abv = readNumber(abvText, ABV);
   const nameError = lineProblem(name, 'Name', 'Enter the name on the label.');
+  const fromError = lineProblem(from, 'That name');
   const known = { ...told, ageYears: ageYears ? Number(ageYears) : null };
   const details = joinFacts(
     known.distillery,
@@ -51,20 +53,29 @@ export function GuestForm({ guest, others, onAdd, onClose }) {
   );
 
   function add() {
-    if (nameError || abv.error) return setRefused(true);
+    if (nameError || abv.error || fromError) return setRefused(true);
     const label = { name: name.trim(), abv: Number(abv.value) };
-    const same = tried ?? findTwin(others.filter(isGuest), label);
-    onAdd(same ? { ...same, abv: label.abv } : newGuest({ ...(withDetails && known), ...label }));
+    const same = stored ?? findTwin(others.filter(isGuest), label);
+    const cameFrom = from.trim() || same?.cameFrom || null;
+    onAdd(
+      same
+        ? { ...same, abv: label.abv, cameFrom }
+        : newGuest({ ...(withDetails && known), ...label, cameFrom }),
+    );
   }
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: gutter }}>
       <Card
-        title={tried?.name ?? 'A guest’s bottle'}
+        title={stored?.name ?? 'A guest’s bottle'}
         style={{ width: '100%', maxWidth: 440, alignSelf: 'center' }}
       >
-        <Text tone="muted">It stays out of your cellar, and has no level.</Text>
-        {!tried && (
+        <Text tone="muted">
+          {stored?.owned
+            ? 'A flight needs its strength.'
+            : 'It stays out of your cellar, and has no level.'}
+        </Text>
+        {!stored && (
           <Field
             label="Name"
             autoCapitalize="words"
@@ -80,13 +91,23 @@ export function GuestForm({ guest, others, onAdd, onClose }) {
           onChangeText={setTypedAbv}
           error={refused ? abv.error : undefined}
         />
-        {details && !tried ? (
+        {details && !stored ? (
           <CheckRow
             label={`Use these details: ${details}`}
             checked={withDetails}
             onToggle={() => setWithDetails(!withDetails)}
           />
         ) : null}
+        {!stored?.owned && !stored?.cameFrom && (
+          <Field
+            label="Brought by"
+            hint="Optional"
+            autoCapitalize="words"
+            value={from}
+            onChangeText={setFrom}
+            error={fromError}
+          />
+        )}
         <Button label="Add to the flight" onPress={add} />
         <Button label="Back to the list" variant="quiet" onPress={onClose} />
       </Card>

@@ -1,61 +1,102 @@
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/frames/Screen';
+import { ShuffleIcon } from '../../../components/icons';
 import { Columns, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { flightReopened } from '../../../redux/features/flights/done';
-import {
-  selectFlightTastings,
-  selectPlanOfFlight,
-} from '../../../redux/features/flights/selectors';
+import { selectRoundOfPlan } from '../../../redux/features/blind/selectors';
+import { selectResult } from '../../../redux/features/club/result';
+import { canReopen, flightReopened } from '../../../redux/features/flights/done';
+import { fitsAPlan } from '../../../redux/features/flights/flight';
+import { selectFlightTastings, selectPoured } from '../../../redux/features/flights/selectors';
 import { reasonsFor } from '../../../redux/features/planner/advice';
 import { useAppSelector } from '../../../redux/hooks';
-import { MatButton } from '../../pdf/PdfButtons';
+import { MOST_POURS } from '../../../redux/whisky/flights';
+import { MatButtons } from '../../pdf/PdfButtons';
 import { joinFacts } from '../../shared/joinFacts';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useFirstFew } from '../../shared/useFirstFew';
+import { GroupRanking, Opinions } from '../club/GroupResult';
 import { CompareButton } from '../parts/CompareButton';
 import { flightFacts } from '../parts/facts';
 import { PourCard } from '../parts/PourCard';
 import { PourTasting } from '../parts/PourTasting';
 import { Ranking } from '../parts/Ranking';
 import { RenamePlan } from '../parts/RenamePlan';
+import { TableScores } from '../parts/TableScores';
 import { DeletePlan } from './DeletePlan';
+
+/** @import { Flight } from '../../../redux/records/kinds/flights' */
+
+/**
+ * The guests' result and the owner's ranking, as far as there are any.
+ * @param {{flight: Flight, isRated: boolean}} props
+ */
+function Outcome({ flight, isRated }) {
+  const result = useAppSelector((state) => selectResult(state, flight));
+  const isScored = result.ranking.length > 0;
+  return (
+    <Stack gap="sm">
+      {isScored && <GroupRanking flight={flight} result={result} />}
+      {isScored && <Opinions result={result} />}
+      {(isRated || !isScored) && <Ranking flight={flight} />}
+      <TableScores flight={flight} besideResult />
+    </Stack>
+  );
+}
 
 /**
  * A flight as it was poured. It is no longer scored against the cellar, and shows no levels.
- * @param {object} props
- * @param {import('../../../redux/records/kinds/flights').Flight} props.flight
- * @param {() => void} props.onBack
- * @param {() => void} props.onDeleted
+ * @param {{flight: Flight, onBack: () => void, onDeleted: () => void}} props
  */
 export function FinishedFlight({ flight, onBack, onDeleted }) {
   const dispatch = useDispatch();
-  const plan = useAppSelector((state) => selectPlanOfFlight(state, flight));
-  const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
-  const { pours, theme } = plan;
-  const reasons = reasonsFor(pours, theme === 'openBottleRescue' ? null : theme);
+  const navigation = useAppNavigation();
+  const { id, theme } = flight;
+  const pours = useAppSelector((state) => selectPoured(state, flight));
+  const tastings = useAppSelector((state) => selectFlightTastings(state, id));
+  const round = useAppSelector((state) => selectRoundOfPlan(state, id));
+  const { shown, more } = useFirstFew(pours, 'pours');
+  const reasons = reasonsFor(shown, theme === 'openBottleRescue' ? null : theme);
+
+  const mainAction = round ? (
+    <Button
+      label="Open the blind round"
+      icon={ShuffleIcon}
+      grow
+      onPress={() => navigation.navigate('BlindRound', { id: round.id })}
+    />
+  ) : (
+    fitsAPlan(flight) && <CompareButton id={id} variant="primary" grow />
+  );
 
   return (
     <Screen
       title={flight.name}
       onBack={onBack}
       actions={<RenamePlan flight={flight} />}
-      footer={<CompareButton id={flight.id} variant="primary" grow />}
+      footer={mainAction}
     >
-      <Text tone="muted">{joinFacts('Done', flightFacts(flight, tastings))}</Text>
+      <Text tone="muted">
+        {joinFacts(round ? 'Poured blind' : 'Done', flightFacts(flight, tastings))}
+      </Text>
       <Columns>
-        <Ranking pours={pours} tastings={tastings} />
+        {!round && <Outcome flight={flight} isRated={tastings.length > 0} />}
         <Stack gap="sm">
-          {pours.map((pour, index) => (
+          {shown.map((pour, index) => (
             <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]} past>
-              <PourTasting pour={pour} flightId={flight.id} />
+              {!round && <PourTasting pour={pour} flightId={id} />}
             </PourCard>
           ))}
-          <MatButton flight={flight} pours={pours} />
-          <Button
-            label="Reopen plan"
-            variant="quiet"
-            onPress={() => dispatch(flightReopened(flight))}
-          />
+          {more}
+          {!round && pours.length <= MOST_POURS && <MatButtons flight={flight} pours={pours} />}
+          {!round && canReopen(flight) && (
+            <Button
+              label="Reopen plan"
+              variant="quiet"
+              onPress={() => dispatch(flightReopened(flight))}
+            />
+          )}
           <DeletePlan flight={flight} onDeleted={onDeleted} />
         </Stack>
       </Columns>

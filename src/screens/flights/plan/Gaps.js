@@ -13,8 +13,9 @@ import { GapWishes } from '../../wishes/GapWishes';
  */
 export function Gaps({ planning: { plan, report, fillUp } }) {
   const navigation = useAppNavigation();
-  const { gaps, offered, toFillIn, wishes } = report;
-  if (gaps.length + offered.length + toFillIn.length === 0) return null;
+  const { gaps, offered, toFillIn, withoutAbv, wishes } = report;
+  const unknown = [...toFillIn, ...withoutAbv];
+  if (gaps.length + offered.length + unknown.length === 0) return null;
   const detail = plan.theme === 'regionContrast' ? 'region' : 'peat level';
   return (
     <Card title="Gaps" gap="sm">
@@ -35,17 +36,20 @@ export function Gaps({ planning: { plan, report, fillUp } }) {
         </>
       )}
       {toFillIn.length > 0 && (
-        <>
-          <Text>
-            No {detail} is recorded for {plural(toFillIn.length, 'bottle')} of yours.
-          </Text>
-          <Button
-            label="Fill in details"
-            variant="secondary"
-            icon={PencilIcon}
-            onPress={() => navigation.navigate('FillInDetails', { ids: toFillIn })}
-          />
-        </>
+        <Text>
+          No {detail} is recorded for {plural(toFillIn.length, 'bottle')} of yours.
+        </Text>
+      )}
+      {withoutAbv.length > 0 && (
+        <Text>The planner leaves out {plural(withoutAbv.length, 'bottle')} with no ABV.</Text>
+      )}
+      {unknown.length > 0 && (
+        <Button
+          label="Fill in details"
+          variant="secondary"
+          icon={PencilIcon}
+          onPress={() => navigation.navigate('FillInDetails', { ids: unknown })}
+        />
       )}
       {wishes && <GapWishes {...wishes} />}
     </Card>

@@ -10,6 +10,7 @@ import {
 import { Row, Stack } from '../../../components/layout';
 import { space } from '../../../components/theme';
 import { inPourOrder, isInPourOrder, withPourMoved } from '../../../redux/features/planner/lineup';
+import { nameOf } from '../../../redux/features/planner/pour';
 import { MOST_POURS } from '../../../redux/whisky/flights';
 import { PourCard } from '../parts/PourCard';
 import { SwapSheet } from './SwapSheet';
@@ -61,26 +62,26 @@ const Pours = memo(
             <Row wrap spread style={{ margin: -space.sm }}>
               <Button
                 label="Swap"
-                about={pour.name}
+                about={nameOf(pour)}
                 variant="quiet"
                 icon={ArrowRightLeftIcon}
                 onPress={() => onSwap(index)}
               />
               <Row gap="xs">
                 <IconButton
-                  label={`Pour earlier: ${pour.name}`}
+                  label={`Pour earlier: ${nameOf(pour)}`}
                   icon={ArrowUpIcon}
                   disabled={index === 0}
                   onPress={() => reorder(withPourMoved(pours, index, index - 1))}
                 />
                 <IconButton
-                  label={`Pour later: ${pour.name}`}
+                  label={`Pour later: ${nameOf(pour)}`}
                   icon={ArrowDownIcon}
                   disabled={index === pours.length - 1}
                   onPress={() => reorder(withPourMoved(pours, index, index + 1))}
                 />
                 <IconButton
-                  label={`Remove: ${pour.name}`}
+                  label={`Remove: ${nameOf(pour)}`}
                   icon={XIcon}
                   onPress={() => remove(pour)}
                 />

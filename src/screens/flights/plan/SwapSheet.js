@@ -5,14 +5,16 @@ import { Text } from '../../../components/Text';
 import { radius, space, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { termsOf } from '../../../redux/features/flights/revise';
-import { isShared, mayNotPourFor } from '../../../redux/features/planner/pour';
+import { isShared, mayNotPourFor, nameOf } from '../../../redux/features/planner/pour';
 import { amountsOf } from '../../../redux/features/planner/readiness';
 import { judgeBeside, swapChoices } from '../../../redux/features/planner/swaps';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
 import { selectBottles } from '../../../redux/records/selectors/bottles';
 import { joinFacts } from '../../shared/joinFacts';
-import { abvOf, stockOf } from '../parts/facts';
+import { useStrength } from '../../shared/useStrength';
+import { stockOf } from '../parts/facts';
+import { useNameOf } from '../parts/useNameOf';
 import { BottleChoices } from '../picker/BottleChoices';
 
 /** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
@@ -27,20 +29,22 @@ const SwapRow = memo(
   /**
    * @param {object} props
    * @param {Bottle} props.bottle
+   * @param {string} props.name
    * @param {keyof typeof EFFECTS | null} props.result
    * @param {string} props.stock
    * @param {boolean} props.short
    * @param {(bottle: Bottle) => void} props.onPress
    */
-  function SwapRow({ bottle, result, stock, short, onPress }) {
+  function SwapRow({ bottle, name, result, stock, short, onPress }) {
     const { fill } = usePaint();
-    const { name, peatLevel, region, caskType } = bottle;
+    const strength = useStrength();
+    const { abv, peatLevel, region, caskType } = bottle;
     const effect = result && EFFECTS[result];
     return (
       <Touchable onPress={() => onPress(bottle)} style={[styles.row, fill.surface]}>
         <Text variant="strong">{name}</Text>
         <Text variant="small" tone="muted" numberOfLines={2}>
-          {joinFacts(abvOf(bottle), peatLevel !== null && `Peat ${peatLevel}`, region, caskType)}
+          {joinFacts(strength(abv), peatLevel !== null && `Peat ${peatLevel}`, region, caskType)}
         </Text>
         <Text
           variant="label"
@@ -62,9 +66,10 @@ const SwapRow = memo(
  * @param {() => void} props.onClose
  */
 export function SwapSheet({ plan, slot, onPick, onClose }) {
-  // A dram that was only tried may have no ABV. It is listed, but judged only once it has one.
+  // A bottle may have no ABV. It is listed, but judged only once it has one.
   const stored = /** @type {BottleWithAbv[]} */ (useAppSelector(selectBottles));
   const unit = useAppSelector(selectUnit);
+  const distinctName = useNameOf(stored);
 
   const { bottles, render } = useMemo(() => {
     const { pours, theme } = plan;
@@ -83,6 +88,7 @@ export function SwapSheet({ plan, slot, onPick, onClose }) {
         return (
           <SwapRow
             bottle={bottle}
+            name={distinctName(bottle)}
             result={theme && choice.abv !== null ? judge(bottle) : null}
             stock={short && isShared(serving) ? amountsOf(bottle, serving) : stockOf(bottle)}
             short={short}
@@ -91,11 +97,11 @@ export function SwapSheet({ plan, slot, onPick, onClose }) {
         );
       },
     };
-  }, [stored, plan, slot, unit]);
+  }, [stored, plan, slot, unit, distinctName]);
 
   const swapped = plan.pours[slot];
   return (
-    <Sheet title={swapped ? `Swap ${swapped.name}` : 'Add a pour'} onClose={onClose}>
+    <Sheet title={swapped ? `Swap ${nameOf(swapped)}` : 'Add a pour'} onClose={onClose}>
       <BottleChoices bottles={bottles} render={render} onPick={onPick} />
     </Sheet>
   );

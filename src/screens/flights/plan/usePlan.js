@@ -15,12 +15,14 @@ import {
   selectFlightTastings,
   selectPlannerCellar,
 } from '../../../redux/features/flights/selectors';
+import { namesakesOf, withShownNames } from '../../../redux/features/flights/shownNames';
 import { without } from '../../../redux/features/planner/lineup';
 import { namesOf } from '../../../redux/features/planner/pour';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectSettings } from '../../../redux/records/journal/settings';
 import { flightEdited } from '../../../redux/records/kinds/flights';
-import { selectBottlesById } from '../../../redux/records/selectors/bottles';
+import { selectBottlesById, selectCellar } from '../../../redux/records/selectors/bottles';
+import { selectScoresOfFlight } from '../../../redux/records/selectors/people';
 import { USUAL_POURS } from '../../../redux/whisky/flights';
 import { useSave } from '../../shared/useSave';
 
@@ -50,7 +52,10 @@ function changesTo(before, after) {
  */
 function useWorkingPlan(id, flight, firstPlan) {
   const bottlesById = useAppSelector(selectBottlesById);
+  const cellar = useAppSelector(selectCellar);
+  const { strengthUnit } = useAppSelector(selectSettings);
   const tastings = useAppSelector((state) => selectFlightTastings(state, id));
+  const scores = useAppSelector((state) => selectScoresOfFlight(state, id));
   const [first] = useState(() => (flight ? planOf(flight) : firstPlan()));
   const [edits, setEdits] = useState(/** @type {Partial<Plan>} */ ({}));
   const base = useMemo(() => (flight ? planOf(flight) : first), [flight, first]);
@@ -60,9 +65,10 @@ function useWorkingPlan(id, flight, firstPlan) {
     const lastKnown = (edits.pours ?? base.pours).map((pour) =>
       bottlesById.has(pour.id) ? pour : (findRecord(base.pours, pour.id) ?? pour),
     );
-    const pours = withPoured(poursToday(lastKnown, bottlesById), tastings, flight?.lowered);
-    return { ...base, ...edits, pours };
-  }, [base, edits, bottlesById, tastings, flight?.lowered]);
+    const pours = withPoured(poursToday(lastKnown, bottlesById), tastings, scores, flight?.lowered);
+    const named = withShownNames(pours, bottlesById, strengthUnit, namesakesOf(pours, cellar));
+    return { ...base, ...edits, pours: named };
+  }, [base, edits, bottlesById, cellar, strengthUnit, tastings, scores, flight?.lowered]);
 
   return {
     plan,

@@ -1,17 +1,21 @@
 import { formatDay } from '../../../redux/common/dates';
 import { capitalize } from '../../../redux/common/text';
 import { html } from '../../../redux/device/printing/html';
+import { nameOf } from '../../../redux/features/planner/pour';
 import { THEMES } from '../../../redux/features/planner/themes';
+import { formatStrength } from '../../../redux/whisky/label';
 import { SENSES } from '../../../redux/whisky/terms/descriptors';
 import { joinFacts } from '../../shared/joinFacts';
 import { header, page } from './page';
 
 /** @import { ThemeId } from '../../../redux/whisky/flights' */
+/** @import { StrengthUnit } from '../../../redux/whisky/label' */
 
 /** @typedef {{name: string, date?: string | null, theme?: ThemeId | null}} MatFlight */
 /**
  * @typedef {object} MatPour
  * @property {string} name
+ * @property {string} [shownName]
  * @property {string | null} [region]
  * @property {string | null} [caskType]
  * @property {number | null} [abv]
@@ -69,15 +73,25 @@ export const MAT_STYLE = html`<style>
   .paired .label .long {
     font-size: 8.5pt;
   }
-  .label p {
-    overflow: hidden;
-    text-overflow: ellipsis;
-    white-space: nowrap;
+  .paired .label p {
+    font-size: 8.5pt;
+  }
+  .sheet + .sheet {
+    break-before: page;
+  }
+  .guest {
+    max-width: 60mm;
+    font-size: 16pt;
+    line-height: 1.15;
+  }
+  .guest.long {
+    font-size: 8.5pt;
   }
 </style>`;
 
 const MOST_IN_ONE_COLUMN = 3;
 const LONG_NAME = 44;
+const LONG_GUEST = 36;
 
 const NOTE_LINES = SENSES.map(
   (sense) =>
@@ -114,18 +128,24 @@ export const places = (glasses) => html`
 /**
  * @param {MatFlight} flight
  * @param {MatPour[]} pours In pour order.
+ * @param {{unit?: StrengthUnit, guests?: (string | null)[]}} [options] With `guests`, a sheet for
+ *   each, which bears the name if there is one.
  */
-export function tastingMat({ name, date, theme }, pours) {
+export function tastingMat({ name, date, theme }, pours, { unit = 'abv', guests = [null] } = {}) {
   const themeTitle = theme && THEMES[theme].title;
   const detail = joinFacts(date && formatDay(date), themeTitle !== name && themeTitle);
   const glasses = pours.map((pour, index) => ({
     mark: index + 1,
-    name: pour.name,
-    facts: joinFacts(pour.abv ? `${pour.abv}% ABV` : null, pour.region, pour.caskType),
+    name: nameOf(pour),
+    facts: joinFacts(pour.abv ? formatStrength(pour.abv, unit) : null, pour.region, pour.caskType),
   }));
-  return page(
-    `Tasting mat - ${name}`,
-    MAT_STYLE,
-    html`${header({ heading: 'Tasting mat', title: name, detail })}${places(glasses)}`,
-  );
+  const sheets = guests.map((guest) => {
+    const aside =
+      guest &&
+      html`<p class="guest strong ${guest.length > LONG_GUEST && 'long'}" dir="auto">${guest}</p>`;
+    return html`<div class="sheet">
+      ${header({ heading: 'Tasting mat', title: name, detail, aside })}${places(glasses)}
+    </div>`;
+  });
+  return page(`Tasting mat - ${name}`, MAT_STYLE, html`${sheets}`);
 }

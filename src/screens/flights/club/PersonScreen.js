@@ -1,0 +1,144 @@
+import { Badge } from '../../../components/Badge';
+import { BarList } from '../../../components/charts/BarList';
+import { Screen } from '../../../components/frames/Screen';
+import { Card, Columns, Stack } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { findRecord } from '../../../redux/common/collections';
+import { formatDay } from '../../../redux/common/dates';
+import { plural } from '../../../redux/common/text';
+import { selectBlindRecord } from '../../../redux/features/blind/table';
+import {
+  selectEveningsOf,
+  selectFavoritesOf,
+  selectScoringOf,
+} from '../../../redux/features/club/history';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectBottlesById } from '../../../redux/records/selectors/bottles';
+import { selectPeople } from '../../../redux/records/selectors/people';
+import { joinFacts } from '../../shared/joinFacts';
+import { LinkRow } from '../../shared/LinkRow';
+import { Missing } from '../../shared/Missing';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { ordinal } from '../parts/facts';
+import { useFirstFew } from '../../shared/useFirstFew';
+import { useNameOf } from '../parts/useNameOf';
+import { DeletePerson, JoinPerson, RenamePerson } from './PersonActions';
+
+/** @import { Flight } from '../../../redux/records/kinds/flights' */
+
+/** @typedef {ReturnType<typeof selectBlindRecord>} BlindRecord */
+
+const AT_FIRST = 3;
+
+/** @param {{personId: string}} props */
+function Favorites({ personId }) {
+  const navigation = useAppNavigation();
+  const bottlesById = useAppSelector(selectBottlesById);
+  const favorites = useAppSelector((state) => selectFavoritesOf(state, personId));
+  const { shown, more } = useFirstFew(favorites, 'favorites', AT_FIRST);
+  const nameOf = useNameOf(shown.map(({ bottle }) => bottle));
+  if (favorites.length === 0) return null;
+  return (
+    <Card title="Favorites" gap="xs">
+      {shown.map(({ id, bottle, mean, count }) => (
+        <LinkRow
+          key={id}
+          title={nameOf(bottle)}
+          note={joinFacts(
+            count > 1 && `Mean of ${count} scores`,
+            !bottlesById.has(id) && 'deleted bottle',
+          )}
+          after={<Badge small name="scored" value={mean} />}
+          onPress={bottlesById.has(id) ? () => navigation.navigate('Bottle', { id }) : undefined}
+        />
+      ))}
+      {more}
+    </Card>
+  );
+}
+
+/** @param {{evenings: Flight[], record: BlindRecord}} props */
+function Evenings({ evenings, record }) {
+  const navigation = useAppNavigation();
+  const { shown, more } = useFirstFew(evenings, 'evenings', AT_FIRST);
+  if (evenings.length === 0) return null;
+  return (
+    <Card title="Evenings" gap="xs">
+      {shown.map(({ id, name, date, round }) => {
+        const played = record?.rounds.find(({ flight }) => flight.id === id);
+        return (
+          <LinkRow
+            key={id}
+            title={name}
+            note={joinFacts(
+              date && formatDay(date),
+              played &&
+                `${ordinal(played.place)} of ${played.players}, ${played.points} of ${played.most} points`,
+            )}
+            onPress={() => navigation.navigate(round ? 'BlindRound' : 'Plan', { id })}
+          />
+        );
+      })}
+      {more}
+    </Card>
+  );
+}
+
+/** @param {{record: NonNullable<BlindRecord>}} props */
+function BlindCard({ record: { rounds, wins, score, accuracy } }) {
+  return (
+    <Card title="Blind record" gap="sm">
+      <Text>
+        {joinFacts(
+          `${score.points} of ${score.most} points in ${plural(rounds.length, 'round')}`,
+          wins > 0 && plural(wins, 'win'),
+        )}
+      </Text>
+      <BarList
+        name="Right guesses"
+        max={100}
+        bars={accuracy.map(({ title, right, scored, percent }) => ({
+          label: title,
+          value: percent,
+          text: `${right} of ${scored}`,
+        }))}
+      />
+    </Card>
+  );
+}
+
+/** @param {import('../../../navigation/routes').ScreenProps<'Person'>} props */
+export function PersonScreen({ navigation, route }) {
+  const { id } = route.params;
+  const person = useAppSelector((state) => findRecord(selectPeople(state), id));
+  const evenings = useAppSelector((state) => selectEveningsOf(state, id));
+  const scoring = useAppSelector((state) => selectScoringOf(state, id));
+  const record = useAppSelector((state) => selectBlindRecord(state, id));
+  if (!person) return <Missing what="person" onBack={navigation.goBack} />;
+
+  return (
+    <Screen
+      title={person.name}
+      onBack={navigation.goBack}
+      actions={<RenamePerson person={person} />}
+    >
+      <Text tone="muted">
+        {joinFacts(
+          evenings.length ? plural(evenings.length, 'evening') : 'No evening yet',
+          scoring && `${plural(scoring.count, 'score')}, ${scoring.mean} on average`,
+        )}
+      </Text>
+      <Columns>
+        <Stack gap="sm">
+          <Favorites personId={id} />
+          <Evenings evenings={evenings} record={record} />
+        </Stack>
+        <Stack gap="sm">
+          {record && <BlindCard record={record} />}
+          <JoinPerson person={person} onJoined={navigation.goBack} />
+          <DeletePerson person={person} onDeleted={navigation.goBack} />
+        </Stack>
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { formatDay } from '../../../redux/common/dates';
+import { plural } from '../../../redux/common/text';
+import { selectVerdictOnBottle } from '../../../redux/features/club/history';
+import { useAppSelector } from '../../../redux/hooks';
+import { joinFacts } from '../joinFacts';
+import { LinkRow } from '../LinkRow';
+import { useAppNavigation } from '../useAppNavigation';
+import { useFirstFew } from '../useFirstFew';
+
+/**
+ * What guests gave a bottle, evening by evening. Nothing if they never scored it.
+ * @param {{bottleId: string}} props
+ */
+export function TableVerdict({ bottleId }) {
+  const navigation = useAppNavigation();
+  const verdict = useAppSelector((state) => selectVerdictOnBottle(state, bottleId));
+  const { shown, more } = useFirstFew(verdict?.evenings ?? [], 'evenings', 3);
+  if (!verdict) return null;
+  const { mean, count, evenings } = verdict;
+  return (
+    <Card title="What the table gave it" gap="xs">
+      {evenings.length > 1 && <Text>{`${mean} on average, from ${plural(count, 'score')}`}</Text>}
+      {shown.map(({ flight: { id, name, date }, ...evening }) => (
+        <LinkRow
+          key={id}
+          title={name}
+          note={joinFacts(date && formatDay(date), plural(evening.count, 'score'))}
+          after={<Badge small name="mean" value={evening.mean} />}
+          onPress={() => navigation.navigate('Result', { id })}
+        />
+      ))}
+      {more}
+    </Card>
+  );
+}
