@@ -75,6 +75,8 @@ export const STRENGTH_UNITS = /** @type {const} */ (['abv', 'proof']);
 
 /** @typedef {typeof STRENGTH_UNITS[number]} StrengthUnit */
 
+/** @typedef {{volumeUnit: import('../common/volume.js').VolumeUnit, strengthUnit: StrengthUnit}} Units */
+
 /** @type {(abv: number, unit: StrengthUnit) => string} "46% ABV", or "92 proof" as the US counts it. */
 export const formatStrength = (abv, unit) =>
   unit === 'proof' ? `${2 * abv} proof` : `${abv}% ABV`;

@@ -2,21 +2,25 @@ import { useState } from 'react';
 import { Field } from '../../components/forms/Field';
 import { Screen } from '../../components/frames/Screen';
 import { Card, Columns, Pair, Stack } from '../../components/layout';
+import { useAnnouncement } from '../../components/LiveText';
 import { Text } from '../../components/Text';
 import { formatVolume, fromMl } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/records/journal/settings';
 import { dilute } from '../../redux/whisky/dilution';
+import { StrengthField } from '../shared/bottles/StrengthField';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Dilution'>} props */
 export function DilutionScreen({ navigation }) {
-  const { volumeUnit: unit, pourMl } = useAppSelector(selectSettings);
+  const settings = useAppSelector(selectSettings);
+  const { volumeUnit: unit, pourMl } = settings;
   const [typed, setTyped] = useState({
     pour: String(fromMl(pourMl, unit)),
     current: '',
     target: '',
   });
-  const { waterMl, totalMl, errors } = dilute(typed, unit);
+  const { waterMl, totalMl, errors } = dilute(typed, settings);
+  useAnnouncement(waterMl ? `Water to add: ${formatVolume(waterMl, unit)}` : '');
 
   /** @param {keyof typeof typed} name */
   const numberProps = (name) => ({
@@ -58,8 +62,8 @@ export function DilutionScreen({ navigation }) {
         <Stack gap="lg">
           <Field label={`Pour (${unit})`} {...numberProps('pour')} />
           <Pair>
-            <Field label="Current ABV (%)" {...numberProps('current')} />
-            <Field label="Target ABV (%)" {...numberProps('target')} />
+            <StrengthField which="Current" {...numberProps('current')} />
+            <StrengthField which="Target" {...numberProps('target')} />
           </Pair>
         </Stack>
       </Columns>

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { PlusIcon } from '../../components/icons';
 import { Heading, Row, Stack } from '../../components/layout';
 import { plural } from '../../redux/common/text';
-import { selectPairingsOfBottle } from '../../redux/features/pairings/selectors';
+import { selectPairingsOfWhisky } from '../../redux/features/pairings/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { PairingRow } from './PairingRow';
@@ -14,14 +14,12 @@ const AT_FIRST = 3;
 /** @param {{bottle: {id: string}}} props */
 export function BottlePairings({ bottle }) {
   const navigation = useAppNavigation();
-  const pairings = useAppSelector((state) => selectPairingsOfBottle(state, bottle.id));
+  const pairings = useAppSelector((state) => selectPairingsOfWhisky(state, bottle.id));
   const [all, setAll] = useState(false);
   return (
     <Stack gap="sm">
       <Row wrap spread>
-        <Heading>
-          {pairings.length ? plural(pairings.length, 'pairing') : 'No pairings yet'}
-        </Heading>
+        <Heading>{pairings.length ? plural(pairings.length, 'pairing') : 'Pairings'}</Heading>
         <Button
           label="Add pairing"
           variant="quiet"

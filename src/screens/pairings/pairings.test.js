@@ -94,3 +94,15 @@ test.each([
   await tap('Pairings');
   expect(bottlesListed()).toEqual(left);
 });
+
+test('a pairing is found by its type', async () => {
+  await openPairings({ pairings });
+  await type('Search', 'music');
+  expect(bottlesListed()).toEqual(['with Oban']);
+});
+
+test('a bottle shows its twin’s pairings', async () => {
+  await launchWith({ bottles: [{ ...oban, levelPct: 0 }, aBottle({ name: 'OBAN' })], pairings });
+  await tap(/^OBAN/);
+  expect(['2 pairings', 'Kind of Blue', 'Aged stilton'].map(shows)).toEqual([true, true, false]);
+});

@@ -5,6 +5,7 @@ import { wishFor } from '../../redux/features/wishes/form';
 import { selectWishes } from '../../redux/features/wishes/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { wishAdded } from '../../redux/records/kinds/wishes';
+import { findTwin } from '../../redux/whisky/twins';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useSave } from '../shared/useSave';
 
@@ -15,9 +16,7 @@ import { useSave } from '../shared/useSave';
 export function WantItButton({ bottle }) {
   const navigation = useAppNavigation();
   const save = useSave();
-  const wish = useAppSelector((state) =>
-    selectWishes(state).find(({ sourceId }) => sourceId === bottle.id),
-  );
+  const wish = useAppSelector((state) => findTwin(selectWishes(state), bottle));
   const want = () =>
     save(wishAdded({ id: newId(), ...wishFor(bottle) }), 'Added to your wishlist', { undo: true });
   return (

@@ -2,37 +2,37 @@ import { Choice } from '../../components/forms/Chip';
 import { Field } from '../../components/forms/Field';
 import { Columns, Pair, Stack } from '../../components/layout';
 import { findRecord, newId } from '../../redux/common/collections';
-import { formToWish, WISH_SCHEMA, wishToForm } from '../../redux/features/wishes/form';
+import { formToWish, wishSchema, wishToForm } from '../../redux/features/wishes/form';
 import { selectWishes } from '../../redux/features/wishes/selectors';
 import { useInitialSelector } from '../../redux/hooks';
 import { wishes } from '../../redux/records/kinds/wishes';
 import { NameSuggestion } from '../shared/bottles/NameSuggestion';
 import { PeatChoice } from '../shared/bottles/PeatChoice';
+import { StrengthField } from '../shared/bottles/StrengthField';
 import { SuggestField } from '../shared/bottles/SuggestField';
+import { useGuesses } from '../shared/bottles/useGuesses';
 import { RecordFormScreen } from '../shared/RecordFormScreen';
 import { useRecordForm } from '../shared/useRecordForm';
+import { useStrengthUnit } from '../shared/useStrength';
 import { PRIORITIES, priorityName } from './WishRow';
 
 /** @param {import('../../navigation/routes').ScreenProps<'WishForm'>} props */
 export function WishFormScreen({ route }) {
-  const { id, isNew, initial } = useInitialSelector((state) => {
+  const unit = useStrengthUnit();
+  const start = useInitialSelector((state) => {
     const stored = findRecord(selectWishes(state), route.params?.id);
     const wish = stored ?? wishes.create({ id: newId() });
-    return { id: wish.id, isNew: !stored, initial: wishToForm(wish) };
+    return { id: wish.id, isNew: !stored, initial: wishToForm(wish, unit) };
   });
-  const { values, change, textProps, frame } = useRecordForm(
-    wishes,
-    { id, isNew, initial },
-    WISH_SCHEMA,
-    formToWish,
-  );
+  const form = useRecordForm(wishes, start, wishSchema(unit), (typed) => formToWish(typed, unit));
+  const { values, change, accept, textProps } = useGuesses(form);
 
   return (
-    <RecordFormScreen frame={frame}>
+    <RecordFormScreen frame={form.frame}>
       <Columns>
         <Stack gap="lg">
           <Field label="Name" autoCapitalize="words" {...textProps('name')} />
-          <NameSuggestion values={values} onAccept={change} />
+          <NameSuggestion values={values} onAccept={accept} />
           <Choice
             label="Priority"
             options={PRIORITIES.map(priorityName)}
@@ -50,7 +50,7 @@ export function WishFormScreen({ route }) {
         <Stack gap="lg">
           <Pair>
             <Field label="Distillery" autoCapitalize="words" {...textProps('distillery')} />
-            <Field label="ABV (%)" inputMode="decimal" {...textProps('abv')} />
+            <StrengthField {...textProps('abv')} />
           </Pair>
           <SuggestField
             label="Region"

@@ -6,10 +6,11 @@ import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { radius, space, useColors } from '../../components/theme';
 import { formatPrice } from '../../redux/common/input/prices';
+import { selectWishHistory } from '../../redux/features/lookup/kin';
 import { useAppSelector } from '../../redux/hooks';
-import { selectRatingsByBottle } from '../../redux/records/selectors/tastings';
 import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
+import { useStrength } from '../shared/useStrength';
 
 export const PRIORITIES = [1, 2, 3];
 
@@ -24,15 +25,13 @@ export const WishRow = memo(
   function WishRow({ wish }) {
     const navigation = useAppNavigation();
     const { surface } = useColors();
-    const { id, name, estPrice, abv, sourceId, note } = wish;
-    const rating = useAppSelector(
-      (state) => sourceId && selectRatingsByBottle(state).get(sourceId)?.lastRating,
-    );
+    const { id, name, estPrice, abv, note } = wish;
+    const strength = useStrength();
+    const history = useAppSelector((state) => selectWishHistory(state, wish));
     const facts = joinFacts(
       wish.distillery ?? wish.region,
-      abv !== null && `${abv}% ABV`,
+      strength(abv),
       estPrice !== null && `about ${formatPrice(estPrice, wish.currency)}`,
-      typeof rating === 'number' && `last rated ${rating}`,
     );
     return (
       <Row wrap gap="xs" style={[styles.row, { backgroundColor: surface }]}>
@@ -44,6 +43,7 @@ export const WishRow = memo(
                 {facts}
               </Text>
             ) : null}
+            {history ? <Text variant="small">{history}</Text> : null}
             {note ? (
               <Text variant="small" numberOfLines={1}>
                 {note.slice(0, EXCERPT_LENGTH)}

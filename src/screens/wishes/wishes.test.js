@@ -71,7 +71,7 @@ test('a tried dram is wanted, then bought: cancelling keeps the wish, and saving
   expect(isOffered('On your wishlist')).toBe(true);
   await tab('More');
   await tap('Wishlist');
-  expect(shows('last rated 87')).toBe(true);
+  expect(shows('Last rated 87')).toBe(true);
 
   await tap('Got it');
   await tap('Cancel');
@@ -95,4 +95,28 @@ test('"Wish saved" is not said while the write fails', async () => {
   app.database.failOn('setMany');
   await tap('Save');
   expect([shows('Wish saved'), shows('not saved yet')]).toEqual([false, true]);
+});
+
+test('Want it finds a wish that was typed', async () => {
+  const dram = aBottle({ name: 'Ledaig 10', owned: false });
+  await launchWith({ bottles: [dram], wishes: [aRecord('wishes', { name: 'ledaig ten' })] });
+  await tap('Tried, not owned');
+  await tap('Ledaig 10');
+  expect([isOffered('Want it'), isOffered('On your wishlist')]).toEqual([false, true]);
+});
+
+test('a planner’s wish that is given a real name drops its strength', async () => {
+  const wishes = [aRecord('wishes', { name: 'A whisky at 46%', abv: 46 })];
+  const app = await openWishlist({ wishes });
+  await tap('A whisky at 46%');
+  await type('Name', 'Glenfarclas 105');
+  await tap('Save');
+  expect(app.journal().wishes).toMatchObject([{ name: 'Glenfarclas 105', abv: null }]);
+});
+
+test('a wish is found by its strength', async () => {
+  const wishes = [46, 57].map((abv) => aRecord('wishes', { name: 'Springbank 10', abv }));
+  await openWishlist({ wishes });
+  await type('Search', 'springbank 10 46%');
+  expect(listed()).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import { bottleSchema, bottleToForm, formToBottle } from '../../features/cellar/
 import { formToTasting, tastingSchema } from '../../features/tastings/form.js';
 import { bottles } from '../../records/kinds/bottles.js';
 import { blankTastingForm } from '../../records/kinds/unfinishedNotes.js';
+import { abvText, readAbv } from '../../whisky/fields.js';
 
 /** The record that a form gives, or the message that refuses it. */
 function submit(schema, form, toRecord) {
@@ -13,10 +14,13 @@ function submit(schema, form, toRecord) {
   return toRecord(form);
 }
 
-function bottleFrom(fields, unit = 'ml') {
+function bottleFrom(fields, volumeUnit = 'ml', strengthUnit = 'abv') {
+  const units = { volumeUnit, strengthUnit };
   const blank = bottles.create({ id: 'b', owned: true });
-  const form = { ...bottleToForm(blank, unit), name: 'Oban', abv: '43', ...fields };
-  return submit(bottleSchema(blank, unit), form, () => formToBottle(form, blank, unit));
+  const form = { ...bottleToForm(blank, units), name: 'Oban', abv: '43', ...fields };
+  return submit(bottleSchema({ original: blank }, units), form, () =>
+    formToBottle(form, blank, units),
+  );
 }
 
 function tastingFrom(fields) {
@@ -25,6 +29,27 @@ function tastingFrom(fields) {
 }
 
 describe('a bottle', () => {
+  test.each([
+    ['133 proof', 'abv', 66.5],
+    ['116,8 Proof', 'abv', 58.4],
+    ['100° US proof', 'abv', 50],
+    ['133', 'proof', 66.5],
+    ['46,3 %', 'proof', 46.3],
+    ['40 proof', 'proof', 20],
+    ['46', 'proof', 'That is unusually weak. Did you mean 46% or 46 proof?'],
+    ['190 proof', 'abv', 'Proof must be between 2 and 160.'],
+    ['100 UK proof', 'abv', 'Proof must be a number, like 92.6.'],
+    ['', 'proof', 'Enter the proof from the label.'],
+  ])('a strength of %j, in %s, gives %s', (abv, unit, expected) => {
+    const result = bottleFrom({ abv }, 'ml', unit);
+    expect(result.abv ?? result).toBe(expected);
+  });
+
+  test('any ABV reads back from its proof', () => {
+    const all = Array.from({ length: 7901 }, (_, at) => (100 + at) / 100);
+    expect(all.filter((abv) => readAbv(abvText(abv, 'proof'), 'proof').value !== abv)).toEqual([]);
+  });
+
   test.each(['46.3', '46,3', ' 46.3 ', '46.3%', '46,3 % vol', '46.30', '\u00a046.3\u00a0%'])(
     'ABV %j is 46.3',
     (abv) => {

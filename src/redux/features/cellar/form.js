@@ -1,17 +1,21 @@
 import { object } from 'yup';
 import { changedFields } from '../../common/collections.js';
+import { formatDay, isDay } from '../../common/dates.js';
 import { dayProblem, field, lineField, noteField, numberField } from '../../common/input/fields.js';
-import { readNumber } from '../../common/input/numbers.js';
-import { formatPrice, readPrice } from '../../common/input/prices.js';
-import { fromMl } from '../../common/volume.js';
-import { ABV, readAge, readBottleVolume, readLevel } from '../../whisky/fields.js';
+import { priceText, readPrice } from '../../common/input/prices.js';
+import { fromMl, POUR_ML } from '../../common/volume.js';
+import { abvText, readAbv, readAge, readBottleVolume, readLevel } from '../../whisky/fields.js';
 import { formToStock, openingDayOf, stockToForm } from './stockForm.js';
 
 /** @import { Reading } from '../../common/input/numbers.js' */
 /** @import { VolumeUnit } from '../../common/volume.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
+/** @import { Units } from '../../whisky/label.js' */
 
 /** @typedef {ReturnType<typeof bottleToForm>} BottleForm */
+
+/** @type {(ml: number, unit: VolumeUnit) => string} */
+const sizeText = (ml, unit) => String(fromMl(ml, unit));
 
 /**
  * @param {string} text
@@ -21,23 +25,46 @@ import { formToStock, openingDayOf, stockToForm } from './stockForm.js';
  */
 export const readSize = (text, original, unit) =>
   // The field shows a rounded figure, which must not replace the exact one.
-  text === String(fromMl(original.volumeMl, unit))
+  text === sizeText(original.volumeMl, unit)
     ? { value: original.volumeMl }
     : readBottleVolume(text, unit);
 
-/** @type {(text: string, bottle: Bottle) => Reading} */
-const readAbv = (text, { owned }) => readNumber(text, owned ? ABV : { ...ABV, missing: undefined });
+/**
+ * What a tap on Sample changes in a new bottle. Nobody has a sample of 700 ml, so a size that the
+ * form filled in goes along.
+ * @type {(form: BottleForm, original: Bottle, unit: VolumeUnit) => Partial<BottleForm>}
+ */
+export function sampleToggled({ sample, volume }, original, unit) {
+  const [ofBottle, ofSample] = [original.volumeMl, POUR_ML].map((ml) => sizeText(ml, unit));
+  const [from, to] = sample ? [ofSample, ofBottle] : [ofBottle, ofSample];
+  return { sample: !sample, ...(volume === from && !original.sample && { volume: to }) };
+}
 
 /** @type {(day: string | null, stored: string | null) => string | undefined} */
 const optionalDayProblem = (day, stored) => (day === null ? undefined : dayProblem(day, stored));
 
 /**
- * @param {Bottle} bottle
- * @param {VolumeUnit} unit
+ * Two days that are already stored pass, so that they block no other edit.
+ * @type {(form: BottleForm, original: Bottle) => string | undefined}
  */
-export const bottleToForm = (bottle, unit) => ({
+function openingProblem(form, original) {
+  const [opened, bought] = [openingDayOf(form), form.boughtOn];
+  if (opened === original.openedAt && bought === original.boughtOn) return undefined;
+  return (
+    optionalDayProblem(opened, original.openedAt) ??
+    (opened && isDay(bought) && opened < bought
+      ? `That is before it was bought, on ${formatDay(bought)}.`
+      : undefined)
+  );
+}
+
+/**
+ * @param {Bottle} bottle
+ * @param {Units} units
+ */
+export const bottleToForm = (bottle, { volumeUnit, strengthUnit }) => ({
   name: bottle.name,
-  abv: String(bottle.abv ?? ''),
+  abv: abvText(bottle.abv, strengthUnit),
   distillery: bottle.distillery ?? '',
   spiritType: bottle.spiritType,
   style: bottle.style ?? '',
@@ -45,7 +72,7 @@ export const bottleToForm = (bottle, unit) => ({
   region: bottle.region ?? '',
   caskType: bottle.caskType ?? '',
   ageYears: String(bottle.ageYears ?? ''),
-  volume: String(fromMl(bottle.volumeMl, unit)),
+  volume: sizeText(bottle.volumeMl, volumeUnit),
   peatLevel: bottle.peatLevel,
   favorite: bottle.favorite,
   keepSealed: bottle.keepSealed,
@@ -53,7 +80,7 @@ export const bottleToForm = (bottle, unit) => ({
   photoName: bottle.photoName,
   bottler: bottle.bottler ?? '',
   vintage: bottle.vintage ?? '',
-  price: bottle.price === null ? '' : formatPrice(bottle.price, null),
+  price: bottle.price === null ? '' : priceText(bottle.price),
   currency: bottle.currency ?? '',
   boughtOn: bottle.boughtOn,
   location: bottle.location ?? '',
@@ -63,62 +90,74 @@ export const bottleToForm = (bottle, unit) => ({
 });
 
 /**
- * @param {Bottle} original
- * @param {VolumeUnit} unit
+ * @param {import('./formStart.js').FormStart} start
+ * @param {Units} units
  */
-export const bottleSchema = (original, unit) =>
-  object({
+export function bottleSchema({ original, stored }, { volumeUnit, strengthUnit }) {
+  // An import may have brought a bottle with no ABV, and an edit must not force anyone to invent one.
+  const required = original.owned && !(stored?.owned && stored.abv === null);
+  return object({
     name: lineField('Name', `Give the ${original.owned ? 'bottle' : 'dram'} a name.`),
-    abv: numberField((text) => readAbv(text, original)),
-    ageYears: numberField(readAge),
-    distillery: lineField('Distillery'),
-    style: lineField('Style'),
-    batch: lineField('Batch or barrel'),
-    region: lineField('Region'),
+    abv: numberField((text) => readAbv(text, strengthUnit, { required })),
+    price: numberField((text) => readPrice(text)),
     caskType: lineField('Cask'),
-    volume: numberField((text) => readSize(text, original, unit)),
-    levelPct: numberField(readLevel),
-    openedAt: field((_, form) => optionalDayProblem(openingDayOf(form), original.openedAt)),
-    notes: noteField('The note'),
+    style: lineField('Style'),
+    distillery: lineField('Distillery'),
+    ageYears: numberField(readAge),
+    region: lineField('Region'),
     bottler: lineField('Bottler'),
     vintage: lineField('Vintage'),
-    price: numberField((text) => readPrice(text)),
-    currency: lineField('Currency'),
+    batch: lineField('Batch or barrel'),
+    volume: numberField((text) => readSize(text, original, volumeUnit)),
+    levelPct: numberField(readLevel),
     boughtOn: field((_, form) => optionalDayProblem(form.boughtOn, original.boughtOn)),
+    openedAt: field((_, form) => openingProblem(form, original)),
+    currency: lineField('Currency'),
     location: lineField('Location'),
     cameFrom: lineField('From'),
+    notes: noteField('The note'),
   });
+}
+
+/**
+ * What a form says of the whisky, as far as it can be read.
+ * @param {BottleForm} form
+ * @param {Units} units
+ */
+export const labelIn = (form, { strengthUnit }) => ({
+  name: form.name.trim(),
+  distillery: form.distillery.trim() || null,
+  spiritType: form.spiritType,
+  style: form.style.trim() || null,
+  batch: form.batch.trim() || null,
+  region: form.region.trim() || null,
+  caskType: form.caskType.trim() || null,
+  ageYears: readAge(form.ageYears).value ?? null,
+  abv: readAbv(form.abv, strengthUnit).value ?? null,
+  peatLevel: form.peatLevel,
+  bottler: form.bottler.trim() || null,
+  vintage: form.vintage.trim() || null,
+});
 
 /**
  * @param {BottleForm} form One that passed {@link bottleSchema}.
  * @param {Bottle} original
- * @param {VolumeUnit} unit
+ * @param {Units} units
  */
-export function formToBottle(form, original, unit) {
+export function formToBottle(form, original, units) {
   const stock = formToStock(form, original);
-  const price = readPrice(form.price);
+  const { value: price = null, currency } = readPrice(form.price);
   return {
-    name: form.name.trim(),
-    distillery: form.distillery.trim() || null,
-    spiritType: form.spiritType,
-    style: form.style.trim() || null,
-    batch: form.batch.trim() || null,
-    region: form.region.trim() || null,
-    caskType: form.caskType.trim() || null,
-    ageYears: readAge(form.ageYears).value ?? null,
-    abv: readAbv(form.abv, original).value ?? null,
-    volumeMl: Number(readSize(form.volume, original, unit).value),
+    ...labelIn(form, units),
+    volumeMl: Number(readSize(form.volume, original, units.volumeUnit).value),
     ...stock,
     keepSealed: form.keepSealed && stock.status === 'sealed',
-    peatLevel: form.peatLevel,
     favorite: form.favorite,
     notes: form.notes.trim(),
     photoName: form.photoName,
-    bottler: form.bottler.trim() || null,
-    vintage: form.vintage.trim() || null,
-    price: price.value ?? null,
+    price,
     // A sign typed with the amount wins, as a volume's unit does.
-    currency: price.currency ?? (form.currency.trim() || null),
+    currency: price === null ? null : (currency ?? (form.currency.trim() || null)),
     boughtOn: form.boughtOn,
     location: form.location.trim() || null,
     sample: form.sample,
@@ -131,11 +170,12 @@ export function formToBottle(form, original, unit) {
  * given only if it was changed, or if another size would move it.
  * @param {BottleForm} form One that passed {@link bottleSchema}.
  * @param {Bottle} original
- * @param {VolumeUnit} unit
+ * @param {Units} units
  */
-export function changesIn(form, original, unit) {
-  const fields = formToBottle(form, original, unit);
-  const changes = changedFields(formToBottle(bottleToForm(original, unit), original, unit), fields);
+export function changesIn(form, original, units) {
+  const fields = formToBottle(form, original, units);
+  const before = formToBottle(bottleToForm(original, units), original, units);
+  const changes = changedFields(before, fields);
   const { levelPct, status, openedAt, keepSealed } = fields;
   const opening = { status, openedAt, keepSealed };
   if ('levelPct' in changes || 'volumeMl' in changes) return { ...changes, ...opening, levelPct };

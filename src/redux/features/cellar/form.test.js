@@ -7,7 +7,9 @@ import { STATUSES } from '../../whisky/label.js';
 import { bottleToForm, changesIn, formToBottle } from './form.js';
 import { openingDayPicked, statusTapped } from './stockForm.js';
 
-const formOf = (bottle, typed) => ({ ...bottleToForm(bottle, 'ml'), ...typed });
+const UNITS = { volumeUnit: 'ml', strengthUnit: 'abv' };
+
+const formOf = (bottle, typed) => ({ ...bottleToForm(bottle, UNITS), ...typed });
 const tapping = (form, taps) =>
   taps.reduce((current, status) => ({ ...current, ...statusTapped(current, status) }), form);
 
@@ -22,6 +24,13 @@ describe.each([
   ['a stored level', aBottle({ levelPct: 45.7 }), {}, 45.7, '2025-03-01'],
   ['a typed level', aBottle(), { levelPct: '35', openedAt: '2024-05-06' }, 35, '2024-05-06'],
   ['no opening day', aBottle({ openedAt: null }), {}, 50, null],
+  [
+    'an empty one with no day',
+    aBottle({ levelPct: 0, openedAt: null }),
+    { levelPct: '20' },
+    20,
+    null,
+  ],
   ['an empty bottle refilled', aBottle({ levelPct: 0 }), { levelPct: '20' }, 20, '2025-03-01'],
   [
     'a sealed bottle opened',
@@ -38,7 +47,7 @@ describe.each([
   ])('a tap gives %j', (stock) => {
     for (const slips of SLIPS) {
       const form = tapping(formOf(bottle, typed), [...slips, stock.status]);
-      expect(formToBottle(form, bottle, 'ml')).toMatchObject(stock);
+      expect(formToBottle(form, bottle, UNITS)).toMatchObject(stock);
     }
   });
 });
@@ -46,8 +55,8 @@ describe.each([
 test('a sealed bottle opens today, unless its day is said to be unknown', () => {
   const bottle = aBottle({ status: 'sealed' });
   const open = tapping(formOf(bottle), ['open']);
-  expect(formToBottle(open, bottle, 'ml').openedAt).toBe(today());
-  expect(formToBottle({ ...open, ...openingDayPicked(open, null) }, bottle, 'ml')).toMatchObject({
+  expect(formToBottle(open, bottle, UNITS).openedAt).toBe(today());
+  expect(formToBottle({ ...open, ...openingDayPicked(open, null) }, bottle, UNITS)).toMatchObject({
     status: 'open',
     openedAt: null,
   });
@@ -57,14 +66,14 @@ describe('an edit', () => {
   const bottle = aBottle({ levelPct: 45.7, openedAt: null, price: 39.9, volumeMl: 751.1669 });
 
   test('holds only what was changed', () => {
-    expect(changesIn(formOf(bottle), bottle, 'ml')).toEqual({});
-    expect(changesIn(formOf(bottle, { region: ' Islay ' }), bottle, 'ml')).toEqual({
+    expect(changesIn(formOf(bottle), bottle, UNITS)).toEqual({});
+    expect(changesIn(formOf(bottle, { region: ' Islay ' }), bottle, UNITS)).toEqual({
       region: 'Islay',
     });
   });
 
   test('of the level holds the whole stock, and invents no opening day', () => {
-    expect(changesIn(formOf(bottle, { levelPct: '30' }), bottle, 'ml')).toEqual({
+    expect(changesIn(formOf(bottle, { levelPct: '30' }), bottle, UNITS)).toEqual({
       levelPct: 30,
       status: 'open',
       openedAt: null,
@@ -80,5 +89,5 @@ test('a kept bottle is no longer kept once it is opened', () => {
   expect(after(levelSet(kept.id, 100)).keepSealed).toBe(true);
   expect(after(levelSet(kept.id, 90)).keepSealed).toBe(false);
   expect(after(pourAdded({ bottleId: kept.id, ml: 30, day: '2024-03-04' })).keepSealed).toBe(false);
-  expect(changesIn(tapping(formOf(kept), ['open']), kept, 'ml').keepSealed).toBe(false);
+  expect(changesIn(tapping(formOf(kept), ['open']), kept, UNITS).keepSealed).toBe(false);
 });

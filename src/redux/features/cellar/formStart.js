@@ -3,15 +3,18 @@ import { batchActions } from '../../records/journal/journal.js';
 import { selectJournal } from '../../records/journal/visible.js';
 import { bottleAdded, bottleEdited, bottles } from '../../records/kinds/bottles.js';
 import { purposeOf, unfinishedBottleDropped } from '../../records/kinds/unfinishedBottles.js';
-import { wishDeleted } from '../../records/kinds/wishes.js';
-import { changesIn, formToBottle } from './form.js';
+import { isIdea, wishDeleted } from '../../records/kinds/wishes.js';
+import { readName } from '../../whisky/distilleries/readName.js';
+import { areTwins, findTwin } from '../../whisky/twins.js';
+import { byCurrency } from './cost.js';
+import { bottleToForm, changesIn, formToBottle, labelIn } from './form.js';
 
-/** @import { VolumeUnit } from '../../common/volume.js' */
 /** @import { Journal } from '../../records/journal/journal.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { UnfinishedBottle } from '../../records/kinds/unfinishedBottles.js' */
 /** @import { Wish } from '../../records/kinds/wishes.js' */
 /** @import { State } from '../../store.js' */
+/** @import { Units } from '../../whisky/label.js' */
 /** @import { BottleForm } from './form.js' */
 
 /**
@@ -30,30 +33,63 @@ import { changesIn, formToBottle } from './form.js';
  * @property {Wish} [wish] Save removes it.
  */
 
-const IN_THE_CELLAR = /** @type {const} */ ({
+/**
+ * What the journal already has of a bottle that is being added.
+ * @typedef {object} Matches
+ * @property {Bottle} [dram] A dram that was tried. It becomes the bottle, and so brings its notes.
+ * @property {Wish} [wish] Save removes it.
+ */
+
+/** @satisfies {Partial<Bottle>} */
+const JUST_BOUGHT = {
   owned: true,
   status: 'sealed',
   levelPct: 100,
   openedAt: null,
-});
+  keepSealed: false,
+  boughtOn: null,
+  cameFrom: null,
+};
+
+/** @type {(notes: string, more: string) => string} */
+const withNote = (notes, more) =>
+  notes.includes(more) ? notes : [notes, more].filter(Boolean).join('\n\n');
 
 /**
- * A bottle with what its wish knows.
- * An estimate is not what was paid, so the price stays as it is.
- * @param {Bottle} bottle
- * @param {Wish} wish
- * @returns {Bottle}
+ * A bottle with what its wish knows. An estimate is not what was paid, so it gives no price.
+ * @type {(bottle: Bottle, wish: Wish) => Bottle}
  */
 const withWish = (bottle, wish) => ({
   ...bottle,
-  name: wish.name,
+  // "A whisky at 46%" is no name, and whatever was bought for it has a strength of its own.
+  name: isIdea(wish) ? '' : wish.name,
+  abv: isIdea(wish) ? null : (wish.abv ?? bottle.abv),
   distillery: wish.distillery ?? bottle.distillery,
   region: wish.region ?? bottle.region,
   caskType: wish.caskType ?? bottle.caskType,
-  abv: wish.abv ?? bottle.abv,
   peatLevel: wish.peatLevel ?? bottle.peatLevel,
-  notes: [...new Set([bottle.notes, wish.note])].filter(Boolean).join('\n\n'),
+  notes: withNote(bottle.notes, wish.note),
 });
+
+/**
+ * The bottle that a wish is for, before the wish's own details.
+ * @type {(journal: Journal, wish: Wish, blank: Bottle) => Bottle}
+ */
+function wishedBottle(journal, wish, blank) {
+  const source = findRecord(journal.bottles, wish.sourceId);
+  // A wish that was renamed is for another whisky than the one that it came from.
+  if (!source || !areTwins(source, wish)) {
+    return { ...blank, spiritType: readName(wish.name).spiritType ?? blank.spiritType };
+  }
+  const { id, price, currency, location, sample } = blank;
+  return {
+    ...source,
+    ...JUST_BOUGHT,
+    ...{ id, price, currency, location, sample },
+    batch: source.owned ? null : source.batch,
+    volumeMl: source.owned && !source.sample ? source.volumeMl : blank.volumeMl,
+  };
+}
 
 /**
  * @param {Journal} journal
@@ -62,41 +98,86 @@ const withWish = (bottle, wish) => ({
  * @returns {FormStart}
  */
 export function formStartOf(journal, { id, buy, copyOf, wishId }, newId) {
-  const wish = journal.wishes.find((one) => (buy ? one.sourceId === id : one.id === wishId));
-  const source = findRecord(journal.bottles, id ?? copyOf ?? wish?.sourceId);
-  if (source && id && !(buy && !source.owned)) return { original: source, stored: source };
+  const volumeMl = journal.settings.bottleMl;
+  const source = findRecord(journal.bottles, id ?? copyOf);
+  if (source && copyOf) return { original: { ...source, ...JUST_BOUGHT, id: newId } };
+  if (source && (source.owned || !buy)) return { original: source, stored: source };
+  if (source) {
+    const bought = { ...source, ...JUST_BOUGHT, volumeMl };
+    const wish = findTwin(journal.wishes, source);
+    const original = wish ? { ...withWish(bought, wish), name: source.name } : bought;
+    return { original, stored: source, wish };
+  }
 
-  const stored = source && !source.owned ? source : undefined;
-  const copy = { ...(source ?? bottles.create({ id: newId })), id: newId, boughtOn: null };
-  const bottle = { ...(stored ?? copy), ...IN_THE_CELLAR, keepSealed: false };
-  return { original: wish ? withWish(bottle, wish) : bottle, stored, wish };
+  const blank = bottles.create({ id: newId, owned: true, volumeMl });
+  const wish = findRecord(journal.wishes, wishId);
+  return { original: wish ? withWish(wishedBottle(journal, wish, blank), wish) : blank, wish };
 }
 
 /**
  * What the form opens with, for a purpose or for the unfinished form that is taken up again.
  * @type {(state: State, params?: FormPurpose & {resumeId?: string}) =>
- *   {start: FormStart, purpose: FormPurpose, unfinished?: UnfinishedBottle}}
+ *   {start: FormStart, initial: BottleForm, purpose: FormPurpose, unfinished?: UnfinishedBottle}}
  */
 export function selectBottleFormStart(state, params = {}) {
   const journal = selectJournal(state);
   const unfinished = findRecord(journal.unfinishedBottles, params.resumeId);
   const purpose = unfinished ? purposeOf(unfinished) : params;
-  return { start: formStartOf(journal, purpose, unfinished?.id ?? newId()), purpose, unfinished };
+  const start = formStartOf(journal, purpose, unfinished?.id ?? newId());
+  const initial = bottleToForm(start.original, journal.settings);
+  // The price's label shows it, and it is stored only with a price.
+  if (!initial.price) initial.currency ||= byCurrency(journal.bottles)[0]?.currency ?? '';
+  return { start, initial, purpose, unfinished };
 }
+
+/**
+ * The tried dram and the wish that a form describes, beyond those that it was opened for.
+ * @type {(journal: Journal, form: BottleForm, start: FormStart, units: Units) => Matches}
+ */
+export function matchesFor(journal, form, { stored, wish }, units) {
+  const label = labelIn(form, units);
+  if (stored || !label.name) return {};
+  return {
+    dram: journal.bottles.find((bottle) => !bottle.owned && areTwins(label, bottle)),
+    // A sample is how people make up their mind about a wish.
+    wish: wish || form.sample ? undefined : findTwin(journal.wishes, label),
+  };
+}
+
+/**
+ * The edit that makes a tried dram the new bottle. The dram keeps what the form leaves blank.
+ * @type {(dram: Bottle, fields: ReturnType<typeof formToBottle>) => Partial<Bottle>}
+ */
+const dramBought = (dram, { volumeMl, levelPct, status, openedAt, notes, ...label }) => ({
+  ...changedFields(bottles.create({ id: dram.id }), label),
+  ...{ owned: true, volumeMl, levelPct, status, openedAt },
+  notes: withNote(notes, dram.notes),
+});
 
 /**
  * The one change that saves a form.
  * @param {BottleForm} form One that passed its schema.
  * @param {FormStart} start
- * @param {VolumeUnit} unit
+ * @param {Units} units
+ * @param {Matches} [matches] Those that the user agrees with.
  */
-export function formSaved(form, { original, stored, wish }, unit) {
+export function formSaved(form, { original, stored, wish }, units, matches = {}) {
   const { id } = original;
+  const typed = formToBottle(form, original, units);
+  const fields = { ...typed, notes: withNote(typed.notes, matches.wish?.note ?? '') };
+  const granted = wish ?? matches.wish;
+
+  function saved() {
+    if (stored) {
+      const changes = { ...changedFields(stored, original), ...changesIn(form, original, units) };
+      return bottleEdited(id, changes);
+    }
+    if (matches.dram) return bottleEdited(matches.dram.id, dramBought(matches.dram, fields));
+    return bottleAdded({ id, owned: true, ...fields });
+  }
   return batchActions(
     unfinishedBottleDropped(id),
-    stored
-      ? bottleEdited(id, { ...changedFields(stored, original), ...changesIn(form, original, unit) })
-      : bottleAdded({ id, owned: true, ...formToBottle(form, original, unit) }),
-    ...(wish ? [wishDeleted(wish.id)] : []),
+    saved(),
+    ...(granted ? [wishDeleted(granted.id)] : []),
   );
 }

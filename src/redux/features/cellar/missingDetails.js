@@ -1,6 +1,8 @@
 import { perRecord } from '../../common/memo.js';
 import { compareText } from '../../common/text.js';
+import { abvInName } from '../../whisky/distilleries/numbersInName.js';
 import { readMaker } from '../../whisky/distilleries/readName.js';
+import { peatOf } from '../../whisky/spirits.js';
 import { foldLabel } from './search.js';
 
 /** @import { Bottle, Details } from '../../records/kinds/bottles.js' */
@@ -11,26 +13,31 @@ import { foldLabel } from './search.js';
  * @property {string} id The bottle's.
  * @property {Bottle} bottle
  * @property {string | null} distillery As given, or as its name tells.
+ * @property {{abv: boolean, region: boolean, peatLevel: boolean}} lacks
  * @property {Details | null} suggestion
  */
-
-/** Mezcal's smoke is no peat either, but nobody would call it a gentle start. */
-const NEVER_PEATED = ['rum', 'brandy', 'gin'];
 
 export const gapOf = perRecord(
   /** @type {(bottle: Bottle) => Gap} */ (
     (bottle) => {
       const facts = readMaker(bottle.name, bottle.distillery);
-      const peatLevel =
-        facts.peatLevel ?? (NEVER_PEATED.includes(bottle.spiritType) ? 0 : undefined);
+      const lacks = {
+        abv: bottle.owned && bottle.abv === null,
+        region: bottle.region === null,
+        peatLevel: bottle.peatLevel === null && bottle.spiritType !== 'agave',
+      };
+      const abv = lacks.abv && abvInName(bottle.name);
+      const peatLevel = peatOf(bottle.spiritType, facts.peatLevel);
       const found = {
-        ...(bottle.region === null && facts.region && { region: facts.region }),
-        ...(bottle.peatLevel === null && peatLevel !== undefined && { peatLevel }),
+        ...(abv && { abv }),
+        ...(lacks.region && facts.region && { region: facts.region }),
+        ...(lacks.peatLevel && peatLevel !== undefined && { peatLevel }),
       };
       const named = !bottle.distillery && facts.distillery ? { distillery: facts.distillery } : {};
       return {
         id: bottle.id,
         bottle,
+        lacks,
         distillery: bottle.distillery ?? facts.distillery ?? null,
         suggestion: Object.keys(found).length ? { ...named, ...found } : null,
       };
@@ -58,3 +65,18 @@ export function gapsByDistillery(bottles) {
     .sort(([a], [b]) => Number(!a) - Number(!b) || compareText(a, b))
     .flatMap(([, group]) => group);
 }
+
+/**
+ * The gaps that details given by hand would fill, each with those as its suggestion. An ABV is one
+ * bottle's own, so the others don't get it.
+ * @type {(gap: Gap, others: Gap[], details: Required<Omit<Details, 'distillery'>>) => Gap[]}
+ */
+export const filledByHand = (gap, others, { abv, region, peatLevel }) =>
+  [gap, ...others].flatMap((one) => {
+    const given = {
+      ...(one === gap && abv !== null && { abv }),
+      ...(one.lacks.region && region !== null && { region }),
+      ...(one.lacks.peatLevel && peatLevel !== null && { peatLevel }),
+    };
+    return Object.keys(given).length > 0 ? { ...one, suggestion: given } : [];
+  });

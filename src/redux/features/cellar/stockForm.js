@@ -26,7 +26,7 @@ export const stockToForm = (stock) => ({
   levelPct: levelText(stock),
   openLevel: stock.status === 'open' ? levelText(stock) : '100',
   openedAt: stock.openedAt,
-  opensToday: stock.status !== 'open',
+  opensToday: stock.status === 'sealed',
 });
 
 /**

@@ -3,6 +3,8 @@ import { perRecord } from '../../common/memo.js';
 import { fold } from '../../common/text.js';
 import { matchesWords, searchForm } from '../../common/words.js';
 import { selectJournal } from '../../records/journal/visible.js';
+import { selectBottle, selectBottles } from '../../records/selectors/bottles.js';
+import { twinsOf } from '../../whisky/twins.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Pairing } from '../../records/kinds/pairings.js' */
@@ -19,8 +21,19 @@ export const selectPairingsOfBottle = createSelector(
   (pairings, id) => pairings.filter(({ bottleId }) => bottleId === id),
 );
 
-const pairingSearchForm = perRecord((/** @type {Pairing} */ { subject, note }) =>
-  searchForm(`${subject}\n${note}`),
+/** A bottle's pairings and its twins', since the cheese suits the next bottle as well. */
+export const selectPairingsOfWhisky = createSelector(
+  [selectPairings, selectBottles, selectBottle],
+  (pairings, bottles, bottle) => {
+    if (!bottle || pairings.length === 0) return [];
+    /** @type {Set<string | null>} */
+    const ids = new Set([bottle, ...twinsOf(bottle, bottles)].map(({ id }) => id));
+    return pairings.filter(({ bottleId }) => ids.has(bottleId));
+  },
+);
+
+const pairingSearchForm = perRecord((/** @type {Pairing} */ { type, subject, note }) =>
+  searchForm(`${type}\n${subject}\n${note}`),
 );
 const nameSearchForm = perRecord((/** @type {Bottle} */ { name }) => searchForm(name));
 

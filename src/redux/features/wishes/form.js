@@ -1,51 +1,56 @@
 import { object } from 'yup';
 import { lineField, noteField, numberField } from '../../common/input/fields.js';
-import { readNumber } from '../../common/input/numbers.js';
-import { formatPrice, readPrice } from '../../common/input/prices.js';
-import { ABV } from '../../whisky/fields.js';
+import { priceText, readPrice } from '../../common/input/prices.js';
+import { abvText, readAbv } from '../../whisky/fields.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Wish } from '../../records/kinds/wishes.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 
 /** @typedef {ReturnType<typeof wishToForm>} WishForm */
 
-/** @param {string} text */
-const readAbv = (text) => readNumber(text, { ...ABV, missing: undefined });
-
-/** @param {Wish} wish */
-export const wishToForm = (wish) => ({
+/**
+ * @param {Wish} wish
+ * @param {StrengthUnit} unit
+ */
+export const wishToForm = (wish, unit) => ({
   name: wish.name,
   distillery: wish.distillery ?? '',
   region: wish.region ?? '',
   caskType: wish.caskType ?? '',
-  abv: String(wish.abv ?? ''),
+  abv: abvText(wish.abv, unit),
   peatLevel: wish.peatLevel,
-  estPrice: wish.estPrice === null ? '' : formatPrice(wish.estPrice, null),
+  estPrice: wish.estPrice === null ? '' : priceText(wish.estPrice),
   currency: wish.currency ?? '',
   priority: wish.priority,
   note: wish.note,
 });
 
-export const WISH_SCHEMA = object({
-  name: lineField('Name', 'Give the wish a name.'),
-  estPrice: numberField((text) => readPrice(text)),
-  currency: lineField('Currency'),
-  note: noteField('The note'),
-  distillery: lineField('Distillery'),
-  abv: numberField(readAbv),
-  region: lineField('Region'),
-  caskType: lineField('Cask'),
-});
+/** @param {StrengthUnit} unit */
+export const wishSchema = (unit) =>
+  object({
+    name: lineField('Name', 'Give the wish a name.'),
+    estPrice: numberField((text) => readPrice(text)),
+    currency: lineField('Currency'),
+    note: noteField('The note'),
+    distillery: lineField('Distillery'),
+    abv: numberField((text) => readAbv(text, unit)),
+    region: lineField('Region'),
+    caskType: lineField('Cask'),
+  });
 
-/** @param {WishForm} form One that passed {@link WISH_SCHEMA}. */
-export function formToWish(form) {
+/**
+ * @param {WishForm} form One that passed {@link wishSchema}.
+ * @param {StrengthUnit} unit
+ */
+export function formToWish(form, unit) {
   const price = readPrice(form.estPrice);
   return {
     name: form.name.trim(),
     distillery: form.distillery.trim() || null,
     region: form.region.trim() || null,
     caskType: form.caskType.trim() || null,
-    abv: readAbv(form.abv).value ?? null,
+    abv: readAbv(form.abv, unit).value ?? null,
     peatLevel: form.peatLevel,
     estPrice: price.value ?? null,
     currency: price.currency ?? (form.currency.trim() || null),

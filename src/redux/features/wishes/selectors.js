@@ -10,8 +10,8 @@ import { regionSearchForm } from '../cellar/search.js';
 export const selectWishes = (state) => selectJournal(state).wishes;
 
 const wishSearchForm = perRecord(
-  (/** @type {Wish} */ { name, distillery, region, caskType, note }) =>
-    `${searchForm([name, distillery, caskType, note].join('\n'))}\n${regionSearchForm(region)}`,
+  (/** @type {Wish} */ { name, distillery, region, caskType, abv, note }) =>
+    `${searchForm([name, distillery, caskType, abv, note].join('\n'))}\n${regionSearchForm(region)}`,
 );
 
 /**

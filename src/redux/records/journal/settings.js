@@ -2,8 +2,9 @@ import { createSlice } from '@reduxjs/toolkit';
 import { isStamp } from '../../common/dates.js';
 import { readNumber } from '../../common/input/numbers.js';
 import { readVolume } from '../../common/input/volumes.js';
+import { perRecord } from '../../common/memo.js';
 import { isFlag, isLineOrNull, isWhole, isWithin } from '../../common/shapes.js';
-import { fromMl, POUR_LIMITS, POUR_ML, VOLUME_UNITS } from '../../common/volume.js';
+import { fromMl, POUR_LIMITS, POUR_ML, toMl, VOLUME_UNITS } from '../../common/volume.js';
 import { LEVEL } from '../../whisky/fields.js';
 import { BOTTLE_LIMITS, STRENGTH_UNITS } from '../../whisky/label.js';
 
@@ -77,8 +78,15 @@ const slice = createSlice({
 export const { settingsChanged } = slice.actions;
 export const settingsReducer = slice.reducer;
 
+/** A pour that reads "1 oz" takes one ounce, even if it was stored as 30 ml. */
+const withPourAsShown = perRecord((/** @type {Settings} */ settings) => {
+  const { pourMl, volumeUnit } = settings;
+  const shown = toMl(fromMl(pourMl, volumeUnit), volumeUnit);
+  return isWithin(shown, POUR_LIMITS) ? { ...settings, pourMl: shown } : settings;
+});
+
 /** @param {State} state */
-export const selectSettings = (state) => state.journal.settings;
+export const selectSettings = (state) => withPourAsShown(state.journal.settings);
 
 /** @param {State} state */
 export const selectUnit = (state) => selectSettings(state).volumeUnit;

@@ -54,3 +54,10 @@ export const wishes = defineKind(
 );
 
 export const { added: wishAdded, deleted: wishDeleted } = wishes;
+
+/**
+ * Whether a wish is for a sort of whisky, as the planner's are: "A Speyside whisky".
+ * @param {Pick<Wish, 'name'>} wish
+ */
+export const isIdea = ({ name }) =>
+  /^An? (?:[\w -]+ )?whiske?y(?: at [\d.]+%| from .+ casks)?$/.test(name);

@@ -3,6 +3,7 @@ import { fold } from '../../common/text.js';
 import { searchForm, wordsOf } from '../../common/words.js';
 import { findLabel } from './findLabel.js';
 import { abvInName, ageInName, bareNumbersIn } from './numbersInName.js';
+import { spiritInName } from './spiritInName.js';
 
 /**
  * @typedef {object} NameFacts
@@ -10,13 +11,16 @@ import { abvInName, ageInName, bareNumbersIn } from './numbersInName.js';
  * @property {string} [region] The Scotch region, the US state, or else the country.
  * @property {number} [ageYears]
  * @property {number} [abv]
- * @property {number} [peatLevel]
+ * @property {number} [peatLevel] Only a whisky has one.
+ * @property {import('../spirits.js').SpiritType} [spiritType]
+ * @property {string} [style]
  */
 
 /** Strengths, dates and ranges: figures that only their punctuation gives away. */
 const NO_AGES =
   /\b\d\d?(?:[.,]\d+)? ?(?:[%°度]|proof\b|abv\b(?!:? ?\d)|vol\b)|\b\d+(?:[/-]\d+)+(?![\d.,]* ?%)|(?:^| )'\d\d\b/g;
 const PROOF = /\b(\d{2,3}(?:\.\d)?)[ -]?proof\b/;
+const US_STYLES = ['Bourbon', 'Rye', 'Tennessee'];
 const UNPEATED = /\b(?:un|non|not) ?peated\b/;
 const OTHER_PEAT =
   /peat|smok|\b(?:rauch|torf|tourb|fume|rok\b|ppm\b)|islay (?:cask|barrel|finish)|ひ\u309aー[とて]|すもーき/;
@@ -51,7 +55,7 @@ function peatInName(words, { label, mention, others }) {
 }
 
 /**
- * US proof is twice the ABV. Elsewhere a label may mean British proof.
+ * US proof is twice the ABV. A label from elsewhere may mean British proof.
  * @param {string} name
  */
 function abvFromUsProof(name) {
@@ -68,10 +72,13 @@ function lookUp(name, distillery) {
 /** @type {(words: string[], known: ReturnType<typeof findLabel>) => NameFacts} */
 function makerFacts(words, known) {
   const maker = known.label?.maker;
+  const { spiritType, style } = spiritInName(words, maker);
   return {
+    spiritType,
+    style,
     distillery: maker?.isDistillery ? maker.name : undefined,
     region: maker?.region,
-    peatLevel: peatInName(words, known),
+    peatLevel: (spiritType ?? 'whisky') === 'whisky' ? peatInName(words, known) : undefined,
   };
 }
 
@@ -90,11 +97,14 @@ export const readMaker = (name, distillery) => makerFacts(...lookUp(name, distil
  */
 export function readName(name, distillery) {
   const [words, known] = lookUp(name, distillery);
-  const isAmerican = known.label?.maker.country === 'USA';
+  const made = makerFacts(words, known);
+  const country = known.label?.maker.country;
+  const isAmerican = country ? country === 'USA' : US_STYLES.includes(made.style ?? '');
+  const hasUsProof = isAmerican || made.spiritType === 'agave';
   const facts = {
-    ...makerFacts(words, known),
+    ...made,
     ageYears: ageInName(words, known),
-    abv: abvInName(name) ?? (isAmerican ? abvFromUsProof(name) : undefined),
+    abv: abvInName(name) ?? (hasUsProof ? abvFromUsProof(name) : undefined),
   };
   return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
 }

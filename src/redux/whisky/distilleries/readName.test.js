@@ -47,14 +47,48 @@ test.each([
   ['Nikka Yoichi', 'Yoichi', 'Japan', _, _, 2],
   ['サントリー白州１２年 43％', 'Hakushu', 'Japan', 12, 43, 1],
   ['Lot No. 40', 'Hiram Walker', 'Canada', _, _, 0],
-  ['Hampden 8 years', _, _, 8, _, _],
-  ['Monkey 47', _, _, _, _, _],
+  ['Hampden 8 years', 'Hampden', 'Jamaica', 8, _, _],
+  ['Monkey 47', _, 'Germany', _, _, _],
+  ['Ardbeg Gin', 'Ardbeg', 'Islay', _, _, _],
+  ['Smoke Wagon Bourbon 116.8 proof', _, _, _, 58.4, _],
+  ['Fortaleza Still Strength 92 proof', 'Fortaleza', 'Jalisco', _, 46, _],
   ['constructor', _, _, _, _, _],
   ['', _, _, _, _, _],
 ])('%s', (name, distillery, region, ageYears, abv, peatLevel) => {
-  const facts = readName(name);
+  const { spiritType, style, ...facts } = readName(name);
   expect(facts).toEqual({ distillery, region, ageYears, abv, peatLevel });
   expect(Object.values(facts)).not.toContain(undefined);
+});
+
+test.each([
+  ['Hampden 8 Jamaican Rum', 'rum', _],
+  ['Appleton 12', 'rum', _],
+  ['Ron Abuelo Añejo', 'rum', _],
+  ['Neisson Rhum Agricole Blanc', 'rum', 'Agricole'],
+  ['Some Rum Cask Strength', 'rum', _],
+  ['Doorly’s 12 Bourbon Cask', 'rum', _],
+  ['Fortaleza Blanco Tequila', 'agave', 'Blanco'],
+  ['El Tesoro Extra Añejo', 'agave', 'Extra añejo'],
+  ['G4 Reposado', 'agave', 'Reposado'],
+  ['Ilegal Mezcal Reposado', 'agave', 'Mezcal'],
+  ['Darroze Bas-Armagnac 1995', 'brandy', 'Armagnac'],
+  ['Isle of Harris Gin', 'gin', _],
+  ['Plymouth Gin Navy Strength', 'gin', 'Navy strength'],
+  ['Elijah Craig Bourbon Barrel Proof', 'whisky', 'Bourbon'],
+  ['Four Roses High Rye Bourbon', 'whisky', 'Bourbon'],
+  ['Angel’s Envy Rye finished in Caribbean rum casks', 'whisky', 'Rye'],
+  ['Lot 40 Rye', 'whisky', 'Rye'],
+  ['Glenfiddich 21 Rum Cask Single Malt', 'whisky', 'Single malt'],
+  ['Springbank 15 Rum', 'whisky', _],
+  ['Kavalan Solist Bourbon', 'whisky', _],
+  ['Kilchoman Mezcal Finish', 'whisky', _],
+  ['Secret Speyside ex-bourbon', _, _],
+  ['Secret Islay Bourbon & Sherry Casks', _, _],
+  ['Secret Orkney 15 Cognac Finish', _, _],
+  ['Silver Seal Original', _, _],
+])('%s is %s, %s', (name, spiritType, style) => {
+  const facts = readName(name);
+  expect([facts.spiritType, facts.style]).toEqual([spiritType, style]);
 });
 
 test.each([

@@ -1,5 +1,8 @@
 import { searchForm, wordsOf } from '../../common/words.js';
 import { CANADA, IRELAND, SCOTLAND, USA, WORLD } from './areas.js';
+import { OTHER_SPIRITS } from './otherSpirits.js';
+
+/** @import { SpiritType } from '../spirits.js' */
 
 // The table is model-labelled: written from general knowledge, and not checked with the makers.
 // Its rows stand under their region, apart by semicolons or line breaks:
@@ -18,6 +21,7 @@ import { CANADA, IRELAND, SCOTLAND, USA, WORLD } from './areas.js';
  * @typedef {object} Maker
  * @property {string} name
  * @property {boolean} isDistillery
+ * @property {SpiritType} spiritType What it is known for.
  * @property {string} country
  * @property {string} region
  * @property {Map<string, Label>} variants The lines marked "+".
@@ -52,11 +56,11 @@ function readEntry(entry, maker, own) {
   return { label, keys: keysOf(names), isVariant: prefix === '+' };
 }
 
-/** @type {(row: string, country: string, region: string) => [string, Label][]} */
-function readRow(row, country, region) {
+/** @type {(row: string, origin: Pick<Maker, 'spiritType' | 'country' | 'region'>) => [string, Label][]} */
+function readRow(row, origin) {
   const [head, lines] = row.split(': ');
   const name = head.replace(/^\*|[/=~#].*/g, '');
-  const maker = { name, isDistillery: head[0] !== '*', country, region, variants: new Map() };
+  const maker = { name, isDistillery: head[0] !== '*', ...origin, variants: new Map() };
   const own = readEntry(head, maker);
   const entries = [
     own,
@@ -75,15 +79,24 @@ function readRow(row, country, region) {
 
 /** Every label of the table, by its words run together: "caolila". */
 export function allLabels() {
-  /** @type {[Record<string, string>, string?][]} Outside these two, a region is its country. */
-  const areas = [[SCOTLAND, 'Scotland'], [USA, 'USA'], [IRELAND], [CANADA], [WORLD]];
-  return areas.flatMap(([regions, country]) =>
+  const { rum, agave, brandy, gin } = OTHER_SPIRITS;
+  /** @type {[SpiritType, Record<string, string>, country?: string][]} Without one, a region is a country. */
+  const areas = [
+    ['whisky', SCOTLAND, 'Scotland'],
+    ['whisky', USA, 'USA'],
+    ['whisky', { ...IRELAND, ...CANADA, ...WORLD }],
+    ['rum', rum],
+    ['agave', agave, 'Mexico'],
+    ['brandy', brandy, 'France'],
+    ['gin', gin],
+  ];
+  return areas.flatMap(([spiritType, regions, country]) =>
     Object.entries(regions).flatMap(([region, rows]) =>
       rows
         .replace(/,\n/g, ', ')
         .trim()
         .split(/[;\n]\s*/)
-        .flatMap((row) => readRow(row, country ?? region, region)),
+        .flatMap((row) => readRow(row, { spiritType, country: country ?? region, region })),
     ),
   );
 }

@@ -17,7 +17,6 @@ import { DetailsDialog } from './DetailsDialog';
 import { GapRow } from './GapRow';
 
 /** @import { Gap } from '../../../redux/features/cellar/missingDetails' */
-/** @import { Details } from '../../../redux/records/kinds/bottles' */
 
 /**
  * The bottles that lack details, by distillery, or how far the reading of their names has come.
@@ -45,9 +44,9 @@ export function FillInDetailsScreen({ navigation, route }) {
   const [byHand, setByHand] = useState(/** @type {Gap | null} */ (null));
 
   const fill = useCallback(
-    /** @type {(chosen: Gap[], details?: Details) => void} Without details, each gets its suggestion. */
-    (chosen, details = undefined) => {
-      const byId = chosen.map(({ id, suggestion }) => [id, details ?? suggestion]);
+    /** @type {(chosen: Gap[]) => void} Each gets its suggestion. */
+    (chosen) => {
+      const byId = chosen.map(({ id, suggestion }) => [id, suggestion]);
       const whose = chosen.length === 1 ? chosen[0].bottle.name : plural(chosen.length, 'bottle');
       void save(detailsFilled(Object.fromEntries(byId)), `Filled in ${whose}`, { undo: true });
     },
@@ -81,7 +80,7 @@ export function FillInDetailsScreen({ navigation, route }) {
   if (gaps.length === 0) {
     return (
       <Screen {...bar} footer={footer}>
-        <EmptyState title="Nothing to fill in" text="Every bottle has its region and its peat." />
+        <EmptyState title="Nothing to fill in" text="Every bottle has its ABV, region and peat." />
       </Screen>
     );
   }
@@ -97,7 +96,7 @@ export function FillInDetailsScreen({ navigation, route }) {
         sectionOf={sectionOf}
         header={
           <Text variant="small" tone="muted">
-            {`Region or peat is unknown for ${plural(gaps.length, 'bottle')}. ${advice}`}
+            {`Details are missing for ${plural(gaps.length, 'bottle')}. ${advice}`}
           </Text>
         }
       />

@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { capitalize } from '../../../redux/common/text';
 import { PEAT_NAMES } from '../../../redux/whisky/label';
 import { joinFacts } from '../../shared/joinFacts';
+import { useStrength } from '../../shared/useStrength';
 
 /** @import { Gap } from '../../../redux/features/cellar/missingDetails' */
 
@@ -17,12 +18,18 @@ export const GapRow = memo(
   function GapRow({ gap, onAccept, onEdit }) {
     const { accent } = useColors();
     const { fill } = usePaint();
-    const { bottle, suggestion } = gap;
-    const { region, peatLevel } = suggestion ?? {};
-    const offered = joinFacts(region, typeof peatLevel === 'number' && PEAT_NAMES[peatLevel]);
+    const strength = useStrength();
+    const { bottle, lacks, suggestion } = gap;
+    const { abv = null, region, peatLevel } = suggestion ?? {};
+    const offered = joinFacts(
+      strength(abv),
+      region,
+      typeof peatLevel === 'number' && PEAT_NAMES[peatLevel],
+    );
     const unknown = joinFacts(
-      bottle.region === null && !region && 'region unknown',
-      bottle.peatLevel === null && peatLevel === undefined && 'peat unknown',
+      lacks.abv && !abv && 'ABV unknown',
+      lacks.region && !region && 'region unknown',
+      lacks.peatLevel && peatLevel === undefined && 'peat unknown',
     );
     const facts = capitalize(joinFacts(offered, unknown));
     return (

@@ -1,13 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { isOffered, launchWith, settle, shows, tap, type } from '../../../../test/app';
 import { aBottle, withoutStamps } from '../../../../test/records';
+import { favoriteToggled } from '../../../redux/records/kinds/bottles';
 
 const lacking = (name, fields) => aBottle({ name, peatLevel: null, ...fields });
 
 const bottles = [
   lacking('Lagavulin 16', { distillery: 'lagavulin' }),
   lacking('Lagavulin 8', { region: 'South coast' }),
-  lacking('Hampden', { spiritType: 'rum', region: 'Jamaica' }),
+  lacking('House rum', { spiritType: 'rum', region: 'Jamaica' }),
   lacking('Rab’s first', { distillery: 'Glen Rab' }),
   lacking('Rab’s second', { distillery: 'Glen Rab', peatLevel: 2 }),
   aBottle({ name: 'Oban', region: 'Highlands' }),
@@ -48,7 +49,7 @@ test('all are accepted at once, overwrite nothing, and can be undone', async () 
   expect(detailsIn(app)).toMatchObject({
     'Lagavulin 16': ['Islay', 4],
     'Lagavulin 8': ['South coast', 4],
-    Hampden: ['Jamaica', 0],
+    'House rum': ['Jamaica', 0],
     'Rab’s first': [null, null],
   });
   await tap('Undo');
@@ -81,4 +82,51 @@ test('2,000 bottles are filled in as one change', async () => {
   expect(
     stored.filter(({ region, peatLevel }) => region === 'Islay' && peatLevel === 4),
   ).toHaveLength(2000);
+});
+
+test('Undo also takes the details from a bottle that was starred since', async () => {
+  const app = await fillIn();
+  await tap('Accept all');
+  act(() => void app.store.dispatch(favoriteToggled(bottles[0].id)));
+  await tap('Undo');
+  expect(app.journal().bottles.find(({ id }) => id === bottles[0].id)).toMatchObject({
+    region: null,
+    peatLevel: null,
+    favorite: true,
+  });
+});
+
+test('peat follows the spirit: a gin has none, whoever made it, and agave is not asked', async () => {
+  const app = await fillIn({
+    bottles: [
+      lacking('Kilchoman Rockside', { spiritType: 'gin' }),
+      lacking('Del Maguey Vida', { spiritType: 'agave' }),
+    ],
+  });
+  await tap('Accept all (2)');
+  expect(detailsIn(app)).toEqual({
+    'Kilchoman Rockside': ['Islay', 0],
+    'Del Maguey Vida': ['Oaxaca', null],
+  });
+  expect(shows('Nothing to fill in')).toBe(true);
+});
+
+test('an unknown ABV is taken from the name or asked for, and goes to no other bottle', async () => {
+  const unknown = { abv: null, distillery: 'Glen Rab' };
+  const app = await fillIn({
+    bottles: ['Rab A', 'Rab B', 'Rab C 57,1%'].map((name) => lacking(name, unknown)),
+  });
+  await tap('Accept: Rab C');
+  await tap('Rab A');
+  await type('ABV', '133');
+  await tap('Save');
+  await tap('Use 133 proof');
+  await type('Region', 'Fife');
+  await tap('Also for 2 other bottles', 'checkbox');
+  await tap('Save');
+  expect(app.journal().bottles.map(({ abv, region }) => [abv, region])).toEqual([
+    [66.5, 'Fife'],
+    [null, 'Fife'],
+    [57.1, 'Fife'],
+  ]);
 });

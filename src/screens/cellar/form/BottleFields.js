@@ -1,69 +1,51 @@
-import { CheckRow } from '../../../components/forms/CheckRow';
-import { Choice } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
 import { Columns, Pair, Stack } from '../../../components/layout';
-import { capitalize } from '../../../redux/common/text';
-import { SPIRIT_TYPES } from '../../../redux/whisky/label';
+import { readPrice } from '../../../redux/common/input/prices';
 import { NameSuggestion } from '../../shared/bottles/NameSuggestion';
-import { PeatChoice } from '../../shared/bottles/PeatChoice';
+import { StrengthField } from '../../shared/bottles/StrengthField';
 import { SuggestField } from '../../shared/bottles/SuggestField';
-import { CollectorFields } from './CollectorFields';
-import { StockFields } from './StockFields';
+import { PhotoField } from '../../shared/photos/PhotoField';
+import { MatchNotices } from './MatchNotices';
+import { MoreDetails } from './MoreDetails';
 
 /**
- * @param {object} props
- * @param {import('./useBottleForm').Form} props.form
- * @param {import('../../../redux/records/kinds/bottles').Bottle} props.original
- * @param {import('../../../redux/common/volume').VolumeUnit} props.unit
- * @param {import('react').ReactNode} props.photo
+ * First what no name tells, and then the rest, folded away.
+ * @param {{bottleForm: ReturnType<typeof import('./useBottleForm').useBottleForm>}} props
  */
-export function BottleFields({ form, original, unit, photo }) {
-  const { values, change, textProps } = form;
-  const { owned } = original;
+export function BottleFields({ bottleForm: { form, start, matching, photoProps } }) {
+  const { values, accept, textProps } = form;
+  const currency = readPrice(values.price).currency ?? values.currency.trim();
   return (
-    <Columns>
-      <Stack gap="lg">
-        <Stack gap="sm">
-          <Field label="Name" autoCapitalize="words" {...textProps('name')} />
-          <NameSuggestion values={values} onAccept={change} />
+    <>
+      <Columns>
+        <Stack gap="lg">
+          <Stack gap="sm">
+            <Field
+              label="Name"
+              hint={start.wish && !start.original.name ? `For “${start.wish.name}”` : undefined}
+              autoCapitalize="words"
+              {...textProps('name')}
+            />
+            <NameSuggestion values={values} onAccept={accept} />
+            <MatchNotices {...matching} />
+          </Stack>
+          <Pair>
+            <StrengthField {...textProps('abv')} />
+            {start.original.owned && (
+              <Field
+                label={currency ? `Price (${currency})` : 'Price'}
+                inputMode="decimal"
+                {...textProps('price')}
+              />
+            )}
+          </Pair>
         </Stack>
-        <Pair>
-          <Field label="ABV (%)" inputMode="decimal" {...textProps('abv')} />
-          <Field
-            label="Age (years)"
-            placeholder={owned ? 'NAS' : undefined}
-            inputMode="numeric"
-            {...textProps('ageYears')}
-          />
-        </Pair>
-        <Field label="Distillery" autoCapitalize="words" {...textProps('distillery')} />
-        <SuggestField
-          label="Region"
-          source="region"
-          autoCapitalize="words"
-          {...textProps('region')}
-        />
-        <SuggestField label="Cask" source="caskType" {...textProps('caskType')} />
-        <PeatChoice value={values.peatLevel} onChange={(peatLevel) => change({ peatLevel })} />
-        <Choice
-          label="Spirit"
-          options={SPIRIT_TYPES}
-          titleOf={capitalize}
-          value={values.spiritType}
-          onChange={(spiritType) => change({ spiritType })}
-        />
-      </Stack>
-      <Stack gap="lg">
-        {owned && <StockFields form={form} original={original} unit={unit} />}
-        {photo}
-        <Field label="Notes" multiline {...textProps('notes')} />
-        <CheckRow
-          label="Favorite"
-          checked={values.favorite}
-          onToggle={() => change({ favorite: !values.favorite })}
-        />
-        <CollectorFields form={form} owned={owned} />
-      </Stack>
-    </Columns>
+        <Stack gap="lg">
+          <SuggestField label="Cask" source="caskType" bottle={values} {...textProps('caskType')} />
+          <PhotoField {...photoProps} />
+        </Stack>
+      </Columns>
+      <MoreDetails form={form} start={start} />
+    </>
   );
 }

@@ -3,7 +3,6 @@ import { Screen } from '../../../components/frames/Screen';
 import { capitalize } from '../../../redux/common/text';
 import { formSaved } from '../../../redux/features/cellar/formStart';
 import { bottleNoun } from '../../../redux/records/kinds/bottles';
-import { PhotoField } from '../../shared/photos/PhotoField';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { BottleFields } from './BottleFields';
@@ -13,9 +12,8 @@ import { useBottleForm } from './useBottleForm';
 /** @param {import('../../../navigation/routes').ScreenProps<'BottleForm'>} props */
 export function BottleFormScreen({ navigation, route }) {
   const save = useSave();
-  const { form, start, unit, changed, photoBusy, discard, photoProps } = useBottleForm(
-    route.params,
-  );
+  const bottleForm = useBottleForm(route.params);
+  const { form, start, units, matching, changed, photoBusy, discard } = bottleForm;
   const { leave, question } = useLeaveGuard(changed, discard);
   const { original, stored } = start;
   const isEdit = original === stored;
@@ -24,7 +22,9 @@ export function BottleFormScreen({ navigation, route }) {
   async function submit() {
     if (await form.firstProblem()) return;
     const done = isEdit ? `${capitalize(noun)} saved` : 'Bottle added to your cellar';
-    void save(formSaved(form.values, start, unit), done);
+    const { agreed } = matching;
+    const undo = Boolean(agreed.dram ?? agreed.wish);
+    void save(formSaved(form.values, start, units, agreed), done, { undo });
     leave();
   }
   const toCellar = () =>
@@ -37,12 +37,7 @@ export function BottleFormScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<Button label="Save" grow busy={photoBusy} onPress={submit} />}
     >
-      <BottleFields
-        form={form}
-        original={original}
-        unit={unit}
-        photo={<PhotoField {...photoProps} />}
-      />
+      <BottleFields bottleForm={bottleForm} />
       {isEdit && <DeleteBottle bottle={original} onDeleted={() => leave(toCellar)} />}
       {question}
     </Screen>

@@ -1,9 +1,9 @@
 import { CheckRow } from '../../../components/forms/CheckRow';
-import { Chip, Choice } from '../../../components/forms/Chip';
+import { Choice } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
-import { Pair, Row, Stack } from '../../../components/layout';
+import { Pair, Stack } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
-import { readSize } from '../../../redux/features/cellar/form';
+import { readSize, sampleToggled } from '../../../redux/features/cellar/form';
 import {
   openingDayOf,
   openingDayPicked,
@@ -11,19 +11,22 @@ import {
   statusTapped,
 } from '../../../redux/features/cellar/stockForm';
 import { STATUSES } from '../../../redux/whisky/label';
+import { Offers } from '../../shared/bottles/Offers';
+import { SuggestField } from '../../shared/bottles/SuggestField';
 import { OptionalDay } from './OptionalDay';
 
 /**
- * What only an owned bottle has: its status, size, level and opening day.
+ * What only an owned bottle has: how full it is, where it came from and where it stands.
  * @param {object} props
  * @param {import('./useBottleForm').Form} props.form
- * @param {import('../../../redux/records/kinds/bottles').Bottle} props.original
+ * @param {import('../../../redux/features/cellar/formStart').FormStart} props.start
  * @param {import('../../../redux/common/volume').VolumeUnit} props.unit
  */
-export function StockFields({ form, original, unit }) {
+export function StockFields({ form, start: { original, stored }, unit }) {
   const { values, change, errorOf, problemProps, textProps } = form;
   const status = statusOf(values);
-  const offers = errorOf('volume') ? readSize(values.volume, original, unit).offers : undefined;
+  const toggleSample = () =>
+    change(stored?.owned ? { sample: !values.sample } : sampleToggled(values, original, unit));
   return (
     <>
       <Choice
@@ -31,7 +34,7 @@ export function StockFields({ form, original, unit }) {
         options={STATUSES}
         titleOf={capitalize}
         value={status}
-        onChange={(tapped) => change((current) => statusTapped(current, tapped))}
+        onChange={(tapped) => change(statusTapped(values, tapped))}
       />
       <Stack gap="sm">
         <Pair>
@@ -43,32 +46,42 @@ export function StockFields({ form, original, unit }) {
             {...textProps('levelPct')}
           />
         </Pair>
-        {offers?.length ? (
-          <Row wrap>
-            {offers.map((volume) => (
-              <Chip
-                key={volume}
-                label={`Use ${volume}`}
-                instant={false}
-                onPress={() => change({ volume })}
-              />
-            ))}
-          </Row>
-        ) : null}
+        {errorOf('volume') && (
+          <Offers
+            offers={readSize(values.volume, original, unit).offers}
+            onPick={(volume) => change({ volume })}
+          />
+        )}
+        <CheckRow label="Sample" checked={values.sample} onToggle={toggleSample} />
+        {status === 'sealed' && (
+          <CheckRow
+            label="Keep sealed: never propose it for a flight"
+            checked={values.keepSealed}
+            onToggle={() => change({ keepSealed: !values.keepSealed })}
+          />
+        )}
       </Stack>
+      <OptionalDay
+        label="Bought on"
+        {...problemProps('boughtOn')}
+        value={values.boughtOn}
+        onChange={(boughtOn) => change({ boughtOn })}
+      />
       <OptionalDay
         label="Opened on"
         {...problemProps('openedAt')}
         value={openingDayOf(values)}
-        onChange={(day) => change((current) => openingDayPicked(current, day))}
+        onChange={(day) => change(openingDayPicked(values, day))}
       />
-      {status === 'sealed' && (
-        <CheckRow
-          label="Keep sealed: never propose it for a flight"
-          checked={values.keepSealed}
-          onToggle={() => change({ keepSealed: !values.keepSealed })}
-        />
-      )}
+      <Field label="Currency" autoCapitalize="characters" {...textProps('currency')} />
+      <SuggestField label="Location" source="location" {...textProps('location')} />
+      <SuggestField
+        label="From"
+        source="cameFrom"
+        placeholder="Who gave it to you"
+        autoCapitalize="words"
+        {...textProps('cameFrom')}
+      />
     </>
   );
 }

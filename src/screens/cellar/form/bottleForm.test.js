@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import {
   control,
   fill,
@@ -21,6 +21,7 @@ import { levelSet } from '../../../redux/records/kinds/bottles';
 async function newBottle(fields, records) {
   const app = await launchWith(records);
   await tap('Add bottle');
+  await tap('More details');
   await fill(fields);
   return app;
 }
@@ -30,6 +31,7 @@ async function editBottle(fields, settings) {
   const app = await launchWith({ bottles: [bottle], tastings: [aTasting(bottle)], settings });
   await tap('Oban 14');
   await tap('Edit bottle');
+  await tap('More details');
   return app;
 }
 
@@ -55,31 +57,37 @@ test('a name and an ABV are enough', async () => {
 test('every field is stored, with suggestions from the cellar and from common values', async () => {
   const app = await newBottle(
     {
-      Name: 'Hampden 8',
+      Name: 'Rab’s 8',
+      Style: 'Pot still',
+      Batch: '7',
+      From: 'Mei',
       ABV: '46',
       Age: '8',
-      Distillery: 'Hampden',
+      Distillery: 'Glen Rab',
       Region: 'trel',
       Cask: 'bour',
       Volume: '750',
       Level: '60',
       Notes: 'Funk\nand fruit',
     },
-    { bottles: [aBottle({ name: 'Long Pond', region: 'Trelawny' })] },
+    { bottles: [aBottle({ name: 'Long Pond', spiritType: 'rum', region: 'Trelawny' })] },
   );
+  await tap('Peat 1', 'radio');
+  await tap('Rum', 'radio');
   await tap('Use Trelawny');
   await tap('Use Ex-bourbon');
-  await tap('Rum', 'radio');
-  await tap('Peat 1', 'radio');
   await tap('Favorite', 'checkbox');
   await pickDate('Opened on', new Date(2025, 11, 24));
   await tap('Save');
   expect(app.journal().bottles[0]).toMatchObject({
     ageYears: 8,
-    distillery: 'Hampden',
+    distillery: 'Glen Rab',
     region: 'Trelawny',
     caskType: 'Ex-bourbon',
     spiritType: 'rum',
+    style: 'Pot still',
+    batch: '7',
+    cameFrom: 'Mei',
     peatLevel: 1,
     volumeMl: 750,
     levelPct: 60,
@@ -232,6 +240,7 @@ describe('amounts', () => {
     await tap('Oban 14');
     expect(shows(`${Volume} oz`)).toBe(true);
     await tap('Edit bottle');
+    await tap('More details');
     expect(input('Volume').props.value).toBe(Volume);
   });
 
@@ -297,23 +306,20 @@ test('a save is confirmed only once it is stored', async () => {
 });
 
 describe('the collector’s fields', () => {
-  test('are folded away, stored and shown', async () => {
+  test('are stored and shown', async () => {
     const app = await newBottle({ Name: 'Ledaig', ABV: '46' });
-    expect(screen.queryByLabelText('Bottler')).toBe(null);
     await tap('Keep sealed', 'checkbox');
-    await tap('More details');
     await fill({ Bottler: 'Signatory', Vintage: '2008/09', Price: '€1.250,5', Location: 'Attic' });
     await pickDate('Bought on', new Date(2025, 11, 24));
     await tap('Save');
     expect(app.journal().bottles).toMatchObject([{ keepSealed: true, price: 1250.5 }]);
     await tap('Ledaig');
-    const facts = ['Kept sealed', 'Signatory', '2008/09', '€1250.50', '24 Dec 2025', 'Attic'];
+    const facts = ['Kept sealed', 'Signatory', '2008/09', '€1,250.50', '24 Dec 2025', 'Attic'];
     expect(facts.filter((fact) => !shows(fact))).toEqual([]);
   });
 
   test('unfold to show a refused date', async () => {
     const app = await newBottle({ Name: 'Ledaig', ABV: '46' });
-    await tap('More details');
     await pickDate('Bought on', new Date(2030, 0, 1));
     await tap('More details');
     await tap('Save');
@@ -326,4 +332,90 @@ test('Android’s Back asks about a changed form', async () => {
   await newBottle({ Name: 'Oban' });
   await pressBack();
   expect(shows('Discard your changes?')).toBe(true);
+});
+
+test('the form starts short, and its fold says all that Save would store', async () => {
+  await launchWith();
+  await tap('Add bottle');
+  const labels = () =>
+    screen.UNSAFE_getAllByType(TextInput).map(({ props }) => props['aria-label']);
+  expect(labels()).toEqual(['Name', 'ABV (%)', 'Price', 'Cask']);
+  await type('Name', 'Lagavulin 16 43%');
+  await tap('Use these details');
+  expect(shows('Whisky · Lagavulin · Islay · 16 years · heavy peat · 700 ml · sealed')).toBe(true);
+});
+
+test('a bottle is not opened before it was bought, but two stored days block no edit', async () => {
+  const app = await editBottle({ openedAt: '2025-03-01', boughtOn: '2025-06-01' });
+  await pickDate('Bought on', new Date(2025, 4, 1));
+  await tap('Save');
+  expect(shows('That is before it was bought, on 1 May 2025.')).toBe(true);
+  await tap('Cancel');
+  await tap('Discard');
+  await tap('Edit bottle');
+  await type('Price', '50');
+  await tap('Save');
+  expect(app.journal().bottles).toMatchObject([{ price: 50, boughtOn: '2025-06-01' }]);
+});
+
+test('an imported bottle with no ABV is edited without one, but its copy needs one', async () => {
+  const app = await editBottle({ abv: null });
+  await type('Location', 'Hall');
+  await tap('Save');
+  expect(app.journal().bottles).toMatchObject([{ abv: null, location: 'Hall' }]);
+  await tap('Add another');
+  await tap('Save');
+  expect(shows('Enter the ABV from the label.')).toBe(true);
+});
+
+test('a known ABV can’t be taken away', async () => {
+  await editBottle({});
+  await type('ABV', '');
+  await tap('Save');
+  expect(shows('Enter the ABV from the label.')).toBe(true);
+});
+
+test('a sample is small, unless a size was typed, and says whom it came from', async () => {
+  const app = await newBottle({ Name: 'Brora 30', ABV: '54', From: 'Mei' });
+  const volumes = [];
+  for (const typed of [null, null, '50']) {
+    if (typed) await type('Volume', typed);
+    await tap('Sample', 'checkbox');
+    volumes.push(input('Volume').props.value);
+  }
+  expect(volumes).toEqual(['30', '700', '50']);
+  await tap('Save');
+  expect(app.journal().bottles).toMatchObject([{ sample: true, cameFrom: 'Mei', volumeMl: 50 }]);
+});
+
+test.each([
+  ['45', { price: 45, currency: '£' }],
+  ['€45', { price: 45, currency: '€' }],
+  ['', { price: null, currency: null }],
+])('with a cellar priced in pounds, %j stores %j', async (Price, stored) => {
+  const bottles = [aBottle({ name: 'Talisker', price: 40, currency: '£' })];
+  const app = await newBottle({ Name: 'Oban', ABV: '43', 'Price (£)': Price }, { bottles });
+  await tap('Save');
+  expect(app.journal().bottles[0]).toMatchObject(stored);
+});
+
+describe('proof', () => {
+  test('is offered for a figure that is too high for an ABV', async () => {
+    const app = await newBottle({ Name: 'Stagg', ABV: '133' });
+    await tap('Save');
+    await tap('Use 133 proof');
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ abv: 66.5 }]);
+  });
+
+  test('as a setting is suggested, typed and read back', async () => {
+    const settings = { strengthUnit: 'proof', bottleMl: 750, volumeUnit: 'oz' };
+    const app = await newBottle({ Name: 'Rare Breed Bourbon 116.8 proof' }, { settings });
+    await tap('Use these details');
+    await tap('Save');
+    expect(app.journal().bottles).toMatchObject([{ abv: 58.4, style: 'Bourbon', volumeMl: 750 }]);
+    await tap('Rare Breed');
+    await tap('Edit bottle');
+    expect(input('Proof').props.value).toBe('116.8');
+  });
 });

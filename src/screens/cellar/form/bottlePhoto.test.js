@@ -35,8 +35,10 @@ test('a copy shares its photo, which stays while either bottle has it', async ()
 describe('when the app is ended behind the camera', () => {
   test('the form reopens with what was typed, and with the picture', async () => {
     const before = await newBottle();
+    await tap('More details');
     await type('Level', '6o');
     const app = await endedBehindCamera(before);
+    await tap('More details');
     expect(input('Level').props.value).toBe('6o');
     await type('Level', '60');
     await tap('Save');

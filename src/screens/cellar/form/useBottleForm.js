@@ -1,15 +1,17 @@
 import { useEffect, useMemo, useState } from 'react';
 import { isSame } from '../../../redux/common/collections';
 import { saveChange } from '../../../redux/device/storage/save';
-import { bottleSchema, bottleToForm } from '../../../redux/features/cellar/form';
+import { bottleSchema } from '../../../redux/features/cellar/form';
 import { selectBottleFormStart } from '../../../redux/features/cellar/formStart';
-import { useAppDispatch, useAppSelector, useInitialSelector } from '../../../redux/hooks';
-import { selectUnit } from '../../../redux/records/journal/settings';
+import { useAppDispatch, useInitialSelector } from '../../../redux/hooks';
+import { selectSettings } from '../../../redux/records/journal/settings';
 import {
   unfinishedBottleDropped,
   unfinishedBottleKept,
 } from '../../../redux/records/kinds/unfinishedBottles';
+import { useGuesses } from '../../shared/bottles/useGuesses';
 import { useForm } from '../../shared/useForm';
+import { useMatches } from './useMatches';
 
 /** @typedef {ReturnType<typeof useBottleForm>['form']} Form */
 
@@ -19,16 +21,18 @@ import { useForm } from '../../shared/useForm';
  */
 export function useBottleForm(params) {
   const dispatch = useAppDispatch();
-  const unit = useAppSelector(selectUnit);
+  const units = useInitialSelector(selectSettings);
   // The id is fixed when the form opens, so a second tap on Save makes no second bottle.
-  const { start, purpose, unfinished } = useInitialSelector((state) =>
+  const { start, initial, purpose, unfinished } = useInitialSelector((state) =>
     selectBottleFormStart(state, params),
   );
   const { original } = start;
-  const initial = useMemo(() => bottleToForm(original, unit), [original, unit]);
-  const schema = useMemo(() => bottleSchema(original, unit), [original, unit]);
-  const form = useForm(unfinished?.form ?? initial, schema);
+  const schema = useMemo(() => bottleSchema(start, units), [start, units]);
+  const form = useGuesses(useForm(unfinished?.form ?? initial, schema), {
+    isOwnWord: Boolean(start.stored),
+  });
   const { values } = form;
+  const matching = useMatches(values, start);
 
   const [photoBusy, setPhotoBusy] = useState(false);
   const [isKept, setIsKept] = useState(Boolean(unfinished));
@@ -42,7 +46,8 @@ export function useBottleForm(params) {
   return {
     form,
     start,
-    unit,
+    units,
+    matching,
     changed,
     photoBusy,
     discard: () => void dispatch(unfinishedBottleDropped(original.id)),

@@ -3,10 +3,12 @@ import { WandSparklesIcon } from '../../../components/icons';
 import { Text } from '../../../components/Text';
 import { radius, space, useColors, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { plural } from '../../../redux/common/text';
+import { labelInWords } from '../../../redux/features/cellar/formSummary';
 import { suggestionFor } from '../../../redux/features/cellar/nameSuggestion';
-import { PEAT_NAMES } from '../../../redux/whisky/label';
+import { readAbv } from '../../../redux/whisky/fields';
+import { formatStrength } from '../../../redux/whisky/label';
 import { joinFacts } from '../joinFacts';
+import { useStrengthUnit } from '../useStrength';
 
 /** @import { LabelValues, Suggestion } from '../../../redux/features/cellar/nameSuggestion' */
 
@@ -17,14 +19,12 @@ import { joinFacts } from '../joinFacts';
 export function NameSuggestion({ values, onAccept }) {
   const { accent } = useColors();
   const { fill } = usePaint();
-  const suggestion = values.name.trim() ? suggestionFor(values) : {};
-  const { distillery, region, ageYears, abv, peatLevel } = suggestion;
+  const unit = useStrengthUnit();
+  const suggestion = values.name.trim() ? suggestionFor(values, unit) : {};
+  const abv = readAbv(suggestion.abv ?? '', unit).value;
   const facts = joinFacts(
-    distillery,
-    region,
-    ageYears && plural(Number(ageYears), 'year'),
-    abv && `${abv}%`,
-    typeof peatLevel === 'number' && PEAT_NAMES[peatLevel],
+    ...labelInWords(suggestion, suggestion.spiritType ?? values.spiritType),
+    abv ? formatStrength(abv, unit) : null,
   );
   if (!facts) return null;
   return (

@@ -1,0 +1,32 @@
+import { CheckRow } from '../../../components/forms/CheckRow';
+import { plural } from '../../../redux/common/text';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectRatingsByBottle } from '../../../redux/records/selectors/tastings';
+
+/**
+ * Says that a new bottle was tried or wished for, and what Save will do about it.
+ * @param {ReturnType<typeof import('./useMatches').useMatches>} props
+ */
+export function MatchNotices({ found, agreed, toggle }) {
+  const tastings = useAppSelector(
+    (state) => (found.dram && selectRatingsByBottle(state).get(found.dram.id)?.count) ?? 0,
+  );
+  return (
+    <>
+      {found.dram && (
+        <CheckRow
+          label={`You have tried this: bring its ${tastings ? plural(tastings, 'tasting') : 'details'} along`}
+          checked={Boolean(agreed.dram)}
+          onToggle={() => toggle('dram')}
+        />
+      )}
+      {found.wish && (
+        <CheckRow
+          label="It is on your wishlist: take it off"
+          checked={Boolean(agreed.wish)}
+          onToggle={() => toggle('wish')}
+        />
+      )}
+    </>
+  );
+}
