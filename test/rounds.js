@@ -4,6 +4,7 @@ import { roundStarted } from '../src/redux/features/blind/steps.js';
 import { journalReducer } from '../src/redux/records/journal/reducer.js';
 import { flightEdited } from '../src/redux/records/kinds/flights.js';
 import { guessChanged } from '../src/redux/records/kinds/guesses.js';
+import { guestGuessChanged } from '../src/redux/records/kinds/scores.js';
 import {
   blankTastingForm,
   unfinishedNoteKept,
@@ -23,16 +24,17 @@ export const afterReveal = (journal, id = 'round') =>
   journalReducer(journal, revealAction({ journal }, id));
 
 /**
- * The journal with a round whose glasses A, B… hold `poured`. `guesses` and `notes` are by letter.
+ * The journal with a round whose glasses A, B… hold `poured`. `guesses` and `notes` are by letter,
+ * and `guestGuesses` by person and then letter.
  * On one's own, the numbers are entered only from the lock on.
  */
 export function withRound(journal, poured, options = {}) {
-  const { stage = 'guessing', guesses = {}, notes = {}, ...given } = options;
+  const { stage = 'guessing', guesses = {}, guestGuesses = {}, notes = {}, ...given } = options;
   const setUp = { id: 'round', name: 'Friday blind', way: 'helper', surprise: false, ...given };
   const start = roundStarted({ date: null, people: 1, pourMl: 30, ...setUp }, poured);
   const { round } = start.payload.fields;
   const key = poured.map(({ id }) => round.lineup.findIndex((facts) => facts.id === id));
-  const isKnown = round.way === 'helper' || stage === 'locked' || stage === 'revealed';
+  const isKnown = round.way !== 'solo' || stage === 'locked' || stage === 'revealed';
   const played = [
     start,
     flightEdited(setUp.id, {
@@ -52,6 +54,11 @@ export function withRound(journal, poured, options = {}) {
           form: { ...blankTastingForm(), ...notes[letter] },
         }),
     ]),
+    ...Object.entries(guestGuesses).flatMap(([personId, byLetter]) =>
+      Object.entries(byLetter).map(([pour, given]) =>
+        guestGuessChanged({ flightId: setUp.id, personId, pour }, given),
+      ),
+    ),
   ]
     .filter(Boolean)
     .reduce(journalReducer, journal);

@@ -1,5 +1,12 @@
-import { aBottle, aTasting, entriesOf, journalOf, realCellar } from '../../test/records.js';
-import { answers, withRound } from '../../test/rounds.js';
+import {
+  aBottle,
+  aRecord,
+  aTasting,
+  entriesOf,
+  journalOf,
+  realCellar,
+} from '../../test/records.js';
+import { answers, seeded, withRound } from '../../test/rounds.js';
 import { userOf } from '../browser.mjs';
 
 const cellar = realCellar();
@@ -35,7 +42,75 @@ function playedJournal() {
   return withRound(journal, six, { id: 'own', name: 'Alone', way: 'solo', stage: 'pouring' });
 }
 
+const GUESTS = ['Anna', 'Ben', 'Catriona Ross-Fraser', 'Dev', 'Eilidh', 'Femi', 'Gus'];
+
+/** A club of eight, of whom the last two have yet to guess. */
+function clubJournal() {
+  const people = GUESTS.map((name) => aRecord('people', { name }));
+  const six = [19, 3, 27, 9, 22, 14].map((at) => cellar[at]);
+  const random = seeded(5);
+  const oneOf = (choices) => choices[Math.floor(random() * choices.length)];
+  const aSheet = () =>
+    Object.fromEntries(
+      six.map((bottle, glass) => [
+        'ABCDEF'[glass],
+        answers(
+          oneOf([bottle.region, 'Islay']),
+          oneOf(['bourbon', 'sherry']),
+          oneOf(['under46', 'from46']),
+          oneOf(['nas', 'from10']),
+          oneOf([bottle, six[1]]),
+        ),
+      ]),
+    );
+  return withRound(journalOf({ bottles: cellar, people }), six, {
+    name: 'January club night',
+    people: 8,
+    guestIds: people.map(({ id }) => id),
+    guesses: aSheet(),
+    guestGuesses: Object.fromEntries(people.slice(0, -2).map(({ id }) => [id, aSheet()])),
+  });
+}
+
+async function clubNight(page, visit) {
+  const { tap, tab } = userOf(page);
+  await tab('Flights');
+  await tab('Blind');
+  await tap('New blind round');
+  await tap('The evening');
+  await tap('Same as last time');
+  await tap('Done');
+  await tap('I pour', 'radio');
+  await visit('blind-table-set-up');
+  await tap('Back');
+  await tap('January club night');
+  await visit('blind-table');
+  await tap('Continue');
+  await visit('blind-table-turn');
+  await tap('Start');
+  await tap('Islay', 'radio');
+  await visit('blind-table-guess');
+  await tap('Cancel');
+  await tap('Reveal');
+  await visit('blind-table-question');
+  await tap('Glass by glass');
+  await tap('Reveal glass B');
+  await visit('blind-table-revealing');
+  for (const letter of 'CDEF') await tap(`Reveal glass ${letter}`);
+  await tap('See the result');
+  await visit('blind-table-leaderboard');
+  await tap(/ Anna /);
+  await visit('blind-table-sheet');
+  await tap('Cancel');
+  await page.getByTestId('pour-name').nth(1).scrollIntoViewIfNeeded();
+  await visit('blind-table-glasses');
+  await tap('Share');
+  await visit('blind-table-share');
+}
+
 export async function tour(walk) {
+  await walk(entriesOf(clubJournal()), clubNight);
+
   await walk(entriesOf({ bottles: [...cellar, bare, longWord] }), async (page, visit) => {
     const { tap, tab } = userOf(page);
     await tab('Flights');

@@ -1,29 +1,85 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { byId } from '../../common/collections.js';
 import { guessInWords, QUESTIONS } from '../../records/round/questions.js';
+import { selectBottlesById } from '../../records/selectors/bottles.js';
+import { distinctNames } from '../../whisky/distinctNames.js';
 import { ageInWords } from '../../whisky/label.js';
+import { selectShownResults } from './reveal.js';
+import { selectStrengthUnit } from './selectors.js';
+import { listPlayers, selectLeaderboard } from './table.js';
 
 /** @import { QuestionId, Truth } from '../../records/round/questions.js' */
+/** @import { BlindFlight } from '../../records/round/round.js' */
 /** @import { Result } from '../../records/round/score.js' */
+/** @import { State } from '../../store.js' */
+/** @import { Standing } from './table.js' */
 
-/** @type {Record<QuestionId, (truth: Truth) => string | null>} */
+/** @typedef {Map<string, string>} Names What a reveal calls each bottle, by id. */
+
+/** Names the bottles that have been shown or guessed, so that no two different ones read alike. */
+export const selectNames = createSelector(
+  [
+    (/** @type {State} */ _, /** @type {BlindFlight} */ flight) => flight.round,
+    selectShownResults,
+    selectLeaderboard,
+    selectBottlesById,
+    selectStrengthUnit,
+  ],
+  /** @returns {Names} */
+  (round, shown, board, bottlesById, unit) => {
+    const guessed = board
+      .flatMap(({ results }) => results)
+      .flatMap(({ guessBottleId, guessBottleName }) => {
+        const bottle = bottlesById.get(guessBottleId ?? '');
+        return bottle ? [{ ...bottle, name: guessBottleName ?? bottle.name }] : [];
+      });
+    // A namesake that is still to come would give a surprise away.
+    const lineup = round.surprise ? [] : round.lineup;
+    const bottles = [...byId([...lineup, ...guessed, ...shown.map(({ truth }) => truth)]).values()];
+    const nameOf = distinctNames(bottles, unit);
+    return new Map(bottles.map((bottle) => [bottle.id, nameOf(bottle)]));
+  },
+  { memoize: lruMemoize },
+);
+
+/** @type {Record<QuestionId, (truth: Truth, names: Names) => string | null>} */
 const TRUTHS = {
   region: ({ region }) => region,
   cask: ({ caskType }) => caskType,
   abv: ({ abv }) => (abv === null ? null : `${abv}%`),
   age: ageInWords,
-  bottle: ({ name }) => name,
+  bottle: ({ id, name }, names) => names.get(id) ?? name,
 };
 
 /**
  * A revealed glass in words: truth, guess and points for each question.
  * @param {Result} result
+ * @param {Names} names
  */
-export const breakdownOf = (result) =>
-  QUESTIONS.map(({ id, title, field }) => ({
-    title,
-    truth: TRUTHS[id](result.truth) || 'unknown',
-    guess:
-      id === 'bottle' && result[field]
-        ? (result.guessBottleName ?? 'a deleted bottle')
-        : guessInWords(field, result[field]),
-    points: result.marks[id],
-  }));
+export const breakdownOf = (result, names) =>
+  QUESTIONS.map(({ id, title, field }) => {
+    const guess = result[field];
+    return {
+      id,
+      title,
+      truth: TRUTHS[id](result.truth, names) || 'unknown',
+      guess:
+        id === 'bottle' && guess
+          ? (names.get(guess) ?? result.guessBottleName ?? 'a deleted bottle')
+          : guessInWords(field, guess),
+      points: result.marks[id],
+    };
+  });
+
+/**
+ * How many at the table got one fact of a glass, and who, in as few words as it takes.
+ * @type {(board: Standing[], glass: number, question: QuestionId) => {count: number, who: string}}
+ */
+export function whoWasRight(board, glass, question) {
+  const right = board.filter(({ results }) => results[glass].marks[question]);
+  const wrong = board.filter((player) => !right.includes(player));
+  const count = right.length;
+  if (count === 0) return { count, who: 'Nobody' };
+  if (count < 3 || count <= 2 * wrong.length) return { count, who: listPlayers(right) };
+  return { count, who: wrong.length ? `All but ${listPlayers(wrong, 'you')}` : 'Everyone' };
+}

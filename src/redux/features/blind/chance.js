@@ -21,15 +21,23 @@ export function shuffled(items, random = Math.random) {
 }
 
 /**
- * Up to six bottles drawn by chance: open before sealed, each with enough for everyone, none kept
- * sealed, and no two of one bottling. A smaller round takes the first few.
+ * The bottles that the app may choose: each with enough for everyone, and none kept sealed.
+ * @type {(cellar: BottleWithAbv[], serving: Serving) => BottleWithAbv[]}
+ */
+export function pourableIn(cellar, serving) {
+  const mayNotPour = mayNotPourFor(serving);
+  return cellar.filter((bottle) => !bottle.keepSealed && !mayNotPour(bottle));
+}
+
+/**
+ * Up to six of those, drawn by chance: open before sealed, and no two of one bottling. A smaller
+ * round takes the first few.
  * @param {BottleWithAbv[]} cellar
  * @param {Serving} serving
  * @param {() => number} [random]
  */
 export function drawSurprise(cellar, serving, random) {
-  const mayNotPour = mayNotPourFor(serving);
-  const pourable = cellar.filter((bottle) => !bottle.keepSealed && !mayNotPour(bottle));
+  const pourable = pourableIn(cellar, serving);
   /** @type {BottleWithAbv[]} */
   const drawn = [];
   for (const status of ['open', 'sealed']) {

@@ -1,5 +1,6 @@
 import { lettersOf } from '../../whisky/flights.js';
 import { tasksFor } from '../planner/advice.js';
+import { isShared } from '../planner/pour.js';
 
 /** @import { BlindFlight } from '../../records/round/round.js' */
 /** @import { Pour } from '../planner/pour.js' */
@@ -15,7 +16,7 @@ const UNSEEN = /** @type {const} */ ({ status: 'open', abv: 61 });
 export function checklistFor({ people, checklist, round }, pours) {
   const label =
     round.way === 'solo'
-      ? `Label glasses 1 to ${pours.length}, underneath`
+      ? `Label ${isShared({ people }) ? 'jugs' : 'glasses'} 1 to ${pours.length}, underneath`
       : `Label glasses A to ${lettersOf(pours.length).at(-1)}`;
   const seen = round.surprise ? pours.map((pour) => ({ ...pour, ...UNSEEN })) : pours;
   const [glasses, ...rest] = tasksFor(seen, null, { people });

@@ -5,6 +5,7 @@ import { matchesWords, searchForm } from '../../common/words.js';
 import { unsaidDistillery } from '../../records/round/facts.js';
 import { lineupToday } from '../../records/round/round.js';
 import { CASK_FAMILIES } from '../../whisky/casks.js';
+import { distinctNames } from '../../whisky/distinctNames.js';
 import { ABV_BANDS, AGE_BANDS } from '../../whisky/label.js';
 import { COMMON_REGIONS, regionKey } from '../../whisky/regions.js';
 import { areTwins, bottlingKey } from '../../whisky/twins.js';
@@ -15,6 +16,7 @@ import { areTwins, bottlingKey } from '../../whisky/twins.js';
 /** @import { Facts } from '../../records/round/facts.js' */
 /** @import { QuestionId } from '../../records/round/questions.js' */
 /** @import { Round } from '../../records/round/round.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 
 /** @typedef {{id: string, title: string, distillery?: string | null}} Option Its id is what a guess stores. */
 
@@ -36,52 +38,35 @@ function regionsOf(bottles) {
   return [...COMMON_REGIONS, ...others];
 }
 
-/** @param {Facts} bottle */
-const distinctions = ({ distillery, bottler, vintage, ageYears, abv }) => [
-  distillery,
-  bottler,
-  vintage,
-  ageYears === null ? null : `${ageYears} years`,
-  abv === null ? null : `${abv}%`,
-];
-
 /**
- * One option for each bottling of one name, with the facts that tell it from the others.
- * @param {Facts[]} namesakes
- * @returns {Option[]}
+ * One option for each bottling, named so that no two read alike.
+ * @type {(bottles: Facts[], unit?: StrengthUnit) => Option[]}
  */
-function namesakeOptions(namesakes) {
-  /** @type {Facts[]} */
-  const bottlings = [];
-  for (const bottle of namesakes) {
-    if (!bottlings.some((other) => areTwins(other, bottle))) bottlings.push(bottle);
-  }
-  const facts = bottlings.length > 1 ? bottlings.map(distinctions) : [[]];
-  const differs = facts[0].map((first, at) => facts.some((other) => other[at] !== first));
-  return bottlings.map((bottle, index) => {
-    const telling = facts[index].filter((fact, at) => fact && differs[at]).join(', ');
-    const title = telling ? `${bottle.name} (${telling})` : bottle.name;
-    return { id: bottle.id, title, distillery: unsaidDistillery(bottle) };
-  });
-}
-
-/** @param {Facts[]} bottles */
-function bottleOptions(bottles) {
+function bottleOptions(bottles, unit) {
   /** @type {Map<string, Facts[]>} */
-  const groups = new Map();
+  const namesakes = new Map();
   for (const bottle of bottles.slice().sort(byName)) {
-    addTo(groups, bottlingKey(bottle), bottle);
+    const key = bottlingKey(bottle);
+    if (!namesakes.get(key)?.some((other) => areTwins(other, bottle)))
+      addTo(namesakes, key, bottle);
   }
-  return [...groups.values()].flatMap(namesakeOptions);
+  const bottlings = [...namesakes.values()].flat();
+  const nameOf = distinctNames(bottlings, unit);
+  return bottlings.map((bottle) => ({
+    id: bottle.id,
+    title: nameOf(bottle),
+    distillery: unsaidDistillery(bottle),
+  }));
 }
 
 /**
  * @param {Round} round
  * @param {Bottle[]} cellar
  * @param {Map<string, Bottle>} bottlesById
+ * @param {StrengthUnit} unit
  * @returns {Record<QuestionId, Option[]>}
  */
-export function choicesFor(round, cellar, bottlesById) {
+export function choicesFor(round, cellar, bottlesById, unit) {
   const lineup = lineupToday(round, bottlesById);
   const gone = round.deleted.filter(({ id }) => !bottlesById.has(id));
   // A surprise names no bottle for being in the lineup, not even an erased one.
@@ -92,7 +77,7 @@ export function choicesFor(round, cellar, bottlesById) {
     cask: optionsOf(CASK_FAMILIES),
     abv: bandOptions(ABV_BANDS),
     age: bandOptions(AGE_BANDS),
-    bottle: bottleOptions(round.surprise ? all : lineup),
+    bottle: bottleOptions(round.surprise ? all : lineup, unit),
   };
 }
 

@@ -3,12 +3,20 @@ import { round } from '../../common/volume.js';
 import { guessInWords, POINTS, QUESTIONS } from '../../records/round/questions.js';
 import { meanOf } from '../../records/selectors/tastings.js';
 import { readCask } from '../../whisky/casks.js';
+import { distinctNames } from '../../whisky/distinctNames.js';
 import { abvBandOf, ageBandOf } from '../../whisky/label.js';
 import { regionKey } from '../../whisky/regions.js';
 
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
-/** @import { QuestionId } from '../../records/round/questions.js' */
+/** @import { Question, QuestionId } from '../../records/round/questions.js' */
 /** @import { Result } from '../../records/round/score.js' */
+
+/**
+ * A wrong guess in words, with the latest glass in which it was made.
+ * @typedef {{id: string, truth: string, guess: string, times: number, question: Question, example: Result}} MixUp
+ */
+
+const MOST_MIX_UPS = 5;
 
 /**
  * How often each kind of guess earned its points, of the glasses in which it was scored.
@@ -30,38 +38,48 @@ function age(band) {
   return title && band !== 'nas' ? `age ${title.toLowerCase()}` : title;
 }
 
-/** @type {Record<QuestionId, (result: Result) => (string | null)[]>} Truth and guess, within a sentence. */
+/** @type {(result: Result, results: Result[]) => (string | null)[]} */
+function bottleNames({ truth, guessBottleId, guessBottleName }, results) {
+  if (!guessBottleId || fold(guessBottleName) !== fold(truth.name)) {
+    return [truth.name, guessBottleName];
+  }
+  const poured = results.find((other) => other.truth.id === guessBottleId)?.truth;
+  const pair = [truth, { ...poured, id: guessBottleId, name: truth.name }];
+  return pair.map(distinctNames(pair));
+}
+
+/** @type {Record<QuestionId, (result: Result, results: Result[]) => (string | null)[]>} Truth and guess, within a sentence. */
 const WORDS = {
   region: ({ truth, guessRegion }) => [truth.region, guessRegion],
   cask: ({ truth, guessCask }) => [listWords(readCask(truth.caskType).families), guessCask],
   abv: ({ truth, guessAbvBand }) => [abvBandOf(Number(truth.abv)), guessAbvBand].map(strength),
   age: ({ truth, guessAgeBand }) => [ageBandOf(truth.ageYears), guessAgeBand].map(age),
-  bottle: ({ truth, guessBottleName }) => [truth.name, guessBottleName],
+  bottle: bottleNames,
 };
 
 /**
- * The wrong guesses, commonest first. Spellings of one region count together.
+ * The commonest wrong guesses. Spellings of one region count together.
  * @param {Result[]} results Newest first, which settles ties.
  */
 export function mixUpsOf(results) {
-  /** @type {Map<string, {id: string, truth: string, guess: string, times: number}>} */
+  /** @type {Map<string, MixUp>} */
   const found = new Map();
   for (const question of QUESTIONS) {
     const keyOf = question.id === 'region' ? regionKey : fold;
     for (const result of results) {
       if (result.marks[question.id] !== 0) continue;
-      const [truth, guess] = WORDS[question.id](result);
+      const [truth, guess] = WORDS[question.id](result, results);
       if (!truth || !guess) continue;
       const id = [question.id, keyOf(truth), keyOf(guess)].join('\n');
       const mixUp = found.get(id);
       if (mixUp) mixUp.times += 1;
-      else found.set(id, { id, truth, guess, times: 1 });
+      else found.set(id, { id, truth, guess, times: 1, question, example: result });
     }
   }
-  return [...found.values()].sort((a, b) => b.times - a.times);
+  return [...found.values()].sort((a, b) => b.times - a.times).slice(0, MOST_MIX_UPS);
 }
 
-/** @param {{truth: string, guess: string, times: number}} mixUp */
+/** @param {MixUp} mixUp */
 export const mixUpText = ({ truth, guess, times }) =>
   `${truth} taken for ${guess}, ${times === 1 ? 'once' : `${times} times`}`;
 

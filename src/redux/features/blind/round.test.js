@@ -46,7 +46,7 @@ describe('the choices', () => {
   test('list twins once, and tell other namesakes apart', () => {
     const bottles = [60.8, 61.2, 61.2].map((abv) => aBottle({ name: 'A’bunadh', abv }));
     const { bottle } = choicesIn(withRound(journalOf({ bottles }), bottles));
-    expect(titles(bottle)).toEqual(['A’bunadh (60.8%)', 'A’bunadh (61.2%)']);
+    expect(titles(bottle)).toEqual(['A’bunadh (60.8% ABV)', 'A’bunadh (61.2% ABV)']);
   });
 
   test('of a surprise are the cellar, and stay so whichever bottle is deleted', () => {
@@ -165,7 +165,7 @@ test('the helper’s key says which of two namesakes to take, and where it stand
   const journal = withRound(journalOf({ bottles: [open, sealed, ten] }), [ten, open]);
   expect(keyOf(roundIn(journal), selectBottlesById({ journal }))).toMatchObject([
     { letter: 'A', hints: ['Ardbeg'] },
-    { letter: 'B', hints: ['43%', 'open', 'Attic'] },
+    { letter: 'B', hints: ['open', 'Attic'] },
   ]);
 });
 

@@ -2,12 +2,14 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { findRecord } from '../../common/collections.js';
 import { compareText } from '../../common/text.js';
+import { selectSettings } from '../../records/journal/settings.js';
 import { selectJournal } from '../../records/journal/visible.js';
-import { answersIn, countAnswered, NO_ANSWERS, QUESTIONS } from '../../records/round/questions.js';
-import { ownerPlayed } from '../../records/round/round.js';
+import { answersIn, NO_ANSWERS } from '../../records/round/questions.js';
+import { lineupToday, ownerPlayed } from '../../records/round/round.js';
 import { scoreOf } from '../../records/round/score.js';
 import { selectBottlesById, selectCellar } from '../../records/selectors/bottles.js';
 import { selectTastings } from '../../records/selectors/tastings.js';
+import { distinctNames } from '../../whisky/distinctNames.js';
 import { lettersOf, MOST_POURS } from '../../whisky/flights.js';
 import { poursToday } from '../flights/flight.js';
 import { choicesFor } from './choices.js';
@@ -20,6 +22,9 @@ const LATEST = { memoize: lruMemoize };
 
 /** @type {(state: State, id: string) => string} */
 const givenId = (_state, id) => id;
+
+/** @param {State} state */
+export const selectStrengthUnit = (state) => selectSettings(state).strengthUnit;
 
 /** Newest first. */
 const selectRounds = createSelector(
@@ -58,10 +63,20 @@ export const selectAnswers = createSelector(
   LATEST,
 );
 
-/** A round's pours as the cellar has them today, in the lineup's order. */
+/** A round's pours as the cellar has them today, in the lineup's order, with namesakes told apart. */
 export const selectPours = createSelector(
-  [(/** @type {State} */ state, /** @type {BlindFlight} */ flight) => flight, selectBottlesById],
-  (flight, bottlesById) => poursToday(flight.bottleSnapshots, bottlesById),
+  [
+    (/** @type {State} */ state, /** @type {BlindFlight} */ flight) => flight,
+    selectBottlesById,
+    selectStrengthUnit,
+  ],
+  ({ round, bottleSnapshots }, bottlesById, unit) => {
+    const nameOf = distinctNames(lineupToday(round, bottlesById), unit);
+    return poursToday(bottleSnapshots, bottlesById).map((pour) => ({
+      ...pour,
+      name: nameOf(pour),
+    }));
+  },
   LATEST,
 );
 
@@ -70,6 +85,7 @@ export const selectChoices = createSelector(
     (/** @type {State} */ state, /** @type {BlindFlight} */ flight) => flight.round,
     selectCellar,
     selectBottlesById,
+    selectStrengthUnit,
   ],
   choicesFor,
   LATEST,
@@ -122,9 +138,3 @@ export const selectBlindAgainstOpen = createSelector(
   blindAgainstOpen,
   LATEST,
 );
-
-/** @type {(state: State, flight: BlindFlight) => string[]} The letters that still lack a guess. */
-export const selectUnguessedLetters = (state, { id, round }) =>
-  lettersOf(round.lineup.length).filter(
-    (_, glass) => countAnswered(selectAnswers(state, id)[glass]) < QUESTIONS.length,
-  );

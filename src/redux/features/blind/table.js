@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { listWords } from '../../common/text.js';
 import { guessChanged } from '../../records/kinds/guesses.js';
 import { guestGuessChanged } from '../../records/kinds/scores.js';
 import { answersIn, isBegun, NO_ANSWERS } from '../../records/round/questions.js';
@@ -54,9 +55,39 @@ export const selectPlayers = createSelector(
   LATEST,
 );
 
+/** @type {(state: State, flight: BlindFlight, personId?: string | null) => Player | undefined} */
+export const selectPlayer = (state, flight, personId = null) =>
+  selectPlayers(state, flight).find((player) => player.personId === personId);
+
+/** @param {Player} player As the owner reads it. A phone that is passed round says "Host". */
+export const nameOfPlayer = ({ personId, name }) => (personId ? name : 'You');
+
+/**
+ * "Anna, Ben and you".
+ * @param {Player[]} players
+ * @param {string} [ownerAlone] Within a sentence, "you".
+ */
+export function listPlayers(players, ownerAlone = 'You') {
+  const guests = players.filter(({ personId }) => personId).map(({ name }) => name);
+  if (guests.length === 0) return ownerAlone;
+  return listWords(guests.length < players.length ? [...guests, 'you'] : guests);
+}
+
 /** @type {(state: State, flight: BlindFlight) => boolean} Whether anyone but the owner is to guess. */
 export const selectIsForTable = (state, flight) =>
   flight.round.way === 'host' || selectGuests(state, flight).length > 0;
+
+/** @param {Player} player */
+export const glassesBegun = ({ answers }) => answers.filter(isBegun).length;
+
+/**
+ * Who has the most glasses still to begin, so that the phone can go round once for each glass.
+ * @type {(players: Player[]) => Player | undefined}
+ */
+export const furthestBehind = (players) =>
+  players
+    .filter(({ answers }) => !answers.every(isBegun))
+    .sort((a, b) => glassesBegun(a) - glassesBegun(b))[0];
 
 /**
  * Who gets the phone next: the first further down the table with a glass still to begin.
@@ -105,6 +136,20 @@ export const selectLeaderboard = createSelector(
   LATEST,
 );
 
+/** @type {(board: Standing[]) => boolean} Whether any guest played. */
+export const isContest = (board) => board.some(({ personId }) => personId);
+
+/** @type {(board: Standing[]) => Standing[]} Nobody wins without a point, or without a rival. */
+export const winnersOf = (board) =>
+  board.filter(({ place, points }) => place === 1 && points > 0 && board.length > 1);
+
+/** @param {Standing[]} winners */
+export function verdictOf(winners) {
+  const who = listPlayers(winners);
+  if (winners.length > 1) return `${who} share first place`;
+  return winners[0].personId ? `${who} wins` : 'You win';
+}
+
 /**
  * How a guest has done in the revealed rounds, latest first. Null if they have played in none.
  * @param {State} state
@@ -118,7 +163,8 @@ function blindRecordOf(state, personId) {
     const players = playersOf(round, round.results, selectGuests(state, flight), guesses);
     const board = leaderboardOf(players, round.results);
     const standing = board.find((player) => player.personId === personId);
-    return standing ? [{ ...standing, flight, players: board.length }] : [];
+    if (!standing) return [];
+    return { ...standing, flight, players: board.length, won: winnersOf(board).includes(standing) };
   });
   if (rounds.length === 0) return null;
   const results = rounds.flatMap((round) => round.results);
@@ -126,8 +172,7 @@ function blindRecordOf(state, personId) {
     rounds,
     score: scoreOf(results),
     accuracy: accuracyOf(results),
-    wins: rounds.filter(({ place, players, points }) => place === 1 && players > 1 && points)
-      .length,
+    wins: rounds.filter(({ won }) => won).length,
   };
 }
 

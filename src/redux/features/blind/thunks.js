@@ -2,7 +2,8 @@ import { saveChange } from '../../device/storage/save.js';
 import { batchActions } from '../../records/journal/journal.js';
 import { selectSettings } from '../../records/journal/settings.js';
 import { bottleEdited } from '../../records/kinds/bottles.js';
-import { selectBottlesById } from '../../records/selectors/bottles.js';
+import { flightEdited } from '../../records/kinds/flights.js';
+import { selectBottle, selectBottlesById } from '../../records/selectors/bottles.js';
 import { poursToday } from '../flights/flight.js';
 import { guestsStored } from '../flights/guests.js';
 import { selectFlight } from '../flights/selectors.js';
@@ -18,11 +19,13 @@ import { roundStarted } from './steps.js';
 
 /** @typedef {Record<string, Partial<Bottle>>} Fills The facts that set-up has filled in, by bottle. */
 
+/** @typedef {{planId?: string, bottleIds?: string[]}} Origin A saved plan, or bottles to practice on. */
+
 /**
- * What set-up starts with: nothing, or the evening and bottles of a saved plan.
- * @type {(state: State, planId?: string) => {evening: Required<Evening>, picked: BottleWithAbv[]}}
+ * What set-up starts with.
+ * @type {(state: State, origin: Origin) => {evening: Required<Evening>, picked: BottleWithAbv[]}}
  */
-export function selectSetUpStart(state, planId) {
+export function selectSetUpStart(state, { planId, bottleIds = [] }) {
   const plan = selectFlight(state, planId);
   const {
     date = null,
@@ -30,35 +33,47 @@ export function selectSetUpStart(state, planId) {
     guestIds = [],
     pourMl = selectSettings(state).pourMl,
   } = plan ?? {};
-  const pours = poursToday(plan?.bottleSnapshots ?? [], selectBottlesById(state));
-  const picked = /** @type {BottleWithAbv[]} */ (pours.filter((pour) => !isGone(pour)));
-  return { evening: { date, people, guestIds, pourMl }, picked };
+  const pours = plan?.bottleSnapshots ?? bottleIds.flatMap((id) => selectBottle(state, id) ?? []);
+  return {
+    evening: { date, people, guestIds, pourMl },
+    picked: /** @type {BottleWithAbv[]} */ (pours),
+  };
 }
 
 /**
- * The picked bottles as they are now, with what was filled in. The other tabs are within reach of
- * set-up, so one may have been changed or deleted since.
- * @type {(picked: BottleWithAbv[], fills: Fills, bottlesById: Map<string, Bottle>) => BottleWithAbv[]}
+ * The picked bottles as they are now, with what was filled in, and apart from them those that have
+ * been emptied or deleted.
+ * @type {(picked: BottleWithAbv[], fills: Fills, bottlesById: Map<string, Bottle>) => Record<'chosen' | 'leftOut', BottleWithAbv[]>}
  */
-export const pickedToday = (picked, fills, bottlesById) =>
-  poursToday(picked, bottlesById)
-    .filter(({ deleted }) => !deleted)
-    .map((pour) => /** @type {BottleWithAbv} */ ({ ...pour, ...fills[pour.id] }));
+export function pickedToday(picked, fills, bottlesById) {
+  const bottles = poursToday(picked, bottlesById).map(
+    (pour) => /** @type {BottleWithAbv} */ ({ ...pour, ...fills[pour.id] }),
+  );
+  return { chosen: bottles.filter((bottle) => !isGone(bottle)), leftOut: bottles.filter(isGone) };
+}
 
 /**
- * Stores a new round with its guests' bottles and the facts that were filled in, as one change.
- * @type {(setUp: {id: string} & Required<Evening> & Pick<Round, 'way' | 'surprise'>, bottles: BottleWithAbv[], fills: Fills) => Thunk<Promise<boolean>>}
+ * Stores a new round with its guests' bottles and the facts that were filled in, as one change. A
+ * plan whose bottles it pours is done from then on, so that the evening takes from them only once.
+ * @type {(setUp: {id: string} & Required<Evening> & Pick<Round, 'way' | 'surprise' | 'planId'>, bottles: BottleWithAbv[], fills: Fills) => Thunk<Promise<boolean>>}
  */
-export const startRound = (setUp, bottles, fills) => (dispatch, getState) =>
-  dispatch(
+export const startRound = (setUp, bottles, fills) => (dispatch, getState) => {
+  const state = getState();
+  const planned = selectFlight(state, setUp.planId)?.bottleIds ?? [];
+  // Which plan a surprise finished would tell what was drawn.
+  const isFromPlan = !setUp.surprise && bottles.some(({ id }) => planned.includes(id));
+  const planId = isFromPlan ? setUp.planId : undefined;
+  return dispatch(
     saveChange(
       batchActions(
-        ...guestsStored(bottles, selectBottlesById(getState())),
+        ...guestsStored(bottles, selectBottlesById(state)),
         ...Object.entries(fills).map(([id, fill]) => bottleEdited(id, fill)),
-        roundStarted({ ...setUp, name: selectNextName(getState()) }, bottles),
+        roundStarted({ ...setUp, planId, name: selectNextName(state) }, bottles),
+        ...(planId ? [flightEdited(planId, { status: 'done' })] : []),
       ),
     ),
   );
+};
 
 /** @type {(id: string) => Thunk<Promise<boolean>>} */
 export const revealRound = (id) => (dispatch, getState) =>

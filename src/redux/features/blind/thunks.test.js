@@ -7,15 +7,17 @@ import { pickedToday, revealRound, selectSetUpStart, startRound } from './thunks
 
 const [oban, arran] = ['Oban', 'Arran'].map((name) => aBottle({ name }));
 
-test('set-up starts from a plan’s evening, without its deleted bottles', () => {
+test('set-up starts from a plan’s evening, and keeps its deleted bottles apart', () => {
   const plan = aFlight([oban, arran], { people: 6, pourMl: 20 });
   const journal = after(
     journalOf({ bottles: [oban, arran], flights: [plan] }),
     bottleDeleted({ bottle: arran, keepTastings: true }),
   );
-  expect(selectSetUpStart({ journal }, plan.id)).toMatchObject({
-    evening: { people: 6, pourMl: 20 },
-    picked: [{ id: oban.id }],
+  const { evening, picked } = selectSetUpStart({ journal }, { planId: plan.id });
+  expect(evening).toMatchObject({ people: 6, pourMl: 20 });
+  expect(pickedToday(picked, {}, selectBottlesById({ journal }))).toMatchObject({
+    chosen: [{ id: oban.id }],
+    leftOut: [{ id: arran.id }],
   });
 });
 
@@ -23,7 +25,7 @@ test('a round, its guest’s bottle and the facts filled in are stored in one wr
   const app = await openWith({ bottles: [oban] });
   const fills = { [oban.id]: { region: 'Highland' } };
   const picked = [oban, newGuest({ name: 'Brora', abv: 54 })];
-  const bottles = pickedToday(picked, fills, selectBottlesById(app.state()));
+  const bottles = pickedToday(picked, fills, selectBottlesById(app.state())).chosen;
   const setUp = { id: 'round', way: 'helper', surprise: false, date: null, people: 1, pourMl: 30 };
   const writes = app.database.batches.length;
 

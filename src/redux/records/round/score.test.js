@@ -58,6 +58,8 @@ test.each([
   ['Isle of Islay', 'Islay'],
   ['Speyside, Scotland', 'Speyside'],
   ['Éire', 'Ireland'],
+  ['Orkney', 'Islands'],
+  ['Isle of Skye', 'Islands'],
 ])('a region of %s means %s', (region, right) => {
   const choices = ['Highlands', 'Islands', 'Islay', 'Speyside', 'Ireland'];
   expect(rightOf(choices, 'guessRegion', 'region', { region })).toEqual([right]);
@@ -91,6 +93,8 @@ test.each([
   ['a guest’s dram without an age', { owned: false, ageYears: null }, ['age']],
   ['a guest’s dram with one', { owned: false, ageYears: 12 }, []],
   ['an owned bottle without an age', { ageYears: null }, []],
+  ['an age that only the name gives', { name: 'Bunnahabhain 12' }, ['age']],
+  ['no ABV', { abv: null }, ['abv']],
   ['none of the three', { owned: false, region: null, caskType: null }, ['region', 'cask', 'age']],
 ])('with %s, what is unknown earns nothing and lowers the maximum', (_, fields, unknown) => {
   const truth = truthOf({ region: 'Islay', caskType: 'Sherry', ...fields });
@@ -102,7 +106,8 @@ test.each([
 test('the breakdown never shows an unknown age as NAS', () => {
   const ageOf = (fields) => {
     const truth = truthOf(fields);
-    return breakdownOf({ ...NO_ANSWERS, truth, marks: marksFor(NO_ANSWERS, truth) })[3].truth;
+    return breakdownOf({ ...NO_ANSWERS, truth, marks: marksFor(NO_ANSWERS, truth) }, new Map())[3]
+      .truth;
   };
   expect([{}, { owned: false }, { ageYears: 1 }].map(ageOf)).toEqual(['NAS', 'unknown', '1 year']);
 });

@@ -164,9 +164,10 @@ describe('the helper’s key', () => {
     const listen = jest.spyOn(AppState, 'addEventListener');
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
     await open(aRound({ stage: 'pouring' }));
+    listen.mockClear();
     await tap('Hand over');
     await hold('pressIn');
-    act(() => listen.mock.calls.at(-1)[1]('inactive'));
+    act(() => listen.mock.calls.forEach(([, listener]) => listener('inactive')));
     expect(lines('key-line')).toEqual([]);
 
     await hold('accessibilityAction');
@@ -343,23 +344,141 @@ test('the segment shows progress, and leads to every past round', async () => {
   expect(isOffered('Score 0/20 (0%)', 'heading')).toBe(true);
 });
 
-test('a saved plan is poured blind with its evening, and with the bottles that are left', async () => {
+describe('a saved plan', () => {
   const guest = aBottle({ name: 'Rab’s Ledaig', owned: false, abv: 46.3 });
   const [emptied, deleted] = ['Jura', 'Oban'].map((name) => aBottle({ name }));
   const evening = { date: '2026-01-25', people: 8, pourMl: 15 };
   const plan = aFlight([glenfarclas, emptied, guest, deleted, ardbeg], evening);
-  const app = await launchWith({
-    bottles: [...bottles, guest, { ...emptied, status: 'empty', levelPct: 0 }],
-    flights: [plan],
+  const planIn = (app) => app.journal().flights.find(({ id }) => id === plan.id);
+
+  async function pourBlind() {
+    const app = await launchWith({
+      bottles: [...bottles, guest, { ...emptied, status: 'empty', levelPct: 0 }],
+      flights: [plan],
+    });
+    await tab('Flights');
+    await tap('Burns Night');
+    await tap('Pour it blind');
+    return app;
+  }
+
+  test('is poured blind with its evening, and says which bottles are left out', async () => {
+    const app = await pourBlind();
+    expect(shows('Jura is left out: it is empty')).toBe(true);
+    expect(shows('Oban is left out: it has been deleted')).toBe(true);
+    await tap('Start round');
+    const { flights } = (await app.restart()).journal();
+    expect(flights.find(({ kind }) => kind === 'blind')).toMatchObject({
+      ...evening,
+      bottleIds: [ardbeg.id, glenfarclas.id, guest.id],
+    });
   });
-  await tab('Flights');
-  await tap('Burns Night');
-  await tap('Pour it blind');
+
+  test('is finished by its round, so the evening takes from each bottle once', async () => {
+    const app = await pourBlind();
+    await tap('Start round');
+    expect(planIn(app).status).toBe('done');
+    await tap('Hand over');
+    await tap('Done pouring');
+    await tap('Cancel');
+    await confirm('Reveal');
+    await tap('Lower the levels');
+    await tap('Save levels');
+    await tap('Back');
+    expect(isOffered('Mark done')).toBe(false);
+    expect(app.journal().pours.map(({ ml }) => ml)).toEqual([120, 120]);
+  });
+
+  test('is open again if its round is given up', async () => {
+    const app = await pourBlind();
+    await tap('Start round');
+    await tap('Delete round');
+    await tap('Delete');
+    expect(planIn(app).status).toBe('draft');
+    expect(isOffered('Pour it blind')).toBe(true);
+  });
+
+  test('is left alone by a surprise', async () => {
+    const app = await pourBlind();
+    await tap('Surprise me');
+    await tap('Start round');
+    expect(planIn(app)).toEqual(plan);
+  });
+});
+
+describe('a bottle that runs short', () => {
+  const low = { ...ardbeg, levelPct: 15 };
+  const aLowRound = (options) =>
+    withRound(journalOf({ bottles: [low, glenfarclas] }), [glenfarclas, low], {
+      stage: 'pouring',
+      people: 3,
+      ...options,
+    });
+
+  test('is named with the amounts as soon as more people come', async () => {
+    await open(aLowRound());
+    expect(shows('may not pour')).toBe(false);
+    await tap('The evening');
+    await tap('Increase People');
+    await tap('Done');
+    expect(shows('Ardbeg Ten may not pour: 105 ml left, 120 needed')).toBe(true);
+  });
+
+  test('is named only on the key of a surprise', async () => {
+    await open(aLowRound({ people: 4, surprise: true }));
+    expect(shows('105 ml left')).toBe(false);
+    await tap('Hand over');
+    await hold('pressIn');
+    expect(lines('key-line')[1]).toBe('B Ardbeg TenMay not pour: 105 ml left, 120 needed');
+  });
+});
+
+test('namesakes are told apart on the key, in the choices, in the reveal and in the mix-ups', async () => {
+  const [one, other] = ['Signatory', 'Cadenhead'].map((bottler) =>
+    aBottle({ name: 'Caol Ila 12', bottler }),
+  );
+  await open(withRound(journalOf({ bottles: [one, other] }), [one, other], { stage: 'pouring' }));
+  await tap('Hand over');
+  await tap('Print the key');
+  expect(printer.jobs[0].html).toMatch(/Caol Ila 12 \(Signatory\).*Caol Ila 12 \(Cadenhead\)/s);
+  await tap('Done pouring');
+  await guess(['Caol Ila 12 (Cadenhead)']);
+  await tap('Cancel');
+  await confirm('Reveal');
+  const wrong = 'Bottle: Caol Ila 12 (Signatory). You said Caol Ila 12 (Cadenhead), 0 points';
+  expect(isOffered(wrong, 'img')).toBe(true);
+  await tap('Back');
+  expect(shows('Caol Ila 12 (Signatory) taken for Caol Ila 12 (Cadenhead)')).toBe(true);
+});
+
+test('a rating that can’t be saved is pointed out before the reveal', async () => {
+  await open(aRound({ notes: { B: { rating: '87.5' } } }));
+  expect(shows('Needs correcting')).toBe(true);
+  await tap('Reveal');
+  expect(shows('Glass B’s note can’t be saved yet: Rating must be a whole number')).toBe(true);
+});
+
+test('one player’s reveal can go glass by glass, and is shared with its score', async () => {
+  await open(aRound({ guesses: { A: answers('Speyside', 'sherry') } }));
+  await tap('Reveal');
+  await tap('Glass by glass');
+  expect(isOffered('Cask: Oloroso. You said sherry, 2 points', 'img')).toBe(true);
+  expect(shows('Ardbeg')).toBe(false);
+  await tap('Reveal glass B');
+  await tap('See the result');
+  await tap('Share');
+  await tab('Text');
+  expect(shows('Friday blind: 4/20')).toBe(true);
+  expect(shows('A. Glenfarclas 105: 4/10')).toBe(true);
+});
+
+test('a mix-up leads to a round that sets its two sides next to each other', async () => {
+  const app = await launchWith(
+    aRound({ stage: 'revealed', guesses: { A: answers(null, 'bourbon') } }),
+  );
+  await toBlind();
+  await tap('Practice sherry against bourbon');
   await tap('Start round');
-  const { flights } = (await app.restart()).journal();
-  expect(flights.find(({ kind }) => kind === 'blind')).toMatchObject({
-    ...evening,
-    bottleIds: [ardbeg.id, glenfarclas.id, guest.id],
-  });
-  expect(flights).toContainEqual(plan);
+  const round = app.journal().flights.find(({ status }) => status === 'draft');
+  expect(round.bottleIds).toEqual([ardbeg.id, glenfarclas.id]);
 });

@@ -38,12 +38,13 @@ function perceived(node) {
 }
 
 const ROUND = { id: 'round' };
-const LIST = { title: 'List', ids: [ardbeg.id, kavalan.id, guest.id, 'round-note-A', tasting.id] };
+const LIST = { title: 'List', ids: [ardbeg.id, kavalan.id, guest.id] };
 
 /** The parameters to open each route with. One that is not listed takes none. */
 const paramsFor = (state) => ({
   BlindRound: [ROUND],
   BlindKey: [ROUND],
+  BlindTurn: [{ ...ROUND, personId: null }],
   BlindGuess: [0, 1].map((glass) => ({ ...ROUND, glass })),
   Bottle: [ardbeg, kavalan, guest].map(({ id }) => ({ id })),
   BottleList: [LIST],
@@ -54,7 +55,7 @@ const paramsFor = (state) => ({
   ReferencePage: [{ id: 'bourbon' }],
   Tasting: [{ id: tasting.id }, { id: 'round-note-A' }],
   TastingForm: ['A', 'B'].map((letter) => blindNoteLinks(state, 'round', letter)),
-  TastingList: [LIST],
+  TastingList: [{ title: 'List', bottleIds: LIST.ids }],
   // These show a picked file or a term, and are reached only with one.
   Import: [],
   Restore: [],

@@ -3,13 +3,15 @@ import { KeyScreen } from './key/KeyScreen';
 import { PastRoundsScreen } from './list/PastRoundsScreen';
 import { RoundScreen } from './round/RoundScreen';
 import { SetUpScreen } from './setUp/SetUpScreen';
+import { TurnScreen } from './table/TurnScreen';
 
 /**
  * @typedef {object} Params
- * @property {{planId: string} | undefined} BlindSetUp Starts with that plan's bottles and evening.
+ * @property {import('../../../redux/features/blind/thunks').Origin | undefined} BlindSetUp
  * @property {{id: string}} BlindRound
  * @property {{id: string}} BlindKey
- * @property {{id: string, glass: number}} BlindGuess
+ * @property {{id: string, personId: string | null}} BlindTurn The owner has no `personId`.
+ * @property {{id: string, glass: number, personId?: string | null}} BlindGuess
  * @property {undefined} PastRounds
  */
 
@@ -19,5 +21,5 @@ export const routes = {
     BlindRound: () => RoundScreen,
     PastRounds: () => PastRoundsScreen,
   },
-  forms: { BlindKey: () => KeyScreen, BlindGuess: () => GuessScreen },
+  forms: { BlindKey: () => KeyScreen, BlindTurn: () => TurnScreen, BlindGuess: () => GuessScreen },
 };

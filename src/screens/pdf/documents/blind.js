@@ -1,15 +1,17 @@
+import { shortened } from '../../../redux/common/text';
 import { html } from '../../../redux/device/printing/html';
 import { lettersOf } from '../../../redux/whisky/flights';
-import { ageInWords } from '../../../redux/whisky/label';
+import { ageInWords, formatStrength } from '../../../redux/whisky/label';
 import { joinFacts } from '../../shared/joinFacts';
 import { MAT_STYLE, places } from './mat';
 import { header, page } from './page';
 import { SCORE_STYLE, scoreSheet } from './scoreSheet';
 
 /** @import { Facts } from '../../../redux/records/round/facts' */
+/** @import { StrengthUnit } from '../../../redux/whisky/label' */
 
 const TABLE_STYLE = html`<style>
-  .next-sheet {
+  .sheet + .sheet {
     break-before: page;
   }
   table {
@@ -36,40 +38,48 @@ const TABLE_STYLE = html`<style>
   }
 </style>`;
 
+/** What the top of a guest's sheets has room for, of the round's name. */
+const LONGEST_DETAIL = 60;
+
 /**
- * The lettered mat and the score sheet. It takes only a count, so it can't give a bottle away.
+ * The lettered mat and the score sheet, for anyone or for each of the guests. It takes only a count,
+ * so it can't give a bottle away.
  * @param {string} name
  * @param {number} glasses
+ * @param {(string | null)[]} [guests]
  */
-export function blindMat(name, glasses) {
+export function blindMat(name, glasses, guests = [null]) {
   const letters = lettersOf(glasses);
+  const sheets = guests.map((guest) => {
+    const top = guest ? { title: guest, detail: shortened(name, LONGEST_DETAIL) } : { title: name };
+    return html`
+      <div class="sheet">
+        ${header({ heading: 'Blind tasting', ...top })}${places(letters.map((mark) => ({ mark })))}
+      </div>
+      <div class="sheet">
+        ${header({ heading: 'Score sheet', ...top })}${scoreSheet(letters, guest !== null)}
+      </div>
+    `;
+  });
   return page(
     `Blind mat - ${name}`,
     html`${MAT_STYLE}${TABLE_STYLE}${SCORE_STYLE}`,
-    html`
-      ${header({ heading: 'Blind tasting', title: name })}
-      ${places(letters.map((mark) => ({ mark })))}
-      <div class="next-sheet">
-        ${header({ heading: 'Score sheet', title: name })}${scoreSheet(letters)}
-      </div>
-    `,
+    html`${sheets}`,
   );
 }
 
-/** @param {Facts} facts */
-const describe = (facts) =>
-  joinFacts(
-    facts.region,
-    facts.caskType,
-    facts.abv ? `${facts.abv}% ABV` : null,
-    ageInWords(facts),
-  );
+/** @type {(facts: Facts, unit?: StrengthUnit) => string} */
+function describe(facts, unit = 'abv') {
+  const { region, caskType, abv } = facts;
+  return joinFacts(region, caskType, abv !== null && formatStrength(abv, unit), ageInWords(facts));
+}
 
 /**
  * @param {string} name
- * @param {Facts[]} pours In the order of their letters.
+ * @param {(Facts & {title?: string, hints?: string[]})[]} pours In the order of their letters.
+ * @param {StrengthUnit} [unit]
  */
-export const blindKey = (name, pours) =>
+export const blindKey = (name, pours, unit) =>
   page(
     `Blind key - ${name}`,
     TABLE_STYLE,
@@ -81,8 +91,9 @@ export const blindKey = (name, pours) =>
             html`<tr>
               <th class="letter">${lettersOf(pours.length)[index]}</th>
               <td>
-                <h2 dir="auto">${pour.name}</h2>
-                <p class="small">${describe(pour)}</p>
+                <h2 dir="auto">${pour.title ?? pour.name}</h2>
+                <p class="small">${describe(pour, unit)}</p>
+                <p class="small">${joinFacts(...(pour.hints ?? []))}</p>
               </td>
             </tr>`,
         )}

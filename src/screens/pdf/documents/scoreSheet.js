@@ -67,17 +67,20 @@ const GUESS_CELLS = QUESTIONS.map(
   ({ id }) => html`<td>${BANDS[id]?.map((band) => html`<p class="band small">${band}</p>`)}</td>`,
 );
 
-/** @param {string[]} letters */
-export const scoreSheet = (letters) => html`
+/**
+ * @param {string[]} letters
+ * @param {boolean} isForGuest The sheet bears a name. The app adds up its points, so it takes ratings.
+ */
+export const scoreSheet = (letters, isForGuest) => html`
   <p class="fill-in">
-    <span>Taster <span class="blank wide"></span></span>
+    ${!isForGuest && html`<span>Taster <span class="blank wide"></span></span>`}
   </p>
   <table class="scores">
     <thead>
       <tr>
         <th class="glass">Glass</th>
         ${QUESTIONS.map(({ id, title }) => html`<th class="${id}">${title}</th>`)}
-        <th class="points">Points</th>
+        <th class="points">${isForGuest ? 'Rating' : 'Points'}</th>
       </tr>
     </thead>
     ${letters.map(
@@ -94,6 +97,6 @@ export const scoreSheet = (letters) => html`
       Each right guess scores ${POINTS} points. A fact that the key lacks is not scored. For the
       cask, name one of ${listWords([...CASK_FAMILIES], 'or')}.
     </span>
-    <span class="strong">Total <span class="blank"></span></span>
+    ${!isForGuest && html`<span class="strong">Total <span class="blank"></span></span>`}
   </p>
 `;

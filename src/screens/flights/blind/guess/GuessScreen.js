@@ -9,15 +9,18 @@ import { Columns, Row, Stack } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
 import { radius, usePaint } from '../../../../components/theme';
 import { Touchable } from '../../../../components/Touchable';
+import { useScreenOn } from '../../../../components/useScreenOn';
 import { optionFor } from '../../../../redux/features/blind/choices';
+import { selectChoices, selectRound } from '../../../../redux/features/blind/selectors';
 import {
-  selectAnswers,
-  selectChoices,
-  selectRound,
-} from '../../../../redux/features/blind/selectors';
+  nextPlayer,
+  playerGuessed,
+  selectIsForTable,
+  selectPlayer,
+  selectPlayers,
+} from '../../../../redux/features/blind/table';
 import { blindNoteLinks } from '../../../../redux/features/tastings/blindNotes';
 import { useAppSelector } from '../../../../redux/hooks';
-import { guessChanged } from '../../../../redux/records/kinds/guesses';
 import { countAnswered, QUESTIONS } from '../../../../redux/records/round/questions';
 import { takesGuesses } from '../../../../redux/records/round/round';
 import { lettersOf } from '../../../../redux/whisky/flights';
@@ -27,12 +30,13 @@ import { EndButton } from '../round/EndButton';
 import { useNoteSummary } from '../round/useNoteSummary';
 import { QuestionChoices } from './QuestionChoices';
 
+/** @import { Player } from '../../../../redux/features/blind/table' */
 /** @import { Answers } from '../../../../redux/records/round/questions' */
 /** @import { BlindFlight } from '../../../../redux/records/round/round' */
 
 /**
  * The round's glasses under the thumb, each with a dot for every guess made.
- * @param {{letters: string[], answers: import('../../../../redux/records/round/questions').Answers[],
+ * @param {{letters: string[], answers: Answers[],
  *   glass: number, onChange: (glass: number) => void}} props
  */
 function GlassTabs({ letters, answers, glass, onChange }) {
@@ -73,8 +77,11 @@ function GlassTabs({ letters, answers, glass, onChange }) {
 /** @param {import('../../../../navigation/routes').ScreenProps<'BlindGuess'>} props */
 export function GuessScreen({ navigation, route: { params } }) {
   const flight = useAppSelector((state) => selectRound(state, params.id));
-  if (!flight) return <Missing what="round" onBack={navigation.goBack} />;
-  if (takesGuesses(flight.round)) return <Guesses flight={flight} first={params.glass} />;
+  const player = useAppSelector((state) => flight && selectPlayer(state, flight, params.personId));
+  if (!flight || !player)
+    return <Missing what={flight ? 'player' : 'round'} onBack={navigation.goBack} />;
+  if (takesGuesses(flight.round))
+    return <Guesses flight={flight} player={player} first={params.glass} />;
   return (
     <Screen>
       <EmptyState title="Your guesses are fixed">
@@ -84,25 +91,68 @@ export function GuessScreen({ navigation, route: { params } }) {
   );
 }
 
-/** @param {{flight: BlindFlight, first: number}} props */
-function Guesses({ flight, first }) {
+/** @param {{flightId: string, letter: string}} props */
+function NoteSummary({ flightId, letter }) {
+  const note = useNoteSummary(flightId, letter);
+  return (
+    <Text variant="label" tone="accent">
+      {note}
+    </Text>
+  );
+}
+
+/** @param {{flightId: string, letter: string}} props */
+function NotesButton({ flightId, letter }) {
+  const navigation = useAppNavigation();
+  const links = useAppSelector((state) => blindNoteLinks(state, flightId, letter), shallowEqual);
+  return (
+    <Button
+      label="Notes"
+      about={`glass ${letter}`}
+      variant="secondary"
+      icon={NotebookPenIcon}
+      onPress={() => navigation.navigate('TastingForm', links)}
+    />
+  );
+}
+
+/**
+ * Covers a player's guesses, and asks for the next player.
+ * @param {{flight: BlindFlight, personId: string | null, isLastGlass: boolean}} props
+ */
+function DoneButton({ flight, personId, isLastGlass }) {
+  const navigation = useAppNavigation();
+  const next = useAppSelector((state) => nextPlayer(selectPlayers(state, flight), personId));
+  return (
+    <Button
+      label="Done"
+      variant={isLastGlass ? 'primary' : 'secondary'}
+      grow={isLastGlass}
+      onPress={() =>
+        next
+          ? navigation.replace('BlindTurn', { id: flight.id, personId: next.personId })
+          : navigation.goBack()
+      }
+    />
+  );
+}
+
+/** @param {{flight: BlindFlight, player: Player, first: number}} props */
+function Guesses({ flight, player: { personId, name, answers }, first }) {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const choices = useAppSelector((state) => selectChoices(state, flight));
-  const answers = useAppSelector((state) => selectAnswers(state, flight.id));
+  const isForTable = useAppSelector((state) => selectIsForTable(state, flight));
+  useScreenOn();
   // Next starts a glass from its top. A letter keeps the place, to ask one thing of every glass.
   const [{ glass, page }, setPlace] = useState({ glass: first, page: 0 });
   const letters = lettersOf(flight.round.lineup.length);
   const [letter, next] = letters.slice(glass);
-  const note = useNoteSummary(flight.id, letter);
-  const noteLinks = useAppSelector(
-    (state) => blindNoteLinks(state, flight.id, letter),
-    shallowEqual,
-  );
 
   const guess = useCallback(
-    (/** @type {Partial<Answers>} */ fields) => dispatch(guessChanged(flight.id, letter, fields)),
-    [dispatch, flight.id, letter],
+    (/** @type {Partial<Answers>} */ fields) =>
+      dispatch(playerGuessed(flight.id, personId, letter, fields)),
+    [dispatch, flight.id, personId, letter],
   );
 
   const questions = QUESTIONS.map((question) => (
@@ -122,15 +172,11 @@ function Guesses({ flight, first }) {
 
   return (
     <Screen
-      title={`Glass ${letter}`}
+      title={isForTable ? `Glass ${letter} · ${name}` : `Glass ${letter}`}
       page={page}
       onBack={navigation.goBack}
       modal
-      actions={
-        <Text variant="label" tone="accent">
-          {note}
-        </Text>
-      }
+      actions={!personId && <NoteSummary flightId={flight.id} letter={letter} />}
       footer={
         <>
           <GlassTabs
@@ -139,13 +185,8 @@ function Guesses({ flight, first }) {
             glass={glass}
             onChange={(to) => setPlace({ glass: to, page })}
           />
-          <Button
-            label="Notes"
-            about={`glass ${letter}`}
-            variant="secondary"
-            icon={NotebookPenIcon}
-            onPress={() => navigation.navigate('TastingForm', noteLinks)}
-          />
+          {!personId && <NotesButton flightId={flight.id} letter={letter} />}
+          {isForTable && <DoneButton flight={flight} personId={personId} isLastGlass={!next} />}
           {next ? (
             <Button
               label="Next glass"
@@ -154,7 +195,7 @@ function Guesses({ flight, first }) {
               onPress={() => setPlace({ glass: glass + 1, page: page + 1 })}
             />
           ) : (
-            <EndButton flight={flight} onEnd={navigation.goBack} />
+            !isForTable && <EndButton flight={flight} onEnd={navigation.goBack} />
           )}
         </>
       }
@@ -164,7 +205,7 @@ function Guesses({ flight, first }) {
         <Stack gap="lg">{questions.slice(3)}</Stack>
       </Columns>
       <Text variant="small" tone="muted">
-        Guesses are kept as you go. Any can be left out, and a second tap takes one back.
+        Any guess can be left out, and a second tap takes one back.
       </Text>
     </Screen>
   );

@@ -8,24 +8,27 @@ import { Screen } from '../../../../components/frames/Screen';
 import { Card, Columns, Row, Stack } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
 import { space } from '../../../../components/theme';
+import { useScreenOn } from '../../../../components/useScreenOn';
 import { formatVolume } from '../../../../redux/common/volume';
 import { keyOf } from '../../../../redux/features/blind/key';
-import { selectRound } from '../../../../redux/features/blind/selectors';
+import { selectRound, selectStrengthUnit } from '../../../../redux/features/blind/selectors';
 import { glassesPoured } from '../../../../redux/features/blind/steps';
+import { selectIsForTable } from '../../../../redux/features/blind/table';
+import { poursToday } from '../../../../redux/features/flights/flight';
 import { useAppSelector } from '../../../../redux/hooks';
 import { selectUnit } from '../../../../redux/records/journal/settings';
 import { selectBottlesById } from '../../../../redux/records/selectors/bottles';
-import { BlindKeyButton } from '../../../pdf/PdfButtons';
+import { PdfButton } from '../../../pdf/PdfButtons';
 import { joinFacts } from '../../../shared/joinFacts';
 import { Missing } from '../../../shared/Missing';
+import { Shortage } from '../setUp/Shortage';
 import { HoldButton } from './HoldButton';
 
 const ALL = 'All';
 const WITH_KEYBOARD = Platform.select({ web: ' With a keyboard, hold Space on it.', default: '' });
 
-/** @param {ReturnType<typeof keyOf>[number]} line */
-const inWords = ({ letter, facts, hints }) =>
-  `Glass ${letter}: ${[facts.name, ...hints].join(', ')}.`;
+/** @param {import('../../../../redux/features/blind/key').KeyLine} line */
+const inWords = ({ letter, title, hints }) => `Glass ${letter}: ${[title, ...hints].join(', ')}.`;
 
 /** @param {import('../../../../navigation/routes').ScreenProps<'BlindKey'>} props */
 export function KeyScreen({ navigation, route: { params } }) {
@@ -33,23 +36,32 @@ export function KeyScreen({ navigation, route: { params } }) {
   const flight = useAppSelector((state) => selectRound(state, params.id));
   const bottlesById = useAppSelector(selectBottlesById);
   const unit = useAppSelector(selectUnit);
+  const strengthUnit = useAppSelector(selectStrengthUnit);
+  const isForTable = useAppSelector((state) => flight && selectIsForTable(state, flight));
+  useScreenOn();
   const [held, setHeld] = useState(false);
   const [only, setOnly] = useState(ALL);
   const round = flight?.round;
-  const key = useMemo(() => (round ? keyOf(round, bottlesById) : []), [round, bottlesById]);
+  const key = useMemo(
+    () => (round ? keyOf(round, bottlesById, strengthUnit) : []),
+    [round, bottlesById, strengthUnit],
+  );
   if (!flight) return <Missing what="round" onBack={navigation.goBack} />;
 
   const shown = key.filter(({ letter }) => only === ALL || letter === only);
+  const pours = poursToday(flight.bottleSnapshots, bottlesById);
+  const pourOf = (/** @type {string} */ id) => pours[flight.bottleIds.indexOf(id)];
   const each = flight.people > 1 ? ` for each of the ${flight.people} people` : '';
   const done = () => {
     dispatch(glassesPoured(flight));
-    navigation.replace('BlindGuess', { id: flight.id, glass: 0 });
+    if (isForTable) navigation.goBack();
+    else navigation.replace('BlindGuess', { id: flight.id, glass: 0 });
   };
 
   return (
     <Screen
       modal
-      title="For the helper"
+      title={flight.round.way === 'host' ? 'The key' : 'For the helper'}
       onBack={navigation.goBack}
       page={String(held)}
       footer={
@@ -61,16 +73,17 @@ export function KeyScreen({ navigation, route: { params } }) {
     >
       {held ? (
         <Card role="alert" aria-live="assertive" gap="sm" style={styles.key}>
-          {shown.map(({ letter, facts, hints }) => (
+          {shown.map(({ id, letter, title, hints }) => (
             <Row key={letter} gap="md" testID="key-line">
               <Text variant="title" tone="accent" style={styles.letter}>{`${letter} `}</Text>
               <View style={styles.words}>
-                <Text variant={only === ALL ? 'strong' : 'title'}>{facts.name}</Text>
+                <Text variant={only === ALL ? 'strong' : 'title'}>{title}</Text>
                 {hints.length > 0 && (
                   <Text variant="small" tone="muted">
                     {joinFacts(...hints)}
                   </Text>
                 )}
+                <Shortage pour={pourOf(id)} serving={flight} />
               </View>
             </Row>
           ))}
@@ -79,7 +92,7 @@ export function KeyScreen({ navigation, route: { params } }) {
         <Columns>
           <Stack gap="sm">
             <Text variant="title" role="heading">
-              Out of the taster’s sight
+              {flight.people > 1 ? 'Out of the tasters’ sight' : 'Out of the taster’s sight'}
             </Text>
             <Text>
               {`Pour ${formatVolume(flight.pourMl, unit)} into each lettered glass${each}, then put the bottles away.`}
@@ -98,7 +111,10 @@ export function KeyScreen({ navigation, route: { params } }) {
                 onChange={setOnly}
               />
             </FieldFrame>
-            <BlindKeyButton name={flight.name} pours={key.map(({ facts }) => facts)} />
+            <PdfButton
+              label="Print the key"
+              make={({ blindKey }) => blindKey(flight.name, key, strengthUnit)}
+            />
           </Stack>
         </Columns>
       )}

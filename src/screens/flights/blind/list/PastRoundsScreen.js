@@ -5,11 +5,14 @@ import { Screen } from '../../../../components/frames/Screen';
 import { LinkCard } from '../../../../components/LinkCard';
 import { Text } from '../../../../components/Text';
 import { formatDay } from '../../../../redux/common/dates';
-import { selectPastRounds } from '../../../../redux/features/blind/selectors';
+import { selectPastRounds, selectStrengthUnit } from '../../../../redux/features/blind/selectors';
 import { useAppSelector } from '../../../../redux/hooks';
+import { ownerPlayed } from '../../../../redux/records/round/round';
 import { scoreOf } from '../../../../redux/records/round/score';
+import { distinctNames } from '../../../../redux/whisky/distinctNames';
 import { joinFacts } from '../../../shared/joinFacts';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { peopleInWords } from '../../parts/facts';
 
 /** @import { BlindFlight } from '../../../../redux/records/round/round' */
 
@@ -22,9 +25,12 @@ const NEXT_STEP = {
 
 const RoundRow = memo(
   /** @param {{flight: BlindFlight}} props */
-  function RoundRow({ flight: { id, name, date, round } }) {
+  function RoundRow({ flight }) {
+    const { id, name, date, people, round } = flight;
+    const truths = round.results.map(({ truth }) => truth);
+    const nameOf = distinctNames(truths, useAppSelector(selectStrengthUnit));
     const navigation = useAppNavigation();
-    const score = round.stage === 'revealed' ? scoreOf(round.results) : null;
+    const score = round.stage === 'revealed' && ownerPlayed(flight) ? scoreOf(round.results) : null;
     return (
       <LinkCard
         onPress={() => navigation.navigate('BlindRound', { id })}
@@ -39,12 +45,13 @@ const RoundRow = memo(
           {joinFacts(
             date && formatDay(date),
             `${round.lineup.length} glasses`,
+            people > 1 && peopleInWords(people),
             score && `${score.points}/${score.most}`,
           )}
         </Text>
         {round.stage === 'revealed' ? (
           <Text variant="small" numberOfLines={2}>
-            {round.results.map(({ truth }) => truth.name).join(', ')}
+            {truths.map(nameOf).join(', ')}
           </Text>
         ) : (
           <Text variant="label" tone="accent">

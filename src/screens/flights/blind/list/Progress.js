@@ -1,19 +1,23 @@
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../../components/Button';
 import { BarList } from '../../../../components/charts/BarList';
 import { TrendLine } from '../../../../components/charts/TrendLine';
+import { TargetIcon } from '../../../../components/icons';
 import { Card, Columns, Heading, Row, Stack } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
 import { formatDay } from '../../../../redux/common/dates';
 import { capitalize, plural } from '../../../../redux/common/text';
+import { drawPractice, selectPractice } from '../../../../redux/features/blind/practice';
 import { mixUpText } from '../../../../redux/features/blind/progress';
 import {
   selectBlindAgainstOpen,
-  selectPastRounds,
+  selectPlayedRounds,
   selectProgress,
 } from '../../../../redux/features/blind/selectors';
 import { useAppSelector } from '../../../../redux/hooks';
 import { scoreOf } from '../../../../redux/records/round/score';
 import { selectBottlesById } from '../../../../redux/records/selectors/bottles';
+import { useAppNavigation } from '../../../shared/useAppNavigation';
 
 const MOST_BOTTLES = 5;
 
@@ -53,17 +57,32 @@ function BlindAgainstOpen() {
   );
 }
 
+/** Offers a round that sets the two sides of a mix-up next to each other. */
+function PracticeButton() {
+  const navigation = useAppNavigation();
+  const practice = useAppSelector(selectPractice);
+  if (!practice) return null;
+  const { truth, guess } = practice.mixUp;
+  return (
+    <Button
+      label={`Practice ${truth} against ${guess}`}
+      variant="secondary"
+      icon={TargetIcon}
+      onPress={() => navigation.navigate('BlindSetUp', { bottleIds: drawPractice(practice) })}
+    />
+  );
+}
+
 const TREND_ROUNDS = 24;
-const MOST_MIX_UPS = 5;
 
 /** What the revealed rounds say of the user's palate. */
 export function Progress() {
-  const rounds = useAppSelector(selectPastRounds);
+  const rounds = useAppSelector(selectPlayedRounds);
   const progress = useAppSelector(selectProgress);
   if (!progress) {
     return (
       <Text tone="muted" center>
-        After your first reveal, your scores and mix-ups show here.
+        Once you have played a round, your scores and mix-ups show here.
       </Text>
     );
   }
@@ -105,10 +124,11 @@ export function Progress() {
       </Columns>
       <Columns tiles>
         <Card title="Commonest mix-ups" gap="sm" style={styles.tile}>
-          {mixUps.slice(0, MOST_MIX_UPS).map((mixUp) => (
+          {mixUps.map((mixUp) => (
             <Text key={mixUp.id}>{capitalize(mixUpText(mixUp))}</Text>
           ))}
           {mixUps.length === 0 && <Text tone="muted">No guess has been wrong yet.</Text>}
+          <PracticeButton />
         </Card>
         <Card title="Blind against open" gap="sm" style={styles.tile}>
           <BlindAgainstOpen />

@@ -1,53 +1,66 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Button } from '../../../../components/Button';
 import { EyeIcon, LockIcon } from '../../../../components/icons';
 import { Dialog } from '../../../../components/overlays/Dialog';
-import { listWords } from '../../../../redux/common/text';
 import { saveChange } from '../../../../redux/device/storage/save';
-import { selectUnguessedLetters } from '../../../../redux/features/blind/selectors';
+import { selectLooseEnds } from '../../../../redux/features/blind/looseEnds';
 import { guessesLocked } from '../../../../redux/features/blind/steps';
-import { revealRound } from '../../../../redux/features/blind/thunks';
 import { useAppDispatch, useAppSelector } from '../../../../redux/hooks';
+import { RevealDialog } from './RevealDialog';
 
-/** @import { BlindFlight } from '../../../../redux/records/round/round' */
+/** @typedef {import('./RoundFrame').StageProps & {onEnd?: () => void}} Props */
 
-/**
- * Ends the guessing, after a question: with the reveal if a helper poured, and else with the lock.
- * @param {{flight: BlindFlight, onEnd?: () => void, variant?: 'secondary'}} props
- */
-export function EndButton({ flight, onEnd, variant }) {
+/** @param {Props & {onClose: () => void}} props */
+function Question({ flight, onEnd, onClose }) {
   const dispatch = useAppDispatch();
-  const unguessed = useAppSelector((state) => listWords(selectUnguessedLetters(state, flight)));
-  const [asking, setAsking] = useState(false);
-  const solo = flight.round.way === 'solo';
-  const label = solo ? 'Lock guesses' : 'Reveal';
-  const after = solo
-    ? 'Once they are locked you lift the glasses, so guesses and notes can’t be changed.'
-    : 'After the reveal, no guess can be changed.';
+  const looseEnds = useAppSelector((state) => selectLooseEnds(state, flight), shallowEqual);
+  /** @param {string} last */
+  const asking = (last) => ({
+    message: [...looseEnds, last].join(' '),
+    cancelLabel: 'Keep guessing',
+    onClose,
+  });
 
-  function end() {
+  function lock() {
     onEnd?.();
-    void dispatch(solo ? saveChange(guessesLocked(flight)) : revealRound(flight.id));
+    void dispatch(saveChange(guessesLocked(flight)));
   }
 
+  return flight.round.way === 'solo' ? (
+    <Dialog
+      {...asking(
+        'Once they are locked you lift the glasses, so guesses and notes can’t be changed.',
+      )}
+      title="Lock your guesses?"
+      actions={[{ label: 'Lock guesses', onPress: lock }]}
+    />
+  ) : (
+    <RevealDialog
+      {...asking('After the reveal, no guess can be changed.')}
+      flight={flight}
+      onReveal={onEnd}
+    />
+  );
+}
+
+/**
+ * Ends the guessing, after a question: with the lock if nobody knows the key, and else with the reveal.
+ * @param {Props & {variant?: 'secondary'}} props
+ */
+export function EndButton({ flight, onEnd, variant }) {
+  const [asking, setAsking] = useState(false);
+  const solo = flight.round.way === 'solo';
   return (
     <>
       <Button
-        label={label}
+        label={solo ? 'Lock guesses' : 'Reveal'}
         icon={variant ? undefined : solo ? LockIcon : EyeIcon}
         variant={variant}
         grow
         onPress={() => setAsking(true)}
       />
-      {asking && (
-        <Dialog
-          title={solo ? 'Lock your guesses?' : 'Reveal the bottles?'}
-          message={unguessed ? `You left out guesses for ${unguessed}. ${after}` : after}
-          actions={[{ label, onPress: end }]}
-          cancelLabel="Keep guessing"
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <Question flight={flight} onEnd={onEnd} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { Card, Heading, Stack } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
 import { byName } from '../../../../redux/common/collections';
 import { selectPours } from '../../../../redux/features/blind/selectors';
+import { isShared } from '../../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../../redux/hooks';
 import { lettersOf } from '../../../../redux/whisky/flights';
 import { PourCard } from '../../parts/PourCard';
@@ -20,7 +21,9 @@ export function HowToPour({ flight }) {
       <Stack gap="sm">
         <Heading>Pour by number</Heading>
         <Text tone="muted">
-          {`Write a number under each glass, and pour as below. Mix the glasses until you have lost track, then line them up as ${letters}.`}
+          {isShared(flight)
+            ? `Write a number under each of ${pours.length} jugs, and pour as below. Mix the jugs until you have lost track, line them up as ${letters}, and fill everyone’s glasses from them.`
+            : `Write a number under each glass, and pour as below. Mix the glasses until you have lost track, then line them up as ${letters}.`}
         </Text>
         {pours.map((pour, index) => (
           <PourCard key={pour.id} pour={pour} index={index} />
@@ -40,7 +43,7 @@ export function HowToPour({ flight }) {
             </Text>
           ))}
       <Text tone="muted">
-        {`They are shuffled into glasses ${letters}. Only your helper sees which is where.`}
+        {`They are shuffled into glasses ${letters}. Only ${way === 'host' ? 'you see' : 'your helper sees'} which is where.`}
       </Text>
     </Card>
   );

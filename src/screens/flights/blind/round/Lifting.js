@@ -4,13 +4,13 @@ import { Chip } from '../../../../components/forms/Chip';
 import { FieldFrame } from '../../../../components/forms/FieldFrame';
 import { EyeIcon } from '../../../../components/icons';
 import { Columns, Row, Stack } from '../../../../components/layout';
-import { Dialog } from '../../../../components/overlays/Dialog';
 import { Text } from '../../../../components/Text';
 import { listWords } from '../../../../redux/common/text';
 import { numberEntered } from '../../../../redux/features/blind/steps';
-import { revealRound } from '../../../../redux/features/blind/thunks';
+import { isShared } from '../../../../redux/features/planner/pour';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { lettersOf } from '../../../../redux/whisky/flights';
+import { RevealDialog } from './RevealDialog';
 import { RoundFrame } from './RoundFrame';
 
 /**
@@ -23,6 +23,8 @@ export function Lifting({ flight }) {
   const [refusal, setRefusal] = useState(/** @type {{glass: number} | null} */ (null));
   const numbers = flight.round.key.map((index) => (index === null ? null : index + 1));
   const letters = lettersOf(numbers.length);
+
+  const vessel = isShared(flight) ? 'jug' : 'glass';
 
   function ask() {
     const glass = numbers.indexOf(null);
@@ -38,11 +40,10 @@ export function Lifting({ flight }) {
       <Columns>
         <Stack gap="sm">
           <Text variant="title" role="heading">
-            Lift each glass
+            {`Lift each ${vessel}`}
           </Text>
           <Text tone="muted">
-            Your guesses are locked. Enter the number under each glass. If you slip, tap the right
-            one: a number is never there twice.
+            {`The guesses are locked. Enter the number under each ${vessel}. If you slip, tap the right one.`}
           </Text>
         </Stack>
         <Stack>
@@ -58,7 +59,6 @@ export function Lifting({ flight }) {
                   <Stack key={index} grow>
                     <Chip
                       role="radio"
-
                       label={String(index + 1)}
                       name={`Under glass ${letter} ${index + 1}`}
                       selected={numbers[glass] === index + 1}
@@ -72,10 +72,9 @@ export function Lifting({ flight }) {
         </Stack>
       </Columns>
       {asking && (
-        <Dialog
-          title="Reveal the bottles?"
+        <RevealDialog
+          flight={flight}
           message={`${listWords(letters.map((letter, glass) => `${letter} is ${numbers[glass]}`))}. After the reveal, no number can be changed.`}
-          actions={[{ label: 'Reveal', onPress: () => dispatch(revealRound(flight.id)) }]}
           cancelLabel="Check again"
           onClose={() => setAsking(false)}
         />

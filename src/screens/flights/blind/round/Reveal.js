@@ -1,72 +1,105 @@
-import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { DropletIcon } from '../../../../components/icons';
-import { Stack } from '../../../../components/layout';
-import { levelsLowered } from '../../../../redux/features/blind/steps';
-import { dropsFor } from '../../../../redux/features/flights/done';
+import { useDeferredValue } from 'react';
+import { Card, Columns, Stack } from '../../../../components/layout';
+import { Text } from '../../../../components/Text';
+import { plural } from '../../../../redux/common/text';
+import { selectNames } from '../../../../redux/features/blind/breakdown';
+import { shareableReveal } from '../../../../redux/features/blind/shareable';
+import { isContest, selectLeaderboard } from '../../../../redux/features/blind/table';
 import { useAppSelector } from '../../../../redux/hooks';
-import { selectBottlesById } from '../../../../redux/records/selectors/bottles';
-import { useSave } from '../../../shared/useSave';
+import { POINTS, QUESTIONS } from '../../../../redux/records/round/questions';
+import { glassLabel, ownerPlayed } from '../../../../redux/records/round/round';
+import { scoreOf } from '../../../../redux/records/round/score';
+import { ShareButton } from '../../../share/ShareButton';
 import { CompareButton } from '../../parts/CompareButton';
-import { LevelsDialog } from '../../parts/LevelsDialog';
+import { flightFacts } from '../../parts/facts';
 import { Tiles } from '../../parts/Tiles';
+import { Winners } from '../table/Winners';
+import { PlayerBreakdown, TableBreakdown } from './Breakdown';
+import { GlassList } from './GlassList';
+import { LevelsOffer } from './LevelsOffer';
 import { ResultCard } from './ResultCard';
 import { RoundFrame } from './RoundFrame';
 import { ScoreCard } from './ScoreCard';
+import { Standings } from './Standings';
 
-/**
- * Offers the levels of a revealed round until it has been answered, so that no dialog covers the score.
- * @param {import('./RoundFrame').StageProps} props
- */
-function LevelsOffer({ flight }) {
-  const save = useSave();
-  const bottlesById = useAppSelector(selectBottlesById);
-  const [asking, setAsking] = useState(false);
-  const ids = flight.round.results.map(({ truth }) => truth.id);
-  if (flight.lowered || dropsFor(ids, bottlesById, flight).length === 0) return null;
+/** @param {import('./RoundFrame').StageProps} props */
+function Caption({ flight }) {
+  const { results } = flight.round;
+  const unscored = results.length * QUESTIONS.length - scoreOf(results).most / POINTS;
   return (
-    <>
-      <Button
-        label="Lower the levels"
-        variant="secondary"
-        icon={DropletIcon}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <LevelsDialog
-          title="What is left?"
-          confirmLabel="Save levels"
-          cancelLabel="Not now"
-          bottleIds={ids}
-          serving={flight}
-          onConfirm={(drops) =>
-            save(
-              levelsLowered(flight, drops),
-              drops.length ? 'Levels saved' : 'Levels left alone',
-              {
-                undo: true,
-              },
-            )
-          }
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <Text variant="small" tone="muted">
+      {flightFacts(flight, [])}
+      {unscored > 0 && `. The maximum leaves out ${plural(unscored, 'unknown fact')}.`}
+    </Text>
   );
 }
 
 /** @param {import('./RoundFrame').StageProps} props */
 export function Reveal({ flight }) {
-  const cards = flight.round.results.map((_, glass) => (
-    <ResultCard key={glass} flight={flight} glass={glass} />
-  ));
+  const { results } = flight.round;
+  const board = useAppSelector((state) => selectLeaderboard(state, flight));
+  const names = useAppSelector((state) => selectNames(state, flight));
+  // The result is drawn at once, and the thirty lines below it a moment later.
+  const withDetail = useDeferredValue(true, false);
+  const contest = isContest(board);
+  const alone = !contest && ownerPlayed(flight);
+
+  const glasses = (
+    <>
+      <GlassList results={results} names={names} withPoints={alone} />
+      <LevelsOffer flight={flight} />
+    </>
+  );
   return (
-    <RoundFrame flight={flight} footer={<CompareButton id={flight.id} variant="primary" grow />}>
+    <RoundFrame
+      flight={flight}
+      actions={
+        <ShareButton
+          inBar
+          switches={contest ? ['Names'] : undefined}
+          make={(on) => shareableReveal(flight, board, names, on.includes('Names'))}
+        />
+      }
+      footer={<CompareButton id={flight.id} variant="primary" grow />}
+    >
       <Stack gap="sm">
-        <ScoreCard flight={flight}>
-          <LevelsOffer flight={flight} />
-        </ScoreCard>
-        <Tiles>{cards}</Tiles>
+        {alone ? (
+          <ScoreCard flight={flight} caption={<Caption flight={flight} />}>
+            {glasses}
+          </ScoreCard>
+        ) : (
+          <>
+            <Winners board={board} />
+            <Columns tiles>
+              {contest && <Standings board={board} names={names} />}
+              <Card title="In the glasses" gap="sm" style={{ flexGrow: 1 }}>
+                <Caption flight={flight} />
+                {glasses}
+              </Card>
+            </Columns>
+          </>
+        )}
+        {withDetail && (
+          <Tiles>
+            {results.map((result, glass) => (
+              <ResultCard
+                key={glass}
+                flight={flight}
+                glass={glass}
+                name={names.get(result.truth.id)}
+              >
+                {contest && <TableBreakdown glass={glass} board={board} names={names} />}
+                {alone && (
+                  <PlayerBreakdown
+                    letter={glassLabel(flight, glass)}
+                    result={result}
+                    names={names}
+                  />
+                )}
+              </ResultCard>
+            ))}
+          </Tiles>
+        )}
       </Stack>
     </RoundFrame>
   );

@@ -1,5 +1,6 @@
 import { Screen } from '../../../../components/frames/Screen';
-import { flightDeleted } from '../../../../redux/records/kinds/flights';
+import { useScreenOn } from '../../../../components/useScreenOn';
+import { roundDeleted } from '../../../../redux/features/blind/steps';
 import { DeleteButton } from '../../../shared/DeleteButton';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { useSave } from '../../../shared/useSave';
@@ -11,20 +12,27 @@ import { RenamePlan } from '../../parts/RenamePlan';
 
 /**
  * What a round's screen has at every stage: its name, and the ways to rename and delete it.
- * @param {StageProps & {footer: ReactNode, children: ReactNode}} props
+ * @param {StageProps & {footer: ReactNode, actions?: ReactNode, page?: string, children: ReactNode}} props
  */
-export function RoundFrame({ flight, footer, children }) {
+export function RoundFrame({ flight, footer, actions, page, children }) {
   const navigation = useAppNavigation();
   const save = useSave();
+  useScreenOn(flight.round.stage !== 'revealed');
   const remove = () => {
     navigation.goBack();
-    void save(flightDeleted(flight.id), 'Round deleted', { undo: true });
+    void save(roundDeleted(flight), 'Round deleted', { undo: true });
   };
   return (
     <Screen
       title={flight.name}
       onBack={navigation.goBack}
-      actions={<RenamePlan flight={flight} />}
+      actions={
+        <>
+          {actions}
+          <RenamePlan flight={flight} />
+        </>
+      }
+      page={page}
       footer={footer}
     >
       {children}
@@ -33,7 +41,7 @@ export function RoundFrame({ flight, footer, children }) {
         question={`Delete ${flight.name}?`}
         message={
           flight.round.stage === 'revealed'
-            ? 'Its score leaves your progress. Its bottles and tastings stay in your journal.'
+            ? 'Its guesses and scores go with it. Its bottles and tastings stay in your journal.'
             : 'Its guesses and notes go with it, since only the reveal gives them their bottles.'
         }
         answers={[{ label: 'Delete', onPress: remove }]}

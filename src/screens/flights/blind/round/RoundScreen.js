@@ -1,17 +1,19 @@
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../../components/Button';
-import { HandIcon } from '../../../../components/icons';
 import { Columns } from '../../../../components/layout';
 import { selectRound } from '../../../../redux/features/blind/selectors';
 import { glassesPoured } from '../../../../redux/features/blind/steps';
+import { selectIsForTable } from '../../../../redux/features/blind/table';
 import { useAppSelector } from '../../../../redux/hooks';
 import { Missing } from '../../../shared/Missing';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { Guessing } from './Guessing';
 import { HowToPour } from './HowToPour';
+import { KeyButton } from './KeyButton';
 import { Lifting } from './Lifting';
 import { Preparation } from './Preparation';
 import { Reveal } from './Reveal';
+import { Revealing } from './Revealing';
 import { RoundFrame } from './RoundFrame';
 
 /** @param {import('./RoundFrame').StageProps} props */
@@ -19,23 +21,19 @@ function Pouring({ flight }) {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const { id, round } = flight;
+  const isForTable = useAppSelector((state) => selectIsForTable(state, flight));
   const guess = () => {
     dispatch(glassesPoured(flight));
-    navigation.navigate('BlindGuess', { id, glass: 0 });
+    if (!isForTable) navigation.navigate('BlindGuess', { id, glass: 0 });
   };
   return (
     <RoundFrame
       flight={flight}
       footer={
-        round.way === 'helper' ? (
-          <Button
-            label="Hand over to the helper"
-            icon={HandIcon}
-            grow
-            onPress={() => navigation.navigate('BlindKey', { id })}
-          />
-        ) : (
+        round.way === 'solo' ? (
           <Button label="Start guessing" grow onPress={guess} />
+        ) : (
+          <KeyButton flight={flight} />
         )
       }
     >
@@ -51,7 +49,7 @@ const STAGES = {
   pouring: Pouring,
   guessing: Guessing,
   locked: Lifting,
-  revealing: Guessing,
+  revealing: Revealing,
   revealed: Reveal,
 };
 

@@ -1,5 +1,5 @@
 import { selectBlindNote } from '../../../../redux/features/tastings/blindNotes';
-import { readRating } from '../../../../redux/features/tastings/form';
+import { problemOfNote, readRating } from '../../../../redux/features/tastings/form';
 import { useAppSelector } from '../../../../redux/hooks';
 
 /**
@@ -10,6 +10,7 @@ import { useAppSelector } from '../../../../redux/hooks';
 export function useNoteSummary(flightId, letter) {
   const note = useAppSelector((state) => selectBlindNote(state, flightId, letter));
   if (!note) return '';
+  if (problemOfNote(note.form)) return 'Needs correcting';
   const { value } = readRating(note.form.rating);
   return typeof value === 'number' ? `Rated ${value}` : 'Notes, no rating';
 }

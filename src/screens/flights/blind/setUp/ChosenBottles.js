@@ -7,12 +7,14 @@ import { Text } from '../../../../components/Text';
 import { byName, changedFields } from '../../../../redux/common/collections';
 import { lineProblem } from '../../../../redux/common/input/fields';
 import { capitalize, listWords } from '../../../../redux/common/text';
-import { mayNotPourFor } from '../../../../redux/features/planner/pour';
+import { selectStrengthUnit } from '../../../../redux/features/blind/selectors';
+import { useAppSelector } from '../../../../redux/hooks';
 import { unknownsOf } from '../../../../redux/records/round/questions';
 import { readCask } from '../../../../redux/whisky/casks';
+import { distinctNames } from '../../../../redux/whisky/distinctNames';
 import { readAge } from '../../../../redux/whisky/fields';
 import { SuggestField } from '../../../shared/bottles/SuggestField';
-import { stockOf } from '../../parts/facts';
+import { Shortage } from './Shortage';
 
 /** @import { Bottle, BottleWithAbv } from '../../../../redux/records/kinds/bottles' */
 
@@ -79,7 +81,7 @@ function FillDialog({ bottle, onSave, onClose }) {
           inputMode="numeric"
           value={typedAge}
           onChangeText={setTypedAge}
-          hint="A guest’s bottle without an age is not scored on it."
+          hint="Left empty, the age is not scored."
           error={refused ? age.error : undefined}
         />
       )}
@@ -91,13 +93,14 @@ function FillDialog({ bottle, onSave, onClose }) {
  * The lineup in name order, with an offer to fill in whatever could not be scored.
  * @param {object} props
  * @param {BottleWithAbv[]} props.bottles
+ * @param {BottleWithAbv[]} props.leftOut
  * @param {import('../../../../redux/features/planner/pour').Serving} props.serving
  * @param {(id: string, fill: Fill) => void} props.onFill
  */
-export function ChosenBottles({ bottles, serving, onFill }) {
+export function ChosenBottles({ bottles, leftOut, serving, onFill }) {
   const [filling, setFilling] = useState(/** @type {BottleWithAbv | null} */ (null));
-  if (bottles.length === 0) return null;
-  const mayNotPour = mayNotPourFor(serving);
+  const nameOf = distinctNames([...bottles, ...leftOut], useAppSelector(selectStrengthUnit));
+  if (bottles.length + leftOut.length === 0) return null;
   return (
     <Card>
       {bottles
@@ -108,10 +111,8 @@ export function ChosenBottles({ bottles, serving, onFill }) {
           return (
             <Row key={bottle.id} wrap spread>
               <Stack gap="xs" style={{ flexGrow: 1, flexBasis: '70%' }}>
-                <Text variant="strong">{bottle.name}</Text>
-                {mayNotPour(bottle) && (
-                  <Text variant="small" tone="warn">{`May not pour: ${stockOf(bottle)}`}</Text>
-                )}
+                <Text variant="strong">{nameOf(bottle)}</Text>
+                <Shortage pour={bottle} serving={serving} />
                 {unknown.length > 0 && (
                   <Text variant="small" tone="warn">
                     {`${capitalize(listWords(unknown))} unknown, so not scored`}
@@ -121,7 +122,7 @@ export function ChosenBottles({ bottles, serving, onFill }) {
               {unknown.length > 0 && (
                 <Button
                   label="Fill in"
-                  about={bottle.name}
+                  about={nameOf(bottle)}
                   variant="secondary"
                   onPress={() => setFilling(bottle)}
                 />
@@ -129,6 +130,14 @@ export function ChosenBottles({ bottles, serving, onFill }) {
             </Row>
           );
         })}
+      {leftOut.map((bottle) => (
+        <Shortage
+          key={bottle.id}
+          pour={bottle}
+          serving={serving}
+          lead={`${nameOf(bottle)} is left out`}
+        />
+      ))}
       {filling && (
         <FillDialog
           bottle={filling}

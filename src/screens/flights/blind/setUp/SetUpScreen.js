@@ -12,11 +12,11 @@ import {
   WandSparklesIcon,
 } from '../../../../components/icons';
 import { Card, Columns, Heading, Row, Stack } from '../../../../components/layout';
+import { LiveText } from '../../../../components/LiveText';
 import { MenuRow } from '../../../../components/MenuRow';
 import { Text } from '../../../../components/Text';
 import { radius, space, useColors, usePaint } from '../../../../components/theme';
 import { Touchable } from '../../../../components/Touchable';
-import { WAYS_TO_POUR } from '../../../../redux/records/round/round';
 import { FEWEST_POURS } from '../../../../redux/whisky/flights';
 import { useLeaveGuard } from '../../../shared/useLeaveGuard';
 import { Evening } from '../../parts/Evening';
@@ -32,13 +32,13 @@ const WAYS = {
   host: { title: 'I pour', text: 'Your guests guess, and you don’t play.', Icon: BottleWineIcon },
 };
 
-/** @param {{value: Way, onChange: (way: Way) => void}} props */
-function WayChoice({ value, onChange }) {
+/** @param {{ways: Way[], value: Way, onChange: (way: Way) => void}} props */
+function WayChoice({ ways, value, onChange }) {
   const colors = useColors();
   const { fill } = usePaint();
   return (
     <Row wrap role="radiogroup" aria-label="Who pours?" style={styles.ways}>
-      {WAYS_TO_POUR.filter((way) => way !== 'host').map((way) => {
+      {ways.map((way) => {
         const { title, text, Icon } = WAYS[way];
         const selected = way === value;
         return (
@@ -68,7 +68,7 @@ function WayChoice({ value, onChange }) {
 
 /** @param {import('../../../../navigation/routes').ScreenProps<'BlindSetUp'>} props */
 export function SetUpScreen({ navigation, route }) {
-  const setUp = useSetUp(route.params?.planId);
+  const setUp = useSetUp(route.params ?? {});
   const { way, surprise, bottles, chosen } = setUp;
   const [picking, setPicking] = useState(false);
   const { leave, question } = useLeaveGuard(chosen.length > 0, undefined, {
@@ -97,18 +97,23 @@ export function SetUpScreen({ navigation, route }) {
     >
       <Columns>
         <Stack gap="sm">
-          <Heading>Who pours?</Heading>
-          <WayChoice value={way} onChange={setUp.setWay} />
           <Card>
             <Evening value={setUp.evening} onChange={setUp.setEvening} />
           </Card>
+          <Heading>Who pours?</Heading>
+          <WayChoice ways={setUp.ways} value={way} onChange={setUp.setWay} />
         </Stack>
         <Stack gap="sm">
           <Heading>Bottles</Heading>
           {surprise ? (
             <Surprise setUp={setUp} />
           ) : (
-            <ChosenBottles bottles={chosen} serving={setUp.evening} onFill={setUp.fillIn} />
+            <ChosenBottles
+              bottles={chosen}
+              leftOut={setUp.leftOut}
+              serving={setUp.evening}
+              onFill={setUp.fillIn}
+            />
           )}
           <Card>
             <MenuRow
@@ -117,11 +122,11 @@ export function SetUpScreen({ navigation, route }) {
               note="Two to six, guests’ bottles too"
               onPress={() => setPicking(true)}
             />
-            {way === 'helper' && !surprise && (
+            {way !== 'solo' && !surprise && (
               <MenuRow
                 icon={WandSparklesIcon}
                 title="Surprise me"
-                note="Only your helper sees what was chosen"
+                note="Only the key tells what was chosen"
                 onPress={() => setUp.setUnseen(true)}
               />
             )}
@@ -152,10 +157,10 @@ export function SetUpScreen({ navigation, route }) {
 function Surprise({ setUp: { bottles, mostUnseen, setSize } }) {
   return mostUnseen < FEWEST_POURS ? (
     <Card title="Too few bottles for a surprise">
-      <Text role="alert">
+      <LiveText role="alert">
         It takes two different bottles with enough for everyone that are not kept sealed. Try
         smaller pours, or pick the bottles yourself.
-      </Text>
+      </LiveText>
     </Card>
   ) : (
     <Card title="A surprise from your cellar">

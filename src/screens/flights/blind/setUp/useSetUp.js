@@ -3,6 +3,7 @@ import { newId } from '../../../../redux/common/collections';
 import { drawSurprise } from '../../../../redux/features/blind/chance';
 import { pickedToday, selectSetUpStart, startRound } from '../../../../redux/features/blind/thunks';
 import { useAppDispatch, useAppSelector, useInitialSelector } from '../../../../redux/hooks';
+import { WAYS_TO_POUR } from '../../../../redux/records/round/round';
 import {
   selectBottlesById,
   selectCellarWithAbv,
@@ -14,31 +15,35 @@ import { USUAL_POURS } from '../../../../redux/whisky/flights';
 
 /**
  * A round in the making. Nothing is stored until it starts, what was filled in included.
- * @param {string} [planId] The saved plan that it starts from.
+ * @param {import('../../../../redux/features/blind/thunks').Origin} origin
  */
-export function useSetUp(planId) {
+export function useSetUp(origin) {
   const dispatch = useAppDispatch();
   const cellar = useAppSelector(selectCellarWithAbv);
   const bottlesById = useAppSelector(selectBottlesById);
-  const start = useInitialSelector((state) => selectSetUpStart(state, planId));
+  const start = useInitialSelector((state) => selectSetUpStart(state, origin));
   const [id] = useState(newId);
-  const [way, setWay] = useState(/** @type {Round['way']} */ ('helper'));
+  const [wantedWay, setWay] = useState(/** @type {Round['way']} */ ('helper'));
   const [evening, setEvening] = useState(start.evening);
   const [picked, setPicked] = useState(start.picked);
   const [fills, setFills] = useState(/** @type {Record<string, Fill>} */ ({}));
   const [unseen, setUnseen] = useState(false);
   const [size, setSize] = useState(USUAL_POURS);
 
-  const surprise = unseen && way === 'helper';
+  // A host pours only for guests who are named.
+  const ways = WAYS_TO_POUR.filter((way) => way !== 'host' || evening.guestIds.length > 0);
+  const way = ways.includes(wantedWay) ? wantedWay : 'helper';
+  const surprise = unseen && way !== 'solo';
   const drawn = useMemo(
     () => (surprise ? drawSurprise(cellar, evening) : []),
     [cellar, evening, surprise],
   );
-  const chosen = pickedToday(picked, fills, bottlesById);
+  const { chosen, leftOut } = pickedToday(picked, fills, bottlesById);
   const bottles = surprise ? drawn.slice(0, size) : chosen;
 
   return {
     id,
+    ways,
     way,
     setWay,
     evening,
@@ -49,11 +54,15 @@ export function useSetUp(planId) {
     mostUnseen: drawn.length,
     bottles,
     chosen,
+    leftOut,
     setPicked,
 
     /** @type {(bottleId: string, fill: Fill) => void} */
     fillIn: (bottleId, fill) => setFills({ ...fills, [bottleId]: { ...fills[bottleId], ...fill } }),
 
-    start: () => dispatch(startRound({ id, way, surprise, ...evening }, bottles, fills)),
+    start: () =>
+      dispatch(
+        startRound({ id, way, surprise, planId: origin.planId, ...evening }, bottles, fills),
+      ),
   };
 }
