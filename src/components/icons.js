@@ -32,6 +32,7 @@ export { default as FileSpreadsheetIcon } from 'lucide-react-native/icons/file-s
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FlaskConicalIcon } from 'lucide-react-native/icons/flask-conical';
 export { default as FunnelIcon } from 'lucide-react-native/icons/funnel';
+export { default as FunnelXIcon } from 'lucide-react-native/icons/funnel-x';
 export { default as GiftIcon } from 'lucide-react-native/icons/gift';
 export { default as GlassWaterIcon } from 'lucide-react-native/icons/glass-water';
 export { default as HandIcon } from 'lucide-react-native/icons/hand';
