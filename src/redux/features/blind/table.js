@@ -6,6 +6,7 @@ import { answersIn, isBegun, NO_ANSWERS } from '../../records/round/questions.js
 import { marksFor, scoreOf } from '../../records/round/score.js';
 import { selectGuestGuessesOfFlight, selectGuests } from '../../records/selectors/people.js';
 import { lettersOf } from '../../whisky/flights.js';
+import { withPlaces } from '../flights/done.js';
 import { accuracyOf } from './progress.js';
 import { selectShownResults } from './reveal.js';
 import { selectAnswers, selectPastRounds } from './selectors.js';
@@ -23,7 +24,7 @@ import { selectAnswers, selectPastRounds } from './selectors.js';
 
 /** @typedef {{personId: string | null, name: string, answers: Answers[]}} Player The owner has no `personId`. */
 
-/** @typedef {Player & ReturnType<typeof scoreOf> & {results: Result[], place: number}} Standing */
+/** @typedef {Player & ReturnType<typeof scoreOf> & {results: Result[], place: number, isTie: boolean}} Standing */
 
 const LATEST = { memoize: lruMemoize };
 
@@ -122,12 +123,8 @@ function leaderboardOf(players, shown) {
           })
         : shown;
       return { ...player, results, ...scoreOf(results) };
-    })
-    .sort((a, b) => b.points - a.points);
-  return scored.map((player) => ({
-    ...player,
-    place: 1 + scored.findIndex(({ points }) => points === player.points),
-  }));
+    });
+  return withPlaces(scored, ({ points }) => points);
 }
 
 export const selectLeaderboard = createSelector(

@@ -113,7 +113,6 @@ function Choices({ question: { id, title, field }, options, chosen, onGuess, els
       {overflow && (
         <Chip
           label={overflow.label}
-          instant={false}
           after={<SearchIcon size={16} color={accent} />}
           onPress={() => setSearching(true)}
         />

@@ -15,6 +15,7 @@ import { lettersOf } from '../../../../redux/whisky/flights';
 import { joinFacts } from '../../../shared/joinFacts';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { PourCard } from '../../parts/PourCard';
+import { TableScores } from '../../parts/TableScores';
 import { Players } from '../table/Players';
 import { EndButton } from './EndButton';
 import { HowToPour } from './HowToPour';
@@ -61,7 +62,10 @@ function GuessingFrame({ flight, onContinue, children }) {
       }
     >
       <Columns>
-        <Stack gap="sm">{children}</Stack>
+        <Stack gap="sm">
+          {children}
+          <TableScores flight={flight} />
+        </Stack>
         <Disclosure title="Pouring" note="The lineup, the checklist and the mat">
           <Stack gap="sm">
             <HowToPour flight={flight} />

@@ -10,6 +10,7 @@ import { numberEntered } from '../../../../redux/features/blind/steps';
 import { isShared } from '../../../../redux/features/planner/pour';
 import { useAppDispatch } from '../../../../redux/hooks';
 import { lettersOf } from '../../../../redux/whisky/flights';
+import { TableScores } from '../../parts/TableScores';
 import { RevealDialog } from './RevealDialog';
 import { RoundFrame } from './RoundFrame';
 
@@ -45,6 +46,7 @@ export function Lifting({ flight }) {
           <Text tone="muted">
             {`The guesses are locked. Enter the number under each ${vessel}. If you slip, tap the right one.`}
           </Text>
+          <TableScores flight={flight} />
         </Stack>
         <Stack>
           {letters.map((letter, glass) => (

@@ -9,19 +9,24 @@ import { PourTasting } from '../../parts/PourTasting';
 
 /**
  * One revealed glass: its bottle, how the guesses did, and the owner's note.
- * @param {import('./RoundFrame').StageProps & {glass: number, name?: string, children: import('react').ReactNode}} props
+ * @param {import('./RoundFrame').StageProps & {glass: number, shownName?: string, children: import('react').ReactNode}} props
  */
-export function ResultCard({ flight, glass, name, children }) {
+export function ResultCard({ flight, glass, shownName, children }) {
   const { id, round, bottleSnapshots } = flight;
   const { truth } = round.results[glass];
   const deleted = useAppSelector((state) => !selectBottle(state, truth.id));
   const unrated = useAppSelector((state) =>
     selectUnfinishedNotes(state).some((note) => note.flightId === id && note.bottleId === truth.id),
   );
-  const pour = { ...bottleSnapshots[Number(round.key[glass])], name: truth.name, deleted };
+  const pour = {
+    ...bottleSnapshots[Number(round.key[glass])],
+    name: truth.name,
+    shownName,
+    deleted,
+  };
 
   return (
-    <PourCard letter={glassLabel(flight, glass)} pour={{ ...pour, name: name ?? pour.name }} past>
+    <PourCard letter={glassLabel(flight, glass)} pour={pour} past>
       {children}
       <CaskLinks caskType={truth.caskType} />
       {unrated && !deleted && (

@@ -12,6 +12,7 @@ import { scoreOf } from '../../../../redux/records/round/score';
 import { ShareButton } from '../../../share/ShareButton';
 import { CompareButton } from '../../parts/CompareButton';
 import { flightFacts } from '../../parts/facts';
+import { TableScores } from '../../parts/TableScores';
 import { Tiles } from '../../parts/Tiles';
 import { Winners } from '../table/Winners';
 import { PlayerBreakdown, TableBreakdown } from './Breakdown';
@@ -79,6 +80,7 @@ export function Reveal({ flight }) {
             </Columns>
           </>
         )}
+        <TableScores flight={flight} />
         {withDetail && (
           <Tiles>
             {results.map((result, glass) => (
@@ -86,7 +88,7 @@ export function Reveal({ flight }) {
                 key={glass}
                 flight={flight}
                 glass={glass}
-                name={names.get(result.truth.id)}
+                shownName={names.get(result.truth.id)}
               >
                 {contest && <TableBreakdown glass={glass} board={board} names={names} />}
                 {alone && (

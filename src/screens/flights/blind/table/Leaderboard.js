@@ -22,9 +22,8 @@ export function Leaderboard({ board, underWay, onPick }) {
   return (
     <Card title={underWay ? 'So far' : 'Leaderboard'} gap="xs">
       {board.map((player) => {
-        const { personId, place, points, most, percent, results } = player;
+        const { personId, place, isTie, points, most, percent, results } = player;
         const name = nameOfPlayer(player);
-        const isTied = board.some((other) => other !== player && other.place === place);
         const leads = leaders.includes(player);
         const gain = underWay ? scoreOf(results.slice(-1)).points : 0;
         return (
@@ -36,11 +35,11 @@ export function Leaderboard({ board, underWay, onPick }) {
           >
             <View
               role="img"
-              aria-label={`${isTied ? 'Tied for place' : 'Place'} ${place}`}
+              aria-label={`${isTie ? 'Tied for place' : 'Place'} ${place}`}
               style={[styles.place, leads ? fill.accent : fill.accentSoft]}
             >
               <Text variant="label" tone={leads ? 'onAccent' : 'accent'}>
-                {`${isTied ? '=' : ''}${place}`}
+                {`${isTie ? '=' : ''}${place}`}
               </Text>
             </View>
             <View style={styles.words}>
