@@ -11,6 +11,7 @@ async function addBottle(page, bottle) {
   await tap('Add bottle');
   await type('Name', bottle.name);
   await type('ABV', String(bottle.abv).replace('.', ','));
+  await tap('More details');
   await type('Age', String(bottle.ageYears ?? ''));
   await type('Distillery', bottle.distillery ?? '');
   await type('Region', bottle.region ?? '');
@@ -146,6 +147,7 @@ inBrowser(
   async ({ tap, type, see }) => {
     await tap('山崎');
     await tap('Edit bottle');
+    await tap('More details');
     await type('Level', '');
     await type('Opened on', '');
     await tap('Save');

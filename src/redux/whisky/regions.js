@@ -192,3 +192,10 @@ export const regionOf = perText((text) => {
  */
 export const isInRegion = (place, region) =>
   regionKey(place) === regionKey(region) || regionKey(regionOf(place)) === regionKey(region);
+
+/**
+ * Whether a text names places of the table, and nothing else.
+ * @param {string} text
+ */
+export const isPlace = (text) =>
+  placesIn(text).length > 0 && placesIn(text).every(({ within }) => within);

@@ -1,4 +1,4 @@
-import { COMMON_REGIONS, isInRegion, regionKey, regionOf } from './regions.js';
+import { COMMON_REGIONS, isInRegion, isPlace, regionKey, regionOf } from './regions.js';
 
 const MEANINGS = [
   ['Highlands', 'Highland', 'The Scottish Highlands', 'highland region', 'Highlands, Scotland, UK'],
@@ -56,3 +56,8 @@ test.each([
   ['Speyside', 'Highlands', false],
   ['Skye', 'Highlands', false],
 ])('%s is in %s: %s', (place, region, isIn) => expect(isInRegion(place, region)).toBe(isIn));
+
+test('a place is told from a whisky that is named after one', () => {
+  const texts = ['Isle of Skye', 'Kentucky, USA', 'Highland Park', 'Jura 10', ''];
+  expect(texts.map(isPlace)).toEqual([true, true, false, false, false]);
+});

@@ -120,7 +120,6 @@ export function PairingFormScreen({ route }) {
                   key={subject}
                   label={subject}
                   name={`Use ${subject}`}
-                  instant={false}
                   onPress={() => change({ subject })}
                 />
               ))}

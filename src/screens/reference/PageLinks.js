@@ -21,7 +21,6 @@ export function PageLinks({ ids }) {
       {ids.map((id) => (
         <Chip
           key={id}
-          instant={false}
           label={PAGES[id].title}
           before={<BookOpenIcon size={18} color={accent} />}
           onPress={() => navigation.push('ReferencePage', { id })}

@@ -17,7 +17,6 @@ export function OptionalDay({ value, ...field }) {
           <Chip
             label="Day not known"
             name={`Day not known: ${field.label}`}
-            instant={false}
             onPress={() => field.onChange(null)}
           />
         </Row>

@@ -10,7 +10,7 @@ export function Offers({ offers, onPick }) {
   return (
     <Row wrap>
       {offers.map((text) => (
-        <Chip key={text} label={`Use ${text}`} instant={false} onPress={() => onPick(text)} />
+        <Chip key={text} label={`Use ${text}`} onPress={() => onPick(text)} />
       ))}
     </Row>
   );
