@@ -28,23 +28,8 @@ const collection = () =>
 
 export async function tour(walk) {
   await walk(entriesOf(), async (page, visit) => {
-    const { tap, type, see } = userOf(page);
-    await see('Your cellar is empty');
+    await userOf(page).see('Your cellar is empty');
     await visit('cellar-empty');
-    await tap('Add bottle');
-    await type('Name', 'Lagavulin 16 43%');
-    await visit('bottle-form');
-    await tap('More details');
-    await type('ABV', '92');
-    await type('Volume', '1.75');
-    await type('Price', 'a lot');
-    await visit('bottle-form-details');
-    await tap('Save');
-    await see('US proof');
-    await visit('bottle-form-errors');
-    await tap('Cancel');
-    await visit('discard');
-    await tap('Discard');
   });
   await walk(collection(), async (page, visit) => {
     const { find, tap, type, see } = userOf(page);
@@ -75,10 +60,5 @@ export async function tour(walk) {
     await back();
     await type('Search', 'ardbeg su');
     await visit('cellar-search');
-    await find('button', 'Fill in details').first().click();
-    await visit('fill-in-details');
-    await tap('Clynelish 14');
-    await visit('details-by-hand');
-    await tap('Cancel');
   });
 }

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 export const light = {
   ground: '#F4EEE2',
@@ -16,6 +16,14 @@ export const light = {
   /** Behind a checkbox's mark, which is always white. */
   tick: '#69335F',
   spirit: '#B8701A',
+  /** A drawn bottle: its empty glass, its cork, and its spirit until a note names the color. */
+  glass: '#E9E1D2',
+  cork: '#A67C52',
+  dram: '#D9A048',
+  /** The card that opens the dashboard and a year. */
+  cover: '#562A4E',
+  onCover: '#FDFAF3',
+  spiritOnCover: '#EBAE4B',
   /** With `spirit` and `accent`, the colors of a chart's series. */
   loch: '#1F6B8C',
   moss: '#4C7A2E',
@@ -41,6 +49,12 @@ const dark = {
   accentSoft: '#46303F',
   tick: '#A56899',
   spirit: '#E3A23C',
+  glass: '#3A3035',
+  cork: '#B58B60',
+  dram: '#CF9640',
+  cover: '#46303F',
+  onCover: '#F3EADC',
+  spiritOnCover: '#E3A23C',
   loch: '#6DBBDD',
   moss: '#9BCB74',
   rust: '#F08672',
@@ -60,9 +74,12 @@ export const radius = { field: 14, card: 22, round: 999 };
 export const TOUCH = 44;
 export const MAX_TEXT_SCALE = 2;
 
-const fonts = { regular: 'Cabin-Regular', strong: 'Cabin-SemiBold' };
+/** For a script that Cabin lacks, a browser would pick a serif. */
+const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
+const fonts = { regular: `Cabin-Regular${FALLBACK}`, strong: `Cabin-SemiBold${FALLBACK}` };
 
 export const type = StyleSheet.create({
+  figure: { fontFamily: fonts.strong, fontSize: 48, lineHeight: 56 },
   display: { fontFamily: fonts.strong, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: fonts.strong, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: fonts.strong, fontSize: 19, lineHeight: 25 },

@@ -15,6 +15,6 @@ export function LevelBar({ percent, low, height }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexGrow: 1, minWidth: 48, height: 6, borderRadius: radius.round },
+  track: { flexDirection: 'row', flexGrow: 1, minWidth: 40, height: 6, borderRadius: radius.round },
   level: { borderRadius: radius.round },
 });

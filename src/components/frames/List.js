@@ -5,6 +5,7 @@ import { BUTTON_HEIGHT } from '../Button';
 import { Heading, Stack } from '../layout';
 import { ToastClearance } from '../overlays/Toast';
 import { TopOnTabPress } from '../scrolling';
+import { Text } from '../Text';
 import { space, useIsWide } from '../theme';
 import { useGutter } from './Screen';
 import { SectionTitle, useListRows } from './useListRows';
@@ -39,6 +40,7 @@ function spanTitles(layout, row, _, columns) {
  * @property {(item: T) => string | null} [sectionOf] A heading stands wherever this changes. Keep
  *   it stable too.
  * @property {number} [columns]
+ * @property {boolean} [dense] For rows that are not cards: they touch, under small headings.
  * @property {unknown} [resetKey] A new value starts the list from its top.
  * @property {string | null} [revealId] Scrolled to once, as soon as it is among the items.
  */
@@ -48,7 +50,7 @@ function spanTitles(layout, row, _, columns) {
  * @template {{id: string}} T
  * @param {ListProps<T>} props
  */
-export function List({ render, pinned, header, footer, action, columns, ...content }) {
+export function List({ render, pinned, header, footer, action, columns, dense, ...content }) {
   const wide = useIsWide();
   const gutter = useGutter();
   const list = useRef(/** @type {FlashListRef<T | SectionTitle> | null} */ (null));
@@ -58,13 +60,19 @@ export function List({ render, pinned, header, footer, action, columns, ...conte
   const renderItem = useCallback(
     (/** @type {{item: T | SectionTitle}} */ { item }) =>
       item instanceof SectionTitle ? (
-        <View style={styles.section}>
-          <Heading>{item.title}</Heading>
+        <View style={[styles.section, dense && styles.denseSection]}>
+          {dense ? (
+            <Text variant="label" tone="muted" role="heading" aria-level={2}>
+              {item.title}
+            </Text>
+          ) : (
+            <Heading>{item.title}</Heading>
+          )}
         </View>
       ) : (
-        <View style={styles.cell}>{render(item)}</View>
+        <View style={[styles.cell, dense && styles.denseCell]}>{render(item)}</View>
       ),
-    [render],
+    [dense, render],
   );
 
   return (
@@ -111,6 +119,8 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: HALF_GAP },
   pinned: { paddingVertical: space.xs },
   section: { padding: HALF_GAP, paddingTop: space.md },
+  denseCell: { paddingVertical: 0 },
+  denseSection: { paddingTop: space.sm, paddingBottom: 0 },
   header: { padding: HALF_GAP, paddingBottom: space.sm },
   footer: { padding: HALF_GAP, paddingTop: space.md },
   action: {

@@ -10,9 +10,11 @@ import { KEPT_DAYS } from '../../redux/records/kinds/deletions';
  * @param {string} props.label
  * @param {string} props.question
  * @param {string} [props.message]
+ * @param {boolean} [props.many] It deletes several records.
+ * @param {boolean} [props.disabled]
  * @param {{label: string, onPress: () => void}[]} props.answers
  */
-export function DeleteButton({ label, question, message, answers }) {
+export function DeleteButton({ label, question, message, answers, many, disabled }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -20,12 +22,13 @@ export function DeleteButton({ label, question, message, answers }) {
         label={label}
         variant="quietDanger"
         icon={TrashIcon}
+        disabled={disabled}
         onPress={() => setAsking(true)}
       />
       {asking && (
         <Dialog
           title={question}
-          message={`${message ? `${message} ` : ''}It stays in Recently deleted for ${KEPT_DAYS} days.`}
+          message={`${message ? `${message} ` : ''}${many ? 'They stay' : 'It stays'} in Recently deleted for ${KEPT_DAYS} days.`}
           actions={answers.map((answer) => ({ ...answer, variant: 'danger' }))}
           onClose={() => setAsking(false)}
         />

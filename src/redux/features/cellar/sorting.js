@@ -1,7 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectSettings } from '../../records/journal/settings.js';
+import { isEmpty } from '../../records/kinds/bottleLevel.js';
 import { selectBottles, selectCellar } from '../../records/selectors/bottles.js';
-import { selectRatingsByBottle } from '../../records/selectors/tastings.js';
+import { meanOf, selectRatingsByBottle } from '../../records/selectors/tastings.js';
+import { byCurrency, isPriced, valueForMoney } from './cost.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Ratings } from '../../records/selectors/tastings.js' */
@@ -14,40 +16,48 @@ import { selectRatingsByBottle } from '../../records/selectors/tastings.js';
  * @type {Record<CellarSort, (bottle: Bottle, ratings?: Ratings) => number | string | null | undefined>}
  */
 const RANKS = {
-  name: () => null,
-  rating: ({ owned }, ratings) =>
-    ratings && (owned ? ratings.sum / ratings.count : ratings.lastRating),
+  name: () => 0,
+  rating: ({ owned }, ratings) => ratings && (owned ? meanOf(ratings) : ratings.lastRating),
   // The lowest first: those are the ones to finish.
-  level: ({ owned, levelPct }) => (owned ? -levelPct : null),
+  level: ({ owned, levelPct, status }) => (owned ? -levelPct - Number(status === 'sealed') : null),
   abv: ({ abv }) => abv,
   age: ({ ageYears }) => ageYears,
   lastTasted: (_, ratings) => ratings?.lastDay,
   added: ({ createdAt }) => createdAt,
+  price: (bottle) => (isPriced(bottle) ? bottle.price : null),
+  value: (bottle, ratings) => valueForMoney(bottle, ratings && meanOf(ratings)),
 };
 
-/** @param {Bottle} bottle */
-const isEmpty = ({ owned, status }) => owned && status === 'empty';
+/** @type {(bottle: Bottle, sort: CellarSort, ratings: Map<string, Ratings> | null) => number | string | null} */
+export const rankOf = (bottle, sort, ratings) =>
+  RANKS[sort](bottle, ratings?.get(bottle.id)) ?? null;
+
+/** @param {CellarSort} sort */
+export const isByMoney = (sort) => ['price', 'value'].includes(sort);
 
 /**
  * Empty bottles come last, whatever the order, and ties stay in the order of their names.
- * @template {Bottle} T
- * @param {T[]} bottles In the order of their names.
+ * Currencies are never compared: each has its own run.
+ * @param {Bottle[]} bottles In the order of their names.
  * @param {CellarSort} sort
  * @param {Map<string, Ratings> | null} ratings
  */
 function sortBottles(bottles, sort, ratings) {
-  /** @type {{bottle: T, rank: number | string}[]} */
+  /** @type {{bottle: Bottle, rank: number | string}[]} */
   const ranked = [];
   const unranked = [];
   for (const bottle of bottles) {
-    const rank = RANKS[sort](bottle, ratings?.get(bottle.id)) ?? null;
+    const rank = rankOf(bottle, sort, ratings);
     if (rank === null) unranked.push(bottle);
     else ranked.push({ bottle, rank });
   }
-  const sorted = ranked
+  const inOrder = ranked
     .sort((a, b) => (a.rank > b.rank ? -1 : a.rank < b.rank ? 1 : 0))
-    .map(({ bottle }) => bottle)
-    .concat(unranked);
+    .map(({ bottle }) => bottle);
+  const sorted = [
+    ...(isByMoney(sort) ? byCurrency(inOrder).flatMap((run) => run.bottles) : inOrder),
+    ...unranked,
+  ];
   return sorted.filter((bottle) => !isEmpty(bottle)).concat(sorted.filter(isEmpty));
 }
 
@@ -58,8 +68,10 @@ export const selectCellarSort = (state) => selectSettings(state).cellarSort;
  * Null for the other orders, so that a new tasting does not sort the cellar again.
  * @param {State} state
  */
-const selectRatingsToSortBy = (state) =>
-  ['rating', 'lastTasted'].includes(selectCellarSort(state)) ? selectRatingsByBottle(state) : null;
+export const selectRatingsToSortBy = (state) =>
+  ['rating', 'lastTasted', 'value'].includes(selectCellarSort(state))
+    ? selectRatingsByBottle(state)
+    : null;
 
 /** @param {(state: State) => Bottle[]} selectList */
 const sorted = (selectList) =>

@@ -49,7 +49,8 @@ import { hasStamps } from './stamps.js';
  * @property {(records: T[], live: any) => T[]} [derive] The records as screens see them.
  * @property {(records: T[], journal: any) => T[]} [reconcile] Runs after every change, to catch up
  *   with what has happened to other records.
- * @property {(changes: Partial<T>, stamp: string) => Partial<T>} [onEdit] Adds to an edit.
+ * @property {(changes: Partial<T>, stamp: string, given: Partial<T>) => Partial<T>} [onEdit] Adds
+ *   to an edit. `changes` has whole groups, and `given` only what the action carried.
  * @property {(action: any, records: T[]) => [T, Partial<T>][]} [editsFor] What its own actions,
  *   beyond adding, editing and deleting, do to the records as screens see them.
  */
@@ -89,13 +90,16 @@ export function defineKind({ hasShape, ...definition }) {
       }),
     ),
 
-    /** `withLinked` takes along the records that may go along. `erase` passes by Recently deleted. */
+    /**
+     * Takes one id or many. `withLinked` takes along the records that may go along. `erase` passes
+     * by Recently deleted.
+     */
     deleted: createAction(
       `${noun}/deleted`,
       (
-        /** @type {string} */ id,
+        /** @type {string | string[]} */ ids,
         /** @type {{withLinked?: boolean, erase?: boolean}} */ options = {},
-      ) => ({ payload: { id, ...options, at: now() } }),
+      ) => ({ payload: { ids: [ids].flat(), ...options, at: now() } }),
     ),
 
     /** @type {(fields: Fields & {id: string}, at?: string) => T} */

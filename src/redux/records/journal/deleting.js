@@ -1,4 +1,3 @@
-import { findRecord } from '../../common/collections.js';
 import { NEVER_STAMPED } from '../../common/dates.js';
 import { nextStamp } from './clock.js';
 import { KINDS, recordsOf } from './journal.js';
@@ -47,11 +46,15 @@ function cascade(journal, kind, ids, withLinked) {
  * @param {ReturnType<Kind['deleted']>['payload']} payload
  * @returns {Patch}
  */
-export function deletionOf(journal, kind, { id, withLinked = false, erase, at }) {
-  if (!findRecord(recordsOf(liveJournal(journal), kind), id)) return {};
-  const keys = cascade(journal, kind, new Set([id]), withLinked);
+export function deletionOf(journal, kind, { ids, withLinked = false, erase, at }) {
+  const wanted = new Set(ids);
+  const live = recordsOf(liveJournal(journal), kind)
+    .filter(({ id }) => wanted.has(id))
+    .map(({ id }) => id);
+  if (live.length === 0) return {};
+  const keys = cascade(journal, kind, new Set(live), withLinked);
   const put = marksPlaced(keys, nextStamp(journal, at), at);
-  return erase ? { put, remove: { [kind.list]: [id] } } : { put };
+  return erase ? { put, remove: { [kind.list]: live } } : { put };
 }
 
 /** @type {(kind: Kind, record: any) => Stored} */

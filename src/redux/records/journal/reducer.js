@@ -52,7 +52,7 @@ export function editOf(journal, kind, edits, at) {
     if (changes.length === 0) return [];
     const fields = Object.fromEntries(changes);
     const record = /** @type {Stored} */ (stored.get(shown.id));
-    return [withEdit(kind, record, kind.onEdit?.(fields, stamp) ?? fields, stamp)];
+    return [withEdit(kind, record, kind.onEdit?.(fields, stamp, wanted) ?? fields, stamp)];
   });
   return { put: { [kind.list]: put } };
 }

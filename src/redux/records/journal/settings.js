@@ -20,6 +20,8 @@ export const CELLAR_SORTS = /** @type {const} */ ([
   'age',
   'lastTasted',
   'added',
+  'price',
+  'value',
 ]);
 
 const TASTING_SORTS = /** @type {const} */ (['date', 'rating']);

@@ -2,7 +2,6 @@ import { addTo } from '../../common/collections.js';
 import { haveSameItems, memoizeList } from '../../common/memo.js';
 import { round } from '../../common/volume.js';
 import { laterOf } from '../base/stamps.js';
-import { withoutRepeats } from './pours.js';
 
 /** @import { Day } from '../../common/dates.js' */
 /** @import { Bottle } from './bottles.js' */
@@ -44,6 +43,9 @@ export const levelAfterPour = (bottle, pourMl) =>
  */
 export const shownLevel = (levelPct) => levelPct && Math.max(1, Math.floor(round(levelPct, 6)));
 
+/** @param {Bottle} bottle */
+export const isEmpty = ({ owned, status }) => owned && status === 'empty';
+
 /**
  * @param {Bottle} bottle
  * @param {number} lowLevelPct
@@ -51,13 +53,16 @@ export const shownLevel = (levelPct) => levelPct && Math.max(1, Math.floor(round
 export const isLow = (bottle, lowLevelPct) =>
   bottle.owned && bottle.status === 'open' && bottle.levelPct < lowLevelPct;
 
+/** @type {(pour: PourRecord, bottle: Bottle) => boolean} An earlier pour is part of the reading. */
+export const isSinceReading = ({ updatedAt }, { levelAt }) => updatedAt > (levelAt ?? '');
+
 /**
  * A bottle's level is its last reading less the pours since, and its first pour opens it. The
  * level also settles the status, which another device may have changed apart from it.
  * @type {(bottle: Bottle, pours: PourRecord[]) => Bottle}
  */
 function afterPours(bottle, pours) {
-  const since = pours.filter(({ updatedAt }) => updatedAt > (bottle.levelAt ?? ''));
+  const since = pours.filter((pour) => isSinceReading(pour, bottle));
   const { volumeMl } = bottle;
   const levelPct = since.reduce(
     (level, { ml }) => levelAfterPour({ levelPct: level, volumeMl }, ml),
@@ -69,7 +74,9 @@ function afterPours(bottle, pours) {
   if (since.length === 0 && status === bottle.status && keepSealed === bottle.keepSealed) {
     return bottle;
   }
-  const [firstDay = null] = since.map(({ day }) => day).sort();
+  // A note's day can be corrected to before the purchase, which is no day to have opened it.
+  const days = since.map(({ day }) => day).filter((day) => day >= (bottle.boughtOn ?? ''));
+  const [firstDay = null] = days.sort();
   const openedAt = bottle.openedAt ?? (wasSealed ? firstDay : null);
   const updatedAt = laterOf(bottle.updatedAt, since.at(-1)?.updatedAt ?? '');
   return { ...bottle, levelPct, status, keepSealed, openedAt, updatedAt };
@@ -86,7 +93,7 @@ export const withPours = memoizeList(
   (bottles, allPours) => {
     /** @type {Map<string, PourRecord[]>} */
     const byBottle = new Map();
-    for (const pour of withoutRepeats(allPours)) addTo(byBottle, pour.bottleId, pour);
+    for (const pour of allPours) addTo(byBottle, pour.bottleId, pour);
     return bottles.map((bottle) => {
       const pours = byBottle.get(bottle.id) ?? NO_POURS;
       const last = lastShown.get(bottle);

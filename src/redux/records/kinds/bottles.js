@@ -8,6 +8,7 @@ import { areTwins, bottlingKey } from '../../whisky/twins.js';
 import { defineKind } from '../base/defineKind.js';
 import { stampOf } from '../base/stamps.js';
 import { withLevel, withPours } from './bottleLevel.js';
+import { shownPours } from './pours.js';
 
 /** @import { Day } from '../../common/dates.js' */
 /** @import { KindDefinition, Stored } from '../base/defineKind.js' */
@@ -84,11 +85,23 @@ export const levelSet = createAction(
   }),
 );
 
+/** Edits any number of bottles, by id, in one pass. */
+export const bottlesEdited = createAction(
+  'bottle/manyEdited',
+  (/** @type {Record<string, Partial<Bottle>>} */ byId) => ({ payload: { byId, at: now() } }),
+);
+
 /** @typedef {Partial<Pick<Bottle, 'distillery' | 'region' | 'peatLevel' | 'abv'>>} Details */
 
 /** @param {Bottle} bottle */
-export const lacksDetails = (bottle) =>
-  bottle.region === null || bottle.peatLevel === null || (bottle.owned && bottle.abv === null);
+export const missingIn = ({ owned, spiritType, abv, region, peatLevel }) => ({
+  abv: owned && abv === null,
+  region: region === null,
+  peatLevel: peatLevel === null && spiritType !== 'agave',
+});
+
+/** @param {Bottle} bottle */
+export const lacksDetails = (bottle) => Object.values(missingIn(bottle)).includes(true);
 
 /** Gives any number of bottles, by id, the details that they lack. It overwrites nothing. */
 export const detailsFilled = createAction(
@@ -106,10 +119,13 @@ const withDetails = (old, details) => ({
 
 /** @type {NonNullable<KindDefinition<Bottle>['editsFor']>} */
 function editsFor(action, records) {
-  if (detailsFilled.match(action)) {
+  if (bottlesEdited.match(action) || detailsFilled.match(action)) {
     const { byId } = action.payload;
-    const lacking = records.filter(({ id }) => Object.hasOwn(byId, id));
-    return lacking.map((bottle) => [bottle, withDetails(bottle, byId[bottle.id])]);
+    const fieldsFor = (/** @type {Bottle} */ bottle) =>
+      detailsFilled.match(action) ? withDetails(bottle, byId[bottle.id]) : byId[bottle.id];
+    return records
+      .filter(({ id }) => Object.hasOwn(byId, id))
+      .map((bottle) => [bottle, fieldsFor(bottle)]);
   }
   const bottle = findRecord(records, action.payload.id);
   if (bottle && favoriteToggled.match(action)) return [[bottle, { favorite: !bottle.favorite }]];
@@ -212,13 +228,15 @@ export const bottles = defineKind(
       'vintage',
       'createdAt',
     ],
-    derive: (records, { pours }) => withPours(records, pours),
-    onEdit: (changes, stamp) => ('levelPct' in changes ? { ...changes, levelAt: stamp } : changes),
+    derive: (records, { pours, tastings }) => withPours(records, shownPours(pours, tastings)),
+    // A level is a new reading, unless it comes with the stamp of an earlier one.
+    onEdit: (changes, stamp, given) =>
+      'levelPct' in changes && !('levelAt' in given) ? { ...changes, levelAt: stamp } : changes,
     editsFor,
   }),
 );
 
-export const { added: bottleAdded, edited: bottleEdited } = bottles;
+export const { added: bottleAdded, edited: bottleEdited, deleted: bottlesDeleted } = bottles;
 
 /**
  * `keepTastings` also decides over its pairings.

@@ -1,4 +1,4 @@
-import { newId, removeRecords } from '../../common/collections.js';
+import { changeRecords, newId, removeRecords } from '../../common/collections.js';
 import { isDay } from '../../common/dates.js';
 import { memoizeList } from '../../common/memo.js';
 import { isLine, isLineOrNull, isWithin } from '../../common/shapes.js';
@@ -23,7 +23,7 @@ const ML_LIMITS = { min: 0, max: 30000 };
  * A tasting or an evening takes from a bottle once, even if two devices each recorded it. The first
  * record stands, since a reading may have been taken between the two.
  */
-export const withoutRepeats = memoizeList((/** @type {PourRecord[]} */ all) => {
+const withoutRepeats = memoizeList((/** @type {PourRecord[]} */ all) => {
   /** @type {Map<string, PourRecord>} */
   const first = new Map();
   /** @param {PourRecord} pour */
@@ -32,6 +32,22 @@ export const withoutRepeats = memoizeList((/** @type {PourRecord[]} */ all) => {
   for (const pour of all) if (!first.has(keyOf(pour))) first.set(keyOf(pour), pour);
   return removeRecords(all, (pour) => first.get(keyOf(pour)) !== pour);
 });
+
+/** The pours as screens see them. A note's pour follows the note when its day is corrected. */
+export const shownPours = memoizeList(
+  /** @type {(all: PourRecord[], tastings: {id: string, date: Day | null}[]) => PourRecord[]} */
+  (all, tastings) => {
+    const noted = new Set(all.flatMap(({ tastingId }) => tastingId ?? []));
+    const notes = noted.size > 0 ? tastings.filter(({ id }) => noted.has(id)) : [];
+    const days = new Map(notes.map(({ id, date }) => [id, date]));
+    const dayOf = (/** @type {PourRecord} */ pour) => days.get(pour.tastingId ?? '') ?? pour.day;
+    return changeRecords(
+      withoutRepeats(all),
+      (pour) => dayOf(pour) !== pour.day,
+      (pour) => ({ ...pour, day: dayOf(pour) }),
+    );
+  },
+);
 
 export const pours = defineKind(
   /** @type {KindDefinition<PourRecord>} */ ({
@@ -59,9 +75,11 @@ export const pours = defineKind(
       flightId: { to: 'flights' },
       personId: { to: 'people' },
     },
-    derive: (records) => withoutRepeats(records),
+    derive: (records, { tastings }) => shownPours(records, tastings),
   }),
 );
 
 /** @param {Pick<PourRecord, 'bottleId' | 'day' | 'ml'> & Partial<Pick<PourRecord, 'tastingId' | 'flightId' | 'personId'>>} pour */
 export const pourAdded = (pour) => pours.added({ id: newId(), ...pour });
+
+export const { deleted: pourDeleted } = pours;

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { selectJournal } from '../journal/visible.js';
+import { kindOf } from '../journal/journal.js';
+import { aliasesOf, selectJournal } from '../journal/visible.js';
 import { bottles as bottleKind } from '../kinds/bottles.js';
 
 /** @import { State } from '../../store.js' */
@@ -22,10 +23,15 @@ export const selectBottlesById = createSelector(
 );
 
 /**
+ * A record that has been joined to another is found by either id.
  * @param {State} state
  * @param {string | null | undefined} id
  */
-export const selectBottle = (state, id) => (id ? selectBottlesById(state).get(id) : undefined);
+export function selectBottle(state, id) {
+  if (!id) return undefined;
+  const byId = selectBottlesById(state);
+  return byId.get(id) ?? byId.get(aliasesOf(state.journal, kindOf('bottles')).get(id) ?? id);
+}
 
 /** The bottles that the user owns, without the drams that were only tried. */
 export const selectCellar = createSelector(

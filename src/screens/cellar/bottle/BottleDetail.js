@@ -1,60 +1,75 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Badge } from '../../../components/Badge';
+import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
-import { Facts } from '../../../components/Facts';
+import { MOST_POINTS, RatingLine } from '../../../components/charts/RatingLine';
 import { Screen } from '../../../components/frames/Screen';
-import { NotebookPenIcon, PencilIcon } from '../../../components/icons';
+import { CopyIcon, NotebookPenIcon, PencilIcon } from '../../../components/icons';
 import { Card, Columns, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { formatDay } from '../../../redux/common/dates';
-import { formatPrice } from '../../../redux/common/input/prices';
 import { capitalize } from '../../../redux/common/text';
-import { formatVolume } from '../../../redux/common/volume';
+import { makerBesideName, selectNameOf } from '../../../redux/features/cellar/labels';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectUnit } from '../../../redux/records/journal/settings';
+import { isEmpty } from '../../../redux/records/kinds/bottleLevel';
 import { bottleNoun } from '../../../redux/records/kinds/bottles';
 import { selectBottle } from '../../../redux/records/selectors/bottles';
-import { averageRating } from '../../../redux/records/selectors/tastings';
-import { ageInWords, PEAT_NAMES } from '../../../redux/whisky/label';
 import { BottlePairings } from '../../pairings/BottlePairings';
-import { CaskLinks } from '../../reference/PageLinks';
+import { DeleteBottles } from '../../shared/bottles/DeleteBottles';
 import { FavoriteStar } from '../../shared/bottles/FavoriteStar';
+import { TableVerdict } from '../../shared/bottles/TableVerdict';
+import { joinFacts } from '../../shared/joinFacts';
 import { Missing } from '../../shared/Missing';
-import { Photo } from '../../shared/photos/Photo';
 import { useStartTasting } from '../../shared/tastings/useStartTasting';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { DeleteBottle } from '../form/DeleteBottle';
+import { useStrength } from '../../shared/useStrength';
+import { WantItButton } from '../../wishes/WantItButton';
+import { BottleFacts } from './BottleFacts';
+import { History } from './History';
+import { JoinDram } from './JoinDram';
 import { LatestTastings } from './LatestTastings';
-import { StockCard } from './StockCard';
-import { TriedCard } from './TriedCard';
-import { useHistory } from './useHistory';
+import { Portrait } from './Portrait';
+import { PourButtons } from './PourButtons';
+import { Stock } from './Stock';
+import { Tried } from './Tried';
+import { useTwins } from './useTwins';
 
-/** @param {{bottle: import('../../../redux/records/kinds/bottles').Bottle}} props */
-function BottleFacts({ bottle }) {
-  const unit = useAppSelector(selectUnit);
-  const { owned, abv, spiritType, peatLevel, price, boughtOn } = bottle;
-  // For a tried dram, no age and whisky are only where its record started.
-  const facts = {
-    ABV: abv !== null && `${abv}%`,
-    Age: ageInWords(bottle),
-    Spirit: (owned || spiritType !== 'whisky') && capitalize(spiritType),
-    Volume: owned && formatVolume(bottle.volumeMl, unit),
-    Region: bottle.region,
-    Peat: peatLevel !== null && `${peatLevel}, ${PEAT_NAMES[peatLevel]}`,
-    Bottler: bottle.bottler,
-    Vintage: bottle.vintage,
-    Price: price !== null && formatPrice(price, bottle.currency),
-    Bought: boughtOn && formatDay(boughtOn),
-    Location: bottle.location,
-    Cask: bottle.caskType,
-  };
-  if (!Object.values(facts).some(Boolean)) return null;
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
+/** @import { Tasting } from '../../../redux/records/kinds/tastings' */
+
+/** @param {{bottle: Bottle}} props */
+function Title({ bottle }) {
+  const strength = useStrength();
+  const name = useAppSelector((state) => selectNameOf(state)(bottle));
+  const { owned, sample, cameFrom } = bottle;
+  const facts = joinFacts(
+    owned && sample && (cameFrom ? `Sample from ${cameFrom}` : 'Sample'),
+    makerBesideName(bottle),
+    bottle.region,
+    strength(bottle.abv),
+  );
   return (
-    <Card>
-      <Facts facts={facts} />
-      <CaskLinks caskType={bottle.caskType} />
+    <View>
+      <Text variant="title" role="heading">
+        {name}
+      </Text>
+      {facts ? <Text tone="muted">{facts}</Text> : null}
+    </View>
+  );
+}
+
+/** @param {{tastings: Tasting[], owned: boolean}} props */
+function Ratings({ tastings, owned }) {
+  const points = tastings
+    .filter(({ date }) => date)
+    .slice(0, MOST_POINTS)
+    .map(({ date, rating }) => ({ label: formatDay(date), value: rating }))
+    .reverse();
+  if (points.length < 2) return null;
+  const title = owned ? 'As it emptied' : 'Over time';
+  return (
+    <Card title={title} gap="xs">
+      <RatingLine name="Ratings" points={points} />
     </Card>
   );
 }
@@ -62,14 +77,15 @@ function BottleFacts({ bottle }) {
 export const BottleDetail = memo(
   /**
    * A bottle's screen. Without a way back it stands beside the list, and has no bar.
-   * @param {{bottle: import('../../../redux/records/kinds/bottles').Bottle, onBack?: () => void}} props
+   * @param {{bottle: Bottle, onBack?: () => void}} props
    */
   function BottleDetail({ bottle, onBack }) {
     const navigation = useAppNavigation();
     const startTasting = useStartTasting();
-    const { twins, own, ofTwins } = useHistory(bottle);
-    const rated = own.length ? own : ofTwins;
+    const { twins, own, ofTwins } = useTwins(bottle);
+    const { id, owned } = bottle;
     const noun = bottleNoun(bottle);
+    const canPour = owned && !isEmpty(bottle);
 
     const actions = (
       <>
@@ -77,7 +93,7 @@ export const BottleDetail = memo(
         <IconButton
           label={`Edit ${noun}`}
           icon={PencilIcon}
-          onPress={() => navigation.navigate('BottleForm', { id: bottle.id })}
+          onPress={() => navigation.navigate('BottleForm', { id })}
         />
       </>
     );
@@ -87,12 +103,15 @@ export const BottleDetail = memo(
         onBack={onBack}
         actions={actions}
         footer={
-          <Button
-            label="Start tasting"
-            icon={NotebookPenIcon}
-            grow
-            onPress={() => startTasting(bottle)}
-          />
+          <>
+            {canPour && <PourButtons bottle={bottle} />}
+            <Button
+              label="Start tasting"
+              icon={NotebookPenIcon}
+              grow
+              onPress={() => startTasting(bottle)}
+            />
+          </>
         }
       >
         {!onBack && (
@@ -100,43 +119,50 @@ export const BottleDetail = memo(
             {actions}
           </Row>
         )}
-        <Row gap="md">
-          <Stack gap="xs" grow>
-            <Text variant="title" role="heading">
-              {bottle.name}
-            </Text>
-            {bottle.distillery ? <Text tone="muted">{bottle.distillery}</Text> : null}
-          </Stack>
-          {rated.length > 0 && (
-            <Stack gap="xs" style={styles.average}>
-              <Badge name="Average rating" value={averageRating(rated)} />
-              <Text variant="small" tone="muted" aria-hidden>
-                average
-              </Text>
-            </Stack>
-          )}
-        </Row>
+        <Title bottle={bottle} />
         <Columns>
           <Stack gap="lg">
-            <Photo name={bottle.photoName} label={bottle.name} />
-            {bottle.owned ? (
-              <StockCard bottle={bottle} twins={twins} />
-            ) : (
-              <TriedCard bottle={bottle} twins={twins} />
-            )}
-            <BottleFacts bottle={bottle} />
+            <View>
+              <Portrait
+                bottle={bottle}
+                tastings={own.length ? own : ofTwins}
+                ofTwins={!own.length}
+              />
+              {owned ? (
+                <Stock bottle={bottle} twins={twins} />
+              ) : (
+                <Tried bottle={bottle} twins={twins} />
+              )}
+            </View>
+            {isEmpty(bottle) && <WantItButton bottle={bottle} />}
+            <Ratings tastings={own} owned={owned} />
+            <LatestTastings bottle={bottle} own={own} ofTwins={ofTwins} />
+            <TableVerdict bottleId={id} />
+          </Stack>
+          <Stack gap="lg">
             {bottle.notes ? (
               <Card title="Notes">
                 <Text selectable>{bottle.notes}</Text>
               </Card>
             ) : null}
-          </Stack>
-          <Stack gap="lg">
-            <LatestTastings bottle={bottle} own={own} ofTwins={ofTwins} />
+            <BottleFacts bottle={bottle} />
+            {owned && <History bottle={bottle} tastings={own} />}
             <BottlePairings bottle={bottle} />
           </Stack>
         </Columns>
-        <DeleteBottle bottle={bottle} onDeleted={onBack} />
+        <Row wrap style={styles.lastActions}>
+          {owned ? (
+            <Button
+              label="Add another"
+              variant="quiet"
+              icon={CopyIcon}
+              onPress={() => navigation.navigate('BottleForm', { copyOf: id })}
+            />
+          ) : (
+            <JoinDram dram={bottle} />
+          )}
+          <DeleteBottles bottles={[bottle]} onDeleted={onBack} />
+        </Row>
       </Screen>
     );
   },
@@ -153,6 +179,6 @@ export function BottleScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'flex-end', marginBottom: -space.md, marginRight: -space.sm },
-  average: { alignItems: 'center' },
+  actions: { justifyContent: 'flex-end', marginBottom: -space.xl, marginRight: -space.sm },
+  lastActions: { justifyContent: 'space-evenly' },
 });

@@ -16,7 +16,10 @@ function Section({ heading, listTitle, tastings }) {
   const navigation = useAppNavigation();
   const render = useTastingRows(navigation, false);
   const showAll = () =>
-    navigation.push('TastingList', { title: listTitle, ids: tastings.map(({ id }) => id) });
+    navigation.push('TastingList', {
+      title: listTitle,
+      bottleIds: [...new Set(tastings.map(({ bottleId }) => String(bottleId)))],
+    });
   return (
     <Stack gap="sm">
       <Heading>{heading}</Heading>
@@ -39,12 +42,8 @@ function Section({ heading, listTitle, tastings }) {
 export function LatestTastings({ bottle, own, ofTwins }) {
   return (
     <>
-      {(own.length > 0 || ofTwins.length === 0) && (
-        <Section
-          heading={own.length ? plural(own.length, 'tasting') : 'Not tasted yet'}
-          listTitle={bottle.name}
-          tastings={own}
-        />
+      {own.length > 0 && (
+        <Section heading={plural(own.length, 'tasting')} listTitle={bottle.name} tastings={own} />
       )}
       {ofTwins.length > 0 && (
         <Section

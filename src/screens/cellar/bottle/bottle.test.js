@@ -11,7 +11,7 @@ describe('a dram that was only tried', () => {
     const app = await launchWith({ bottles: [dram], tastings });
     expect(shows('Your cellar is empty')).toBe(true);
     await tap('Tried, not owned');
-    expect(shows('Last rated 93')).toBe(true);
+    expect(screen.getByLabelText('Last rated 93')).toBeOnTheScreen();
     await tap('Brora');
     return app;
   }
@@ -20,6 +20,7 @@ describe('a dram that was only tried', () => {
     const app = await openDram();
     expect(['Sealed', '700 ml', 'NAS', 'Whisky', 'null', 'Adjust level'].filter(shows)).toEqual([]);
     await tap('Edit dram');
+    await tap('More details');
     expect(['Status', 'Volume', 'Level', 'Opened on', 'Keep sealed'].filter(shows)).toEqual([]);
     await type('Region', 'Highlands');
     await tap('Save');
@@ -46,6 +47,18 @@ describe('a dram that was only tried', () => {
   });
 });
 
+test('two records of one dram are joined, and the page stays on it', async () => {
+  const drams = ['Brora 30', 'Borra 30'].map((name) => aBottle({ name, owned: false }));
+  const app = await launchWith({ bottles: drams, tastings: drams.map((dram) => aTasting(dram)) });
+  for (const name of ['Tried, not owned', 'Borra 30', 'Join with another', 'Brora 30', 'Join'])
+    await tap(name);
+  expect(screen.getByRole('heading', { name: 'Brora 30' })).toBeOnTheScreen();
+  expect(shows('2 tastings')).toBe(true);
+  await tap('Undo');
+  expect(screen.getByRole('heading', { name: 'Borra 30' })).toBeOnTheScreen();
+  expect(app.journal().bottles).toHaveLength(2);
+});
+
 describe('a wish', () => {
   async function gotIt(source) {
     const wish = aRecord('wishes', {
@@ -70,6 +83,7 @@ describe('a wish', () => {
 
   test('fills the form, and goes in the change that adds the bottle', async () => {
     const app = await gotIt();
+    await tap('More details');
     expect(input('Notes').props.value).toBe('For my 60th');
     await tap('Cancel');
     expect(app.journal().wishes).toHaveLength(1);
@@ -147,9 +161,9 @@ describe('an owned bottle', () => {
   test('shows its latest five tastings, with the rest a tap away', async () => {
     const tastings = [1, 2, 3, 4, 5, 6].map((day) => aTasting(oban, { date: `2025-06-0${day}` }));
     await openOban({ tastings });
-    expect([shows('2 Jun 2025'), shows('1 Jun 2025')]).toEqual([true, false]);
+    expect([isOffered('2 Jun 2025'), isOffered('1 Jun 2025')]).toEqual([true, false]);
     await tap('Show all 6');
-    expect(shows('1 Jun 2025')).toBe(true);
+    expect(isOffered('1 Jun 2025')).toBe(true);
   });
 
   test.each([

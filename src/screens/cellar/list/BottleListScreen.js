@@ -35,6 +35,7 @@ export function BottleListScreen({ navigation, route }) {
         </EmptyState>
       ) : (
         <List
+          dense
           items={bottles}
           render={render}
           header={<Text tone="muted">{plural(bottles.length, 'bottle')}</Text>}

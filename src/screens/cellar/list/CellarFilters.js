@@ -5,9 +5,8 @@ import { Select } from '../../../components/forms/Select';
 import { Row } from '../../../components/layout';
 import { space, useIsWideWindow } from '../../../components/theme';
 import { capitalize } from '../../../redux/common/text';
-import { valuesInUse } from '../../../redux/features/cellar/search';
-import { STATUSES } from '../../../redux/whisky/label';
-import { regionKey } from '../../../redux/whisky/regions';
+import { regionsInUse, VALUE_KEYS, valuesInUse } from '../../../redux/features/cellar/search';
+import { SPIRIT_TYPES, STATUSES } from '../../../redux/whisky/label';
 
 /** @import { Filter } from './useCellarList' */
 
@@ -19,6 +18,33 @@ const STATUS_OPTIONS = [
 ];
 
 /**
+ * A filter by the user's own words. The chosen one stays an option after its last bottle has gone.
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string[]} props.inUse
+ * @param {(text: string) => string} props.keyOf What all spellings of one value share.
+ * @param {string | null | undefined} props.value
+ * @param {(value: string | null) => void} props.onChange
+ */
+function TextFilter({ label, inUse, keyOf, value, onChange }) {
+  const chosen = value ? (inUse.find((text) => keyOf(text) === keyOf(value)) ?? value) : null;
+  const offered = chosen && !inUse.includes(chosen) ? [chosen, ...inUse] : inUse;
+  if (offered.length === 0) return null;
+  return (
+    <Select
+      label={label}
+      options={[
+        { value: null, title: `Any ${label.toLowerCase()}` },
+        ...offered.map((text) => ({ value: text, title: text })),
+      ]}
+      value={chosen}
+      onChange={onChange}
+    />
+  );
+}
+
+/**
+ * A filter is offered only if the cellar gives it something to do.
  * @param {object} props
  * @param {Filter} props.filter
  * @param {import('../../../redux/records/kinds/bottles').Bottle[]} props.bottles Those that it narrows.
@@ -27,12 +53,16 @@ const STATUS_OPTIONS = [
  */
 export function CellarFilters({ filter, bottles, hasTried, onChange }) {
   const wide = useIsWideWindow();
-  const { status = null, region = null, favorites, tried } = filter;
-  const regions = useMemo(() => valuesInUse(bottles, 'region'), [bottles]);
-  // The chosen region stays an option after its last bottle has gone.
-  const chosen =
-    region && (regions.find((name) => regionKey(name) === regionKey(region)) ?? region);
-  const offered = chosen && !regions.includes(chosen) ? [chosen, ...regions] : regions;
+  const { status = null, spirit = null, favorites, samples, tried } = filter;
+  const { regions, locations, spirits, hasSamples } = useMemo(
+    () => ({
+      regions: regionsInUse(bottles),
+      locations: valuesInUse(bottles, 'location'),
+      spirits: new Set(bottles.map(({ spiritType }) => spiritType)),
+      hasSamples: bottles.some(({ owned, sample }) => owned && sample),
+    }),
+    [bottles],
+  );
 
   const chips = (
     <Row wrap={wide}>
@@ -44,14 +74,12 @@ export function CellarFilters({ filter, bottles, hasTried, onChange }) {
           onChange={(value) => onChange({ ...filter, status: value })}
         />
       )}
-      <Select
+      <TextFilter
         label="Region"
-        options={[
-          { value: null, title: 'Any region' },
-          ...offered.map((value) => ({ value, title: value })),
-        ]}
-        value={chosen}
-        onChange={(value) => onChange({ ...filter, region: value })}
+        inUse={regions}
+        keyOf={VALUE_KEYS.region}
+        value={filter.region}
+        onChange={(region) => onChange({ ...filter, region })}
       />
       <Chip
         role="checkbox"
@@ -59,13 +87,43 @@ export function CellarFilters({ filter, bottles, hasTried, onChange }) {
         selected={favorites}
         onPress={() => onChange({ ...filter, favorites: !favorites })}
       />
+      <TextFilter
+        label="Location"
+        inUse={locations}
+        keyOf={VALUE_KEYS.location}
+        value={filter.location}
+        onChange={(location) => onChange({ ...filter, location })}
+      />
+      {(spirit || spirits.size > 1) && (
+        <Select
+          label="Spirit"
+          options={[
+            { value: null, title: 'Any spirit' },
+            ...SPIRIT_TYPES.filter((type) => spirits.has(type) || type === spirit).map((value) => ({
+              value,
+              title: capitalize(value),
+            })),
+          ]}
+          value={spirit}
+          onChange={(value) => onChange({ ...filter, spirit: value })}
+        />
+      )}
+      {(samples || hasSamples) && (
+        <Chip
+          role="checkbox"
+          label="Samples"
+          selected={samples}
+          onPress={() => onChange({ ...filter, samples: !samples })}
+        />
+      )}
       {hasTried && (
         <Chip
           role="checkbox"
           label="Tried, not owned"
           selected={tried}
-          instant={false}
-          onPress={() => onChange({ ...filter, tried: !tried, status: null })}
+          onPress={() =>
+            onChange({ ...filter, tried: !tried, status: null, location: null, samples: false })
+          }
         />
       )}
     </Row>

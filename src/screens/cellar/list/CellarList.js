@@ -1,121 +1,113 @@
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { Button, IconButton } from '../../../components/Button';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/forms/Field';
-import { Select } from '../../../components/forms/Select';
 import { List } from '../../../components/frames/List';
-import { TabTitle } from '../../../components/frames/Screen';
-import { ArrowUpDownIcon, WandSparklesIcon } from '../../../components/icons';
-import { Row } from '../../../components/layout';
+import { WandSparklesIcon } from '../../../components/icons';
 import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
 import { plural } from '../../../redux/common/text';
-import { selectCellarSort } from '../../../redux/features/cellar/sorting';
-import { useAppSelector } from '../../../redux/hooks';
-import { CELLAR_SORTS, settingsChanged } from '../../../redux/records/journal/settings';
+import { countInWords } from '../../../redux/features/cellar/labels';
 import { lacksDetails } from '../../../redux/records/kinds/bottles';
+import { HaveIHadThis } from '../../lookup/HaveIHadThis';
 import { BottleRow } from '../../shared/bottles/BottleRow';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { WishRow } from '../../wishes/WishRow';
 import { CellarFilters } from './CellarFilters';
-import { AddBottleButton } from './EmptyCellar';
-import { NO_FILTER } from './useCellarList';
+import { CellarTitle, SelectionTitle } from './CellarTitle';
+import { AddBottleButton, EmptyCellar } from './EmptyCellar';
+import { isNarrowed, NO_FILTER } from './useCellarList';
+import { useSortedRows } from './useSortedRows';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
-/** @import { Item, useCellarList } from './useCellarList' */
+/** @import { CellarListState, Item } from './useCellarList' */
 
-const TITLES = {
-  name: 'Name',
-  rating: 'Rating',
-  level: 'Level',
-  abv: 'ABV',
-  age: 'Age',
-  lastTasted: 'Last tasted',
-  added: 'Added',
-};
-const SORTS = CELLAR_SORTS.map((value) => ({ value, title: TITLES[value] }));
-
-/**
- * The title, with the list's two controls beside it to keep the header short.
- * @param {{count: string, onFillIn?: () => void}} props
- */
-function CellarTitle({ count, onFillIn }) {
-  const dispatch = useDispatch();
-  const sort = useAppSelector(selectCellarSort);
-  return (
-    <View>
-      <Row wrap spread gap="xs" style={styles.line}>
-        <TabTitle title="Cellar" />
-        <Row gap="xs">
-          {onFillIn && (
-            <IconButton label="Fill in details" icon={WandSparklesIcon} onPress={onFillIn} />
-          )}
-          <Select
-            neutral
-            label="Sort"
-            icon={ArrowUpDownIcon}
-            options={SORTS}
-            value={sort}
-            onChange={(cellarSort) => dispatch(settingsChanged({ cellarSort }))}
-          />
-        </Row>
-      </Row>
-      {/* On a line of its own, so that a longer count never moves the search while it is typed in. */}
-      <Text variant="small" tone="muted">
-        {count}
-      </Text>
-    </View>
-  );
-}
-
-/** @param {Item} item */
-const sectionOf = (item) =>
-  'owned' in item ? (item.owned ? null : 'Tried elsewhere') : 'On your wishlist';
-
-/**
- * @param {ReturnType<typeof useCellarList> & {selectedId?: string, onOpen: (bottle: Bottle) => void}} props
- */
-export function CellarList({ selectedId, onOpen, ...list }) {
-  const { cellar, tried, items, found, filter, setFilter, revealId } = list;
+/** @param {CellarListState & {onOpen: (bottle: Bottle) => void}} props */
+export function CellarList({ onOpen, ...list }) {
+  const { cellar, tried, items, found, filter, setFilter, revealId, selection } = list;
+  const { ids: ticked, toggle } = selection;
   const navigation = useAppNavigation();
-  const sort = useAppSelector(selectCellarSort);
+  const { sort, sectionOf, figureOf } = useSortedRows(list);
   const bottles = filter.tried ? tried : cellar;
   const lacking = useMemo(() => bottles.filter(lacksDetails), [bottles]);
   const fillIn = () => navigation.navigate('FillInDetails', { ids: lacking.map(({ id }) => id) });
+  const detailId = ticked ? undefined : list.detail?.id;
 
   const render = useCallback(
     (/** @type {Item} */ item) =>
       'owned' in item ? (
         <BottleRow
           bottle={item}
-          onPress={onOpen}
+          onPress={ticked ? toggle : onOpen}
+          onLongPress={item.owned ? toggle : undefined}
           star
-          sort={sort}
-          selected={item.id === selectedId}
+          figure={figureOf(item)}
+          selected={item.id === detailId}
+          checked={ticked?.has(item.id)}
         />
       ) : (
-        <WishRow wish={item} />
+        <View style={styles.wish}>
+          <WishRow wish={item} />
+        </View>
       ),
-    [onOpen, selectedId, sort],
+    [detailId, figureOf, onOpen, ticked, toggle],
   );
 
-  const total = plural(bottles.length, filter.tried ? 'dram' : 'bottle');
-  const isWhole = found === bottles.length;
+  const total = filter.tried ? plural(tried.length, 'dram') : countInWords(cellar);
+  const isWhole = found.length === bottles.length;
+  const isBare = bottles.length === 0 && !filter.query.trim();
+
+  function footer() {
+    if (isBare) {
+      const showTried = () => setFilter({ ...NO_FILTER, tried: true });
+      return <EmptyCellar tried={tried.length} onShowTried={showTried} />;
+    }
+    if (filter.query.trim() && !isNarrowed(filter) && !ticked) {
+      return <HaveIHadThis query={filter.query} rows={items} />;
+    }
+    if (items.length === 0) {
+      return (
+        <EmptyState title={filter.tried ? 'No dram matches' : 'No bottle matches'}>
+          <Button
+            label="Show all bottles"
+            variant="secondary"
+            onPress={() => setFilter(NO_FILTER)}
+          />
+        </EmptyState>
+      );
+    }
+    if (!isWhole || lacking.length === 0 || ticked) return null;
+    return (
+      <>
+        <Text variant="small" tone="muted" center>
+          {`Details are missing for ${lacking.length} of ${total}.`}
+        </Text>
+        <Button label="Fill in details" variant="quiet" icon={WandSparklesIcon} onPress={fillIn} />
+      </>
+    );
+  }
+
   return (
     <List
+      dense
       items={items}
       render={render}
-      sectionOf={items.length > found ? sectionOf : undefined}
+      sectionOf={sectionOf}
       resetKey={JSON.stringify([filter, sort])}
       revealId={revealId}
-      action={<AddBottleButton />}
+      action={!ticked && !isBare && <AddBottleButton />}
       pinned={
         <>
-          <CellarTitle
-            count={isWhole ? total : `${found} of ${total}`}
-            onFillIn={lacking.length ? fillIn : undefined}
-          />
+          {ticked ? (
+            <SelectionTitle selection={selection} found={found} />
+          ) : (
+            <CellarTitle
+              count={isWhole ? total : `${found.length} of ${total}`}
+              onFillIn={lacking.length ? fillIn : undefined}
+              onSelect={!filter.tried && cellar.length > 1 ? selection.clear : undefined}
+            />
+          )}
           <SearchField
             label="Search the cellar"
             value={filter.query}
@@ -124,43 +116,18 @@ export function CellarList({ selectedId, onOpen, ...list }) {
         </>
       }
       header={
-        <CellarFilters
-          filter={filter}
-          bottles={bottles}
-          hasTried={tried.length > 0}
-          onChange={setFilter}
-        />
-      }
-      footer={
-        items.length === 0 ? (
-          <EmptyState title={filter.tried ? 'No dram matches' : 'No bottle matches'}>
-            <Button
-              label="Show all bottles"
-              variant="secondary"
-              onPress={() => setFilter(NO_FILTER)}
-            />
-          </EmptyState>
-        ) : (
-          isWhole &&
-          lacking.length > 0 && (
-            <>
-              <Text variant="small" tone="muted" center>
-                {`Region or peat is unknown for ${lacking.length} of ${total}.`}
-              </Text>
-              <Button
-                label="Fill in details"
-                variant="quiet"
-                icon={WandSparklesIcon}
-                onPress={fillIn}
-              />
-            </>
-          )
+        bottles.length > 0 && (
+          <CellarFilters
+            filter={filter}
+            bottles={bottles}
+            hasTried={tried.length > 0 && !ticked}
+            onChange={setFilter}
+          />
         )
       }
+      footer={footer()}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  line: { alignItems: 'flex-end' },
-});
+const styles = StyleSheet.create({ wish: { flexGrow: 1, paddingVertical: space.xs } });

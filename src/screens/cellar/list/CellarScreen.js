@@ -1,13 +1,14 @@
-import { useCallback, useEffect, useState } from 'react';
-import { Screen } from '../../../components/frames/Screen';
-import { useAppSelector, useInitialSelector } from '../../../redux/hooks';
+import { useCallback, useEffect } from 'react';
+import { Screen, TabTitle } from '../../../components/frames/Screen';
+import { useInitialSelector } from '../../../redux/hooks';
 import { selectJournal } from '../../../redux/records/journal/visible';
-import { selectBottle } from '../../../redux/records/selectors/bottles';
 import { ListAndDetail, useHasRoomForDetail } from '../../shared/ListAndDetail';
 import { BottleDetail } from '../bottle/BottleDetail';
+import { BatchButtons } from './BatchButtons';
 import { CellarList } from './CellarList';
 import { EmptyCellar } from './EmptyCellar';
-import { NO_FILTER, useCellarList } from './useCellarList';
+import { SelectedShelf } from './SelectedShelf';
+import { useCellarList } from './useCellarList';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
@@ -26,46 +27,35 @@ function useResumeBottleForm({ navigate }) {
 export function CellarScreen({ navigation }) {
   useResumeBottleForm(navigation);
   const wide = useHasRoomForDetail();
-  const [chosenId, setChosenId] = useState(/** @type {string | null} */ (null));
-  const list = useCellarList(setChosenId);
-  const { cellar, tried, items, filter, setFilter } = list;
-  const chosen = useAppSelector((state) => (wide ? selectBottle(state, chosenId) : undefined));
+  const state = useCellarList();
+  const { selection, detail, choose } = state;
   const open = useCallback(
-    (/** @type {Bottle} */ { id }) =>
-      wide ? setChosenId(id) : navigation.navigate('Bottle', { id }),
-    [navigation, wide],
+    (/** @type {Bottle} */ { id }) => (wide ? choose(id) : navigation.navigate('Bottle', { id })),
+    [choose, navigation, wide],
   );
 
-  if (cellar.length === 0 && !filter.tried) {
+  if (state.isBlank) {
     return (
-      <EmptyCellar
-        tried={tried.length}
-        onShowTried={() => setFilter({ ...NO_FILTER, tried: true })}
-      />
-    );
-  }
-  if (!wide) {
-    return (
-      <Screen scroll={false}>
-        <CellarList {...list} onOpen={open} />
+      <Screen>
+        <TabTitle title="Cellar" />
+        <EmptyCellar />
       </Screen>
     );
   }
-
-  // Beside the results of a search, another bottle would be taken for one of them.
-  const isOutsideResults = filter.query.trim() && !items.some(({ id }) => id === chosenId);
-  const firstMatch = isOutsideResults ? items.find((item) => 'owned' in item) : undefined;
-  const shown = firstMatch ?? chosen ?? (filter.tried ? tried : cellar)[0];
-  // Kept, so that the detail does not turn to another bottle when an edit moves this one.
-  if (shown.id !== chosenId) setChosenId(shown.id);
+  const list = (
+    <Screen
+      scroll={false}
+      footer={selection.ids && <BatchButtons bottles={selection.bottles} onDone={selection.stop} />}
+    >
+      <CellarList {...state} onOpen={open} />
+    </Screen>
+  );
+  if (!wide) return list;
+  const bottle = detail && <BottleDetail key={detail.id} bottle={detail} />;
   return (
     <ListAndDetail
-      list={
-        <Screen scroll={false}>
-          <CellarList {...list} selectedId={shown.id} onOpen={open} />
-        </Screen>
-      }
-      detail={<BottleDetail key={shown.id} bottle={shown} />}
+      list={list}
+      detail={selection.ids ? <SelectedShelf bottles={selection.bottles} /> : bottle}
     />
   );
 }

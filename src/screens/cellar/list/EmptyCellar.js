@@ -1,6 +1,5 @@
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Screen, TabTitle } from '../../../components/frames/Screen';
 import { PlusIcon } from '../../../components/icons';
 import { RestoreButton } from '../../backup/RestoreButton';
 import { ImportButton } from '../../import/ImportButton';
@@ -13,22 +12,19 @@ export function AddBottleButton() {
   );
 }
 
-/** @param {{tried: number, onShowTried: () => void}} props `tried` counts the drams not owned. */
-export function EmptyCellar({ tried, onShowTried }) {
+/** @param {{tried?: number, onShowTried?: () => void}} props `tried` counts the drams not owned. */
+export function EmptyCellar({ tried = 0, onShowTried }) {
   return (
-    <Screen>
-      <TabTitle title="Cellar" />
-      <EmptyState
-        title="Your cellar is empty"
-        text="Start with the bottle in your hand, or bring in a spreadsheet or a backup."
-      >
-        <AddBottleButton />
-        <ImportButton />
-        <RestoreButton />
-        {tried > 0 && (
-          <Button label={`Tried, not owned (${tried})`} variant="quiet" onPress={onShowTried} />
-        )}
-      </EmptyState>
-    </Screen>
+    <EmptyState
+      title="Your cellar is empty"
+      text="Start with the bottle in your hand, or bring in a spreadsheet or a backup."
+    >
+      <AddBottleButton />
+      <ImportButton />
+      <RestoreButton />
+      {onShowTried && tried > 0 && (
+        <Button label={`Tried, not owned (${tried})`} variant="quiet" onPress={onShowTried} />
+      )}
+    </EmptyState>
   );
 }

@@ -3,7 +3,10 @@ import { filterBottles } from '../../../redux/features/cellar/search';
 import { selectSortedCellar, selectSortedTried } from '../../../redux/features/cellar/sorting';
 import { filterWishes, selectWishes } from '../../../redux/features/wishes/selectors';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectTastings } from '../../../redux/records/selectors/tastings';
+import { useDetail } from '../../shared/ListAndDetail';
 import { useSavedRow } from '../../shared/useSavedRow';
+import { useSelection } from './useSelection';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
@@ -13,30 +16,32 @@ import { useSavedRow } from '../../shared/useSavedRow';
 /** @type {Filter} */
 export const NO_FILTER = { query: '' };
 
-/**
- * What the cellar's list holds. A search also finds drams that were only tried, and wishes.
- * @param {(id: string) => void} onArrival Hears of a bottle that was saved on another screen.
- */
-export function useCellarList(onArrival) {
+/** @type {(filter: Filter) => boolean} Whether any chip is on. */
+export const isNarrowed = ({ query, ...chips }) => Object.values(chips).some(Boolean);
+
+/** What the cellar's list holds. A search also finds drams that were only tried, and wishes. */
+export function useCellarList() {
   const cellar = useAppSelector(selectSortedCellar);
   const tried = useAppSelector(selectSortedTried);
   const wishes = useAppSelector(selectWishes);
+  const hasTastings = useAppSelector((state) => selectTastings(state).length > 0);
+  const selection = useSelection(cellar);
+  const selecting = selection.ids !== null;
   const [chosen, setFilter] = useState(NO_FILTER);
   // The filter's chip goes with the last such dram.
   const filter = chosen.tried && tried.length === 0 ? NO_FILTER : chosen;
 
-  const { found, items } = useMemo(() => {
-    const bottles = filterBottles(filter.tried ? tried : cellar, filter);
-    const widens = filter.query.trim() && !filter.tried && !filter.status;
+  const { found, records, items } = useMemo(() => {
+    const found = filterBottles(filter.tried ? tried : cellar, filter);
+    const widens = filter.query.trim() && !filter.tried && !selecting;
+    const records = widens ? [...found, ...filterBottles(tried, filter)] : found;
     /** @type {Item[]} */
-    const others = widens
-      ? [
-          ...filterBottles(tried, filter),
-          ...(filter.region || filter.favorites ? [] : filterWishes(wishes, filter.query)),
-        ]
-      : [];
-    return { found: bottles.length, items: others.length ? [...bottles, ...others] : bottles };
-  }, [cellar, filter, tried, wishes]);
+    const items =
+      widens && !isNarrowed(filter) ? [...records, ...filterWishes(wishes, filter.query)] : records;
+    return { found, records, items };
+  }, [cellar, filter, selecting, tried, wishes]);
+
+  const [detail, choose] = useDetail(records);
 
   const revealId = useSavedRow(cellar, (saved) => {
     // Only a new or renamed bottle moves, so only that one is scrolled to.
@@ -47,9 +52,24 @@ export function useCellarList(onArrival) {
     if (filter.tried || filterBottles(arrivals, filter).length < arrivals.length)
       setFilter(NO_FILTER);
     if (arrivals.length > 1) return undefined;
-    onArrival(arrivals[0].id);
+    choose(arrivals[0].id);
     return arrivals[0];
   });
 
-  return { cellar, tried, items, found, filter, setFilter, revealId };
+  const isBlank = cellar.length + tried.length + wishes.length === 0 && !hasTastings;
+  return {
+    cellar,
+    tried,
+    isBlank,
+    found,
+    items,
+    filter,
+    setFilter,
+    revealId,
+    selection,
+    detail,
+    choose,
+  };
 }
+
+/** @typedef {ReturnType<typeof useCellarList>} CellarListState */

@@ -1,5 +1,4 @@
 import { LevelBar } from '../../../components/charts/LevelBar';
-import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectSettings } from '../../../redux/records/journal/settings';
@@ -7,27 +6,36 @@ import { isLow, shownLevel } from '../../../redux/records/kinds/bottleLevel';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
+/** @param {Bottle} bottle */
+const useIsLow = (bottle) =>
+  useAppSelector((state) => isLow(bottle, selectSettings(state).lowLevelPct));
+
 /**
- * The level as a bar and in words.
+ * The status and level in words.
  * @param {{bottle: Bottle, large?: boolean}} props
  */
 export function BottleLevel({ bottle, large }) {
-  const low = useAppSelector((state) => isLow(bottle, selectSettings(state).lowLevelPct));
-  const open = `${low ? 'Low' : 'Open'} · ${shownLevel(bottle.levelPct)}%`;
+  const low = useIsLow(bottle);
+  const words = {
+    sealed: bottle.keepSealed ? 'Kept sealed' : 'Sealed',
+    open: `${low ? 'Low' : 'Open'} · ${shownLevel(bottle.levelPct)}%`,
+    empty: 'Empty',
+  };
   return (
-    <Row wrap>
-      <LevelBar percent={bottle.levelPct} low={low} height={large ? 14 : 6} />
-      <Text
-        variant={large ? 'strong' : low ? 'label' : 'small'}
-        tone={low ? 'bad' : large ? 'ink' : 'muted'}
-        style={{ minWidth: 84, textAlign: 'right' }}
-      >
-        {
-          { sealed: bottle.keepSealed ? 'Kept sealed' : 'Sealed', open, empty: 'Empty' }[
-            bottle.status
-          ]
-        }
-      </Text>
-    </Row>
+    <Text
+      variant={large ? 'strong' : low ? 'label' : 'small'}
+      tone={low ? 'bad' : large ? 'ink' : 'muted'}
+    >
+      {words[bottle.status]}
+    </Text>
   );
+}
+
+/**
+ * The level under a photo, which can't show it as a drawing does.
+ * @param {{bottle: Bottle, height: number}} props
+ */
+export function PhotoLevel({ bottle, height }) {
+  const low = useIsLow(bottle);
+  return bottle.owned && <LevelBar percent={bottle.levelPct} low={low} height={height} />;
 }

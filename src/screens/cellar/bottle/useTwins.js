@@ -10,7 +10,7 @@ import { twinsOf } from '../../../redux/whisky/twins';
  * A bottle's twins, its own tastings and theirs.
  * @param {import('../../../redux/records/kinds/bottles').Bottle} bottle
  */
-export function useHistory(bottle) {
+export function useTwins(bottle) {
   const selectTwins = useMemo(
     () => createSelector([selectBottles], (bottles) => twinsOf(bottle, bottles)),
     [bottle],

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Card, Row } from '../../../components/layout';
+import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { formatDay } from '../../../redux/common/dates';
 import { plural } from '../../../redux/common/text';
@@ -13,18 +14,15 @@ import { isSpare } from '../../../redux/whisky/twins';
 import { BottleLevel } from '../../shared/bottles/BottleLevel';
 import { LevelDialog } from '../../shared/bottles/LevelDialog';
 import { joinFacts } from '../../shared/joinFacts';
-import { useAppNavigation } from '../../shared/useAppNavigation';
-import { WantItButton } from '../../wishes/WantItButton';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
 /**
- * How much there is of a bottle and its spares, and the ways to change that.
+ * How much there is of a bottle and its spares.
  * @param {{bottle: Bottle, twins: Bottle[]}} props
  */
-export function StockCard({ bottle, twins }) {
+export function Stock({ bottle, twins }) {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const unit = useAppSelector(selectUnit);
   const [adjusting, setAdjusting] = useState(false);
   const { id, status, levelPct, openedAt } = bottle;
@@ -33,27 +31,20 @@ export function StockCard({ bottle, twins }) {
     status === 'open' &&
       `About ${formatVolume(Math.max(1, Math.round(mlLeft(bottle))), unit)} left`,
     openedAt && `Opened ${formatDay(openedAt)}`,
+    spares > 0 && `${plural(spares, 'spare')} in the cellar`,
   );
 
   return (
-    <Card>
-      <BottleLevel bottle={bottle} large />
+    <View>
+      <Row wrap spread style={styles.line}>
+        <BottleLevel bottle={bottle} large />
+        <Button label="Adjust level" variant="quiet" onPress={() => setAdjusting(true)} />
+      </Row>
       {facts ? (
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" style={styles.facts}>
           {facts}
         </Text>
       ) : null}
-      {spares > 0 && <Text variant="label">{`${plural(spares, 'spare')} in the cellar`}</Text>}
-      <Row wrap>
-        <Button label="Adjust level" variant="secondary" grow onPress={() => setAdjusting(true)} />
-        <Button
-          label="Add another"
-          variant="quiet"
-          grow
-          onPress={() => navigation.navigate('BottleForm', { copyOf: id })}
-        />
-      </Row>
-      {status === 'empty' && <WantItButton bottle={bottle} />}
       {adjusting && (
         <LevelDialog
           title="How much is left?"
@@ -62,6 +53,8 @@ export function StockCard({ bottle, twins }) {
           onClose={() => setAdjusting(false)}
         />
       )}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ line: { rowGap: 0 }, facts: { marginTop: -8 } });

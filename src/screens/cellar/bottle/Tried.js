@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ShoppingBagIcon } from '../../../components/icons';
-import { Card, Row } from '../../../components/layout';
+import { Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
 import { plural } from '../../../redux/common/text';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { WantItButton } from '../../wishes/WantItButton';
@@ -13,11 +14,11 @@ import { WantItButton } from '../../wishes/WantItButton';
  * In place of the level, for a dram that was only tried.
  * @param {{bottle: Bottle, twins: Bottle[]}} props
  */
-export function TriedCard({ bottle, twins }) {
+export function Tried({ bottle, twins }) {
   const navigation = useAppNavigation();
   const inCellar = twins.filter(({ owned, status }) => owned && status !== 'empty').length;
   return (
-    <Card>
+    <Stack gap="sm" style={styles.tried}>
       <Text variant="strong">Tried, not owned</Text>
       {inCellar > 0 && (
         <Text variant="small" tone="muted">
@@ -36,8 +37,11 @@ export function TriedCard({ bottle, twins }) {
           <WantItButton bottle={bottle} />
         </View>
       </Row>
-    </Card>
+    </Stack>
   );
 }
 
-const styles = StyleSheet.create({ wish: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  tried: { paddingTop: space.md },
+  wish: { flexGrow: 1, maxWidth: '100%' },
+});
