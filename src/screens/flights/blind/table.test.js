@@ -44,7 +44,7 @@ test('the phone goes round once for each glass, and nobody sees another’s gues
     await tap(region, 'radio');
     await tap('Done');
   }
-  expect(isOffered(/^Anna +1 of 2 glasses/)).toBe(true);
+  expect(textOf(control('Anna'))).toBe('Anna 1 of 2 glasses');
   expect(['Japan', 'Speyside', 'Islay'].some(shows)).toBe(false);
   expect(app.journal().guesses).toMatchObject([{ label: 'A', guessRegion: 'Japan' }]);
 
@@ -63,7 +63,7 @@ test('the phone goes round once for each glass, and nobody sees another’s gues
   expect(isOffered('Region: Speyside. Anna got it', 'img')).toBe(true);
   expect(display.staysOn()).toBe(false);
 
-  await tap(/ Ben /);
+  await tap('Ben');
   expect(isOffered('Region: Speyside. Ben said Islay, 0 points', 'img')).toBe(true);
 });
 
