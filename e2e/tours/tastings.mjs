@@ -1,5 +1,5 @@
 import { linkTo } from '../../src/redux/records/kinds/bottleLink.js';
-import { aFlight, aRecord, entriesOf } from '../../test/records.js';
+import { aFlight, aRecord, aTasting, entriesOf } from '../../test/records.js';
 import { stored, userOf } from '../browser.mjs';
 import { sampleJournal } from '../sampleJournal.mjs';
 
@@ -62,6 +62,24 @@ async function aFullNote(page, visit) {
   await visit('tastings-search');
   await page.getByRole('button', { name: /21 Nov 2025/ }).click();
   await visit('tasting');
+  await tap('Move to another bottle');
+  await visit('tasting-move');
+}
+
+const withYears = ({ bottles }) => ({
+  tastings: bottles.map((bottle, at) =>
+    aTasting(bottle, { date: `${2022 + (at % 4)}-06-14`, rating: 70 + at, blind: at % 5 === 0 }),
+  ),
+});
+
+async function lookingBack(page, visit) {
+  const { tap, tab, type } = userOf(page);
+  await tab('Tastings');
+  await tap('Filter');
+  await tap('Cask: ');
+  await tap('Sherry');
+  await type('Search', 'speyside');
+  await visit('tastings-filters');
 }
 
 function withFlight({ bottles }) {
@@ -93,5 +111,6 @@ async function inAFlight(page, visit) {
 export async function tour(walk) {
   await walk(entriesOf(), atABar);
   await walk(sampleJournal(), aFullNote);
+  await walk(sampleJournal(withYears), lookingBack);
   await walk(sampleJournal(withFlight), inAFlight);
 }

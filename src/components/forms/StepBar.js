@@ -1,5 +1,5 @@
 import { useEffect, useId, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckIcon } from '../icons';
 import { Text } from '../Text';
 import { radius, space, useColors, useIsWide } from '../theme';
@@ -19,6 +19,8 @@ const FILLED_IN = 'Filled in';
 export function StepBar({ steps, current, onChange }) {
   const colors = useColors();
   const wide = useIsWide();
+  // Large text needs more room between the titles.
+  const paddingHorizontal = 3 * useWindowDimensions().fontScale ** 2;
   const id = useId();
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const [widths, setWidths] = useState({ room: 0, row: 0 });
@@ -83,7 +85,7 @@ export function StepBar({ steps, current, onChange }) {
               <Text
                 variant="label"
                 tone={isCurrent ? 'onAccent' : isFilled ? 'ink' : 'muted'}
-                style={[styles.title, !wide && styles.narrowTitle]}
+                style={[{ paddingHorizontal }, !wide && styles.narrowTitle]}
               >
                 {title}
               </Text>
@@ -117,6 +119,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: { paddingHorizontal: 3 },
   narrowTitle: { fontSize: 13, lineHeight: 18 },
 });

@@ -1,4 +1,4 @@
-import { input, launchWith, pickDate, shows, tab, tap, type } from '../../../test/app';
+import { input, isOffered, launchWith, pickDate, shows, tab, tap, type } from '../../../test/app';
 import { aBottle } from '../../../test/records';
 
 async function open(fields, settings) {
@@ -44,6 +44,28 @@ test.each([
   await type('Level', level);
   await tap('Save level');
   expect(app.journal().bottles).toMatchObject([{ status, openedAt: '2024-03-04' }]);
+});
+
+test.each([
+  ['bought', { status: 'sealed', keepSealed: true, boughtOn: '2026-01-05' }],
+  ['opened', { openedAt: '2026-01-05' }],
+])('a note from before the bottle was %s takes nothing from it', async (_, fields) => {
+  const app = await open(fields);
+  const before = app.journal().bottles;
+  await rate();
+  await pickDate('Tasted on', new Date(2019, 4, 1));
+  await tap('Save');
+  expect(isOffered('Save level')).toBe(false);
+  expect(app.journal()).toMatchObject({ bottles: before, tastings: [{ date: '2019-05-01' }] });
+});
+
+test('a bottle that is kept sealed is opened only on a plain question', async () => {
+  const app = await open({ status: 'sealed', keepSealed: true });
+  await rate();
+  await tap('Save');
+  expect(['Did you open this bottle?', 'opens it on 14 Mar 2026'].every(shows)).toBe(true);
+  await tap('Leave it');
+  expect(app.journal().bottles).toMatchObject([{ status: 'sealed', keepSealed: true }]);
 });
 
 test('an empty bottle gets no offer', async () => {

@@ -12,11 +12,13 @@ import {
   tap,
   type,
 } from '../../../test/app';
-import { aBottle, aTasting } from '../../../test/records';
-import { bottleEdited } from '../../redux/records/kinds/bottles';
+import { aBottle, aRecord, aTasting } from '../../../test/records';
+import { linkTo } from '../../redux/records/kinds/bottleLink';
+import { bottleDeleted, bottleEdited } from '../../redux/records/kinds/bottles';
+import { blankTastingForm } from '../../redux/records/kinds/unfinishedNotes';
 
-const oban = aBottle({ name: 'Oban 14' });
-const ardbeg = aBottle({ name: 'Ardbeg Ten' });
+const oban = aBottle({ name: 'Oban 14', caskType: 'Oloroso butt', bottler: 'Signatory' });
+const ardbeg = aBottle({ name: 'Ardbeg Ten', region: 'Islay' });
 const journal = {
   bottles: [oban, ardbeg],
   tastings: [
@@ -48,6 +50,10 @@ test.each([
   ['obAN', [80], ['Oban']],
   ['pot still', [80], ['Pot', 'Still']],
   ['creme ash ardbeg', [91], ['Ardbeg', 'Crème', 'ash']],
+  ['2025', [91], ['2025']],
+  ['islay tar', [91], ['Islay', 'tar']],
+  ['signatory 2026', [80], ['2026', 'Signatory']],
+  ['sherry', [80], []],
   ['fig ash', [], []],
 ])('%j finds its notes and shows the words', async (query, found, words) => {
   await openList();
@@ -84,12 +90,77 @@ test('an old note is found although the search had not read so far', async () =>
   expect(shows('1501 of 1502 notes')).toBe(true);
 });
 
-test('sorting by rating puts the best first, without months', async () => {
-  await openList();
+test('an unfinished note is found by its name and its words', async () => {
+  const form = { ...blankTastingForm(), palate: 'waxy' };
+  const draft = aRecord('unfinishedNotes', {
+    ...linkTo({ id: 'new', name: 'Clynelish 14' }),
+    newDram: true,
+    form,
+  });
+  await launchWith({ ...journal, unfinishedNotes: [draft] });
+  await tap('Later');
+  await tab('Tastings');
+  for (const [query, isFound] of [
+    ['clynelish', true],
+    ['waxy', true],
+    ['oban', false],
+  ]) {
+    await type('Search', query);
+    expect([isOffered('Unfinished'), shows('No note matches')]).toEqual([isFound, false]);
+  }
+});
+
+describe('filters', () => {
+  const plain = aBottle({ name: 'House pour' });
+  const scapa = aBottle({ name: 'Scapa', region: 'Orkney', caskType: 'PX' });
+  const records = {
+    bottles: [...journal.bottles, plain, scapa],
+    tastings: [
+      ...journal.tastings,
+      aTasting(scapa, { date: null, rating: 87, blind: true }),
+      ...Array.from({ length: 12 }, () => aTasting(plain, { date: '2020-02-02', rating: 70 })),
+    ],
+  };
+
+  test('stay out of sight in a short list', async () => {
+    await openList();
+    expect(isOffered('Filter')).toBe(false);
+  });
+
+  test.each([
+    [{ Year: '2025' }, [91]],
+    [{ Year: 'No date' }, [87]],
+    [{ Region: 'Islands' }, [87]],
+    [{ Cask: 'Sherry' }, [80, 87]],
+    [{ Rating: '85 and up' }, [91, 87]],
+    [{ Blind: 'Tasted blind' }, [87]],
+    [{ Cask: 'Sherry', Blind: 'Not blind' }, [80]],
+    [{ Region: 'Islay', Year: '2026' }, []],
+  ])('%j leaves %j, also of a deleted bottle', async (choices, found) => {
+    const app = await openList(records);
+    act(() => void app.store.dispatch(bottleDeleted({ bottle: scapa, keepTastings: true })));
+    await tap('Filter');
+    for (const [name, option] of Object.entries(choices)) {
+      await tap(`${name}: `);
+      await tap(option);
+    }
+    expect(ratings()).toEqual(found);
+    expect(shows(`${found.length} of 15 notes`)).toBe(true);
+    await tap('Clear filters');
+    expect(ratings()).toHaveLength(15);
+  });
+});
+
+test('sorting by rating puts the best first, without months, and is remembered', async () => {
+  const app = await openList();
   await tap('Sort');
   await tap('Rating');
   expect(ratings()).toEqual([91, 80]);
   expect(shows('June 2025')).toBe(false);
+  await settle(2000);
+  await app.restart();
+  await tab('Tastings');
+  expect(ratings()).toEqual([91, 80]);
 });
 
 test('a new note is not hidden by the search that was on', async () => {
@@ -114,6 +185,8 @@ test('a tablet shows the chosen note beside the list', async () => {
   expect(screen.getByRole('heading', { name: 'Ardbeg Ten' })).toBeOnTheScreen();
   await type('Search', 'oban');
   expect(screen.getByRole('heading', { name: 'Oban 14' })).toBeOnTheScreen();
+  await type('Search', 'kumquat');
+  expect(isOffered('Delete tasting')).toBe(false);
   await tap('Clear search');
   await tap('Ardbeg Ten');
   expect(control('Ardbeg Ten')).toBeSelected();

@@ -1,10 +1,10 @@
 import { linkTo } from '../../records/kinds/bottleLink.js';
 import { glassLabel } from '../../records/round/round.js';
-import { selectBottlesById } from '../../records/selectors/bottles.js';
 import { selectUnfinishedNotes } from '../../records/selectors/tastings.js';
 import { lettersOf } from '../../whisky/flights.js';
-import { planOf, poursToday, tastingOfPour } from '../flights/flight.js';
-import { selectFlight, selectFlightTastings } from '../flights/selectors.js';
+import { tastingOfPour } from '../flights/flight.js';
+import { selectFlight, selectFlightTastings, selectPoured } from '../flights/selectors.js';
+import { nameOf } from '../planner/pour.js';
 import { blindNoteLinks, selectBlindNote } from './blindNotes.js';
 import { linksOf, readRating } from './form.js';
 
@@ -45,7 +45,7 @@ const letteredGlasses = (state, flight, open) =>
 function namedGlasses(state, flight, open) {
   const tastings = selectFlightTastings(state, flight.id);
   const notes = selectUnfinishedNotes(state).filter(({ flightId }) => flightId === flight.id);
-  return poursToday(planOf(flight).pours, selectBottlesById(state)).flatMap((pour, at) => {
+  return selectPoured(state, flight).flatMap((pour, at) => {
     const latest = tastingOfPour(tastings, pour);
     const isOpen = pour.id === open.bottleId || latest?.id === open.id;
     const note = notes.find(({ id, bottleId }) =>
@@ -56,7 +56,7 @@ function namedGlasses(state, flight, open) {
     if (pour.deleted && !begun && !isOpen) return [];
     return {
       label: glassLabel(flight, at),
-      name: pour.name,
+      name: nameOf(pour),
       rating: note ? ratingIn(note) : (tasting?.rating ?? null),
       isOpen,
       isSaved: Boolean(tasting) && !note,

@@ -4,8 +4,6 @@ import { saveChange } from '../../device/storage/save.js';
 import { batchActions } from '../../records/journal/journal.js';
 import { selectJournal } from '../../records/journal/visible.js';
 import { linkTo } from '../../records/kinds/bottleLink.js';
-import { levelSet } from '../../records/kinds/bottles.js';
-import { pourAdded } from '../../records/kinds/pours.js';
 import { tastingAdded, tastingEdited } from '../../records/kinds/tastings.js';
 import { selectBottle, selectBottles } from '../../records/selectors/bottles.js';
 import { selectUnfinishedNotes } from '../../records/selectors/tastings.js';
@@ -13,6 +11,7 @@ import { findTwin } from '../../whisky/twins.js';
 import { dramAdded } from './drams.js';
 import { formToTasting, isComplete, linksOf, tastingChanges } from './form.js';
 import { selectGlasses } from './glasses.js';
+import { couldHavePoured } from './level.js';
 import { selectNoteStart } from './opening.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
@@ -98,7 +97,7 @@ export const saveNotes = (open) => (dispatch, getState) => {
   const change = planSave(getState(), open);
   if (!change) return null;
   const bottle = selectBottle(getState(), open.links.bottleId);
-  const isPourable = Boolean(bottle?.owned) && bottle?.status !== 'empty';
+  const isPourable = bottle !== undefined && couldHavePoured(bottle, open.form.date);
   const offersLevel = isPourable && !open.start.original && !open.links.flightId;
   return {
     confirmation: change.confirmation,
@@ -106,12 +105,3 @@ export const saveNotes = (open) => (dispatch, getState) => {
     stored: dispatch(saveChange(change.action)),
   };
 };
-
-/**
- * Accepts the offer to lower the level after a tasting. The usual pour is always recorded, and a
- * figure other than the one that
- * it leaves is a reading on top of it.
- * @type {(pour: Parameters<typeof pourAdded>[0], reading: number | null) => UnknownAction}
- */
-export const levelOfferAccepted = (pour, reading) =>
-  batchActions(pourAdded(pour), ...(reading === null ? [] : [levelSet(pour.bottleId, reading)]));

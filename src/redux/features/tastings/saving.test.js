@@ -2,7 +2,8 @@ import { openWith } from '../../../../test/database.js';
 import { aBottle, aFlight, aTasting, shown } from '../../../../test/records.js';
 import { linkTo } from '../../records/kinds/bottleLink.js';
 import { selectNoteStart } from './opening.js';
-import { levelOfferAccepted, saveNotes } from './saving.js';
+import { levelOfferAccepted } from './level.js';
+import { saveNotes } from './saving.js';
 
 const oban = aBottle({ name: 'Oban 14', levelPct: 50 });
 const dram = aBottle({ name: 'Brora', owned: false });

@@ -1,9 +1,12 @@
 import { perRecord, perText } from '../../common/memo.js';
-import { capitalize } from '../../common/text.js';
+import { capitalize, plural } from '../../common/text.js';
 import { findMatches, matchesWords, queryWords, searchForm } from '../../common/words.js';
+import { readCask } from '../../whisky/casks.js';
+import { labelSearchForm, regionSearchForm } from '../cellar/search.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
+/** @import { UnfinishedNote } from '../../records/kinds/unfinishedNotes.js' */
 
 /** A note's texts, the most telling first. */
 const TEXT_FIELDS = /** @type {const} */ (['nose', 'palate', 'finish', 'comment', 'color']);
@@ -37,14 +40,35 @@ function around(label, text, ranges) {
   };
 }
 
+/** A cask as it was typed and under its families, so that "sherry" finds an Oloroso butt. */
+const caskSearchForm = perText((text) => searchForm([text, ...readCask(text).families].join('\n')));
+
+/**
+ * The facts of a bottle that any of some tests find, as a line with the places of a query's words.
+ * @type {(bottle: Bottle, tests: ((form: string) => boolean)[], query: string) => {text: string, ranges: number[][]}[]}
+ */
+function matchingFacts(bottle, tests, query) {
+  const { distillery, region, caskType, ageYears, style, batch, bottler, vintage } = bottle;
+  const age = ageYears === null ? null : plural(ageYears, 'year');
+  const text = [
+    [region, regionSearchForm(region)],
+    [caskType, caskSearchForm(caskType)],
+    ...[distillery, age, style, batch, bottler, vintage].map((fact) => [fact, searchForm(fact)]),
+  ]
+    .flatMap(([fact, form]) => (tests.some((matches) => matches(form ?? '')) ? fact : []))
+    .join(' · ');
+  return text ? [{ text, ranges: findMatches(text, query) }] : [];
+}
+
 /**
  * The lines that show why a search found a tasting: one for each text that holds a word of the
- * query which is not in sight yet.
+ * query which is not in sight yet, and one for its bottle's facts.
  * @param {Tasting} tasting
  * @param {string} query
  * @param {string} shown What its row shows anyway.
+ * @param {Bottle} [bottle]
  */
-export function matchingExcerpts(tasting, query, shown) {
+export function matchingExcerpts(tasting, query, shown, bottle) {
   let missing = queryWords(query)
     .map(matchesWords)
     .filter((matches) => !matches(searchForm(shown)));
@@ -57,25 +81,37 @@ export function matchingExcerpts(tasting, query, shown) {
     if (ranges.length) excerpts.push(around(capitalize(field), tasting[field], ranges));
     missing = rest;
   }
-  return excerpts;
+  return bottle ? [...matchingFacts(bottle, missing, query), ...excerpts] : excerpts;
 }
 
+/** @param {{date: string | null}} note */
+export const yearOf = ({ date }) => date?.slice(0, 4) ?? '';
+
 /** Working these out takes most of a first search, so a long list does it ahead, in slices. */
-export const noteSearchForm = perRecord((/** @type {Tasting} */ tasting) =>
-  searchForm([tasting.place, ...TEXT_FIELDS.map((field) => tasting[field])].join('\n')),
-);
+export const noteSearchForm = perRecord((/** @type {Tasting | UnfinishedNote} */ record) => {
+  const note = 'form' in record ? record.form : record;
+  return searchForm(
+    [yearOf(note), note.place, ...TEXT_FIELDS.map((field) => note[field])].join('\n'),
+  );
+});
 
 const nameSearchForm = perText(searchForm);
 
+const bottleSearchForm = perRecord(
+  (/** @type {Bottle} */ bottle) =>
+    `${labelSearchForm(bottle)}\n${caskSearchForm(bottle.caskType)}`,
+);
+
 /**
- * The tastings that hold every word of a query in their texts, their place, or their bottle's name
- * as it is today.
- * @type {(tastings: Tasting[], query: string, bottlesById: Map<string, Bottle>) => Tasting[]}
+ * The notes that hold every word of a query in their texts, place and year, or in their bottle's
+ * label as it is today.
+ * @type {<T extends Tasting | UnfinishedNote>(notes: T[], query: string, bottlesById: Map<string, Bottle>) => T[]}
  */
-export function filterTastings(tastings, query, bottlesById) {
+export function searchNotes(notes, query, bottlesById) {
   const matches = matchesWords(query);
-  return tastings.filter((tasting) => {
-    const name = bottlesById.get(tasting.bottleId ?? '')?.name ?? tasting.bottleNameSnapshot;
-    return matches(`${nameSearchForm(name)}\n${noteSearchForm(tasting)}`);
+  return notes.filter((note) => {
+    const bottle = bottlesById.get(note.bottleId ?? '');
+    const label = bottle ? bottleSearchForm(bottle) : nameSearchForm(note.bottleNameSnapshot);
+    return matches(`${label}\n${noteSearchForm(note)}`);
   });
 }

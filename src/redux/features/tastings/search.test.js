@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { aBottle, aTasting } from '../../../../test/records.js';
 import { matchesWords, searchForm } from '../../common/words.js';
-import { filterTastings } from './search.js';
+import { searchNotes } from './search.js';
 
 // Few pieces, so that words often meet: inside one another, in a row, and across punctuation.
 const PIECES = [
@@ -33,15 +33,20 @@ test('the search finds exactly what the matcher finds, through edits and renamin
     fc.property(fc.array(aRound, { minLength: 1, maxLength: 3 }), (rounds) => {
       let list = [];
       for (const { names, added, dropped, queries } of rounds) {
-        list = [...added, ...list.slice(dropped)];
-        const bottles = new Map(['a', 'b'].map((id, at) => [id, { name: names[at] }]));
-        const formOf = ({ bottleId, bottleNameSnapshot, ...texts }) =>
+        list = [...added.map((note) => ({ ...note, date: null })), ...list.slice(dropped)];
+        const bottles = new Map(
+          ['a', 'b'].map((id, at) => [
+            id,
+            aBottle({ name: names[at], spiritType: 'other', abv: null }),
+          ]),
+        );
+        const formOf = ({ bottleId, bottleNameSnapshot, date, ...texts }) =>
           [bottles.get(bottleId)?.name ?? bottleNameSnapshot, ...Object.values(texts)]
             .map(searchForm)
             .join('\n');
         for (const query of queries.filter(Boolean)) {
           const expected = list.filter((note) => matchesWords(query)(formOf(note)));
-          expect(filterTastings(list, query, bottles)).toEqual(expected);
+          expect(searchNotes(list, query, bottles)).toEqual(expected);
           matched += expected.length;
         }
       }
@@ -56,9 +61,9 @@ test('a note is read once, however often it is searched', () => {
   const bottles = new Map([[bottle.id, bottle]]);
   const read = jest.fn(() => 'fig');
   const list = [1, 2, 3].map(() => Object.defineProperty(aTasting(bottle), 'nose', { get: read }));
-  expect(filterTastings(list, 'fig', bottles)).toHaveLength(3);
+  expect(searchNotes(list, 'fig', bottles)).toHaveLength(3);
 
   const edited = list.with(1, aTasting(bottle, { nose: 'tar' }));
-  expect(filterTastings(edited, 'tar', bottles)).toEqual([edited[1]]);
+  expect(searchNotes(edited, 'tar', bottles)).toEqual([edited[1]]);
   expect(read).toHaveBeenCalledTimes(3);
 });

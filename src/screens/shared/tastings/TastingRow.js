@@ -5,7 +5,7 @@ import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
 import { formatDay } from '../../../redux/common/dates';
 import { findMatches } from '../../../redux/common/words';
-import { firstWords, matchingExcerpts } from '../../../redux/features/tastings/search';
+import { firstWords, matchingExcerpts, yearOf } from '../../../redux/features/tastings/search';
 import { useBottleOf } from '../bottles/useBottleOf';
 import { joinFacts } from '../joinFacts';
 import { Thumbnail } from '../photos/Thumbnail';
@@ -22,11 +22,14 @@ export const TastingRow = memo(
    * @param {boolean} [props.selected]
    */
   function TastingRow({ tasting, named, onOpen, query = '', selected }) {
-    const { name, deletedMark } = useBottleOf(tasting);
+    const { bottle, name, deletedMark } = useBottleOf(tasting);
     const { place, blind } = tasting;
     const day = formatDay(tasting.date);
     const facts = joinFacts(named && day, blind && 'blind', named && deletedMark, place);
-    const found = query ? matchingExcerpts(tasting, query, `${name}\n${place ?? ''}`) : [];
+    const year = yearOf(tasting);
+    const found = query
+      ? matchingExcerpts(tasting, query, [name, year, place].join('\n'), bottle)
+      : [];
     const words = found.length ? '' : firstWords(tasting);
     const marksIn = (/** @type {string | null} */ text, after = 0) =>
       query && text ? findMatches(text, query).map((range) => range.map((at) => after + at)) : [];
@@ -43,7 +46,10 @@ export const TastingRow = memo(
             variant="small"
             tone="muted"
             text={facts}
-            ranges={marksIn(place, facts.length - (place?.length ?? 0))}
+            ranges={[
+              ...marksIn(year, day.length - year.length),
+              ...marksIn(place, facts.length - (place?.length ?? 0)),
+            ]}
           />
         ) : null}
         {found.map((excerpt) => (

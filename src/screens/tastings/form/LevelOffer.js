@@ -1,5 +1,6 @@
+import { formatDay } from '../../../redux/common/dates';
 import { formatVolume } from '../../../redux/common/volume';
-import { levelOfferAccepted } from '../../../redux/features/tastings/saving';
+import { levelOfferAccepted } from '../../../redux/features/tastings/level';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectSettings } from '../../../redux/records/journal/settings';
 import { levelAfterPour, shownLevel } from '../../../redux/records/kinds/bottleLevel';
@@ -19,10 +20,14 @@ export function LevelOffer({ bottle, tastingId, day, stored, onClose }) {
   const dispatch = useAppDispatch();
   const pour = { bottleId: bottle.id, ml: pourMl, day, tastingId };
   const preset = levelAfterPour(bottle, pourMl);
-  const before = `The bottle was at ${shownLevel(bottle.levelPct)}% before this ${formatVolume(pourMl, volumeUnit)} pour.`;
+  const amount = formatVolume(pourMl, volumeUnit);
+  const before =
+    bottle.status === 'sealed'
+      ? `${bottle.keepSealed ? 'You are keeping this bottle' : 'The bottle is'} sealed. Saving a level opens it on ${formatDay(day)}, with this ${amount} pour.`
+      : `The bottle was at ${shownLevel(bottle.levelPct)}% before this ${amount} pour.`;
   return (
     <LevelDialog
-      title="Lower the level?"
+      title={bottle.keepSealed ? 'Did you open this bottle?' : 'Lower the level?'}
       message={stored ? `Your tasting is in the journal. ${before}` : before}
       preset={preset}
       onSave={(level) => dispatch(levelOfferAccepted(pour, level === preset ? null : level))}

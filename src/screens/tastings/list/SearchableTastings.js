@@ -1,62 +1,56 @@
 import { format } from 'date-fns/format';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { IconButton } from '../../../components/Button';
 import { SearchField } from '../../../components/forms/Field';
 import { Select } from '../../../components/forms/Select';
 import { List } from '../../../components/frames/List';
 import { TabTitle } from '../../../components/frames/Screen';
-import { ArrowUpDownIcon } from '../../../components/icons';
-import { Row } from '../../../components/layout';
-import { Text } from '../../../components/Text';
+import { ArrowUpDownIcon, FunnelIcon, FunnelXIcon } from '../../../components/icons';
+import { Row, Stack } from '../../../components/layout';
+import { LiveText } from '../../../components/LiveText';
 import { toDate } from '../../../redux/common/dates';
 import { perText } from '../../../redux/common/memo';
 import { plural } from '../../../redux/common/text';
-import { filterTastings, noteSearchForm } from '../../../redux/features/tastings/search';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectBottlesById } from '../../../redux/records/selectors/bottles';
-import { selectTastings, selectTastingsByRating } from '../../../redux/records/selectors/tastings';
+import { isFiltering, NO_FILTER } from '../../../redux/features/tastings/filter';
+import { useAppDispatch } from '../../../redux/hooks';
+import { settingsChanged } from '../../../redux/records/journal/settings';
 import { MOST_POURS } from '../../../redux/whisky/flights';
 import { TastingRow } from '../../shared/tastings/TastingRow';
-import { usePrecomputed } from '../../shared/usePrecomputed';
 import { useSavedRow } from '../../shared/useSavedRow';
+import { TastingFilters } from './TastingFilters';
 import { UnfinishedNotes } from './UnfinishedNotes';
 
 /** @import { Tasting } from '../../../redux/records/kinds/tastings' */
 
-/** The search gets ready once the list has been drawn and left alone for this long. */
-const IDLE_MS = 400;
+/** Fewer notes than this are quicker to scroll through than to filter. */
+const FILTERS_FROM = 15;
 
 const monthTitle = perText((month) => format(toDate(`${month}-01`), 'MMMM yyyy'));
 
+/** @param {Tasting} tasting */
+const monthOf = ({ date }) => (date ? monthTitle(date.slice(0, 7)) : 'No date');
+
+/** @type {{value: 'date' | 'rating', title: string}[]} */
 const SORTS = [
-  {
-    title: 'Date',
-    select: selectTastings,
-    sectionOf: (/** @type {Tasting} */ { date }) =>
-      date ? monthTitle(date.slice(0, 7)) : 'No date',
-  },
-  { title: 'Rating', select: selectTastingsByRating, sectionOf: undefined },
+  { value: 'date', title: 'Date' },
+  { value: 'rating', title: 'Rating' },
 ];
-const SORT_OPTIONS = SORTS.map((sort) => ({ value: sort, title: sort.title }));
 
 /**
- * Every tasting, under a search and a sort order that stay in reach.
+ * Every tasting, under a search, filters and a sort order that stay in reach.
  * @param {object} props
+ * @param {ReturnType<typeof import('./useTastingList').useTastingList>} props.list
  * @param {import('react').ReactNode} props.action
  * @param {(id: string) => void} props.onOpen Keep it stable.
  * @param {(id: string) => void} [props.onSaved]
  * @param {string} [props.selectedId]
  */
-export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
-  const [typed, setTyped] = useState('');
-  const [sort, setSort] = useState(SORTS[0]);
-  const query = typed.trim();
-  const all = useAppSelector(sort.select);
-  const bottlesById = useAppSelector(selectBottlesById);
-  const { isReady } = usePrecomputed(all, noteSearchForm, query ? 0 : IDLE_MS);
-  const found = useMemo(
-    () => (query ? filterTastings(isReady ? all : [], query, bottlesById) : all),
-    [all, bottlesById, isReady, query],
-  );
+export function SearchableTastings({ list, action, onOpen, onSaved, selectedId }) {
+  const dispatch = useAppDispatch();
+  const { typed, setTyped, query, filter, setFilter, sort, all, found, isNarrowed, isSearching } =
+    list;
+  const [areFiltersOpen, setFiltersOpen] = useState(false);
+  const showsFilters = areFiltersOpen || isFiltering(filter);
 
   const savedId = useSavedRow(all, (saved) => {
     const moved = saved.filter(
@@ -65,17 +59,13 @@ export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
     // More than a flight's worth comes from an import or a restore.
     if (moved.length === 0 || moved.length > MOST_POURS) return undefined;
     const [{ record, old }] = moved;
-    if (!old) setTyped('');
+    if (!old) {
+      setTyped('');
+      setFilter(NO_FILTER);
+    }
     onSaved?.(record.id);
     return record;
   });
-
-  // Beside the results of a search, another note would be taken for one of them.
-  const isOutsideResults = selectedId && query && !found.some(({ id }) => id === selectedId);
-  const firstMatch = isOutsideResults ? found.at(0)?.id : undefined;
-  useEffect(() => {
-    if (firstMatch) onOpen(firstMatch);
-  }, [firstMatch, onOpen]);
 
   const render = useCallback(
     (/** @type {Tasting} */ tasting) => (
@@ -90,40 +80,57 @@ export function SearchableTastings({ action, onOpen, onSaved, selectedId }) {
     [onOpen, query, selectedId],
   );
 
+  function toggleFilters() {
+    setFiltersOpen(!showsFilters);
+    setFilter(NO_FILTER);
+  }
+
   const count = plural(all.length, 'note');
-  const outcome = isReady ? `${found.length} of ${count}` : 'Searching…';
+  const outcome = isSearching ? 'Searching…' : `${found.length} of ${count}`;
+  const nothing = found.length === 0 && (
+    <LiveText tone="muted" center role="status">
+      {isSearching
+        ? 'Looking through your notes…'
+        : `No note matches. Try fewer ${isFiltering(filter) ? 'filters' : 'words'}.`}
+    </LiveText>
+  );
   return (
     <List
       items={found}
       render={render}
-      sectionOf={sort.sectionOf}
-      resetKey={`${sort.title}|${query}`}
+      sectionOf={sort === 'date' ? monthOf : undefined}
+      resetKey={[sort, query, ...Object.values(filter)].join('|')}
       revealId={savedId}
       action={action}
       pinned={
         <>
           <Row wrap spread>
-            <TabTitle title="Tastings" subtitle={query ? outcome : count} />
+            <TabTitle title="Tastings" subtitle={isNarrowed ? outcome : count} />
             <Select
               label="Sort"
               neutral
               icon={ArrowUpDownIcon}
-              options={SORT_OPTIONS}
+              options={SORTS}
               value={sort}
-              onChange={setSort}
+              onChange={(tastingSort) => dispatch(settingsChanged({ tastingSort }))}
             />
           </Row>
-          <SearchField label="Search" value={typed} onChangeText={setTyped} />
+          <Row gap="xs">
+            <Stack grow>
+              <SearchField label="Search" value={typed} onChangeText={setTyped} />
+            </Stack>
+            {(showsFilters || all.length >= FILTERS_FROM) && (
+              <IconButton
+                label={showsFilters ? 'Clear filters' : 'Filter'}
+                icon={showsFilters ? FunnelXIcon : FunnelIcon}
+                onPress={toggleFilters}
+              />
+            )}
+          </Row>
+          {showsFilters && <TastingFilters filter={filter} onChange={setFilter} />}
         </>
       }
-      header={!query && <UnfinishedNotes />}
-      footer={
-        found.length === 0 && (
-          <Text tone="muted" center role="status">
-            {isReady ? 'No note matches. Try fewer words.' : 'Looking through your notes…'}
-          </Text>
-        )
-      }
+      header={isFiltering(filter) ? nothing : <UnfinishedNotes query={query} otherwise={nothing} />}
     />
   );
 }

@@ -7,16 +7,17 @@ import { Card, Columns, Heading, Row, Stack } from '../../../components/layout';
 import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
+import { findRecord } from '../../../redux/common/collections';
 import { formatDay } from '../../../redux/common/dates';
 import { capitalize } from '../../../redux/common/text';
 import { selectFlight } from '../../../redux/features/flights/selectors';
 import { describeWater, linksOf } from '../../../redux/features/tastings/form';
+import { selectDramOnlyOf, tastingRemoved } from '../../../redux/features/tastings/moving';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
-import { tastingDeleted } from '../../../redux/records/kinds/tastings';
-import { selectTasting } from '../../../redux/records/selectors/tastings';
+import { selectTasting, selectUnfinishedNotes } from '../../../redux/records/selectors/tastings';
 import { SENSES, shadeOf } from '../../../redux/whisky/terms/descriptors';
-import { AddPairingButton } from '../../pairings/AddPairingButton';
+import { BottlePairings } from '../../pairings/BottlePairings';
 import { ShareNoteButton } from '../../share/ShareNoteButton';
 import { useBottleOf } from '../../shared/bottles/useBottleOf';
 import { DeleteButton } from '../../shared/DeleteButton';
@@ -27,6 +28,7 @@ import { Swatch } from '../../shared/tastings/Swatch';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useSave } from '../../shared/useSave';
 import { FlavorRadar } from '../parts/FlavorRadar';
+import { MoveTasting } from './MoveTasting';
 
 /**
  * What was written down. A step that was skipped says nothing.
@@ -75,19 +77,20 @@ export function TastingDetail({ tasting, onBack }) {
   const navigation = useAppNavigation();
   const save = useSave();
   const { bottle, name, deletedMark } = useBottleOf(tasting);
+  const dram = useAppSelector((state) => selectDramOnlyOf(state, tasting));
+  const hasEdit = useAppSelector((state) =>
+    Boolean(findRecord(selectUnfinishedNotes(state), tasting.id)),
+  );
+  const edit = () => navigation.navigate('TastingForm', linksOf(tasting));
   const actions = (
     <>
       <ShareNoteButton tasting={tasting} />
-      <IconButton
-        label="Edit tasting"
-        icon={PencilIcon}
-        onPress={() => navigation.navigate('TastingForm', linksOf(tasting))}
-      />
+      <IconButton label="Edit tasting" icon={PencilIcon} onPress={edit} />
     </>
   );
   function remove() {
     onBack?.();
-    void save(tastingDeleted(tasting.id), 'Tasting deleted', { undo: true });
+    void save(tastingRemoved(tasting, dram), 'Tasting deleted', { undo: true });
   }
 
   return (
@@ -104,6 +107,13 @@ export function TastingDetail({ tasting, onBack }) {
         {!onBack && actions}
         <Badge name="rated" value={tasting.rating} />
       </Row>
+      {hasEdit && (
+        <LinkCard onPress={edit}>
+          <Text variant="strong" tone="accent">
+            Continue your unfinished edit
+          </Text>
+        </LinkCard>
+      )}
       <Columns>
         <Stack gap="lg">
           <TastingNotes tasting={tasting} />
@@ -115,23 +125,28 @@ export function TastingDetail({ tasting, onBack }) {
               <FlavorRadar wheel={tasting.wheel} showValues />
             </Card>
           )}
-          <Stack gap="sm">
-            {bottle && (
+          {bottle && (
+            <>
               <LinkCard
                 onPress={() => navigation.navigate('Bottle', { id: bottle.id }, { pop: true })}
               >
                 <Text variant="strong">View bottle</Text>
               </LinkCard>
-            )}
-            {bottle && <AddPairingButton bottle={bottle} />}
-          </Stack>
+              <BottlePairings bottle={bottle} />
+            </>
+          )}
         </Stack>
       </Columns>
-      <DeleteButton
-        label="Delete tasting"
-        question="Delete this tasting?"
-        answers={[{ label: 'Delete', onPress: remove }]}
-      />
+      <Stack gap="xs">
+        {/* Any change to the tasting would end that edit. */}
+        {!hasEdit && <MoveTasting tasting={tasting} />}
+        <DeleteButton
+          label="Delete tasting"
+          question="Delete this tasting?"
+          message={dram && `${name} goes with it, since this is all that you have of that dram.`}
+          answers={[{ label: 'Delete', onPress: remove }]}
+        />
+      </Stack>
     </Screen>
   );
 }

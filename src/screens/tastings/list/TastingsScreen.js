@@ -1,21 +1,19 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen, TabTitle } from '../../../components/frames/Screen';
 import { PlusIcon } from '../../../components/icons';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectTasting, selectTastings } from '../../../redux/records/selectors/tastings';
-import { ListAndDetail, useHasRoomForDetail } from '../../shared/ListAndDetail';
+import { ListAndDetail, useDetail, useHasRoomForDetail } from '../../shared/ListAndDetail';
 import { SearchableTastings } from './SearchableTastings';
 import { TastingDetail } from './TastingDetail';
 import { UnfinishedNotes } from './UnfinishedNotes';
+import { useTastingList } from './useTastingList';
 
 /** @param {import('../../../navigation/routes').ScreenProps<'Tastings'>} props */
 export function TastingsScreen({ navigation }) {
   const wide = useHasRoomForDetail();
-  const [chosenId, choose] = useState(/** @type {string | null} */ (null));
-  const newest = useAppSelector((state) => selectTastings(state).at(0));
-  const chosen = useAppSelector((state) => (chosenId ? selectTasting(state, chosenId) : undefined));
+  const list = useTastingList();
+  const [shown, choose] = useDetail(list.found);
   const push = useCallback(
     (/** @type {string} */ id) => navigation.navigate('Tasting', { id }),
     [navigation],
@@ -28,7 +26,7 @@ export function TastingsScreen({ navigation }) {
     />
   );
 
-  if (!newest) {
+  if (list.all.length === 0) {
     return (
       <Screen>
         <TabTitle title="Tastings" />
@@ -45,24 +43,24 @@ export function TastingsScreen({ navigation }) {
   if (!wide) {
     return (
       <Screen scroll={false}>
-        <SearchableTastings action={start} onOpen={push} />
+        <SearchableTastings list={list} action={start} onOpen={push} />
       </Screen>
     );
   }
-  const shown = chosen ?? newest;
   return (
     <ListAndDetail
       list={
         <Screen scroll={false}>
           <SearchableTastings
+            list={list}
             action={start}
-            selectedId={shown.id}
+            selectedId={shown?.id}
             onOpen={choose}
             onSaved={choose}
           />
         </Screen>
       }
-      detail={<TastingDetail tasting={shown} />}
+      detail={shown && <TastingDetail tasting={shown} />}
     />
   );
 }

@@ -1,9 +1,12 @@
 import { memo, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Stack } from '../../../components/layout';
 import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
 import { findRecord } from '../../../redux/common/collections';
+import { selectLabelsById } from '../../../redux/features/tastings/filter';
 import { linksOf } from '../../../redux/features/tastings/form';
+import { searchNotes } from '../../../redux/features/tastings/search';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectTastings, selectUnfinishedNotes } from '../../../redux/records/selectors/tastings';
 import { useAppNavigation } from '../../shared/useAppNavigation';
@@ -27,10 +30,16 @@ const UnfinishedCard = memo(
   },
 );
 
-/** Notes and edits that were interrupted or kept for later. */
-export function UnfinishedNotes() {
-  const notes = useAppSelector(selectUnfinishedNotes);
-  if (notes.length === 0) return null;
+/**
+ * Notes and edits that were interrupted or kept for later.
+ * @param {{query?: string, otherwise?: import('react').ReactNode}} props `otherwise` stands in if there are none.
+ */
+export function UnfinishedNotes({ query, otherwise = null }) {
+  const notes = useAppSelector((state) => {
+    const all = selectUnfinishedNotes(state);
+    return query ? searchNotes(all, query, selectLabelsById(state)) : all;
+  }, shallowEqual);
+  if (notes.length === 0) return otherwise;
   return (
     <Stack gap="sm">
       {notes.map((note) => (

@@ -109,20 +109,15 @@ export function RatingPicker({ values, onChange, noteId, dram, error, wanted, on
             disabled={!rating}
             onPress={() => set(Number(rating) - 1)}
           />
-          <Stack grow style={styles.words}>
+          <Stack grow>
             {rating === null ? (
               <Text variant="small" tone="muted" center>
                 Slide, tap or type
               </Text>
             ) : (
-              <LiveText variant="heading" center>
+              <LiveText variant="title" center>
                 {rangeOf(rating).word}
               </LiveText>
-            )}
-            {earlier && (
-              <Text variant="small" tone="muted" center>
-                {`Last time: ${earlier.rating}${earlier.date ? `, ${formatDay(earlier.date)}` : ''}`}
-              </Text>
             )}
           </Stack>
           <IconButton
@@ -136,22 +131,26 @@ export function RatingPicker({ values, onChange, noteId, dram, error, wanted, on
         </Row>
       </FieldFrame>
       <Ranges rating={rating} onPick={set} />
+      {earlier && (
+        <Text variant="label" tone="accent" center>
+          {`Last time: ${earlier.rating}${earlier.date ? `, ${formatDay(earlier.date)}` : ''}`}
+        </Text>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   number: {
-    width: 116,
-    height: 80,
+    width: 124,
+    height: 76,
     padding: 0,
     borderBottomWidth: 1,
     fontFamily: type.display.fontFamily,
-    fontSize: 60,
+    fontSize: 54,
     textAlign: 'center',
   },
   verdict: { alignSelf: 'center', width: '100%', maxWidth: 360 },
-  words: { gap: 0 },
   half: { flexGrow: 1, maxWidth: '100%' },
   range: { flexGrow: 1, minWidth: 50, gap: 2 },
   caption: { fontSize: 13, lineHeight: 18 },
