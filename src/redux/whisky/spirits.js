@@ -49,10 +49,10 @@ const AMERICAN = {
 
 /**
  * What suits a bottle.
- * @param {{spiritType?: SpiritType, style?: string | null}} bottle
+ * @param {{spiritType?: SpiritType, style?: string | null, region?: string | null}} bottle
  */
-export const usualValuesOf = ({ spiritType = 'whisky', style }) =>
-  spiritType === 'whisky' && /bourbon|rye|tennessee/i.test(style ?? '')
+export const usualValuesOf = ({ spiritType = 'whisky', style, region }) =>
+  spiritType === 'whisky' && /bourbon|rye|kentucky|tennessee/i.test(`${style} ${region}`)
     ? AMERICAN
     : USUAL_VALUES[spiritType];
 

@@ -5,7 +5,7 @@ import { bottleAdded, bottleEdited, bottles } from '../../records/kinds/bottles.
 import { purposeOf, unfinishedBottleDropped } from '../../records/kinds/unfinishedBottles.js';
 import { isIdea, wishDeleted } from '../../records/kinds/wishes.js';
 import { readName } from '../../whisky/distilleries/readName.js';
-import { areTwins, findTwin } from '../../whisky/twins.js';
+import { areTwins, bottlingKey, findTwin } from '../../whisky/twins.js';
 import { byCurrency } from './cost.js';
 import { bottleToForm, changesIn, formToBottle, labelIn } from './form.js';
 
@@ -137,8 +137,11 @@ export function selectBottleFormStart(state, params = {}) {
 export function matchesFor(journal, form, { stored, wish }, units) {
   const label = labelIn(form, units);
   if (stored || !label.name) return {};
+  // This runs on every keystroke, and a record's key is remembered.
+  const key = bottlingKey(label);
+  const namesakes = journal.bottles.filter((one) => !one.owned && bottlingKey(one) === key);
   return {
-    dram: journal.bottles.find((bottle) => !bottle.owned && areTwins(label, bottle)),
+    dram: findTwin(namesakes, label),
     // A sample is how people make up their mind about a wish.
     wish: wish || form.sample ? undefined : findTwin(journal.wishes, label),
   };

@@ -3,23 +3,25 @@ import { matchesWords, searchForm } from '../../common/words.js';
 import { usualValuesOf } from '../../whisky/spirits.js';
 import { regionSearchForm, VALUE_KEYS } from './search.js';
 
-/** @import { SpiritType } from '../../whisky/spirits.js' */
-
 const MOST_SUGGESTIONS = 6;
+
+/** Labels word their casks in so many ways that more would crowd out the usual ones. */
+const OWN_CASKS_AT_FIRST = 2;
 
 /**
  * Completions for a field of a bottle: the user's own values, then those usual for its spirit.
  * @param {keyof typeof VALUE_KEYS} key
  * @param {string[]} inUse
  * @param {string} typed
- * @param {{spiritType?: SpiritType, style?: string | null}} [bottle]
+ * @param {Parameters<typeof usualValuesOf>[0]} [bottle]
  */
 export function suggest(key, inUse, typed, bottle = {}) {
   const matches = matchesWords(typed);
   const keyOf = VALUE_KEYS[key];
   const formOf = key === 'region' ? regionSearchForm : searchForm;
   const seen = new Set();
-  return [...inUse, ...(usualValuesOf(bottle)[key] ?? [])]
+  const own = key === 'caskType' && !typed ? inUse.slice(0, OWN_CASKS_AT_FIRST) : inUse;
+  return [...own, ...(usualValuesOf(bottle)[key] ?? [])]
     .filter((text) => !seen.has(keyOf(text)) && seen.add(keyOf(text)))
     .filter((text) => matches(formOf(text)) || keyOf(text) === keyOf(typed))
     .filter((text) => fold(text) !== fold(typed))

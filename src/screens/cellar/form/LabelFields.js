@@ -1,6 +1,6 @@
 import { Choice } from '../../../components/forms/Chip';
 import { Field } from '../../../components/forms/Field';
-import { Pair, Stack } from '../../../components/layout';
+import { Heading, Pair, Stack } from '../../../components/layout';
 import { capitalize } from '../../../redux/common/text';
 import { ageInWords, SPIRIT_TYPES } from '../../../redux/whisky/label';
 import { canBePeated } from '../../../redux/whisky/spirits';
@@ -14,6 +14,7 @@ import { SuggestField } from '../../shared/bottles/SuggestField';
 export function LabelFields({ form: { values, change, textProps }, owned }) {
   return (
     <Stack gap="lg">
+      <Heading>The label</Heading>
       <Choice
         label="Spirit"
         options={SPIRIT_TYPES}

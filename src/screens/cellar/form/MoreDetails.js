@@ -1,10 +1,11 @@
 import { Disclosure } from '../../../components/Disclosure';
 import { CheckRow } from '../../../components/forms/CheckRow';
 import { Field } from '../../../components/forms/Field';
-import { Columns, Stack } from '../../../components/layout';
+import { Columns, Heading, Stack } from '../../../components/layout';
 import { detailsInWords, isFolded } from '../../../redux/features/cellar/formSummary';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
+import { bottleNoun } from '../../../redux/records/kinds/bottles';
 import { joinFacts } from '../../shared/joinFacts';
 import { LabelFields } from './LabelFields';
 import { StockFields } from './StockFields';
@@ -28,6 +29,7 @@ export function MoreDetails({ form, start }) {
       <Columns>
         <LabelFields form={form} owned={original.owned} />
         <Stack gap="lg">
+          <Heading>Your {bottleNoun(original)}</Heading>
           {original.owned && <StockFields form={form} start={start} unit={unit} />}
           <Field label="Notes" multiline {...textProps('notes')} />
           <CheckRow

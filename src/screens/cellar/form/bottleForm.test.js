@@ -15,7 +15,7 @@ import {
   TODAY,
   type,
 } from '../../../../test/app';
-import { aBottle, aTasting } from '../../../../test/records';
+import { aBottle, aTasting, realCellar } from '../../../../test/records';
 import { levelSet } from '../../../redux/records/kinds/bottles';
 
 async function newBottle(fields, records) {
@@ -418,4 +418,22 @@ describe('proof', () => {
     await tap('Edit bottle');
     expect(input('Proof').props.value).toBe('116.8');
   });
+});
+
+test('a journal’s first price is offered a currency', async () => {
+  const app = await newBottle({ Name: 'Oban', ABV: '43', Price: '45' });
+  await tap('Use £');
+  await tap('Save');
+  expect(app.journal().bottles).toMatchObject([{ price: 45, currency: '£' }]);
+});
+
+test('the usual casks are on offer beside a real cellar’s, and Kentucky’s are its own', async () => {
+  await newBottle({}, { bottles: realCellar().filter((one) => one.caskType !== 'Ex-bourbon') });
+  expect(['Use Ex-bourbon', 'Use Toasted oak'].map((name) => isOffered(name))).toEqual([
+    true,
+    false,
+  ]);
+  await type('Name', 'Eagle Rare 10');
+  await tap('Use these details');
+  expect(isOffered('Use Toasted oak')).toBe(true);
 });
