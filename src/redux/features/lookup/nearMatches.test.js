@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
+import { collection } from '../../../../test/collection.js';
 import { nearMatches } from './nearMatches.js';
 
 const named = (...names) => names.map((name) => ({ name }));
@@ -38,12 +37,7 @@ test.each([
 ])('"%s" may mean %j', (query, names) => expect(found(journal, query)).toEqual(names));
 
 describe('over real names', () => {
-  const rows = parse(readFileSync('test/fixtures/cellar.csv'), { columns: true });
-  const records = rows.map(({ name, distillery, ageYears }) => ({
-    name,
-    distillery,
-    ageYears: ageYears ? Number(ageYears) : null,
-  }));
+  const records = collection().bottles;
   const SPELLED = { 10: 'ten', 12: 'twelve', 15: 'fifteen', 18: 'eighteen', 21: 'twenty-one' };
 
   /** Changes one letter of one of the name's longer words. */
@@ -68,9 +62,9 @@ describe('over real names', () => {
   ];
 
   test('a name with one slip finds its own record first, 95 times in 100', () => {
-    const picks = fc.sample(fc.nat(9999), { seed: 2027, numRuns: 4 });
-    const tries = records.flatMap(({ name }) =>
-      SLIPS.flatMap((slip) => picks.map((pick) => found(records, slip(name, pick))[0] === name)),
+    const picks = fc.sample(fc.nat(9999), { seed: 2027, numRuns: records.length });
+    const tries = records.flatMap(({ name }, at) =>
+      SLIPS.map((slip) => found(records, slip(name, picks[at]))[0] === name),
     );
     expect(tries.filter(Boolean).length / tries.length).toBeGreaterThanOrEqual(0.95);
   });

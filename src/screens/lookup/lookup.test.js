@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+import { control, isOffered, launchWith, shows, tab, tap, type } from '../../../test/app';
+import { aBottle, aRecord, aTasting } from '../../../test/records';
+import { bottleDeleted } from '../../redux/records/kinds/bottles';
+
+const dram = (name, distillery, region, ageYears) =>
+  aBottle({ name, distillery, region, ageYears, owned: false });
+const lagavulin = dram('Lagavulin 16', 'Lagavulin', 'Islay', 16);
+const ardbeg = dram('Ardbeg 10', 'Ardbeg', 'Islay', 10);
+const laphroaig = dram('Laphroaig 10', 'Laphroaig', 'Islay', 10);
+const glendronach = dram('Glendronach 15', 'Glendronach', 'Highlands', 15);
+
+const inAShop = ({ bottles = [], wishes = [] } = {}) =>
+  launchWith({
+    bottles: [lagavulin, ardbeg, laphroaig, glendronach, ...bottles],
+    wishes,
+    tastings: [
+      aTasting(lagavulin, { date: '2024-01-05', rating: 86, nose: 'an old thought' }),
+      aTasting(lagavulin, { date: '2025-03-01', rating: 90, nose: 'iodine and tea' }),
+      aTasting(ardbeg, { date: '2025-02-01', rating: 89, palate: 'lime, soot' }),
+      aTasting(laphroaig, { rating: 87 }),
+      aTasting(glendronach, { date: null, rating: 84 }),
+    ],
+  });
+
+const ask = (name) => type('Search the cellar', name);
+
+test('a name that is there gives its last rating and words, and leads to that note', async () => {
+  await inAShop();
+  await ask('lagavulin 16');
+  expect(shows('Near matches') || shows('Not tried') || shows('an old thought')).toBe(false);
+  expect(control('Tried · ')).toHaveTextContent(/1 Mar 2025Lagavulin 16iodine and tea90$/);
+  await tap('Tried · ');
+  expect(isOffered('Edit tasting')).toBe(true);
+});
+
+test.each([
+  ['Ardbeg Ten', /Ardbeg 10lime, soot89$/, false],
+  ['Laphroig', /Laphroaig 1087$/, true],
+  ['Glendronach 15 Revival', /^TriedGlendronach 1584$/, true],
+])('"%s" is marked as a near match', async (name, card, mayBeAnother) => {
+  await inAShop();
+  await ask(name);
+  expect([shows('Near matches'), shows('Not tried')]).toEqual([true, false]);
+  expect(control('Tried')).toHaveTextContent(card);
+  expect(isOffered('Want it')).toBe(mayBeAnother);
+});
+
+test.each([
+  ['Lagavulin 8', 'Lagavulin 16: 90. Islay: 88 over 4 notes.'],
+  ['Lagavulim 8', 'Lagavulin 16: 90. Islay: 88 over 4 notes.'],
+  ['Caol Ila 12', 'Islay: 88 over 4 notes.'],
+])('"%s" was not tried, but its kin were', async (name, kin) => {
+  await inAShop();
+  await ask(name);
+  expect([shows('Not tried'), shows('Near matches')]).toEqual([true, false]);
+  expect(screen.getByText(kin)).toBeTruthy();
+});
+
+test('a bottle’s strength does not pass for the age that was asked about', async () => {
+  await inAShop({ bottles: [aBottle({ name: 'Highland Park 12', ageYears: 12, abv: 40 })] });
+  await ask('Highland Park 40');
+  expect(shows('Not tried')).toBe(true);
+});
+
+test('Want it makes a wish, whose row keeps the line about its kin', async () => {
+  const app = await inAShop();
+  await ask('Lagavulin 8');
+  await tap('Want it');
+  expect(app.journal().wishes.map(({ name }) => name)).toEqual(['Lagavulin 8']);
+  expect(isOffered('Want it')).toBe(false);
+  await tab('More');
+  await tap('Wishlist');
+  expect(isOffered(/Not tried\. Lagavulin 16: 90\. Islay: 88 over 4 notes\./)).toBe(true);
+});
+
+test('Taste starts a note on a new dram', async () => {
+  const app = await inAShop();
+  await ask('Lagavulin 8');
+  await tap('Taste: Lagavulin 8');
+  await tab('Rating');
+  await type('Rating', '88');
+  await tap('Save');
+  const added = app.journal().bottles.find(({ name }) => name === 'Lagavulin 8');
+  expect(added).toMatchObject({ owned: false, ageYears: 8 });
+});
+
+test('twins answer as one whisky', async () => {
+  await inAShop({
+    bottles: [{ ...lagavulin, id: 'spare', owned: true }],
+    wishes: [aRecord('wishes', { name: 'Lagavulin 16yo' })],
+  });
+  await ask('Lagavullin');
+  expect(isOffered(/^In your cellar · Tried · On your wishlist · 1 Mar 2025/)).toBe(true);
+});
+
+test('a deleted bottle whose notes were kept has still been had', async () => {
+  const app = await inAShop();
+  act(() => void app.store.dispatch(bottleDeleted({ bottle: ardbeg, keepTastings: true })));
+  await ask('Ardbeg 10');
+  expect([isOffered('lime, soot'), shows('Not tried')]).toEqual([true, false]);
+});
