@@ -20,11 +20,11 @@ export function ResultScreen({ navigation, route }) {
     <Screen title="The result" onBack={navigation.goBack}>
       <Text tone="muted">{joinFacts(flight.name, flightFacts(flight, []))}</Text>
       <Columns>
+        {isScored && <GroupRanking flight={flight} result={result} />}
         <Stack gap="sm">
-          {isScored && <GroupRanking flight={flight} result={result} />}
+          {isScored && <Opinions result={result} />}
           <TableScores flight={flight} besideResult />
         </Stack>
-        {isScored && <Opinions result={result} />}
       </Columns>
     </Screen>
   );

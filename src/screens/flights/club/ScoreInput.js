@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useFieldBox } from '../../../components/forms/FieldFrame';
+import { typeOver } from '../../../components/forms/typeOver';
 import { MAX_TEXT_SCALE, space, type, useColors } from '../../../components/theme';
 import { LONGEST_NUMBER } from '../../../redux/common/input/numbers';
 
@@ -32,14 +33,13 @@ export const ScoreInput = memo(
         enterKeyHint="next"
         submitBehavior="submit"
         blurOnSubmit={false}
-        selectTextOnFocus
         autoComplete="off"
         autoCorrect={false}
         maxLength={LONGEST_NUMBER}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         cursorColor={colors.accent}
         value={text}
-        onFocus={() => events.onFocus(at)}
+        {...typeOver(() => events.onFocus(at))}
         onChangeText={(next) => events.onType(at, next)}
         onSubmitEditing={() => events.onNext(at)}
         style={[box, styles.input, { color: error ? colors.bad : colors.ink }]}

@@ -41,7 +41,9 @@ export function ScoreSheet({ flightId, table, actions }) {
   useScreenOn();
   const isGrid = useIsWide() && table.glasses.length <= MOST_COLUMNS;
   const entry = useScoreEntry(flightId, table);
-  const [order, setOrder] = useState(/** @type {Order} */ ('pour'));
+  const [order, setOrder] = useState(
+    /** @type {Order} */ (table.guests.length > 1 ? 'pour' : 'person'),
+  );
   const pages = pagesOf(table, order);
   // The evening goes on where it was left: at the first pour that nobody has scored.
   const [wantedPage, setPage] = useState(() =>
@@ -62,6 +64,8 @@ export function ScoreSheet({ flightId, table, actions }) {
   function next(at) {
     if (at + 1 < cells.length) return inputs.current[at + 1]?.focus();
     if (isGrid || page + 1 === pages.length) return inputs.current[at]?.blur();
+    // On a page of one field, that field must take focus anew.
+    if (at === 0) inputs.current[0]?.blur();
     setPage(page + 1);
     setTurns(turns + 1);
   }

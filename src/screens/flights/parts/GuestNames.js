@@ -98,7 +98,7 @@ export function GuestNames({ names, onSameAsLast }) {
 
   return (
     <>
-      {last && first.length === 0 && (
+      {last && first.length === 0 && last.guests.some(({ id }) => !findRecord(ticked, id)) && (
         <Button
           label="Same as last time"
           variant="secondary"

@@ -30,10 +30,9 @@ import { DeletePlan } from './DeletePlan';
 
 /**
  * The guests' result and the owner's ranking, as far as there are any.
- * @param {{flight: Flight, isRated: boolean}} props
+ * @param {{flight: Flight, result: import('../../../redux/features/club/result').Result, isRated: boolean}} props
  */
-function Outcome({ flight, isRated }) {
-  const result = useAppSelector((state) => selectResult(state, flight));
+function Outcome({ flight, result, isRated }) {
   const isScored = result.ranking.length > 0;
   return (
     <Stack gap="sm">
@@ -55,6 +54,8 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
   const { id, theme } = flight;
   const pours = useAppSelector((state) => selectPoured(state, flight));
   const tastings = useAppSelector((state) => selectFlightTastings(state, id));
+  const result = useAppSelector((state) => selectResult(state, flight));
+  const isRated = tastings.length > 0;
   const round = useAppSelector((state) => selectRoundOfPlan(state, id));
   const { shown, more } = useFirstFew(pours, 'pours');
   const reasons = reasonsFor(shown, theme === 'openBottleRescue' ? null : theme);
@@ -67,7 +68,8 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
       onPress={() => navigation.navigate('BlindRound', { id: round.id })}
     />
   ) : (
-    fitsAPlan(flight) && <CompareButton id={id} variant="primary" grow />
+    fitsAPlan(flight) &&
+    (isRated || result.ranking.length === 0) && <CompareButton id={id} variant="primary" grow />
   );
 
   return (
@@ -81,7 +83,7 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
         {joinFacts(round ? 'Poured blind' : 'Done', flightFacts(flight, tastings))}
       </Text>
       <Columns>
-        {!round && <Outcome flight={flight} isRated={tastings.length > 0} />}
+        {!round && <Outcome flight={flight} result={result} isRated={isRated} />}
         <Stack gap="sm">
           {shown.map((pour, index) => (
             <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]} past>

@@ -1,0 +1,69 @@
+import { aPastEvening, idsOf, peopleNamed, scoresOf } from '../../test/club.js';
+import { aFlight, aTasting } from '../../test/records.js';
+import { userOf } from '../browser.mjs';
+import { sampleJournal } from '../sampleJournal.mjs';
+
+const people = peopleNamed('Anna', 'Ben', 'Cara', 'Dev', 'Eilidh MacGillivray', 'Femi', 'Gus');
+
+function aClub({ bottles, tastings }) {
+  const pours = [0, 11, 19, 14, 22, 26].map((at) => bottles[at]);
+  const past = aPastEvening(pours, people, { name: 'February club night' });
+  const rows = people.map((_, guest) =>
+    pours.map((_, at) =>
+      guest === 3 && at > 3 ? null : 78 + ((guest * 5 + at * at * 7 + guest * at) % 17),
+    ),
+  );
+  const own = [89, 84, 91].map((rating, at) => aTasting(pours[at], { rating, flightId: past.id }));
+  return {
+    people,
+    flights: [past, aFlight(pours, { theme: null, name: 'March club night' })],
+    scores: scoresOf(past, people, idsOf(pours), rows),
+    tastings: [...tastings, ...own],
+  };
+}
+
+export async function tour(walk) {
+  await walk(sampleJournal(aClub), async (page, visit) => {
+    const { find, tap, tab, type } = userOf(page);
+    await tab('Flights');
+    await visit('club-flights');
+    await tap('March club night');
+    await tap('The evening');
+    await tap('Same as last time');
+    await visit('club-evening');
+    await tap('Done');
+    await tap('Save changes');
+    await visit('club-plan');
+    await tap('Enter scores');
+    await type('Anna: Ardbeg Ten', '86.5');
+    await type('Ben: Ardbeg Ten', '875');
+    await visit('club-scores');
+    await type('Ben: Ardbeg Ten', '87');
+    await tab('By person');
+    await visit('club-scores-by-person');
+    await tap('Name the guests');
+    await visit('club-guests');
+    await tap('Done');
+    await tap('Done');
+    await tap('The result');
+    await visit('club-result');
+    await tap('Back');
+    await tap('Back');
+
+    await tap('February club night');
+    await visit('club-past-evening');
+    await find('button', 'Share').first().click();
+    await tap('Names', 'checkbox');
+    await visit('club-share');
+    await tap('Cancel');
+    await find('button', 'Gus').scrollIntoViewIfNeeded();
+    await visit('club-favorites');
+    await tap('Back');
+    await tap('People');
+    await visit('club-people');
+    await tap('Anna');
+    await visit('club-person');
+    await tap('Join with');
+    await visit('club-join');
+  });
+}
