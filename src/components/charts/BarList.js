@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { ChevronRightIcon } from '../icons';
-import { Row, Stack } from '../layout';
+import { Row } from '../layout';
 import { Text } from '../Text';
-import { space, useColors } from '../theme';
+import { space } from '../theme';
 import { Touchable } from '../Touchable';
 import { LevelBar } from './LevelBar';
 import { rounded } from './series';
@@ -18,17 +17,16 @@ import { rounded } from './series';
 
 /** @param {Bar & {full: number}} props */
 function BarRow({ label, value, text = String(rounded(value)), note, onPress, full }) {
-  const { muted } = useColors();
   // The words as they are shown, in order and spaced, so that voice control finds the row by them.
   const name = `${label}${note ? `, ${note}` : ''}: ${text}`;
   const bar = (
-    <Stack gap="xs" grow>
+    <>
       <Row spread top>
         <Text>
           {`${label} `}
           {note ? <Text variant="small" tone="muted">{` ${note} `}</Text> : null}
         </Text>
-        <Text variant="strong" style={styles.value}>
+        <Text variant="strong" tone={onPress ? 'accent' : 'ink'} style={styles.value}>
           {text}
         </Text>
       </Row>
@@ -37,12 +35,11 @@ function BarRow({ label, value, text = String(rounded(value)), note, onPress, fu
         percent={value > 0 ? Math.max(2, Math.min(100, (100 * value) / full)) : 0}
         height={8}
       />
-    </Stack>
+    </>
   );
   return onPress ? (
     <Touchable aria-label={name} onPress={() => onPress()} style={styles.row}>
       {bar}
-      <ChevronRightIcon size={20} color={muted} />
     </Touchable>
   ) : (
     <View accessible role="img" aria-label={name} style={styles.row}>
@@ -67,6 +64,6 @@ export function BarList({ name, bars, max }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
+  row: { gap: space.xs, paddingVertical: 6 },
   value: { flexShrink: 0, maxWidth: '50%', textAlign: 'right' },
 });

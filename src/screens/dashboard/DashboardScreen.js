@@ -1,116 +1,98 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue } from 'react';
 import { Button } from '../../components/Button';
-import { BarList } from '../../components/charts/BarList';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, TabTitle } from '../../components/frames/Screen';
 import { PlusIcon } from '../../components/icons';
-import { Card, Columns, Row, Stack } from '../../components/layout';
-import { Text } from '../../components/Text';
-import { radius, space, useColors } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { Columns, Stack } from '../../components/layout';
 import { today } from '../../redux/common/dates';
-import { cellarFigures } from '../../redux/features/dashboard/cellar';
-import { palateProfile, ratingsByTrait } from '../../redux/features/dashboard/palate';
-import { useAppSelector } from '../../redux/hooks';
-import { selectSettings } from '../../redux/records/journal/settings';
-import {
-  selectBottles,
-  selectEveryBottle,
-  selectHasBottles,
-} from '../../redux/records/selectors/bottles';
-import { selectRatingsByBottle, selectTastings } from '../../redux/records/selectors/tastings';
+import { plural } from '../../redux/common/text';
+import { selectStock } from '../../redux/features/dashboard/cellar';
+import { selectCoverYear, selectDrams } from '../../redux/features/dashboard/year';
+import { selectBottles } from '../../redux/records/selectors/bottles';
+import { selectTastings } from '../../redux/records/selectors/tastings';
 import { BackupReminder } from '../backup/BackUp';
-import { CellarHealth, NextSteps } from './Findings';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { HealthCard, RegionsCard, StrengthCard } from './CellarCards';
+import { Cover } from './Cover';
 import { LikesCard } from './LikesCard';
+import { MoneyCard } from './MoneyCard';
+import { FinishThese, NextSteps } from './NextSteps';
 import { PalateCard } from './PalateCard';
-import { ShortBarList } from './ShortBarList';
+import { Tiles } from './Tiles';
 import { useLists } from './useLists';
+import { useShownState } from './useShownState';
 
-/** @param {{figures: import('../../redux/features/dashboard/cellar').CellarFigures, tastings: number}} props */
-function Totals({ figures: { open, sealed }, tastings }) {
-  const { surface } = useColors();
+/** @typedef {{state: import('../../redux/store').State}} Props */
+
+/** @param {Props} props */
+function YearCover({ state }) {
+  const navigation = useAppNavigation();
+  const year = selectCoverYear(state, today());
+  if (!year) return null;
+  const { tastings, months, average } = selectDrams(state, year);
+  return (
+    <Cover
+      title={`${year} in whisky`}
+      line={`${plural(tastings.length, 'dram')}, rated ${average} on average`}
+      months={months}
+      onPress={() => navigation.navigate('Year', { year })}
+    />
+  );
+}
+
+/** @param {Props} props */
+function Totals({ state }) {
   const { showBottles, showTastings } = useLists();
-  const totals = [
-    { count: open.length, label: 'open', show: () => showBottles('Open bottles', open) },
-    { count: sealed.length, label: 'sealed', show: () => showBottles('Sealed bottles', sealed) },
-    {
-      count: tastings,
-      label: tastings === 1 ? 'tasting' : 'tastings',
-      show: () => showTastings('All tastings', () => true),
-    },
-  ];
+  const { open, sealed, samples } = selectStock(state);
+  const tastings = selectTastings(state);
   return (
-    <Row wrap>
-      {totals.map(({ count, label, show }) => (
-        <Touchable key={label} onPress={show} style={[styles.tile, { backgroundColor: surface }]}>
-          <Text variant="display" tone="accent">
-            {count}
-          </Text>
-          <Text variant="label" tone="muted">
-            {label}
-          </Text>
-        </Touchable>
-      ))}
-    </Row>
+    <Tiles
+      tiles={[
+        {
+          value: open.length,
+          label: 'open',
+          onPress: () => showBottles('Open bottles', { list: 'open' }),
+        },
+        {
+          value: sealed.length,
+          label: 'sealed',
+          onPress: () => showBottles('Sealed bottles', { list: 'sealed' }),
+        },
+        samples.length > 0 && {
+          value: samples.length,
+          label: samples.length === 1 ? 'sample' : 'samples',
+          onPress: () => showBottles('Samples', { list: 'samples' }),
+        },
+        {
+          value: tastings.length,
+          label: tastings.length === 1 ? 'tasting' : 'tastings',
+          onPress: () => showTastings('All tastings', { list: 'tastings' }),
+        },
+      ].filter((tile) => tile !== false)}
+    />
   );
 }
 
-/** @param {{figures: import('../../redux/features/dashboard/cellar').CellarFigures}} props */
-function CellarCharts({ figures: { open, sealed, regions, noRegion, strengths } }) {
-  const { showBottles } = useLists();
-  if (open.length + sealed.length === 0) return null;
-
-  /** @param {import('../../redux/features/dashboard/groups').Group} group */
-  const barOf = ({ label, bottles }) => ({
-    label,
-    value: bottles.length,
-    onPress: () => showBottles(label, bottles),
+/** @param {(import('react').ComponentType<Props>)[]} cards */
+const sectionOf = (...cards) =>
+  memo(function Section(/** @type {Props} */ { state }) {
+    return cards.map((Card, at) => <Card key={at} state={state} />);
   });
-  return (
-    <>
-      <Card title="Regions" gap="xs">
-        <ShortBarList
-          name="Bottles by region"
-          bars={regions.map(barOf)}
-          last={noRegion.length ? barOf({ label: 'No region', bottles: noRegion }) : undefined}
-        />
-      </Card>
-      <Card title="Strength" gap="xs">
-        <BarList name="Bottles by ABV" bars={strengths.map(barOf)} />
-      </Card>
-    </>
-  );
-}
+
+const Opening = sectionOf(YearCover, Totals, FinishThese);
+const Advice = sectionOf(NextSteps, BackupReminder, LikesCard);
+const Profile = sectionOf(PalateCard, MoneyCard, RegionsCard, StrengthCard, HealthCard);
 
 /** @param {import('../../navigation/routes').ScreenProps<'Dashboard'>} props */
 export function DashboardScreen({ navigation }) {
-  // While hidden, the dashboard keeps its last state, so edits on other tabs don't recompute it.
-  const focused = useIsFocused();
-  const state = useAppSelector(
-    ({ journal, storage }) => ({ journal, storage }),
-    (a, b) => !focused || a.journal === b.journal,
-  );
-  const bottles = selectBottles(state);
-  const tastings = selectTastings(state);
-  const { lowLevelPct } = selectSettings(state);
-  const day = today();
-
-  const { figures, likes } = useMemo(() => {
-    const ratings = selectRatingsByBottle(state);
-    return {
-      figures: cellarFigures(selectBottles(state), ratings, selectSettings(state).lowLevelPct, day),
-      likes: ratingsByTrait(selectEveryBottle(state), ratings),
-    };
-  }, [state, day]);
-  const profile = useMemo(() => palateProfile(tastings), [tastings]);
-
+  const state = useShownState();
+  // What a phone has room for is drawn first. The rest follows, in a render that a tap can interrupt.
+  const later = useDeferredValue(/** @type {typeof state | null} */ (state), null);
+  const isEmpty = selectBottles(state).length + selectTastings(state).length === 0;
   return (
     <Screen>
       <TabTitle title="Dashboard" />
-      <BackupReminder />
-      {bottles.length + tastings.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           title="Nothing to count yet"
           text="With a few bottles and notes, this shows what you have, what you like and what to pour next."
@@ -124,29 +106,12 @@ export function DashboardScreen({ navigation }) {
       ) : (
         <Columns>
           <Stack gap="lg">
-            <Totals figures={figures} tastings={tastings.length} />
-            <NextSteps figures={figures} />
-            <CellarCharts figures={figures} />
-            {selectHasBottles(state) && (
-              <CellarHealth figures={figures} lowLevelPct={lowLevelPct} />
-            )}
+            <Opening state={state} />
+            {later && <Advice state={later} />}
           </Stack>
-          <Stack gap="lg">
-            <PalateCard profile={profile} />
-            <LikesCard likes={likes} />
-          </Stack>
+          <Stack gap="lg">{later && <Profile state={later} />}</Stack>
         </Columns>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    minWidth: '28%',
-    alignItems: 'center',
-    padding: space.md,
-    borderRadius: radius.card,
-  },
-});

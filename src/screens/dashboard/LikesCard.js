@@ -1,51 +1,59 @@
 import { useState } from 'react';
-import { Segments } from '../../components/forms/Segments';
+import { DeviationBars } from '../../components/charts/DeviationBars';
 import { Card } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { plural } from '../../redux/common/text';
-import { FEWEST_TASTINGS } from '../../redux/features/dashboard/palate';
-import { TASTING_LIMITS } from '../../redux/records/kinds/tastings';
-import { ShortBarList } from './ShortBarList';
+import { labelInUnit } from '../../redux/features/dashboard/groups';
+import { selectLikes } from '../../redux/features/dashboard/likes';
+import { selectAverageRating } from '../../redux/features/money/ratings';
+import { selectSettings } from '../../redux/records/journal/settings';
+import { Switcher } from './Switcher';
 import { useLists } from './useLists';
+import { useShowMore } from './useShowMore';
 
-/** @typedef {ReturnType<typeof import('../../redux/features/dashboard/palate').ratingsByTrait>} Likes */
-
-/** @param {{likes: Likes}} props */
-export function LikesCard({ likes }) {
+/** @param {ReturnType<typeof selectLikes>[number] & {mean: number, unit: import('../../redux/whisky/label').StrengthUnit}} props */
+function TraitChart({ trait, groups, mean, unit }) {
   const { showTastings } = useLists();
-  const traits = /** @type {(keyof Likes)[]} */ (Object.keys(likes));
-  const [chosen, choose] = useState(/** @type {keyof Likes | null} */ (null));
-  const trait = chosen ?? traits.find((name) => likes[name].length > 0) ?? traits[0];
-
-  const bars = likes[trait].map(({ label, average, count, bottles }) => ({
-    label,
-    value: average,
+  const name = `Average rating by ${trait}`;
+  const { shown, button } = useShowMore(groups.length, name);
+  const bars = groups.map(({ key, label, average, count }) => ({
+    label: labelInUnit(trait, label, unit),
     note: plural(count, 'tasting'),
-    onPress() {
-      const ids = new Set(bottles.map(({ id }) => id));
-      showTastings(label, ({ bottleId }) => bottleId !== null && ids.has(bottleId));
-    },
+    value: average,
+    weight: count,
+    onPress: () => showTastings(labelInUnit(trait, label, unit), { list: 'liked', trait, key }),
   }));
   return (
+    <>
+      <DeviationBars name={name} mean={mean} bars={bars} shown={shown} />
+      {button}
+    </>
+  );
+}
+
+/** @param {{state: import('../../redux/store').State}} props */
+export function LikesCard({ state }) {
+  const [chosen, choose] = useState('');
+  const likes = selectLikes(state);
+  const mean = selectAverageRating(state);
+  if (likes.length === 0 || mean === null) return null;
+  const unit = selectSettings(state).strengthUnit;
+  const liked = likes.find(({ trait }) => trait === chosen) ?? likes[0];
+  return (
     <Card title="What you like" gap="sm">
-      <Segments
+      <Switcher
         label="Average rating by"
-        options={traits.map((value) => ({ value, title: value }))}
-        value={trait}
+        options={likes.map(({ trait }) => ({
+          value: trait,
+          title: trait === 'ABV' && unit === 'proof' ? 'Proof' : trait,
+        }))}
+        value={liked.trait}
         onChange={choose}
       />
-      {bars.length ? (
-        <ShortBarList
-          key={trait}
-          name={`Average rating by ${trait}`}
-          bars={bars}
-          max={TASTING_LIMITS.rating.max}
-        />
-      ) : (
-        <Text tone="muted">
-          A group shows its average rating here once it has {FEWEST_TASTINGS} tastings.
-        </Text>
-      )}
+      <Text variant="small" tone="muted">
+        The line is your average, {mean}.
+      </Text>
+      <TraitChart key={liked.trait} {...liked} mean={mean} unit={unit} />
     </Card>
   );
 }

@@ -1,61 +1,98 @@
 import { addTo } from '../../common/collections.js';
+import { perText } from '../../common/memo.js';
 import { capitalize } from '../../common/text.js';
 import { readCask } from '../../whisky/casks.js';
-import { ABV_BANDS, abvBandOf, PEAT_NAMES } from '../../whisky/label.js';
-import { regionKey } from '../../whisky/regions.js';
+import {
+  ABV_BANDS,
+  abvBandOf,
+  AGE_BANDS,
+  ageBandOf,
+  isAgeKnown,
+  PEAT_NAMES,
+} from '../../whisky/label.js';
+import { regionKey, regionOf } from '../../whisky/regions.js';
+import { nameKey } from '../../whisky/twins.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 
-/** @typedef {{label: string, bottles: Bottle[]}} Group */
+/** @typedef {{key: string, label: string, bottles: Bottle[]}} Group */
 
 /**
- * @param {Bottle[]} bottles
- * @param {(bottle: Bottle) => string[]} keysOf None for a bottle that doesn't say.
+ * @typedef {object} Trait
+ * @property {(bottle: Bottle) => string | string[] | null} valueOf Null for a bottle that doesn't say.
+ * @property {(text: string) => string} [keyOf] What the spellings of a typed value share.
+ * @property {Record<string, string>} [scale] The title of each value, where they have an order.
  */
-function groupBy(bottles, keysOf) {
+
+/** "The Macallan" and "macallan" are one. */
+export const spellingKey = perText((text) => nameKey(text ?? ''));
+
+/** @satisfies {Record<string, Trait>} */
+const TRAITS = {
+  Region: { valueOf: ({ region }) => regionOf(region), keyOf: regionKey },
+  // A bottle of mixed casks is in each of its families.
+  Cask: { valueOf: ({ caskType }) => readCask(caskType).families },
+  Peat: {
+    valueOf: ({ peatLevel }) => (peatLevel === null ? null : String(peatLevel)),
+    scale: Object.fromEntries(PEAT_NAMES.entries()),
+  },
+  ABV: { valueOf: ({ abv }) => (abv === null ? null : abvBandOf(abv)), scale: ABV_BANDS },
+  Age: {
+    valueOf: (bottle) => (isAgeKnown(bottle) ? ageBandOf(bottle.ageYears) : null),
+    scale: AGE_BANDS,
+  },
+  Distillery: { valueOf: ({ distillery }) => distillery, keyOf: spellingKey },
+  Bottler: { valueOf: ({ bottler }) => bottler, keyOf: spellingKey },
+  Style: { valueOf: ({ style }) => style, keyOf: spellingKey },
+};
+
+/** @typedef {keyof typeof TRAITS} TraitName */
+
+export const TRAIT_NAMES = /** @type {TraitName[]} */ (Object.keys(TRAITS));
+
+/** @type {(band: string) => string} "46–55%" is "92–110 proof". */
+const inProof = (band) =>
+  band.replace(/[\d.]+/g, (abv) => String(2 * Number(abv))).replace('%', ' proof');
+
+/** @type {(trait: TraitName, label: string, unit: StrengthUnit) => string} A group's label, as the user reads strength. */
+export const labelInUnit = (trait, label, unit) =>
+  trait === 'ABV' && unit === 'proof' ? inProof(label) : label;
+
+/** @param {TraitName} name */
+export const hasScale = (name) => 'scale' in TRAITS[name];
+
+/**
+ * The bottles by one trait, and those that don't say. A scale gives all its steps, in order. Typed
+ * values are grouped by meaning, each under the spelling that most of its bottles have.
+ * @type {(bottles: Bottle[], name: TraitName) => {groups: Group[], unknown: Bottle[]}}
+ */
+export function groupBy(bottles, name) {
+  /** @type {Trait} */
+  const { valueOf, keyOf = String, scale } = TRAITS[name];
   /** @type {Map<string, Bottle[]>} */
-  const groups = new Map();
+  const members = new Map();
+  /** @type {Map<string, number>} */
+  const uses = new Map();
+  const unknown = [];
   for (const bottle of bottles) {
-    for (const key of keysOf(bottle)) addTo(groups, key, bottle);
+    const given = valueOf(bottle) || [];
+    const values = typeof given === 'string' ? [given] : given;
+    if (values.length === 0) unknown.push(bottle);
+    for (const value of values) {
+      addTo(members, keyOf(value), bottle);
+      uses.set(value, (uses.get(value) ?? 0) + 1);
+    }
   }
-  return groups;
+
+  const labels = new Map(Object.entries(scale ?? {}));
+  for (const [value] of [...uses].sort((a, b) => b[1] - a[1])) {
+    if (!labels.has(keyOf(value))) labels.set(keyOf(value), value);
+  }
+  const groups = [...labels].map(([key, label]) => ({
+    key,
+    label: capitalize(label),
+    bottles: members.get(key) ?? [],
+  }));
+  return { groups, unknown };
 }
-
-/**
- * By meaning, each under the spelling that most of its bottles have.
- * @type {(bottles: Bottle[]) => Group[]}
- */
-export const byRegion = (bottles) =>
-  [
-    ...groupBy(bottles, ({ region }) => (regionKey(region) ? [regionKey(region)] : [])).values(),
-  ].map((group) => {
-    const spellings = [...groupBy(group, ({ region }) => [String(region)])];
-    const [label] = spellings.reduce((most, next) =>
-      next[1].length > most[1].length ? next : most,
-    );
-    return { label, bottles: group };
-  });
-
-/**
- * A bottle of mixed casks is in each of its families.
- * @type {(bottles: Bottle[]) => Group[]}
- */
-export const byCaskFamily = (bottles) =>
-  [...groupBy(bottles, ({ caskType }) => readCask(caskType).families)].map(([family, group]) => ({
-    label: capitalize(family),
-    bottles: group,
-  }));
-
-/** @type {(bottles: Bottle[]) => Group[]} */
-export const byPeat = (bottles) =>
-  PEAT_NAMES.map((name, level) => ({
-    label: capitalize(name),
-    bottles: bottles.filter(({ peatLevel }) => peatLevel === level),
-  }));
-
-/** @type {(bottles: Bottle[]) => Group[]} */
-export const byStrength = (bottles) =>
-  Object.entries(ABV_BANDS).map(([id, label]) => ({
-    label,
-    bottles: bottles.filter(({ abv }) => abv !== null && abvBandOf(abv) === id),
-  }));

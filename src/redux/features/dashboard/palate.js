@@ -1,10 +1,8 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { TASTING_LIMITS, WHEEL_AXES } from '../../records/kinds/tastings.js';
-import { meanOf } from '../../records/selectors/tastings.js';
-import { byCaskFamily, byPeat, byRegion, byStrength } from './groups.js';
+import { selectTastings } from '../../records/selectors/tastings.js';
 
-/** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
-/** @import { Group } from './groups.js' */
 
 /** Fewer tastings than this say nothing about a taste. */
 export const FEWEST_TASTINGS = 3;
@@ -25,7 +23,7 @@ export const hasWheel = ({ wheel }) => wheel.some(Boolean);
  * @param {Tasting[]} tastings
  * @returns {{wheels: number, all: Profile | null, best: (Profile & {from: number}) | null}}
  */
-export function palateProfile(tastings) {
+function palateProfile(tastings) {
   const { max } = TASTING_LIMITS.rating;
   // Summed for each rating, so that one pass serves both means.
   const counts = new Uint32Array(max + 1);
@@ -64,33 +62,6 @@ export function palateProfile(tastings) {
   return { wheels, all: profileFrom(0), best: tells ? { ...best, from } : null };
 }
 
-/** @typedef {Group & {count: number, average: number}} RatedGroup */
-
-/**
- * The average rating by what is known of each bottle, drams that were only tried included.
- * @param {Bottle[]} bottles
- * @param {Map<string, {count: number, sum: number}>} ratingsByBottle
- */
-export function ratingsByTrait(bottles, ratingsByBottle) {
-  const tasted = bottles.filter(({ id }) => ratingsByBottle.has(id));
-  /** @type {(groups: Group[]) => RatedGroup[]} */
-  const rated = (groups) =>
-    groups.flatMap((group) => {
-      const total = { count: 0, sum: 0 };
-      for (const { id } of group.bottles) {
-        total.count += ratingsByBottle.get(id)?.count ?? 0;
-        total.sum += ratingsByBottle.get(id)?.sum ?? 0;
-      }
-      return total.count < FEWEST_TASTINGS
-        ? []
-        : { ...group, count: total.count, average: meanOf(total) };
-    });
-  const bestFirst = (/** @type {Group[]} */ groups) =>
-    rated(groups).sort((a, b) => b.average - a.average);
-  return {
-    Region: bestFirst(byRegion(tasted)),
-    Cask: bestFirst(byCaskFamily(tasted)),
-    Peat: rated(byPeat(tasted)),
-    ABV: rated(byStrength(tasted)),
-  };
-}
+export const selectPalateProfile = createSelector([selectTastings], palateProfile, {
+  memoize: lruMemoize,
+});

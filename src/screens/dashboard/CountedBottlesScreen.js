@@ -1,0 +1,63 @@
+import { useCallback, useMemo } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/frames/List';
+import { Screen } from '../../components/frames/Screen';
+import { Text } from '../../components/Text';
+import { formatPrice } from '../../redux/common/input/prices';
+import { selectListedBottles } from '../../redux/features/dashboard/lists';
+import { countInWords } from '../../redux/features/cellar/labels';
+import { BottleRow } from '../shared/bottles/BottleRow';
+import { useShownState } from './useShownState';
+
+/** @import { Bottle } from '../../redux/records/kinds/bottles' */
+
+/** @param {Bottle} bottle */
+const priceOf = ({ price, currency }) =>
+  price === null ? undefined : formatPrice(price, currency);
+
+/** @param {Bottle} bottle */
+const priceSection = ({ price }) => (price === null ? 'No price' : null);
+
+/**
+ * The bottles behind a figure.
+ * @param {import('../../navigation/routes').ScreenProps<'CountedBottles'>} props
+ */
+export function CountedBottlesScreen({ navigation, route }) {
+  const { title, query } = route.params;
+  const state = useShownState();
+  const bottles = useMemo(() => selectListedBottles(state, query), [query, state]);
+  const isMoney = 'currency' in query;
+  const open = useCallback(
+    (/** @type {Bottle} */ { id }) => navigation.push('Bottle', { id }),
+    [navigation],
+  );
+  const render = useCallback(
+    (/** @type {Bottle} */ bottle) => (
+      <BottleRow
+        bottle={bottle}
+        onPress={open}
+        figure={isMoney ? priceOf(bottle) : undefined}
+        star
+      />
+    ),
+    [isMoney, open],
+  );
+  return (
+    <Screen title={title} onBack={navigation.goBack} scroll={bottles.length === 0}>
+      {bottles.length === 0 ? (
+        <EmptyState title="No bottles here">
+          <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+        </EmptyState>
+      ) : (
+        <List
+          dense
+          items={bottles}
+          render={render}
+          sectionOf={isMoney ? priceSection : undefined}
+          header={<Text tone="muted">{countInWords(bottles)}</Text>}
+        />
+      )}
+    </Screen>
+  );
+}
