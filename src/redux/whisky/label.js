@@ -1,4 +1,5 @@
 import { PRICE_LIMITS } from '../common/input/prices.js';
+import { perRecord } from '../common/memo.js';
 import { plural } from '../common/text.js';
 import { mayStateAge } from './distilleries/readName.js';
 
@@ -37,15 +38,19 @@ export const ABV_BANDS = {
 export const abvBandOf = (abv) =>
   abv < 46 ? 'under46' : abv <= 55 ? 'from46' : abv <= 60 ? 'over55' : 'over60';
 
-/** @typedef {{ageYears: number | null, owned: boolean, name?: string, distillery?: string | null}} Aged */
+/** @typedef {{ageYears: number | null, owned: boolean, name: string, distillery: string | null}} Aged */
+
+const namesAge = perRecord((/** @type {Aged} */ { name, distillery }) =>
+  mayStateAge(name, distillery),
+);
 
 /**
  * An empty age means no age statement only on a label that the user has at home, and only if the
  * name has no age in it, as "Bunnahabhain 12" has. Any other empty age is unknown.
  * @param {Aged} bottle
  */
-export const isAgeKnown = ({ ageYears, owned, name = '', distillery }) =>
-  ageYears !== null || (owned && !mayStateAge(name, distillery));
+export const isAgeKnown = (bottle) =>
+  bottle.ageYears !== null || (bottle.owned && !namesAge(bottle));
 
 /**
  * "12 years" or "NAS", and null if the age is unknown.

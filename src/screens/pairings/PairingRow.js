@@ -4,6 +4,8 @@ import { CigaretteIcon, MusicIcon, UtensilsIcon } from '../../components/icons';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { useColors } from '../../components/theme';
+import { selectNameOf } from '../../redux/features/cellar/labels';
+import { useAppSelector } from '../../redux/hooks';
 import { useBottleOf } from '../shared/bottles/useBottleOf';
 import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
@@ -18,7 +20,8 @@ export const PairingRow = memo(
   function PairingRow({ pairing, named }) {
     const navigation = useAppNavigation();
     const { accent } = useColors();
-    const { name, deletedMark } = useBottleOf(pairing);
+    const { bottle, name: lastName, deletedMark } = useBottleOf(pairing);
+    const name = useAppSelector((state) => (bottle ? selectNameOf(state)(bottle) : lastName));
     const { id, type, subject, rating, note } = pairing;
     const Icon = ICONS[type];
     return (

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { input, launchWith, shows, tab, tap, type } from '../../../test/app';
+import { input, isOffered, launchWith, shows, tab, tap, type } from '../../../test/app';
 import { aBottle, aRecord, aTasting } from '../../../test/records';
 import { linkTo } from '../../redux/records/kinds/bottleLink';
 
@@ -62,6 +62,7 @@ test('from a tasting, earlier subjects of the same type are offered', async () =
     subject: 'Stilton',
     rating: 2,
   });
+  expect([isOffered('Edit tasting'), shows('2 pairings')]).toEqual([true, true]);
 });
 
 test('a bottle shows its pairings, which are edited, deleted and brought back', async () => {
@@ -105,4 +106,13 @@ test('a bottle shows its twin’s pairings', async () => {
   await launchWith({ bottles: [{ ...oban, levelPct: 0 }, aBottle({ name: 'OBAN' })], pairings });
   await tap(/^OBAN/);
   expect(['2 pairings', 'Kind of Blue', 'Aged stilton'].map(shows)).toEqual([true, true, false]);
+});
+
+test('whiskies of one name are told apart', async () => {
+  const bottles = ['Cadenhead', 'Signatory'].map((bottler) => aBottle({ name: 'Ledaig', bottler }));
+  await openPairings({
+    bottles,
+    pairings: bottles.map((one, at) => aPairing(one, 'Brie', 5 - at)),
+  });
+  expect(bottlesListed()).toEqual(['with Ledaig (Cadenhead)', 'with Ledaig (Signatory)']);
 });

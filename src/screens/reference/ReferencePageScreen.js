@@ -44,6 +44,7 @@ function FamilyPage({ page, onOpen }) {
 
   return (
     <List
+      dense
       items={bottles}
       render={render}
       header={

@@ -1,5 +1,6 @@
 import { perRecord } from '../../common/memo.js';
 import { compareText } from '../../common/text.js';
+import { missingIn } from '../../records/kinds/bottles.js';
 import { abvInName } from '../../whisky/distilleries/numbersInName.js';
 import { readMaker } from '../../whisky/distilleries/readName.js';
 import { peatOf } from '../../whisky/spirits.js';
@@ -13,7 +14,7 @@ import { foldLabel } from './search.js';
  * @property {string} id The bottle's.
  * @property {Bottle} bottle
  * @property {string | null} distillery As given, or as its name tells.
- * @property {{abv: boolean, region: boolean, peatLevel: boolean}} lacks
+ * @property {ReturnType<typeof missingIn>} lacks
  * @property {Details | null} suggestion
  */
 
@@ -21,11 +22,7 @@ export const gapOf = perRecord(
   /** @type {(bottle: Bottle) => Gap} */ (
     (bottle) => {
       const facts = readMaker(bottle.name, bottle.distillery);
-      const lacks = {
-        abv: bottle.owned && bottle.abv === null,
-        region: bottle.region === null,
-        peatLevel: bottle.peatLevel === null && bottle.spiritType !== 'agave',
-      };
+      const lacks = missingIn(bottle);
       const abv = lacks.abv && abvInName(bottle.name);
       const peatLevel = peatOf(bottle.spiritType, facts.peatLevel);
       const found = {

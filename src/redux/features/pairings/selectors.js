@@ -16,11 +16,6 @@ import { twinsOf } from '../../whisky/twins.js';
  */
 export const selectPairings = (state) => selectJournal(state).pairings;
 
-export const selectPairingsOfBottle = createSelector(
-  [selectPairings, (_, /** @type {string} */ id) => id],
-  (pairings, id) => pairings.filter(({ bottleId }) => bottleId === id),
-);
-
 /** A bottle's pairings and its twins', since the cheese suits the next bottle as well. */
 export const selectPairingsOfWhisky = createSelector(
   [selectPairings, selectBottles, selectBottle],

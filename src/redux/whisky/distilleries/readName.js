@@ -71,8 +71,10 @@ function lookUp(name, distillery) {
 
 /** @type {(words: string[], known: ReturnType<typeof findLabel>) => NameFacts} */
 function makerFacts(words, known) {
-  const maker = known.label?.maker;
-  const { spiritType, style } = spiritInName(words, maker);
+  const named = known.label?.maker;
+  const { spiritType, style } = spiritInName(words, named);
+  // A whisky that names a maker of rum or brandy has only lain in its casks.
+  const maker = spiritType === 'whisky' && named?.spiritType !== 'whisky' ? undefined : named;
   return {
     spiritType,
     style,

@@ -49,6 +49,7 @@ test.each([
   ['Lot No. 40', 'Hiram Walker', 'Canada', _, _, 0],
   ['Hampden 8 years', 'Hampden', 'Jamaica', 8, _, _],
   ['Monkey 47', _, 'Germany', _, _, _],
+  ['Bardstown Bourbon Château de Laubade', _, _, _, _, _],
   ['Ardbeg Gin', 'Ardbeg', 'Islay', _, _, _],
   ['Smoke Wagon Bourbon 116.8 proof', _, _, _, 58.4, _],
   ['Fortaleza Still Strength 92 proof', 'Fortaleza', 'Jalisco', _, 46, _],

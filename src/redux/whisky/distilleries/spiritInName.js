@@ -51,6 +51,9 @@ const RULES = WORDS.map(([words, spiritType, style, tells]) => ({
   tellsSpirit: !tells,
 }));
 
+/** Most names have none of these words, and a whole cellar is read at a time. */
+const ANY_WORD = new RegExp(`\\b(?:${WORDS.map(([words]) => words).join('|')})\\b`);
+
 const FILLING = '(?:bourbon|rye|whiske?y|rh?um|cognac|armagnac|calvados|brandy|mezcal|tequila|gin)';
 
 /** "Rum cask" and "ex-bourbon" say what a cask held. "Bourbon, barrel proof" does not. */
@@ -68,7 +71,9 @@ const CASK = new RegExp(
  * @returns {{spiritType?: SpiritType, style?: string}}
  */
 export function spiritInName(words, maker) {
-  const text = words.join(' ').replace(CASK, '|');
+  const name = words.join(' ');
+  if (!ANY_WORD.test(name)) return { spiritType: maker?.spiritType };
+  const text = name.replace(CASK, '|');
   // Outside America, a whisky maker's "Rum" or "Bourbon" is a cask too. Many do make a gin.
   const namesCasks = maker?.spiritType === 'whisky' && maker.country !== 'USA';
   const found = RULES.filter(({ pattern }) => pattern.test(text)).filter(

@@ -3,10 +3,10 @@ import { Screen } from '../../../components/frames/Screen';
 import { capitalize } from '../../../redux/common/text';
 import { formSaved } from '../../../redux/features/cellar/formStart';
 import { bottleNoun } from '../../../redux/records/kinds/bottles';
+import { DeleteBottles } from '../../shared/bottles/DeleteBottles';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { BottleFields } from './BottleFields';
-import { DeleteBottle } from './DeleteBottle';
 import { useBottleForm } from './useBottleForm';
 
 /** @param {import('../../../navigation/routes').ScreenProps<'BottleForm'>} props */
@@ -38,7 +38,7 @@ export function BottleFormScreen({ navigation, route }) {
       footer={<Button label="Save" grow busy={photoBusy} onPress={submit} />}
     >
       <BottleFields bottleForm={bottleForm} />
-      {isEdit && <DeleteBottle bottle={original} onDeleted={() => leave(toCellar)} />}
+      {isEdit && <DeleteBottles bottles={[original]} onDeleted={() => leave(toCellar)} />}
       {question}
     </Screen>
   );
