@@ -1,8 +1,13 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { memoizeList, perRecord } from '../../common/memo.js';
 import { selectJournal } from '../../records/journal/visible.js';
+import { isEmpty } from '../../records/kinds/bottleLevel.js';
 import { tastings as tastingKind } from '../../records/kinds/tastings.js';
+import { selectBottles } from '../../records/selectors/bottles.js';
+import { selectTastings } from '../../records/selectors/tastings.js';
 import { readMaker } from '../../whisky/distilleries/readName.js';
 import { areTwins } from '../../whisky/twins.js';
+import { selectWishes } from '../wishes/selectors.js';
 import { nearMatches } from './nearMatches.js';
 
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
@@ -24,10 +29,19 @@ const STANDINGS = /** @type {const} */ (['owned', 'finished', 'tried', 'gone', '
 const MOST_ROWS = 3;
 const MOST_WHISKIES = 5;
 
+/** @param {State} state */
+const selectDeletedBottles = (state) => selectJournal(state).deletedBottles;
+
+/** Stands for the bottle of a note that has lost it. */
+const labelOfNote = perRecord((/** @type {Tasting} */ note) => ({
+  id: note.id,
+  name: note.bottleNameSnapshot,
+}));
+
 /** Every record that names a whisky. */
 const selectKnown = createSelector(
-  [selectJournal],
-  ({ bottles, deletedBottles, wishes, tastings }) => {
+  [selectBottles, selectDeletedBottles, selectWishes, selectTastings],
+  (bottles, deletedBottles, wishes, tastings) => {
     /** @type {Map<string, Tasting>} */
     const lastNotes = new Map();
     for (const note of tastings) {
@@ -37,15 +51,15 @@ const selectKnown = createSelector(
 
     /** @type {Map<Whisky['record'], Whisky>} */
     const known = new Map();
-    /** @type {(record: Whisky['record'], standing: Whisky['standings'][number]) => void} */
-    const add = (record, standing) => {
-      known.set(record, { record, standings: [standing], lastNote: lastNotes.get(record.id) });
-      lastNotes.delete(record.id);
+    /** @type {(record: Whisky['record'], standing: Whisky['standings'][number], key?: string) => void} */
+    const add = (record, standing, key = record.id) => {
+      known.set(record, { record, standings: [standing], lastNote: lastNotes.get(key) });
+      lastNotes.delete(key);
     };
     for (const bottle of bottles)
-      add(bottle, !bottle.owned ? 'tried' : bottle.status === 'empty' ? 'finished' : 'owned');
+      add(bottle, !bottle.owned ? 'tried' : isEmpty(bottle) ? 'finished' : 'owned');
     for (const bottle of deletedBottles) if (lastNotes.has(bottle.id)) add(bottle, 'gone');
-    for (const [id, note] of lastNotes) add({ id, name: note.bottleNameSnapshot }, 'gone');
+    for (const [key, note] of lastNotes) add(labelOfNote(note), 'gone', key);
     for (const wish of wishes) add(wish, 'wished');
     return known;
   },
@@ -76,6 +90,12 @@ function joinTwins(found) {
   });
 }
 
+// A new note changes no name, so the matches outlive it.
+const recordsOf = memoizeList((/** @type {Map<Whisky['record'], Whisky>} */ known) => [
+  ...known.keys(),
+]);
+const matchesIn = lruMemoize(nearMatches);
+
 const NO_ANSWER = { listed: [], near: [], mayBeNew: false };
 
 /**
@@ -91,7 +111,7 @@ export const selectAnswer = createSelector(
   ],
   (known, query, rows) => {
     if (!known) return NO_ANSWER;
-    const matches = nearMatches([...known.keys()], query);
+    const matches = matchesIn(recordsOf(known), query);
     const whiskiesOf = (/** @type {typeof matches} */ some) =>
       joinTwins(some.flatMap(({ record }) => known.get(record) ?? []));
 
