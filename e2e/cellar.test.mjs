@@ -69,6 +69,7 @@ for (const [what, day, message] of [
     async ({ page, tap, type, see }) => {
       await tap('Oban');
       await tap('Edit bottle');
+      await tap('More details');
       await page.getByLabel('Opened on', { exact: true }).fill(day);
       await type('Name', 'Oban 14');
       await tap('Save');

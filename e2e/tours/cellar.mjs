@@ -54,7 +54,7 @@ export async function tour(walk) {
     await tap('Cancel');
     await visit('bottle-end');
     await back();
-    await type('Search', 'nova');
+    await type('Search', 'supernova');
     await find('button', 'Ardbeg Supernova').first().click();
     await visit('tried-dram');
     await back();

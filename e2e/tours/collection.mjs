@@ -66,6 +66,9 @@ export async function tour(walk) {
     await open('Bowmore 18');
     await visit('collection-sealed');
     await back();
+    await open('Wee Beastie');
+    await visit('collection-empty');
+    await back();
     await open('Borra 30');
     await visit('collection-dram');
     await tap('Join with another');

@@ -13,13 +13,15 @@ import { Text } from '../../components/Text';
  * @param {(items: T[], query: string) => T[]} props.filter Keep it stable.
  * @param {(item: T) => import('react').ReactElement} props.render
  * @param {string} props.nothing Shown when none is found.
+ * @param {boolean} [props.dense]
  */
-export function SearchList({ label, items, filter, render, nothing }) {
+export function SearchList({ label, items, filter, render, nothing, dense }) {
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const found = useMemo(() => filter(items, query), [filter, items, query]);
   return (
     <List
+      dense={dense}
       items={found}
       render={render}
       resetKey={query}

@@ -8,12 +8,11 @@ import { isInRegion, regionKey, regionNames, regionOf } from '../../whisky/regio
 /**
  * @typedef {object} CellarFilter
  * @property {string} query
- * @property {Status | 'notEmpty' | null} [status] Only an owned bottle has one.
+ * @property {Status | 'notEmpty' | 'sample' | null} [status] Only an owned bottle has one.
  * @property {string | null} [region]
  * @property {string | null} [location]
  * @property {Bottle['spiritType'] | null} [spirit]
  * @property {boolean} [favorites]
- * @property {boolean} [samples]
  */
 
 /** {@link fold} for a region, cask, distillery or location. */
@@ -57,19 +56,18 @@ const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
   ].join('\n'),
 );
 
-/** @type {(bottle: Bottle, wanted: Status | 'notEmpty') => boolean} */
-const hasStatus = ({ owned, status }, wanted) =>
-  owned && (wanted === 'notEmpty' ? status !== 'empty' : status === wanted);
+/** @type {(bottle: Bottle, wanted: CellarFilter['status']) => boolean} */
+function hasStatus({ owned, status, sample }, wanted) {
+  if (wanted === 'sample') return owned && sample;
+  return owned && (wanted === 'notEmpty' ? status !== 'empty' : status === wanted);
+}
 
 /**
  * @template {Bottle} T
  * @param {T[]} bottles
  * @param {CellarFilter} filter
  */
-export function filterBottles(
-  bottles,
-  { query, status, region, location, spirit, favorites, samples },
-) {
+export function filterBottles(bottles, { query, status, region, location, spirit, favorites }) {
   const matches = matchesWords(query);
   const wantedLocation = fold(location);
   /** @param {T} bottle */
@@ -80,7 +78,6 @@ export function filterBottles(
     (bottle) =>
       (!status || hasStatus(bottle, status)) &&
       (!favorites || bottle.favorite) &&
-      (!samples || bottle.sample) &&
       (!spirit || bottle.spiritType === spirit) &&
       (!location || foldLabel(bottle.location) === wantedLocation) &&
       (!region || isInRegion(bottle.region, region)) &&

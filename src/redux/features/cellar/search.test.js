@@ -68,7 +68,7 @@ describe('a collector’s cellar', () => {
     [{ region: 'Orkney' }, [2]],
     [{ location: 'Shelf A' }, [0, 2]],
     [{ spirit: 'agave' }, [4]],
-    [{ samples: true }, [2]],
+    [{ status: 'sample' }, [2]],
   ])('%j', (filter, found) => {
     expect(filterBottles(cellar, { query: '', ...filter })).toEqual(found.map((at) => cellar[at]));
   });

@@ -107,7 +107,7 @@ export const BottleDetail = memo(
             {canPour && <PourButtons bottle={bottle} />}
             <Button
               label="Start tasting"
-              icon={NotebookPenIcon}
+              icon={canPour ? undefined : NotebookPenIcon}
               grow
               onPress={() => startTasting(bottle)}
             />

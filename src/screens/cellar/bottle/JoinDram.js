@@ -33,6 +33,7 @@ function JoinSheet({ dram, onClose }) {
   return (
     <Sheet title="Which is the same whisky?" onClose={onClose}>
       <SearchList
+        dense
         label="Search drams and bottles"
         items={others}
         filter={filter}

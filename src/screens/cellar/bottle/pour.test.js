@@ -101,7 +101,8 @@ test('a sample says whom it came from, and counts apart from the bottles', async
   const sample = aBottle({ name: 'Brora', sample: true, cameFrom: 'Mei', volumeMl: 50 });
   await launchWith({ bottles: [aBottle({ name: 'Oban' }), sample] });
   expect(screen.getByText('1 bottle and 1 sample')).toBeOnTheScreen();
-  await tap('Samples', 'checkbox');
+  await tap('Status');
+  await tap('Samples');
   expect(isOffered('Oban')).toBe(false);
   await tap('Brora');
   expect(shows('Sample from Mei')).toBe(true);

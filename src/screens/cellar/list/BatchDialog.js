@@ -14,14 +14,14 @@ const named = (values) => Object.fromEntries(values.map((value) => [capitalize(v
 
 /**
  * A field with no `options` is typed.
- * @type {Record<BatchField, {title: string, options?: Record<string, unknown>, message?: string}>}
+ * @type {Record<BatchField, {title: string, options?: Record<string, unknown>, note?: string}>}
  */
 export const BATCH_FIELDS = {
   location: { title: 'Location' },
   status: {
     title: 'Status',
     options: named(STATUSES),
-    message: 'A bottle that you make sealed or open starts full. The others stay as they are.',
+    note: 'A bottle that you make sealed or open starts full, unless it already has that status.',
   },
   region: { title: 'Region' },
   caskType: { title: 'Cask' },
@@ -30,7 +30,7 @@ export const BATCH_FIELDS = {
   keepSealed: {
     title: 'Keep sealed',
     options: { 'Keep sealed': true, 'May be opened': false },
-    message: 'This is only for those that are still sealed.',
+    note: 'Only those that are still sealed change.',
   },
 };
 
@@ -39,10 +39,10 @@ export const BATCH_FIELDS = {
  * @param {{field: BatchField, bottles: Bottle[], onChoose: (value: unknown) => void, onClose: () => void}} props
  */
 export function BatchDialog({ field, bottles, onChoose, onClose }) {
-  const { title, options, message } = BATCH_FIELDS[field];
+  const { title, options, note = '' } = BATCH_FIELDS[field];
   const [text, setText] = useState('');
   const error = lineProblem(text, title);
-  const dialog = { title: `${title}: ${countInWords(bottles)}`, message, onClose };
+  const dialog = { title, message: `For ${countInWords(bottles)}. ${note}`.trim(), onClose };
 
   if (options) {
     const actions = Object.entries(options).map(([label, value]) => ({

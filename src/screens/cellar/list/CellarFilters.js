@@ -15,6 +15,7 @@ const STATUS_OPTIONS = [
   { value: null, title: 'Any status' },
   { value: 'notEmpty', title: 'Hide empty' },
   ...STATUSES.map((value) => ({ value, title: capitalize(value) })),
+  { value: 'sample', title: 'Samples' },
 ];
 
 /**
@@ -53,7 +54,7 @@ function TextFilter({ label, inUse, keyOf, value, onChange }) {
  */
 export function CellarFilters({ filter, bottles, hasTried, onChange }) {
   const wide = useIsWideWindow();
-  const { status = null, spirit = null, favorites, samples, tried } = filter;
+  const { status = null, spirit = null, favorites, tried } = filter;
   const { regions, locations, spirits, hasSamples } = useMemo(
     () => ({
       regions: regionsInUse(bottles),
@@ -69,7 +70,9 @@ export function CellarFilters({ filter, bottles, hasTried, onChange }) {
       {!tried && (
         <Select
           label="Status"
-          options={STATUS_OPTIONS}
+          options={STATUS_OPTIONS.filter(
+            ({ value }) => value !== 'sample' || hasSamples || value === status,
+          )}
           value={status}
           onChange={(value) => onChange({ ...filter, status: value })}
         />
@@ -108,22 +111,12 @@ export function CellarFilters({ filter, bottles, hasTried, onChange }) {
           onChange={(value) => onChange({ ...filter, spirit: value })}
         />
       )}
-      {(samples || hasSamples) && (
-        <Chip
-          role="checkbox"
-          label="Samples"
-          selected={samples}
-          onPress={() => onChange({ ...filter, samples: !samples })}
-        />
-      )}
       {hasTried && (
         <Chip
           role="checkbox"
           label="Tried, not owned"
           selected={tried}
-          onPress={() =>
-            onChange({ ...filter, tried: !tried, status: null, location: null, samples: false })
-          }
+          onPress={() => onChange({ ...filter, tried: !tried, status: null, location: null })}
         />
       )}
     </Row>

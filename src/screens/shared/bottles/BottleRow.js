@@ -85,7 +85,7 @@ export const BottleRow = memo(
       figure,
       bottle.owned && bottle.sample && 'Sample',
       strength(bottle.abv),
-      makerBesideName(bottle) ?? bottle.region,
+      !figure && (makerBesideName(bottle) ?? bottle.region),
     );
     return (
       <View style={styles.row}>
