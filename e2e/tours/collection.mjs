@@ -66,7 +66,7 @@ export async function tour(walk) {
     await open('Bowmore 18');
     await visit('collection-sealed');
     await back();
-    await open('Wee Beastie');
+    await open('Ardbeg Wee Beastie');
     await visit('collection-empty');
     await back();
     await open('Borra 30');
