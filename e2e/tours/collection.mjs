@@ -75,7 +75,6 @@ export async function tour(walk) {
     await tap('Brora 30');
     await visit('collection-join');
     await tap('Cancel');
-    await tap('Cancel');
     await back();
     await tap('Clear search');
     await tap('Sort');

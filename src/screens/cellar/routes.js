@@ -1,7 +1,6 @@
 import { BottleScreen } from './bottle/BottleDetail';
 import { FillInDetailsScreen } from './details/FillInDetailsScreen';
 import { BottleFormScreen } from './form/BottleFormScreen';
-import { BottleListScreen } from './list/BottleListScreen';
 import { CellarScreen } from './list/CellarScreen';
 
 /** @import { FormPurpose } from '../../redux/features/cellar/formStart' */
@@ -10,7 +9,6 @@ import { CellarScreen } from './list/CellarScreen';
  * @typedef {object} Params
  * @property {undefined} Cellar
  * @property {{id: string}} Bottle
- * @property {{title: string, ids: string[]}} BottleList
  * @property {{ids?: string[]} | undefined} FillInDetails
  * @property {(FormPurpose & {resumeId?: string}) | undefined} BottleForm `resumeId` is that of an
  *   unfinished bottle.
@@ -20,7 +18,6 @@ export const routes = {
   pages: {
     Cellar: () => CellarScreen,
     Bottle: () => BottleScreen,
-    BottleList: () => BottleListScreen,
   },
   forms: { BottleForm: () => BottleFormScreen, FillInDetails: () => FillInDetailsScreen },
 };

@@ -1,7 +1,7 @@
 import { byId } from '../../common/collections.js';
 import { toDay } from '../../common/dates.js';
 import { formatPrice } from '../../common/input/prices.js';
-import { compareText, shortened } from '../../common/text.js';
+import { capitalize, compareText, shortened } from '../../common/text.js';
 import { formatVolume } from '../../common/volume.js';
 import { isSinceReading } from '../../records/kinds/bottleLevel.js';
 
@@ -89,6 +89,9 @@ export function historyOf(bottle, { pours, tastings, people, flights }, unit) {
 /** More than a bottle's page shows, but far less than a whole note for a screen reader. */
 const MOST_LETTERS = 240;
 
+/** @param {string} text */
+const asSentence = (text) => capitalize(/[.!?…。]$/.test(text) ? text : `${text}.`);
+
 /**
  * The words of the latest note that has any: its comment, or else what it smelled and tasted.
  * @param {Tasting[]} tastings Latest first.
@@ -96,7 +99,7 @@ const MOST_LETTERS = 240;
 export function latestWords(tastings) {
   for (const { comment, nose, palate, finish } of tastings) {
     const senses = [nose, palate, finish].map((text) => text.trim()).filter(Boolean);
-    const words = comment.trim() || senses.join(' · ');
+    const words = comment.trim() || senses.map(asSentence).join(' ');
     if (words) return shortened(words.replace(/\s+/g, ' '), MOST_LETTERS);
   }
   return null;

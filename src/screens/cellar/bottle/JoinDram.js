@@ -1,8 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/frames/Sheet';
 import { MergeIcon } from '../../../components/icons';
-import { Dialog } from '../../../components/overlays/Dialog';
+import { Heading } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
 import { dramJoined, joinableWith } from '../../../redux/features/cellar/joining';
 import { filterBottles } from '../../../redux/features/cellar/search';
 import { useAppSelector } from '../../../redux/hooks';
@@ -32,20 +35,23 @@ function JoinSheet({ dram, onClose }) {
   }
   return (
     <Sheet title="Which is the same whisky?" onClose={onClose}>
-      <SearchList
-        dense
-        label="Search drams and bottles"
-        items={others}
-        filter={filter}
-        render={render}
-        nothing="No other dram or bottle matches."
-      />
-      {kept && (
-        <Dialog
-          title={`Join with ${kept.name}?`}
-          message={`The notes and pairings of both will be under ${kept.name}. Where both have a detail or a photo, that one’s stays.`}
-          actions={[{ label: 'Join', onPress: () => join(kept) }]}
-          onClose={() => setKept(null)}
+      {kept ? (
+        <ScrollView contentContainerStyle={styles.question}>
+          <Heading>{`Join ${dram.name} with ${kept.name}?`}</Heading>
+          <Text tone="muted">
+            {`The notes and pairings of both will be under ${kept.name}. Where both have a detail or a photo, that one’s stays.`}
+          </Text>
+          <Button label="Join" icon={MergeIcon} onPress={() => join(kept)} />
+          <Button label="Choose another" variant="quiet" onPress={() => setKept(null)} />
+        </ScrollView>
+      ) : (
+        <SearchList
+          dense
+          label="Search drams and bottles"
+          items={others}
+          filter={filter}
+          render={render}
+          nothing="No other dram or bottle matches."
         />
       )}
     </Sheet>
@@ -70,3 +76,7 @@ export function JoinDram({ dram }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { alignSelf: 'center', maxWidth: 440, gap: space.md, padding: space.lg },
+});

@@ -31,7 +31,6 @@ export function Stock({ bottle, twins }) {
     status === 'open' &&
       `About ${formatVolume(Math.max(1, Math.round(mlLeft(bottle))), unit)} left`,
     openedAt && `Opened ${formatDay(openedAt)}`,
-    spares > 0 && `${plural(spares, 'spare')} in the cellar`,
   );
 
   return (
@@ -45,6 +44,7 @@ export function Stock({ bottle, twins }) {
           {facts}
         </Text>
       ) : null}
+      {spares > 0 && <Text variant="label">{`${plural(spares, 'spare')} in the cellar`}</Text>}
       {adjusting && (
         <LevelDialog
           title="How much is left?"

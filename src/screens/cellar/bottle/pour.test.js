@@ -93,7 +93,7 @@ test('the page leads with the latest words and the line of ratings, and gives th
   );
   const line = 'Ratings. 1 Apr 2025: 80, 1 May 2025: 86, 1 Jun 2025: 89';
   expect(screen.getByLabelText(line)).toBeOnTheScreen();
-  const texts = ['“honey · salt”', '£3 for 30 ml', 'Not known', 'L7', 'Single malt'];
+  const texts = ['“Honey. Salt.”', '£3 for 30 ml', 'Not known', 'L7', 'Single malt'];
   expect(texts.filter(shows)).toEqual(texts);
 });
 

@@ -3,7 +3,7 @@ import { countInWords } from '../../../redux/features/cellar/labels';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectJournal } from '../../../redux/records/journal/visible';
 import { bottleNoun, bottlesDeleted } from '../../../redux/records/kinds/bottles';
-import { selectTastings } from '../../../redux/records/selectors/tastings';
+import { selectRatingsByBottle } from '../../../redux/records/selectors/tastings';
 import { DeleteButton } from '../DeleteButton';
 import { useSave } from '../useSave';
 
@@ -14,15 +14,15 @@ import { useSave } from '../useSave';
  * @param {string[]} ids
  */
 function useLinkedInWords(ids) {
-  const tasting = useAppSelector(selectTastings);
-  const pairing = useAppSelector((state) => selectJournal(state).pairings);
+  const ratings = useAppSelector(selectRatingsByBottle);
+  const allPairings = useAppSelector((state) => selectJournal(state).pairings);
   const wanted = new Set(/** @type {(string | null)[]} */ (ids));
-  return listWords(
-    Object.entries({ tasting, pairing }).flatMap(([noun, records]) => {
-      const { length } = records.filter(({ bottleId }) => wanted.has(bottleId));
-      return length ? plural(length, noun) : [];
-    }),
-  );
+  const tastings = ids.reduce((sum, id) => sum + (ratings.get(id)?.count ?? 0), 0);
+  const pairings = allPairings.filter(({ bottleId }) => wanted.has(bottleId)).length;
+  return listWords([
+    ...(tastings ? [plural(tastings, 'tasting')] : []),
+    ...(pairings ? [plural(pairings, 'pairing')] : []),
+  ]);
 }
 
 /**
