@@ -8,7 +8,7 @@ import { formatPrice } from '../../redux/common/input/prices';
 import { selectListedBottles } from '../../redux/features/dashboard/lists';
 import { countInWords } from '../../redux/features/cellar/labels';
 import { BottleRow } from '../shared/bottles/BottleRow';
-import { useShownState } from './useShownState';
+import { useShownState } from '../shared/useShownState';
 
 /** @import { Bottle } from '../../redux/records/kinds/bottles' */
 

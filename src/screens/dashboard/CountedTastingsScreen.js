@@ -11,7 +11,7 @@ import {
   selectMilestones,
 } from '../../redux/features/dashboard/year';
 import { useTastingRows } from '../shared/tastings/TastingRow';
-import { useShownState } from './useShownState';
+import { useShownState } from '../shared/useShownState';
 
 /** @import { TastingQuery } from '../../redux/features/dashboard/lists' */
 /** @import { Tasting } from '../../redux/records/kinds/tastings' */

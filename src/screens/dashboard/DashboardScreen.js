@@ -20,7 +20,7 @@ import { FinishThese, NextSteps } from './NextSteps';
 import { PalateCard } from './PalateCard';
 import { Tiles } from './Tiles';
 import { useLists } from './useLists';
-import { useShownState } from './useShownState';
+import { useShownState } from '../shared/useShownState';
 
 /** @typedef {{state: import('../../redux/store').State}} Props */
 

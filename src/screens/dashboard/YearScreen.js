@@ -21,7 +21,7 @@ import { Cover } from './Cover';
 import { RankedRow } from './RankedRow';
 import { Tiles } from './Tiles';
 import { useLists } from './useLists';
-import { useShownState } from './useShownState';
+import { useShownState } from '../shared/useShownState';
 import { Words } from './Words';
 
 /** @typedef {{state: import('../../redux/store').State, year: string}} Props */
