@@ -30,6 +30,7 @@ export const useGutter = () => (useIsWide() ? space.xl : space.lg);
  * @param {ReactNode} [props.pinned] Stays under the bar while the content scrolls.
  * @param {ReactNode} [props.footer]
  * @param {boolean} [props.scroll] False if the content scrolls by itself.
+ * @param {() => void} [props.onScroll]
  * @param {string | number} [props.page] A new value starts the content from its top.
  */
 export function Screen({

@@ -68,6 +68,30 @@ test('a bottle that is kept sealed is opened only on a plain question', async ()
   expect(app.journal().bottles).toMatchObject([{ status: 'sealed', keepSealed: true }]);
 });
 
+test('correcting a note’s day corrects the opening day that it set', async () => {
+  const app = await open({ status: 'sealed' });
+  await rate();
+  await pickDate('Tasted on', new Date(2024, 2, 4));
+  await tap('Save');
+  await tap('Save level');
+  await tab('Tastings');
+  await tap('Oban 14');
+  await tap('Edit tasting');
+  await tab('Rating');
+  await pickDate('Tasted on', new Date(2026, 2, 4));
+  await tap('Save');
+  expect(app.journal().bottles).toMatchObject([{ status: 'open', openedAt: '2026-03-04' }]);
+});
+
+test('a dram that was poured beforehand is not taken again', async () => {
+  const app = await open();
+  await tap('Pour');
+  await rate();
+  await tap('Save');
+  expect(isOffered('Save level')).toBe(false);
+  expect(app.journal().pours).toHaveLength(1);
+});
+
 test('an empty bottle gets no offer', async () => {
   const app = await open({ levelPct: 0 });
   await rate();

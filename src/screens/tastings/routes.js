@@ -8,7 +8,7 @@ import { TastingsScreen } from './list/TastingsScreen';
  * @typedef {object} Params
  * @property {undefined} Tastings
  * @property {{id: string}} Tasting
- * @property {{title: string, ids?: string[], bottleIds?: string[]}} TastingList
+ * @property {{title: string, bottleIds: string[]}} TastingList
  * @property {undefined} ChooseBottle
  * @property {import('../../redux/features/tastings/form').NoteLinks} TastingForm
  */

@@ -1,8 +1,9 @@
 import { batchActions, KINDS, recordsOf } from '../../records/journal/journal.js';
 import { selectJournal } from '../../records/journal/visible.js';
+import { isSinceReading } from '../../records/kinds/bottleLevel.js';
 import { linkTo } from '../../records/kinds/bottleLink.js';
 import { bottleDeleted } from '../../records/kinds/bottles.js';
-import { pourAdded, pours } from '../../records/kinds/pours.js';
+import { pourAdded, pourDeleted } from '../../records/kinds/pours.js';
 import { tastingDeleted, tastingEdited } from '../../records/kinds/tastings.js';
 import { selectBottle } from '../../records/selectors/bottles.js';
 import { selectRatingsByBottle } from '../../records/selectors/tastings.js';
@@ -53,10 +54,10 @@ export const tastingRemoved = (tasting, dram) =>
 const pourMoved = (state, tasting, to) =>
   selectJournal(state)
     .pours.filter(({ tastingId }) => tastingId === tasting.id)
-    .flatMap(({ id, day, ml, updatedAt }) => [
-      pours.deleted(id),
-      ...(to?.status === 'open' && couldHavePoured(to, day) && updatedAt > (to.levelAt ?? '')
-        ? [pourAdded({ bottleId: to.id, day, ml, tastingId: tasting.id })]
+    .flatMap((pour) => [
+      pourDeleted(pour.id),
+      ...(to?.status === 'open' && couldHavePoured(to, pour.day) && isSinceReading(pour, to)
+        ? [pourAdded({ bottleId: to.id, day: pour.day, ml: pour.ml, tastingId: tasting.id })]
         : []),
     ]);
 

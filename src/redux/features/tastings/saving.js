@@ -8,6 +8,7 @@ import { tastingAdded, tastingEdited } from '../../records/kinds/tastings.js';
 import { selectBottle, selectBottles } from '../../records/selectors/bottles.js';
 import { selectUnfinishedNotes } from '../../records/selectors/tastings.js';
 import { findTwin } from '../../whisky/twins.js';
+import { selectHasLoosePour } from '../cellar/pouring.js';
 import { dramAdded } from './drams.js';
 import { formToTasting, isComplete, linksOf, tastingChanges } from './form.js';
 import { selectGlasses } from './glasses.js';
@@ -89,7 +90,7 @@ export function planSave(state, open) {
  * @property {string} confirmation
  * @property {Promise<boolean>} stored
  * @property {boolean} offersLevel A new note lowers its bottle's level, unless a flight does that
- *   for all its bottles when it is done.
+ *   for all its bottles when it is done, or its dram was poured beforehand.
  */
 
 /** @type {(open: FilledForm) => Thunk<SavedNotes | null>} Null, with nothing stored, if nothing has a rating. */
@@ -97,7 +98,11 @@ export const saveNotes = (open) => (dispatch, getState) => {
   const change = planSave(getState(), open);
   if (!change) return null;
   const bottle = selectBottle(getState(), open.links.bottleId);
-  const isPourable = bottle !== undefined && couldHavePoured(bottle, open.form.date);
+  const { date } = open.form;
+  const isPourable =
+    bottle !== undefined &&
+    couldHavePoured(bottle, date) &&
+    !selectHasLoosePour(getState(), bottle.id, date);
   const offersLevel = isPourable && !open.start.original && !open.links.flightId;
   return {
     confirmation: change.confirmation,

@@ -12,12 +12,12 @@ import { useTastingRows } from '../../shared/tastings/TastingRow';
  * @param {import('../../../navigation/routes').ScreenProps<'TastingList'>} props
  */
 export function TastingListScreen({ navigation, route }) {
-  const { title, ids, bottleIds } = route.params;
+  const { title, bottleIds } = route.params;
   const all = useAppSelector(selectTastings);
   const tastings = useMemo(() => {
-    const wanted = new Set(ids ?? bottleIds);
-    return all.filter(({ id, bottleId }) => wanted.has(ids ? id : (bottleId ?? '')));
-  }, [all, bottleIds, ids]);
+    const wanted = new Set(bottleIds);
+    return all.filter(({ bottleId }) => wanted.has(bottleId ?? ''));
+  }, [all, bottleIds]);
   const render = useTastingRows(navigation, true);
   const count = tastings.length ? plural(tastings.length, 'note') : 'No note is left here.';
   return (

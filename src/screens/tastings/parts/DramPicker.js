@@ -55,6 +55,7 @@ export function DramPicker({ hint, verb, exceptId, onPick, onNew }) {
   const isNew = name && !twin;
   return (
     <List
+      dense
       items={found}
       render={render}
       resetKey={query}
