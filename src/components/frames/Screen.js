@@ -41,6 +41,7 @@ export function Screen({
   pinned,
   footer,
   scroll = true,
+  onScroll,
   page,
   children,
 }) {
@@ -73,6 +74,8 @@ export function Screen({
         <FieldScrollView
           key={page}
           ref={scroller}
+          onScroll={onScroll}
+          scrollEventThrottle={onScroll && 100}
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
