@@ -32,6 +32,7 @@ async function openTasting(bottle, fields, records) {
   });
   await tab('Tastings');
   await tap(bottle.name);
+  await tap('Share');
   return app;
 }
 
@@ -58,6 +59,7 @@ describe('a tasting’s card', () => {
       },
       { flights: [flight] },
     );
+    await tap('Place', 'checkbox');
     await tap('Export PDF card');
 
     const [{ name, type, bytes }] = shareSheet.shared;

@@ -12,12 +12,27 @@ class Markup {
 /** @typedef {Markup} Html */
 /** @typedef {Html | string | number | false | null | undefined} Piece */
 
+/** Hebrew, Arabic and the other right-to-left scripts, and the marks that change the direction. */
+const RIGHT_TO_LEFT =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u200f\u202a-\u202e\u2066-\u2069\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/**
+ * Keeps such a text from drawing in the numbers and punctuation around it. Each line and each of
+ * several facts stands alone. These marks do what `<bdi>` does, in attributes and SVG too.
+ * @param {string} text
+ */
+const isolate = (text) =>
+  text
+    .split(/(\n| · )/)
+    .map((part) => (RIGHT_TO_LEFT.test(part) ? `\u2068${part}\u2069` : part))
+    .join('');
+
 /** @type {(value: Piece | Piece[]) => string} */
 function write(value) {
   if (value instanceof Markup) return value.text;
   if (Array.isArray(value)) return value.map(write).join('');
   if (value === false || value === null || value === undefined) return '';
-  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character]);
+  return isolate(String(value)).replace(/[&<>"']/g, (character) => ENTITIES[character]);
 }
 
 /**
@@ -35,3 +50,16 @@ export const html = (parts, ...values) =>
  */
 export const withStyle = (page, css) =>
   page.replace('</head>', (end) => `<style>${css}</style>${end}`);
+
+/** A page runs no script and loads nothing. Its pictures and fonts are inside it. */
+export const POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:";
+
+/**
+ * Lets a finished page load fonts from the app's own address. In a frame, Firefox doesn't take
+ * 'self' for that, and no policy can name an IPv6 address, so both are given.
+ * @param {string} page
+ * @param {string} origin
+ */
+export const withFontsFrom = (page, origin) =>
+  page.replace('font-src data:', `font-src 'self' ${origin}`);

@@ -1,10 +1,10 @@
-import { withStyle } from './html.js';
+import { withFontsFrom, withStyle } from './html.js';
 import { fileNameOf, fontFace, FONTS } from './paper.js';
 
 /** @import { Printable } from './paper.js' */
 
 /** The files that the app itself is set in. */
-const FONT_FACES = FONTS.map((font) => fontFace(font, `/fonts/${font}.ttf`)).join('');
+const FONT_FACES = FONTS.map((font) => fontFace(font, `fonts/${font}.ttf`)).join('');
 
 /**
  * Opens the browser's print dialog on a frame that holds the document. Cancelling is no error.
@@ -16,7 +16,7 @@ export async function printDocument({ name, html }, onMade) {
   frame.title = name;
   frame.inert = true;
   frame.style.cssText = 'position:fixed;top:0;left:0;width:0;height:0;border:0';
-  frame.srcdoc = withStyle(html, FONT_FACES);
+  frame.srcdoc = withStyle(withFontsFrom(html, location.origin), FONT_FACES);
   await new Promise((resolve) => {
     frame.onload = resolve;
     document.body.append(frame);

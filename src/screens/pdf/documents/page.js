@@ -1,6 +1,6 @@
 import { contourPath } from '../../../components/Contours';
 import { light, type } from '../../../components/theme';
-import { html } from '../../../redux/device/printing/html';
+import { html, POLICY } from '../../../redux/device/printing/html';
 import { MARGIN_MM } from '../../../redux/device/printing/paper';
 
 /** @import { Html, Piece } from '../../../redux/device/printing/html' */
@@ -97,7 +97,7 @@ export const header = ({ heading, title, detail, aside }) => html`
 `;
 
 /**
- * A whole document. Its policy lets it run no script, and load nothing but the app's own fonts.
+ * A whole document.
  * @param {string} name
  * @param {Html} style
  * @param {Html} body
@@ -109,10 +109,7 @@ export const page = (name, style, body) => ({
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <meta
-          http-equiv="Content-Security-Policy"
-          content="default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data: 'self'"
-        />
+        <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
         <title>${name}</title>
         ${STYLE}${style}
       </head>
