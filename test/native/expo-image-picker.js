@@ -4,7 +4,8 @@ import { Paths, putFile } from './expo-file-system';
 
 /**
  * `next` is what the user takes or chooses: bytes, null to cancel, an Error, or a promise of one.
- * `pending` is a picture that was taken while Android had ended the app.
+ * `pending` is a picture that was taken while Android had ended the app's window. A killed process
+ * has none.
  */
 export const imagePicker = {};
 

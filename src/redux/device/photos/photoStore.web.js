@@ -1,4 +1,5 @@
 import { openDB } from 'idb';
+import { browserName } from '../storage/browserName.js';
 import { announceArrival } from './arrivals.js';
 import { encode } from './encode.web.js';
 import { assertPhotoName } from './photo.js';
@@ -27,10 +28,13 @@ function disconnect() {
   connection = undefined;
 }
 
+// See browserDatabase.js.
+addEventListener('pagehide', disconnect);
+
 /** The browser may close a connection at any time, and the next use then opens another. */
 function database() {
   clearTimeout(idle);
-  connection ??= openDB('photos', 1, {
+  connection ??= openDB(browserName('photos'), 1, {
     upgrade: (fresh) => SIZES.forEach((size) => fresh.createObjectStore(size)),
     terminated: () => (connection = undefined),
     blocking: disconnect,
@@ -44,6 +48,9 @@ function database() {
   });
 }
 
+/** A file out of a zip has no type. */
+const asJpeg = (/** @type {Blob} */ blob) => blob.slice(0, blob.size, 'image/jpeg');
+
 export const listPhotos = async () =>
   /** @type {string[]} */ (await (await database()).getAllKeys('full'));
 
@@ -55,7 +62,10 @@ export const hasPhoto = async (name) => (await (await database()).count('full', 
  * @param {PhotoSize} size
  * @returns {Promise<Blob | null>} Null if it is missing.
  */
-export const photoFile = async (name, size) => (await (await database()).get(size, name)) ?? null;
+export async function photoFile(name, size) {
+  const stored = await (await database()).get(size, name);
+  return stored instanceof ArrayBuffer ? asJpeg(new Blob([stored])) : (stored ?? null);
+}
 
 /** @type {typeof import('./photoStore.js').photoDataUri} */
 export async function photoDataUri(name, size) {
@@ -78,8 +88,14 @@ export async function removePhotos(names) {
   ]);
 }
 
-/** A file out of a zip has no type. */
-const asJpeg = (/** @type {Blob} */ blob) => blob.slice(0, blob.size, 'image/jpeg');
+/** @type {(name: string, files: (Blob | ArrayBuffer)[]) => Promise<void>} One for each size. */
+async function put(name, files) {
+  const transaction = (await database()).transaction(SIZES, 'readwrite');
+  await Promise.all([
+    ...SIZES.map((size, at) => transaction.objectStore(size).put(files[at], name)),
+    transaction.done,
+  ]);
+}
 
 /**
  * Stores finished files as they are, both or neither. The thumbnail is made if none is given.
@@ -88,12 +104,11 @@ const asJpeg = (/** @type {Blob} */ blob) => blob.slice(0, blob.size, 'image/jpe
  */
 export async function adoptPhoto(name, { full, thumb }) {
   assertPhotoName(name);
-  const small = thumb ?? (await encode(full, 'thumb'));
-  const transaction = (await database()).transaction(SIZES, 'readwrite');
-  await Promise.all([
-    transaction.objectStore('full').put(asJpeg(full), name),
-    transaction.objectStore('thumb').put(asJpeg(small), name),
-    transaction.done,
-  ]);
+  const blobs = [full, thumb ?? (await encode(full, 'thumb'))].map(asJpeg);
+  // A blob stays on disk until it is read, which a backup of many photos needs. Safari's private
+  // tabs refuse blobs, and take bytes.
+  await put(name, blobs).catch(async () =>
+    put(name, await Promise.all(blobs.map((blob) => blob.arrayBuffer()))),
+  );
   announceArrival(name);
 }

@@ -1,4 +1,3 @@
-import { Directory, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -10,6 +9,7 @@ import { deleteIfThere } from '../files/deleteIfThere.js';
 import { encode } from './encode.js';
 import { adoptPhoto } from './photoStore.js';
 import { PhotoProblem } from './problems.js';
+import { pickerFolder, rescuedPhoto } from './rescue.js';
 
 /** @import { ImagePickerOptions, ImagePickerResult } from 'expo-image-picker' */
 
@@ -38,7 +38,7 @@ async function store(name, { assets }) {
   } finally {
     // The picker's copies still say where they were taken. An asset's own uri may be the user's
     // original, so it is never the one that is deleted.
-    deleteIfThere(new Directory(Paths.cache, 'ImagePicker'));
+    deleteIfThere(pickerFolder());
   }
 }
 
@@ -65,6 +65,12 @@ export async function takePhoto(name, beforeOpening) {
  * @type {PhotoSource}
  */
 export async function recoverPhoto(name) {
+  const full = await rescuedPhoto();
+  if (full) {
+    await adoptPhoto(name, { full });
+    return true;
+  }
+  // The picker has the result if only the app's window was ended.
   const result = await getPendingResultAsync();
   if (result && 'code' in result) throw new Error(result.message);
   return result ? store(name, result) : false;

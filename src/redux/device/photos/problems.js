@@ -1,7 +1,7 @@
 import { causeOf } from '../../common/text.js';
 import { isDiskFull } from '../files/isDiskFull.js';
 
-/** @typedef {'denied' | 'noCamera' | 'noImage' | 'diskFull'} Reason */
+/** @typedef {'denied' | 'noCamera' | 'noImage' | 'scrambled' | 'diskFull'} Reason */
 
 /** @type {Record<Reason, string>} */
 const MESSAGES = {
@@ -9,6 +9,8 @@ const MESSAGES = {
     'The journal has no permission to use the camera. Allow it in Settings, choose a photo instead, or save without one.',
   noCamera: 'This device has no camera that the journal can use. Choose a photo instead.',
   noImage: 'That file is not a picture that this device can read. Try a JPEG or a PNG.',
+  scrambled:
+    'This browser scrambles pictures to resist fingerprinting. Turn that off for this site, or save without a photo.',
   diskFull: 'There is no space left for the photo. Free some and try again, or save without it.',
 };
 

@@ -10,13 +10,14 @@ import {
   shows,
   tap,
 } from '../../../../test/app';
-import { disk, files } from '../../../../test/native/expo-file-system';
+import { disk, files, Paths, putFile } from '../../../../test/native/expo-file-system';
 import { imagePicker } from '../../../../test/native/expo-image-picker';
 import { aPicture, readPicture } from '../../../../test/pictures';
 import { aBottle } from '../../../../test/records';
 import { REMOVE_AFTER_MS } from '../../../redux/device/photos/keepPhotos';
 import { listPhotos, photoUri } from '../../../redux/device/photos/photoStore';
 import { choosePhoto } from '../../../redux/device/photos/picker';
+import { rescuePhoto } from '../../../redux/device/photos/rescue';
 
 async function openNewBottle() {
   const app = await launchWith({});
@@ -178,6 +179,34 @@ test('what was typed, and the picture, survive the app being ended behind the ca
   expect(input('Name').props.value).toBe('Oban 14');
   await tap('Save');
   expect(subjectOf(savedPhoto(app))).toBe('the new bottle');
+});
+
+describe('a picture that the camera wrote after Android killed the app', () => {
+  async function relaunch() {
+    const killed = await openNewBottle();
+    keepPickerOpen();
+    await tap('Take photo');
+    putFile(`${Paths.cache.uri}ImagePicker/cancelled.jpg`, '');
+    putFile(`${Paths.cache.uri}ImagePicker/taken.jpg`, aPicture({ shows: 'the new bottle' }));
+    rescuePhoto();
+    return killed;
+  }
+  const inCache = () => [...files.keys()].filter((uri) => uri.startsWith(Paths.cache.uri));
+
+  test('is back in its form', async () => {
+    const app = await (await relaunch()).restart();
+    await settle();
+    await tap('Save');
+    expect([subjectOf(savedPhoto(app)), inCache()]).toEqual(['the new bottle', []]);
+  });
+
+  test('loses its original at once, and goes at the next launch if no form wants it', async () => {
+    await relaunch();
+    await settle();
+    expect(inCache()).toEqual([`${Paths.cache.uri}rescued.jpg`]);
+    rescuePhoto();
+    expect(inCache()).toEqual([]);
+  });
 });
 
 test('a picture that was taken for another form is not attached', async () => {
