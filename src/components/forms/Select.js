@@ -35,7 +35,6 @@ export function Select({
         name={`${label}: ${title}`}
         selected={active}
         after={<Glyph size={16} color={active ? colors.onAccent : colors.muted} />}
-        instant={false}
         onPress={() => setOpen(true)}
       />
       {open && (

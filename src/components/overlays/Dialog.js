@@ -65,7 +65,11 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel', onClos
             { backgroundColor: colors.surface, marginBottom: insets.bottom + space.sm },
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text variant="title" role="heading">
               {title}
             </Text>

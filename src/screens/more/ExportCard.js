@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useJob } from '../shared/useJob';
 
 /** @param {string} key */
-const isExported = (key) => /^(bottle|tasting):/.test(key);
+const isExported = (key) => /^(bottle|tasting|score):/.test(key);
 
 /** A row for a menu, with the export's progress or failure below it. */
 export function ExportCard() {

@@ -4,10 +4,12 @@
 /** Those that can't be read are offered too, so that their owner can be told how to save them. */
 const WORKBOOK_TYPES = [
   '.xlsx',
+  '.xlsm',
   '.xls',
   '.ods',
   '.numbers',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.ms-excel.sheet.macroEnabled.12',
   'application/vnd.oasis.opendocument.spreadsheet',
   'application/vnd.apple.numbers',
   'application/x-iwork-numbers-sffnumbers',

@@ -28,7 +28,8 @@ const folderOf = (entries) =>
 
 /** @param {string} name */
 function limitOf(name) {
-  if ([JOURNAL, 'bottles.csv', 'tastings.csv'].includes(name)) return LIMITS.journalBytes;
+  if ([JOURNAL, 'bottles.csv', 'scores.csv', 'tastings.csv'].includes(name))
+    return LIMITS.journalBytes;
   return isPhotoName(name.replace(/\.thumb\.jpg$/, '.jpg')) ? LIMITS.photoBytes : 0;
 }
 

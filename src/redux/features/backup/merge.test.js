@@ -3,6 +3,7 @@ import { Device, exchange, fakeClock } from '../../../../test/device.js';
 import { recordsShown } from '../../../../test/mergeModel.js';
 import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../../../test/records.js';
 import { withRound } from '../../../../test/rounds.js';
+import { DEFAULT_SETTINGS } from '../../records/journal/settings.js';
 import { shownLevel } from '../../records/kinds/bottleLevel.js';
 import {
   bottleDeleted,
@@ -116,7 +117,9 @@ describe('a deletion', () => {
     const [phone, tablet] = twoOf(journalOf({ bottles: [oban], wishes: [wish] }));
     phone.dispatch(bottleDeleted({ bottle: oban, keepTastings: false }));
     const start = formStartOf(tablet.shown, { wishId: wish.id }, 'brora');
-    tablet.dispatch(formSaved(bottleToForm(start.original, 'ml'), start, 'ml'));
+    tablet.dispatch(
+      formSaved(bottleToForm(start.original, DEFAULT_SETTINGS), start, DEFAULT_SETTINGS),
+    );
     expect(await exchanged(phone, tablet)).toMatchObject({
       bottles: [{ name: 'Brora 30' }],
       wishes: [],
@@ -197,7 +200,10 @@ describe('a level', () => {
     later();
     const shown = obanOn(phone);
     phone.dispatch(
-      bottleEdited(oban.id, changesIn({ ...bottleToForm(shown, 'ml'), ...typed }, shown, 'ml')),
+      bottleEdited(
+        oban.id,
+        changesIn({ ...bottleToForm(shown, DEFAULT_SETTINGS), ...typed }, shown, DEFAULT_SETTINGS),
+      ),
     );
     await exchanged(phone, tablet);
     expect(levelOn(phone)).toBe(level);
