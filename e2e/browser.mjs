@@ -54,11 +54,12 @@ export async function startBrowser(folder) {
   const browser = await chromium.launch(launch);
 
   /**
-   * Opens the app in a fresh profile, which is held in memory unless it is `onDisk`. `problems`
-   * collects errors and foreign requests.
+   * Opens the app in a fresh profile, which is held in memory unless it is `onDisk`, and `at`
+   * another address if given. `beforeLoad` runs first in each page. `problems` collects errors and foreign requests.
    */
-  async function open({ entries, onDisk, quota, ...given } = {}) {
-    const options = { viewport: PHONE, ...given };
+  async function open({ entries, onDisk, quota, beforeLoad, at = url, ...given } = {}) {
+    // The service worker would copy the app into every profile, and count against its quota.
+    const options = { viewport: PHONE, serviceWorkers: 'block', ...given };
     const context = await (onDisk
       ? chromium.launchPersistentContext('', { ...launch, ...options })
       : browser.newContext(options));
@@ -68,16 +69,18 @@ export async function startBrowser(folder) {
     context.on('weberror', (error) => problems.push(String(error.error())));
     context.on('request', (request) => {
       const address = request.url().replace(/^blob:/, '');
-      if (!address.startsWith(url) && !address.startsWith('data:')) problems.push(address);
+      if (!address.startsWith(new URL('/', at)) && !address.startsWith('data:'))
+        problems.push(address);
     });
+    if (beforeLoad) await context.addInitScript(beforeLoad);
     const page = await context.newPage();
     if (quota) {
-      const limit = { origin: new URL(url).origin, quotaSize: quota };
+      const limit = { origin: new URL(at).origin, quotaSize: quota };
       await (await context.newCDPSession(page)).send('Storage.overrideQuotaForOrigin', limit);
     }
-    if (entries) await seed(page, url, entries);
-    await page.goto(url);
-    return { page, context, problems, url };
+    if (entries) await seed(page, at, entries);
+    await page.goto(at);
+    return { page, context, problems, url: at };
   }
 
   async function stop() {

@@ -7,8 +7,8 @@ const NAMES =
 /** Goes through every screen as a user would, and calls `visit(page, name)` on each. */
 export async function tour(browser, options, visit) {
   const problems = [];
-  async function walk(entries, steps) {
-    const session = await browser.open({ entries, ...options });
+  async function walk(entries, steps, device) {
+    const session = await browser.open({ entries, ...device, ...options });
     await steps(session.page, (name, page = session.page) => visit(page, name));
     problems.push(...session.problems);
     await session.context.close();

@@ -9,20 +9,28 @@
       content="default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data: blob:"
     />
     <title>Whisky Journal</title>
-    <link rel="icon" href="/icon.svg" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f4eee2" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1c1619" />
+    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="icon" href="icon.svg" />
+    <link rel="apple-touch-icon" href="icon-180.png" />
     <style>
       @font-face {
         font-family: Cabin-Regular;
-        src: url(/fonts/Cabin-Regular.ttf);
+        src: url(fonts/Cabin-Regular.ttf);
       }
       @font-face {
         font-family: Cabin-SemiBold;
-        src: url(/fonts/Cabin-SemiBold.ttf);
+        src: url(fonts/Cabin-SemiBold.ttf);
       }
       html,
       body,
       #root {
         height: 100%;
+      }
+      html {
+        /* A pull at the top would reload an installed app. */
+        overscroll-behavior-y: none;
       }
       body {
         overflow: hidden;

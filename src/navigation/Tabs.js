@@ -8,6 +8,7 @@ import {
   RouteIcon,
 } from '../components/icons';
 import { useIsWide } from '../components/theme';
+import { UpdateOffer } from '../screens/install/UpdateOffer';
 import { UnfinishedNoteOffer } from '../screens/tastings/list/UnfinishedNoteOffer';
 import { PAGES } from './routes';
 import { stackOf } from './stack';
@@ -43,6 +44,7 @@ export function Tabs({ navigation }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <>
+      <UpdateOffer />
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{

@@ -1,3 +1,5 @@
+import { followInstall, protectStorage } from './device/install/browserInstall.js';
+import { followServiceWorker, letUpdateIn } from './device/install/serviceWorker.js';
 import { browserDatabase } from './device/storage/browserDatabase.js';
 import { claimJournal } from './device/storage/oneWindow.js';
 import { heldElsewhere, loadStarted, selectIsSaved } from './device/storage/status.js';
@@ -15,18 +17,24 @@ export function launchJournal() {
     store.getState().storage.phase === 'ready' && !selectIsSaved(store.getState());
 
   window.addEventListener('beforeunload', (event) => isUnsaved() && event.preventDefault());
+  // A page that comes back from the browser's cache has lost its lock, and may be out of date.
+  window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
-  // Otherwise the browser may evict the journal when the disk runs low. Firefox asks the user, so
-  // this waits until there is something to keep.
+  store.dispatch(followInstall());
+  void store.dispatch(followServiceWorker());
+
+  // Firefox asks the user, so this waits until there is something to keep.
   const stopAsking = store.subscribe(() => {
     if (!store.getState().journal.settings.ageConfirmed) return;
     stopAsking();
-    navigator.storage?.persist?.();
+    void store.dispatch(protectStorage());
   });
 
   const takeOver = claimJournal({
     onElsewhere: (reason) => store.dispatch(heldElsewhere(reason)),
     onHeld() {
+      // Not after a hand-over, when the other window is in the middle of loading its version.
+      if (store.getState().storage.phase !== 'elsewhere') void letUpdateIn();
       store.dispatch(loadStarted());
       journal.start();
     },

@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { installReducer } from './device/install/status.js';
 import { createEngine } from './device/storage/engine.js';
 import { MIGRATIONS } from './device/storage/format.js';
 import { storageReducer } from './device/storage/status.js';
@@ -11,7 +12,11 @@ import { isSettings } from './records/journal/settings.js';
 /** @import { Database, Migration } from './device/storage/format.js' */
 /** @import { Journal } from './records/journal/journal.js' */
 
-const slicesReducer = combineReducers({ journal: journalReducer, storage: storageReducer });
+const slicesReducer = combineReducers({
+  journal: journalReducer,
+  storage: storageReducer,
+  install: installReducer,
+});
 
 /** @typedef {ReturnType<typeof slicesReducer>} State */
 /** @typedef {{saveNow: () => Promise<void>}} Saver */

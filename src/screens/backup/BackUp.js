@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { formatDay, toDay } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
 import { onQuestion, openQuestion } from '../../redux/device/files/question';
+import { selectInstall } from '../../redux/device/install/status';
 import { explain } from '../../redux/features/backup/problems';
 import { isBackupDue, selectBackupStatus } from '../../redux/features/backup/status';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -94,11 +95,25 @@ export function BackupRow() {
   );
 }
 
+export function BackupButton() {
+  const note = useAppSelector((state) => statusText(selectBackupStatus(state)));
+  const { start, dialog } = useBackUp();
+  return (
+    <>
+      <Button label="Back up" onPress={start} />
+      <Text variant="small" tone="muted" center>
+        {note}
+      </Text>
+      {dialog}
+    </>
+  );
+}
+
 /** Shows nothing until a backup is due. */
 export function BackupReminder() {
   const note = useAppSelector((state) => {
     const status = selectBackupStatus(state);
-    return isBackupDue(status) ? statusText(status) : null;
+    return isBackupDue(status, selectInstall(state).isProtected) ? statusText(status) : null;
   });
   const { start, dialog } = useBackUp();
   return (

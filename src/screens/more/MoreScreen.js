@@ -13,6 +13,7 @@ import { KEPT_DAYS } from '../../redux/records/kinds/deletions';
 import { BackupRow } from '../backup/BackUp';
 import { RestoreRow } from '../backup/RestoreButton';
 import { ImportRow } from '../import/ImportButton';
+import { InstallRow } from '../install/InstallScreen';
 import { ExportCard } from './ExportCard';
 import { SettingsCard } from './SettingsCard';
 
@@ -60,6 +61,7 @@ export function MoreScreen({ navigation }) {
         </Stack>
         <Stack gap="lg">
           <Card title="Your journal" gap="xs">
+            <InstallRow />
             <BackupRow />
             <RestoreRow />
             <ImportRow />

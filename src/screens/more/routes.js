@@ -1,3 +1,4 @@
+import { InstallScreen } from '../install/InstallScreen';
 import { DilutionScreen } from './DilutionScreen';
 import { MoreScreen } from './MoreScreen';
 
@@ -5,9 +6,10 @@ import { MoreScreen } from './MoreScreen';
  * @typedef {object} Params
  * @property {undefined} More
  * @property {undefined} Dilution
+ * @property {undefined} Install
  */
 
 export const routes = {
-  pages: { More: () => MoreScreen, Dilution: () => DilutionScreen },
+  pages: { More: () => MoreScreen, Dilution: () => DilutionScreen, Install: () => InstallScreen },
   forms: {},
 };

@@ -1,4 +1,5 @@
 import { openDB } from 'idb';
+import { browserName } from './browserName.js';
 import { FORMAT_KEY, StoreClearedError, textOf } from './format.js';
 
 /** @import { IDBPDatabase } from 'idb' */
@@ -51,6 +52,10 @@ export function browserDatabase(onLost) {
     connection = undefined;
   }
 
+  // Safari keeps a page that was left for its Back button. With its connection open, the next page
+  // would wait for ever.
+  addEventListener('pagehide', disconnect);
+
   function lose() {
     disconnect();
     setTimeout(onLost, CLEARING_MS);
@@ -62,7 +67,7 @@ export function browserDatabase(onLost) {
    * @param {(database: IDBPDatabase) => Promise<T>} task
    */
   async function connected(task) {
-    connection ??= openDB(NAME, 1, {
+    connection ??= openDB(browserName(NAME), 1, {
       upgrade: (database) => void database.createObjectStore(STORE),
       blocking: lose,
       terminated: lose,

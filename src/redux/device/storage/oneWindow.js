@@ -1,6 +1,7 @@
 // One browser window at a time holds the journal, since each works on its own copy in memory.
+import { browserName } from './browserName.js';
 
-const NAME = 'journal';
+const lockName = () => browserName('journal');
 
 /** Without Web Locks, how long a window waits to hear that another holds the journal. */
 const ANSWER_MS = 200;
@@ -23,7 +24,7 @@ const ANSWER_MS = 200;
  * @returns {() => void} Asks that window to let go.
  */
 export function claimJournal({ onElsewhere, onHeld, reasonToStay }) {
-  const channel = new BroadcastChannel(NAME);
+  const channel = new BroadcastChannel(lockName());
   let holding = false;
 
   channel.addEventListener('message', async ({ data: { type, reason } }) => {
@@ -57,9 +58,9 @@ function waitForLock(channel, onTurn, onWait) {
   const hold = () => new Promise(onTurn);
   let waiting = new AbortController();
   const queueUp = () =>
-    navigator.locks.request(NAME, { signal: waiting.signal }, hold).catch(() => {});
+    navigator.locks.request(lockName(), { signal: waiting.signal }, hold).catch(() => {});
 
-  navigator.locks.request(NAME, { ifAvailable: true }, (lock) => {
+  navigator.locks.request(lockName(), { ifAvailable: true }, (lock) => {
     if (lock) return hold();
     onWait();
     queueUp();

@@ -7,7 +7,8 @@ import { liveJournal } from '../../records/journal/visible.js';
 /** @import { State } from '../../store.js' */
 
 const DUE_AFTER_CHANGES = 50;
-const DUE_AFTER_MS = 30 * 24 * 3600 * 1000;
+const DUE_AFTER_DAYS = { protected: 30, unprotected: 7 };
+const DAY_MS = 24 * 3600 * 1000;
 
 /**
  * How many records were added, edited, deleted or brought back. Each counts once.
@@ -49,6 +50,13 @@ export const selectBackupStatus = createSelector(
 
 /** @typedef {ReturnType<typeof selectBackupStatus>} BackupStatus */
 
-/** @param {BackupStatus} status */
-export const isBackupDue = ({ changes, since }) =>
-  changes >= DUE_AFTER_CHANGES || (changes > 0 && Date.now() - Date.parse(since) >= DUE_AFTER_MS);
+/**
+ * @param {BackupStatus} status
+ * @param {boolean} [isProtected] False if the browser may erase the journal by itself.
+ */
+export function isBackupDue({ changes, since }, isProtected = true) {
+  const days = DUE_AFTER_DAYS[isProtected ? 'protected' : 'unprotected'];
+  return (
+    changes >= DUE_AFTER_CHANGES || (changes > 0 && Date.now() - Date.parse(since) >= days * DAY_MS)
+  );
+}

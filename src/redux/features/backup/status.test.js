@@ -60,3 +60,15 @@ test('without a backup, the 30 days run from the oldest record', () => {
   jest.setSystemTime(new Date('2026-04-02'));
   expect([isBackupDue(status), isBackupDue(statusOf([], {}))]).toEqual([true, false]);
 });
+
+test.each([
+  [6, false],
+  [7, true],
+])('where the browser may erase the journal, after %i days a backup is due: %s', (days, due) => {
+  const since = new Date(Date.now() - days * 24 * 3600 * 1000).toISOString();
+  expect(isBackupDue({ changes: 1, since }, false)).toBe(due);
+  expect([isBackupDue({ changes: 1, since }), isBackupDue({ changes: 0, since }, false)]).toEqual([
+    false,
+    false,
+  ]);
+});
