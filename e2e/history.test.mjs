@@ -62,3 +62,22 @@ inBrowser(
     assert.ok(await isLeft(page));
   },
 );
+
+inBrowser(
+  'Back closes a dialog of the first screen, which leaves no dead step behind',
+  { entries },
+  async ({ page, tap }) => {
+    const dialog = page.locator('[aria-modal="true"]');
+    for (const name of ['Sort', 'Status']) {
+      await tap(name);
+      await page.waitForFunction(() => history.state?.depth === 1);
+      await back(page);
+      await dialog.waitFor({ state: 'detached' });
+    }
+    await tap('Sort');
+    await tap('Cancel');
+    await page.waitForFunction(() => !history.state?.depth);
+    await back(page);
+    assert.ok(await isLeft(page));
+  },
+);

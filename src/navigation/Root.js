@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +14,7 @@ import { keepSafetyCopy } from '../redux/features/backup/safetyCopy';
 import { useAppSelector } from '../redux/hooks';
 import { selectSettings } from '../redux/records/journal/settings';
 import { SafetyCopyOffer } from '../screens/backup/SafetyCopyOffer';
+import { HomeScreenOffer } from '../screens/install/HomeScreenOffer';
 import { AgeGateScreen } from '../screens/launch/AgeGateScreen';
 import { FileQuestion } from '../screens/launch/FileQuestion';
 import { LoadingScreen } from '../screens/launch/LoadingScreen';
@@ -18,6 +23,9 @@ import { FORMS } from './routes';
 import { stackOf } from './stack';
 import { Tabs } from './Tabs';
 import { useBrowserHistory } from './useBrowserHistory';
+import { useOpenedFiles } from './useOpenedFiles';
+
+/** @typedef {import('@react-navigation/native').NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>} NavigationRef */
 
 // Already on for phones. In a browser it takes hidden tabs out of the keyboard's reach.
 if (!screensEnabled()) enableScreens();
@@ -37,7 +45,9 @@ export function Root({ journal }) {
   const { top, left, right } = useSafeAreaInsets();
   const loaded = useAppSelector((state) => selectStorage(state).phase === 'ready');
   const adult = useAppSelector((state) => selectSettings(state).ageConfirmed);
-  const history = useBrowserHistory();
+  const navigation = useNavigationContainerRef();
+  const syncHistory = useBrowserHistory(navigation);
+  const openWaitingFile = useOpenedFiles(navigation);
   useEffect(() => keepSafetyCopy(journal.store), [journal.store]);
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } };
 
@@ -57,9 +67,20 @@ export function Root({ journal }) {
         {!loaded ? (
           <LoadingScreen onRetry={journal.retryLoad} onUseHere={journal.takeOver} />
         ) : adult ? (
-          <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} {...history}>
-            <MainStack />
-          </NavigationContainer>
+          <HomeScreenOffer>
+            <NavigationContainer
+              theme={theme}
+              documentTitle={DOCUMENT_TITLE}
+              ref={navigation}
+              onStateChange={syncHistory}
+              onReady={() => {
+                syncHistory();
+                openWaitingFile();
+              }}
+            >
+              <MainStack />
+            </NavigationContainer>
+          </HomeScreenOffer>
         ) : (
           <SafetyCopyOffer>
             <AgeGateScreen />

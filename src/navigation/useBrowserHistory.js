@@ -1,5 +1,6 @@
 /**
- * Props for the navigation container that tie it to the browser's Back button. A phone needs none.
- * @type {() => object}
+ * Ties the navigator to the browser's Back button, which a phone lacks. The function that it
+ * returns is to be called whenever the navigator's state changes.
+ * @type {(navigation: import('./Root').NavigationRef) => () => void}
  */
-export const useBrowserHistory = () => ({});
+export const useBrowserHistory = () => () => {};

@@ -1,5 +1,5 @@
-import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { onLayersChange, openLayers } from '../components/overlays/openLayers';
 
 // React Navigation's own linking would put record ids into the address and so into the browser's
 // synced history. Here the address never changes: there is one entry for each step back.
@@ -18,14 +18,16 @@ function depthOf(state) {
 
 const entryDepth = () => Number(history.state?.depth ?? 0);
 
-/** @param {ReturnType<typeof useNavigationContainerRef>} navigation */
+/** @param {import('./Root').NavigationRef} navigation */
 function followNavigation(navigation) {
   /** While the history is on its way to where the app has already gone. */
   let travelling = false;
+  /** A dialog or sheet is a step too, and closes first, as with Android's Back. */
+  const appDepth = () => depthOf(navigation.getRootState()) + openLayers();
 
   function sync() {
     if (travelling || !navigation.isReady()) return;
-    const depth = depthOf(navigation.getRootState());
+    const depth = appDepth();
     while (entryDepth() < depth) history.pushState({ depth: entryDepth() + 1 }, '');
     if (entryDepth() === depth) return;
     travelling = true;
@@ -35,9 +37,8 @@ function followNavigation(navigation) {
   function onPopState() {
     const byUser = !travelling;
     travelling = false;
-    if (byUser && navigation.isReady() && entryDepth() < depthOf(navigation.getRootState())) {
-      // A dialog or sheet closes first, as with Android's Back.
-      if (!document.querySelector('[aria-modal="true"]')) navigation.goBack();
+    if (byUser && navigation.isReady() && entryDepth() < appDepth()) {
+      if (openLayers() === 0) navigation.goBack();
       else document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
     }
     // A changed form may have held the screen, which then needs its entry back.
@@ -46,13 +47,17 @@ function followNavigation(navigation) {
   return { sync, onPopState };
 }
 
-/** Props for the navigation container that make the browser's Back leave the screen, not the app. */
-export function useBrowserHistory() {
-  const ref = useNavigationContainerRef();
-  const [{ sync, onPopState }] = useState(() => followNavigation(ref));
+/**
+ * Makes the browser's Back leave the screen, not the app.
+ * @type {typeof import('./useBrowserHistory.js').useBrowserHistory}
+ */
+export function useBrowserHistory(navigation) {
+  const [{ sync, onPopState }] = useState(() => followNavigation(navigation));
   useEffect(() => {
     window.addEventListener('popstate', onPopState);
     return () => window.removeEventListener('popstate', onPopState);
   }, [onPopState]);
-  return { ref, onReady: sync, onStateChange: sync };
+  // A moment later, since a dialog often closes only for a screen or another dialog to open.
+  useEffect(() => onLayersChange(() => setTimeout(sync)), [sync]);
+  return sync;
 }

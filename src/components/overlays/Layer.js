@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { Modal } from 'react-native';
 import { Scroller } from '../scrolling';
 import { TapShield } from '../TapShield';
 import { InPane } from '../theme';
+import { countLayer } from './openLayers';
 
 /** @type {('portrait' | 'landscape')[]} An iOS modal is portrait only unless told otherwise. */
 const ANY_ORIENTATION = ['portrait', 'landscape'];
@@ -15,6 +17,7 @@ const ANY_ORIENTATION = ['portrait', 'landscape'];
  * @param {import('react').ReactNode} props.children
  */
 export function Layer({ title, onClose, transparent, children }) {
+  useEffect(() => countLayer(), []);
   return (
     <Modal
       transparent={transparent}

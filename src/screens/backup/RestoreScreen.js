@@ -38,22 +38,24 @@ function explanationOf({ patch, added, changed, deleted, newPhotos }) {
   return `Each field keeps its latest edit.${isLosing ? ' What is deleted, and any words or photo that are replaced, go to Recently deleted.' : ''}`;
 }
 
-/** @param {import('../../navigation/routes').ScreenProps<'Restore'>} props */
-export function RestoreScreen({ route: { params }, navigation }) {
+/** @param {import('../../navigation/routes').ScreenProps<'Restore' | 'OpenedBackup'>} props */
+export function RestoreScreen({ route: { name, params }, navigation }) {
   // Another file starts from the beginning.
-  return <Restore key={params.pickId} pickId={params.pickId} leave={navigation.goBack} />;
+  return (
+    <Restore key={params.pickId} screen={name} pickId={params.pickId} leave={navigation.goBack} />
+  );
 }
 
-/** @param {{pickId: string, leave: () => void}} props */
-function Restore({ pickId, leave }) {
+/** @param {{screen: 'Restore' | 'OpenedBackup', pickId: string, leave: () => void}} props */
+function Restore({ screen, pickId, leave }) {
   const dispatch = useAppDispatch();
   const show = useToast();
-  const picker = usePickBackup();
+  const picker = usePickBackup(screen);
   const { stage, percent, confirm } = useRestore(pickId);
   const [chosen, choose] = useState(/** @type {string[]} */ ([]));
   const { good } = useColors();
   const saveFails = useAppSelector((state) => selectStorage(state).saveError !== null);
-  const frame = { title: 'Restore', onBack: leave };
+  const frame = { title: 'Restore', onBack: leave, modal: screen === 'OpenedBackup' };
 
   if (stage.name === 'failed') {
     const choose = <Button label="Choose a file" grow busy={picker.busy} onPress={picker.pick} />;

@@ -12,6 +12,16 @@ import { useAppNavigation } from '../shared/useAppNavigation';
 const waiting = new Map();
 
 /**
+ * @param {PickedFile} picked
+ * @returns {string} Its id, for the Restore screen.
+ */
+export function keepPicked(picked) {
+  const pickId = newId();
+  waiting.set(pickId, picked);
+  return pickId;
+}
+
+/**
  * The caller disposes of it.
  * @param {string} pickId
  */
@@ -21,8 +31,11 @@ export function takePicked(pickId) {
   return picked;
 }
 
-/** Asks for a file, and opens it in the Restore screen. A phone first copies it, which takes time. */
-export function usePickBackup() {
+/**
+ * Asks for a file, and opens it in the Restore screen. A phone first copies it, which takes time.
+ * @param {'Restore' | 'OpenedBackup'} [screen]
+ */
+export function usePickBackup(screen = 'Restore') {
   const navigation = useAppNavigation();
   const show = useToast();
   const [busy, setBusy] = useState(false);
@@ -32,10 +45,7 @@ export function usePickBackup() {
     setBusy(true);
     try {
       const picked = await pickFile({ types: ZIP_TYPES });
-      if (!picked) return;
-      const pickId = newId();
-      waiting.set(pickId, picked);
-      navigation.navigate('Restore', { pickId });
+      if (picked) navigation.navigate(screen, { pickId: keepPicked(picked) });
     } catch (error) {
       show({ text: `The file could not be opened. ${explain(error)}` });
     } finally {

@@ -10,6 +10,21 @@
         <action android:name="android.intent.action.MAIN"/>
         <category android:name="android.intent.category.LAUNCHER"/>
       </intent-filter>
+      <!-- "Open with", for a sheet or a backup. -->
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW"/>
+        <category android:name="android.intent.category.DEFAULT"/>
+        <data android:scheme="content"/>
+        <data android:mimeType="text/csv"/>
+        <data android:mimeType="text/comma-separated-values"/>
+        <data android:mimeType="text/tab-separated-values"/>
+        <data android:mimeType="application/csv"/>
+        <data android:mimeType="application/vnd.ms-excel"/>
+        <data android:mimeType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"/>
+        <data android:mimeType="application/vnd.oasis.opendocument.spreadsheet"/>
+        <data android:mimeType="application/zip"/>
+        <data android:mimeType="application/x-zip-compressed"/>
+      </intent-filter>
     </activity>
     <!-- With this, from expo-image-picker, Google Play would download a photo picker for older devices. -->
     <service android:name="com.google.android.gms.metadata.ModuleDependencies" tools:node="remove" tools:ignore="MissingClass"/>
