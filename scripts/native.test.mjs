@@ -144,6 +144,33 @@ test('android: the share sheet can read the whole cache, where shared files are 
   assert.match(read(paths), /<cache-path [^>]*path="\/"/);
 });
 
+test('android: the release takes the user’s key, by the names in the docs and the workflow', () => {
+  const gradle = read('android/app/build.gradle');
+  assert.match(gradle, /signingConfig signingConfigs.findByName\('release'\)/);
+  const needed = [...gradle.matchAll(/project\.property\('(\w+)'\)/g)].map(([, name]) => name);
+  assert.ok(needed.length >= 3);
+  for (const name of needed) {
+    assert.ok(read('docs/native.md').includes(`${name}=`), name);
+    assert.ok(read('.github/workflows/phones.yml').includes(`ORG_GRADLE_PROJECT_${name}:`), name);
+  }
+});
+
+test('both apps open a CSV, a workbook and a backup, and get them as the code expects', () => {
+  const filter = read(appManifest('main')).match(/action\.VIEW[^]*?<\/intent-filter>/)[0];
+  assert.deepEqual(filter.match(/scheme="\w+"/g), ['scheme="content"']);
+  const plist = read('ios/WhiskyJournal/Info.plist');
+  // Otherwise iOS would hand over the user's own file, and not a copy to move away.
+  assert.match(plist, /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/);
+  for (const type of [
+    'comma-separated',
+    'spreadsheetml.sheet',
+    'opendocument.spreadsheet',
+    'zip',
+  ]) {
+    assert.ok(filter.includes(type) && plist.includes(type), type);
+  }
+});
+
 const appDelegate = read('ios/WhiskyJournal/AppDelegate.swift');
 const project = read('ios/WhiskyJournal.xcodeproj/project.pbxproj');
 const plistText = (key) =>
