@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { aBottle, aFlight, aTasting, entriesOf } from '../test/records.js';
+import { aBottle, aFlight, aTasting, entriesOf, realCellar } from '../test/records.js';
 import { browserTests, stored } from './browser.mjs';
+import { printedBy } from './printing.mjs';
 
 const { inBrowser } = await browserTests();
 
@@ -86,3 +87,34 @@ for (const [width, columns] of [
     },
   );
 }
+
+const wordiest = realCellar()
+  .toSorted((a, b) => (b.name + b.caskType).length - (a.name + a.caskType).length)
+  .slice(0, 6);
+
+inBrowser(
+  'a mat of six real bottlings cuts no label',
+  { entries: entriesOf({ bottles: wordiest, flights: [aFlight(wordiest)] }) },
+  async (user) => {
+    await user.tab('Flights');
+    await user.tap('Burns Night');
+    const { html } = await printedBy(user, 'Tasting mat');
+    const paper = await user.context.newPage();
+    // 170 mm, the narrowest that a page prints.
+    await paper.setViewportSize({ width: 642, height: 900 });
+    await paper.route('**/mat', (route) => route.fulfill({ contentType: 'text/html', body: html }));
+    await paper.goto(`${user.url}mat`);
+    await paper.evaluate(() => document.fonts.ready);
+    const isCut = await paper
+      .locator('.label')
+      .evaluateAll((labels) =>
+        labels.map((label) =>
+          [label, ...label.children].some(
+            (part) =>
+              part.scrollWidth > part.clientWidth || label.scrollHeight > label.clientHeight + 2,
+          ),
+        ),
+      );
+    assert.deepEqual(isCut, Array(6).fill(false));
+  },
+);

@@ -10,7 +10,8 @@ import {
   tap,
   type,
 } from '../../../test/app';
-import { aBottle, aFlight, aRecord, aTasting } from '../../../test/records';
+import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../../test/records';
+import { withRound } from '../../../test/rounds';
 import { assessLineup, proposeLineup } from '../../redux/flights/planner';
 import { linkTo } from '../../redux/records/kinds/bottleLink';
 import { blankTastingForm } from '../../redux/records/kinds/unfinishedNotes';
@@ -81,6 +82,11 @@ test('Mark done saves a rated note that was kept for later, and leaves an unrate
     flights: [{ status: 'done', date: '2026-03-13' }],
     tastings: [{ bottleId: OBAN.id, rating: 87 }],
     unfinishedNotes: [{ bottleId: ARRAN.id }],
+  });
+  await tap('Undo');
+  expect(app.journal()).toMatchObject({
+    flights: [{ status: 'draft' }],
+    tastings: [{ nose: 'fig' }],
   });
 });
 
@@ -163,4 +169,40 @@ test('Comparative lists a plan once two of its pours have notes', async () => {
   expect(isOffered('Not poured yet')).toBe(false);
   await tap('Burns Night');
   expect(shows('Flavor wheels')).toBe(true);
+});
+
+test('a ranking is shared as it is shown', async () => {
+  const done = { ...flight, status: 'done', date: '2026-01-25' };
+  await open('Burns Night', { flights: [done], tastings: [rated(OBAN, 80), rated(ARRAN, 90)] });
+  await tap('Share');
+  await tab('Text');
+  expect(shows('Burns Night 1. Arran: 90 2. Oban: 80 25 Jan 2026')).toBe(true);
+});
+
+test('a plan that was poured blind leads to its round, whose glasses keep their letters', async () => {
+  const journal = journalOf({ bottles: [OBAN, ARRAN], flights: [{ ...flight, status: 'done' }] });
+  await open(
+    'Burns Night',
+    withRound(journal, [OBAN, ARRAN], { stage: 'revealed', planId: flight.id }),
+  );
+  expect(['Reopen', 'Start tasting'].filter((name) => isOffered(name))).toEqual([]);
+  await tap('Open the blind round');
+  await tap('Compare side by side');
+  expect(screen.getAllByRole('img', { name: /^Pour / })).toEqual([
+    control('Pour A', 'img'),
+    control('Pour B', 'img'),
+  ]);
+});
+
+test('a guest’s new bottle takes a proof, and its spirit from its name', async () => {
+  const app = await open('Burns Night', { settings: { strengthUnit: 'proof' } });
+  await tap('Add a pour');
+  await tap('Add a guest');
+  await type('Name', 'Hampden rum');
+  await type('Proof', '120');
+  await tap('Use these details', 'checkbox');
+  await tap('Add to the flight');
+  await tap('Save changes');
+  expect(shows('120 proof')).toBe(true);
+  expect(app.journal().bottles[1]).toMatchObject({ abv: 60, spiritType: 'rum', owned: false });
 });

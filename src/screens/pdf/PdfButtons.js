@@ -8,9 +8,10 @@ import { photoDataUri } from '../../redux/device/photos/photoStore';
 import { headCount } from '../../redux/features/flights/company';
 import { selectFlight } from '../../redux/features/flights/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectSettings, selectUnit } from '../../redux/records/journal/settings';
+import { selectUnit } from '../../redux/records/journal/settings';
 import { selectBottle } from '../../redux/records/selectors/bottles';
 import { selectPeople } from '../../redux/records/selectors/people';
+import { useStrengthUnit } from '../shared/useStrength';
 
 /** @import { Printable } from '../../redux/device/printing/paper' */
 /** @import { MatFlight, MatPour } from './documents/mat' */
@@ -71,12 +72,12 @@ export function TastingCardButton({ tasting }) {
 
 /**
  * One mat and, where guests are named, one for each person, with a blank one for the unnamed.
- * @param {{flight: MatFlight & {people: number, guestIds?: string[]}, pours: MatPour[]}} props The
+ * @param {{flight: MatFlight & {people: number, guestIds: string[]}, pours: MatPour[]}} props The
  *   pours in their order.
  */
 export function MatButtons({ flight, pours }) {
-  const { strengthUnit: unit } = useAppSelector(selectSettings);
-  const named = useAppSelector(selectPeople).filter(({ id }) => flight.guestIds?.includes(id));
+  const unit = useStrengthUnit();
+  const named = useAppSelector(selectPeople).filter(({ id }) => flight.guestIds.includes(id));
   const guests = Array.from(
     { length: headCount(flight.people, named) },
     (_, at) => named[at]?.name ?? null,
@@ -95,14 +96,4 @@ export function MatButtons({ flight, pours }) {
       )}
     </>
   );
-}
-
-/** @param {{name: string, glasses: number}} props */
-export function BlindMatButton({ name, glasses }) {
-  return <PdfButton label="Mat and score sheet" make={({ blindMat }) => blindMat(name, glasses)} />;
-}
-
-/** @param {{name: string, pours: import('../../redux/records/round/facts').Facts[]}} props Glass A first. */
-export function BlindKeyButton({ name, pours }) {
-  return <PdfButton label="Print the key" make={({ blindKey }) => blindKey(name, pours)} />;
 }

@@ -11,7 +11,7 @@ import { snapshotOf } from '../planner/pour.js';
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
 /** @import { Pour } from '../planner/pour.js' */
 
-/** @typedef {Pick<Flight, 'date' | 'people' | 'pourMl'> & Partial<Pick<Flight, 'guestIds'>>} Evening */
+/** @typedef {Pick<Flight, 'date' | 'people' | 'guestIds' | 'pourMl'>} Evening */
 
 /**
  * The part of a flight that the user edits.

@@ -18,24 +18,24 @@ export const newGuest = (label) => ({
 });
 
 /**
- * The actions that store what the user told while picking: a guest's new bottle, or the facts that one lacked.
- * @param {(Pour & Partial<Pick<Bottle, 'ageYears'>>)[]} pours
+ * The actions that store what the user told while picking: a guest's new bottle, or the facts that a
+ * stored one lacked.
+ * @param {Pour[]} pours
  * @param {Map<string, Bottle>} bottlesById
  */
 export const guestsStored = (pours, bottlesById) =>
   pours.flatMap(
     /** @returns {UnknownAction[]} */ (pour) => {
-      const { id, name, distillery, region, caskType, abv, peatLevel } = pour;
-      const { ageYears = null, cameFrom = null } = pour;
+      const { id, abv, cameFrom } = pour;
       const bottle = bottlesById.get(id);
-      if (bottle) {
-        const told = {
-          ...(bottle.abv === null && { abv }),
-          ...(!bottle.cameFrom && cameFrom && { cameFrom }),
-        };
-        return Object.keys(told).length ? [bottleEdited(id, told)] : [];
+      if (!bottle) {
+        const label = Object.entries(pour).filter(([field]) => field in bottles.defaults);
+        return pour.unsaved ? [bottleAdded({ ...Object.fromEntries(label), id })] : [];
       }
-      const label = { id, name, distillery, region, caskType, abv, peatLevel, ageYears, cameFrom };
-      return pour.unsaved ? [bottleAdded({ ...label, owned: false })] : [];
+      const told = {
+        ...(bottle.abv === null && { abv }),
+        ...(!bottle.cameFrom && cameFrom && { cameFrom }),
+      };
+      return Object.keys(told).length ? [bottleEdited(id, told)] : [];
     },
   );

@@ -7,7 +7,7 @@ import { mlLeft } from '../../records/kinds/bottleLevel.js';
 /**
  * What the planner needs of a bottle, and what a saved plan keeps of it.
  * @typedef {Pick<Bottle, 'id' | 'name' | 'distillery' | 'region' | 'caskType' | 'peatLevel'
- *   | 'levelPct' | 'status'> & Partial<Pick<Bottle, 'owned' | 'keepSealed' | 'volumeMl' | 'cameFrom'>>
+ *   | 'levelPct' | 'status'> & Partial<Pick<Bottle, 'owned' | 'keepSealed' | 'volumeMl' | 'cameFrom' | 'spiritType'>>
  *   & {abv: number} & PourState} Pour
  */
 

@@ -12,11 +12,14 @@ import { hasKnownPeat, isBold, THEMES } from './themes.js';
 
 /** @typedef {{name: string} & Partial<Pick<Wish, 'region' | 'caskType' | 'peatLevel' | 'abv'>>} Idea */
 
+/** @type {(pour: Pour) => boolean} Agave has no level to fill in. */
+const lacksPeat = (pour) => !hasKnownPeat(pour) && pour.spiritType !== 'agave';
+
 /** @type {Partial<Record<ThemeId, (pour: Pour) => boolean>>} */
 const LACKS_A_DETAIL = {
   regionContrast: (pour) => regionKey(pour.region) === '',
-  peatLadder: (pour) => !hasKnownPeat(pour),
-  gentleIntro: (pour) => !hasKnownPeat(pour) && !isBold(pour),
+  peatLadder: lacksPeat,
+  gentleIntro: (pour) => lacksPeat(pour) && !isBold(pour),
 };
 
 /**

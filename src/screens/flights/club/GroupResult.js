@@ -12,7 +12,7 @@ import { ShareButton } from '../../share/ShareButton';
 import { joinFacts } from '../../shared/joinFacts';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { PlaceRow } from '../parts/PlaceRow';
-import { useFirstFew } from '../../shared/useFirstFew';
+import { useShowMore } from '../../shared/useShowMore';
 
 /** @import { Result } from '../../../redux/features/club/result' */
 /** @import { Flight } from '../../../redux/records/kinds/flights' */
@@ -20,7 +20,7 @@ import { useFirstFew } from '../../shared/useFirstFew';
 /** @param {{flight: Flight, result: Result}} props */
 export function GroupRanking({ flight, result }) {
   const { ranking, unscored } = result;
-  const { shown, more } = useFirstFew(ranking, 'places');
+  const { shown, more } = useShowMore(ranking, 'places', 12);
   return (
     <Card gap="sm">
       <Row spread>

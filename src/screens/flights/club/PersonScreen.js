@@ -20,7 +20,7 @@ import { LinkRow } from '../../shared/LinkRow';
 import { Missing } from '../../shared/Missing';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { ordinal } from '../parts/facts';
-import { useFirstFew } from '../../shared/useFirstFew';
+import { useShowMore } from '../../shared/useShowMore';
 import { useNameOf } from '../parts/useNameOf';
 import { DeletePerson, JoinPerson, RenamePerson } from './PersonActions';
 
@@ -35,7 +35,7 @@ function Favorites({ personId }) {
   const navigation = useAppNavigation();
   const bottlesById = useAppSelector(selectBottlesById);
   const favorites = useAppSelector((state) => selectFavoritesOf(state, personId));
-  const { shown, more } = useFirstFew(favorites, 'favorites', AT_FIRST);
+  const { shown, more } = useShowMore(favorites, 'favorites', AT_FIRST);
   const nameOf = useNameOf(shown.map(({ bottle }) => bottle));
   if (favorites.length === 0) return null;
   return (
@@ -60,7 +60,7 @@ function Favorites({ personId }) {
 /** @param {{evenings: Flight[], record: BlindRecord}} props */
 function Evenings({ evenings, record }) {
   const navigation = useAppNavigation();
-  const { shown, more } = useFirstFew(evenings, 'evenings', AT_FIRST);
+  const { shown, more } = useShowMore(evenings, 'evenings', AT_FIRST);
   if (evenings.length === 0) return null;
   return (
     <Card title="Evenings" gap="xs">

@@ -200,7 +200,7 @@ test('a long evening from a sheet opens on its result, and is no plan', async ()
   const evening = aPastEvening(drams, people);
   const scores = scoresOf(evening, people, idsOf(drams), [drams.map((_, at) => 90 - at)]);
   await open('Club night', { bottles: drams, flights: [evening], scores });
-  await tap('More places');
+  await tap('Show all 23: places');
   expect(places()[10]).toHaveTextContent('11thDram 101 score80');
   expect(places()[22]).toHaveTextContent('23rdDram 221 score68');
   expect(['Reopen', 'Compare', 'Tasting mat'].filter((name) => isOffered(name))).toEqual([]);

@@ -19,7 +19,7 @@ import { GuestNames, useGuestNames } from './GuestNames';
 
 /** @import { Evening as Value } from '../../../redux/features/flights/flight' */
 
-/** @typedef {{value: Value, onChange: (evening: Required<Value>) => void, flightId?: string}} Props */
+/** @typedef {{value: Value, onChange: (evening: Value) => void, flightId?: string}} Props */
 
 /**
  * A flight's date, people and pour size in one line, which opens their fields. New names are
@@ -51,7 +51,7 @@ export function Evening(props) {
 function EveningDialog({ value, onChange, flightId, onClose }) {
   const unit = useAppSelector(selectUnit);
   const [date, setDate] = useState(value.date ?? '');
-  const names = useGuestNames(value.guestIds ?? [], flightId);
+  const names = useGuestNames(value.guestIds, flightId);
   // Names fill the unnamed heads first. With none of those, the count follows the names.
   const [heads, setHeads] = useState(value.people > names.guests.length + 1 ? value.people : 1);
   const [typedHeads, setTypedHeads] = useState(/** @type {string | null} */ (null));

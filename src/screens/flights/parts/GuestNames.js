@@ -5,7 +5,7 @@ import { Field } from '../../../components/forms/Field';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { RepeatIcon } from '../../../components/icons';
 import { Row } from '../../../components/layout';
-import { findRecord } from '../../../redux/common/collections';
+import { byName, findRecord } from '../../../redux/common/collections';
 import { NOTE_LIMIT } from '../../../redux/common/shapes';
 import {
   guestsProblem,
@@ -61,7 +61,10 @@ export function useGuestNames(guestIds, flightId) {
     /** Stores the people who are new, and gives every guest's id. */
     remember() {
       dispatch(batchActions(...newPeopleAdded(guests, known)));
-      return guests.map(({ id }) => id);
+      return guests
+        .slice()
+        .sort(byName)
+        .map(({ id }) => id);
     },
   };
 }

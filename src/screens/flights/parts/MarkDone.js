@@ -2,17 +2,18 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { CheckIcon } from '../../../components/icons';
 import { plural } from '../../../redux/common/text';
-import { dropsFor, idsToLower } from '../../../redux/features/flights/done';
+import { dropsFor, flightFinished, idsToLower } from '../../../redux/features/flights/done';
 import { selectFlightTastings, selectTasted } from '../../../redux/features/flights/selectors';
 import { without } from '../../../redux/features/planner/lineup';
-import { planFinish } from '../../../redux/features/club/finish';
+import { keptNotesSaved } from '../../../redux/features/tastings/saving';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { batchActions } from '../../../redux/records/journal/journal';
 import { selectBottlesById } from '../../../redux/records/selectors/bottles';
 import { useSave } from '../../shared/useSave';
 import { LevelsDialog } from './LevelsDialog';
 
 /**
- * Ends a flight, saves its rated notes and lowers its levels, in one change.
+ * Saves a flight's rated notes, and then ends it and lowers its levels in one change.
  * @param {object} props
  * @param {import('../../../redux/records/kinds/flights').Flight} props.flight
  * @param {import('../../../redux/features/flights/flight').Plan} props.plan As it is on screen.
@@ -31,8 +32,12 @@ export function MarkDone({ flight, plan, ...look }) {
   /** @param {import('../../../redux/features/flights/done').Drop[]} drops */
   const finish = (drops) =>
     dispatch((_, getState) => {
-      const { action, notesSaved } = planFinish(getState(), flight, plan, drops);
-      const also = notesSaved ? `, and ${plural(notesSaved, 'note')} saved` : '';
+      // A change of their own, so that Undo does not take the notes away.
+      const notes = keptNotesSaved(getState(), flight.id);
+      dispatch(batchActions(...notes));
+      const withNotes = selectFlightTastings(getState(), flight.id);
+      const action = flightFinished(flight, plan, drops, withNotes, bottlesById);
+      const also = notes.length ? `, and ${plural(notes.length, 'note')} saved` : '';
       return save(action, `Flight marked done${also}`, { undo: true });
     });
 

@@ -14,26 +14,26 @@ export function PlaceRow({ place, name, note, value, valueName }) {
   const { spirit } = useColors();
   return (
     <Row accessible testID="place">
-      <Text variant="label" tone="muted" style={styles.place}>
-        {ordinal(place)}
-      </Text>
-      <Row grow wrap>
-        <Stack style={styles.words}>
-          <Text variant={place === 1 ? 'strong' : 'body'}>{name}</Text>
-          {note ? (
-            <Text variant="small" tone="muted">
-              {note}
-            </Text>
-          ) : null}
-        </Stack>
+      <Stack style={styles.place}>
         {place === 1 && <TrophyIcon size={20} color={spirit} />}
-      </Row>
+        <Text variant="label" tone="muted">
+          {ordinal(place)}
+        </Text>
+      </Stack>
+      <Stack grow style={styles.words}>
+        <Text variant={place === 1 ? 'strong' : 'body'}>{name}</Text>
+        {note ? (
+          <Text variant="small" tone="muted">
+            {note}
+          </Text>
+        ) : null}
+      </Stack>
       <Badge small name={valueName} value={value} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { minWidth: 30, flexShrink: 0 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 0 },
+  place: { minWidth: 30, flexShrink: 0, gap: 0 },
+  words: { gap: 0 },
 });

@@ -7,19 +7,18 @@ import { useGutter } from '../../../components/frames/Screen';
 import { Card } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { lineProblem } from '../../../redux/common/input/fields';
-import { readNumber } from '../../../redux/common/input/numbers';
-import { plural } from '../../../redux/common/text';
-import { suggestionFor } from '../../../redux/features/cellar/nameSuggestion';
+import { capitalize, plural } from '../../../redux/common/text';
+import { BLANK, suggestionFor } from '../../../redux/features/cellar/nameSuggestion';
 import { newGuest } from '../../../redux/features/flights/guests';
 import { isGuest } from '../../../redux/features/planner/pour';
-import { ABV } from '../../../redux/whisky/fields';
+import { readAbv } from '../../../redux/whisky/fields';
 import { PEAT_NAMES } from '../../../redux/whisky/label';
 import { findTwin } from '../../../redux/whisky/twins';
+import { StrengthField } from '../../shared/bottles/StrengthField';
 import { joinFacts } from '../../shared/joinFacts';
+import { useStrengthUnit } from '../../shared/useStrength';
 
 /** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
-
-const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatLevel: null };
 
 /**
  * Asks for what a flight needs of a bottle: its ABV and, if it is a guest's new one, its name. It takes the
@@ -32,6 +31,7 @@ const NOTHING_KNOWN = { distillery: '', region: '', abv: '', ageYears: '', peatL
  */
 export function GuestForm({ guest, others, onAdd, onClose }) {
   const gutter = useGutter();
+  const unit = useStrengthUnit();
   const stored = typeof guest === 'string' ? undefined : guest;
   const [name, setName] = useState(typeof guest === 'string' ? guest : guest.name);
   const [typedAbv, setTypedAbv] = useState(/** @type {string | null} */ (null));
@@ -39,13 +39,14 @@ export function GuestForm({ guest, others, onAdd, onClose }) {
   const [from, setFrom] = useState('');
   const [refused, setRefused] = useState(false);
 
-  const { abv: abvInName = '', ageYears, ...told } = suggestionFor({ ...NOTHING_KNOWN, name });
+  const { abv: abvInName = '', ageYears, ...told } = suggestionFor({ ...BLANK, name }, unit);
   const abvText = typedAbv ?? abvInName;
-  const abv = readNumber(abvText, ABV);
+  const abv = readAbv(abvText, unit, { required: true });
   const nameError = lineProblem(name, 'Name', 'Enter the name on the label.');
   const fromError = lineProblem(from, 'That name');
   const known = { ...told, ageYears: ageYears ? Number(ageYears) : null };
   const details = joinFacts(
+    known.style ?? (known.spiritType && capitalize(known.spiritType)),
     known.distillery,
     known.region,
     known.ageYears !== null && plural(known.ageYears, 'year'),
@@ -84,9 +85,7 @@ export function GuestForm({ guest, others, onAdd, onClose }) {
             error={refused ? nameError : undefined}
           />
         )}
-        <Field
-          label="ABV (%)"
-          inputMode="decimal"
+        <StrengthField
           value={abvText}
           onChangeText={setTypedAbv}
           error={refused ? abv.error : undefined}

@@ -15,7 +15,7 @@ import { MOST_POURS } from '../../../redux/whisky/flights';
 import { MatButtons } from '../../pdf/PdfButtons';
 import { joinFacts } from '../../shared/joinFacts';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { useFirstFew } from '../../shared/useFirstFew';
+import { useShowMore } from '../../shared/useShowMore';
 import { GroupRanking, Opinions } from '../club/GroupResult';
 import { CompareButton } from '../parts/CompareButton';
 import { flightFacts } from '../parts/facts';
@@ -56,8 +56,9 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
   const tastings = useAppSelector((state) => selectFlightTastings(state, id));
   const result = useAppSelector((state) => selectResult(state, flight));
   const isRated = tastings.length > 0;
+  const isScored = result.ranking.length > 0;
   const round = useAppSelector((state) => selectRoundOfPlan(state, id));
-  const { shown, more } = useFirstFew(pours, 'pours');
+  const { shown, more } = useShowMore(pours, 'pours', 12);
   const reasons = reasonsFor(shown, theme === 'openBottleRescue' ? null : theme);
 
   const mainAction = round ? (
@@ -68,8 +69,7 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
       onPress={() => navigation.navigate('BlindRound', { id: round.id })}
     />
   ) : (
-    fitsAPlan(flight) &&
-    (isRated || result.ranking.length === 0) && <CompareButton id={id} variant="primary" grow />
+    fitsAPlan(flight) && (isRated || !isScored) && <CompareButton id={id} variant="primary" grow />
   );
 
   return (
@@ -83,7 +83,9 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
         {joinFacts(round ? 'Poured blind' : 'Done', flightFacts(flight, tastings))}
       </Text>
       <Columns>
-        {!round && <Outcome flight={flight} result={result} isRated={isRated} />}
+        {(!round || isRated || isScored) && (
+          <Outcome flight={flight} result={result} isRated={isRated} />
+        )}
         <Stack gap="sm">
           {shown.map((pour, index) => (
             <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]} past>

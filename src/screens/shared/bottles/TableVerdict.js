@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { joinFacts } from '../joinFacts';
 import { LinkRow } from '../LinkRow';
 import { useAppNavigation } from '../useAppNavigation';
-import { useFirstFew } from '../useFirstFew';
+import { useShowMore } from '../useShowMore';
 
 /**
  * What guests gave a bottle, evening by evening. Nothing if they never scored it.
@@ -17,7 +17,7 @@ import { useFirstFew } from '../useFirstFew';
 export function TableVerdict({ bottleId }) {
   const navigation = useAppNavigation();
   const verdict = useAppSelector((state) => selectVerdictOnBottle(state, bottleId));
-  const { shown, more } = useFirstFew(verdict?.evenings ?? [], 'evenings', 3);
+  const { shown, more } = useShowMore(verdict?.evenings ?? [], 'evenings', 3);
   if (!verdict) return null;
   const { mean, count, evenings } = verdict;
   return (
