@@ -7,6 +7,7 @@ import { findRecord } from '../../../redux/common/collections';
 import { formatDay } from '../../../redux/common/dates';
 import { plural } from '../../../redux/common/text';
 import { selectBlindRecord } from '../../../redux/features/blind/table';
+import { selectNameOf } from '../../../redux/features/cellar/labels';
 import {
   selectEveningsOf,
   selectFavoritesOf,
@@ -21,7 +22,6 @@ import { Missing } from '../../shared/Missing';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { ordinal } from '../parts/facts';
 import { useShowMore } from '../../shared/useShowMore';
-import { useNameOf } from '../parts/useNameOf';
 import { DeletePerson, JoinPerson, RenamePerson } from './PersonActions';
 
 /** @import { Flight } from '../../../redux/records/kinds/flights' */
@@ -36,7 +36,7 @@ function Favorites({ personId }) {
   const bottlesById = useAppSelector(selectBottlesById);
   const favorites = useAppSelector((state) => selectFavoritesOf(state, personId));
   const { shown, more } = useShowMore(favorites, 'favorites', AT_FIRST);
-  const nameOf = useNameOf(shown.map(({ bottle }) => bottle));
+  const nameOf = useAppSelector(selectNameOf);
   if (favorites.length === 0) return null;
   return (
     <Card title="Favorites" gap="xs">

@@ -3,13 +3,13 @@ import { CheckRow } from '../../../components/forms/CheckRow';
 import { Stack } from '../../../components/layout';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { formatVolume } from '../../../redux/common/volume';
+import { selectNameOf } from '../../../redux/features/cellar/labels';
 import { dropsFor } from '../../../redux/features/flights/done';
 import { mlNeeded } from '../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
 import { shownLevel } from '../../../redux/records/kinds/bottleLevel';
 import { selectBottlesById } from '../../../redux/records/selectors/bottles';
-import { useNameOf } from './useNameOf';
 
 /** @import { Drop } from '../../../redux/features/flights/done' */
 
@@ -31,7 +31,7 @@ const inWords = (name, { bottle, levelPct }) =>
 export function LevelsDialog({ confirmLabel, bottleIds, serving, onConfirm, ...dialog }) {
   const unit = useAppSelector(selectUnit);
   const drops = dropsFor(bottleIds, useAppSelector(selectBottlesById), serving);
-  const nameOf = useNameOf(drops.map(({ bottle }) => bottle));
+  const nameOf = useAppSelector(selectNameOf);
   const [spared, setSpared] = useState(/** @type {string[]} */ ([]));
   const isTicked = (/** @type {Drop} */ { bottle }) => !spared.includes(bottle.id);
 

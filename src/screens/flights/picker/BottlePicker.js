@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { radius, space, useColors, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { byId } from '../../../redux/common/collections';
+import { selectNameOf } from '../../../redux/features/cellar/labels';
 import { isAmong, without } from '../../../redux/features/planner/lineup';
 import { isGuest } from '../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../redux/hooks';
@@ -15,7 +16,6 @@ import { FEWEST_POURS, MOST_POURS } from '../../../redux/whisky/flights';
 import { joinFacts } from '../../shared/joinFacts';
 import { useStrength } from '../../shared/useStrength';
 import { stockOf } from '../parts/facts';
-import { useNameOf } from '../parts/useNameOf';
 import { BottleChoices } from './BottleChoices';
 
 /** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
@@ -81,7 +81,7 @@ export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], hea
       ...stored.filter(isGuest),
     ].map((bottle) => (bottle.abv === null && told.get(bottle.id)) || bottle);
   }, [stored, typed]);
-  const nameOf = useNameOf(bottles);
+  const nameOf = useAppSelector(selectNameOf);
 
   const pick = useCallback((/** @type {BottleWithAbv} */ bottle) => {
     setPicked((all) => [...without(all, [bottle]), bottle].slice(0, MOST_POURS));

@@ -4,6 +4,7 @@ import { Sheet } from '../../../components/frames/Sheet';
 import { Text } from '../../../components/Text';
 import { radius, space, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { selectNameOf } from '../../../redux/features/cellar/labels';
 import { termsOf } from '../../../redux/features/flights/revise';
 import { isShared, mayNotPourFor, nameOf } from '../../../redux/features/planner/pour';
 import { amountsOf } from '../../../redux/features/planner/readiness';
@@ -14,7 +15,6 @@ import { selectBottles } from '../../../redux/records/selectors/bottles';
 import { joinFacts } from '../../shared/joinFacts';
 import { useStrength } from '../../shared/useStrength';
 import { stockOf } from '../parts/facts';
-import { useNameOf } from '../parts/useNameOf';
 import { BottleChoices } from '../picker/BottleChoices';
 
 /** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
@@ -69,7 +69,7 @@ export function SwapSheet({ plan, slot, onPick, onClose }) {
   // A bottle may have no ABV. It is listed, but judged only once it has one.
   const stored = /** @type {BottleWithAbv[]} */ (useAppSelector(selectBottles));
   const unit = useAppSelector(selectUnit);
-  const distinctName = useNameOf(stored);
+  const distinctName = useAppSelector(selectNameOf);
 
   const { bottles, render } = useMemo(() => {
     const { pours, theme } = plan;
