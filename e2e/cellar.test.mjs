@@ -92,7 +92,7 @@ inBrowser(
     viewport: SMALL_PHONE,
   },
   async ({ find }) => {
-    const { y } = await find('checkbox', 'Favorite: ').first().boundingBox();
-    assert.ok(y < 0.4 * SMALL_PHONE.height, `The first row starts at ${y}.`);
+    const { y } = await find('heading', 'No dated note').boundingBox();
+    assert.ok(y < 0.4 * SMALL_PHONE.height, `The list starts at ${y}.`);
   },
 );

@@ -48,7 +48,7 @@ export function Portrait({ bottle, tastings, ofTwins }) {
       <Row gap="lg" style={styles.stage}>
         {photoName ? (
           <Stack gap="sm" style={styles.photo}>
-            <Photo name={photoName} label={bottle.name} />
+            <Photo cropped name={photoName} label={bottle.name} />
             <PhotoLevel bottle={bottle} height={8} />
           </Stack>
         ) : (

@@ -5,6 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/forms/Field';
 import { List } from '../../../components/frames/List';
 import { WandSparklesIcon } from '../../../components/icons';
+import { Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { plural } from '../../../redux/common/text';
@@ -105,14 +106,25 @@ export function CellarList({ onOpen, ...list }) {
             <CellarTitle
               count={isWhole ? total : `${found.length} of ${total}`}
               onFillIn={lacking.length ? fillIn : undefined}
-              onSelect={!filter.tried && cellar.length > 1 ? selection.clear : undefined}
             />
           )}
-          <SearchField
-            label="Search the cellar"
-            value={filter.query}
-            onChangeText={(query) => setFilter({ ...filter, query })}
-          />
+          <Row gap="xs">
+            <Stack grow>
+              <SearchField
+                label="Search the cellar"
+                value={filter.query}
+                onChangeText={(query) => setFilter({ ...filter, query })}
+              />
+            </Stack>
+            {ticked ? (
+              <Button label="Cancel" about="selection" variant="quiet" onPress={selection.stop} />
+            ) : (
+              !filter.tried &&
+              cellar.length > 1 && (
+                <Button label="Select" variant="quiet" onPress={selection.clear} />
+              )
+            )}
+          </Row>
         </>
       }
       header={

@@ -3,12 +3,7 @@ import { useDispatch } from 'react-redux';
 import { Button, IconButton } from '../../../components/Button';
 import { Select } from '../../../components/forms/Select';
 import { TabTitle } from '../../../components/frames/Screen';
-import {
-  ArrowUpDownIcon,
-  ListChecksIcon,
-  WandSparklesIcon,
-  XIcon,
-} from '../../../components/icons';
+import { ArrowUpDownIcon, WandSparklesIcon } from '../../../components/icons';
 import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { isPriced } from '../../../redux/features/cellar/cost';
@@ -57,9 +52,7 @@ function Header({ count, children }) {
     <View>
       <Row wrap spread gap="xs" style={styles.line}>
         <TabTitle title="Cellar" />
-        <Row wrap style={styles.controls}>
-          {children}
-        </Row>
+        <Row gap="xs">{children}</Row>
       </Row>
       {/* On a line of its own, so that a longer count never moves the search while it is typed in. */}
       <Text variant="small" tone="muted">
@@ -69,14 +62,13 @@ function Header({ count, children }) {
   );
 }
 
-/** @param {{count: string, onFillIn?: () => void, onSelect?: () => void}} props */
-export function CellarTitle({ count, onFillIn, onSelect }) {
+/** @param {{count: string, onFillIn?: () => void}} props */
+export function CellarTitle({ count, onFillIn }) {
   return (
     <Header count={count}>
       {onFillIn && (
         <IconButton label="Fill in details" icon={WandSparklesIcon} onPress={onFillIn} />
       )}
-      {onSelect && <IconButton label="Select" icon={ListChecksIcon} onPress={onSelect} />}
       <SortMenu />
     </Header>
   );
@@ -84,7 +76,7 @@ export function CellarTitle({ count, onFillIn, onSelect }) {
 
 /** @param {Pick<import('./useCellarList').CellarListState, 'selection' | 'found'>} props */
 export function SelectionTitle({ selection, found }) {
-  const { ids, bottles, add, clear, stop } = selection;
+  const { ids, bottles, add, clear } = selection;
   const inSight = found.filter(({ id }) => ids?.has(id)).length;
   const hidden = bottles.length - inSight;
   return (
@@ -94,12 +86,10 @@ export function SelectionTitle({ selection, found }) {
       ) : (
         <Button label="Select none" variant="quiet" onPress={clear} />
       )}
-      <IconButton label="Cancel selection" icon={XIcon} onPress={stop} />
     </Header>
   );
 }
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-end' },
-  controls: { gap: 0, maxWidth: '100%' },
 });

@@ -10,15 +10,21 @@ import { StoredImage } from './StoredImage';
 
 /**
  * A record's photo, which opens a full view.
- * @param {{name: string | null | undefined, label: string}} props The label says what it shows.
+ * @param {{name: string | null | undefined, label: string, cropped?: boolean}} props The label says
+ *   what it shows. A `cropped` one fills a narrow frame.
  */
-export function Photo({ name, label }) {
+export function Photo({ name, label, cropped }) {
   const { surface, accent, accentSoft } = useColors();
   const [open, setOpen] = useState(false);
   if (!name) return null;
   return (
-    <View style={[styles.frame, { backgroundColor: surface }]}>
-      <StoredImage name={name} size="full" fit="contain" whenMissing={<MissingPhoto />}>
+    <View style={[styles.frame, cropped && styles.cropped, { backgroundColor: surface }]}>
+      <StoredImage
+        name={name}
+        size="full"
+        fit={cropped ? 'cover' : 'contain'}
+        whenMissing={<MissingPhoto />}
+      >
         <Touchable
           aria-label={`View photo: ${label}`}
           onPress={() => setOpen(true)}
@@ -40,6 +46,7 @@ export function Photo({ name, label }) {
 
 const styles = StyleSheet.create({
   frame: { minHeight: 240, borderRadius: radius.card, overflow: 'hidden' },
+  cropped: { minHeight: 200 },
   hint: {
     position: 'absolute',
     right: space.md,
