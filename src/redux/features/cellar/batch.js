@@ -11,7 +11,7 @@ import { bottlesEdited } from '../../records/kinds/bottles.js';
  * @type {(bottle: Bottle, status: Bottle['status'], day: string) => Partial<Bottle>}
  */
 function withStatus(bottle, status, day) {
-  if (status === 'sealed') return { status, levelPct: 100, openedAt: null };
+  if (status === 'sealed') return { status, levelPct: 100, openedAt: null, keepSealed: false };
   if (status === 'empty') return { ...withLevel(bottle, 0, day), keepSealed: false };
   const openedAt = bottle.status === 'sealed' ? day : bottle.openedAt;
   return { status, levelPct: 100, openedAt, keepSealed: false };
