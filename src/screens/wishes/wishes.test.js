@@ -120,3 +120,15 @@ test('a wish is found by its strength', async () => {
   await type('Search', 'springbank 10 46%');
   expect(listed()).toHaveLength(1);
 });
+
+test.each([
+  ['The waxy one', { abv: 46, caskType: 'Refill' }],
+  ['Oban 14', { abv: null, caskType: null }],
+])('a wish for Clynelish 14 that is renamed %s has %j', async (name, facts) => {
+  const wishes = [aRecord('wishes', { name: 'Clynelish 14', abv: 46, caskType: 'Refill' })];
+  const app = await openWishlist({ wishes });
+  await tap('Clynelish 14');
+  await type('Name', name);
+  await tap('Save');
+  expect(app.journal().wishes).toMatchObject([facts]);
+});

@@ -14,7 +14,7 @@ import { BLANK, isBlank, toldBy } from './nameSuggestion.js';
  * @property {Suggestion} told What that name told.
  */
 
-/** A name that no longer tells the same of these is that of another whisky. */
+/** A name that tells something else of these is that of another whisky. */
 const IDENTITY = /** @type {const} */ (['distillery', 'region', 'ageYears']);
 
 /** @param {Suggestion} values */
@@ -70,7 +70,8 @@ export const withoutEdited = (guesses, edits) => ({
 export function followingName(form, { values, name, told: before }, unit) {
   const told = toldWithout(form, values, unit);
   const isRenamed = nameKey(form.name) !== nameKey(name);
-  const isAnother = isRenamed && IDENTITY.some((one) => before[one] && told[one] !== before[one]);
+  const isAnother =
+    isRenamed && IDENTITY.some((one) => before[one] && told[one] && told[one] !== before[one]);
 
   /** @param {LabelField} field */
   function valueOf(field) {

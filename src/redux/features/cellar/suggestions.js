@@ -5,8 +5,11 @@ import { regionSearchForm, VALUE_KEYS } from './search.js';
 
 const MOST_SUGGESTIONS = 6;
 
-/** Labels word their casks in so many ways that more would crowd out the usual ones. */
-const OWN_CASKS_AT_FIRST = 2;
+/**
+ * Labels word their casks at length and in many ways, which would crowd out the usual ones.
+ * @param {string[]} inUse
+ */
+const casksAtFirst = (inUse) => inUse.filter((text) => text.length <= 20).slice(0, 2);
 
 /**
  * Completions for a field of a bottle: the user's own values, then those usual for its spirit.
@@ -20,7 +23,7 @@ export function suggest(key, inUse, typed, bottle = {}) {
   const keyOf = VALUE_KEYS[key];
   const formOf = key === 'region' ? regionSearchForm : searchForm;
   const seen = new Set();
-  const own = key === 'caskType' && !typed ? inUse.slice(0, OWN_CASKS_AT_FIRST) : inUse;
+  const own = key === 'caskType' && !typed ? casksAtFirst(inUse) : inUse;
   return [...own, ...(usualValuesOf(bottle)[key] ?? [])]
     .filter((text) => !seen.has(keyOf(text)) && seen.add(keyOf(text)))
     .filter((text) => matches(formOf(text)) || keyOf(text) === keyOf(typed))
