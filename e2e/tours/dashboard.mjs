@@ -48,14 +48,17 @@ export async function tour(walk) {
     await visit('dashboard-empty');
   });
   await walk(sampleJournal(), async (page, visit) => {
-    await userOf(page).tab('Dashboard');
+    const { tab, see } = userOf(page);
+    await tab('Dashboard');
+    await see('Cellar health');
     await visit('dashboard-few-notes');
   });
   await walk(collector(), async (page, visit) => {
-    const { find, tap, tab } = userOf(page);
+    const { find, tap, tab, see } = userOf(page);
     const scrollTo = (heading) =>
       find('heading', heading).evaluate((node) => node.scrollIntoView());
     await tab('Dashboard');
+    await see('Cellar health');
     await visit('dashboard');
     for (const [heading, name] of [
       ['What you like', 'likes'],
@@ -70,6 +73,7 @@ export async function tour(walk) {
     await visit('bottle-list');
     await tap('Back');
     await tap('2025 in whisky');
+    await see('Words of the year');
     await visit('year');
     await scrollTo('Words of the year');
     await visit('year-words');

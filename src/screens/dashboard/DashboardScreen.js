@@ -4,9 +4,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen, TabTitle } from '../../components/frames/Screen';
 import { PlusIcon } from '../../components/icons';
 import { Columns, Stack } from '../../components/layout';
+import { useIsWide } from '../../components/theme';
 import { today } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
 import { selectStock } from '../../redux/features/dashboard/cellar';
+import { selectPalateProfile } from '../../redux/features/dashboard/palate';
 import { selectCoverYear, selectDrams } from '../../redux/features/dashboard/year';
 import { selectBottles } from '../../redux/records/selectors/bottles';
 import { selectTastings } from '../../redux/records/selectors/tastings';
@@ -73,21 +75,45 @@ function Totals({ state }) {
   );
 }
 
-/** @param {(import('react').ComponentType<Props>)[]} cards */
-const sectionOf = (...cards) =>
-  memo(function Section(/** @type {Props} */ { state }) {
-    return cards.map((Card, at) => <Card key={at} state={state} />);
-  });
+// Memoized, so that they wait for the deferred state.
+const Advice = memo(function Advice(/** @type {Props} */ { state }) {
+  return (
+    <>
+      <NextSteps state={state} />
+      <BackupReminder />
+    </>
+  );
+});
 
-const Opening = sectionOf(YearCover, Totals, FinishThese);
-const Advice = sectionOf(NextSteps, BackupReminder, LikesCard);
-const Profile = sectionOf(PalateCard, MoneyCard, RegionsCard, StrengthCard, HealthCard);
+const Taste = memo(function Taste(/** @type {Props} */ { state }) {
+  return (
+    <>
+      <LikesCard state={state} />
+      <PalateCard state={state} />
+      <MoneyCard state={state} />
+    </>
+  );
+});
+
+const Shelf = memo(function Shelf(/** @type {Props} */ { state }) {
+  return (
+    <>
+      <RegionsCard state={state} />
+      <StrengthCard state={state} />
+      <HealthCard state={state} />
+    </>
+  );
+});
 
 /** @param {import('../../navigation/routes').ScreenProps<'Dashboard'>} props */
 export function DashboardScreen({ navigation }) {
   const state = useShownState();
+  const wide = useIsWide();
   // What a phone has room for is drawn first. The rest follows, in a render that a tap can interrupt.
-  const later = useDeferredValue(/** @type {typeof state | null} */ (state), null);
+  const later = useDeferredValue(/** @type {typeof state | null} */ (state), wide ? state : null);
+  const shelf = later && <Shelf state={later} />;
+  // On a tablet, the shelf's cards go to the column that would be shorter without them.
+  const isTasteLong = wide && selectPalateProfile(state).all !== null;
   const isEmpty = selectBottles(state).length + selectTastings(state).length === 0;
   return (
     <Screen>
@@ -106,10 +132,16 @@ export function DashboardScreen({ navigation }) {
       ) : (
         <Columns>
           <Stack gap="lg">
-            <Opening state={state} />
+            <YearCover state={state} />
+            <Totals state={state} />
+            <FinishThese state={state} />
             {later && <Advice state={later} />}
+            {isTasteLong && shelf}
           </Stack>
-          <Stack gap="lg">{later && <Profile state={later} />}</Stack>
+          <Stack gap="lg">
+            {later && <Taste state={later} />}
+            {!isTasteLong && shelf}
+          </Stack>
         </Columns>
       )}
     </Screen>

@@ -4,25 +4,32 @@ import { Card } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { plural } from '../../redux/common/text';
 import { labelInUnit } from '../../redux/features/dashboard/groups';
-import { selectLikes } from '../../redux/features/dashboard/likes';
+import { selectLikedTraits, selectLikes } from '../../redux/features/dashboard/likes';
 import { selectAverageRating } from '../../redux/features/money/ratings';
 import { selectSettings } from '../../redux/records/journal/settings';
 import { Switcher } from './Switcher';
 import { useLists } from './useLists';
 import { useShowMore } from './useShowMore';
 
-/** @param {ReturnType<typeof selectLikes>[number] & {mean: number, unit: import('../../redux/whisky/label').StrengthUnit}} props */
-function TraitChart({ trait, groups, mean, unit }) {
+/** @import { TraitName } from '../../redux/features/dashboard/groups' */
+/** @import { State } from '../../redux/store' */
+
+/** @param {{state: State, trait: TraitName, mean: number}} props */
+function TraitChart({ state, trait, mean }) {
   const { showTastings } = useLists();
   const name = `Average rating by ${trait}`;
+  const groups = selectLikes(state, trait);
   const { shown, button } = useShowMore(groups.length, name);
-  const bars = groups.map(({ key, label, average, count }) => ({
-    label: labelInUnit(trait, label, unit),
-    note: plural(count, 'tasting'),
-    value: average,
-    weight: count,
-    onPress: () => showTastings(labelInUnit(trait, label, unit), { list: 'liked', trait, key }),
-  }));
+  const bars = groups.map((group) => {
+    const label = labelInUnit(trait, group.label, selectSettings(state).strengthUnit);
+    return {
+      label,
+      note: plural(group.count, 'tasting'),
+      value: group.average,
+      weight: group.count,
+      onPress: () => showTastings(label, { list: 'liked', trait, key: group.key }),
+    };
+  });
   return (
     <>
       <DeviationBars name={name} mean={mean} bars={bars} shown={shown} />
@@ -31,29 +38,29 @@ function TraitChart({ trait, groups, mean, unit }) {
   );
 }
 
-/** @param {{state: import('../../redux/store').State}} props */
+/** @param {{state: State}} props */
 export function LikesCard({ state }) {
-  const [chosen, choose] = useState('');
-  const likes = selectLikes(state);
+  const [chosen, choose] = useState(/** @type {TraitName} */ ('Region'));
+  const traits = selectLikedTraits(state);
   const mean = selectAverageRating(state);
-  if (likes.length === 0 || mean === null) return null;
-  const unit = selectSettings(state).strengthUnit;
-  const liked = likes.find(({ trait }) => trait === chosen) ?? likes[0];
+  if (traits.length === 0 || mean === null) return null;
+  const trait = traits.includes(chosen) ? chosen : traits[0];
+  const inProof = selectSettings(state).strengthUnit === 'proof';
   return (
     <Card title="What you like" gap="sm">
       <Switcher
         label="Average rating by"
-        options={likes.map(({ trait }) => ({
-          value: trait,
-          title: trait === 'ABV' && unit === 'proof' ? 'Proof' : trait,
+        options={traits.map((value) => ({
+          value,
+          title: value === 'ABV' && inProof ? 'Proof' : value,
         }))}
-        value={liked.trait}
+        value={trait}
         onChange={choose}
       />
       <Text variant="small" tone="muted">
         The line is your average, {mean}.
       </Text>
-      <TraitChart key={liked.trait} {...liked} mean={mean} unit={unit} />
+      <TraitChart key={trait} state={state} trait={trait} mean={mean} />
     </Card>
   );
 }

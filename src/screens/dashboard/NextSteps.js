@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GlassWaterIcon, NotebookPenIcon, ShoppingBagIcon } from '../../components/icons';
 import { Card, Row } from '../../components/layout';
 import { MenuRow } from '../../components/MenuRow';
@@ -16,10 +16,14 @@ import { useLists } from './useLists';
 /** @import { Bottle } from '../../redux/records/kinds/bottles' */
 /** @import { State } from '../../redux/store' */
 
+/** Three fit the narrowest phone. Large text moves a bottle down, rather than breaking its name. */
+const NAME_WIDTH = 80;
+
 /** @param {{state: State}} props */
 export function FinishThese({ state }) {
   const navigation = useAppNavigation();
   const { showBottles } = useLists();
+  const { fontScale } = useWindowDimensions();
   const { toFinish, low } = selectFading(state, today());
   if (toFinish.length === 0) return null;
   return (
@@ -34,7 +38,7 @@ export function FinishThese({ state }) {
           <Touchable
             key={bottle.id}
             onPress={() => navigation.navigate('Bottle', { id: bottle.id })}
-            style={styles.bottle}
+            style={[styles.bottle, { flexBasis: NAME_WIDTH * fontScale }]}
           >
             <BottlePicture bottle={bottle} height={72} />
             <Text variant="small" tone="muted" center style={styles.reason}>
@@ -80,6 +84,6 @@ export function NextSteps({ state }) {
 }
 
 const styles = StyleSheet.create({
-  bottle: { flex: 1, minWidth: 'auto', alignItems: 'center', paddingTop: space.xs },
+  bottle: { flexGrow: 1, minWidth: 'auto', alignItems: 'center', paddingTop: space.xs },
   reason: { marginTop: space.xs },
 });

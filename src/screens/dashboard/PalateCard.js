@@ -19,7 +19,7 @@ function MeanWheel({ state }) {
   if (!all) {
     return (
       <Text tone="muted">
-        Not enough data for a wheel. Mark the flavor wheel in{' '}
+        Not enough data for the chart. Mark the flavor wheel in{' '}
         {plural(FEWEST_TASTINGS - wheels, wheels ? 'more tasting' : 'tasting')} to see it.
       </Text>
     );

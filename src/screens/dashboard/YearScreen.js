@@ -4,6 +4,7 @@ import { Select } from '../../components/forms/Select';
 import { Screen } from '../../components/frames/Screen';
 import { Card, Columns, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useIsWide } from '../../components/theme';
 import { formatDay } from '../../redux/common/dates';
 import { capitalize, plural } from '../../redux/common/text';
 import {
@@ -96,9 +97,11 @@ function WordsOfYear({ state, year }) {
 export function YearScreen({ navigation, route }) {
   const { year } = route.params;
   const state = useShownState();
+  const wide = useIsWide();
   const years = selectYears(state);
   // Its words take reading every note of the year, so the rest is drawn first.
   const wordsYear = useDeferredValue(year, '');
+  const words = wordsYear === year && <WordsOfYear state={state} year={year} />;
   // An edit may have left this year with nothing in it.
   const options = [...new Set([...years, year])].map((value) => ({ value, title: value }));
   return (
@@ -123,10 +126,11 @@ export function YearScreen({ navigation, route }) {
       <Columns>
         <Stack gap="lg">
           <Figures state={state} year={year} />
+          {wide && words}
         </Stack>
         <Stack gap="lg">
           <Best state={state} year={year} />
-          {wordsYear === year && <WordsOfYear state={state} year={year} />}
+          {!wide && words}
         </Stack>
       </Columns>
     </Screen>

@@ -1,7 +1,7 @@
 import { aBottle, aTasting, journalOf } from '../../../../test/records.js';
 import { selectFading, selectNeverTasted, selectSpread, selectStock } from './cellar.js';
 import { labelInUnit } from './groups.js';
-import { selectLikes } from './likes.js';
+import { selectLikedTraits, selectLikes } from './likes.js';
 import { selectListedTastings } from './lists.js';
 import { selectPalateProfile } from './palate.js';
 import { selectPalateWords } from './words.js';
@@ -170,9 +170,9 @@ describe('the palate’s words', () => {
 
 const likesOf = (state) =>
   Object.fromEntries(
-    selectLikes(state).map(({ trait, groups }) => [
+    selectLikedTraits(state).map((trait) => [
       trait,
-      groups.map(({ label, average, count }) => [label, average, count]),
+      selectLikes(state, trait).map(({ label, average, count }) => [label, average, count]),
     ]),
   );
 

@@ -62,6 +62,16 @@ export const labelInUnit = (trait, label, unit) =>
 /** @param {TraitName} name */
 export const hasScale = (name) => 'scale' in TRAITS[name];
 
+/** @type {(value: string | string[] | null) => string[]} */
+const listOf = (value) => (Array.isArray(value) ? value : value ? [value] : []);
+
+/** @type {(bottle: Bottle, name: TraitName) => string[]} Those of the groups that it is in. */
+export function groupKeys(bottle, name) {
+  /** @type {Trait} */
+  const { valueOf, keyOf = String } = TRAITS[name];
+  return listOf(valueOf(bottle)).map((value) => keyOf(value));
+}
+
 /**
  * The bottles by one trait, and those that don't say. A scale gives all its steps, in order. Typed
  * values are grouped by meaning, each under the spelling that most of its bottles have.
@@ -76,8 +86,7 @@ export function groupBy(bottles, name) {
   const uses = new Map();
   const unknown = [];
   for (const bottle of bottles) {
-    const given = valueOf(bottle) || [];
-    const values = typeof given === 'string' ? [given] : given;
+    const values = listOf(valueOf(bottle));
     if (values.length === 0) unknown.push(bottle);
     for (const value of values) {
       addTo(members, keyOf(value), bottle);

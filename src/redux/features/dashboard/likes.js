@@ -2,10 +2,11 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { meanOf, selectRatingsByBottle } from '../../records/selectors/tastings.js';
 import { totalRatings } from '../money/ratings.js';
-import { groupBy, hasScale, TRAIT_NAMES } from './groups.js';
+import { groupBy, groupKeys, hasScale, TRAIT_NAMES } from './groups.js';
 import { FEWEST_TASTINGS } from './palate.js';
 
 /** @import { Group, TraitName } from './groups.js' */
+/** @import { State } from '../../store.js' */
 
 /** @typedef {Group & {count: number, average: number}} RatedGroup */
 
@@ -16,23 +17,45 @@ export const selectTastedBottles = createSelector(
   { memoize: lruMemoize },
 );
 
+/** The traits that have a group with enough tastings. Each is searched only until one is found. */
+export const selectLikedTraits = createSelector(
+  [selectTastedBottles, selectRatingsByBottle],
+  (tasted, ratingsByBottle) =>
+    TRAIT_NAMES.filter((trait) => {
+      /** @type {Map<string, number>} */
+      const counts = new Map();
+      return tasted.some((bottle) =>
+        groupKeys(bottle, trait).some((key) => {
+          const count = (counts.get(key) ?? 0) + (ratingsByBottle.get(bottle.id)?.count ?? 0);
+          counts.set(key, count);
+          return count >= FEWEST_TASTINGS;
+        }),
+      );
+    }),
+  { memoize: lruMemoize },
+);
+
 /**
- * The average rating of each group with enough tastings, the best first unless the trait has an
- * order of its own. A trait with no such group is left out.
+ * The average rating of each of a trait's groups that has enough tastings, the best first unless
+ * the trait has an order of its own.
  */
 export const selectLikes = createSelector(
-  [selectTastedBottles, selectRatingsByBottle],
-  /** @returns {{trait: TraitName, groups: RatedGroup[]}[]} */
-  (tasted, ratingsByBottle) =>
-    TRAIT_NAMES.flatMap((trait) => {
-      const groups = groupBy(tasted, trait).groups.flatMap((group) => {
-        const total = totalRatings(group.bottles, ratingsByBottle);
-        return total.count < FEWEST_TASTINGS
-          ? []
-          : { ...group, count: total.count, average: meanOf(total) };
-      });
-      if (!hasScale(trait)) groups.sort((a, b) => b.average - a.average || b.count - a.count);
-      return groups.length ? { trait, groups } : [];
-    }),
+  [
+    selectTastedBottles,
+    selectRatingsByBottle,
+    (/** @type {State} */ _, /** @type {TraitName} */ trait) => trait,
+  ],
+  /** @returns {RatedGroup[]} */
+  (tasted, ratingsByBottle, trait) => {
+    const groups = groupBy(tasted, trait).groups.flatMap((group) => {
+      const total = totalRatings(group.bottles, ratingsByBottle);
+      return total.count < FEWEST_TASTINGS
+        ? []
+        : { ...group, count: total.count, average: meanOf(total) };
+    });
+    return hasScale(trait)
+      ? groups
+      : groups.sort((a, b) => b.average - a.average || b.count - a.count);
+  },
   { memoize: lruMemoize },
 );

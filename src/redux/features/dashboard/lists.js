@@ -3,7 +3,7 @@ import { selectTastings } from '../../records/selectors/tastings.js';
 import { selectBuyAgain } from '../money/buyAgain.js';
 import { selectSpending } from '../money/spending.js';
 import { selectFading, selectNeverTasted, selectSpread, selectStock } from './cellar.js';
-import { groupBy } from './groups.js';
+import { groupKeys } from './groups.js';
 import { selectTastedBottles } from './likes.js';
 import { hasWheel } from './palate.js';
 import { selectRatingEnds, tastingsWith } from './words.js';
@@ -88,8 +88,10 @@ export function selectListedTastings(state, query) {
     case 'wheels':
       return tastings.filter((tasting) => tasting.rating >= query.from && hasWheel(tasting));
     case 'liked': {
-      const { groups } = groupBy(selectTastedBottles(state), query.trait);
-      const ids = new Set(groups.find(({ key }) => key === query.key)?.bottles.map(({ id }) => id));
+      const members = selectTastedBottles(state).filter((bottle) =>
+        groupKeys(bottle, query.trait).includes(query.key),
+      );
+      const ids = new Set(members.map(({ id }) => id));
       return tastings.filter(({ bottleId }) => bottleId !== null && ids.has(bottleId));
     }
     case 'palateWord':

@@ -44,10 +44,10 @@ export const monthOf = (day) => Number(day?.slice(5, 7)) - 1;
  */
 export function selectCoverYear(state, today) {
   const tastings = selectTastings(state);
-  const ended = String(Number(yearOf(today)) - 1);
-  const isJanuary = monthOf(today) === 0;
-  if (isJanuary && tastings.some(({ date }) => yearOf(date) === ended)) return ended;
-  return yearOf(tastings[0]?.date ?? null);
+  const year = Number(yearOf(today));
+  const earlier = monthOf(today) === 0 && tastings.find(({ date }) => Number(yearOf(date)) < year);
+  const justEnded = earlier && Number(yearOf(earlier.date)) === year - 1;
+  return yearOf((justEnded ? earlier : tastings[0])?.date ?? null);
 }
 
 /** A year's tastings, latest first, with their count in each month. */
