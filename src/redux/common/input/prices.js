@@ -39,13 +39,8 @@ export function readPrice(text, name = 'Price') {
  */
 export const priceText = (price) => (Number.isInteger(price) ? String(price) : price.toFixed(2));
 
-// Making a formatter is slow on Hermes, so each is made once. Signs are placed by hand, since a
-// currency is whatever the user typed, and Intl takes only codes.
-const WHOLE = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
-const CENTS = new Intl.NumberFormat(undefined, {
-  minimumFractionDigits: 2,
-  maximumFractionDigits: 2,
-});
+/** @type {Intl.NumberFormat[]} By decimals. Making one is slow, so none is made at launch, and none twice. */
+const formats = [];
 
 /**
  * "39.90 EUR", "£1,250", or the bare amount, grouped as the device's locale does.
@@ -54,8 +49,11 @@ const CENTS = new Intl.NumberFormat(undefined, {
  */
 export function formatPrice(price, currency) {
   const cents = Math.round(price * 100);
-  const amount = (cents % 100 ? CENTS : WHOLE).format(cents / 100);
+  const decimals = cents % 100 ? 2 : 0;
+  formats[decimals] ??= new Intl.NumberFormat(undefined, { minimumFractionDigits: decimals });
+  const amount = formats[decimals].format(cents / 100);
   if (!currency) return amount;
+  // Placed here, since a currency is whatever the user typed, and Intl takes only codes.
   return /[$€£¥₹₩]$/.test(currency) ? currency + amount : `${amount} ${currency}`;
 }
 
