@@ -1,5 +1,7 @@
+import { guestGuessChanged } from '../../src/redux/records/kinds/scores.js';
 import { aPastEvening, idsOf, peopleNamed, scoresOf } from '../../test/club.js';
-import { aFlight, aTasting } from '../../test/records.js';
+import { aFlight, after, aTasting, journalOf } from '../../test/records.js';
+import { answers, withRound } from '../../test/rounds.js';
 import { userOf } from '../browser.mjs';
 import { sampleJournal } from '../sampleJournal.mjs';
 
@@ -14,12 +16,18 @@ function aClub({ bottles, tastings }) {
     ),
   );
   const own = [89, 84, 91].map((rating, at) => aTasting(pours[at], { rating, flightId: past.id }));
-  return {
+  const journal = journalOf({
+    bottles,
     people,
     flights: [past, aFlight(pours, { theme: null, name: 'March club night' })],
     scores: scoresOf(past, people, idsOf(pours), rows),
     tastings: [...tastings, ...own],
-  };
+  });
+  const seat = { flightId: 'round', personId: people[0].id, pour: 'A' };
+  return after(
+    withRound(journal, pours.slice(0, 2), { stage: 'revealed', date: '2025-01-10' }),
+    guestGuessChanged(seat, answers('Islay', 'bourbon', 'from46', 'nas', pours[0])),
+  );
 }
 
 export async function tour(walk) {

@@ -72,8 +72,8 @@ function Evenings({ evenings, record }) {
             title={name}
             note={joinFacts(
               date && formatDay(date),
-              played &&
-                `${ordinal(played.place)} of ${played.players}, ${played.points} of ${played.most} points`,
+              played && played.players > 1 && `${ordinal(played.place)} of ${played.players}`,
+              played && `${played.points} of ${played.most} points`,
             )}
             onPress={() => navigation.navigate(round ? 'BlindRound' : 'Plan', { id })}
           />

@@ -13,7 +13,9 @@ import {
 } from '../../../../test/app';
 import { aPastEvening, idsOf, peopleNamed, scoresOf } from '../../../../test/club';
 import { display } from '../../../../test/native/expo-keep-awake';
-import { aBottle, aFlight, aTasting } from '../../../../test/records';
+import { aBottle, aFlight, after, aTasting, journalOf } from '../../../../test/records';
+import { withRound } from '../../../../test/rounds';
+import { guestGuessChanged } from '../../../redux/records/kinds/scores';
 import { tastingMat } from '../../pdf/documents/mat';
 
 const bottles = [aBottle({ name: 'Oban', abv: 43 }), aBottle({ name: 'Arran', abv: 50 })];
@@ -220,6 +222,15 @@ describe('a person', () => {
     expect(control('Arran')).toHaveTextContent('Arran91');
     await tap('Club night');
     expect(shows('Guests’ ranking')).toBe(true);
+  });
+
+  test('has a blind record once they have played a round', async () => {
+    const seat = { flightId: 'round', personId: people[0].id, pour: 'A' };
+    const round = withRound(journalOf({ bottles, people }), bottles, { stage: 'revealed' });
+    await open('People', after(round, guestGuessChanged(seat, { guessBottleId: OBAN.id })));
+    await tap('Anna');
+    expect(control('Friday blind')).toHaveTextContent('Friday blind14 Mar 2026 · 2 of 12 points');
+    expect(control('Bottle: 1 of 2', 'img')).toBeOnTheScreen();
   });
 
   test('can be renamed, but not to another’s name', async () => {
