@@ -50,13 +50,15 @@ function bottleOptions(bottles, unit) {
     if (!namesakes.get(key)?.some((other) => areTwins(other, bottle)))
       addTo(namesakes, key, bottle);
   }
-  const bottlings = [...namesakes.values()].flat();
-  const nameOf = distinctNames(bottlings, unit);
-  return bottlings.map((bottle) => ({
-    id: bottle.id,
-    title: nameOf(bottle),
-    distillery: unsaidDistillery(bottle),
-  }));
+  return [...namesakes.values()].flatMap((bottlings) => {
+    // Nearly all of a large cellar's names are there once.
+    const nameOf = bottlings.length > 1 ? distinctNames(bottlings, unit) : null;
+    return bottlings.map((bottle) => ({
+      id: bottle.id,
+      title: nameOf?.(bottle) ?? bottle.name,
+      distillery: unsaidDistillery(bottle),
+    }));
+  });
 }
 
 /**

@@ -2,12 +2,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { isOffered, launchWith, pressBack, settle, tab, tap, type } from '../../../../test/app';
 import { printer } from '../../../../test/native/expo-print';
-import { aBottle, aTasting, journalOf } from '../../../../test/records';
+import { aBottle, after, aRecord, aTasting, journalOf } from '../../../../test/records';
 import { afterReveal, answers, seeded, withRound } from '../../../../test/rounds';
+import { selectRound } from '../../../redux/features/blind/selectors';
+import { nextGlassShown } from '../../../redux/features/blind/steps';
 import { journalToCsv } from '../../../redux/features/export/csv';
 import { blindNoteLinks } from '../../../redux/features/tastings/blindNotes';
 import { journalReducer } from '../../../redux/records/journal/reducer';
 import { bottleDeleted } from '../../../redux/records/kinds/bottles';
+import { scoreChanged } from '../../../redux/records/kinds/scores';
+import { lettersOf } from '../../../redux/whisky/flights';
 
 const ardbeg = aBottle({ name: 'Ardbeg Ten', region: 'Islay', caskType: 'Bourbon', ageYears: 10 });
 const kavalan = aBottle({ name: 'Kavalan Solist', region: 'Yilan', abv: 62, status: 'sealed' });
@@ -18,7 +22,7 @@ const tasting = aTasting(ardbeg, { nose: 'tar' });
 
 const aRound = (poured, options) =>
   withRound(
-    journalOf({ bottles: [ardbeg, kavalan, oban, stauning, guest], tastings: [tasting] }),
+    journalOf({ bottles: [ardbeg, kavalan, oban, stauning, guest], tastings: [tasting], people }),
     poured,
     {
       guesses: { A: answers('Islay', 'sherry', null, null, kavalan) },
@@ -27,7 +31,24 @@ const aRound = (poured, options) =>
     },
   );
 
-const TOLD = /^(aria-|accessibility|role$|value$|placeholder$|style$|d$)/;
+const people = ['Anna', 'Ben'].map((name) => aRecord('people', { id: name, name }));
+
+/** Guests have guessed and scored by letter. */
+const aClubRound = (poured, options) =>
+  after(
+    aRound(poured, {
+      people: 3,
+      guestIds: ['Anna', 'Ben'],
+      guestGuesses: { Anna: { B: answers('Yilan', null, 'over60', null, kavalan) } },
+      ...options,
+    }),
+    ...lettersOf(poured.length).map((pour, glass) =>
+      scoreChanged({ flightId: 'round', personId: 'Anna', pour }, 95 - 5 * glass),
+    ),
+  );
+
+// React numbers the ids in `aria-describedby` anew for each app.
+const TOLD = /^(aria-(?!describedby)|accessibility|role$|value$|placeholder$|style$|d$)/;
 
 /** All that can be seen or heard, in its order. */
 function perceived(node) {
@@ -44,18 +65,24 @@ const LIST = { title: 'List', ids: [ardbeg.id, kavalan.id, guest.id] };
 const paramsFor = (state) => ({
   BlindRound: [ROUND],
   BlindKey: [ROUND],
-  BlindTurn: [{ ...ROUND, personId: null }],
-  BlindGuess: [0, 1].map((glass) => ({ ...ROUND, glass })),
+  BlindTurn: [{ ...ROUND, personId: 'Anna' }],
+  BlindGuess: [null, 'Anna'].map((personId) => ({ ...ROUND, glass: 1, personId })),
   Bottle: [ardbeg, kavalan, guest].map(({ id }) => ({ id })),
   BottleList: [LIST],
   Compare: [ROUND],
+  CountedBottles: [{ title: 'Opened', query: { list: 'opened', year: '2026' } }],
+  CountedTastings: [{ title: 'All', query: { list: 'tastings' } }],
   Flights: ['planned', 'comparative', 'blind'].map((segment) => ({ segment })),
   NewLineup: [{ kind: 'comparative' }],
+  Person: [{ id: 'Anna' }],
   Plan: [ROUND, { id: 'new', theme: 'openBottleRescue' }],
   ReferencePage: [{ id: 'bourbon' }],
+  Result: [ROUND],
+  Scores: [ROUND],
   Tasting: [{ id: tasting.id }, { id: 'round-note-A' }],
   TastingForm: ['A', 'B'].map((letter) => blindNoteLinks(state, 'round', letter)),
   TastingList: [{ title: 'List', bottleIds: LIST.ids }],
+  Year: [{ year: '2026' }],
   // These show a picked file or a term, and are reached only with one.
   Import: [],
   Restore: [],
@@ -67,7 +94,7 @@ async function allThatShows(journal) {
   jest.spyOn(Math, 'random').mockImplementation(seeded(1));
   const errors = jest.spyOn(console, 'error');
   const app = await launchWith(journal);
-  const seen = { csv: await journalToCsv(app.journal()) };
+  const seen = { csv: await journalToCsv(app.storedJournal()) };
   const look = (name) => (seen[name] = perceived(screen.toJSON()));
   look('launch');
   if (isOffered('Later')) await tap('Later');
@@ -86,21 +113,29 @@ async function allThatShows(journal) {
     for (const [at, given] of (params[route] ?? [undefined]).entries()) {
       await open(route, given);
       look(`${route} ${at}`);
+      if (isOffered('Share')) {
+        await tap('Share');
+        look(`${route} ${at}, shared`);
+        await pressBack();
+      }
       await pressBack();
     }
   }
 
   await open('BlindRound', ROUND);
-  for (const name of ['Pouring', 'Mat and score sheet', 'Delete round']) {
+  for (const name of ['Pouring', 'Mat and score sheet', 'A mat for each guest', 'Delete round']) {
     if (isOffered(name)) await tap(name);
     look(name);
   }
   seen.paper = printer.jobs.splice(0).map(({ html }) => html);
   await tap('Cancel');
-  await tab('Tastings');
-  for (const query of ['tar', 'Kavalan', 'Glass A']) {
-    await type('Search', query);
-    look(query);
+  await pressBack();
+  for (const name of ['Cellar', 'Tastings']) {
+    await tab(name);
+    for (const query of ['tar', 'Kavalan', 'Kavalen', 'Glass A']) {
+      await type('Search', query);
+      look(`${name}: ${query}`);
+    }
   }
   // A screen that broke, for want of its parameters above, would look the same in any journal.
   expect(errors).not.toHaveBeenCalled();
@@ -127,6 +162,20 @@ test('two shuffles of one lineup look the same everywhere', async () => {
   expect(await differences(...ORDERS.map((poured) => aRound(poured)))).toEqual([]);
 });
 
+test('so do two shuffles that guests have guessed and scored', async () => {
+  expect(await differences(...ORDERS.map((poured) => aClubRound(poured)))).toEqual([]);
+});
+
+test('a reveal glass by glass tells nothing of the glasses to come, even of a surprise', async () => {
+  const journals = [
+    [ardbeg, kavalan, oban],
+    [ardbeg, stauning, kavalan],
+  ]
+    .map((poured) => aClubRound(poured, { surprise: true }))
+    .map((journal) => after(journal, nextGlassShown(selectRound({ journal }, 'round'))));
+  expect(await differences(...journals)).toEqual([]);
+});
+
 test('two surprises look the same everywhere, even when a poured bottle is deleted', async () => {
   const deleted = bottleDeleted({ bottle: stauning, keepTastings: true });
   const journals = [
@@ -137,8 +186,18 @@ test('two surprises look the same everywhere, even when a poured bottle is delet
 });
 
 test('once revealed, the same two shuffles are told apart', async () => {
-  const found = await differences(...ORDERS.map((poured) => afterReveal(aRound(poured))));
+  const found = await differences(...ORDERS.map((poured) => afterReveal(aClubRound(poured))));
   expect(found).toEqual(
-    expect.arrayContaining(['csv', 'BlindRound 0', 'Bottle 0', 'Compare 0', 'Flights 2', 'tar']),
+    expect.arrayContaining([
+      'csv',
+      'BlindRound 0',
+      'BlindRound 0, shared',
+      'Bottle 0',
+      'Compare 0',
+      'Flights 2',
+      'Person 0',
+      'Result 0',
+      'Tastings: tar',
+    ]),
   );
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { BarList } from '../../../../components/charts/BarList';
@@ -14,10 +15,12 @@ import {
   selectPlayedRounds,
   selectProgress,
 } from '../../../../redux/features/blind/selectors';
-import { useAppSelector } from '../../../../redux/hooks';
 import { scoreOf } from '../../../../redux/records/round/score';
 import { selectBottlesById } from '../../../../redux/records/selectors/bottles';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { useShownState } from '../../../shared/useShownState';
+
+/** @import { State } from '../../../../redux/store' */
 
 const MOST_BOTTLES = 5;
 
@@ -28,10 +31,13 @@ const signed = (gap) => (gap > 0 ? `+${gap}` : gap < 0 ? `−${-gap}` : '0');
 const inWords = (gap) =>
   gap ? `${plural(Math.abs(gap), 'point')} ${gap > 0 ? 'higher' : 'lower'}` : 'the same';
 
-/** How much the label moves the user's ratings, and for which bottles most. */
-function BlindAgainstOpen() {
-  const { bottles, meanGap } = useAppSelector(selectBlindAgainstOpen);
-  const bottlesById = useAppSelector(selectBottlesById);
+/**
+ * How much the label moves the user's ratings, and for which bottles most.
+ * @param {{state: State}} props
+ */
+function BlindAgainstOpen({ state }) {
+  const { bottles, meanGap } = selectBlindAgainstOpen(state);
+  const bottlesById = selectBottlesById(state);
   if (bottles.length === 0) {
     return (
       <Text tone="muted">
@@ -57,10 +63,13 @@ function BlindAgainstOpen() {
   );
 }
 
-/** Offers a round that sets the two sides of a mix-up next to each other. */
-function PracticeButton() {
+/**
+ * Offers a round that sets the two sides of a mix-up next to each other.
+ * @param {{state: State}} props
+ */
+function PracticeButton({ state }) {
   const navigation = useAppNavigation();
-  const practice = useAppSelector(selectPractice);
+  const practice = selectPractice(state);
   if (!practice) return null;
   const { truth, guess } = practice.mixUp;
   return (
@@ -75,10 +84,10 @@ function PracticeButton() {
 
 const TREND_ROUNDS = 24;
 
-/** What the revealed rounds say of the user's palate. */
-export function Progress() {
-  const rounds = useAppSelector(selectPlayedRounds);
-  const progress = useAppSelector(selectProgress);
+/** @param {{state: State}} props */
+function Cards({ state }) {
+  const rounds = selectPlayedRounds(state);
+  const progress = selectProgress(state);
   if (!progress) {
     return (
       <Text tone="muted" center>
@@ -128,15 +137,21 @@ export function Progress() {
             <Text key={mixUp.id}>{capitalize(mixUpText(mixUp))}</Text>
           ))}
           {mixUps.length === 0 && <Text tone="muted">No guess has been wrong yet.</Text>}
-          <PracticeButton />
+          <PracticeButton state={state} />
         </Card>
         <Card title="Blind against open" gap="sm" style={styles.tile}>
-          <BlindAgainstOpen />
+          <BlindAgainstOpen state={state} />
         </Card>
       </Columns>
     </Stack>
   );
 }
+
+// Being covered by another screen renders `Progress` again, which must not redraw the charts.
+const ProgressCards = memo(Cards);
+
+/** What the revealed rounds say of the user's palate. */
+export const Progress = () => <ProgressCards state={useShownState()} />;
 
 const styles = StyleSheet.create({
   words: { flex: 1, minWidth: 0 },

@@ -1,6 +1,8 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useState } from 'react';
+import { Button } from '../../../../components/Button';
 import { Card, Columns, Stack } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
+import { useIsWide } from '../../../../components/theme';
 import { plural } from '../../../../redux/common/text';
 import { selectNames } from '../../../../redux/features/blind/breakdown';
 import { shareableReveal } from '../../../../redux/features/blind/shareable';
@@ -9,6 +11,7 @@ import { useAppSelector } from '../../../../redux/hooks';
 import { POINTS, QUESTIONS } from '../../../../redux/records/round/questions';
 import { glassLabel, ownerPlayed } from '../../../../redux/records/round/round';
 import { scoreOf } from '../../../../redux/records/round/score';
+import { USUAL_POURS } from '../../../../redux/whisky/flights';
 import { ShareButton } from '../../../share/ShareButton';
 import { CompareButton } from '../../parts/CompareButton';
 import { flightFacts } from '../../parts/facts';
@@ -40,8 +43,11 @@ export function Reveal({ flight }) {
   const { results } = flight.round;
   const board = useAppSelector((state) => selectLeaderboard(state, flight));
   const names = useAppSelector((state) => selectNames(state, flight));
-  // The result is drawn at once, and the thirty lines below it a moment later.
-  const withDetail = useDeferredValue(true, false);
+  // Cards that start off the screen wait for the first scroll, since they are most of the drawing.
+  const inFirstRow = useIsWide() ? 2 : 1;
+  const [cards, setCards] = useState(results.length > USUAL_POURS ? inFirstRow : results.length);
+  const drawRest =
+    cards < results.length ? () => startTransition(() => setCards(results.length)) : undefined;
   const contest = isContest(board);
   const alone = !contest && ownerPlayed(flight);
 
@@ -54,6 +60,7 @@ export function Reveal({ flight }) {
   return (
     <RoundFrame
       flight={flight}
+      onScroll={drawRest}
       actions={
         <ShareButton
           inBar
@@ -81,27 +88,22 @@ export function Reveal({ flight }) {
           </>
         )}
         <TableScores flight={flight} />
-        {withDetail && (
-          <Tiles>
-            {results.map((result, glass) => (
-              <ResultCard
-                key={glass}
-                flight={flight}
-                glass={glass}
-                shownName={names.get(result.truth.id)}
-              >
-                {contest && <TableBreakdown glass={glass} board={board} names={names} />}
-                {alone && (
-                  <PlayerBreakdown
-                    letter={glassLabel(flight, glass)}
-                    result={result}
-                    names={names}
-                  />
-                )}
-              </ResultCard>
-            ))}
-          </Tiles>
-        )}
+        <Tiles>
+          {results.slice(0, cards).map((result, glass) => (
+            <ResultCard
+              key={glass}
+              flight={flight}
+              glass={glass}
+              shownName={names.get(result.truth.id)}
+            >
+              {contest && <TableBreakdown glass={glass} board={board} names={names} />}
+              {alone && (
+                <PlayerBreakdown letter={glassLabel(flight, glass)} result={result} names={names} />
+              )}
+            </ResultCard>
+          ))}
+        </Tiles>
+        {drawRest && <Button label="More glasses" variant="quiet" onPress={drawRest} />}
       </Stack>
     </RoundFrame>
   );

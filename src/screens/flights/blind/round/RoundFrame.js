@@ -12,9 +12,9 @@ import { RenamePlan } from '../../parts/RenamePlan';
 
 /**
  * What a round's screen has at every stage: its name, and the ways to rename and delete it.
- * @param {StageProps & {footer: ReactNode, actions?: ReactNode, page?: string, children: ReactNode}} props
+ * @param {StageProps & {footer: ReactNode, actions?: ReactNode, page?: string, onScroll?: () => void, children: ReactNode}} props
  */
-export function RoundFrame({ flight, footer, actions, page, children }) {
+export function RoundFrame({ flight, footer, actions, page, onScroll, children }) {
   const navigation = useAppNavigation();
   const save = useSave();
   useScreenOn(flight.round.stage !== 'revealed');
@@ -33,6 +33,7 @@ export function RoundFrame({ flight, footer, actions, page, children }) {
         </>
       }
       page={page}
+      onScroll={onScroll}
       footer={footer}
     >
       {children}

@@ -1,6 +1,15 @@
+import { perRecord } from '../../../../redux/common/memo';
 import { selectBlindNote } from '../../../../redux/features/tastings/blindNotes';
 import { problemOfNote, readRating } from '../../../../redux/features/tastings/form';
 import { useAppSelector } from '../../../../redux/hooks';
+
+/** @import { UnfinishedNote } from '../../../../redux/records/kinds/unfinishedNotes' */
+
+const summaryOf = perRecord((/** @type {UnfinishedNote} */ { form }) => {
+  if (problemOfNote(form)) return 'Needs correcting';
+  const { value } = readRating(form.rating);
+  return typeof value === 'number' ? `Rated ${value}` : 'Notes, no rating';
+});
 
 /**
  * A few words on a glass's note. Empty if it has none.
@@ -9,8 +18,5 @@ import { useAppSelector } from '../../../../redux/hooks';
  */
 export function useNoteSummary(flightId, letter) {
   const note = useAppSelector((state) => selectBlindNote(state, flightId, letter));
-  if (!note) return '';
-  if (problemOfNote(note.form)) return 'Needs correcting';
-  const { value } = readRating(note.form.rating);
-  return typeof value === 'number' ? `Rated ${value}` : 'Notes, no rating';
+  return note ? summaryOf(note) : '';
 }
