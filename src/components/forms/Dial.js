@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { type, useColors } from '../theme';
@@ -23,6 +23,57 @@ const pointAt = (share, reach = RADIUS) => [
 /** @param {number} share */
 const arcTo = (share) => `M${pointAt(0)}A${RADIUS} ${RADIUS} 0 0 1 ${pointAt(share)}`;
 
+const Face = memo(
+  /** @param {{value: number | null, min: number, max: number}} props */
+  function Face({ value, min, max }) {
+    const colors = useColors();
+    const span = max - min;
+    const share = Math.max(0, ((value ?? min) - min) / span);
+    const [cx, cy] = pointAt(share);
+    const marks = Array.from({ length: span / MARK_EVERY - 1 }, (_, at) => {
+      const along = ((at + 1) * MARK_EVERY) / span;
+      return `M${pointAt(along, RADIUS - 16)}L${pointAt(along, RADIUS - 22)}`;
+    });
+    const band = /** @type {const} */ ({ fill: 'none', strokeWidth: BAND, strokeLinecap: 'round' });
+    return (
+      <Svg
+        width={2 * HALF}
+        height={HALF + MARGIN}
+        viewBox={`${-HALF} ${-HALF} ${2 * HALF} ${HALF + MARGIN}`}
+      >
+        <Path d={marks.join('')} stroke={colors.outline} strokeWidth={1.5} />
+        <Path d={arcTo(1)} stroke={colors.rim} {...band} />
+        {[min, max].map((end) => (
+          <Text
+            key={end}
+            x={(end === min ? -1 : 1) * (RADIUS - 29)}
+            y={4}
+            textAnchor="middle"
+            fontFamily={type.small.fontFamily}
+            fontSize={13}
+            fill={colors.muted}
+          >
+            {end}
+          </Text>
+        ))}
+        {value !== null && (
+          <>
+            <Path d={arcTo(share)} stroke={colors.spirit} {...band} />
+            <Circle
+              cx={cx}
+              cy={cy}
+              r={KNOB}
+              fill={colors.accent}
+              stroke={colors.surface}
+              strokeWidth={3}
+            />
+          </>
+        )}
+      </Svg>
+    );
+  },
+);
+
 /**
  * A half circle that fills up to a whole number, which a finger taps or drags. Its children stand
  * in its middle.
@@ -34,15 +85,8 @@ const arcTo = (share) => `M${pointAt(0)}A${RADIUS} ${RADIUS} 0 0 1 ${pointAt(sha
  * @param {import('react').ReactNode} props.children
  */
 export function Dial({ value, min, max, onChange, children }) {
-  const colors = useColors();
   const isHeld = useRef(false);
   const span = max - min;
-  const share = Math.max(0, ((value ?? min) - min) / span);
-  const [cx, cy] = pointAt(share);
-  const marks = Array.from({ length: span / MARK_EVERY - 1 }, (_, at) => {
-    const along = ((at + 1) * MARK_EVERY) / span;
-    return `M${pointAt(along, RADIUS - 16)}L${pointAt(along, RADIUS - 22)}`;
-  });
 
   /** @type {(point: import('./DragArea').Point, isFirst: boolean) => void} */
   function turn([x, y], isFirst) {
@@ -52,44 +96,10 @@ export function Dial({ value, min, max, onChange, children }) {
     if (isHeld.current && next !== value) onChange(next);
   }
 
-  const band = /** @type {const} */ ({ fill: 'none', strokeWidth: BAND, strokeLinecap: 'round' });
   return (
     <View style={styles.dial}>
       <DragArea testID="dial" origin={[HALF, HALF]} onTouch={turn}>
-        <Svg
-          width={2 * HALF}
-          height={HALF + MARGIN}
-          viewBox={`${-HALF} ${-HALF} ${2 * HALF} ${HALF + MARGIN}`}
-        >
-          <Path d={marks.join('')} stroke={colors.outline} strokeWidth={1.5} />
-          <Path d={arcTo(1)} stroke={colors.rim} {...band} />
-          {[min, max].map((end) => (
-            <Text
-              key={end}
-              x={(end === min ? -1 : 1) * (RADIUS - 29)}
-              y={4}
-              textAnchor="middle"
-              fontFamily={type.small.fontFamily}
-              fontSize={13}
-              fill={colors.muted}
-            >
-              {end}
-            </Text>
-          ))}
-          {value !== null && (
-            <>
-              <Path d={arcTo(share)} stroke={colors.spirit} {...band} />
-              <Circle
-                cx={cx}
-                cy={cy}
-                r={KNOB}
-                fill={colors.accent}
-                stroke={colors.surface}
-                strokeWidth={3}
-              />
-            </>
-          )}
-        </Svg>
+        <Face value={value} min={min} max={max} />
       </DragArea>
       <View style={styles.middle}>{children}</View>
     </View>

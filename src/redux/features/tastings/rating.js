@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { selectBottles } from '../../records/selectors/bottles.js';
 import { selectTastings } from '../../records/selectors/tastings.js';
 import { twinsOf } from '../../whisky/twins.js';
@@ -23,23 +22,21 @@ const RANGES = [{ from: 0, word: 'Poor' }, { from: 60, word: 'Weak' }, ...USUAL_
 export const rangeOf = (rating) => RANGES.findLast(({ from }) => from <= rating) ?? RANGES[0];
 
 /**
- * The user's last note on a whisky, from any bottle of it, up to the day of the note in hand.
- * @type {(state: State, dram: Bottle, noteId: string, day: string) => Tasting | undefined}
+ * The notes on a whisky, from any bottle of it, newest first.
+ * @type {(state: State, dram: Bottle) => Tasting[]}
  */
-export const selectEarlierTasting = createSelector(
-  [
-    selectBottles,
-    selectTastings,
-    (_, /** @type {Bottle} */ dram) => dram,
-    (_, __, /** @type {string} */ noteId) => noteId,
-    (_, __, ___, /** @type {string} */ day) => day,
-  ],
-  (bottles, tastings, dram, noteId, day) => {
-    /** @type {Set<string | null>} */
-    const ids = new Set([dram, ...twinsOf(dram, bottles)].map(({ id }) => id));
-    const ofDram = tastings.filter(({ bottleId }) => ids.has(bottleId));
-    const own = ofDram.findIndex(({ id, date }) => id === noteId && date === day);
-    // A stored note has its place among those of its day.
-    return ofDram.slice(own + 1).find(({ id, date }) => id !== noteId && (date ?? '') <= day);
-  },
-);
+export function selectTastingsOfWhisky(state, dram) {
+  /** @type {Set<string | null>} */
+  const ids = new Set([dram, ...twinsOf(dram, selectBottles(state))].map(({ id }) => id));
+  return selectTastings(state).filter(({ bottleId }) => ids.has(bottleId));
+}
+
+/**
+ * The last of those notes before the one in hand.
+ * @type {(tastings: Tasting[], noteId: string, day: string) => Tasting | undefined}
+ */
+export function tastingBefore(tastings, noteId, day) {
+  // A stored note has its place among those of its day.
+  const own = tastings.findIndex(({ id, date }) => id === noteId && date === day);
+  return tastings.slice(own + 1).find(({ id, date }) => id !== noteId && (date ?? '') <= day);
+}

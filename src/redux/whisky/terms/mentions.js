@@ -45,7 +45,9 @@ const tokensOfPiece = perText((piece) =>
  */
 function tokensOf(text) {
   const tokens = [];
-  for (const piece of text.match(PIECE) ?? []) tokens.push(...tokensOfPiece(piece));
+  for (const piece of text.match(PIECE) ?? []) {
+    for (const token of tokensOfPiece(piece)) tokens.push(token);
+  }
   return tokens;
 }
 

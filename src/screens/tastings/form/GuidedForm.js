@@ -37,9 +37,10 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
   useScreenOn(Boolean(links.flightId));
 
   /** @param {NoteLinks} glass */
-  async function switchGlass(glass) {
+  function switchGlass(glass) {
     // Nothing checks a blind note again until the reveal.
-    if (!links.glass || !(await showProblem())) onSwitch(glass, step);
+    if (links.glass && !note.isValid()) void showProblem();
+    else onSwitch(glass, step);
   }
 
   return (

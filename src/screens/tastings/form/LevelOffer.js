@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { formatDay } from '../../../redux/common/dates';
 import { formatVolume } from '../../../redux/common/volume';
 import { levelOfferAccepted } from '../../../redux/features/tastings/level';
@@ -12,12 +13,14 @@ import { LevelDialog } from '../../shared/bottles/LevelDialog';
  * @param {import('../../../redux/records/kinds/bottles').Bottle} props.bottle
  * @param {string} props.tastingId
  * @param {import('../../../redux/common/dates').Day} props.day
- * @param {boolean} props.stored Whether the tasting is on disk yet.
+ * @param {Promise<boolean>} props.storing Resolves to whether the tasting is on disk.
  * @param {() => void} props.onClose
  */
-export function LevelOffer({ bottle, tastingId, day, stored, onClose }) {
+export function LevelOffer({ bottle, tastingId, day, storing, onClose }) {
   const { pourMl, volumeUnit } = useAppSelector(selectSettings);
   const dispatch = useAppDispatch();
+  const [stored, setStored] = useState(false);
+  useEffect(() => void storing.then(setStored), [storing]);
   const pour = { bottleId: bottle.id, ml: pourMl, day, tastingId };
   const preset = levelAfterPour(bottle, pourMl);
   const amount = formatVolume(pourMl, volumeUnit);

@@ -48,15 +48,15 @@ const leaveQuestion = ({ glass, flightId }, start) => ({
  */
 export function useSaveAndLeave(
   links,
-  { form, start, dram, setStep, changed, keepAction, close, discard },
+  { form, start, dram, isValid, setStep, changed, keepAction, close, discard },
 ) {
   const dispatch = useAppDispatch();
   const show = useToast();
   const saveAndSay = useSave();
   const hasBlindNotes = useAppSelector((state) => selectHasBlindNotes(state, links.flightId));
   const { bottle } = useBottleOf(links);
-  const [dialog, setDialog] = useState(/** @type {'rating' | 'level' | null} */ (null));
-  const [stored, setStored] = useState(false);
+  const [asksRating, setAsksRating] = useState(false);
+  const [offer, setOffer] = useState(/** @type {{storing: Promise<boolean>} | null} */ (null));
   const done = useRef(false);
 
   function keep() {
@@ -79,49 +79,47 @@ export function useSaveAndLeave(
     leave();
   }
 
-  /** Resolves to whether a field is wrong, and goes to its step. */
+  /** Goes to the first field that is wrong. */
   async function showProblem() {
     const problem = await form.firstProblem();
     if (problem)
       setStep(STEPS.findIndex(({ fields }) => fields.some((field) => field === problem)));
-    return Boolean(problem);
   }
 
   async function save() {
-    if ((await showProblem()) || done.current) return;
+    if (!isValid()) return void showProblem();
+    if (done.current) return;
     Keyboard.dismiss();
     if (links.glass) return hasBlindNotes ? keepAndLeave() : leave();
 
     const result = dispatch(saveNotes({ links, form: form.values, start }));
-    if (!result) return setDialog('rating');
+    if (!result) return setAsksRating(true);
     done.current = true;
     close();
-    if (result.offersLevel) setDialog('level');
+    if (result.offersLevel) setOffer({ storing: result.stored });
     else leave();
-    if (!(await result.stored)) return;
-    show({ text: result.confirmation });
-    setStored(true);
+    if (await result.stored) show({ text: result.confirmation });
   }
 
   const dialogs = (
     <>
       {question}
-      {dialog === 'rating' && (
+      {asksRating && (
         <RatingDialog
           form={form}
           noteId={links.id}
           dram={dram}
           onSave={save}
           onKeep={changed ? keepAndLeave : undefined}
-          onClose={() => setDialog((open) => (open === 'rating' ? null : open))}
+          onClose={() => setAsksRating(false)}
         />
       )}
-      {dialog === 'level' && bottle && (
+      {offer && bottle && (
         <LevelOffer
           bottle={bottle}
           tastingId={links.id}
           day={form.values.date}
-          stored={stored}
+          storing={offer.storing}
           onClose={() => leave()}
         />
       )}

@@ -62,6 +62,8 @@ export function useTastingForm(links, givenStep) {
     step,
     setStep,
     changed,
+    /** Tells at once, whereas asking Formik draws the form twice more. */
+    isValid: () => schema.isValidSync(values),
     photoBusy,
     /** The action that keeps the form as it stands. With nothing in it, it keeps no note. */
     keepAction: changed ? keeping : forgetting,

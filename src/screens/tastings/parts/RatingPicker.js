@@ -13,10 +13,11 @@ import { LINE_LIMIT } from '../../../redux/common/shapes';
 import { readRating } from '../../../redux/features/tastings/form';
 import {
   rangeOf,
-  selectEarlierTasting,
+  selectTastingsOfWhisky,
+  tastingBefore,
   USUAL_RANGES,
 } from '../../../redux/features/tastings/rating';
-import { useAppSelector } from '../../../redux/hooks';
+import { useInitialSelector } from '../../../redux/hooks';
 import { TASTING_LIMITS } from '../../../redux/records/kinds/tastings';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
@@ -56,6 +57,18 @@ function Ranges({ rating, onPick }) {
   );
 }
 
+/** @param {{dram: Bottle, noteId: string, day: string}} props */
+function LastTime({ dram, noteId, day }) {
+  const tastings = useInitialSelector((state) => selectTastingsOfWhisky(state, dram));
+  const last = tastingBefore(tastings, noteId, day);
+  if (!last) return null;
+  return (
+    <Text variant="label" tone="accent" center>
+      {`Last time: ${last.rating}${last.date ? `, ${formatDay(last.date)}` : ''}`}
+    </Text>
+  );
+}
+
 /**
  * @param {object} props
  * @param {{rating: string, date: string}} props.values
@@ -70,10 +83,6 @@ export function RatingPicker({ values, onChange, noteId, dram, error, wanted, on
   const colors = useColors();
   const rating = readRating(values.rating).value ?? null;
   const set = (/** @type {number} */ points) => onChange(String(points));
-  // Only once this rating is given, so that the last one does not lead it.
-  const earlier = useAppSelector((state) =>
-    dram && rating !== null ? selectEarlierTasting(state, dram, noteId, values.date) : undefined,
-  );
   const { max } = TASTING_LIMITS.rating;
   return (
     <Stack>
@@ -131,11 +140,8 @@ export function RatingPicker({ values, onChange, noteId, dram, error, wanted, on
         </Row>
       </FieldFrame>
       <Ranges rating={rating} onPick={set} />
-      {earlier && (
-        <Text variant="label" tone="accent" center>
-          {`Last time: ${earlier.rating}${earlier.date ? `, ${formatDay(earlier.date)}` : ''}`}
-        </Text>
-      )}
+      {/* Only once this rating is given, so that the last one does not lead it. */}
+      {dram && rating !== null && <LastTime dram={dram} noteId={noteId} day={values.date} />}
     </Stack>
   );
 }
