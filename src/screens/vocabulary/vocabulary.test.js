@@ -125,6 +125,12 @@ describe('the form', () => {
     expect(shows('“fig” is among your own words')).toBe(true);
   });
 
+  test('lights a built-in term whose plural is one’s own in another step', async () => {
+    await openStep('Nose', { terms: [aRecord('terms', { term: 'Raisins', category: 'palate' })] });
+    await tap('raisin', 'checkbox');
+    expect(control('raisin', 'checkbox')).toBeChecked();
+  });
+
   test('offers the terms of the bottle’s spirit', async () => {
     await openStep('Nose', { bottles: [{ ...oban, spiritType: 'agave' }] });
     expect(chips()[0]).toBe('cooked agave');

@@ -36,7 +36,7 @@ export const spiritTermsIn = (category, spirits = Object.keys(SPIRIT_DESCRIPTORS
   );
 
 /** What two spellings of one term share. */
-export const termKey = (/** @type {string} */ term) => phrasesOfTerm(term).join(' ');
+const termKey = (/** @type {string} */ term) => phrasesOfTerm(term).join(' ');
 
 /**
  * The bundled terms of a category and then the user's own, each once: a restore can bring in one

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectTastings } from '../../records/selectors/tastings.js';
+import { mentionKey } from '../../whisky/terms/mentions.js';
 import { SPIRIT_DESCRIPTORS, WHISKY_ONLY } from '../../whisky/terms/spirits.js';
-import { bundledIn, selectOwnTerms, spiritTermsIn, termKey, termsIn } from './bank.js';
+import { bundledIn, selectOwnTerms, spiritTermsIn, termsIn } from './bank.js';
 import { selectTermsOfText } from './usage.js';
 
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
@@ -22,7 +23,7 @@ function recentUses(tastings, sense, termsOf) {
   for (const tasting of tastings) {
     if (!tasting[sense]) continue;
     for (const { term } of new Set(termsOf(tasting[sense]))) {
-      uses.set(termKey(term), (uses.get(termKey(term)) ?? 0) + 1);
+      uses.set(mentionKey(term), (uses.get(mentionKey(term)) ?? 0) + 1);
     }
     if ((read += 1) === RECENT_NOTES) break;
   }
@@ -51,7 +52,7 @@ export const selectChipGroups = createSelector(
     }).map(([title, terms]) => ({ title, terms: terms.filter(suits) }));
 
     const uses = recentUses(tastings, sense, termsOf);
-    const usesOf = (/** @type {string} */ term) => uses.get(termKey(term)) ?? 0;
+    const usesOf = (/** @type {string} */ term) => uses.get(mentionKey(term)) ?? 0;
     const favorites = groups
       .flatMap(({ terms }) => terms.filter(usesOf))
       .sort((a, b) => usesOf(b) - usesOf(a))
@@ -59,7 +60,7 @@ export const selectChipGroups = createSelector(
 
     const seen = new Set();
     const isNew = (/** @type {string} */ term) =>
-      !seen.has(termKey(term)) && seen.add(termKey(term));
+      !seen.has(mentionKey(term)) && seen.add(mentionKey(term));
     return [{ title: 'Most used', terms: favorites }, ...groups]
       .map(({ title, terms }) => ({ title, terms: terms.filter(isNew) }))
       .filter(({ terms }) => terms.length > 0);

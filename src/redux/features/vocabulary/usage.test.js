@@ -20,6 +20,8 @@ test.each([
   ['no peat smoke, honey, fig', ['honey', 'fig']],
   ['There isn’t much tar but plenty of honey', ['honey']],
   ['Without water: fig', ['fig']],
+  ['Without water I get fig', ['fig']],
+  ['no smoke – fig', ['fig']],
   ['Not bad, with honey', ['honey']],
   ['No shortage of toffee', ['toffee']],
   ['not only fig', ['fig']],

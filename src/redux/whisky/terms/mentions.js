@@ -1,7 +1,7 @@
 import { addTo } from '../../common/collections.js';
 import { perText } from '../../common/memo.js';
 import { searchForm, singular, wordsOf } from '../../common/words.js';
-import { MARKS, phrasesOfTerm, SEPARATOR } from './phrases.js';
+import { MARKS, phrasesOfTerm } from './phrases.js';
 
 // Finds the terms that a text claims for the glass: "lots of raisins" has raisin, and "no peat smoke
 // or iodine" has neither. Denials are read in English only.
@@ -17,9 +17,9 @@ const stemsOf = (/** @type {string} */ words) => new Set(words.split(/\s+/).map(
 
 const DENIALS = stemsOf(`no not non without never neither nor none zero lacks lacking hardly barely
   instead isnt arent wasnt dont doesnt didnt cant couldnt`);
-/** After a denial, these turn it round: "no shortage of honey", "not only honey". */
+/** After a denial, these end it: "no shortage of honey", "without water I get honey". */
 const TURNS = stemsOf(`but just only and with though although yet then except apart beside unlike
-  shortage lack end mistaking`);
+  shortage lack end less doubt denying mistaking water ice`);
 /** "The iodine is gone." */
 const ABSENCES = stemsOf('gone absent missing free');
 const LINKING_VERBS = stemsOf('is are has have was');
@@ -31,13 +31,11 @@ const REACH = 4;
 const PIECE = new RegExp(`[${MARKS}]+|[^\\s${MARKS}]{1,60}`, 'g');
 
 /** Remembered, since a long note is read again at every keystroke. */
-const tokensOfPiece = perText((piece) =>
-  piece === ','
-    ? [',']
-    : SEPARATOR.test(piece ?? '')
-      ? ['.']
-      : wordsOf(searchForm(piece)).map(stemOf),
-);
+const tokensOfPiece = perText((piece) => {
+  if (piece === ',') return [','];
+  const stems = wordsOf(searchForm(piece)).map(stemOf);
+  return stems.length ? stems : ['.'];
+});
 
 /**
  * The stems of a text's words, with "," for a comma and "." for any other punctuation.
@@ -50,6 +48,12 @@ function tokensOf(text) {
   }
   return tokens;
 }
+
+/** @param {string | null} term */
+const tokensOfTerm = (term) => tokensOf(phrasesOfTerm(term ?? '').join('.'));
+
+/** What two terms share if a text can't tell them apart, as "Raisins" and "raisin". */
+export const mentionKey = perText((term) => tokensOfTerm(term).join(' '));
 
 /**
  * Whether the comma at `at` lies in a list of terms that ends in "or".
@@ -94,10 +98,7 @@ function undenied(parts) {
 export function mentionFinder(entries) {
   /** @type {Map<string, {entry: T, tokens: string[]}[]>} */
   const byFirstWord = new Map();
-  const spelled = entries.map((entry) => ({
-    entry,
-    tokens: tokensOf(phrasesOfTerm(entry.term).join('.')),
-  }));
+  const spelled = entries.map((entry) => ({ entry, tokens: tokensOfTerm(entry.term) }));
   for (const one of spelled.sort((a, b) => b.tokens.length - a.tokens.length)) {
     addTo(byFirstWord, one.tokens[0], one);
   }

@@ -8,10 +8,10 @@ import { Columns, Row, Stack } from '../../../components/layout';
 import { useToast } from '../../../components/overlays/Toast';
 import { noteProblem } from '../../../redux/common/input/fields';
 import { capitalize } from '../../../redux/common/text';
-import { termKey } from '../../../redux/features/vocabulary/bank';
 import { selectChipGroups } from '../../../redux/features/vocabulary/chips';
 import { selectTermsOfText } from '../../../redux/features/vocabulary/usage';
 import { useAppSelector } from '../../../redux/hooks';
+import { mentionKey } from '../../../redux/whisky/terms/mentions';
 import {
   completePhrase,
   completions,
@@ -40,7 +40,7 @@ function TermChips({ title, terms, used, onPick, children }) {
     <FieldFrame label={title}>
       <Row wrap role="group" aria-label={title}>
         {terms.map((term) => (
-          <TermChip key={term} term={term} picked={used.has(termKey(term))} onPick={onPick} />
+          <TermChip key={term} term={term} picked={used.has(mentionKey(term))} onPick={onPick} />
         ))}
         {children}
       </Row>
@@ -57,7 +57,7 @@ export function SenseStep({ sense, dram, form: { values, change, textProps } }) 
   // Only a word that is being typed narrows the chips, not one that a chip has just written.
   const [typing, setTyping] = useState(false);
   const note = values[sense];
-  const used = new Set([...new Set(termsOf(note))].map(({ term }) => termKey(term)));
+  const used = new Set([...new Set(termsOf(note))].map(({ term }) => mentionKey(term)));
   const field = textProps(sense);
   const matching =
     typing &&
