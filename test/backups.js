@@ -103,4 +103,4 @@ export const underTodaysNames = ({ pourId, backedUpRecords, ...record }) =>
   pourId ? { ...record, bottleId: pourId } : record;
 
 /** What a backup holds of a journal. */
-export const sharedPartOf = ({ versions, ...shared }) => shared;
+export const sharedPartOf = ({ versions, importedFiles, ...shared }) => shared;

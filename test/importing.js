@@ -13,8 +13,8 @@ export function fileOf(content, name = 'whisky.csv') {
 }
 
 /** Imports one or several contents. Gives the first one's plan, and the journal afterwards. */
-export async function imported(contents, { journal = journalOf(), photos, ...choices } = {}) {
-  const files = [contents].flat().map((content) => fileOf(content));
+export async function imported(contents, { journal = journalOf(), photos, name, ...choices } = {}) {
+  const files = [contents].flat().map((content) => fileOf(content, name));
   const {
     files: [plan],
     put,

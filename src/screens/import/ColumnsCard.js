@@ -82,7 +82,6 @@ function FieldDialog({ column, fields, onPick, onClose }) {
                 <Chip
                   key={name}
                   role="radio"
-                  instant={false}
                   label={title}
                   selected={name === column.field}
                   onPress={() => {

@@ -1,19 +1,20 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { Chip } from '../../components/forms/Chip';
-import { FieldFrame } from '../../components/forms/FieldFrame';
-import { Card, Columns, Heading, Row, Stack } from '../../components/layout';
+import { Card, Columns, Heading, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { shortened } from '../../redux/common/text';
 import { joinFacts } from '../shared/joinFacts';
 import { ShortList } from '../shared/ShortList';
+import { ChangesCard } from './ChangesCard';
 import { ColumnsCard } from './ColumnsCard';
 import { FirstRecords } from './FirstRecords';
-import { counted, rowNumbers } from './words';
+import { QuestionField } from './QuestionField';
+import { counted, rowNumbers, tally } from './words';
 
-/** @import { Choices, FilePlan, SkippedRow } from '../../redux/features/import/planFile' */
-/** @import { Plan } from '../../redux/features/import/readImport' */
+/** @import { Choices, FilePlan } from '../../redux/features/import/planFile' */
+/** @import { SkippedRow } from '../../redux/features/import/rows/outcome' */
+/** @import { OnAnswer } from './QuestionField' */
 
 /**
  * Whatever the import does that the file does not spell out.
@@ -28,7 +29,7 @@ function NoticesCard({ file: { notices, titles } }) {
   });
   if (titles.length) {
     const where = titles.map((title) => `“${shortened(title, 40)}”`).join(', ');
-    lines.push({ text: 'What stands above the column names is skipped.', where });
+    lines.push({ text: 'What stands above the table is skipped.', where });
   }
   if (lines.length === 0) return null;
   return (
@@ -72,16 +73,33 @@ const FORMATS = {
   whiskybase: 'A Whiskybase export',
   bottles: "This app's bottles",
   tastings: "This app's tastings",
+  scores: "This app's guest scores",
 };
 
 /**
  * @param {object} props
- * @param {Plan['files'][number]} props.file
+ * @param {FilePlan} props.file
  * @param {Choices['answers']} props.answers Those just given, which the plan may not have yet.
  * @param {(change: (before: Choices) => Choices) => void} props.onChoose
  */
 export function FilePreview({ file, answers, onChoose }) {
-  const { name, format, rowCount, hasNames, questions, leftOut, known } = file;
+  const { name, format, rowCount, hasNames, isRemembered, leftOut, known, updates, conflicts } =
+    file;
+  const questions = file.questions.map((one) => ({
+    ...one,
+    value: answers?.[one.id] ?? one.value,
+  }));
+  const [changes, clashes] = ['changes', 'conflicts'].map((id) =>
+    questions.find((one) => one.id === id),
+  );
+  const updatesInWords = useMemo(() => tally(updates), [updates]);
+  /** @type {OnAnswer} Another sheet has other columns, so it starts afresh. */
+  const onAnswer = (id, value) =>
+    onChoose((before) =>
+      id === 'sheet'
+        ? { answers: { sheet: value } }
+        : { ...before, answers: { ...before.answers, [id]: value } },
+    );
   return (
     <Columns>
       <Stack gap="lg">
@@ -94,34 +112,34 @@ export function FilePreview({ file, answers, onChoose }) {
                 counted(rowCount, 'row'),
                 leftOut.length > 0 && `${leftOut.length} left out`,
                 known.length > 0 && `${known.length} in your journal already`,
+                isRemembered && 'read as last time',
               )}
             </Text>
           </Stack>
           {!hasNames && (
             <ErrorBanner text="No column is taken for the name. Choose one under Columns." />
           )}
-          {questions.map(({ id, label, options, value, hint }) => (
-            <FieldFrame key={id} label={label} hint={hint}>
-              <Row wrap role="radiogroup" aria-label={label}>
-                {options.map((option) => (
-                  <Chip
-                    key={option.value}
-                    role="radio"
-                    perRow={options.length}
-                    label={option.title}
-                    selected={option.value === (answers?.[id] ?? value)}
-                    onPress={() =>
-                      onChoose((before) => ({
-                        ...before,
-                        answers: { ...before.answers, [id]: option.value },
-                      }))
-                    }
-                  />
-                ))}
-              </Row>
-            </FieldFrame>
-          ))}
+          {questions
+            .filter((question) => question !== changes && question !== clashes)
+            .map((question) => (
+              <QuestionField key={question.id} question={question} onAnswer={onAnswer} />
+            ))}
         </Card>
+        <ChangesCard
+          title="Changed in the file"
+          changes={updates}
+          label={`Update ${updatesInWords}`}
+          checked={changes?.value === 'update'}
+          onToggle={() => onAnswer('changes', changes?.value === 'update' ? 'leave' : 'update')}
+        />
+        <ChangesCard
+          title="Set otherwise in the app"
+          hint="What you have set in the app stays, unless you tick the box."
+          changes={conflicts}
+          label="Take the file’s values"
+          checked={clashes?.value === 'file'}
+          onToggle={() => onAnswer('conflicts', clashes?.value === 'file' ? 'mine' : 'file')}
+        />
         <SkippedRows title="Left out" rows={leftOut} />
         <FirstRecords file={file} />
         <NoticesCard file={file} />

@@ -11,6 +11,8 @@ import { selectSettings } from '../../redux/records/journal/settings';
 import { shownLevel } from '../../redux/records/kinds/bottleLevel';
 import { PEAT_NAMES } from '../../redux/whisky/label';
 import { joinFacts } from '../shared/joinFacts';
+import { useStrength } from '../shared/useStrength';
+import { counted } from './words';
 
 /** @import { VolumeUnit } from '../../redux/common/volume' */
 /** @import { FilePlan } from '../../redux/features/import/planFile' */
@@ -22,10 +24,13 @@ const SHOWN = 3;
 /** @param {string[]} texts */
 const inBrief = (...texts) => shortened(joinFacts(...texts).replace(/\n+/g, ' · '), 160);
 
-/** @type {(bottle: Bottle, unit: VolumeUnit) => string[]} */
-const bottleLines = (bottle, unit) => [
+/** @type {(bottle: Bottle, unit: VolumeUnit, strength: string | null) => string[]} */
+const bottleLines = (bottle, unit, strength) => [
   joinFacts(
-    bottle.abv !== null && `${bottle.abv}%`,
+    strength ?? (bottle.owned && 'ABV unknown'),
+    bottle.spiritType !== 'whisky' && capitalize(bottle.spiritType),
+    bottle.style,
+    bottle.batch && `batch or barrel ${bottle.batch}`,
     bottle.ageYears !== null && `${bottle.ageYears} years`,
     bottle.vintage && `vintage ${bottle.vintage}`,
     bottle.distillery,
@@ -37,6 +42,8 @@ const bottleLines = (bottle, unit) => [
   bottle.owned
     ? joinFacts(
         capitalize(bottle.status),
+        bottle.sample && 'sample',
+        bottle.cameFrom && `from ${bottle.cameFrom}`,
         bottle.status === 'open' && `${shownLevel(bottle.levelPct)}% left`,
         formatVolume(bottle.volumeMl, unit),
         bottle.openedAt && `opened ${formatDay(bottle.openedAt)}`,
@@ -69,21 +76,26 @@ function Record({ name, lines }) {
 }
 
 /**
- * The first bottles and tastings, as they will be stored.
+ * The first bottles, tastings and evenings, as they will be stored.
  * @param {{file: FilePlan}} props
  */
 export function FirstRecords({ file }) {
   const { volumeUnit } = useAppSelector(selectSettings);
-  const bottles = file.bottles.slice(0, SHOWN).concat(file.changed.slice(0, SHOWN)).slice(0, SHOWN);
+  const strengthOf = useStrength();
+  const bottles = file.bottles.slice(0, SHOWN);
   const noun = bottles.some(({ owned }) => owned) ? 'bottles' : 'drams';
   /** @type {(count: number, things: string) => string} */
   const titleOf = (count, things) => (count > SHOWN ? `The first ${things}` : capitalize(things));
   return (
     <>
       {bottles.length > 0 && (
-        <Card title={titleOf(file.bottles.length + file.changed.length, noun)}>
+        <Card title={titleOf(file.bottles.length, noun)}>
           {bottles.map((bottle) => (
-            <Record key={bottle.id} name={bottle.name} lines={bottleLines(bottle, volumeUnit)} />
+            <Record
+              key={bottle.id}
+              name={bottle.name}
+              lines={bottleLines(bottle, volumeUnit, strengthOf(bottle.abv))}
+            />
           ))}
         </Card>
       )}
@@ -96,6 +108,19 @@ export function FirstRecords({ file }) {
               </Stack>
               <Badge small name="Rating" value={tasting.rating} />
             </Row>
+          ))}
+        </Card>
+      )}
+      {file.flights.length > 0 && (
+        <Card title={titleOf(file.flights.length, 'evenings')}>
+          {file.flights.slice(0, SHOWN).map(({ id, name, bottleIds, guestIds }) => (
+            <Record
+              key={id}
+              name={name}
+              lines={[
+                joinFacts(counted(bottleIds.length, 'dram'), counted(guestIds.length, 'guest')),
+              ]}
+            />
           ))}
         </Card>
       )}

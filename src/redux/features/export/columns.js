@@ -61,6 +61,18 @@ export const TASTING_COLUMNS = [
   'updatedAt',
 ];
 
+export const SCORE_COLUMNS = /** @type {const} */ ([
+  'flightId',
+  'flightName',
+  'date',
+  'personId',
+  'personName',
+  'bottleId',
+  'bottleName',
+  'glass',
+  'rating',
+]);
+
 // Papa Parse's own pattern misses a cell of several lines. Apostrophes that are already there get
 // one more, so that a reader can always undo the escape.
 export const FORMULA = /^'*(?:\s*[=+\-@]|[\t\r])/;

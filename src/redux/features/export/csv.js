@@ -1,13 +1,16 @@
 import Papa from 'papaparse';
+import { byId, findRecord } from '../../common/collections.js';
 import { NEVER_STAMPED } from '../../common/dates.js';
 import { inSlices } from '../../common/jobs.js';
 import { kindOf } from '../../records/journal/journal.js';
 import { deletionsOf, visibleJournal } from '../../records/journal/visible.js';
 import { shownLevel } from '../../records/kinds/bottleLevel.js';
 import { flights } from '../../records/kinds/flights.js';
-import { BOTTLE_COLUMNS, FORMULA, TASTING_COLUMNS } from './columns.js';
+import { resultOfGlass } from '../../records/round/round.js';
+import { BOTTLE_COLUMNS, FORMULA, SCORE_COLUMNS, TASTING_COLUMNS } from './columns.js';
 
 /** @import { JobOptions } from '../../common/jobs.js' */
+/** @import { Journal } from '../../records/journal/journal.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
 
@@ -66,6 +69,25 @@ const tastingRow = (tasting, names, deleted) => [
 ];
 
 /**
+ * In the order of {@link SCORE_COLUMNS}. A blind glass has no bottle until it is revealed.
+ * @type {(journal: Journal, names: Map<string | null, string>) => unknown[][]}
+ */
+function scoreRows({ scores, ...journal }, names) {
+  const [evenings, people] = [byId(journal.flights), byId(journal.people)];
+  return scores.flatMap(({ flightId, personId, pour, rating }) => {
+    const [flight, person] = [evenings.get(flightId), people.get(personId)];
+    if (!flight || !person || rating === null) return [];
+    const { round, name, date, bottleSnapshots } = flight;
+    const bottle = round ? resultOfGlass(flight, pour)?.truth : findRecord(bottleSnapshots, pour);
+    // Its pour has been taken out of the lineup.
+    if (!bottle && !round) return [];
+    const bottleName = bottle && (names.get(bottle.id) ?? bottle.name);
+    const glass = round && pour;
+    return [[flightId, name, date, personId, person.name, bottle?.id, bottleName, glass, rating]];
+  });
+}
+
+/**
  * Joining makes one flat string now, where adding would leave that work to the end of the job.
  * @param {(readonly unknown[])[]} rows
  */
@@ -91,12 +113,13 @@ function fileInParts(name, columns, records, rowOf) {
 }
 
 /**
- * @param {import('../../records/journal/journal.js').Journal} journal
+ * @param {Journal} journal
  * @param {JobOptions} [options]
  * @returns {Promise<{name: string, parts: string[]}[]>}
  */
 export async function csvInParts(journal, options) {
-  const { bottles, tastings } = visibleJournal(journal);
+  const shown = visibleJournal(journal);
+  const { bottles, tastings } = shown;
   const deleted = deletionsOf(journal, kindOf('flights'));
   const names = new Map(bottles.map(({ id, name }) => [id, name]));
   const files = [
@@ -105,6 +128,8 @@ export async function csvInParts(journal, options) {
     ),
     fileInParts('bottles.csv', BOTTLE_COLUMNS, bottles, bottleRow),
   ];
+  const scores = scoreRows(shown, names);
+  if (scores.length > 0) files.push(fileInParts('scores.csv', SCORE_COLUMNS, scores, (row) => row));
   await inSlices(
     files.flatMap(({ steps }) => steps),
     (step) => step(),
@@ -114,7 +139,7 @@ export async function csvInParts(journal, options) {
 }
 
 /**
- * `tastings.csv`, then `bottles.csv`.
+ * `tastings.csv`, `bottles.csv` and, if guests have scored, `scores.csv`.
  * @type {(...given: Parameters<typeof csvInParts>) => Promise<ExportFile[]>}
  */
 export const journalToCsv = async (journal, options) =>

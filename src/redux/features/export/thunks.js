@@ -2,7 +2,7 @@
 /** @import { Thunk } from '../../store.js' */
 
 /**
- * The two CSV files, ready to be shared. Their code is loaded now.
+ * The CSV files, ready to be shared. Their code is loaded now.
  * @type {(job: JobOptions) => Thunk<ReturnType<typeof import('./exportFiles.js').exportFiles>>}
  */
 export const makeCsvFiles = (job) => async (_dispatch, getState) => {

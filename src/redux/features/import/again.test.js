@@ -1,7 +1,9 @@
 import { Device } from '../../../../test/device.js';
 import { fixture, imported } from '../../../../test/importing.js';
 import { aBottle, after, aTasting, journalOf, shown } from '../../../../test/records.js';
+import { upgrade, upgradeLists } from '../../device/storage/upgrade.js';
 import { bottleDeleted, bottleEdited } from '../../records/kinds/bottles.js';
+import { applyPatch, kindOf } from '../../records/journal/journal.js';
 import { tastingDeleted, tastingEdited } from '../../records/kinds/tastings.js';
 
 const names = (records) => records.map(({ name }) => name);
@@ -37,7 +39,7 @@ test('the same file adds nothing though the first answers are not given again', 
 });
 
 describe('a later export', () => {
-  test('of Whiskybase adds only the bottle with a new number', async () => {
+  test('of Whiskybase adds only the bottle with a new number, and offers the rest', async () => {
     const text = String(fixture('whiskybase-en.csv'));
     const { journal } = await imported(text);
     const sealed = text.split('\n')[2];
@@ -50,7 +52,9 @@ describe('a later export', () => {
       bottles: [{ name: 'Ardbeg Corryvreckan The Ultimate' }],
       tastings: [],
     });
-    expect(next.journal.bottles).toEqual(expect.arrayContaining(journal.bottles));
+    expect(next.changed).toMatchObject([{ status: 'empty', levelPct: 0 }]);
+    const left = await imported(later, { journal, answers: { changes: 'leave' } });
+    expect(left.journal.bottles).toEqual(expect.arrayContaining(journal.bottles));
   });
 
   const HEAD = 'Name,ABV,Level,Rating\n';
@@ -110,7 +114,7 @@ test("a row's deleted tasting stays deleted, as does a dram whose tastings were 
   const first = (await imported(files)).journal;
   const journal = after(
     first,
-    tastingDeleted(first.tastings[0].id),
+    tastingDeleted(first.tastings[1].id),
     bottleDeleted({ bottle: first.bottles[0], keepTastings: true }),
   );
   expect([names(shown(journal).bottles), shown(journal).tastings[0].rating]).toEqual([
@@ -252,4 +256,45 @@ test('a dram that becomes a bottle keeps its own age, or gains the one in its na
     { id: drams[0].id, owned: true, ageYears: 15 },
     { id: drams[1].id, owned: true, ageYears: 10 },
   ]);
+});
+
+test.each(JSON.parse(fixture('imported-0.2.0.json')))(
+  'a sheet that 0.2.0 imported adds no second copy: $shape',
+  async ({ text, bottles, tastings }) => {
+    const upgraded = (list, records) => records.map((one) => upgrade(one, kindOf(list), 2));
+    const put = { bottles: upgraded('bottles', bottles), tastings: upgraded('tastings', tastings) };
+    const stored = applyPatch(journalOf(), { put });
+    const journal = applyPatch(stored, { put: upgradeLists(stored, 2) });
+
+    const again = await imported(text, { journal });
+    expect(again).toMatchObject({ bottles: [], tastings: [], scores: [], leftOut: [] });
+    const owned = (lists) => lists.bottles.map((bottle) => bottle.owned);
+    expect(owned(again.journal)).toEqual(owned(journal));
+    expect((await imported(text, { journal: again.journal })).journal).toBe(again.journal);
+  },
+);
+
+describe('a file is read as it was last time', () => {
+  const TEXT = 'Code,Name,ABV\nLittle Bay,Oban,43\nSeven Wood,Jura,42';
+  const CHOICES = { columns: [[0, 'name']], answers: { holds: 'tried' } };
+
+  test.each([
+    ['under another name', TEXT, 'whisky (1).csv'],
+    [
+      'with a new column',
+      TEXT.replace(/^/gm, 'Lot 1,').replace('Lot 1', 'Shelf mark'),
+      'whisky.csv',
+    ],
+  ])('%s', async (_, text, name) => {
+    const { journal } = await imported(TEXT, CHOICES);
+    const again = await imported(text, { journal, name });
+    expect(again).toMatchObject({ isRemembered: true, bottles: [], asked: { holds: 'tried' } });
+    expect(names(again.journal.bottles)).toEqual(['Little Bay', 'Seven Wood']);
+  });
+
+  test('but not another file with the same columns', async () => {
+    const { journal } = await imported(TEXT, CHOICES);
+    const other = await imported('Code,Name,ABV\nA1,Arran,46', { journal, name: 'shelf.csv' });
+    expect(other.bottles).toMatchObject([{ name: 'Arran', owned: true }]);
+  });
 });

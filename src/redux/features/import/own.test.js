@@ -38,7 +38,7 @@ const stock = fc.oneof(
   record({ owned: fc.constant(false), abv: orNull(number(1, 80)) }),
   record({
     owned: fc.constant(true),
-    abv: number(1, 80),
+    abv: orNull(number(1, 80)),
     volumeMl: number(5, 30000),
     levelPct: fc.oneof(number(0, 100), fc.constantFrom(0, 100)),
     openedAt: orNull(day),
@@ -50,7 +50,7 @@ const stock = fc.oneof(
 const label = record({
   name: filled,
   ...Object.fromEntries(
-    'distillery region caskType bottler vintage currency location'
+    'distillery region caskType bottler vintage currency location style batch'
       .split(' ')
       .map((field) => [field, orNull(filled)]),
   ),
@@ -59,6 +59,9 @@ const label = record({
   peatLevel: orNull(fc.nat(4)),
   favorite: fc.boolean(),
   keepSealed: fc.boolean(),
+  sample: fc.boolean(),
+  // At the end of a row, a carriage return can't be told from the line's own.
+  cameFrom: orNull(filled.filter((value) => !value.endsWith('\r'))),
   notes: text,
   photoName,
   price: orNull(fc.nat(1e8).map((cents) => cents / 100)),
@@ -71,7 +74,7 @@ const note = record({
     'color nose palate finish comment'.split(' ').map((field) => [field, text]),
   ),
   bottleNameSnapshot: filled,
-  date: day,
+  date: orNull(day),
   rating: fc.nat(100),
   place: orNull(filled),
   wheel: fc.array(fc.nat(5), { minLength: 12, maxLength: 12 }),

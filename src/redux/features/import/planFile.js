@@ -1,76 +1,30 @@
 import { inSlices } from '../../common/jobs.js';
-import { readName } from '../../whisky/distilleries/readName.js';
-import {
-  columnFor,
-  FIELDS,
-  isLog,
-  isOwnFormat,
-  NAME_FIELDS,
-  reassigned,
-  recognized,
-} from './columns/columns.js';
+import { fold } from '../../common/text.js';
+import { columnsOf, hasAny, isLog, NAME_FIELDS, reassigned } from './columns/columns.js';
+import { FIELDS } from './columns/fields.js';
+import { isOwnFormat } from './columns/headers.js';
+import { recognize } from './columns/recognize.js';
 import { survey } from './columns/survey.js';
+import { looksLikeData } from './file/header.js';
+import { cameAsDrams, importStamps, remembered } from './memory.js';
 import { addOwn } from './own/addOwn.js';
-import { likelyAnswers, questionsFor } from './questions.js';
+import { addScores } from './own/addScores.js';
+import { likelyAnswers, optionsOf, questionsFor, sizeOptions } from './questions.js';
+import { LISTS, Outcome } from './rows/outcome.js';
+import { deletedFinder } from './rows/recordIndex.js';
+import { editFinder } from './rows/updates.js';
 import { addSheet } from './sheet/addSheet.js';
-import { deletedFinder } from './sheet/known.js';
-import { tidyLine } from './values/text.js';
 
-/** @import { Bottle } from '../../records/kinds/bottles.js' */
-/** @import { Tasting } from '../../records/kinds/tastings.js' */
-/** @import { Column, Format } from './columns/columns.js' */
+/** @import { Column } from './columns/columns.js' */
+/** @import { Format } from './columns/fields.js' */
 /** @import { Survey } from './columns/survey.js' */
 /** @import { Row, Table } from './file/table.js' */
 /** @import { Answers } from './questions.js' */
-/** @import { Context } from './readImport.js' */
-/** @import { Remark } from './rows/cells.js' */
-
-/** @typedef {{row: number, name: string, reason: string}} SkippedRow */
-/** @typedef {{text: string, example?: string, rows: number[]}} Notice */
-
-/** What one file's rows add, change or leave out. */
-class Outcome {
-  /** @type {Bottle[]} */
-  bottles = [];
-  /** @type {Map<string, Bottle>} Bottles of the journal that gain something, by id. */
-  changed = new Map();
-  /** @type {Tasting[]} */
-  tastings = [];
-  /** @type {SkippedRow[]} */
-  leftOut = [];
-  /** @type {SkippedRow[]} Rows that the journal has already. */
-  known = [];
-  /** @type {Map<string, Notice>} */
-  notices = new Map();
-
-  /** @type {(row: number, name: string, reason: string) => void} */
-  leaveOut(row, name, reason) {
-    this.leftOut.push({ row, name, reason });
-  }
-
-  /** @type {(row: number, name: string) => void} */
-  leaveDeleted(row, name) {
-    this.leaveOut(row, name, 'You have deleted it.');
-  }
-
-  /** @type {(row: number, name: string, nameInJournal?: string) => void} */
-  haveAlready(row, name, nameInJournal = name) {
-    const reason = nameInJournal === name ? '' : `In your journal as ${nameInJournal}.`;
-    this.known.push({ row, name, reason });
-  }
-
-  /** @type {(row: number, remarks: Remark[]) => void} */
-  remark(row, remarks) {
-    for (const [text, example] of remarks) {
-      const notice = this.notices.get(text);
-      if (!notice) this.notices.set(text, { text, example, rows: [row] });
-      else if (notice.rows.at(-1) !== row) notice.rows.push(row);
-    }
-  }
-}
+/** @import { Context, Source } from './readImport.js' */
+/** @import { List } from './rows/outcome.js' */
 
 /**
- * What the user has chosen for one file. The rest is as the data suggests.
+ * What the user has chosen for one file. The rest is as last time, or as the data suggests.
  * @typedef {object} Choices
  * @property {[at: number, field: string][]} [columns]
  * @property {Partial<Answers>} [answers]
@@ -88,8 +42,10 @@ class Outcome {
  * @property {Answers} answers
  * @property {<Id extends keyof Answers>(id: Id) => Answers[Id]} ask Gives the answer, and has the
  *   preview show the question.
- * @property {(list: 'bottles' | 'tastings', id: string) => boolean} staysDeleted Whether the record
- *   that a row would add is one that the user has deleted, and does not want back.
+ * @property {(list: List, id: string) => boolean} staysDeleted Whether the record that a row would
+ *   add is one that the user has deleted, and does not want back.
+ * @property {ReturnType<typeof editFinder>} isEdited
+ * @property {boolean} isRemembered
  * @property {boolean} isLog
  * @property {boolean} joins Whether the rows of one name share a bottle.
  * @property {Outcome} outcome
@@ -97,69 +53,100 @@ class Outcome {
 
 /** @typedef {Awaited<ReturnType<typeof planFile>>} FilePlan */
 
+const ADDERS = {
+  sheet: addSheet,
+  whiskybase: addSheet,
+  bottles: addOwn,
+  tastings: addOwn,
+  scores: addScores,
+};
+
 /** @type {WeakMap<Table, {key: string, found: Survey}>} An answer changes nothing in a survey. */
 const surveys = new WeakMap();
 
-/** @type {(a: {row: number}, b: {row: number}) => number} */
-const byRow = (a, b) => a.row - b.row;
-
 /**
- * Whether a first row with no column name that we know looks like the rows below it.
- * @param {string[]} cells
+ * A file's rows and columns, after the user's choices of last time and of now.
+ * @param {Source} source
+ * @param {Partial<Answers>} given
+ * @param {NonNullable<Choices['columns']>} chosen
  */
-const looksLikeData = (cells) =>
-  cells.length === 1 || cells.some((cell) => /\d/.test(cell) || readName(cell).region);
+function layoutOf({ table, memory }, { firstRow: answer, nameColumn }, chosen) {
+  const { format } = table;
+  const firstRow =
+    answer ?? (!table.headers && looksLikeData(table.rows[0].cells) ? 'data' : 'columns');
+  const takesFirst = !table.headers && firstRow === 'columns';
+  const headers = takesFirst ? table.rows[0].cells : table.headers;
+  const rows = takesFirst ? table.rows.slice(1) : table.rows;
+  const { columns, naming } = recognize(columnsOf(rows, headers), { format, rows, nameColumn });
 
-/**
- * The columns that have a name or a value.
- * @param {Table} table
- * @param {string[] | null} headers
- */
-function columnsOf({ rows: [first], samples }, headers) {
-  return Array.from({ length: Math.max(first.cells.length, samples.length) }, (_, at) => ({
-    at,
-    header: tidyLine(headers?.[at] ?? ''),
-    sample: tidyLine(((!headers && first.cells[at]) || samples[at] || '').slice(0, 80)),
-  }))
-    .filter(({ header, sample }) => header || sample)
-    .map((column) => ({ ...column, header: column.header || `Column ${column.at + 1}` }));
+  // Columns are remembered by their header, since others may have come in between.
+  const choices = (memory.last?.columns ?? [])
+    .flatMap(([header, field]) => {
+      const column = field in FIELDS[format] && columns.find((one) => one.header === header);
+      return column ? [/** @type {[number, string]} */ ([column.at, field])] : [];
+    })
+    .concat(chosen);
+  const final = reassigned(columns, choices);
+  return {
+    firstRow,
+    headers,
+    rows,
+    columns: final,
+    naming: choices.some(([, field]) => NAME_FIELDS.includes(field)) ? undefined : naming,
+    chosen: final
+      .filter((column) => choices.some(([at]) => at === column.at))
+      .map(({ header, field }) => /** @type {[string, string]} */ ([header, field])),
+  };
 }
 
 /**
  * What one file would add to the journal, and all that its preview shows.
- * @param {Table} table
+ * @param {Source} source
  * @param {Choices} choices
  * @param {Context} context
  */
-export async function planFile(table, choices, context) {
-  const { format, named, titles } = table;
-  const isData = !named && looksLikeData(table.rows[0].cells);
-  const firstRow = choices.answers?.firstRow ?? (isData ? 'data' : 'columns');
-  const headers = firstRow === 'columns' ? table.rows[0].cells : null;
-  const rows = headers ? table.rows.slice(1) : table.rows;
-  const columns = reassigned(recognized(columnsOf(table, headers), format), choices.columns ?? []);
+export async function planFile(source, choices, context) {
+  const { name, table, memory, reading } = source;
+  const { format } = table;
+  const { pending, each } = context;
+  const { settings } = pending.journal;
+  const given = { ...memory.answers, ...choices.answers };
+  if (reading.options.length > 1) given[reading.question] = reading.answer;
+  const { firstRow, headers, rows, columns, naming, chosen } = layoutOf(
+    source,
+    given,
+    choices.columns ?? [],
+  );
 
   const key = `${firstRow} ${columns.map(({ field }) => field).join()}`;
   const last = surveys.get(table);
-  const found = last?.key === key ? last.found : await survey(rows, columns, context.each);
+  const found = last?.key === key ? last.found : await survey(rows, columns, each);
   surveys.set(table, { key, found });
-  const log = isLog(columns);
-  const likely = likelyAnswers(found, { rows: rows.length, isLog: log });
-  const answers = { ...likely, ...choices.answers, firstRow };
+
+  const likely = likelyAnswers(columns, found, settings);
+  if (!memory.last && cameAsDrams(columns, pending.journal)) likely.holds = 'tried';
+  /** @type {Answers} */
+  const answers = { ...likely, ...given, firstRow, nameColumn: naming?.chosen };
+  // Beside a column of the user's own, all tasters are guests.
+  const isAmongTasters =
+    hasAny(columns, ['taster']) || (hasAny(columns, ['score']) && !hasAny(columns, ['rating']));
+  answers.taster = (isAmongTasters && found.tasters.get(fold(answers.taster))) || '';
+
   /** @type {Set<keyof Answers>} */
   const asked = new Set();
-  if (!named) asked.add('firstRow');
+  if (reading.options.length > 1) asked.add(reading.question);
+  if (!table.headers) asked.add('firstRow');
+  if (naming && naming.headers.length > 1) asked.add('nameColumn');
+  if (isAmongTasters) asked.add('taster');
   if (!isOwnFormat(format)) asked.add('holds');
   if (found.dates.ambiguous) asked.add('dateOrder');
-
   /** @type {Sheet['ask']} */
   const ask = (id) => (asked.add(id), answers[id]);
-  const isDeleted = {
-    bottles: deletedFinder(context.deleted.bottles),
-    tastings: deletedFinder(context.deleted.tastings),
-  };
+
+  const isDeleted = new Map(LISTS.map((list) => [list, deletedFinder(pending.deletedIds(list))]));
+  const log = isLog(columns);
   const outcome = new Outcome();
-  await (isOwnFormat(format) ? addOwn : addSheet)({
+  await ADDERS[format]({
     ...context,
     format,
     headers,
@@ -168,26 +155,46 @@ export async function planFile(table, choices, context) {
     survey: found,
     answers,
     ask,
-    staysDeleted: (list, id) => isDeleted[list](id) && ask('deleted') === 'leave',
+    staysDeleted: (list, id) => Boolean(isDeleted.get(list)?.(id)) && ask('deleted') === 'leave',
+    isEdited: editFinder(pending.journal, importStamps(pending.journal)),
+    isRemembered: Boolean(memory.last),
     isLog: log,
-    joins: answers.holds === 'tried' || (log && !columnFor(columns, 'volumeMl')),
+    joins:
+      answers.holds === 'tried' ||
+      hasAny(columns, ['taster']) ||
+      (log && !hasAny(columns, ['volumeMl'])),
     outcome,
   });
 
+  const hasChanged = LISTS.some((list) => outcome.changed[list].size > 0);
+  const hasAdded = LISTS.some((list) => outcome.added[list].length > 0);
+  for (const list of LISTS) {
+    const records = [...outcome.added[list], ...outcome.changed[list].values()];
+    await each(records, (record) => pending.records[list].set(record.id, record));
+  }
+  if (hasChanged || (hasAdded && !isOwnFormat(format))) {
+    const stamp = hasChanged ? pending.stamp : context.at;
+    const kept = { columns: chosen, answers: { ...given, holds: answers.holds }, stamp };
+    pending.files.push(remembered(memory, kept, context.at));
+  }
+
+  const options = {
+    [reading.question]: reading.options,
+    nameColumn: optionsOf(naming?.headers ?? [], 'No other column'),
+    taster: optionsOf([...found.tasters.values(), ''], 'None of them'),
+    size: sizeOptions(settings),
+  };
   return {
+    name,
     format,
     rowCount: rows.length,
     isWhole: rows.length <= context.rowLimit,
-    hasNames: NAME_FIELDS.some((field) => columnFor(columns, field)),
-    titles,
+    isRemembered: Boolean(memory.last) && !isOwnFormat(format),
+    hasNames: hasAny(columns, NAME_FIELDS),
+    titles: table.titles,
     columns,
     fields: FIELDS[format],
-    questions: questionsFor(asked, answers, found),
-    bottles: outcome.bottles,
-    changed: [...outcome.changed.values()],
-    tastings: outcome.tastings,
-    leftOut: outcome.leftOut.sort(byRow),
-    known: outcome.known.sort(byRow),
-    notices: [...outcome.notices.values()],
+    questions: questionsFor(asked, answers, options, found),
+    ...outcome.listed(),
   };
 }

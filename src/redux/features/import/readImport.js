@@ -1,25 +1,22 @@
 import { now, today } from '../../common/dates.js';
 import { inSlices, splitProgress } from '../../common/jobs.js';
 import { emptyJournal } from '../../records/journal/journal.js';
-import { visibleJournal } from '../../records/journal/visible.js';
+import { openFile } from './file/open.js';
 import { Refusal } from './file/refusal.js';
-import { readTable } from './file/table.js';
-import { deletedRows, putFor } from './journal.js';
+import { PendingImport } from './journal.js';
+import { lastSheetOf, recall } from './memory.js';
 import { planFile } from './planFile.js';
 
 /** @import { JobOptions } from '../../common/jobs.js' */
 /** @import { Journal, Patch } from '../../records/journal/journal.js' */
-/** @import { Bottle } from '../../records/kinds/bottles.js' */
-/** @import { SourceFile } from './file/decode.js' */
-/** @import { Table } from './file/table.js' */
+/** @import { OpenFile, SourceFile } from './file/open.js' */
 /** @import { Choices, FilePlan } from './planFile.js' */
 
 export { Refusal };
 
 /**
  * @typedef {object} Context
- * @property {Pick<Journal, 'bottles' | 'tastings'>} journal With what earlier files add to it.
- * @property {Record<'bottles' | 'tastings', string[]>} deleted The ids of what the user has deleted.
+ * @property {PendingImport} pending The journal, with what earlier files add to it.
  * @property {Set<string>} photos
  * @property {string} at The moment of the import.
  * @property {string} today
@@ -31,37 +28,45 @@ export { Refusal };
 
 /**
  * @typedef {object} Plan
- * @property {(FilePlan & {name: string})[]} files In the order given.
+ * @property {FilePlan[]} files In the order given.
  * @property {NonNullable<Patch['put']>} put The whole change, for `journalPatched`.
  */
 
-/** Bottles come before the tastings that may join them. */
-const FORMAT_ORDER = ['bottles', 'whiskybase', 'sheet', 'tastings'];
+/** @typedef {Awaited<ReturnType<typeof sourceOf>>} Source */
+
+/** Bottles come before the tastings and scores that may join them. */
+const FORMAT_ORDER = ['bottles', 'whiskybase', 'sheet', 'tastings', 'scores'];
 /** Shares of the progress bar */
 const PARSING = 3;
 const PLANNING = 10;
-/** @type {WeakMap<SourceFile, Table>} A file is parsed once, however often the choices change. */
-const tables = new WeakMap();
+/** @type {WeakMap<SourceFile, OpenFile>} A file is parsed once, however often the choices change. */
+const opened = new WeakMap();
 
 /**
+ * A file's table, in the sheet or the encoding that the user has chosen now or last time.
  * @param {SourceFile} file
- * @param {boolean} isOneOfSeveral
+ * @param {Choices} choices
+ * @param {Journal} journal
  * @param {JobOptions} job
  */
-async function tableOf(file, isOneOfSeveral, job) {
-  try {
-    const table = tables.get(file) ?? (await readTable(file, job));
-    tables.set(file, table);
-    return table;
-  } catch (error) {
-    const needsName = error instanceof Refusal && isOneOfSeveral;
-    throw needsName ? new Refusal(`${file.name}: ${error.message}`) : error;
-  }
+async function sourceOf(file, { answers }, { importedFiles }, job) {
+  const open = opened.get(file) ?? (await openFile(file, job));
+  opened.set(file, open);
+  const { question, options, likely } = open;
+  /** @param {(string | undefined)[]} wishes */
+  const firstOf = (...wishes) =>
+    wishes.find((wish) => options.some(({ value }) => value === wish)) ?? likely;
+
+  let answer = firstOf(answers?.[question], lastSheetOf(importedFiles, file.name));
+  const memory = await recall(importedFiles, file.name, await open.table(answer, job), job);
+  if (question === 'encoding') answer = firstOf(answers?.encoding, memory.answers.encoding);
+  const table = await open.table(answer, job);
+  return { name: file.name, table, memory, reading: { question, options, answer } };
 }
 
 /**
- * Reads CSV files into what they would add to a journal. It changes nothing, and runs in plain
- * Node. Rejects with a {@link Refusal} if a file can't be read at all.
+ * Reads CSV files and workbooks into what they would add to a journal. It changes nothing, and runs
+ * in plain Node. Rejects with a {@link Refusal} if a file can't be read at all.
  * @param {SourceFile[]} files
  * @param {JobOptions & {journal?: Journal, choices?: Choices[], photos?: string[], rowLimit?: number}} [options]
  *   `choices` go by the files' order. `photos` names the photos on this device. `rowLimit` gives a
@@ -79,41 +84,31 @@ export async function readImport(files, options = {}) {
   /** @type {Context['each']} */
   const each = (items, visit) => inSlices(items, visit, { signal: options.signal });
 
-  const opened = [];
+  /** @type {Source[]} */
+  const sources = [];
   for (const [at, file] of files.entries()) {
-    opened.push({ at, table: await tableOf(file, files.length > 1, parsing[at]) });
+    try {
+      sources.push(await sourceOf(file, choices[at] ?? {}, journal, parsing[at]));
+      const { headers, rows } = sources[at].table;
+      if (!headers && rows.length === 0) throw new Refusal('This file is empty.');
+    } catch (error) {
+      const needsName = error instanceof Refusal && files.length > 1;
+      throw needsName ? new Refusal(`${file.name}: ${error.message}`) : error;
+    }
   }
-  // One of our two files may well have no rows, and must not stop the other.
-  if (opened.every(({ table }) => table.named && table.rows.length === 1)) {
+  // One of our own files, or of a workbook's sheets, may well have no rows.
+  if (sources.every(({ table, reading }) => !table.rows.length && reading.options.length === 1)) {
     throw new Refusal('This file has column names, but no rows below them.');
   }
-  opened.sort(
-    (a, b) => FORMAT_ORDER.indexOf(a.table.format) - FORMAT_ORDER.indexOf(b.table.format),
-  );
 
-  /** @type {Plan['files']} */
+  /** @type {FilePlan[]} */
   const plans = [];
-  /** @type {Map<string, Bottle>} */
-  const bottles = new Map();
-  /** @type {Journal['tastings']} */
-  let tastings = [];
-  const shown = visibleJournal(journal);
-  const deleted = deletedRows(journal);
-  const moment = { at: now(), deleted, today: today(), photos: new Set(photos), rowLimit, each };
-  for (const [turn, { at, table }] of opened.entries()) {
-    const soFar = {
-      bottles: shown.bottles.filter(({ id }) => !bottles.has(id)).concat([...bottles.values()]),
-      tastings: shown.tastings.concat(tastings),
-    };
-    const plan = await planFile(table, choices[at] ?? {}, {
-      ...moment,
-      job: planning[turn],
-      journal: soFar,
-    });
-    plans[at] = { ...plan, name: files[at].name };
-    await each(plan.bottles.concat(plan.changed), (bottle) => bottles.set(bottle.id, bottle));
-    tastings = tastings.concat(plan.tastings);
+  const pending = new PendingImport(journal, now());
+  const moment = { at: pending.at, today: today(), photos: new Set(photos), rowLimit, each };
+  const turnOf = (/** @type {number} */ at) => FORMAT_ORDER.indexOf(sources[at].table.format);
+  for (const [turn, at] of [...files.keys()].sort((a, b) => turnOf(a) - turnOf(b)).entries()) {
+    const context = { ...moment, pending, job: planning[turn] };
+    plans[at] = await planFile(sources[at], choices[at] ?? {}, context);
   }
-
-  return { files: plans, put: putFor(journal, { bottles: [...bottles.values()], tastings }) };
+  return { files: plans, put: pending.put() };
 }

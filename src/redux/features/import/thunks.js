@@ -9,7 +9,7 @@ import { Refusal } from './file/refusal.js';
 /** @import { JobOptions } from '../../common/jobs.js' */
 /** @import { Journal } from '../../records/journal/journal.js' */
 /** @import { Thunk } from '../../store.js' */
-/** @import { SourceFile } from './file/decode.js' */
+/** @import { SourceFile } from './file/open.js' */
 /** @import { Choices } from './planFile.js' */
 /** @import { Plan } from './readImport.js' */
 

@@ -4,6 +4,7 @@ export { guesses } from './guesses.js';
 export { bottles } from './bottles.js';
 export { deletions, versions } from './deletions.js';
 export { flights } from './flights.js';
+export { importedFiles } from './importedFiles.js';
 export { pairings } from './pairings.js';
 export { people } from './people.js';
 export { guestGuesses, scores } from './scores.js';

@@ -1,19 +1,34 @@
 import { capitalize } from '../../../common/text.js';
-import { BOTTLE_COLUMNS, TASTING_COLUMNS } from '../../export/columns.js';
+import { BOTTLE_COLUMNS, SCORE_COLUMNS, TASTING_COLUMNS } from '../../export/columns.js';
+import * as is from './values.js';
 
-// What a spreadsheet's column can be taken for. Names are written as `headerKeys` gives them. Where
-// several columns could fill one field, the earlier name wins.
+// What a spreadsheet's column can be taken for, and the phrases that say so in its header. A header
+// that is just the phrase is believed. One with more words needs values that fit. `=` marks a phrase
+// that must be the whole header, and `?` one that always needs fitting values. Where several columns
+// could fill one field, the earlier phrase wins.
 
-/** @typedef {{title: string, group: string, names: string[]}} Field */
+/**
+ * @typedef {object} Field
+ * @property {string} title
+ * @property {string} group
+ * @property {string[]} phrases
+ * @property {(value: string) => boolean} fits
+ */
 
-/** @type {(group: string) => (title: string, names?: string) => Field} */
+/** @type {(group: string) => (title: string, fits?: Field['fits'], phrases?: string) => Field} */
 const fieldOf =
   (group) =>
-  (title, names = '') => ({ title, group, names: names.split(/\s+/).filter(Boolean) });
+  (title, fits = () => true, phrases = '') => ({
+    title,
+    group,
+    fits,
+    phrases: phrases.split(/,\s+/).filter(Boolean),
+  });
 
 const label = fieldOf('The label');
 const stock = fieldOf('Your bottle');
 const tasting = fieldOf('A tasting');
+const club = fieldOf('A club');
 const other = fieldOf('No field');
 
 const NO_FIELD = { extra: other('Into the notes'), skip: other('Left out') };
@@ -22,77 +37,163 @@ const NO_FIELD = { extra: other('Into the notes'), skip: other('Left out') };
 export const SHEET_FIELDS = {
   name: label(
     'Name',
-    `name whiskyname whiskeyname bottlename productname fullname whisky whiskey title bottle dram
-    product bottling bourbon scotch item label bezeichnung titel flasche nom naam nombre nome`,
+    is.wordy,
+    `name, whisky name, whiskey name, bottle name, product name, full name, whisky, whiskey, title,
+    bottle?, dram?, product, bottling, =bourbon, =scotch, item?, label?, whiskies, whiskeys, =rum,
+    edition?, release?, variant?, version?, bezeichnung, titel, flasche, abfullung?, nom, naam,
+    nombre, nome, namn, navn`,
   ),
-  brand: label('Start of the name', 'brand marke marque merk'),
-  series: label('End of the name', 'expression bottlingserie bottlingseries abfullserie'),
+  brand: label('Start of the name', is.short, 'brand, marke, marque, merk'),
+  series: label(
+    'End of the name',
+    is.short,
+    'expression, bottling serie, bottling series, abfullserie',
+  ),
   distillery: label(
     'Distillery',
-    `distillery distilleries distilleryname distiller producer maker destillerie destillerien
-    brennerei distillerie distilleerderij`,
+    is.short,
+    `distillery, distilleries, distillery name, distiller, producer, maker, destillerie,
+    destillerien, brennerei, distillerie, distilleerderij, destilleri`,
   ),
-  bottler: label('Bottler', 'bottler bottledby independentbottler abfuller embouteilleur'),
-  spiritType: label('Kind of spirit', 'spirittype spirit type category'),
-  region: label('Region', 'region area origin regio herkunft country land pays'),
-  caskType: label('Cask', 'casktype cask casks casktypes maturation wood barrel fasstyp fass fut'),
-  ageYears: label('Age', 'age statedage agestatement aged years alter deklariertesalter leeftijd'),
-  vintage: label('Vintage', 'vintage distilled yeardistilled year jahrgang millesime'),
+  bottler: label(
+    'Bottler',
+    is.short,
+    'bottler, bottled by, independent bottler, abfuller, embouteilleur',
+  ),
+  spiritType: label(
+    'Kind of spirit',
+    is.spirit,
+    'spirit type, spirit, type, category, whisky type, whiskey type, kind?, class?',
+  ),
+  style: label('Style', is.short, 'style, subtype, subcategory, sub type, sub category'),
+  region: label(
+    'Region',
+    is.short,
+    'region, area, origin, regio, herkunft, distillery location, country, land, pays',
+  ),
+  caskType: label(
+    'Cask',
+    is.short,
+    `cask type, cask, casks, cask types, barrel type, maturation, wood, barrel, cask finish,
+    fasstyp, fass, fut`,
+  ),
+  batch: label('Batch', undefined, 'batch, batch number, batch no, =lot, =charge'),
+  barrel: label(
+    'Barrel number',
+    undefined,
+    `barrel number, cask number, barrel no, cask no, barrel nr, cask nr, barrel id, cask id,
+    fassnummer`,
+  ),
+  ageYears: label(
+    'Age',
+    is.age,
+    `age, stated age, age statement, aged, years, yrs, alter, deklariertes alter, leeftijd`,
+  ),
+  vintage: label(
+    'Vintage',
+    is.year,
+    'vintage, distilled, year distilled, =year, jahrgang, millesime',
+  ),
   abv: label(
     'ABV',
-    `abv alcohol alc strength alcvol alcoholbyvolume alcoholcontent alcoholvol percent percentage
-    starke alkohol alkoholgehalt alk alcool degre`,
+    is.figure,
+    `abv, alcohol, alc, strength, alc vol, alcohol by volume, alcohol content, alcohol vol,
+    =percent, =percentage, starke, alkohol, alkoholgehalt, alk, alcool, degre`,
   ),
-  proof: label('US proof', 'proof usproof'),
-  strengthUnit: label('Unit of strength', 'strengthunit einheit'),
-  peatLevel: label('Peat', 'peatlevel peat peated peatiness torf'),
+  proof: label('US proof', is.figure, 'proof, us proof'),
+  strengthUnit: label('Unit of strength', is.short, 'strength unit, =einheit'),
+  peatLevel: label('Peat', is.peat, 'peat level, peat, peated, peatiness, torf'),
 
   volumeMl: stock(
     'Size',
-    'size volume bottlesize vol capacity contents content ml cl grosse inhalt volumen contenance',
+    is.figure,
+    `size, volume, bottle size, =vol, capacity, =contents, =content, =ml, =cl, grosse, inhalt,
+    volumen, contenance`,
+  ),
+  quantity: stock(
+    'Quantity',
+    is.count,
+    `quantity, qty, =bottles?, =count?, bottle count?, number bottles?, no bottles?, bottles owned,
+    =stock?, on hand, =inventory?, anzahl, aantal, quantite`,
   ),
   levelPct: stock(
     'Level',
-    'level filllevel fill left remaining amountleft amountremaining full fullstand rest niveau',
+    is.fill,
+    `=level, fill level, bottle level, =fill, left, remaining, amount left, amount remaining,
+    volume left, volume remaining, =full, fullness, fullstand, =rest, niveau`,
   ),
-  status: stock('Status', 'status bottlestatus state zustand statut'),
+  status: stock('Status', is.status, 'status, bottle status, state, zustand, statut'),
   openedAt: stock(
     'Day opened',
-    'opened openedon openedat dateopened openeddate opendate open geoffnet geoffnetam',
+    is.opening,
+    `opened, opened on, opened at, date opened, opened date, open date, open, geoffnet, geoffnet am`,
   ),
   boughtOn: stock(
     'Day bought',
-    `bought boughton datebought purchased purchasedon purchasedate datepurchased datepurchase
-    acquired dateacquired kaufdatum gekauft gekauftam`,
+    is.day,
+    `bought, bought on, date bought, purchased, purchased on, purchase date, date purchased,
+    date purchase, acquired, date acquired, purchase?, acquisition?, kaufdatum, gekauft, gekauft am`,
   ),
-  createdAt: stock('Day added', 'addedon added dateadded createdat created hinzugefugtam'),
+  createdAt: stock(
+    'Day added',
+    is.day,
+    'added on, added, date added, created at, created, hinzugefugt am',
+  ),
   price: stock(
     'Price',
-    'pricepaid paid purchaseprice price cost bezahlterpreis kaufpreis preis prix prijs',
+    is.figure,
+    `price paid, paid, purchase price, price, cost, bezahlter preis, kaufpreis, preis, prix, prijs,
+    pris, precio`,
   ),
-  currency: stock('Currency', 'currency wahrung devise valuta'),
-  location: stock('Kept at', 'storage storagelocation location storedat keptat shelf lagerort'),
-  favorite: stock('Favorite', 'favorite favourite fav starred favorit'),
-  notes: stock('Notes', 'notes note notizen notiz remarks bemerkung bemerkungen description'),
+  currency: stock('Currency', is.short, 'currency, wahrung, devise, valuta'),
+  location: stock(
+    'Kept at',
+    is.short,
+    'storage, storage location, location, stored at, kept at, =shelf, lagerort',
+  ),
+  sample: stock('Sample', is.flag, 'sample?'),
+  cameFrom: stock('From', is.short, 'came from, gift from, sample from, given by, brought by'),
+  favorite: stock('Favorite', is.flag, 'favorite, favourite, fav, starred, favorit'),
+  notes: stock(
+    'Notes',
+    is.wordy,
+    'notes, note, notizen, notiz, remarks, bemerkung, bemerkungen, description',
+  ),
 
   rating: tasting(
     'Rating',
-    'myrating myscore meinebewertung rating score points stars bewertung punkte',
+    is.rating,
+    `my rating, my score, meine bewertung, rating, score, points, stars, bewertung, punkte,
+    =grade?, =mark?, =total?, =overall?, betyg`,
   ),
   date: tasting(
     'Day tasted',
-    'tastingdate datetasted tasted tastedon reviewdate date day when datum verkostetam',
+    is.day,
+    `tasting date, date tasted, tasted, tasted on, review date, date, day, when, tried?, datum,
+    verkostet am`,
   ),
-  place: tasting('Place', 'place where venue bar tastedat ort lieu'),
-  color: tasting('Color', 'color colour appearance farbe couleur'),
-  nose: tasting('Nose', 'nose aroma aromas smell nase geruch nez'),
-  palate: tasting('Palate', 'palate taste flavor flavour mouth geschmack gaumen bouche'),
-  finish: tasting('Finish', 'finish aftertaste abgang finale'),
+  place: tasting('Place', is.short, 'place, where, venue, bar, =tasted at, ort, lieu'),
+  color: tasting('Color', is.wordy, 'color, colour, appearance, farbe, couleur'),
+  nose: tasting('Nose', is.wordy, 'nose, aroma, aromas, smell, nase, geruch, nez'),
+  palate: tasting(
+    'Palate',
+    is.wordy,
+    'palate, taste, flavor, flavour, palette?, mouth, geschmack, gaumen, bouche',
+  ),
+  finish: tasting('Finish', is.wordy, 'finish, aftertaste, abgang, finale'),
   comment: tasting(
     'Comment',
-    `tastingnotes tastingnote comment comments review impressions thoughts overall verdict
-    kommentar`,
+    is.wordy,
+    `tasting notes, tasting note, comment, comments, review, impressions, thoughts, overall?,
+    verdict, kommentar`,
   ),
+
+  taster: club(
+    'Who tasted',
+    is.short,
+    'taster?, reviewer?, member?, rater?, judge?, person?, =who?, user?, username?, verkoster?',
+  ),
+  score: club('One taster’s scores'),
   ...NO_FIELD,
 };
 
@@ -115,11 +216,16 @@ const titleOf = (column) =>
 
 /** @type {(columns: readonly string[], group: string) => Record<string, Field>} */
 const fieldsOf = (columns, group) => ({
-  ...Object.fromEntries(
-    columns.map((name) => [name, { title: titleOf(name), group, names: [name.toLowerCase()] }]),
-  ),
+  ...Object.fromEntries(columns.map((name) => [name, fieldOf(group)(titleOf(name))])),
   ...NO_FIELD,
 });
 
-export const BOTTLE_FIELDS = fieldsOf(BOTTLE_COLUMNS, 'A bottle');
-export const TASTING_FIELDS = fieldsOf(TASTING_COLUMNS, 'A tasting');
+export const FIELDS = {
+  sheet: SHEET_FIELDS,
+  whiskybase: SHEET_FIELDS,
+  bottles: fieldsOf(BOTTLE_COLUMNS, 'A bottle'),
+  tastings: fieldsOf(TASTING_COLUMNS, 'A tasting'),
+  scores: fieldsOf(SCORE_COLUMNS, 'A guest’s score'),
+};
+
+/** @typedef {keyof typeof FIELDS} Format The last three are the app's own. */

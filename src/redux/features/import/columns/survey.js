@@ -1,9 +1,12 @@
 import { splitVolume } from '../../../common/input/volumes.js';
+import { fold } from '../../../common/text.js';
 import { abvInName } from '../../../whisky/distilleries/numbersInName.js';
-import { readFill, readStrength, unscaledPoints } from '../values/amounts.js';
+import { readFill, sizeInName, unscaledPoints } from '../values/amounts.js';
 import { bothOrders, datePart } from '../values/days.js';
-import { bareNumber, plainFigures, tidyLine } from '../values/text.js';
-import { columnFor } from './columns.js';
+import { bareNumber, isBlank } from '../values/text.js';
+import { tasterOf } from './club.js';
+import { columnFor, valueOf } from './columns.js';
+import { mostly } from './values.js';
 
 /** @import { Row } from '../file/table.js' */
 /** @import { Context } from '../readImport.js' */
@@ -27,6 +30,15 @@ export const unitIn = (column) =>
     .find((unit) => unit && unit !== 'drops');
 
 /**
+ * Whether most names give a strength or a size, as those on a shelf do.
+ * @type {(columns: Column[]) => boolean}
+ */
+const namesTellBottles = (columns) =>
+  mostly(columnFor(columns, 'name')?.values ?? [], (name) =>
+    Boolean(abvInName(name) ?? sizeInName(name)),
+  );
+
+/**
  * Looks through the columns whose values can only be understood together.
  * @param {Row[]} rows
  * @param {Column[]} columns
@@ -37,42 +49,44 @@ export async function survey(rows, columns, each) {
   const numbers = { abv: [], volumeMl: [], levelPct: [], rating: [], peatLevel: [] };
   const found = {
     numbers,
-    hasAbv: false,
-    namesWithAbv: 0,
     /** @type {number[]} */
     openLevels: [],
     dates: { dayFirst: 0, monthFirst: 0, ambiguous: '' },
+    /** @type {Map<string, string>} The names of a club's tasters, by their folded form. */
+    tasters: new Map(),
+    namesTellBottles: namesTellBottles(columns),
   };
 
   /** @type {(field: string, text: string) => void} */
   function see(field, text) {
-    const number = field === 'rating' ? unscaledPoints(text) : bareNumber(text);
-    if (number >= 0) numbers[field]?.push(number);
-    if (field === 'abv' || field === 'proof') {
-      found.hasAbv ||= number > 0 || !readStrength(text, 'percent').error;
-    } else if (field === 'levelPct') {
+    const isRating = field === 'rating' || field === 'score';
+    const number = isRating ? unscaledPoints(text) : bareNumber(text);
+    // A 0 stands for no rating.
+    if (isRating ? number > 0 : number >= 0) numbers[isRating ? 'rating' : field]?.push(number);
+    if (field === 'levelPct') {
       const pct = readFill(text, number <= 1 ? 'fraction' : 'percent').value?.pct;
       if (pct > 0 && pct < 100) found.openLevels.push(pct);
-    } else if (!(field in numbers)) {
+    } else if (field === 'taster') {
+      if (!found.tasters.has(fold(text))) found.tasters.set(fold(text), text);
+    } else if (DATES.includes(field)) {
       const { day, month } = bothOrders(datePart(text)) ?? {};
       if (day && month && day !== month) found.dates.ambiguous ||= datePart(text);
       else if (day !== month) found.dates[day ? 'dayFirst' : 'monthFirst'] += 1;
     }
   }
 
-  const watched = [...Object.keys(numbers), 'proof', ...DATES]
-    .flatMap((field) => columnFor(columns, field) ?? [])
+  for (const column of columns) if (column.field === 'score') see('taster', tasterOf(column));
+  const watched = columns
+    .filter(({ field }) => field in numbers || [...DATES, 'score', 'taster'].includes(field))
     .map(({ at, field }) => ({ at, field, isDate: DATES.includes(field), seen: new Set() }));
-  const name = columnFor(columns, 'name');
   await each(rows, ({ cells }) => {
     for (const { at, field, isDate, seen } of watched) {
       const cell = cells[at];
       if (!cell || (isDate && YEAR_FIRST.test(cell)) || seen.has(cell)) continue;
       seen.add(cell);
-      const text = plainFigures(tidyLine(cell));
-      if (text) see(field, text);
+      const text = valueOf(cell);
+      if (!isBlank(text)) see(field, text);
     }
-    if (name && !found.hasAbv && abvInName(cells[name.at] ?? '')) found.namesWithAbv += 1;
   });
   return found;
 }

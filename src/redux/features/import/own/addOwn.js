@@ -1,3 +1,4 @@
+import { byId } from '../../../common/collections.js';
 import { shownLevel, withLevel } from '../../../records/kinds/bottleLevel.js';
 import { bottles } from '../../../records/kinds/bottles.js';
 import { tastings, WHEEL_AXES } from '../../../records/kinds/tastings.js';
@@ -5,8 +6,8 @@ import { findTwin } from '../../../whisky/twins.js';
 import { blankBottle, blankTasting } from '../rows/blanks.js';
 import { RowValues, rowReader } from '../rows/cells.js';
 import { digest } from '../rows/identity.js';
-import { joinLines } from '../sheet/entry.js';
-import { abvProblem } from '../sheet/label.js';
+import { offerUpdate } from '../rows/updates.js';
+import { joinLines } from '../values/text.js';
 import { ownRules } from './rules.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
@@ -51,7 +52,6 @@ function ownBottle(id, row, extras) {
   // The files of 0.1.0 have only owned bottles, and no column that says so.
   bottle.owned = cells.owned?.value ?? true;
   if (!bottle.name) return 'It has no name.';
-  if (bottle.owned && bottle.abv === null) return abvProblem(cells);
 
   const volumeMl = exactOr(cells.volumeMl?.value, row.take('exactVolumeMl'), Math.round);
   const levelPct = exactOr(cells.levelPct?.value, row.take('exactLevelPct'), shownLevel);
@@ -79,9 +79,9 @@ function ownBottle(id, row, extras) {
  */
 function ownTasting(id, row, extras) {
   if (row.cells.rating?.value === undefined) return 'It has no rating from 0 to 100.';
-  if (row.cells.date?.value === undefined) return 'It has no date that the app can read.';
   const tasting = filledIn(blankTasting(), row);
   tasting.id = id;
+  tasting.date = row.cells.date?.value ?? null;
   tasting.wheel = WHEEL_AXES.map((axis) => row.take(axis) ?? 0);
   tasting.bottleNameSnapshot ||= row.take('bottleName');
   if (!tasting.bottleNameSnapshot) return 'It has no name.';
@@ -110,18 +110,42 @@ function linker(bottles) {
   };
 }
 
+/** Links and bookkeeping, which no edit in a spreadsheet changes. */
+const FIXED = /^(id|createdAt|updatedAt|photoName|bottleId|bottleNameSnapshot|flightId)$/;
+const OF_OWNED = /^(volumeMl|levelPct|status)$/;
+
 /**
- * Adds one of the two files that the app exports. A record that the journal has stays as it is.
+ * Offers what has been edited in a row. A row that was exported from this very record has seen the
+ * user's edits up to then, so only later ones stand against it.
+ * @param {Sheet} sheet
+ * @param {{row: number, list: 'bottles' | 'tastings', old: any}} match
+ * @param {Record<string, any>} record
+ * @param {RowValues['cells']} cells
+ */
+function offerEdits(sheet, match, record, cells) {
+  const { list, old } = match;
+  const fields = Object.keys(cells)
+    .map((field) => (WHEEL_AXES.includes(field) && !cells[field]?.error ? 'wheel' : field))
+    .filter((field) => field in old && !FIXED.test(field) && !cells[field]?.error)
+    .filter((field) => !OF_OWNED.test(field) || (record.owned && cells[field]));
+  const said = Object.fromEntries(fields.map((field) => [field, record[field]]));
+  const stamp = cells.updatedAt?.value;
+  const isFromHere = stamp === old.updatedAt || Object.values(old.stamps ?? {}).includes(stamp);
+  const origin = { isImported: true, seenUpTo: isFromHere ? stamp : undefined };
+  offerUpdate(sheet, match, said, (field) => sheet.isEdited(list, old, field, origin));
+}
+
+/**
+ * Adds the app's own bottles.csv or tastings.csv.
  * @param {Sheet} sheet
  */
 export async function addOwn(sheet) {
-  const { format, columns, headers, journal, photos, each, eachRow, outcome } = sheet;
+  const { format, columns, headers, pending, photos, eachRow, outcome } = sheet;
   const list = format === 'bottles' ? 'bottles' : 'tastings';
   const [kind, recordOf] = list === 'bottles' ? [bottles, ownBottle] : [tastings, ownTasting];
   const read = rowReader(columns, ownRules(sheet), headers);
-  const link = linker(journal.bottles);
-  const known = new Set();
-  await each(/** @type {{id: string}[]} */ (journal[list]), ({ id }) => known.add(id));
+  const link = linker(pending.shown('bottles'));
+  const known = byId(/** @type {{id: string}[]} */ (pending.shown(list)));
   /** @type {Map<string, number>} */
   const uses = new Map();
 
@@ -134,20 +158,23 @@ export async function addOwn(sheet) {
     const earlier = uses.get(given) ?? 0;
     uses.set(given, earlier + 1);
     const id = earlier ? `r-${digest(given)}-${earlier}` : given;
-    if (known.has(id)) return outcome.haveAlready(number, name);
-
-    if (sheet.staysDeleted(list, id)) return outcome.leaveDeleted(number, name);
+    const old = known.get(id);
+    if (!old && sheet.staysDeleted(list, id)) return outcome.leaveDeleted(number, name);
     const row = new RowValues(cells);
     const record = recordOf(id, row, extras);
     if (typeof record === 'string') return outcome.leaveOut(number, name, record);
+    if (!kind.isValid(record)) return outcome.leaveOut(number, name, 'Its notes are too long.');
+    if (old) {
+      offerEdits(sheet, { row: number, list, old }, record, cells);
+      return outcome.haveAlready(number, name);
+    }
     if (record.photoName && !photos.has(record.photoName)) {
       record.photoName = null;
       row.remarks.push(['A CSV file carries no photos. Only a backup brings them along.']);
     }
     if ('rating' in record) link(record, row);
-    if (!kind.isValid(record)) return outcome.leaveOut(number, name, 'Its notes are too long.');
-    if ('rating' in record) outcome.tastings.push(record);
-    else outcome.bottles.push(record);
+    if ('rating' in record) outcome.added.tastings.push(record);
+    else outcome.added.bottles.push(record);
     outcome.remark(number, row.remarks);
   });
 }

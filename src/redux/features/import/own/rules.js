@@ -42,7 +42,7 @@ const amount = ({ min, max }, decimals = 100) =>
   });
 
 /**
- * How each column of our own two files is read. They may have been through a spreadsheet since.
+ * How each column of our own files is read. They may have been through a spreadsheet since.
  * @param {Sheet} sheet
  * @returns {Record<string, Rule>}
  */
@@ -124,5 +124,10 @@ export function ownRules({ headers, answers }) {
     waterMeasure: { read: readOneOf(MEASURES) },
     blind: flag,
     pourId: id,
+
+    flightName: line,
+    personId: id,
+    personName: line,
+    glass: id,
   };
 }

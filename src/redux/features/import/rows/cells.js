@@ -1,4 +1,6 @@
 import { formatDay, isDay } from '../../../common/dates.js';
+import { LONGEST_NUMBER } from '../../../common/input/numbers.js';
+import { fold } from '../../../common/text.js';
 import { isBlank, plainFigures, tidy, tidyLine } from '../values/text.js';
 
 /** @import { Column } from '../columns/columns.js' */
@@ -13,6 +15,10 @@ import { isBlank, plainFigures, tidy, tidyLine } from '../values/text.js';
  * @typedef {object} ReadRow
  * @property {number} number
  * @property {Record<string, Cell | undefined>} cells By field. A blank one is undefined.
+ * @property {Cell[]} scores Those of a club's tasters.
+ * @property {string[]} texts Its cells as they stand in the file.
+ * @property {boolean} isAlone Only one of them is filled.
+ * @property {string} variant What the columns say that might hold a part of its name.
  * @property {string[]} extras The lines for the notes, from columns that have no field.
  * @property {string} [fault] Why it is no record at all.
  */
@@ -30,6 +36,9 @@ import { isBlank, plainFigures, tidy, tidyLine } from '../values/text.js';
 /** @type {(label: string, text: string) => string} */
 export const noteLine = (label, text) => `${label.replace(/\s*:$/, '')}: ${text}`;
 
+/** @param {string} cell */
+const isFilled = (cell) => cell.trim() !== '';
+
 /** @type {(cell: Cell) => Remark} */
 const cannotHold = ({ column, text }) => [
   `A value under “${column.header}” that the app can't hold goes into the notes.`,
@@ -46,10 +55,11 @@ function cellReader(column, { read, prose, figures, unique, exact }) {
   function cellOf(raw) {
     const text = exact ? exact(raw) : prose ? tidy(raw) : tidyLine(raw);
     if (exact ? !text : isBlank(text)) return null;
-    const { value, error, isNoNumber, keep, key, remark } = read(
-      figures ? plainFigures(text) : text,
-    );
-    return { text, column, value, error, isNoNumber, keep, key, remark };
+    if (figures && text.length > 2 * LONGEST_NUMBER)
+      return { text, column, error: 'It is too long.' };
+    const reading = read(figures ? plainFigures(text) : text);
+    const { value, error, keep, key, remark } = reading;
+    return { text, column, value, error, keep, key, remark, exact: reading.exact };
   }
   if (prose || unique) return cellOf;
   // Most columns repeat a few values, so each is read once.
@@ -91,14 +101,26 @@ export function rowReader(columns, rules, headers) {
 
   return ({ number, cells: raw }) => {
     /** @type {ReadRow} */
-    const row = { number, cells: { ...noCells }, extras: [], fault: faultOf(raw) };
+    const row = {
+      number,
+      cells: { ...noCells },
+      scores: [],
+      texts: raw,
+      isAlone: raw.findIndex(isFilled) === raw.findLastIndex(isFilled),
+      variant: '',
+      extras: [],
+      fault: faultOf(raw),
+    };
     for (const { at, field, read } of readers) {
       const cell = raw[at] && read(raw[at]);
-      if (cell) row.cells[field] = cell;
+      if (cell && field === 'score') row.scores.push(cell);
+      else if (cell) row.cells[field] = cell;
     }
-    for (const { at, header } of others) {
+    for (const { at, header, mayName } of others) {
       const text = raw[at] && tidy(raw[at]);
-      if (!isBlank(text)) row.extras.push(noteLine(header, text));
+      if (isBlank(text)) continue;
+      row.extras.push(noteLine(header, text));
+      if (mayName) row.variant += `${fold(text)}|`;
     }
     return row;
   };

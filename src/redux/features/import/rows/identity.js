@@ -46,10 +46,10 @@ export function idMaker() {
 /**
  * Empty for a record that no import made.
  * @param {string} id
- * @returns {{source?: string, name?: string, what?: string}}
+ * @returns {{source?: string, name?: string, what?: string, state?: string}}
  */
 export function partsOf(id) {
-  if (id[1] !== '-') return {};
-  const [source, name, what] = id.split('-');
-  return { source, name, what };
+  if (!/^[iw]-/.test(id)) return {};
+  const [source, name, what, state] = id.split('-');
+  return { source, name, what, state };
 }

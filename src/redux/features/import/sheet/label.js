@@ -1,12 +1,14 @@
 import { lineProblem } from '../../../common/input/fields.js';
 import { isWithin, LINE_LIMIT } from '../../../common/shapes.js';
-import { fold } from '../../../common/text.js';
 import { abvInName } from '../../../whisky/distilleries/numbersInName.js';
 import { readName } from '../../../whisky/distilleries/readName.js';
 import { BOTTLE_LIMITS } from '../../../whisky/label.js';
+import { isPlace } from '../../../whisky/regions.js';
+import { namesMaker } from '../columns/names.js';
 import { noteLine } from '../rows/cells.js';
 import { readStrength } from '../values/amounts.js';
 import { plainFigures } from '../values/text.js';
+import { readSpirit } from '../values/words.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { ReadRow, RowValues } from '../rows/cells.js' */
@@ -15,6 +17,8 @@ export const LABEL_FACTS = /** @type {const} */ ([
   'distillery',
   'bottler',
   'spiritType',
+  'style',
+  'batch',
   'region',
   'caskType',
   'ageYears',
@@ -28,6 +32,10 @@ export const LABEL_FACTS = /** @type {const} */ ([
 const ONLY_AN_AGE = /^\d\d?[ -]?(y|yo|yrs?|years?)?([ -]old)?$/i;
 const ONLY_MARKS = /^[ -/:-@[-`{-~]*(csv)?$/;
 
+/** @type {(cells: ReadRow['cells']) => boolean} Such a row belongs to the distillery above it. */
+export const isOnlyAnAge = ({ brand, name, series, distillery }) =>
+  !brand && !distillery && !(name && series) && ONLY_AN_AGE.test((name ?? series)?.text ?? '');
+
 /**
  * Brand, name and series in one. The distillery stands in where they would name no whisky.
  * @param {ReadRow['cells']} cells
@@ -38,7 +46,7 @@ export function nameOf({ brand, name, series, distillery, ageYears }) {
   const rest = own && series ? `${own} ${series.text}` : own || (series?.text ?? '');
   if (!maker) return rest;
   if (!rest) return ageYears?.value ? `${maker} ${ageYears.value}` : maker;
-  return fold(rest).includes(fold(maker)) ? rest : `${maker} ${rest}`;
+  return namesMaker(rest, maker) ? rest : `${maker} ${rest}`;
 }
 
 /**
@@ -59,6 +67,28 @@ function abvOf(name, row) {
   return abv;
 }
 
+/** @type {(row: RowValues) => string | undefined} */
+function batchOf(row) {
+  const [batch, barrel] = [row.take('batch'), row.take('barrel')];
+  const both = batch && barrel && `${batch}, barrel ${barrel}`;
+  if (both && lineProblem(both, 'Batch')) return (row.refuse(row.cells.barrel), batch);
+  return both || batch || barrel;
+}
+
+/**
+ * A type such as "Bourbon" tells both the spirit and its style.
+ * @type {(row: RowValues) => {spiritType?: Bottle['spiritType'], style?: string, region?: string}}
+ */
+function kindOf(row) {
+  const [type, style] = [row.take('spiritType'), row.take('style')];
+  if (style && type?.style) row.keepInNotes(row.cells.spiritType);
+  const kind = style ?? type?.style;
+  const spiritType = type?.spirit ?? (style && readSpirit(style).value.spirit);
+  // Many lists have "Bourbon" and "Islay" in one column.
+  const isRegion = kind && !spiritType && !row.cells.region && isPlace(kind);
+  return isRegion ? { spiritType, style: undefined, region: kind } : { spiritType, style: kind };
+}
+
 /**
  * @param {string} name
  * @param {RowValues} row
@@ -72,8 +102,9 @@ export function labelOf(name, row) {
     row.lines.push(noteLine('Name', name));
     row.remarks.push(['A name that is too long is cut, and kept whole in the notes.']);
   }
+  const read = { abv: abvOf(label.name, row), batch: batchOf(row), ...kindOf(row) };
   for (const fact of LABEL_FACTS) {
-    const value = fact === 'abv' ? abvOf(label.name, row) : row.take(fact);
+    const value = fact in read ? read[/** @type {keyof typeof read} */ (fact)] : row.take(fact);
     if (value !== undefined) label[fact] = value;
   }
   return label;
@@ -92,17 +123,4 @@ export function impliedAge({ name, distillery }, row) {
   if (!isWithin(ageYears, BOTTLE_LIMITS.ageYears)) return null;
   row.remarks.push(['A bottle with no age of its own takes the one in its name.', name]);
   return ageYears;
-}
-
-/**
- * Why a row with no ABV can't be an owned bottle.
- * @param {ReadRow['cells']} cells
- */
-export function abvProblem({ abv, proof }) {
-  const cell = abv ?? proof;
-  if (!cell?.error) return 'It has no ABV, which a bottle that you own needs.';
-  const typed = `“${cell.text.slice(0, 40)}”`;
-  return cell.isNoNumber
-    ? `Its ABV, ${typed}, is not a number.`
-    : `Its ABV is ${typed}. ${cell.error}`;
 }

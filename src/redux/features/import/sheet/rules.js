@@ -1,4 +1,5 @@
 import { dayProblem } from '../../../common/input/fields.js';
+import { readNumber } from '../../../common/input/numbers.js';
 import { readPrice } from '../../../common/input/prices.js';
 import { perText } from '../../../common/memo.js';
 import { isWhole } from '../../../common/shapes.js';
@@ -19,6 +20,15 @@ import { flagOf, peatOf, readerOf, readSpirit, statusOf } from '../values/words.
 const LARGEST_UNCLEAR_SIZE = 450;
 /** A bare rating up to this could be on more than one scale. */
 const LARGEST_UNCLEAR_RATING = 20;
+
+const QUANTITY = {
+  name: 'Quantity',
+  example: '2',
+  unit: /^(x|bottles?|btls?\.?|pcs\.?)$/i,
+  min: 0,
+  max: 100,
+  decimals: 0,
+};
 
 /** @param {number[]} numbers */
 const areFractions = (numbers) => numbers.every((number) => number <= 1);
@@ -41,9 +51,12 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask,
   const headerOf = (/** @type {string} */ field) => columnFor(columns, field)?.header ?? '';
   const isWhiskybase = format === 'whiskybase';
   const sizeUnit = isWhiskybase ? 'ml' : unitIn(columnFor(columns, 'volumeMl'));
-  const levelUnit =
-    unitIn(columnFor(columns, 'levelPct')) ??
-    (areFractions(numbers.levelPct) ? 'fraction' : 'percent');
+  const levelHeader = headerOf('levelPct');
+  const statedLevelUnit = /%|percent|pct/i.test(levelHeader)
+    ? 'percent'
+    : unitIn(columnFor(columns, 'levelPct'));
+  const levelUnit = statedLevelUnit ?? answers.levelUnit;
+  const isFraction = levelUnit === 'percent' && areFractions(numbers.levelPct);
   const scale = isWhiskybase ? 100 : scaleIn(headerOf('rating'));
   const strengthUnit = areFractions(numbers.abv) ? 'fraction' : 'percent';
   const headerCurrency = /[$€£¥]|\b(EUR|USD|GBP|CHF)\b/i.exec(headerOf('price'))?.[0].toUpperCase();
@@ -52,6 +65,10 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask,
   if (!scale && numbers.rating.some((points) => points <= LARGEST_UNCLEAR_RATING)) ask('scale');
   if (answers.holds === 'owned' && !sizeUnit) {
     if (numbers.volumeMl.some((size) => size <= LARGEST_UNCLEAR_SIZE)) ask('sizeUnit');
+  }
+  if (answers.holds === 'owned' && !statedLevelUnit && numbers.levelPct.length > 0) {
+    const mayBeCl = (sizeUnit ?? answers.sizeUnit) === 'cl' && !isFraction;
+    if (mayBeCl || numbers.levelPct.some((level) => level > 100)) ask('levelUnit');
   }
 
   const dayOf = perText((text) => {
@@ -67,6 +84,11 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask,
     isWhiskybase && bareNumber(text) === 0 ? {} : read(text);
   /** @type {(read: Reader) => Rule} */
   const figures = (read) => ({ read, figures: true });
+  const rating = figures((text) =>
+    bareNumber(text) === 0
+      ? { remark: isWhiskybase ? undefined : 'A rating of 0 is taken for no rating.' }
+      : readScore(text, scale ?? Number(answers.scale)),
+  );
   const line = { read: readLine };
   const prose = { read: asItIs, prose: true };
 
@@ -78,6 +100,9 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask,
     distillery: line,
     bottler: line,
     spiritType: { read: readSpirit },
+    style: line,
+    batch: line,
+    barrel: line,
     region: line,
     caskType: line,
     ageYears: figures(unlessUnset(readAge)),
@@ -91,7 +116,8 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask,
         : readerOf(peatOf)(text),
     ),
     volumeMl: figures(unlessUnset((text) => readSize(text, sizeUnit ?? answers.sizeUnit))),
-    levelPct: figures((text) => readFill(text, levelUnit)),
+    levelPct: figures((text) => readFill(text, isFraction ? 'fraction' : levelUnit)),
+    quantity: figures((text) => readNumber(text.replace(/^x ?/i, ''), QUANTITY)),
     status: { read: readerOf(statusOf) },
     // "Opened" heads a column of days, or one of yes and no.
     openedAt: figures((text) => {
@@ -108,9 +134,13 @@ export function sheetRules({ format, columns, survey: { numbers }, answers, ask,
     ),
     currency: line,
     location: line,
+    sample: { read: readerOf(flagOf) },
+    cameFrom: line,
     favorite: { read: readerOf(flagOf) },
     notes: prose,
-    rating: figures(unlessUnset((text) => readScore(text, scale ?? Number(answers.scale)))),
+    rating,
+    score: rating,
+    taster: line,
     date: figures(day),
     place: line,
     color: line,

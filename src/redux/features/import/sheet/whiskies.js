@@ -1,52 +1,112 @@
-import { noteProblem } from '../../../common/input/fields.js';
+import { addTo } from '../../../common/collections.js';
+import { fold } from '../../../common/text.js';
 import { factsAgree } from '../../../whisky/twins.js';
-import { digest } from '../rows/identity.js';
-import { bottlingDigest, joinParagraphs, newBottle } from './records.js';
+import { grouped, MOST_ROWS, Refusal } from '../file/refusal.js';
+import { digest, idMaker } from '../rows/identity.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
+/** @import { Tasting } from '../../../records/kinds/tastings.js' */
 /** @import { Sheet } from '../planFile.js' */
-/** @import { idMaker } from '../rows/identity.js' */
 /** @import { Entry } from './entry.js' */
-/** @import { Known } from './known.js' */
 /** @import { Label } from './label.js' */
 
 /**
- * The rows of a log that are about one whisky.
+ * One bottle or dram, with the rows that are about it.
  * @typedef {object} Whisky
- * @property {Label} label What they say of it between them.
+ * @property {string} id What it has if it is new.
+ * @property {Label} label What the rows say of it between them.
  * @property {Entry[]} entries
+ * @property {boolean} [isSpare] It is a further bottle of a row's quantity.
  * @property {string | null} [tastedFrom] The bottle of one of its tastings in the journal.
  * @property {boolean} [isTasted] Whether one of its rows adds a tasting.
- * @property {Home} [home]
+ * @property {Bottle} [found] In the journal.
+ * @property {'self' | 'twin' | 'shared'} [how] Whether an earlier state of its rows made that bottle,
+ *   something else did, or it stands for other rows as well.
+ * @property {Bottle} [bottle] As it will be. There is none if it stays deleted.
+ * @property {Map<Entry, string>} [unnoted] Why a row's words don't fit into its notes.
  */
 
 /**
- * Where a whisky's rows go.
- * @typedef {object} Home
- * @property {Bottle | null} bottle Null if it would be owned but has no ABV, or stays deleted.
+ * A row, as one that may hold a tasting.
+ * @typedef {object} Note
+ * @property {Entry} entry
+ * @property {Whisky} whisky
+ * @property {string} [id] What its tasting has if it is new. In a list, the bottle settles it.
+ * @property {Tasting} [found] In the journal.
  * @property {boolean} [isDeleted]
- * @property {boolean} isNew
- * @property {Map<Entry, string | undefined>} noted Rows whose notes are new, with why they don't fit.
  */
 
-/** Of several bottles with one name, the first is the most likely to have been poured. */
-const POURED_FROM = ['open', 'empty', 'dram', 'sealed'];
+/** Bounds the work for one row, however many bottlings share its name. */
+const MOST_NAMESAKES = 50;
 
-/** @param {Bottle} bottle */
-const rank = ({ owned, status }) => POURED_FROM.indexOf(owned ? status : 'dram');
+/** @type {(label: Label) => string} What makes a bottle this bottling. */
+const factsOf = ({ abv, ageYears, distillery, bottler, vintage, batch }) =>
+  `${abv}|${ageYears}|${fold(distillery)}|${fold(bottler)}|${fold(vintage)}` +
+  (batch ? `|${fold(batch)}` : '');
 
-/** Gives the rows of one name the same whisky, unless a fact such as the ABV tells them apart. */
-export function whiskyFinder() {
+/** @type {(whisky: Pick<Whisky, 'label' | 'entries'>) => string} */
+const bottlingDigest = ({ label, entries }) =>
+  digest(`${entries[0].name.digest}|${factsOf(label)}`);
+
+/**
+ * The parts of a row that change as its bottle is drunk. They are the row's own values, so that
+ * other answers give the same digest.
+ * @param {Entry} entry
+ */
+const stateDigest = ({ cells: { status, levelPct, openedAt, boughtOn, price, rating, date } }) =>
+  digest(
+    `${status?.value}|${levelPct?.value?.pct}|${openedAt?.key}|${boughtOn?.key}|` +
+      `${price?.value?.price}|${rating?.text}|${date?.key}`,
+  );
+
+/**
+ * In a list, each row is as many bottles as its quantity says.
+ * @param {Whisky[]} whiskies
+ * @returns {(entry: Entry) => Whisky}
+ */
+function lister(whiskies) {
+  const makeId = idMaker();
+  return (entry) => {
+    const { name, label, cells, copies } = entry;
+    const number = cells.rowId?.value;
+    const entries = [entry];
+    const what = number ? digest(`#${number}`) : bottlingDigest({ label, entries });
+    const state = stateDigest(entry);
+    for (let copy = 0; copy < copies; copy += 1) {
+      const id = makeId(name.digest, what, state, number ? 'w' : 'i');
+      whiskies.push({ id, label, entries, isSpare: copy > 0 });
+    }
+    if (whiskies.length > MOST_ROWS) {
+      throw new Refusal(`This file holds more than ${grouped(MOST_ROWS)} bottles. Split it.`);
+    }
+    return whiskies[whiskies.length - copies];
+  };
+}
+
+/**
+ * In a log, the rows of one name share a whisky, unless a fact such as the ABV tells them apart.
+ * @param {Whisky[]} whiskies
+ * @returns {(entry: Entry) => Whisky}
+ */
+function joiner(whiskies) {
   /** @type {Map<string, Whisky[]>} */
   const byName = new Map();
-  /** @param {Entry} entry */
+  /** @type {Map<string, Whisky>} */
+  const byFacts = new Map();
   return (entry) => {
-    const namesakes = byName.get(entry.name.key) ?? [];
-    let whisky = namesakes.find(({ label }) => factsAgree(label, entry.label));
+    const name = `${entry.name.key}|${entry.variant}`;
+    const facts = `${name}|${factsOf(entry.label)}`;
+    let whisky =
+      byFacts.get(facts) ??
+      byName
+        .get(name)
+        ?.slice(0, MOST_NAMESAKES)
+        .find(({ label }) => factsAgree(label, entry.label));
     if (!whisky) {
-      namesakes.push((whisky = { label: { ...entry.label }, entries: [] }));
-      byName.set(entry.name.key, namesakes);
+      whiskies.push((whisky = { id: '', label: { ...entry.label }, entries: [] }));
+      addTo(byName, name, whisky);
     }
+    byFacts.set(facts, whisky);
     const label = /** @type {Record<string, unknown>} */ (whisky.label);
     for (const fact in entry.label) label[fact] ??= entry.label[/** @type {keyof Label} */ (fact)];
     whisky.entries.push(entry);
@@ -55,65 +115,20 @@ export function whiskyFinder() {
 }
 
 /**
- * @param {string} before
  * @param {Entry[]} entries
- */
-function withNotesOf(before, entries) {
-  let notes = before;
-  /** @type {Home['noted']} */
-  const noted = new Map();
-  for (const entry of entries) {
-    if (!entry.notes || `\n${notes}\n`.includes(`\n${entry.notes}\n`)) continue;
-    const more = joinParagraphs(notes, entry.notes);
-    const problem = noteProblem(more, "Its bottle's note");
-    if (!problem) notes = more;
-    noted.set(entry, problem);
-  }
-  return { notes, noted };
-}
-
-/**
- * Finds or makes a whisky's bottle, and gives it the notes that it lacks.
- * @param {Whisky} whisky
- * @param {Known['bottles']} index
- * @param {ReturnType<typeof idMaker>} makeId
  * @param {Sheet} sheet
- * @returns {Home}
  */
-export function homeOf(
-  { label, entries, tastedFrom, isTasted },
-  index,
-  makeId,
-  { outcome, at, staysDeleted },
-) {
-  const [{ name, stock }] = entries;
-  const what = bottlingDigest(name.digest, label);
-  const id = makeId(name.digest, what, digest(entries.map(({ notes }) => notes).join('')));
-  // These very notes came in before, and are the user's to edit since.
-  const unchanged = index.byId.get(id);
-  if (unchanged) return { bottle: unchanged, isNew: false, noted: new Map() };
-
-  const found =
-    index.byId.get(tastedFrom ?? '') ??
-    index
-      .alike(Object.values(name))
-      .filter((bottle) => factsAgree(label, bottle))
-      .sort((a, b) => rank(a) - rank(b))[0] ??
-    index.byWhat.get(what)?.[0];
-  if (found) {
-    const latest = outcome.changed.get(found.id) ?? found;
-    const { notes, noted } = withNotesOf(latest.notes, entries);
-    if (notes !== latest.notes) outcome.changed.set(found.id, { ...found, notes });
-    return { bottle: found, isNew: false, noted };
-  }
-
-  // A new tasting needs its bottle, deleted or not.
-  if (!isTasted && staysDeleted('bottles', id))
-    return { bottle: null, isNew: false, isDeleted: true, noted: new Map() };
-  if (stock.owned && !label.abv) return { bottle: null, isNew: false, noted: new Map() };
-  const { notes, noted } = withNotesOf('', entries);
-  const favorite = entries.some((entry) => entry.stock.favorite);
-  const bottle = newBottle(id, { label, stock: { ...stock, favorite }, notes }, at);
-  outcome.bottles.push(bottle);
-  return { bottle, isNew: true, noted };
+export async function whiskiesOf(entries, { joins, each }) {
+  /** @type {Whisky[]} */
+  const whiskies = [];
+  /** @type {Note[]} */
+  const notes = [];
+  const whiskyOf = (joins ? joiner : lister)(whiskies);
+  await each(entries, (entry) => notes.push({ entry, whisky: whiskyOf(entry) }));
+  const makeId = idMaker();
+  await each(joins ? whiskies : [], (whisky) => {
+    const state = digest(whisky.entries.map((entry) => entry.notes).join(''));
+    whisky.id = makeId(whisky.entries[0].name.digest, bottlingDigest(whisky), state);
+  });
+  return { whiskies, notes };
 }

@@ -22,6 +22,7 @@ const STRENGTHS = {
   ukProof: { times: 4 / 7, remark: 'British proof is converted: 100 proof is 57.14%.' },
 };
 
+const SIZE_IN_NAME = /(?:^|[^\w.,])(\d{1,4}(?:[.,]\d{1,3})? ?(?:[mc]?l|ltr|lit(?:re|er)s?))\b/i;
 const OUT_OF = /^([\d.,]+) ?(?:\/|out of|of|von) ?(\d+)$/i;
 const STARS = /^([\d.,]+) ?(?:stars?|sterne|★|\*)$/i;
 
@@ -55,6 +56,16 @@ export function readStrength(text, unit) {
  */
 export const readSize = (text, unit) =>
   readBottleVolume(/^\d+[.,]\d{3}$/.test(text) ? `${text} ${unit}` : text, unit);
+
+/**
+ * The size that a name states, in ml.
+ * @param {string} name
+ * @returns {number | undefined}
+ */
+export function sizeInName(name) {
+  const [, size] = SIZE_IN_NAME.exec(name) ?? [];
+  return (size && readSize(size, 'ml').value) || undefined;
+}
 
 /**
  * A level's value is `{pct}`, `{ml}` or `{status}`.
@@ -116,8 +127,8 @@ export function readScore(text, scale) {
   if (reading.error) return reading;
   if (reading.value !== exact) {
     const remark = 'A rating is rounded to a whole number, and kept as typed in the comment.';
-    return { ...reading, keep: true, remark };
+    return { ...reading, exact, keep: true, remark };
   }
   const remark = outOf === 100 ? undefined : `Ratings out of ${outOf} become ratings out of 100.`;
-  return { ...reading, remark };
+  return { ...reading, exact, remark };
 }

@@ -3,8 +3,9 @@ import { lineProblem } from '../../../common/input/fields.js';
 /**
  * What a cell means, or why the app can't hold it. `keep` asks for the cell in the notes as well,
  * where the value says less than was typed. `key` stands for a day whatever the date order.
+ * `exact` is a rating before it was rounded.
  * @typedef {{value?: any, error?: string, keep?: boolean, key?: string, remark?: string,
- *   isNoNumber?: boolean}} Value
+ *   exact?: number}} Value
  */
 
 /** @typedef {(text: string) => Value} Reader */
@@ -51,7 +52,7 @@ export function plainFigures(text) {
  * @param {string} text
  */
 export const bareNumber = (text) =>
-  /^(?:\d+[.,]?\d*|[.,]\d+)$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  /^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 
 /** @type {Reader} */
 export function readLine(text) {
@@ -61,3 +62,6 @@ export function readLine(text) {
 
 /** @type {Reader} */
 export const asItIs = (value) => ({ value });
+
+/** @type {(...parts: (string | undefined)[]) => string} */
+export const joinLines = (...parts) => parts.filter(Boolean).join('\n');

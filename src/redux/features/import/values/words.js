@@ -1,5 +1,7 @@
 import { fold } from '../../../common/text.js';
-import { PEAT_NAMES } from '../../../whisky/label.js';
+import { readMaker } from '../../../whisky/distilleries/readName.js';
+import { PEAT_NAMES, SPIRIT_TYPES } from '../../../whisky/label.js';
+import { readLine } from './text.js';
 
 /** @import { Reader } from './text.js' */
 
@@ -52,18 +54,16 @@ export const peatOf = wordsFor([
   [4, `${PEAT_NAMES[4]}|heavy|heavily peated`],
 ]);
 
-const SPIRITS = Object.entries({
-  whisky: /whiske?y|malt|bourbon|scotch|\brye\b/,
-  rum: /\b(rh?um|ron)\b/,
-  brandy: /brandy|cognac|armagnac|calvados|grappa|pisco/,
-  agave: /agave|tequila|mezcal/,
-  gin: /\b(gin|genever)\b/,
-  other: /^other$|vodka|liqueur/,
-});
+/** @type {(plain: string) => string | undefined} Words that tell a spirit, though not in a name. */
+const spiritOfType = (plain) =>
+  SPIRIT_TYPES.find((spirit) => spirit === plain) ??
+  (/vodka|liqueur/.test(plain) ? 'other' : /malt/.test(plain) ? 'whisky' : undefined);
 
-/** @type {Reader} "Single malt" says more than the app's "whisky", and so is kept too. */
+/** @type {Reader} Its value is `{spirit, style}`. "Single malt" says more than "whisky", and is a style. */
 export function readSpirit(text) {
+  const { error } = readLine(text);
+  if (error) return { error };
   const plain = fold(text).replace('whiskey', 'whisky');
-  const [value] = SPIRITS.find(([, words]) => words.test(plain)) ?? [];
-  return { value, keep: value !== plain };
+  const spirit = spiritOfType(plain) ?? readMaker(text).spiritType;
+  return { value: { spirit, style: spirit === plain ? undefined : text } };
 }

@@ -1,0 +1,165 @@
+import { byId } from '../../../common/collections.js';
+import { bottlingKey, factsAgree, nameKey } from '../../../whisky/twins.js';
+import { digest, idMaker, partsOf } from '../rows/identity.js';
+import { RecordIndex } from '../rows/recordIndex.js';
+import { unscaledPoints } from '../values/amounts.js';
+
+/** @import { Tasting } from '../../../records/kinds/tastings.js' */
+/** @import { Sheet } from '../planFile.js' */
+/** @import { Entry } from './entry.js' */
+/** @import { Note } from './whiskies.js' */
+
+/** @typedef {Awaited<ReturnType<typeof tastingMatcher>>} TastingMatcher */
+
+const WORDS = /** @type {const} */ (['nose', 'palate', 'finish', 'comment']);
+/** A line that an import wrote under a column's name. */
+const LABELLED = /^[^:\n]{1,60}: .*$/gm;
+
+/** @type {(bottleId: string | null, day: string) => string} A list's row has one tasting a day. */
+const listId = (bottleId, day) => `t-${digest(`${bottleId} ${day}`)}`;
+
+/** @param {Tasting} tasting */
+export const isImported = ({ id }) => /^[it]-/.test(id);
+
+/**
+ * Whether its row had no day. An earlier version then gave it one.
+ * @param {Tasting} tasting
+ */
+function hadNoDay({ id, date, bottleId }) {
+  const { name, what, state } = partsOf(id);
+  return (
+    date === null || (what ? what === digest(`${name}|${state}`) : id === listId(bottleId, ''))
+  );
+}
+
+/**
+ * A log's tasting is known by its whisky and its day, and by all its words if it has no day.
+ * @type {(entry: Entry, makeId: ReturnType<typeof idMaker>) => string}
+ */
+function logId({ name, ownDay, cells, tasting }, makeId) {
+  const { place, nose, palate, finish } = tasting ?? {};
+  const state = digest(`${cells.rating?.text}|${place}|${nose}|${palate}|${finish}`);
+  return makeId(name.digest, digest(`${name.digest}|${ownDay || state}`), state);
+}
+
+/** @type {(entry: Entry) => (number | undefined)[]} Also as read on no scale, or as the user's edit. */
+const ratingsOf = ({ tasting, cells }) => [
+  tasting?.rating,
+  Math.round(unscaledPoints(cells.rating?.text ?? '')),
+];
+
+/**
+ * Finds the rows' tastings in the journal. It does so at once for those whose id is there, and for
+ * the rest when their bottles have been found.
+ * @param {Note[]} all
+ * @param {Sheet} sheet
+ */
+export async function tastingMatcher(all, sheet) {
+  const { pending, each, joins, isEdited, staysDeleted } = sheet;
+  const notes = all.filter(({ entry }) => entry.tasting);
+  const bottles = byId(pending.shown('bottles'));
+  const index = /** @type {RecordIndex<Tasting>} */ (new RecordIndex());
+  const isNeeded = all.some(({ entry }) => entry.tasting || entry.guests.length > 0);
+  await each(isNeeded ? pending.shown('tastings') : [], (tasting) => {
+    const bottle = bottles.get(tasting.bottleId ?? '');
+    const name = bottle ? bottlingKey(bottle) : nameKey(tasting.bottleNameSnapshot);
+    const days = [tasting.date, isImported(tasting) && hadNoDay(tasting) ? '' : null];
+    const keys = days.flatMap((day) =>
+      day === null ? [] : [`${name}|${day}`, `${name}|${day}|${tasting.rating}`],
+    );
+    index.add(tasting, [tasting.id, partsOf(tasting.id).what, ...keys]);
+  });
+
+  /** @type {(tasting: Tasting, field: string) => boolean} */
+  const isRewritten = (tasting, field) =>
+    isImported(tasting) && isEdited('tastings', tasting, field, { isImported: true });
+  /**
+   * Whether a row and a tasting have words in common. It is undefined if either has none.
+   * @type {(entry: Entry, tasting: Tasting) => boolean | undefined}
+   */
+  function shareWords({ cells, tasting: own }, tasting) {
+    const said = [...WORDS, 'notes'].flatMap((field) => cells[field]?.text ?? []);
+    const text = WORDS.map((field) => tasting[field]).join('\n');
+    if (!own || said.length === 0) return undefined;
+    if (said.some((words) => text.includes(words))) return true;
+    const isSilent = !text.replace(LABELLED, '').trim();
+    return isSilent || WORDS.some((field) => isRewritten(tasting, field)) ? undefined : false;
+  }
+
+  const makeId = idMaker();
+  await each(joins || index.queues.size > 0 ? notes : [], (note) => {
+    note.id = logId(note.entry, makeId);
+    note.found = index.take([note.id], (tasting) => shareWords(note.entry, tasting) !== false);
+    note.whisky.tastedFrom ??= note.found?.bottleId;
+  });
+  const isSameLog = sheet.isRemembered || index.taken.size > notes.length / 2;
+
+  /** @type {(note: Note) => string} */
+  const nameOf = ({ entry, whisky }) => (whisky.found ? bottlingKey(whisky.found) : entry.name.key);
+  /** @type {(note: Note, tasting: Tasting) => boolean} */
+  function isOfItsWhisky({ whisky: { found, label } }, { bottleId }) {
+    const bottle = bottles.get(bottleId ?? '');
+    return bottle ? bottle === found || Boolean(found && factsAgree(label, bottle)) : joins;
+  }
+  /** @type {(note: Note, day: string, fits?: (tasting: Tasting) => boolean) => Tasting | undefined} */
+  const takeEqual = (note, day) =>
+    index.take(
+      ratingsOf(note.entry).map((rating) => `${nameOf(note)}|${day}|${rating}`),
+      (tasting) => isOfItsWhisky(note, tasting) && shareWords(note.entry, tasting) !== false,
+    );
+  /**
+   * The same note, though its rating or its words have changed. If both have, it is a second note.
+   * @type {(note: Note, tasting: Tasting) => boolean}
+   */
+  function isEarlierState({ entry }, tasting) {
+    const shares = shareWords(entry, tasting);
+    const isRatedAlike =
+      ratingsOf(entry).includes(tasting.rating) || isRewritten(tasting, 'rating');
+    if (shares || (isRatedAlike && shares === undefined)) return true;
+    return isSameLog && isImported(tasting) && (isRatedAlike || shares === undefined);
+  }
+
+  /** @type {((note: Note) => Tasting | undefined)[]} The surest first. */
+  const ways = [
+    ({ entry, whisky }) =>
+      whisky.found && !joins ? index.take([listId(whisky.found.id, entry.ownDay)]) : undefined,
+    (note) => takeEqual(note, note.entry.tasting?.date ?? ''),
+    (note) =>
+      index.take([partsOf(note.id ?? '').what ?? ''], (one) => isEarlierState(note, one)) ??
+      index.take(
+        [`${nameOf(note)}|${note.entry.tasting?.date ?? ''}`],
+        (one) => isOfItsWhisky(note, one) && isEarlierState(note, one),
+      ),
+    (note) => takeEqual(note, ''),
+  ];
+
+  return {
+    async matchTheRest() {
+      for (const way of index.queues.size > 0 ? ways : []) {
+        await each(notes, (note) => void (note.found ??= way(note)));
+      }
+      await each(notes, (note) => {
+        const { entry, whisky, found } = note;
+        if (found) return;
+        if (!joins) note.id = listId(whisky.found?.id ?? whisky.id, entry.ownDay);
+        // A second note of one day may differ only in what its id leaves out.
+        while (joins && index.queues.has(String(note.id))) note.id = logId(entry, makeId);
+        const isDeleted = staysDeleted('tastings', String(note.id));
+        if (isDeleted) [note.id, note.isDeleted] = [undefined, joins];
+        else whisky.isTasted = true;
+      });
+    },
+
+    /**
+     * Whether an earlier version took this guest's row for a tasting of the user's.
+     * @type {(note: Note, line: string) => boolean}
+     */
+    hasAsOwn: (note, line) =>
+      [note.entry.cells.date?.value ?? '', ''].some((day) =>
+        index.take(
+          [`${nameOf(note)}|${day}`],
+          (tasting) => isImported(tasting) && tasting.comment.split('\n').includes(line),
+        ),
+      ),
+  };
+}
