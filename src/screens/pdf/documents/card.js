@@ -4,7 +4,7 @@ import { capitalize, plural } from '../../../redux/common/text';
 import { html } from '../../../redux/device/printing/html';
 import { describeWater } from '../../../redux/features/tastings/form';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
-import { PEAT_NAMES } from '../../../redux/whisky/label';
+import { formatStrength, PEAT_NAMES } from '../../../redux/whisky/label';
 import { SENSES, shadeOf } from '../../../redux/whisky/terms/descriptors';
 import { joinFacts } from '../../shared/joinFacts';
 import { header, page } from './page';
@@ -13,6 +13,7 @@ import { header, page } from './page';
 /** @import { Piece } from '../../../redux/device/printing/html' */
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 /** @import { Tasting } from '../../../redux/records/kinds/tastings' */
+/** @import { StrengthUnit } from '../../../redux/whisky/label' */
 
 const RADIUS = 92;
 
@@ -127,16 +128,24 @@ function factList(facts) {
   return known.length > 0 && html`<dl>${known}</dl>`;
 }
 
-/** @param {Bottle} bottle */
-const bottleFacts = ({ ageYears, abv, peatLevel, ...bottle }) => ({
+/**
+ * @param {Bottle} bottle
+ * @param {StrengthUnit} strengthUnit
+ */
+const bottleFacts = ({ ageYears, abv, peatLevel, ...bottle }, strengthUnit) => ({
   Distillery: bottle.distillery,
+  Style: bottle.style && capitalize(bottle.style),
   Region: bottle.region,
   Age: ageYears !== null && plural(ageYears, 'year'),
-  ABV: abv !== null && `${abv}%`,
+  ...(abv !== null &&
+    (strengthUnit === 'abv'
+      ? { ABV: `${abv}%` }
+      : { Strength: formatStrength(abv, strengthUnit) })),
   Cask: bottle.caskType,
   Peat: peatLevel !== null && capitalize(PEAT_NAMES[peatLevel]),
   Bottler: bottle.bottler,
   Vintage: bottle.vintage,
+  'Batch or barrel': bottle.batch,
 });
 
 /** @param {string | undefined} shade */
@@ -160,11 +169,12 @@ const note = (title, text, before) =>
  * @param {object} parts
  * @param {Tasting} parts.tasting
  * @param {VolumeUnit} parts.unit
+ * @param {StrengthUnit} [parts.strengthUnit]
  * @param {Bottle} [parts.bottle]
  * @param {string} [parts.flightName]
  * @param {string | null} [parts.photo] A `data:` address.
  */
-export function tastingCard({ tasting, unit, bottle, flightName, photo }) {
+export function tastingCard({ tasting, unit, strengthUnit = 'abv', bottle, flightName, photo }) {
   const { date, color, glassware, wheel, rating } = tasting;
   const title = bottle?.name ?? tasting.bottleNameSnapshot;
   const pictures = [
@@ -172,17 +182,17 @@ export function tastingCard({ tasting, unit, bottle, flightName, photo }) {
     wheel.some(Boolean) && wheelPicture(wheel),
   ];
   return page(
-    `${date} ${title}`,
+    date ? `${date} ${title}` : title,
     STYLE,
     html`
       ${header({
         heading: tasting.blind ? 'Tasted blind' : 'Tasting note',
         title,
-        detail: joinFacts(formatDay(date), tasting.place),
+        detail: joinFacts(date && formatDay(date), tasting.place),
         aside: html`<p class="rating small"><span class="strong">${rating}</span> of 100</p>`,
       })}
       ${factList({
-        ...(bottle && bottleFacts(bottle)),
+        ...(bottle && bottleFacts(bottle, strengthUnit)),
         Glass: glassware && capitalize(glassware),
         Water: describeWater(tasting, unit),
         Flight: flightName,

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Chip } from '../../../components/forms/Chip';
 import { Dial } from '../../../components/forms/Dial';
@@ -7,7 +7,7 @@ import { MinusIcon, PlusIcon } from '../../../components/icons';
 import { Row, Stack } from '../../../components/layout';
 import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
-import { type, useColors } from '../../../components/theme';
+import { space, type, useColors } from '../../../components/theme';
 import { formatDay } from '../../../redux/common/dates';
 import { LINE_LIMIT } from '../../../redux/common/shapes';
 import { readRating } from '../../../redux/features/tastings/form';
@@ -141,7 +141,9 @@ export function RatingPicker({ values, onChange, noteId, dram, error, wanted, on
       </FieldFrame>
       <Ranges rating={rating} onPick={set} />
       {/* Only once this rating is given, so that the last one does not lead it. */}
-      {dram && rating !== null && <LastTime dram={dram} noteId={noteId} day={values.date} />}
+      <View style={styles.lastTime}>
+        {dram && rating !== null && <LastTime dram={dram} noteId={noteId} day={values.date} />}
+      </View>
     </Stack>
   );
 }
@@ -157,6 +159,8 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   verdict: { alignSelf: 'center', width: '100%', maxWidth: 360 },
+  // Its room is kept, or a dialog would grow and move the dial under the finger.
+  lastTime: { minHeight: type.label.lineHeight, marginVertical: -space.xs },
   half: { flexGrow: 1, maxWidth: '100%' },
   range: { flexGrow: 1, minWidth: 50, gap: 2 },
   caption: { fontSize: 13, lineHeight: 18 },
