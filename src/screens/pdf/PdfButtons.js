@@ -56,6 +56,7 @@ export function PdfButton({ label, make, icon = PrinterIcon }) {
 /** @param {{tasting: import('../../redux/records/kinds/tastings').Tasting}} props */
 export function TastingCardButton({ tasting }) {
   const unit = useAppSelector(selectUnit);
+  const strengthUnit = useStrengthUnit();
   const bottle = useAppSelector((state) => selectBottle(state, tasting.bottleId));
   const flightName = useAppSelector((state) => selectFlight(state, tasting.flightId)?.name);
   return (
@@ -64,7 +65,7 @@ export function TastingCardButton({ tasting }) {
       icon={FileTextIcon}
       make={async ({ tastingCard }) => {
         const photo = tasting.photoName && (await photoDataUri(tasting.photoName, 'full'));
-        return tastingCard({ tasting, unit, bottle, flightName, photo });
+        return tastingCard({ tasting, unit, strengthUnit, bottle, flightName, photo });
       }}
     />
   );

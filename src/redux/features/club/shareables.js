@@ -1,5 +1,5 @@
-import { formatDay } from '../../common/dates.js';
 import { listWords, plural } from '../../common/text.js';
+import { dayBesideName } from '../flights/flight.js';
 import { nameOf } from '../planner/pour.js';
 
 /** @import { Flight } from '../../records/kinds/flights.js' */
@@ -8,10 +8,8 @@ import { nameOf } from '../planner/pour.js';
 /** @import { Result } from './result.js' */
 
 /** @param {Flight} flight */
-const footnoteOf = ({ kind, name, date }) =>
-  [kind === 'blind' && 'Tasted blind', date && !name.includes(formatDay(date)) && formatDay(date)]
-    .filter(Boolean)
-    .join(' · ');
+const footnoteOf = (flight) =>
+  [flight.round && 'Tasted blind', dayBesideName(flight)].filter(Boolean).join(' · ');
 
 /** @type {(flight: Flight, ranking: ReturnType<typeof rankingOf>) => Shareable} */
 export const shareableRanking = (flight, ranking) => ({

@@ -1,5 +1,5 @@
 import { byId } from '../../common/collections.js';
-import { isDay } from '../../common/dates.js';
+import { formatDay, isDay } from '../../common/dates.js';
 import { lineProblem } from '../../common/input/fields.js';
 import { compareText } from '../../common/text.js';
 import { MOST_POURS } from '../../whisky/flights.js';
@@ -28,6 +28,10 @@ export const nameProblem = (name, noun) => lineProblem(name, 'Name', `Give the $
  */
 export const eveningDayProblem = (day) =>
   !day || (isDay(day) && day >= '1900') ? undefined : 'Pick a full date, from 1900 on.';
+
+/** @type {(flight: Pick<Flight, 'name' | 'date'>) => string | null} Unless the name has said it. */
+export const dayBesideName = ({ name, date }) =>
+  date && !name.includes(formatDay(date)) ? formatDay(date) : null;
 
 /**
  * The pours in their order. Two that have been joined since are one, except in a round's glasses.

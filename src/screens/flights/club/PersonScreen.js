@@ -4,7 +4,6 @@ import { Screen } from '../../../components/frames/Screen';
 import { Card, Columns, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { findRecord } from '../../../redux/common/collections';
-import { formatDay } from '../../../redux/common/dates';
 import { plural } from '../../../redux/common/text';
 import { selectBlindRecord } from '../../../redux/features/blind/table';
 import { selectNameOf } from '../../../redux/features/cellar/labels';
@@ -13,6 +12,7 @@ import {
   selectFavoritesOf,
   selectScoringOf,
 } from '../../../redux/features/club/history';
+import { dayBesideName } from '../../../redux/features/flights/flight';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectBottlesById } from '../../../redux/records/selectors/bottles';
 import { selectPeople } from '../../../redux/records/selectors/people';
@@ -71,7 +71,7 @@ function Evenings({ evenings, record }) {
             key={id}
             title={name}
             note={joinFacts(
-              date && formatDay(date),
+              dayBesideName({ name, date }),
               played && played.players > 1 && `${ordinal(played.place)} of ${played.players}`,
               played && `${played.points} of ${played.most} points`,
             )}

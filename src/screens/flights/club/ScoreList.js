@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/forms/Chip';
+import { Select } from '../../../components/forms/Select';
 import { Card, Row, Stack } from '../../../components/layout';
 import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
@@ -7,6 +8,9 @@ import { MOST_POURS } from '../../../redux/whisky/flights';
 import { keyOf } from './useScoreEntry';
 
 /** @import { Cell } from './useScoreEntry' */
+
+/** More would push the fields off the screen. */
+const MOST_CHIPS = 12;
 
 /** @param {Cell} cell */
 const glassTitle = ({ glass }) =>
@@ -25,22 +29,36 @@ const glassTitle = ({ glass }) =>
 export function ScoreList({ order, pages, page, onPage, fieldOf, errors }) {
   const byPour = order === 'pour';
   const cells = pages[page];
+  const noun = byPour ? 'Pour' : 'Guest';
+  const titleOf = (/** @type {Cell} */ cell) => (byPour ? glassTitle(cell) : cell.guest.name);
   return (
     <Stack>
-      <Row wrap gap="xs" role="radiogroup" aria-label={byPour ? 'Pour' : 'Guest'}>
-        {pages.map(([{ guest, glass }], at) => (
-          <View key={at} style={byPour && pages.length <= MOST_POURS && styles.even}>
-            <Chip
-              role="radio"
-              label={byPour ? glass.label : guest.name}
-              name={byPour ? `Pour ${glass.label}: ${glass.name}` : guest.name}
-              selected={at === page}
-              onPress={() => onPage(at)}
-            />
-          </View>
-        ))}
-      </Row>
-      <Card title={byPour ? glassTitle(cells[0]) : cells[0].guest.name} gap="sm">
+      {pages.length > MOST_CHIPS ? (
+        <Row>
+          <Select
+            neutral
+            label={noun}
+            options={pages.map(([first], value) => ({ value, title: titleOf(first) }))}
+            value={page}
+            onChange={onPage}
+          />
+        </Row>
+      ) : (
+        <Row wrap gap="xs" role="radiogroup" aria-label={noun}>
+          {pages.map(([{ guest, glass }], at) => (
+            <View key={at} style={byPour && pages.length <= MOST_POURS && styles.even}>
+              <Chip
+                role="radio"
+                label={byPour ? glass.label : guest.name}
+                name={byPour ? `Pour ${glass.label}: ${glass.name}` : guest.name}
+                selected={at === page}
+                onPress={() => onPage(at)}
+              />
+            </View>
+          ))}
+        </Row>
+      )}
+      <Card title={titleOf(cells[0])} gap="sm">
         {cells.map((cell, at) => (
           // By position, so that the fields outlast a turn of the page, and the keypad stays up.
           <Stack key={at} gap="xs">

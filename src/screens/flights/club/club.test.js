@@ -207,6 +207,10 @@ test('a long evening from a sheet opens on its result, and is no plan', async ()
   expect(places()[22]).toHaveTextContent('23rdDram 221 score68');
   expect(['Reopen', 'Compare', 'Tasting mat'].filter((name) => isOffered(name))).toEqual([]);
   expect(shows('null')).toBe(false);
+  await tap('Enter scores');
+  await tap('Pour: 1. Dram 0');
+  await tap('23. Dram 22');
+  expect(input('Anna: Dram 22')).toHaveDisplayValue('68');
 });
 
 describe('a person', () => {

@@ -6,6 +6,7 @@ import { selectFlightTastings, selectPoured } from '../../../redux/features/flig
 import { nameOf } from '../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../redux/hooks';
 import { ShareButton } from '../../share/ShareButton';
+import { useShowMore } from '../../shared/useShowMore';
 import { PlaceRow } from './PlaceRow';
 
 /**
@@ -16,13 +17,14 @@ export function Ranking({ flight }) {
   const pours = useAppSelector((state) => selectPoured(state, flight));
   const tastings = useAppSelector((state) => selectFlightTastings(state, flight.id));
   const ranking = rankingOf(pours, tastings);
+  const { shown, more } = useShowMore(ranking, 'your places', 12);
   return (
     <Card gap="sm">
       <Row spread>
         <Heading>Ranking</Heading>
         {ranking.length > 1 && <ShareButton inBar make={() => shareableRanking(flight, ranking)} />}
       </Row>
-      {ranking.map(({ pour, place, rating }) => (
+      {shown.map(({ pour, place, rating }) => (
         <PlaceRow
           key={pour.id}
           place={place}
@@ -31,6 +33,7 @@ export function Ranking({ flight }) {
           valueName="rated"
         />
       ))}
+      {more}
       {ranking.length === 0 && <Text tone="muted">Rate the pours to see which came first.</Text>}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { formatDay } from '../../../redux/common/dates';
+import { dayBesideName } from '../../../redux/features/flights/flight';
 import { isGuest } from '../../../redux/features/planner/pour';
 import { titleOf } from '../../../redux/features/planner/themes';
 import { shownLevel } from '../../../redux/records/kinds/bottleLevel';
@@ -15,10 +15,10 @@ export const peopleInWords = (people) => (people === 1 ? '1 person' : `${people}
  * tastings.
  * @type {(flight: Flight, tastings: {date: string | null}[]) => string}
  */
-export function flightFacts({ kind, theme, status, date, people }, tastings) {
-  const day = date ?? (status === 'done' && tastings[0]?.date);
+export function flightFacts({ name, kind, theme, status, date, people }, tastings) {
+  const day = date ?? (status === 'done' ? tastings[0]?.date : null);
   return joinFacts(
-    day && formatDay(day),
+    dayBesideName({ name, date: day }),
     theme && titleOf(theme),
     kind === 'blind' && 'Tasted blind',
     people > 1 && peopleInWords(people),

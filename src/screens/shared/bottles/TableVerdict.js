@@ -1,9 +1,9 @@
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { formatDay } from '../../../redux/common/dates';
 import { plural } from '../../../redux/common/text';
 import { selectVerdictOnBottle } from '../../../redux/features/club/history';
+import { dayBesideName } from '../../../redux/features/flights/flight';
 import { useAppSelector } from '../../../redux/hooks';
 import { joinFacts } from '../joinFacts';
 import { LinkRow } from '../LinkRow';
@@ -27,7 +27,7 @@ export function TableVerdict({ bottleId }) {
         <LinkRow
           key={id}
           title={name}
-          note={joinFacts(date && formatDay(date), plural(evening.count, 'score'))}
+          note={joinFacts(dayBesideName({ name, date }), plural(evening.count, 'score'))}
           after={<Badge small name="mean" value={evening.mean} />}
           onPress={() => navigation.navigate('Result', { id })}
         />
