@@ -21,11 +21,11 @@ const RIGHT_TO_LEFT =
  * several facts stands alone. These marks do what `<bdi>` does, in attributes and SVG too.
  * @param {string} text
  */
-const isolate = (text) =>
-  text
-    .split(/(\n| · )/)
-    .map((part) => (RIGHT_TO_LEFT.test(part) ? `\u2068${part}\u2069` : part))
-    .join('');
+function isolate(text) {
+  if (!RIGHT_TO_LEFT.test(text)) return text;
+  const marked = text.replace(/\n| · /g, '\u2069$&\u2068');
+  return `\u2068${marked}\u2069`;
+}
 
 /** @type {(value: Piece | Piece[]) => string} */
 function write(value) {

@@ -23,7 +23,7 @@ describe('the html tag', () => {
 
   test('sets right-to-left text apart, fact by fact and line by line', () => {
     const marked = (text) => html`${text}`.text.replace(/\u2068/g, '[').replace(/\u2069/g, ']');
-    expect(marked('תל אביב · 46% · دبي\nPeat.')).toBe('[תל אביב] · 46% · [دبي]\nPeat.');
+    expect(marked('תל אביב · 46% · دبي\nPeat.')).toBe('[תל אביב] · [46%] · [دبي]\n[Peat.]');
     expect(marked('山崎 · 46% 🥃')).toBe('山崎 · 46% 🥃');
   });
 
