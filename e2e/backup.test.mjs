@@ -103,7 +103,10 @@ inBrowser('the backup of 0.2.0 restores whole', { entries: entriesOf() }, async 
   for (const { list, prefix } of RECORD_KINDS) {
     for (const record of file[list] ?? []) {
       const restored = journal[prefix + record.id];
-      assert.deepEqual(restored, { ...restored, ...underTodaysNames(record) });
+      // Later formats add fields, also to an unfinished form.
+      const { form, ...fields } = underTodaysNames(record);
+      assert.deepEqual(restored, { ...restored, ...fields });
+      if (form) assert.deepEqual(restored.form, { ...restored.form, ...form });
     }
   }
   const photos = files.filter(({ name }) => /^[^.]+\.jpg$/.test(name));

@@ -18,8 +18,7 @@ let installDialog;
 export const protectStorage = () => async (dispatch, getState) => {
   // In a tab there, the week without a visit still counts.
   if (selectInstall(getState()).needsHomeScreen) return;
-  const granted = await navigator.storage?.persist?.().catch(() => false);
-  if (granted) dispatch(installChanged({ isProtected: true }));
+  if (await navigator.storage?.persist?.()) dispatch(installChanged({ isProtected: true }));
 };
 
 /** @returns {Thunk<void>} */
