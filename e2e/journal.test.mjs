@@ -177,6 +177,7 @@ inBrowser(
     const { y } = await find('button', 'Cask 700').boundingBox();
     assert.ok(y > 0 && y < page.viewportSize().height, `the row is at ${y}`);
     const drawn = await find('checkbox', 'Favorite: ').count();
-    assert.ok(drawn < 64, `${drawn} rows are drawn, over eight screens of them.`);
+    // FlashList draws further ahead the faster the scroll and the slower the machine.
+    assert.ok(drawn < many.length / 4, `${drawn} of ${many.length} rows are drawn.`);
   },
 );

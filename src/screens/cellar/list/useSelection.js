@@ -41,6 +41,7 @@ export function useSelection(cellar) {
     toggle,
     add: (/** @type {Bottle[]} */ more) =>
       setIds(new Set([...bottles, ...more].map(({ id }) => id))),
+    /** Starts a selection with nothing ticked, or empties one. */
     clear: () => setIds(new Set()),
     stop: () => setIds(null),
   };
