@@ -18,7 +18,7 @@ const MOST_TO_FINISH = 3;
  * More than two years. Days compare as text, so 29 February needs no case of its own.
  * @type {(bottle: Bottle, today: Day) => boolean}
  */
-export const isLongOpen = ({ openedAt }, today) =>
+const isLongOpen = ({ openedAt }, today) =>
   openedAt !== null && openedAt < `${Number(today.slice(0, 4)) - LONG_OPEN_YEARS}${today.slice(4)}`;
 
 /** What the user has. A sample is no bottle, and a finished one is in no list. */
