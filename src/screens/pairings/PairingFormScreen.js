@@ -59,6 +59,7 @@ function PairingBottle({ link, onChange, ...problem }) {
       {choosing && (
         <Sheet title="Which bottle?" onClose={() => setChoosing(false)}>
           <SearchList
+            dense
             label="Search bottles"
             items={bottles}
             filter={matching}

@@ -162,7 +162,8 @@ const styles = StyleSheet.create({
   body: { padding: space.xl },
   figure: {
     flexGrow: 1,
-    flexBasis: '40%',
+    minWidth: '40%',
+    maxWidth: '100%',
     alignSelf: 'stretch',
     padding: space.md,
     borderRadius: radius.field,
