@@ -127,6 +127,10 @@ inBrowser(
     await find('heading', 'Leaderboard').waitFor();
     assert.deepEqual(await shownLeaderboard(page), leaderboardOf(sheets, truths));
 
+    await page.getByTestId('standing').first().hover();
+    await page.mouse.wheel(0, 100);
+    await find('button', `Start tasting: ${key[5]}`).waitFor();
+
     await tap('Back');
     await see(`in 1 round: ${pointsOf(sheets[0], truths)} of 60 points`);
   },

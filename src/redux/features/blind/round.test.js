@@ -1,5 +1,5 @@
 import { Device } from '../../../../test/device.js';
-import { aBottle, after, journalOf, shown } from '../../../../test/records.js';
+import { aBottle, aFlight, after, journalOf, shown } from '../../../../test/records.js';
 import { afterReveal, answers, withRound } from '../../../../test/rounds.js';
 import { journalPatched, KINDS } from '../../records/journal/journal.js';
 import { bottleDeleted, bottleEdited } from '../../records/kinds/bottles.js';
@@ -8,9 +8,10 @@ import { guesses } from '../../records/kinds/guesses.js';
 import { scoreOf } from '../../records/round/score.js';
 import { selectBottlesById } from '../../records/selectors/bottles.js';
 import { COMMON_REGIONS } from '../../whisky/regions.js';
+import { dropsFor, dropsPoured } from '../flights/done.js';
 import { keyOf } from './key.js';
 import { selectChoices } from './selectors.js';
-import { numberEntered } from './steps.js';
+import { levelsLowered, numberEntered } from './steps.js';
 
 const ardbeg = aBottle({ name: 'Ardbeg Ten', region: 'Islay', caskType: 'Bourbon', ageYears: 10 });
 const mackmyra = aBottle({ name: 'Mackmyra', region: 'Sweden', caskType: 'Sherry', abv: 41.4 });
@@ -169,6 +170,36 @@ test('the helper’s key says which of two namesakes to take, and where it stand
   ]);
 });
 
+test('a round and its plan take from a bottle once, even if each recorded the pour', () => {
+  const plan = aFlight([mackmyra, ardbeg]);
+  const planned = after(cellar, journalPatched({ put: { flights: [plan] } }));
+  const journal = play({ stage: 'revealed', planId: plan.id, people: 7, pourMl: 10 }, planned);
+  const flight = shown(journal).flights.find(({ round }) => round);
+  const drops = dropsFor([ardbeg.id], selectBottlesById({ journal }), flight);
+  const both = after(
+    journal,
+    levelsLowered(flight, drops),
+    ...dropsPoured(drops, plan.id, flight.date),
+  );
+  expect(selectBottlesById({ journal: both }).get(ardbeg.id).levelPct).toBe(40);
+});
+
+test('a round of format 2, whose facts have no batch, is whole', () => {
+  const [flight] = play({ stage: 'revealed' }).flights;
+  const old = JSON.parse(JSON.stringify(flight), (key, value) =>
+    key === 'batch' ? undefined : value,
+  );
+  expect(flights.isValid(old)).toBe(true);
+});
+
+test('two batches of one whisky are two choices, and one is not right for the other', () => {
+  const batches = ['83', '84'].map((batch) => aBottle({ name: 'A’bunadh', batch }));
+  const guesses = { A: answers(null, null, null, null, batches[1]) };
+  const journal = withRound(journalOf({ bottles: batches }), batches, { guesses });
+  expect(titles(choicesIn(journal).bottle)).toEqual(['A’bunadh (No. 83)', 'A’bunadh (No. 84)']);
+  expect(scoreIn(afterReveal(journal)).points).toBe(0);
+});
+
 test('a deleted round takes its guesses and unrevealed notes along, but no tasting', () => {
   const notes = { A: { rating: '88' } };
   const [open, done] = ['guessing', 'revealed'].map((stage) =>
@@ -210,6 +241,8 @@ describe('a damaged record fails its shape', () => {
     ['too few results', { results: [result] }],
     ['results before the reveal', { stage: 'guessing' }],
     ['a helper’s round that is locked', { stage: 'locked', results: [] }],
+    ['a reveal that has named no glass', { stage: 'revealing', shown: 0, results: [] }],
+    ['a plan that is no id', { planId: 7 }],
     ['a surprise on one’s own', { way: 'solo', surprise: true }],
     ['three points', withResult({ marks: { ...result.marks, cask: 3 } })],
     ['an unscored bottle', withResult({ marks: { ...result.marks, bottle: null } })],

@@ -93,12 +93,13 @@ export const roundDeleted = ({ id, round: { planId, stage } }) =>
   );
 
 /**
- * Answers the offer of levels, once for the whole round.
+ * Answers the offer of levels, once for the whole round. The pours are its plan's, if it has one, so
+ * they count once even if another device has marked that plan done.
  * @param {BlindFlight} flight
  * @param {import('../flights/done.js').Drop[]} drops
  */
-export const levelsLowered = ({ id, date, bottleIds }, drops) =>
+export const levelsLowered = ({ id, date, bottleIds, round }, drops) =>
   batchActions(
-    ...dropsPoured(drops, id, dayPoured(date, [])),
+    ...dropsPoured(drops, round.planId ?? id, dayPoured(date, [])),
     flightEdited(id, { lowered: bottleIds }),
   );

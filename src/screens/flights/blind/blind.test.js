@@ -472,6 +472,31 @@ test('one player’s reveal can go glass by glass, and is shared with its score'
   expect(shows('A. Glenfarclas 105: 4/10')).toBe(true);
 });
 
+test('a long reveal draws its lower cards when they are asked for', async () => {
+  const six = realCellar().slice(0, 6);
+  await open(withRound(journalOf({ bottles: six }), six, { stage: 'revealed' }));
+  expect(lines('revealed-glass')).toHaveLength(6);
+  expect(lines('pour-name')).not.toContain(six[2].name);
+  await tap('More glasses');
+  expect(lines('pour-name')).toEqual(six.map(({ name }) => name));
+});
+
+test('a bottle of unknown ABV is asked for it, and is never drawn for a surprise', async () => {
+  const app = await launchWith({ bottles: [ardbeg, { ...glenfarclas, abv: null }] });
+  await toBlind();
+  await tap('New blind round');
+  await tap('Surprise me');
+  expect(shows('Too few bottles for a surprise')).toBe(true);
+  await tap('Choose bottles');
+  await tap('Ardbeg', 'checkbox');
+  await tap('Glenfarclas', 'checkbox');
+  await type('ABV', '60');
+  await tap('Add to the flight');
+  await tap('Use these');
+  await tap('Start round');
+  expect(app.journal().flights[0].round.lineup.map(({ abv }) => abv)).toEqual([46, 60]);
+});
+
 test('a mix-up leads to a round that sets its two sides next to each other', async () => {
   const app = await launchWith(
     aRound({ stage: 'revealed', guesses: { A: answers(null, 'bourbon') } }),

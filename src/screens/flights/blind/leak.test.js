@@ -85,6 +85,7 @@ const paramsFor = (state) => ({
   Year: [{ year: '2026' }],
   // These show a picked file or a term, and are reached only with one.
   Import: [],
+  OpenedBackup: [],
   Restore: [],
   TermForm: [],
 });

@@ -11,7 +11,7 @@ import { space } from '../../../../components/theme';
 import { useScreenOn } from '../../../../components/useScreenOn';
 import { formatVolume } from '../../../../redux/common/volume';
 import { keyOf } from '../../../../redux/features/blind/key';
-import { selectRound, selectStrengthUnit } from '../../../../redux/features/blind/selectors';
+import { selectRound } from '../../../../redux/features/blind/selectors';
 import { glassesPoured } from '../../../../redux/features/blind/steps';
 import { selectIsForTable } from '../../../../redux/features/blind/table';
 import { poursToday } from '../../../../redux/features/flights/flight';
@@ -21,6 +21,7 @@ import { selectBottlesById } from '../../../../redux/records/selectors/bottles';
 import { PdfButton } from '../../../pdf/PdfButtons';
 import { joinFacts } from '../../../shared/joinFacts';
 import { Missing } from '../../../shared/Missing';
+import { useStrengthUnit } from '../../../shared/useStrength';
 import { Shortage } from '../setUp/Shortage';
 import { HoldButton } from './HoldButton';
 
@@ -36,7 +37,7 @@ export function KeyScreen({ navigation, route: { params } }) {
   const flight = useAppSelector((state) => selectRound(state, params.id));
   const bottlesById = useAppSelector(selectBottlesById);
   const unit = useAppSelector(selectUnit);
-  const strengthUnit = useAppSelector(selectStrengthUnit);
+  const strengthUnit = useStrengthUnit();
   const isForTable = useAppSelector((state) => flight && selectIsForTable(state, flight));
   useScreenOn();
   const [held, setHeld] = useState(false);

@@ -5,13 +5,14 @@ import { Screen } from '../../../../components/frames/Screen';
 import { LinkCard } from '../../../../components/LinkCard';
 import { Text } from '../../../../components/Text';
 import { formatDay } from '../../../../redux/common/dates';
-import { selectPastRounds, selectStrengthUnit } from '../../../../redux/features/blind/selectors';
+import { selectPastRounds } from '../../../../redux/features/blind/selectors';
 import { useAppSelector } from '../../../../redux/hooks';
 import { ownerPlayed } from '../../../../redux/records/round/round';
 import { scoreOf } from '../../../../redux/records/round/score';
 import { distinctNames } from '../../../../redux/whisky/distinctNames';
 import { joinFacts } from '../../../shared/joinFacts';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { useStrengthUnit } from '../../../shared/useStrength';
 import { peopleInWords } from '../../parts/facts';
 
 /** @import { BlindFlight } from '../../../../redux/records/round/round' */
@@ -28,7 +29,7 @@ const RoundRow = memo(
   function RoundRow({ flight }) {
     const { id, name, date, people, round } = flight;
     const truths = round.results.map(({ truth }) => truth);
-    const nameOf = distinctNames(truths, useAppSelector(selectStrengthUnit));
+    const nameOf = distinctNames(truths, useStrengthUnit());
     const navigation = useAppNavigation();
     const score = round.stage === 'revealed' && ownerPlayed(flight) ? scoreOf(round.results) : null;
     return (

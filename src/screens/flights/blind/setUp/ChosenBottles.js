@@ -7,13 +7,12 @@ import { Text } from '../../../../components/Text';
 import { byName, changedFields } from '../../../../redux/common/collections';
 import { lineProblem } from '../../../../redux/common/input/fields';
 import { capitalize, listWords } from '../../../../redux/common/text';
-import { selectStrengthUnit } from '../../../../redux/features/blind/selectors';
-import { useAppSelector } from '../../../../redux/hooks';
 import { unknownsOf } from '../../../../redux/records/round/questions';
 import { readCask } from '../../../../redux/whisky/casks';
 import { distinctNames } from '../../../../redux/whisky/distinctNames';
 import { readAge } from '../../../../redux/whisky/fields';
 import { SuggestField } from '../../../shared/bottles/SuggestField';
+import { useStrengthUnit } from '../../../shared/useStrength';
 import { Shortage } from './Shortage';
 
 /** @import { Bottle, BottleWithAbv } from '../../../../redux/records/kinds/bottles' */
@@ -99,7 +98,7 @@ function FillDialog({ bottle, onSave, onClose }) {
  */
 export function ChosenBottles({ bottles, leftOut, serving, onFill }) {
   const [filling, setFilling] = useState(/** @type {BottleWithAbv | null} */ (null));
-  const nameOf = distinctNames([...bottles, ...leftOut], useAppSelector(selectStrengthUnit));
+  const nameOf = distinctNames([...bottles, ...leftOut], useStrengthUnit());
   if (bottles.length + leftOut.length === 0) return null;
   return (
     <Card>
