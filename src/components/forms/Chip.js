@@ -20,7 +20,6 @@ const GAP_PCT = 3.2;
  * @param {number} [props.perRow] Shares a wrapping row evenly, unless its text needs more.
  * @param {ReactNode} [props.before] Lines the content up at the start, as in a list.
  * @param {ReactNode} [props.after]
- * @param {boolean} [props.instant] Counts a second tap, however quick.
  */
 export function Chip({
   label,
@@ -30,7 +29,6 @@ export function Chip({
   perRow,
   before,
   after,
-  instant,
   onPress,
 }) {
   const colors = useColors();
@@ -40,7 +38,6 @@ export function Chip({
       aria-label={name ?? label}
       aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
-      instant={instant}
       onPress={() => onPress()}
       style={[
         styles.chip,
