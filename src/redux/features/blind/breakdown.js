@@ -6,7 +6,8 @@ import { distinctNames } from '../../whisky/distinctNames.js';
 import { ageInWords } from '../../whisky/label.js';
 import { selectShownResults } from './reveal.js';
 import { selectStrengthUnit } from './selectors.js';
-import { listPlayers, selectLeaderboard } from './table.js';
+import { listPlayers } from './players.js';
+import { selectLeaderboard } from './table.js';
 
 /** @import { QuestionId, Truth } from '../../records/round/questions.js' */
 /** @import { BlindFlight } from '../../records/round/round.js' */

@@ -4,7 +4,7 @@ import { lettersOf } from '../../whisky/flights.js';
 import { selectBlindNote } from '../tastings/blindNotes.js';
 import { problemOfNote } from '../tastings/form.js';
 import { selectAnswers } from './selectors.js';
-import { listPlayers, selectIsForTable, selectPlayers } from './table.js';
+import { listPlayers, selectIsForTable, selectPlayers } from './players.js';
 
 /** @import { BlindFlight } from '../../records/round/round.js' */
 /** @import { State } from '../../store.js' */

@@ -1,14 +1,11 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch } from 'react-redux';
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
 import { Screen } from '../../../../components/frames/Screen';
 import { NotebookPenIcon } from '../../../../components/icons';
-import { Columns, Row, Stack } from '../../../../components/layout';
+import { Columns, Stack } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
-import { radius, usePaint } from '../../../../components/theme';
-import { Touchable } from '../../../../components/Touchable';
 import { useScreenOn } from '../../../../components/useScreenOn';
 import { optionFor } from '../../../../redux/features/blind/choices';
 import { selectChoices, selectRound } from '../../../../redux/features/blind/selectors';
@@ -18,61 +15,22 @@ import {
   selectIsForTable,
   selectPlayer,
   selectPlayers,
-} from '../../../../redux/features/blind/table';
+} from '../../../../redux/features/blind/players';
 import { blindNoteLinks } from '../../../../redux/features/tastings/blindNotes';
 import { useAppSelector } from '../../../../redux/hooks';
-import { countAnswered, QUESTIONS } from '../../../../redux/records/round/questions';
+import { QUESTIONS } from '../../../../redux/records/round/questions';
 import { takesGuesses } from '../../../../redux/records/round/round';
 import { lettersOf } from '../../../../redux/whisky/flights';
 import { Missing } from '../../../shared/Missing';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { EndButton } from '../round/EndButton';
 import { useNoteSummary } from '../round/useNoteSummary';
+import { GlassTabs } from './GlassTabs';
 import { QuestionChoices } from './QuestionChoices';
 
-/** @import { Player } from '../../../../redux/features/blind/table' */
+/** @import { Player } from '../../../../redux/features/blind/players' */
 /** @import { Answers } from '../../../../redux/records/round/questions' */
 /** @import { BlindFlight } from '../../../../redux/records/round/round' */
-
-/**
- * The round's glasses under the thumb, each with a dot for every guess made.
- * @param {{letters: string[], answers: Answers[],
- *   glass: number, onChange: (glass: number) => void}} props
- */
-function GlassTabs({ letters, answers, glass, onChange }) {
-  const { fill } = usePaint();
-  return (
-    <Row gap="xs" role="tablist" aria-label="Glasses" style={styles.tabs}>
-      {letters.map((letter, at) => {
-        const selected = at === glass;
-        const made = selected ? fill.onAccent : fill.accent;
-        return (
-          <Touchable
-            key={letter}
-            instant
-            role="tab"
-            aria-label={`Glass ${letter}, ${countAnswered(answers[at])} of ${QUESTIONS.length} guessed`}
-            aria-selected={selected}
-            onPress={() => onChange(at)}
-            style={[styles.tab, selected ? fill.accent : fill.surface]}
-          >
-            <Text variant="heading" tone={selected ? 'onAccent' : 'ink'}>
-              {letter}
-            </Text>
-            <View style={styles.dots}>
-              {QUESTIONS.map(({ field }) => (
-                <View
-                  key={field}
-                  style={answers[at][field] ? [styles.dot, made] : [styles.blank, fill.outline]}
-                />
-              ))}
-            </View>
-          </Touchable>
-        );
-      })}
-    </Row>
-  );
-}
 
 /** @param {import('../../../../navigation/routes').ScreenProps<'BlindGuess'>} props */
 export function GuessScreen({ navigation, route: { params } }) {
@@ -210,11 +168,3 @@ function Guesses({ flight, player: { personId, name, answers }, first }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { width: '100%' },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 7, borderRadius: radius.field },
-  dots: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 5 },
-  dot: { width: 5, height: 5, borderRadius: radius.round },
-  blank: { width: 2, height: 2, marginHorizontal: 1.5, borderRadius: radius.round },
-});

@@ -13,7 +13,7 @@ import { formatVolume } from '../../../../redux/common/volume';
 import { keyOf } from '../../../../redux/features/blind/key';
 import { selectRound } from '../../../../redux/features/blind/selectors';
 import { glassesPoured } from '../../../../redux/features/blind/steps';
-import { selectIsForTable } from '../../../../redux/features/blind/table';
+import { selectIsForTable } from '../../../../redux/features/blind/players';
 import { poursToday } from '../../../../redux/features/flights/flight';
 import { useAppSelector } from '../../../../redux/hooks';
 import { selectUnit } from '../../../../redux/records/journal/settings';

@@ -8,7 +8,7 @@ import {
   furthestBehind,
   selectIsForTable,
   selectPlayers,
-} from '../../../../redux/features/blind/table';
+} from '../../../../redux/features/blind/players';
 import { useAppSelector } from '../../../../redux/hooks';
 import { countAnswered, QUESTIONS } from '../../../../redux/records/round/questions';
 import { lettersOf } from '../../../../redux/whisky/flights';

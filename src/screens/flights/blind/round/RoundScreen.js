@@ -3,7 +3,7 @@ import { Button } from '../../../../components/Button';
 import { Columns } from '../../../../components/layout';
 import { selectRound } from '../../../../redux/features/blind/selectors';
 import { glassesPoured } from '../../../../redux/features/blind/steps';
-import { selectIsForTable } from '../../../../redux/features/blind/table';
+import { selectIsForTable } from '../../../../redux/features/blind/players';
 import { useAppSelector } from '../../../../redux/hooks';
 import { Missing } from '../../../shared/Missing';
 import { useAppNavigation } from '../../../shared/useAppNavigation';

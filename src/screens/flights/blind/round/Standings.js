@@ -5,7 +5,7 @@ import { useGutter } from '../../../../components/frames/Screen';
 import { Sheet } from '../../../../components/frames/Sheet';
 import { Card } from '../../../../components/layout';
 import { space } from '../../../../components/theme';
-import { nameOfPlayer } from '../../../../redux/features/blind/table';
+import { nameOfPlayer } from '../../../../redux/features/blind/players';
 import { lettersOf } from '../../../../redux/whisky/flights';
 import { Tiles } from '../../parts/Tiles';
 import { Leaderboard } from '../table/Leaderboard';

@@ -4,7 +4,8 @@ import { Card, Row } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
 import { radius, space, usePaint } from '../../../../components/theme';
 import { Touchable } from '../../../../components/Touchable';
-import { nameOfPlayer, winnersOf } from '../../../../redux/features/blind/table';
+import { nameOfPlayer } from '../../../../redux/features/blind/players';
+import { winnersOf } from '../../../../redux/features/blind/table';
 import { scoreOf } from '../../../../redux/records/round/score';
 
 /** @import { Standing } from '../../../../redux/features/blind/table' */

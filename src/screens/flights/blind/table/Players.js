@@ -4,9 +4,9 @@ import { Card } from '../../../../components/layout';
 import { Text } from '../../../../components/Text';
 import { space, useColors } from '../../../../components/theme';
 import { Touchable } from '../../../../components/Touchable';
-import { glassesBegun } from '../../../../redux/features/blind/table';
+import { glassesBegun } from '../../../../redux/features/blind/players';
 
-/** @import { Player } from '../../../../redux/features/blind/table' */
+/** @import { Player } from '../../../../redux/features/blind/players' */
 
 /**
  * Who is at the table and how far they are. It shows no guess, since everyone sees it.

@@ -3,7 +3,7 @@ import { EmptyState } from '../../../../components/EmptyState';
 import { Screen } from '../../../../components/frames/Screen';
 import { useScreenOn } from '../../../../components/useScreenOn';
 import { selectRound } from '../../../../redux/features/blind/selectors';
-import { selectPlayer } from '../../../../redux/features/blind/table';
+import { selectPlayer } from '../../../../redux/features/blind/players';
 import { useAppSelector } from '../../../../redux/hooks';
 import { isBegun } from '../../../../redux/records/round/questions';
 import { Missing } from '../../../shared/Missing';
