@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 import { photoFile } from '../../../redux/device/photos/photoStore.web';
 
+/** An image that scrolls past may still be fetching its address. */
+const REVOKE_AFTER_MS = 2000;
+
 /**
  * The address lives only as long as the picture is shown, so a long list keeps no more in memory
  * than a short one.
@@ -22,7 +25,7 @@ export const usePhotoUri = (name, size) => {
       });
     return () => {
       shown = false;
-      if (uri) URL.revokeObjectURL(uri);
+      if (uri) setTimeout(URL.revokeObjectURL, REVOKE_AFTER_MS, uri);
     };
   }, [name, size]);
 
