@@ -169,8 +169,10 @@ test('namesakes show what tells them apart', async () => {
   const bottles = ['Signatory', 'Cadenhead'].map((bottler) =>
     aBottle({ name: 'Caol Ila 12', bottler }),
   );
-  await launchWith({ bottles });
+  await launchWith({ bottles, tastings: [aTasting(bottles[0])] });
   expect(['Caol Ila 12 (Signatory)', 'Caol Ila 12 (Cadenhead)'].every(shows)).toBe(true);
+  await tab('Tastings');
+  expect(isOffered('Caol Ila 12 (Signatory)')).toBe(true);
 });
 
 test('a bottle is drawn at its level, in the color of the latest note that has one', async () => {

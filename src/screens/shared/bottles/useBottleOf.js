@@ -1,3 +1,4 @@
+import { selectNameOf } from '../../../redux/features/cellar/labels';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectBottle, selectIsBottleDeleted } from '../../../redux/records/selectors/bottles';
 
@@ -8,10 +9,13 @@ import { selectBottle, selectIsBottleDeleted } from '../../../redux/records/sele
  */
 export function useBottleOf({ bottleId, bottleNameSnapshot }) {
   const bottle = useAppSelector((state) => selectBottle(state, bottleId));
+  const name = useAppSelector((state) =>
+    bottle ? selectNameOf(state)(bottle) : bottleNameSnapshot,
+  );
   const isDeleted = useAppSelector((state) => selectIsBottleDeleted(state, bottleId));
   return {
     bottle,
-    name: bottle?.name ?? bottleNameSnapshot,
+    name,
     deletedMark: isDeleted && 'deleted bottle',
   };
 }
