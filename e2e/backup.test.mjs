@@ -57,7 +57,7 @@ inBrowser(
     }
     assert.deepEqual(Object.keys(original.full), names.toSorted());
     // What a phone's unzip finds in it.
-    assert.equal(filesOfZip(buffer).length, 3 + 2 * names.length);
+    assert.equal(filesOfZip(buffer).length, 4 + 2 * names.length);
 
     const fresh = await browser.open();
     const user = userOf(fresh.page);

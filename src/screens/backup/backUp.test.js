@@ -35,7 +35,7 @@ function expectNoBackup(app) {
   expect(leftovers()).toEqual([]);
 }
 
-test('shares one zip, named with the day, of the records, the photos and the two CSV files', async () => {
+test('shares one zip, named with the day, of the records, the photos and the CSV files', async () => {
   putFile(`${Paths.cache.uri}backup/killed/backup.zip`, 'half');
   storePhotos({ 'unused.jpg': photos['bottles.jpg'] });
   const app = await onMore();
@@ -49,10 +49,15 @@ test('shares one zip, named with the day, of the records, the photos and the two
     'journal.json': json,
     'bottles.csv': bottles,
     'tastings.csv': tastings,
+    'scores.csv': scores,
     ...pictures
   } = sharedFiles();
   expect(JSON.parse(json)).toMatchObject(sharedPartOf(app.storedJournal()));
-  expect([bottles, tastings].map((csv) => parse(csv).length)).toEqual([4, 3]);
+  expect([bottles, tastings, scores].map((csv) => parse(csv).length)).toEqual([
+    4,
+    3,
+    1 + records.scores.length,
+  ]);
   expect(pictures).toEqual(
     Object.fromEntries(
       Object.entries(photos).flatMap(([name, { full, thumb }]) => [
