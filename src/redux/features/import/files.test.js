@@ -154,6 +154,11 @@ test('rows that are no records are listed by the number that a spreadsheet shows
   ]);
 });
 
+test('a row of totals has no say in how its columns are read', async () => {
+  const { bottles, leftOut } = await imported('Shelf,Name,ABV,Level\nA,Oban,43,75\nTotal,,143,195');
+  expect([bottles, leftOut]).toMatchObject([[{ abv: 43, levelPct: 75 }], [{ row: 3 }]]);
+});
+
 const noise = Buffer.from(Array.from({ length: 4000 }, (_, at) => (at * at * 31 + at) % 256));
 
 test.each([

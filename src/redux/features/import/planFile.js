@@ -1,6 +1,6 @@
 import { inSlices } from '../../common/jobs.js';
 import { fold } from '../../common/text.js';
-import { columnsOf, hasAny, isLog, NAME_FIELDS, reassigned } from './columns/columns.js';
+import { columnsOf, hasAny, isLog, isTotal, NAME_FIELDS, reassigned } from './columns/columns.js';
 import { FIELDS } from './columns/fields.js';
 import { isOwnFormat } from './columns/headers.js';
 import { recognize } from './columns/recognize.js';
@@ -77,7 +77,12 @@ function layoutOf({ table, memory }, { firstRow: answer, nameColumn }, chosen) {
   const takesFirst = !table.headers && firstRow === 'columns';
   const headers = takesFirst ? table.rows[0].cells : table.headers;
   const rows = takesFirst ? table.rows.slice(1) : table.rows;
-  const { columns, naming } = recognize(columnsOf(rows, headers), { format, rows, nameColumn });
+  const telling = rows.filter(({ cells }) => !isTotal(cells));
+  const { columns, naming } = recognize(columnsOf(telling, headers), {
+    format,
+    rows: telling,
+    nameColumn,
+  });
 
   // Columns are remembered by their header, since others may have come in between.
   const choices = (memory.last?.columns ?? [])
@@ -91,6 +96,7 @@ function layoutOf({ table, memory }, { firstRow: answer, nameColumn }, chosen) {
     firstRow,
     headers,
     rows,
+    telling,
     columns: final,
     naming: choices.some(([, field]) => NAME_FIELDS.includes(field)) ? undefined : naming,
     chosen: final
@@ -112,7 +118,7 @@ export async function planFile(source, choices, context) {
   const { settings } = pending.journal;
   const given = { ...memory.answers, ...choices.answers };
   if (reading.options.length > 1) given[reading.question] = reading.answer;
-  const { firstRow, headers, rows, columns, naming, chosen } = layoutOf(
+  const { firstRow, headers, rows, telling, columns, naming, chosen } = layoutOf(
     source,
     given,
     choices.columns ?? [],
@@ -120,7 +126,7 @@ export async function planFile(source, choices, context) {
 
   const key = `${firstRow} ${columns.map(({ field }) => field).join()}`;
   const last = surveys.get(table);
-  const found = last?.key === key ? last.found : await survey(rows, columns, each);
+  const found = last?.key === key ? last.found : await survey(telling, columns, each);
   surveys.set(table, { key, found });
 
   const likely = likelyAnswers(columns, found, settings);

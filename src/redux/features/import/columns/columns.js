@@ -28,6 +28,7 @@ export const NAME_FIELDS = [
 const STOCK = ['status', 'levelPct', 'openedAt', 'boughtOn', 'createdAt', 'quantity'];
 /** Fields that any number of columns can have. */
 const SHARED = ['extra', 'skip', 'score'];
+const TOTAL = /^ *(grand |sub)?(totals?|sum|summe|gesamt|averages?)( bottles| value| cost)?:? *$/i;
 const SAMPLED_ROWS = 120;
 
 /** @type {<T>(items: T[], most: number) => T[]} Evenly spread, so that a sorted file shows all its parts. */
@@ -35,6 +36,12 @@ export const sampleOf = (items, most = SAMPLED_ROWS) =>
   items.length <= most
     ? items
     : Array.from({ length: most }, (_, at) => items[Math.floor((at * items.length) / most)]);
+
+/**
+ * Whether a row starts with a word such as "Total". Its figures say nothing about their columns.
+ * @param {string[]} cells
+ */
+export const isTotal = (cells) => TOTAL.test(cells.find((cell) => /[a-z]/i.test(cell)) ?? '');
 
 /** @param {string | undefined} cell */
 export const valueOf = (cell) => plainFigures(tidyLine(cell?.slice(0, 200) ?? ''));

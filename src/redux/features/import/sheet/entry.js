@@ -2,6 +2,7 @@ import { noteProblem } from '../../../common/input/fields.js';
 import { fold } from '../../../common/text.js';
 import { isPlace } from '../../../whisky/regions.js';
 import { tasterOf } from '../columns/club.js';
+import { isTotal } from '../columns/columns.js';
 import { knownWhisky } from '../columns/values.js';
 import { noteLine, RowValues } from '../rows/cells.js';
 import { joinLines } from '../values/text.js';
@@ -37,7 +38,6 @@ import { stockOf } from './stock.js';
  */
 
 const WORDS = ['color', 'nose', 'palate', 'finish', 'comment'];
-const TOTAL = /^(grand |sub)?(totals?|sum|summe|gesamt|average)( bottles| value| cost)?:?$/i;
 const KIND_OF_WHISKY =
   /\b(single|malts?|blend(s|ed)?|grains?|whisk(e?y|ies|eys)|scotch|bourbons?|ryes?|rums?|gins?|world|others?|misc|bottles|samples|and)\b|&/g;
 const REMARK = /^(#|\/\/|\*|(notes?|source|(last )?updated|exported|generated|printed)\b)|:$/i;
@@ -125,8 +125,8 @@ export function entryOf(read, sheet, namesOf) {
   const name = nameOf(cells);
   const skipped = (/** @type {string} */ reason) => ({ row: number, name, reason });
   if (fault) return skipped(fault);
+  if (isTotal(texts)) return skipped('It is a row of totals.');
   if (!name) return skipped('It has no name.');
-  if (TOTAL.test(name)) return skipped('It is a row of totals.');
   if (read.isAlone && isHeading(name)) return skipped('It is a heading or a remark.');
 
   const row = new RowValues(cells);
