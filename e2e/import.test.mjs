@@ -8,17 +8,18 @@ const { browser, inBrowser } = await browserTests();
 const empty = { entries: entriesOf() };
 const fixture = (name) => ({ [name]: readFileSync(`test/fixtures/import/${name}`) });
 
+const scriptsOf = (page) =>
+  page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .map(({ name }) => name)
+      .join(),
+  );
+
 inBrowser('a known file is in after 3 taps from the empty cellar', empty, async (user) => {
   const { page, tap, see, countTaps } = user;
-  const scripts = () =>
-    page.evaluate(() =>
-      performance
-        .getEntriesByType('resource')
-        .map(({ name }) => name)
-        .join(),
-    );
   await see('Your cellar is empty');
-  assert.doesNotMatch(await scripts(), /readImport/);
+  assert.doesNotMatch(await scriptsOf(page), /readImport/);
   const taps = await countTaps(async () => {
     await pickFiles(page, 'Import', fixture('whiskybase-en.csv'));
     await see('5 bottles and 1 tasting');
@@ -26,7 +27,7 @@ inBrowser('a known file is in after 3 taps from the empty cellar', empty, async 
   });
   // The third is the one on the file, in the system's picker.
   assert.equal(taps, 2);
-  assert.match(await scripts(), /readImport/);
+  assert.match(await scriptsOf(page), /readImport/);
   await see('Your journal has gained');
   await page.reload();
   await see('Wild Turkey Rare Breed');
@@ -42,6 +43,22 @@ inBrowser('Windows-1252 is read, and Undo takes the import back', empty, async (
   await see('Import undone');
   await page.reload();
   await see('Your cellar is empty');
+});
+
+inBrowser('a workbook’s reader is fetched only when one is picked', empty, async (user) => {
+  const { page, tap, see } = user;
+  await pickFiles(page, 'Import', fixture('notes-log.csv'));
+  await see('3 drams and 3 tastings');
+  assert.doesNotMatch(await scriptsOf(page), /workbook/);
+  await tap('Cancel');
+
+  for (const name of ['cellar.ods', 'cellar-libreoffice.xlsx']) {
+    await pickFiles(page, 'Import', fixture(name));
+    await see('5 bottles and 2 tastings');
+    await tap(name.endsWith('ods') ? 'Cancel' : 'Import now');
+  }
+  assert.match(await scriptsOf(page), /workbook/);
+  await stored(page, '"boughtOn":"2024-03-04"');
 });
 
 inBrowser('an answer given while 50,000 rows are checked counts', empty, async (user) => {

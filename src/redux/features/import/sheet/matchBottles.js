@@ -24,6 +24,13 @@ const namesOf = ({ entries: [{ name }] }) => [name.key, name.digest];
 /** @type {(whisky: Whisky) => string} */
 const whatOf = ({ id }) => partsOf(id).what ?? '';
 
+/** @type {(whisky: Whisky, bottle: Bottle) => boolean} 0.2.0 took an age under "Year" for a vintage. */
+const agree = ({ label }, bottle) =>
+  factsAgree(
+    bottle.vintage === String(label.ageYears) ? { ...label, ageYears: null } : label,
+    bottle,
+  );
+
 /** @type {(index: Index, sheet: Sheet) => Way[]} */
 function waysInList(index, { isEdited, ask }) {
   /** @type {(whisky: Whisky) => (bottle: Bottle) => boolean} One bought on another day is another. */
@@ -38,7 +45,7 @@ function waysInList(index, { isEdited, ask }) {
   /** @type {(whisky: Whisky) => (bottle: Bottle) => boolean} Two numbers at Whiskybase are two bottles. */
   const isTwin = (whisky) => (bottle) =>
     !(partsOf(whisky.id).source === 'w' && partsOf(bottle.id).source === 'w') &&
-    factsAgree(whisky.label, bottle) &&
+    agree(whisky, bottle) &&
     boughtAlike(whisky)(bottle);
   /** @type {(whisky: Whisky) => Bottle | undefined} */
   function twinOf(whisky) {
@@ -83,10 +90,7 @@ const waysInLog = (index) => [
       POURED_FROM.reduce(
         (found, state) =>
           found ??
-          index.take(
-            namesOf(whisky),
-            (one) => stateOf(one) === state && factsAgree(whisky.label, one),
-          ),
+          index.take(namesOf(whisky), (one) => stateOf(one) === state && agree(whisky, one)),
         /** @type {Bottle | undefined} */ (undefined),
       ),
   ],
@@ -107,20 +111,23 @@ function underFormerName(index, { pending, joins }) {
     const values = lines.map((line) => line.slice(line.indexOf(': ') + 1));
     return new Set([name, distillery, ...values].map((text) => fold(text?.trim())));
   });
-  return ({ label, entries: [{ cells, texts }] }) => {
+  return ({ id, label, entries: [{ cells, texts }] }) => {
     const parts = [cells.brand, cells.name, cells.series].flatMap((cell) => cell?.text ?? []);
     const withAge = [label.distillery, label.ageYears].join(' ');
     const names = [...parts, parts.join(' '), withAge, ...texts.slice(0, 12)];
     const keys = names.filter((name) => name && name.length < 200).map(nameDigest);
+    const needed = parts.concat(label.distillery ?? []).map(fold);
     /** @param {Bottle} bottle */
     const fits = (bottle) =>
       parts.length > 0 &&
       fold(bottle.name) !== fold(label.name) &&
-      parts.every((part) => textsOf(bottle).has(fold(part))) &&
-      (!bottle.distillery ||
-        !label.distillery ||
-        fold(bottle.distillery) === fold(label.distillery));
-    return joins ? keys.flatMap((key) => index.under(key)).find(fits) : index.take(keys, fits);
+      needed.every((text) => textsOf(bottle).has(text));
+    const inSameState = keys.map((key) => `${key}-${partsOf(id).state}`);
+    // A dram may have been made of many rows.
+    return (
+      index.take([...inSameState, ...keys], fits) ??
+      keys.flatMap((key) => index.under(key)).find((one) => (joins || !one.owned) && fits(one))
+    );
   };
 }
 

@@ -42,7 +42,7 @@ function logId({ name, ownDay, cells, tasting }, makeId) {
   return makeId(name.digest, digest(`${name.digest}|${ownDay || state}`), state);
 }
 
-/** @type {(entry: Entry) => (number | undefined)[]} Also as read on no scale, or as the user's edit. */
+/** @type {(entry: Entry) => (number | undefined)[]} Also as it was read on no scale. */
 const ratingsOf = ({ tasting, cells }) => [
   tasting?.rating,
   Math.round(unscaledPoints(cells.rating?.text ?? '')),
@@ -99,7 +99,9 @@ export async function tastingMatcher(all, sheet) {
   /** @type {(note: Note, tasting: Tasting) => boolean} */
   function isOfItsWhisky({ whisky: { found, label } }, { bottleId }) {
     const bottle = bottles.get(bottleId ?? '');
-    return bottle ? bottle === found || Boolean(found && factsAgree(label, bottle)) : joins;
+    if (!bottle) return joins;
+    // A new bottle on the shelf has its own tasting, whatever its twins were given.
+    return bottle === found || ((Boolean(found) || !bottle.owned) && factsAgree(label, bottle));
   }
   /** @type {(note: Note, day: string, fits?: (tasting: Tasting) => boolean) => Tasting | undefined} */
   const takeEqual = (note, day) =>
@@ -154,12 +156,22 @@ export async function tastingMatcher(all, sheet) {
      * Whether an earlier version took this guest's row for a tasting of the user's.
      * @type {(note: Note, line: string) => boolean}
      */
-    hasAsOwn: (note, line) =>
-      [note.entry.cells.date?.value ?? '', ''].some((day) =>
+    hasAsOwn(note, line) {
+      const { date, rating } = note.entry.cells;
+      const ratings = [rating?.value, ...ratingsOf(note.entry)];
+      /** @param {Tasting} tasting */
+      const fits = (tasting) =>
+        isImported(tasting) &&
+        ratings.includes(tasting.rating) &&
+        `\n${tasting.comment}\n${bottles.get(tasting.bottleId ?? '')?.notes}\n`.includes(
+          `\n${line}\n`,
+        );
+      return Boolean(
         index.take(
-          [`${nameOf(note)}|${day}`],
-          (tasting) => isImported(tasting) && tasting.comment.split('\n').includes(line),
+          [date?.value ?? '', ''].map((day) => `${nameOf(note)}|${day}`),
+          fits,
         ),
-      ),
+      );
+    },
   };
 }
