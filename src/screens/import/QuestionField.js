@@ -15,6 +15,8 @@ const MOST_CHIPS = 12;
  * @param {{question: Question, onAnswer: OnAnswer}} props
  */
 export function QuestionField({ question: { id, label, options, value, hint }, onAnswer }) {
+  const fitsOneRow = options.length < 4 || options.every(({ title }) => title.length < 6);
+  const perRow = fitsOneRow ? options.length : 2;
   return (
     <FieldFrame label={label} hint={hint}>
       {options.length > MOST_CHIPS ? (
@@ -32,7 +34,7 @@ export function QuestionField({ question: { id, label, options, value, hint }, o
             <Chip
               key={option.value}
               role="radio"
-              perRow={options.length === 4 && id !== 'level' ? 2 : Math.min(4, options.length)}
+              perRow={perRow}
               label={shortened(option.title, 40)}
               selected={option.value === value}
               onPress={() => onAnswer(id, option.value)}

@@ -110,6 +110,11 @@ test.each([
   expect(await imported(text)).toMatchObject({ tastings: [{ rating: 85 }], scores: [] });
 });
 
+test('ages and prices under headers that the app does not know are no tasters', async () => {
+  const { scores, asked } = await imported('Name;Ikä;Hinta\nOban 14;14;72\nJura 10;10;35');
+  expect([scores, asked.taster]).toEqual([[], undefined]);
+});
+
 describe('scores.csv', () => {
   test('is exported only when guests have scored, and keeps them out of tastings.csv', async () => {
     const fileNames = async (journal) => (await journalToCsv(journal)).map(({ name }) => name);

@@ -36,12 +36,32 @@ function mayBeTaster(column) {
   return (
     hasHeader &&
     /^\D/.test(header) &&
-    words.length <= 3 &&
+    words.length <= 5 &&
     meansNothingElse &&
     !meansNoField(header) &&
     !words.some((word) => NO_TASTER.test(word)) &&
     is.mostly(values, is.rating, 0.7) &&
     is.mostly(values, (value) => !is.flag(value), 0.2)
+  );
+}
+
+/**
+ * People score on one scale, and in its upper half. Ages, strengths and prices under headers that
+ * the app does not know seldom do both.
+ * @param {Column[]} columns
+ */
+function scoreAlike(columns) {
+  const points = columns.map(({ values }) => values.map(unscaledPoints).filter((one) => one > 0));
+  const medians = points.flatMap((all) => all.sort((a, b) => a - b)[all.length >> 1] ?? []);
+  return (
+    medians.length === 0 ||
+    [5, 10, 20, 100].some((scale) =>
+      is.mostly(
+        medians,
+        (median) => median > (scale > 10 ? 0.55 : 0.35) * scale && median <= scale,
+        0.7,
+      ),
+    )
   );
 }
 
@@ -76,7 +96,8 @@ function findScoreColumns(columns, rows) {
   if (rating && others.length > 1 && sumsUp(rating, others, rows)) rating.field = 'extra';
   else if (rating && isSomeones(rating)) tasters = [rating, ...others.filter(isSomeones)];
   else if (rating && !/^(my|mine)\b/i.test(rating.header)) return;
-  if (tasters.length > 1) for (const column of tasters) column.field = 'score';
+  if (tasters.length > 1 && scoreAlike(tasters))
+    for (const column of tasters) column.field = 'score';
 }
 
 /**

@@ -12,7 +12,7 @@ import { flagOf, peatOf, readSpirit, statusOf } from '../values/words.js';
 const LETTERS = /[a-z\xc0-\u1fff]{2}|[\u3040-\ud7ff]/i;
 const AMOUNT = /^(?:[A-Z]{0,3}[$€£¥]|[A-Z]{3} |[~<>#])? ?[\d.,]*\d[\d.,' ]*(?:\D{0,8}|\/ ?\d+)$/;
 
-/** @type {(values: string[], test: Test, share?: number) => boolean} */
+/** @type {<T>(values: T[], test: (value: T) => boolean, share?: number) => boolean} */
 export const mostly = (values, test, share = 0.5) =>
   values.filter((value) => test(value)).length > share * values.length;
 

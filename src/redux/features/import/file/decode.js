@@ -10,6 +10,8 @@ import {
 const OLD_ENCODINGS = ['windows-1252', 'windows-1250', 'windows-1251', 'macintosh', 'shift_jis'];
 /** The second byte of a Shift-JIS character may look like punctuation. */
 const WORD = /[@-~\x80-\xff]{1,24}/g;
+/** What an encoding gives for bytes that it has no letter for. */
+const NO_LETTER = /[\ue000-\uf8ff\ufffd]/;
 const WORDS_COMPARED = 500;
 
 /**
@@ -46,5 +48,5 @@ export function spellingsOf(bytes) {
     })).filter(({ title }, at, all) => all.findIndex((one) => one.title === title) === at);
     if (spellings.length > best.length) best = spellings;
   }
-  return best.filter(({ title }, at) => at === 0 || !title.includes('\ufffd'));
+  return best.filter(({ title }, at) => at === 0 || !NO_LETTER.test(title));
 }
