@@ -1,15 +1,6 @@
-import { perRecord } from '../../../../redux/common/memo';
 import { selectBlindNote } from '../../../../redux/features/tastings/blindNotes';
-import { problemOfNote, readRating } from '../../../../redux/features/tastings/form';
+import { readRating } from '../../../../redux/features/tastings/form';
 import { useAppSelector } from '../../../../redux/hooks';
-
-/** @import { UnfinishedNote } from '../../../../redux/records/kinds/unfinishedNotes' */
-
-const summaryOf = perRecord((/** @type {UnfinishedNote} */ { form }) => {
-  if (problemOfNote(form)) return 'Needs correcting';
-  const { value } = readRating(form.rating);
-  return typeof value === 'number' ? `Rated ${value}` : 'Notes, no rating';
-});
 
 /**
  * A few words on a glass's note. Empty if it has none.
@@ -18,5 +9,8 @@ const summaryOf = perRecord((/** @type {UnfinishedNote} */ { form }) => {
  */
 export function useNoteSummary(flightId, letter) {
   const note = useAppSelector((state) => selectBlindNote(state, flightId, letter));
-  return note ? summaryOf(note) : '';
+  if (!note) return '';
+  if (!note.form.rating.trim()) return 'Notes, no rating';
+  const { value, error } = readRating(note.form.rating);
+  return error ? 'Needs correcting' : `Rated ${value}`;
 }
