@@ -4,8 +4,6 @@ import { Screen } from '../../../components/frames/Screen';
 import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { useScreenOn } from '../../../components/useScreenOn';
-import { selectGlasses } from '../../../redux/features/tastings/glasses';
-import { useAppSelector } from '../../../redux/hooks';
 import { useBottleOf } from '../../shared/bottles/useBottleOf';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { progressOf, STEPS } from '../steps/steps';
@@ -25,10 +23,6 @@ import { useTastingForm } from './useTastingForm';
 export function GuidedForm({ links, givenStep, onSwitch }) {
   const navigation = useAppNavigation();
   const { name } = useBottleOf(links);
-  // In a flight, it tells namesakes apart.
-  const nameInFlight = useAppSelector(
-    (state) => selectGlasses(state, links).find(({ isOpen }) => isOpen)?.name,
-  );
   const note = useTastingForm(links, givenStep);
   const { form, start, dram, step, setStep, photoBusy, photoProps } = note;
   const { save, showProblem, dialogs } = useSaveAndLeave(links, note);
@@ -46,7 +40,7 @@ export function GuidedForm({ links, givenStep, onSwitch }) {
   return (
     <Screen
       modal
-      title={links.glass ? `Glass ${links.glass}` : (nameInFlight ?? name)}
+      title={links.glass ? `Glass ${links.glass}` : name}
       page={step}
       onBack={navigation.goBack}
       pinned={<StepBar steps={progressOf(form.values)} current={step} onChange={setStep} />}
