@@ -27,19 +27,17 @@ export function ColumnsCard({ file: { columns, fields }, onAssign }) {
       </Text>
       {columns.map((column) => (
         <Touchable key={column.at} onPress={() => setAsked(column)} style={styles.row}>
-          <View style={styles.half}>
-            <Text variant="label">{shortened(column.header, 60)}</Text>
+          <View style={styles.texts}>
+            <View style={styles.names}>
+              <Text variant="label">{shortened(column.header, 60)}</Text>
+              <Text variant="label" tone={column.field === 'skip' ? 'muted' : 'accent'}>
+                {fields[column.field].title}
+              </Text>
+            </View>
             <Text variant="small" tone="muted" numberOfLines={1}>
               {column.sample || 'No values'}
             </Text>
           </View>
-          <Text
-            variant="label"
-            tone={column.field === 'skip' ? 'muted' : 'accent'}
-            style={styles.field}
-          >
-            {fields[column.field].title}
-          </Text>
           <ChevronRightIcon size={18} color={muted} />
         </Touchable>
       ))}
@@ -99,6 +97,11 @@ function FieldDialog({ column, fields, onPick, onClose }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  half: { flex: 1, minWidth: 0 },
-  field: { maxWidth: '45%', textAlign: 'right' },
+  texts: { flex: 1, minWidth: 0 },
+  names: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
 });

@@ -1,7 +1,9 @@
 import { Device } from '../../../../test/device.js';
 import { imported } from '../../../../test/importing.js';
-import { after, journalOf, shown } from '../../../../test/records.js';
+import { aBottle, after, journalOf, shown } from '../../../../test/records.js';
+import { afterReveal, withRound } from '../../../../test/rounds.js';
 import { flightDeleted } from '../../records/kinds/flights.js';
+import { personAdded } from '../../records/kinds/people.js';
 import { scoreChanged } from '../../records/kinds/scores.js';
 import { journalToCsv } from '../export/csv.js';
 
@@ -86,6 +88,11 @@ test('a later sheet adds to its evening and corrects a score, but not one change
   ]);
 });
 
+test('a user who came in as a guest before is told so', async () => {
+  const { journal } = await imported(LONG);
+  expect((await imported(LONG, { journal, ...AS_ANNA })).said).toContain('A guest has your name');
+});
+
 test('an evening has no limit of six, and scores with no day are kept too', async () => {
   const rows = Array.from({ length: 230 }, (_, at) => `Cask no ${at},8,9`);
   const { journal } = await imported(`Whisky,Anna's score,Ben's score\n${rows.join('\n')}`);
@@ -123,6 +130,24 @@ describe('scores.csv', () => {
     const [tastings, , scores] = await journalToCsv(journal);
     expect([scores.name, scores.text.split('\r\n').length]).toEqual(['scores.csv', 6]);
     expect(tastings.text.split('\r\n')).toHaveLength(4);
+  });
+
+  test('tells a blind glass’s bottle only after the reveal, and comes back as an open evening', async () => {
+    const poured = ['Oban 14', 'Jura 10', 'Arran 10'].map((name) => aBottle({ name }));
+    const hidden = after(
+      withRound(journalOf({ bottles: poured }), poured, { date: '2025-02-07' }),
+      personAdded({ id: 'ben', name: 'Ben' }),
+      scoreChanged({ flightId: 'round', personId: 'ben', pour: 'B' }, 88),
+    );
+    const scoresOf = async (journal) => (await journalToCsv(journal))[2].text;
+    expect(await scoresOf(hidden)).toContain('Ben,,,B,88');
+
+    const revealed = afterReveal(hidden);
+    const text = await scoresOf(revealed);
+    expect((await imported(text, { journal: revealed })).journal).toBe(revealed);
+    const { journal } = await imported(text);
+    expect(scoresIn(journal)).toEqual(['2025-02-07 Ben Jura 10 88']);
+    expect(journal.flights[0].id).not.toBe('round');
   });
 
   test('comes back with the other files or alone, and adds nothing twice', async () => {

@@ -112,6 +112,12 @@ test.each([
   ]);
 });
 
+test('a whisky that stands alone at the top is no title, but a title that names one is', async () => {
+  const list = (top) => imported(`${top},,\nStagg,64,Open\nJura,40,Open`);
+  expect((await list('Oban 14')).bottles).toHaveLength(3);
+  expect((await list('My Oban shelf')).titles).toEqual(['My Oban shelf']);
+});
+
 test.each([
   'Oban 14\nBourbon\nStagg',
   'Oban 14\nWhisky\nStagg',

@@ -9,6 +9,8 @@ export const HEAD_ROWS = 30;
 /** Words that head a column, and stand in a row of data just as often. */
 const ALSO_A_VALUE = /^(bourbon|scotch|rum|open|opened|full|sample)$/i;
 
+const OF_A_TITLE = /\b(my|our|collection|list|cellar|shelf|notes|tastings?|bottles|club|night)\b/i;
+
 /** @param {string[]} cells */
 export const filledCells = (cells) => cells.filter((cell) => cell.trim());
 
@@ -62,7 +64,7 @@ export function findHeader(rows) {
  */
 export function isWhiskyRow(cells, width) {
   const filled = filledCells(cells).map(valueOf);
-  if (filled.length < Math.min(2, width)) return false;
+  if (filled.length === 1) return is.knownWhisky(filled[0]) && !OF_A_TITLE.test(filled[0]);
   const isFull = filled.length > 2 && filled.length >= width - 1;
   return filled.some(is.knownWhisky) || (isFull && filled.some(is.figure));
 }

@@ -136,9 +136,16 @@ export class Evenings {
       if (!old) {
         const createdAt = date ? stampOf(date) : at;
         outcome.added.flights.push({ ...flights.create({ id, ...fields }, at), createdAt });
-      } else if (id.startsWith('e-')) {
-        // An evening that was planned in the app keeps its lineup, and one imported its name and day.
-        outcome.changed.flights.set(id, { ...old, ...fields, name: old.name, date: old.date });
+      } else if (drams.size > old.bottleIds.length && old.status === 'done' && !old.round) {
+        const added = [...drams.keys()].slice(old.bottleIds.length);
+        outcome.changed.flights.set(id, {
+          ...old,
+          bottleIds: fields.bottleIds,
+          bottleSnapshots: fields.bottleSnapshots,
+          pourOrder: old.pourOrder.concat(added.map((_, at) => old.bottleIds.length + at)),
+          lowered: (old.lowered ?? []).concat(added),
+          guestIds: fields.guestIds,
+        });
       }
     }
   }

@@ -1,3 +1,4 @@
+import { findPerson } from '../../../records/kinds/people.js';
 import { noteLine } from '../rows/cells.js';
 import { Evenings, NO_SCORE } from '../rows/evenings.js';
 
@@ -22,6 +23,9 @@ const ALONE = { flightId: null };
 const AS_OWN =
   'An earlier import made it a tasting of your own. Delete that to import it as a guest’s score.';
 
+const ALSO_A_GUEST =
+  'A guest has your name. If that is you, delete the guest, or an evening counts you twice.';
+
 /** @type {(entry: Entry) => string | null} */
 const dayOf = ({ cells }) => cells.date?.value ?? null;
 
@@ -33,6 +37,8 @@ const dayOf = ({ cells }) => cells.date?.value ?? null;
 export function guestSeater(entries, sheet) {
   const days = new Set(entries.filter(({ guests }) => guests.length > 0).map(dayOf));
   const evenings = days.size > 0 ? new Evenings(sheet) : undefined;
+
+  const isAlsoGuest = findPerson(sheet.pending.shown('people'), sheet.answers.taster);
 
   /** @type {(note: Note, bottle: Bottle, tastings: TastingMatcher) => Seated} */
   function seat(note, bottle, tastings) {
@@ -52,6 +58,7 @@ export function guestSeater(entries, sheet) {
     const results = guests.map((guest) => evenings.score(row, evening, guest, bottle.id));
     const adds = results.includes('added');
     const isTasted = Boolean(tasting) && !note.found && !evening.isDeleted;
+    if (isTasted && isAlsoGuest) sheet.outcome.remark(row, [[ALSO_A_GUEST, sheet.answers.taster]]);
     if (adds || isTasted) evenings.pour(evening, bottle);
     const failure = results.find((result) => result === 'deleted' || result === 'repeated');
     const problem = failure && NO_SCORE[failure];
