@@ -73,6 +73,15 @@ test('another file adds to a bottle’s notes, and replaces none', async () => {
   expect(journal.bottles).toMatchObject([{ notes: 'gift\n\nsalty' }]);
 });
 
+test('another list’s row can be another bottle of the same whisky', async () => {
+  const cabin = { journal: await first(shelf(80)), name: 'cabin.csv' };
+  const text = 'Whisky,ABV,Left,Location\nOban 14,43,30,Cabin';
+  expect((await imported(text, cabin)).asked.twins).toBe('same');
+  const { journal } = await imported(text, { ...cabin, answers: { twins: 'new' } });
+  expect(journal.bottles.map(({ levelPct }) => levelPct).sort()).toEqual([30, 80]);
+  expect((await imported(text, { ...cabin, journal })).journal).toBe(journal);
+});
+
 test('a bottle bought on another day is another bottle', async () => {
   const list = (day) => `Name,ABV,Bought\nOban 14,43,${day}`;
   const typed = journalOf({

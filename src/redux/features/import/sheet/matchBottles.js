@@ -32,7 +32,7 @@ const agree = ({ label }, bottle) =>
   );
 
 /** @type {(index: Index, sheet: Sheet) => Way[]} */
-function waysInList(index, { isEdited, ask }) {
+function waysInList(index, { isEdited }) {
   /** @type {(whisky: Whisky) => (bottle: Bottle) => boolean} One bought on another day is another. */
   const boughtAlike =
     ({ entries: [{ cells }] }) =>
@@ -52,11 +52,11 @@ function waysInList(index, { isEdited, ask }) {
     const { stock, assumed } = whisky.entries[0];
     const status = whisky.isSpare ? 'sealed' : (stock.status ?? assumed.status);
     const fits = isTwin(whisky);
-    const twin =
+    return (
       index.take(namesOf(whisky), (one) => stateOf(one) === status && fits(one)) ??
       index.take(namesOf(whisky), (one) => one.owned && fits(one)) ??
-      index.take(namesOf(whisky), fits);
-    return twin?.owned && ask('twins') === 'new' ? undefined : twin;
+      index.take(namesOf(whisky), fits)
+    );
   }
   return [
     [
@@ -162,7 +162,11 @@ export async function matchBottles(whiskies, sheet) {
 
   const shared = new Set(whiskies.flatMap(({ how, found }) => (how === 'shared' ? found : [])));
   await each(whiskies, (whisky) => {
-    if (shared.has(whisky.found)) whisky.how = 'shared';
+    const { id, found, how } = whisky;
+    // A row of another list may well be another bottle of the same whisky.
+    const isSure = joins || found?.id === id || how === 'shared' || (how === 'self' && isSameList);
+    if (found?.owned && !isSure && sheet.ask('twins') === 'new') whisky.found = undefined;
+    else if (shared.has(found)) whisky.how = 'shared';
     const [{ row, cells }] = whisky.entries;
     if (!joins && cells.quantity && index.find(whatOf(whisky), (one) => one.status !== 'empty')) {
       outcome.remark(row, [['Your cellar has more bottles than a row says. They all stay.']]);
