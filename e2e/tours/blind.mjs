@@ -102,7 +102,8 @@ async function clubNight(page, visit) {
   await tap(/ Anna /);
   await visit('blind-table-sheet');
   await tap('Cancel');
-  await page.getByTestId('pour-name').nth(1).scrollIntoViewIfNeeded();
+  // The first scroll draws the lower cards.
+  for (const at of [0, 1]) await page.getByTestId('pour-name').nth(at).scrollIntoViewIfNeeded();
   await visit('blind-table-glasses');
   await tap('Share');
   await visit('blind-table-share');
