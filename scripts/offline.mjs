@@ -1,8 +1,18 @@
-// Adds the service worker to a web build.
+// Finishes a web build: keeps shared code out of the launch, and adds the service worker.
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { generateSW } from 'workbox-build';
+
+/** `sharedCode.js` in the app does the rest. */
+function deferSharedCode(folder) {
+  const page = readFileSync(`${folder}/index.html`, 'utf8');
+  const tag = /<script src="([^"]*__common[^"]*)" defer><\/script>/;
+  writeFileSync(
+    `${folder}/index.html`,
+    page.replace(tag, '<meta name="shared-code" content="$1">'),
+  );
+}
 
 export async function addServiceWorker(folder) {
   // With these, a file that is cut short or from another version fails the whole update.
@@ -26,4 +36,8 @@ export async function addServiceWorker(folder) {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
-if (process.argv[1] === fileURLToPath(import.meta.url)) await addServiceWorker('dist');
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  const [folder = 'dist'] = process.argv.slice(2);
+  deferSharedCode(folder);
+  await addServiceWorker(folder);
+}

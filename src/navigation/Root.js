@@ -19,8 +19,9 @@ import { AgeGateScreen } from '../screens/launch/AgeGateScreen';
 import { FileQuestion } from '../screens/launch/FileQuestion';
 import { LoadingScreen } from '../screens/launch/LoadingScreen';
 import { StorageNotices } from '../screens/launch/StorageNotices';
+import { loadScreens } from './later';
 import { FORMS } from './routes';
-import { stackOf } from './stack';
+import { screensNamed, stackOf } from './stack';
 import { Tabs } from './Tabs';
 import { useBrowserHistory } from './useBrowserHistory';
 import { useOpenedFiles } from './useOpenedFiles';
@@ -31,7 +32,7 @@ import { useOpenedFiles } from './useOpenedFiles';
 if (!screensEnabled()) enableScreens();
 
 // Forms cover the tabs, so no tap on a tab can leave one half done.
-const MainStack = stackOf('Tabs', { Tabs: () => Tabs, ...FORMS });
+const MainStack = stackOf('Tabs', { Tabs, ...screensNamed(FORMS) });
 
 const DOCUMENT_TITLE = { enabled: false };
 
@@ -49,6 +50,10 @@ export function Root({ journal }) {
   const syncHistory = useBrowserHistory(navigation);
   const openWaitingFile = useOpenedFiles(navigation);
   useEffect(() => keepSafetyCopy(journal.store), [journal.store]);
+  useEffect(() => {
+    // A failure shows when a screen needs them.
+    if (loaded) loadScreens().catch(() => {});
+  }, [loaded]);
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } };
 
   return (

@@ -11,7 +11,7 @@ import { useIsWide } from '../components/theme';
 import { UpdateOffer } from '../screens/install/UpdateOffer';
 import { UnfinishedNoteOffer } from '../screens/tastings/list/UnfinishedNoteOffer';
 import { PAGES } from './routes';
-import { stackOf } from './stack';
+import { screensNamed, stackOf } from './stack';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -21,7 +21,7 @@ const Tab = createBottomTabNavigator();
  * @param {import('../components/icons').Icon} Icon
  */
 const tabOf = (title, Icon) => ({
-  stack: stackOf(title, PAGES),
+  stack: stackOf(title, screensNamed(PAGES)),
   options: {
     title,
     tabBarIcon: (/** @type {{color: string, size: number}} */ { color, size }) => (

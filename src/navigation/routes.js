@@ -14,8 +14,12 @@ import { routes as wishes } from '../screens/wishes/routes';
 /** @import { NavigatorScreenParams } from '@react-navigation/native' */
 /** @import { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack' */
 
-// Each feature lists its own screens. They are given as functions, so that a screen's code is not
-// run before it is first opened.
+/**
+ * The names of a feature's screens, whose components stand in `screens.js`.
+ * @template Params
+ * @typedef {Record<'pages' | 'forms', (keyof Params)[]>} FeatureRoutes
+ */
+
 const FEATURES = [
   backup,
   blind,
@@ -32,10 +36,10 @@ const FEATURES = [
 ];
 
 /** In every tab's stack, so that Back always returns to where the user came from. */
-export const PAGES = Object.assign({}, ...FEATURES.map(({ pages }) => pages));
+export const PAGES = FEATURES.flatMap(({ pages }) => /** @type {ScreenName[]} */ (pages));
 
 /** Above the tabs. */
-export const FORMS = Object.assign({}, ...FEATURES.map(({ forms }) => forms));
+export const FORMS = FEATURES.flatMap(({ forms }) => /** @type {ScreenName[]} */ (forms));
 
 /**
  * Every screen's parameters.
@@ -59,6 +63,8 @@ export const FORMS = Object.assign({}, ...FEATURES.map(({ forms }) => forms));
  * @typedef {Record<`${'Cellar' | 'Tastings' | 'Flights' | 'Dashboard' | 'More'}Tab`,
  *   {screen: string, params?: object, pop?: boolean, initial?: boolean} | undefined>} TabRoutes
  */
+
+/** @typedef {Exclude<keyof Routes, 'Tabs'>} ScreenName */
 
 /** @typedef {NativeStackNavigationProp<Routes>} Navigation */
 

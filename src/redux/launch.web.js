@@ -1,5 +1,6 @@
 import { followInstall, protectStorage } from './device/install/browserInstall.js';
 import { followServiceWorker, letUpdateIn } from './device/install/serviceWorker.js';
+import { deferSharedCode } from './device/install/sharedCode.js';
 import { browserDatabase } from './device/storage/browserDatabase.js';
 import { claimJournal } from './device/storage/oneWindow.js';
 import { heldElsewhere, loadStarted, selectIsSaved } from './device/storage/status.js';
@@ -20,6 +21,7 @@ export function launchJournal() {
   // A page that comes back from the browser's cache has lost its lock, and may be out of date.
   window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
+  deferSharedCode();
   store.dispatch(followInstall());
   void store.dispatch(followServiceWorker());
 

@@ -1,6 +1,3 @@
-import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
-import { RestoreScreen } from './RestoreScreen';
-
 /**
  * @typedef {object} Params
  * @property {{pickId: string}} Restore
@@ -8,7 +5,5 @@ import { RestoreScreen } from './RestoreScreen';
  * @property {undefined} RecentlyDeleted
  */
 
-export const routes = {
-  pages: { Restore: () => RestoreScreen, RecentlyDeleted: () => RecentlyDeletedScreen },
-  forms: { OpenedBackup: () => RestoreScreen },
-};
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
+export const routes = { pages: ['Restore', 'RecentlyDeleted'], forms: ['OpenedBackup'] };

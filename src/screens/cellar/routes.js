@@ -1,8 +1,3 @@
-import { BottleScreen } from './bottle/BottleDetail';
-import { FillInDetailsScreen } from './details/FillInDetailsScreen';
-import { BottleFormScreen } from './form/BottleFormScreen';
-import { CellarScreen } from './list/CellarScreen';
-
 /** @import { FormPurpose } from '../../redux/features/cellar/formStart' */
 
 /**
@@ -14,10 +9,5 @@ import { CellarScreen } from './list/CellarScreen';
  *   unfinished bottle.
  */
 
-export const routes = {
-  pages: {
-    Cellar: () => CellarScreen,
-    Bottle: () => BottleScreen,
-  },
-  forms: { BottleForm: () => BottleFormScreen, FillInDetails: () => FillInDetailsScreen },
-};
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
+export const routes = { pages: ['Cellar', 'Bottle'], forms: ['BottleForm', 'FillInDetails'] };

@@ -1,8 +1,3 @@
-import { CountedBottlesScreen } from './CountedBottlesScreen';
-import { CountedTastingsScreen } from './CountedTastingsScreen';
-import { DashboardScreen } from './DashboardScreen';
-import { YearScreen } from './YearScreen';
-
 /** @import { BottleQuery, TastingQuery } from '../../redux/features/dashboard/lists' */
 
 /**
@@ -13,12 +8,8 @@ import { YearScreen } from './YearScreen';
  * @property {{title: string, query: TastingQuery}} CountedTastings
  */
 
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
 export const routes = {
-  pages: {
-    Dashboard: () => DashboardScreen,
-    Year: () => YearScreen,
-    CountedBottles: () => CountedBottlesScreen,
-    CountedTastings: () => CountedTastingsScreen,
-  },
-  forms: {},
+  pages: ['Dashboard', 'Year', 'CountedBottles', 'CountedTastings'],
+  forms: [],
 };

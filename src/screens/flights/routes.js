@@ -1,12 +1,3 @@
-import { PeopleScreen } from './club/PeopleScreen';
-import { PersonScreen } from './club/PersonScreen';
-import { ResultScreen } from './club/ResultScreen';
-import { ScoresScreen } from './club/ScoresScreen';
-import { CompareScreen } from './compare/CompareScreen';
-import { FlightsScreen } from './list/FlightsScreen';
-import { NewLineupScreen } from './picker/NewLineupScreen';
-import { PlanScreen } from './plan/PlanScreen';
-
 /**
  * @typedef {object} Params
  * @property {{segment?: import('../../redux/records/kinds/flights').Flight['kind']} | undefined} Flights
@@ -19,14 +10,8 @@ import { PlanScreen } from './plan/PlanScreen';
  * @property {{id: string}} Person
  */
 
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
 export const routes = {
-  pages: {
-    Flights: () => FlightsScreen,
-    Plan: () => PlanScreen,
-    Compare: () => CompareScreen,
-    Result: () => ResultScreen,
-    People: () => PeopleScreen,
-    Person: () => PersonScreen,
-  },
-  forms: { NewLineup: () => NewLineupScreen, Scores: () => ScoresScreen },
+  pages: ['Flights', 'Plan', 'Compare', 'Result', 'People', 'Person'],
+  forms: ['NewLineup', 'Scores'],
 };

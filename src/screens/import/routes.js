@@ -1,8 +1,7 @@
-import { ImportScreen } from './ImportScreen';
-
 /**
  * @typedef {object} Params
  * @property {undefined} Import
  */
 
-export const routes = { pages: {}, forms: { Import: () => ImportScreen } };
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
+export const routes = { pages: [], forms: ['Import'] };

@@ -1,7 +1,3 @@
-import { InstallScreen } from '../install/InstallScreen';
-import { DilutionScreen } from './DilutionScreen';
-import { MoreScreen } from './MoreScreen';
-
 /**
  * @typedef {object} Params
  * @property {undefined} More
@@ -9,7 +5,5 @@ import { MoreScreen } from './MoreScreen';
  * @property {undefined} Install
  */
 
-export const routes = {
-  pages: { More: () => MoreScreen, Dilution: () => DilutionScreen, Install: () => InstallScreen },
-  forms: {},
-};
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
+export const routes = { pages: ['More', 'Dilution', 'Install'], forms: [] };

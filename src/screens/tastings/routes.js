@@ -1,9 +1,3 @@
-import { ChooseBottleScreen } from './form/ChooseBottleScreen';
-import { TastingFormScreen } from './form/TastingFormScreen';
-import { TastingScreen } from './list/TastingDetail';
-import { TastingListScreen } from './list/TastingListScreen';
-import { TastingsScreen } from './list/TastingsScreen';
-
 /**
  * @typedef {object} Params
  * @property {undefined} Tastings
@@ -13,11 +7,8 @@ import { TastingsScreen } from './list/TastingsScreen';
  * @property {import('../../redux/features/tastings/form').NoteLinks} TastingForm
  */
 
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
 export const routes = {
-  pages: {
-    Tastings: () => TastingsScreen,
-    Tasting: () => TastingScreen,
-    TastingList: () => TastingListScreen,
-  },
-  forms: { ChooseBottle: () => ChooseBottleScreen, TastingForm: () => TastingFormScreen },
+  pages: ['Tastings', 'Tasting', 'TastingList'],
+  forms: ['ChooseBottle', 'TastingForm'],
 };

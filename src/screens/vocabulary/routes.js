@@ -1,6 +1,3 @@
-import { TermFormScreen } from './TermFormScreen';
-import { VocabularyScreen } from './VocabularyScreen';
-
 /**
  * @typedef {object} Params
  * @property {undefined} Vocabulary
@@ -8,7 +5,5 @@ import { VocabularyScreen } from './VocabularyScreen';
  *   A term to edit, or what a new one starts with.
  */
 
-export const routes = {
-  pages: { Vocabulary: () => VocabularyScreen },
-  forms: { TermForm: () => TermFormScreen },
-};
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
+export const routes = { pages: ['Vocabulary'], forms: ['TermForm'] };

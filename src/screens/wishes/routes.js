@@ -1,13 +1,8 @@
-import { WishFormScreen } from './WishFormScreen';
-import { WishlistScreen } from './WishlistScreen';
-
 /**
  * @typedef {object} Params
  * @property {undefined} Wishlist
  * @property {{id: string} | undefined} WishForm
  */
 
-export const routes = {
-  pages: { Wishlist: () => WishlistScreen },
-  forms: { WishForm: () => WishFormScreen },
-};
+/** @type {import('../../navigation/routes').FeatureRoutes<Params>} */
+export const routes = { pages: ['Wishlist'], forms: ['WishForm'] };

@@ -3,7 +3,6 @@ import { Screen, TabTitle } from '../../../components/frames/Screen';
 import { useInitialSelector } from '../../../redux/hooks';
 import { selectJournal } from '../../../redux/records/journal/visible';
 import { ListAndDetail, useHasRoomForDetail } from '../../shared/ListAndDetail';
-import { BottleDetail } from '../bottle/BottleDetail';
 import { BatchButtons } from './BatchButtons';
 import { CellarList } from './CellarList';
 import { EmptyCellar } from './EmptyCellar';
@@ -23,8 +22,12 @@ function useResumeBottleForm({ navigate }) {
   }, [navigate, resumeId]);
 }
 
-/** @param {import('../../../navigation/routes').ScreenProps<'Cellar'>} props */
-export function CellarScreen({ navigation }) {
+/**
+ * @param {import('../../../navigation/routes').ScreenProps<'Cellar'>
+ *   & {Detail: import('react').ComponentType<{bottle: Bottle}>}} props A tablet's `Detail` is handed
+ *   in, so that its code need not load before the list is drawn.
+ */
+export function CellarScreen({ navigation, Detail }) {
   useResumeBottleForm(navigation);
   const wide = useHasRoomForDetail();
   const state = useCellarList();
@@ -51,7 +54,7 @@ export function CellarScreen({ navigation }) {
     </Screen>
   );
   if (!wide) return list;
-  const bottle = detail && <BottleDetail key={detail.id} bottle={detail} />;
+  const bottle = detail && <Detail key={detail.id} bottle={detail} />;
   return (
     <ListAndDetail
       list={list}

@@ -1,10 +1,3 @@
-import { GuessScreen } from './guess/GuessScreen';
-import { KeyScreen } from './key/KeyScreen';
-import { PastRoundsScreen } from './list/PastRoundsScreen';
-import { RoundScreen } from './round/RoundScreen';
-import { SetUpScreen } from './setUp/SetUpScreen';
-import { TurnScreen } from './table/TurnScreen';
-
 /**
  * @typedef {object} Params
  * @property {import('../../../redux/features/blind/thunks').Origin | undefined} BlindSetUp
@@ -15,11 +8,8 @@ import { TurnScreen } from './table/TurnScreen';
  * @property {undefined} PastRounds
  */
 
+/** @type {import('../../../navigation/routes').FeatureRoutes<Params>} */
 export const routes = {
-  pages: {
-    BlindSetUp: () => SetUpScreen,
-    BlindRound: () => RoundScreen,
-    PastRounds: () => PastRoundsScreen,
-  },
-  forms: { BlindKey: () => KeyScreen, BlindTurn: () => TurnScreen, BlindGuess: () => GuessScreen },
+  pages: ['BlindSetUp', 'BlindRound', 'PastRounds'],
+  forms: ['BlindKey', 'BlindTurn', 'BlindGuess'],
 };
