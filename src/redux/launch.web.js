@@ -21,7 +21,6 @@ export function launchJournal() {
   // A page that comes back from the browser's cache has lost its lock, and may be out of date.
   window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
-  deferSharedCode();
   store.dispatch(followInstall());
   void store.dispatch(followServiceWorker());
 
@@ -46,5 +45,6 @@ export function launchJournal() {
       return hasUnsavedForm() ? 'The other window has a form open. Save or close it first.' : null;
     },
   });
+  deferSharedCode();
   return { ...journal, takeOver };
 }

@@ -1,3 +1,6 @@
+// It sets up the loader that is wrapped here.
+import 'expo';
+
 /**
  * Expo loads the code that several lazy chunks share at launch, which needs none of it. The build
  * turns that script's tag into a `meta`, and this loads it ahead of the first chunk instead.
