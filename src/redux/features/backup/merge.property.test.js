@@ -310,7 +310,7 @@ class Household {
   async importCsv(device, other) {
     const { bottles, tastings } = other.shown;
     if (bottles.length + tastings.length > 0)
-      device.undo = await device.import(await other.exportCsv());
+      device.undo = await device.import(await other.exportCsv(), { changes: 'leave' });
   }
 
   undo(device) {
