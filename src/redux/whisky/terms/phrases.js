@@ -8,7 +8,7 @@ import { fold } from '../../common/text.js';
 export const MARKS = ',;.:!?…\n、。，！？';
 
 // Captured, so that splitting a note keeps its separators at the odd positions.
-export const SEPARATOR = new RegExp(`([${MARKS}]+[ \t]*)`);
+const SEPARATOR = new RegExp(`([${MARKS}]+[ \t]*)`);
 
 /** Further back than this, nothing can be the start of a term. */
 const LONGEST_START = 60;
