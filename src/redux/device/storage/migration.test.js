@@ -2,7 +2,8 @@ import { underTodaysNames } from '../../../../test/backups.js';
 import { memoryDatabase, openOn } from '../../../../test/database.js';
 import formatOne from '../../../../test/fixtures/format-1.json';
 import formatTwo from '../../../../test/fixtures/format-2.json';
-import { aBottle, entriesOf } from '../../../../test/records.js';
+import formatThree from '../../../../test/fixtures/format-3.json';
+import { aBottle, entriesOf, shown } from '../../../../test/records.js';
 import { KINDS } from '../../records/journal/journal.js';
 import { FORMAT, MIGRATIONS } from './format.js';
 
@@ -46,6 +47,20 @@ test('format 2 opens whole, with a record of every kind that it had', async () =
   expectWhole(app.journal(), formatTwo);
   expect(app.state().storage).toMatchObject({ unreadable: 0, saveError: null });
   expect(KINDS.filter(({ list }) => app.journal()[list].length > 0)).toHaveLength(9);
+});
+
+test('format 3 opens whole, with its edits, pours and deletion', async () => {
+  const app = await openOn(memoryDatabase(formatThree));
+  expectWhole(app.journal(), formatThree);
+  expect(app.state().storage).toMatchObject({ unreadable: 0, saveError: null });
+  expect(KINDS.filter(({ list }) => app.journal()[list].length > 0)).toHaveLength(16);
+  expect(shown(app.journal()).bottles).toMatchObject([
+    { name: 'Ardbeg Uigeadail' },
+    { name: 'Clynelish 14', abv: null },
+    // 33.25% of 700 ml, less a pour of 1 oz.
+    { name: 'Oban 14', favorite: true, levelPct: expect.closeTo(29.025) },
+    { name: 'Talisker Storm', notes: 'A gift' },
+  ]);
 });
 
 test.each([['{'], [''], ['0'], [undefined]])(
