@@ -17,6 +17,9 @@ export const toDate = (day) => parseISO(`${day}T12:00`);
 /** @param {Day | null} day */
 export const formatDay = (day) => (day ? format(toDate(day), 'd MMM yyyy') : 'No date');
 
+/** @param {Day | null} day */
+export const yearOf = (day) => day?.slice(0, 4);
+
 /** The moment, as records are stamped with it. */
 export const now = () => new Date().toISOString();
 

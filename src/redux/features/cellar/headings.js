@@ -6,7 +6,7 @@ import { fold } from '../../common/text.js';
 import { selectSettings } from '../../records/journal/settings.js';
 import { isEmpty, isLow } from '../../records/kinds/bottleLevel.js';
 import { AGE_BANDS, ageBandOf, formatStrength } from '../../whisky/label.js';
-import { rankOf, selectRatingsToSortBy } from './sorting.js';
+import { selectRankOf } from './sorting.js';
 
 /** @import { Settings } from '../../records/journal/settings.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
@@ -67,11 +67,11 @@ export const needsHeadings = (sort, rows) => rows > (sort === 'name' ? 24 : 8);
 
 /** Gives the heading that a bottle stands under, in the cellar's present order. */
 export const selectHeadingOf = createSelector(
-  [selectSettings, selectRatingsToSortBy],
-  (settings, ratings) => (/** @type {Bottle} */ bottle) => {
+  [selectSettings, selectRankOf],
+  (settings, rankOf) => (/** @type {Bottle} */ bottle) => {
     if (isEmpty(bottle)) return 'Empty';
     const { of, rest = null } = HEADINGS[settings.cellarSort];
-    const rank = rankOf(bottle, settings.cellarSort, ratings);
+    const rank = rankOf(bottle);
     return rank === null ? rest : of(rank, bottle, settings);
   },
   { memoize: lruMemoize },

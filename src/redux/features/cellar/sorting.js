@@ -3,6 +3,7 @@ import { selectSettings } from '../../records/journal/settings.js';
 import { isEmpty } from '../../records/kinds/bottleLevel.js';
 import { selectBottles, selectCellar } from '../../records/selectors/bottles.js';
 import { meanOf, selectRatingsByBottle } from '../../records/selectors/tastings.js';
+import { selectWhiskyRating } from '../../records/selectors/whiskies.js';
 import { byCurrency, isPriced, valueForMoney } from './cost.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
@@ -13,7 +14,7 @@ import { byCurrency, isPriced, valueForMoney } from './cost.js';
 
 /**
  * What a bottle is ranked by, the highest first. Bottles without it come after the others.
- * @type {Record<CellarSort, (bottle: Bottle, ratings?: Ratings) => number | string | null | undefined>}
+ * @type {Record<CellarSort, (bottle: Bottle, ratings?: Ratings, whiskyRating?: number | null) => number | string | null | undefined>}
  */
 const RANKS = {
   name: () => 0,
@@ -25,12 +26,8 @@ const RANKS = {
   lastTasted: (_, ratings) => ratings?.lastDay,
   added: ({ createdAt }) => createdAt,
   price: (bottle) => (isPriced(bottle) ? bottle.price : null),
-  value: (bottle, ratings) => valueForMoney(bottle, ratings && meanOf(ratings)),
+  value: (bottle, _, whiskyRating) => valueForMoney(bottle, whiskyRating),
 };
-
-/** @type {(bottle: Bottle, sort: CellarSort, ratings: Map<string, Ratings> | null) => number | string | null} */
-export const rankOf = (bottle, sort, ratings) =>
-  RANKS[sort](bottle, ratings?.get(bottle.id)) ?? null;
 
 /** @param {CellarSort} sort */
 export const isByMoney = (sort) => ['price', 'value'].includes(sort);
@@ -40,14 +37,14 @@ export const isByMoney = (sort) => ['price', 'value'].includes(sort);
  * Currencies are never compared: each has its own run.
  * @param {Bottle[]} bottles In the order of their names.
  * @param {CellarSort} sort
- * @param {Map<string, Ratings> | null} ratings
+ * @param {(bottle: Bottle) => number | string | null} rankOf
  */
-function sortBottles(bottles, sort, ratings) {
+function sortBottles(bottles, sort, rankOf) {
   /** @type {{bottle: Bottle, rank: number | string}[]} */
   const ranked = [];
   const unranked = [];
   for (const bottle of bottles) {
-    const rank = rankOf(bottle, sort, ratings);
+    const rank = rankOf(bottle);
     if (rank === null) unranked.push(bottle);
     else ranked.push({ bottle, rank });
   }
@@ -69,13 +66,23 @@ export const selectCellarSort = (state) => selectSettings(state).cellarSort;
  * @param {State} state
  */
 export const selectRatingsToSortBy = (state) =>
-  ['rating', 'lastTasted', 'value'].includes(selectCellarSort(state))
-    ? selectRatingsByBottle(state)
-    : null;
+  ['rating', 'lastTasted'].includes(selectCellarSort(state)) ? selectRatingsByBottle(state) : null;
+
+/** @param {State} state */
+const selectRatingForValue = (state) =>
+  selectCellarSort(state) === 'value' ? selectWhiskyRating(state) : null;
+
+/** Gives what a bottle is ranked by in the cellar's present order, or null. */
+export const selectRankOf = createSelector(
+  [selectCellarSort, selectRatingsToSortBy, selectRatingForValue],
+  (sort, ratings, ratingOf) => (/** @type {Bottle} */ bottle) =>
+    RANKS[sort](bottle, ratings?.get(bottle.id), ratingOf?.(bottle)) ?? null,
+  { memoize: lruMemoize },
+);
 
 /** @param {(state: State) => Bottle[]} selectList */
 const sorted = (selectList) =>
-  createSelector([selectList, selectCellarSort, selectRatingsToSortBy], sortBottles, {
+  createSelector([selectList, selectCellarSort, selectRankOf], sortBottles, {
     memoize: lruMemoize,
   });
 

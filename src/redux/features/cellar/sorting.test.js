@@ -65,6 +65,18 @@ describe('money', () => {
   ].map(aBottle);
   const rated = priced.map((bottle) => aTasting(bottle));
 
+  test('by value, a second bottle has the rating of its whisky, as in Best buys', () => {
+    const second = aBottle({ name: 'Dear', price: 20, currency: '€' });
+    const state = {
+      journal: journalOf({
+        bottles: [...priced, second],
+        tastings: rated,
+        settings: { cellarSort: 'value' },
+      }),
+    };
+    expect(selectSortedCellar(state)[0]).toEqual(second);
+  });
+
   test.each([
     ['price', ['Dear', 'Cheap', 'Mini'], 'No price'],
     ['value', ['Cheap', 'Dear', 'Mini'], 'Not rated, or no price paid'],

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addTo, byId } from '../../common/collections.js';
 import { selectJournal } from '../../records/journal/visible.js';
 import { resultOfGlass } from '../../records/round/round.js';
-import { selectEveryBottle } from '../../records/selectors/bottles.js';
+import { selectEveryBottleById } from '../../records/selectors/bottles.js';
 import { selectScores } from '../../records/selectors/people.js';
 import { averageRating } from '../../records/selectors/tastings.js';
 import { latestEveningFirst } from '../flights/company.js';
@@ -20,8 +20,6 @@ const LATEST_ONLY = { memoize: lruMemoize };
 const selectFlights = (state) => selectJournal(state).flights;
 
 const selectFlightsById = createSelector([selectFlights], (flights) => byId(flights), LATEST_ONLY);
-
-const selectEveryBottleById = createSelector([selectEveryBottle], (all) => byId(all), LATEST_ONLY);
 
 /** @type {(state: State, id: string) => string} */
 const givenId = (_, id) => id;

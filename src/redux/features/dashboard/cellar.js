@@ -4,7 +4,7 @@ import { selectSettings } from '../../records/journal/settings.js';
 import { isLow } from '../../records/kinds/bottleLevel.js';
 import { selectCellar } from '../../records/selectors/bottles.js';
 import { selectRatingsByBottle } from '../../records/selectors/tastings.js';
-import { selectTwinFinder } from '../money/ratings.js';
+import { selectTwinFinder } from '../../records/selectors/whiskies.js';
 import { groupBy } from './groups.js';
 
 /** @import { Day } from '../../common/dates.js' */

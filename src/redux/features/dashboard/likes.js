@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { meanOf, selectRatingsByBottle } from '../../records/selectors/tastings.js';
-import { totalRatings } from '../money/ratings.js';
+import { totalRatings } from '../../records/selectors/whiskies.js';
 import { groupBy, groupKeys, hasScale, TRAIT_NAMES } from './groups.js';
 import { FEWEST_TASTINGS } from './palate.js';
 

@@ -1,12 +1,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { addTo, byId } from '../../common/collections.js';
+import { addTo } from '../../common/collections.js';
+import { yearOf } from '../../common/dates.js';
 import { compareText } from '../../common/text.js';
 import { selectSettings } from '../../records/journal/settings.js';
 import { selectJournal } from '../../records/journal/visible.js';
-import { selectCellar, selectEveryBottle } from '../../records/selectors/bottles.js';
+import { selectCellar, selectEveryBottleById } from '../../records/selectors/bottles.js';
 import { averageRating, selectTastings } from '../../records/selectors/tastings.js';
 import { distinctNames } from '../../whisky/distinctNames.js';
 import { finishedOn } from '../cellar/history.js';
+import { withPlaces } from '../flights/done.js';
 import { onePerWhisky } from '../money/ratings.js';
 import { selectTermsOfNote } from '../vocabulary/usage.js';
 import { spellingKey } from './groups.js';
@@ -29,9 +31,6 @@ const memoized = { memoize: lruMemoize };
 
 /** @type {(state: State, year: string) => string} */
 const givenYear = (_state, year) => year;
-
-/** @type {(day: Day | null) => string | undefined} */
-const yearOf = (day) => day?.slice(0, 4);
 
 /** @type {(day: Day | null) => number} Its place in {@link MONTHS}. */
 export const monthOf = (day) => Number(day?.slice(5, 7)) - 1;
@@ -94,8 +93,6 @@ export const selectYears = createSelector(
   memoized,
 );
 
-const selectEveryBottleById = createSelector([selectEveryBottle], byId, memoized);
-
 /**
  * The first note of each distillery, latest first. One without a day may be older than any other,
  * so its distillery is new in no year.
@@ -152,10 +149,10 @@ export const selectBestOfYear = createSelector(
       best.map(({ bottle }) => bottle),
       strengthUnit,
     );
-    return best.map(({ tasting, bottle }) => ({
+    return withPlaces(best, ({ tasting }) => tasting.rating).map(({ tasting, bottle, place }) => ({
       tasting,
       name: nameOf(bottle),
-      place: 1 + best.findIndex((other) => other.tasting.rating === tasting.rating),
+      place,
     }));
   },
   memoized,

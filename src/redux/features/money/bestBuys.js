@@ -1,5 +1,6 @@
+import { selectWhiskyRating } from '../../records/selectors/whiskies.js';
 import { valueForMoney } from '../cellar/cost.js';
-import { onePerWhisky, selectAverageRating, selectWhiskyRating } from './ratings.js';
+import { onePerWhisky, selectAverageRating } from './ratings.js';
 
 /** @import { State } from '../../store.js' */
 /** @import { PricedBottle } from '../cellar/cost.js' */

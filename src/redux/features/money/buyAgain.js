@@ -3,7 +3,8 @@ import { selectSettings } from '../../records/journal/settings.js';
 import { isLow } from '../../records/kinds/bottleLevel.js';
 import { selectCellar } from '../../records/selectors/bottles.js';
 import { meanOf, selectRatingsByBottle } from '../../records/selectors/tastings.js';
-import { onePerWhisky, selectTwinFinder, selectWhiskyRating } from './ratings.js';
+import { selectTwinFinder, selectWhiskyRating } from '../../records/selectors/whiskies.js';
+import { onePerWhisky } from './ratings.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Ratings } from '../../records/selectors/tastings.js' */

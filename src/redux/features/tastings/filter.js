@@ -1,12 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { byId } from '../../common/collections.js';
+import { yearOf } from '../../common/dates.js';
 import { capitalize } from '../../common/text.js';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { selectRatingsByBottle, selectTastings } from '../../records/selectors/tastings.js';
 import { CASK_FAMILIES, readCask } from '../../whisky/casks.js';
 import { isInRegion } from '../../whisky/regions.js';
 import { regionsInUse } from '../cellar/search.js';
-import { yearOf } from './search.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
@@ -28,13 +27,10 @@ const BLIND = 'Tasted blind';
 const OPEN = 'Not blind';
 
 /** @param {Tasting} tasting */
-const yearInWords = (tasting) => yearOf(tasting) || 'No date';
+const yearInWords = ({ date }) => yearOf(date) ?? 'No date';
 
 /** @param {Bottle} bottle */
 const casksOf = ({ caskType }) => readCask(caskType).families;
-
-/** With the deleted ones, whose notes can still be found by what their labels said. */
-export const selectLabelsById = createSelector([selectEveryBottle], byId, { memoize: lruMemoize });
 
 /**
  * What each filter can be set to. One that has nothing to choose by has no options.

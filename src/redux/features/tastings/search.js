@@ -1,3 +1,4 @@
+import { yearOf } from '../../common/dates.js';
 import { perRecord, perText } from '../../common/memo.js';
 import { capitalize, plural } from '../../common/text.js';
 import { findMatches, matchesWords, queryWords, searchForm } from '../../common/words.js';
@@ -84,14 +85,11 @@ export function matchingExcerpts(tasting, query, shown, bottle) {
   return bottle ? [...matchingFacts(bottle, missing, query), ...excerpts] : excerpts;
 }
 
-/** @param {{date: string | null}} note */
-export const yearOf = ({ date }) => date?.slice(0, 4) ?? '';
-
 /** Working these out takes most of a first search, so a long list does it ahead, in slices. */
 export const noteSearchForm = perRecord((/** @type {Tasting | UnfinishedNote} */ record) => {
   const note = 'form' in record ? record.form : record;
   return searchForm(
-    [yearOf(note), note.place, ...TEXT_FIELDS.map((field) => note[field])].join('\n'),
+    [yearOf(note.date), note.place, ...TEXT_FIELDS.map((field) => note[field])].join('\n'),
   );
 });
 

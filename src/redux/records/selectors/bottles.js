@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { byId } from '../../common/collections.js';
 import { kindOf } from '../journal/journal.js';
 import { aliasesOf, selectJournal } from '../journal/visible.js';
 import { bottles as bottleKind } from '../kinds/bottles.js';
@@ -16,11 +17,13 @@ export const selectEveryBottle = createSelector(
   { memoize: lruMemoize },
 );
 
-export const selectBottlesById = createSelector(
-  [selectBottles],
-  (bottles) => new Map(bottles.map((bottle) => [bottle.id, bottle])),
-  { memoize: lruMemoize },
-);
+export const selectEveryBottleById = createSelector([selectEveryBottle], (all) => byId(all), {
+  memoize: lruMemoize,
+});
+
+export const selectBottlesById = createSelector([selectBottles], (bottles) => byId(bottles), {
+  memoize: lruMemoize,
+});
 
 /**
  * A record that has been joined to another is found by either id.
@@ -29,8 +32,8 @@ export const selectBottlesById = createSelector(
  */
 export function selectBottle(state, id) {
   if (!id) return undefined;
-  const byId = selectBottlesById(state);
-  return byId.get(id) ?? byId.get(aliasesOf(state.journal, kindOf('bottles')).get(id) ?? id);
+  const bottles = selectBottlesById(state);
+  return bottles.get(id) ?? bottles.get(aliasesOf(state.journal, kindOf('bottles')).get(id) ?? id);
 }
 
 /** The bottles that the user owns, without the drams that were only tried. */

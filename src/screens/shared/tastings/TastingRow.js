@@ -3,9 +3,9 @@ import { Badge } from '../../../components/Badge';
 import { Highlighted } from '../../../components/Highlighted';
 import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
-import { formatDay } from '../../../redux/common/dates';
+import { formatDay, yearOf } from '../../../redux/common/dates';
 import { findMatches } from '../../../redux/common/words';
-import { firstWords, matchingExcerpts, yearOf } from '../../../redux/features/tastings/search';
+import { firstWords, matchingExcerpts } from '../../../redux/features/tastings/search';
 import { useBottleOf } from '../bottles/useBottleOf';
 import { joinFacts } from '../joinFacts';
 import { Thumbnail } from '../photos/Thumbnail';
@@ -26,7 +26,7 @@ export const TastingRow = memo(
     const { place, blind } = tasting;
     const day = formatDay(tasting.date);
     const facts = joinFacts(named && day, blind && 'blind', named && deletedMark, place);
-    const year = yearOf(tasting);
+    const year = yearOf(tasting.date) ?? '';
     const found = query
       ? matchingExcerpts(tasting, query, [name, year, place].join('\n'), bottle)
       : [];

@@ -4,10 +4,10 @@ import { Stack } from '../../../components/layout';
 import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
 import { findRecord } from '../../../redux/common/collections';
-import { selectLabelsById } from '../../../redux/features/tastings/filter';
 import { linksOf } from '../../../redux/features/tastings/form';
 import { searchNotes } from '../../../redux/features/tastings/search';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectEveryBottleById } from '../../../redux/records/selectors/bottles';
 import { selectTastings, selectUnfinishedNotes } from '../../../redux/records/selectors/tastings';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { UnfinishedNoteGist } from '../parts/UnfinishedNoteGist';
@@ -37,7 +37,7 @@ const UnfinishedCard = memo(
 export function UnfinishedNotes({ query, otherwise = null }) {
   const notes = useAppSelector((state) => {
     const all = selectUnfinishedNotes(state);
-    return query ? searchNotes(all, query, selectLabelsById(state)) : all;
+    return query ? searchNotes(all, query, selectEveryBottleById(state)) : all;
   }, shallowEqual);
   if (notes.length === 0) return otherwise;
   return (

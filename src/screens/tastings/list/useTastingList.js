@@ -1,13 +1,9 @@
 import { useMemo, useState } from 'react';
-import {
-  filterTastings,
-  isFiltering,
-  NO_FILTER,
-  selectLabelsById,
-} from '../../../redux/features/tastings/filter';
+import { filterTastings, isFiltering, NO_FILTER } from '../../../redux/features/tastings/filter';
 import { noteSearchForm, searchNotes } from '../../../redux/features/tastings/search';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectSettings } from '../../../redux/records/journal/settings';
+import { selectEveryBottleById } from '../../../redux/records/selectors/bottles';
 import { selectTastings, selectTastingsByRating } from '../../../redux/records/selectors/tastings';
 import { usePrecomputed } from '../../shared/usePrecomputed';
 
@@ -22,7 +18,7 @@ export function useTastingList() {
   const sort = useAppSelector((state) => selectSettings(state).tastingSort);
   const all = useAppSelector(sort === 'rating' ? selectTastingsByRating : selectTastings);
   const isNarrowed = query !== '' || isFiltering(filter);
-  const bottlesById = useAppSelector((state) => (isNarrowed ? selectLabelsById(state) : null));
+  const bottlesById = useAppSelector((state) => (isNarrowed ? selectEveryBottleById(state) : null));
   const { isReady } = usePrecomputed(all, noteSearchForm, query ? 0 : IDLE_MS);
   const filtered = useMemo(
     () => (bottlesById ? filterTastings(all, filter, bottlesById) : all),
