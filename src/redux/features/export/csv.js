@@ -11,6 +11,7 @@ import { BOTTLE_COLUMNS, FORMULA, SCORE_COLUMNS, TASTING_COLUMNS } from './colum
 
 /** @import { JobOptions } from '../../common/jobs.js' */
 /** @import { Journal } from '../../records/journal/journal.js' */
+/** @import { VisibleJournal } from '../../records/journal/visible.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
 
@@ -70,16 +71,19 @@ const tastingRow = (tasting, names, deleted) => [
 
 /**
  * In the order of {@link SCORE_COLUMNS}. A blind glass has no bottle until it is revealed.
- * @type {(journal: Journal, names: Map<string | null, string>) => unknown[][]}
+ * @type {(journal: VisibleJournal, names: Map<string | null, string>) => unknown[][]}
  */
 function scoreRows({ scores, ...journal }, names) {
   const [evenings, people] = [byId(journal.flights), byId(journal.people)];
+  const bottles = byId([...journal.bottles, ...journal.deletedBottles]);
   return scores.flatMap(({ flightId, personId, pour, rating }) => {
     const [flight, person] = [evenings.get(flightId), people.get(personId)];
     if (!flight || !person || rating === null) return [];
     const { round, name, date, bottleSnapshots } = flight;
-    const bottle = round ? resultOfGlass(flight, pour)?.truth : findRecord(bottleSnapshots, pour);
-    // Its pour has been taken out of the lineup.
+    // A pour that was scored and then swapped out has no snapshot.
+    const bottle = round
+      ? resultOfGlass(flight, pour)?.truth
+      : (findRecord(bottleSnapshots, pour) ?? bottles.get(pour));
     if (!bottle && !round) return [];
     const bottleName = bottle && (names.get(bottle.id) ?? bottle.name);
     const glass = round && pour;

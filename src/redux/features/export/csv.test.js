@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
+import { idsOf, peopleNamed, scoresOf } from '../../../../test/club.js';
 import { aBottle, aFlight, after, aTasting, journalOf } from '../../../../test/records.js';
 import { NEVER_STAMPED } from '../../common/dates.js';
 import { CancelledError } from '../../common/jobs.js';
@@ -157,4 +158,17 @@ test('any text comes back whole by the rule in docs/formats.md', async () => {
     }),
     { seed: 4180, numRuns: 500 },
   );
+});
+
+test('scores.csv has the scores of a pour that was swapped out, as the result does', async () => {
+  const bottles = ['Oban', 'Arran', 'Jura'].map((name) => aBottle({ name }));
+  const people = peopleNamed('Anna');
+  const flight = aFlight(bottles.slice(0, 2), { guestIds: idsOf(people), people: 2 });
+  const scores = scoresOf(flight, people, idsOf(bottles), [[80, 81, 95]]);
+  const [, , rows] = await exported(journalOf({ bottles, people, flights: [flight], scores }));
+  expect(rows.map(({ bottleName, rating }) => `${bottleName} ${rating}`).sort()).toEqual([
+    'Arran 81',
+    'Jura 95',
+    'Oban 80',
+  ]);
 });
