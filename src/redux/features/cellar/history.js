@@ -3,6 +3,7 @@ import { toDay } from '../../common/dates.js';
 import { formatPrice } from '../../common/input/prices.js';
 import { capitalize, compareText, shortened } from '../../common/text.js';
 import { formatVolume } from '../../common/volume.js';
+import { laterOf } from '../../records/base/stamps.js';
 import { isSinceReading } from '../../records/kinds/bottleLevel.js';
 
 /** @import { Day } from '../../common/dates.js' */
@@ -37,9 +38,10 @@ function arrivalOf({ boughtOn, price, currency, cameFrom }) {
  * @type {(bottle: Bottle, pours: PourRecord[]) => Day | null}
  */
 export function finishedOn(bottle, pours) {
-  const last = pours.at(-1);
-  if (last && isSinceReading(last, bottle)) return last.day;
-  return bottle.levelAt && bottle.stamps?.level ? toDay(new Date(bottle.levelAt)) : null;
+  const lastPoured = pours.map(({ day }) => day).reduce(laterOf, '');
+  if (pours.some((pour) => isSinceReading(pour, bottle))) return lastPoured;
+  if (!bottle.levelAt || !bottle.stamps?.level) return null;
+  return laterOf(lastPoured, toDay(new Date(bottle.levelAt)));
 }
 
 /**

@@ -3,7 +3,7 @@ import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../../../test
 import { today } from '../../common/dates.js';
 import { levelSet } from '../../records/kinds/bottles.js';
 import { tastingAdded, tastingEdited } from '../../records/kinds/tastings.js';
-import { historyOf } from './history.js';
+import { finishedOn, historyOf } from './history.js';
 import { selectHasLoosePour } from './pouring.js';
 
 const linesOf = ({ shown }) =>
@@ -66,4 +66,14 @@ test('a pour accounts for one note of its day', () => {
   expect([isPoured(), isPoured('2025-01-01')]).toEqual([true, false]);
   device.dispatch(tastingAdded(aTasting(bottle, { date: today() })));
   expect(isPoured()).toBe(false);
+});
+
+test('a bottle is not finished before its last pour, in whatever order they were written down', () => {
+  const bottle = aBottle({ levelPct: 8 });
+  const pours = [
+    { day: '2026-01-02', updatedAt: '2026-01-02T20:00:00.000Z' },
+    { day: '2025-12-31', updatedAt: '2026-01-03T20:00:00.000Z' },
+  ].map((pour) => aRecord('pours', { bottleId: bottle.id, ...pour }));
+  const { shown } = new Device(journalOf({ bottles: [bottle], pours }));
+  expect(finishedOn(shown.bottles[0], shown.pours)).toBe('2026-01-02');
 });
