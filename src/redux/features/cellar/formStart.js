@@ -115,9 +115,18 @@ export function formStartOf(journal, { id, buy, copyOf, wishId }, newId) {
 }
 
 /**
+ * What was typed in an edit, laid over today's bottle, which may have been poured from since.
+ * @type {(unfinished: UnfinishedBottle, today: BottleForm) => BottleForm}
+ */
+const resumedEdit = ({ form, typed = Object.keys(form) }, today) => ({
+  ...today,
+  ...Object.fromEntries(Object.entries(form).filter(([name]) => typed.includes(name))),
+});
+
+/**
  * What the form opens with, for a purpose or for the unfinished form that is taken up again.
- * @type {(state: State, params?: FormPurpose & {resumeId?: string}) =>
- *   {start: FormStart, initial: BottleForm, purpose: FormPurpose, unfinished?: UnfinishedBottle}}
+ * @type {(state: State, params?: FormPurpose & {resumeId?: string, name?: string}) =>
+ *   {start: FormStart, initial: BottleForm, purpose: FormPurpose, resumed?: BottleForm}}
  */
 export function selectBottleFormStart(state, params = {}) {
   const journal = selectJournal(state);
@@ -125,9 +134,11 @@ export function selectBottleFormStart(state, params = {}) {
   const purpose = unfinished ? purposeOf(unfinished) : params;
   const start = formStartOf(journal, purpose, unfinished?.id ?? newId());
   const initial = bottleToForm(start.original, journal.settings);
+  if (params.name) initial.name = params.name;
   // The price's label shows it, and it is stored only with a price.
   if (!initial.price) initial.currency ||= byCurrency(journal.bottles)[0]?.currency ?? '';
-  return { start, initial, purpose, unfinished };
+  const resumed = unfinished && start.stored ? resumedEdit(unfinished, initial) : unfinished?.form;
+  return { start, initial, purpose, resumed };
 }
 
 /**
@@ -148,12 +159,14 @@ export function matchesFor(journal, form, { stored, wish }, units) {
 }
 
 /**
- * The edit that makes a tried dram the new bottle. The dram keeps what the form leaves blank.
+ * The edit that makes a tried dram the new bottle. The dram keeps what the form leaves blank,
+ * but not whoever brought it.
  * @type {(dram: Bottle, fields: ReturnType<typeof formToBottle>) => Partial<Bottle>}
  */
 const dramBought = (dram, { volumeMl, levelPct, status, openedAt, notes, ...label }) => ({
+  ...JUST_BOUGHT,
   ...changedFields(bottles.create({ id: dram.id }), label),
-  ...{ owned: true, volumeMl, levelPct, status, openedAt },
+  ...{ volumeMl, levelPct, status, openedAt },
   notes: withNote(notes, dram.notes),
 });
 

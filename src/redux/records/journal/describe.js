@@ -76,7 +76,7 @@ export function tally(records) {
 /** Fields that the user never sees, or sees only through another. */
 const UNSEEN = new Set(
   `createdAt joinedTo levelAt bottleNameSnapshot newDram glass step bottleIds bottleSnapshots handPicked
-  size lowered actualBottleId points waterMeasure openLevel opensToday buy copyOf wishId sourceId`.split(
+  size lowered actualBottleId points waterMeasure openLevel opensToday buy typed copyOf wishId sourceId`.split(
     /\s+/,
   ),
 );

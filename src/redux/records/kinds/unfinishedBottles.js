@@ -1,4 +1,5 @@
-import { isFlag, isLineOrNull, isNote, isWhole } from '../../common/shapes.js';
+import { changedFields } from '../../common/collections.js';
+import { isFlag, isLine, isLineOrNull, isListOf, isNote, isWhole } from '../../common/shapes.js';
 import { compareText } from '../../common/text.js';
 import { BOTTLE_LIMITS, SPIRIT_TYPES, STATUSES } from '../../whisky/label.js';
 import { defineKind } from '../base/defineKind.js';
@@ -11,7 +12,8 @@ import { defineKind } from '../base/defineKind.js';
  * A bottle form as typed, kept from when the camera opens, since Android may end the app behind it.
  * It has the id of its bottle, so it is an edit if that bottle exists.
  * @typedef {Stored & {buy: boolean, copyOf: string | null, wishId: string | null,
- *   form: BottleForm}} UnfinishedBottle
+ *   form: BottleForm, typed?: string[]}} UnfinishedBottle `typed` names the fields that the user
+ *   changed. Format 2 did not tell.
  */
 
 /** @type {BottleForm} A stored form has every one of these fields. */
@@ -61,8 +63,12 @@ export const unfinishedBottles = defineKind(
     prefix: 'bottleDraft:',
     noun: 'unfinished bottle',
     defaults: { buy: false, copyOf: null, wishId: null, form: BLANK_FORM },
-    hasShape: ({ buy, copyOf, wishId, form }) =>
-      isFlag(buy) && isLineOrNull(copyOf) && isLineOrNull(wishId) && isForm(form),
+    hasShape: ({ buy, copyOf, wishId, form, typed = [] }) =>
+      isFlag(buy) &&
+      isLineOrNull(copyOf) &&
+      isLineOrNull(wishId) &&
+      isForm(form) &&
+      isListOf(typed, isLine),
     order: (a, b) => compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id),
     photoOf: ({ form }) => form.photoName,
     draftOf: 'bottles',
@@ -74,12 +80,19 @@ export const unfinishedBottles = defineKind(
 /** @param {string} id */
 export const unfinishedBottleDropped = (id) => unfinishedBottles.deleted(id, { erase: true });
 
-/** @type {(id: string, purpose: FormPurpose, form: BottleForm) => import('@reduxjs/toolkit').UnknownAction} */
-export const unfinishedBottleKept = (id, { buy = false, copyOf, wishId }, form) =>
-  unfinishedBottles.added(
-    { id, buy, copyOf: copyOf ?? null, wishId: wishId ?? null, form },
+/**
+ * @param {string} id
+ * @param {FormPurpose} purpose
+ * @param {BottleForm} form
+ * @param {BottleForm} initial The form before anything was typed.
+ */
+export function unfinishedBottleKept(id, { buy = false, copyOf, wishId }, form, initial) {
+  const typed = Object.keys(changedFields(initial, form));
+  return unfinishedBottles.added(
+    { id, buy, copyOf: copyOf ?? null, wishId: wishId ?? null, form, typed },
     { base: {} },
   );
+}
 
 /** @type {(unfinished: UnfinishedBottle) => FormPurpose} */
 export const purposeOf = ({ id, buy, copyOf, wishId }) =>

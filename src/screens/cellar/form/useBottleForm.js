@@ -23,25 +23,27 @@ export function useBottleForm(params) {
   const dispatch = useAppDispatch();
   const units = useInitialSelector(selectSettings);
   // The id is fixed when the form opens, so a second tap on Save makes no second bottle.
-  const { start, initial, purpose, unfinished } = useInitialSelector((state) =>
+  const { start, initial, purpose, resumed } = useInitialSelector((state) =>
     selectBottleFormStart(state, params),
   );
   const { original } = start;
   const schema = useMemo(() => bottleSchema(start, units), [start, units]);
-  const form = useGuesses(useForm(unfinished?.form ?? initial, schema), {
+  const form = useGuesses(useForm(resumed ?? initial, schema), {
     isOwnWord: Boolean(start.stored),
   });
   const { values } = form;
   const matching = useMatches(values, start);
 
   const [photoBusy, setPhotoBusy] = useState(false);
-  const [isKept, setIsKept] = useState(Boolean(unfinished));
+  const [isKept, setIsKept] = useState(Boolean(resumed));
   const changed = photoBusy || !isSame(values, initial);
   useEffect(() => {
     if (!isKept) return;
     const { id } = original;
-    dispatch(changed ? unfinishedBottleKept(id, purpose, values) : unfinishedBottleDropped(id));
-  }, [changed, dispatch, isKept, original, purpose, values]);
+    dispatch(
+      changed ? unfinishedBottleKept(id, purpose, values, initial) : unfinishedBottleDropped(id),
+    );
+  }, [changed, dispatch, initial, isKept, original, purpose, values]);
 
   return {
     form,
@@ -56,10 +58,10 @@ export function useBottleForm(params) {
       onChange: (/** @type {string | null} */ photoName) => form.change({ photoName }),
       onCamera() {
         setIsKept(true);
-        return dispatch(saveChange(unfinishedBottleKept(original.id, purpose, values)));
+        return dispatch(saveChange(unfinishedBottleKept(original.id, purpose, values, initial)));
       },
       onBusy: setPhotoBusy,
-      resumed: Boolean(unfinished),
+      resumed: Boolean(resumed),
     },
   };
 }
