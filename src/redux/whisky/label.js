@@ -12,6 +12,21 @@ export const SPIRIT_TYPES = /** @type {const} */ ([
   'other',
 ]);
 
+/** The fields of a bottle that its label tells, beside its name. */
+export const LABEL_FACTS = /** @type {const} */ ([
+  'distillery',
+  'bottler',
+  'spiritType',
+  'style',
+  'batch',
+  'region',
+  'caskType',
+  'ageYears',
+  'vintage',
+  'peatLevel',
+  'abv',
+]);
+
 export const STATUSES = /** @type {const} */ (['sealed', 'open', 'empty']);
 
 /** By peat level. */

@@ -9,8 +9,8 @@ import {
   mergeRecords,
   stampOf,
 } from '../../records/base/stamps.js';
-import { asArrival, nextStamp } from '../../records/journal/clock.js';
-import { erasureOf, marksLifted } from '../../records/journal/deleting.js';
+import { asArrival } from '../../records/journal/clock.js';
+import { erasureOf } from '../../records/journal/deleting.js';
 import { differencesBetween } from '../../records/journal/differences.js';
 import {
   applyPatch,
@@ -22,6 +22,7 @@ import {
 } from '../../records/journal/journal.js';
 import { reconciled } from '../../records/journal/reducer.js';
 import { keyOf } from '../../records/journal/references.js';
+import { broughtBack, dramsStillNeeded } from '../../records/journal/returning.js';
 import { deletionsOf, liveJournal } from '../../records/journal/visible.js';
 import { deletedItems } from '../recentlyDeleted/recentlyDeleted.js';
 import { versionsBetween } from '../recentlyDeleted/versions.js';
@@ -67,7 +68,8 @@ async function unite(journal, backup, job) {
   // Recently deleted counts its days from when this device learns of a deletion.
   const keptSince = now();
   put.deletions = put.deletions.map((mark) => ({ ...mark, keptSince }));
-  return { union: applyPatch(journal, { put }), newerHere };
+  const both = applyPatch(journal, { put });
+  return { union: applyPatch(both, { put: { deletions: dramsStillNeeded(both) } }), newerHere };
 }
 
 /**
@@ -219,7 +221,7 @@ export async function merge(journal, { lists, settings }, { signal, bringBack = 
 
   /** @type {((merged: Journal) => Patch)[]} */
   const steps = [
-    (merged) => ({ put: marksLifted(keys, nextStamp(merged, now())) }),
+    (merged) => broughtBack(merged, keys),
     endedDrafts,
     (merged) => erasureOf(merged, stillErased(journal, merged)),
     (merged) => joins(journal, backup, merged),

@@ -25,6 +25,7 @@ import { guessChanged } from '../../records/kinds/guesses.js';
 import { guestGuessChanged, scoreChanged } from '../../records/kinds/scores.js';
 import { revealAction } from '../blind/reveal.js';
 import { glassesPoured, levelsLowered, roundStarted } from '../blind/steps.js';
+import { dramJoined, joinableWith } from '../cellar/joining.js';
 import { dropsFor, flightFinished } from '../flights/done.js';
 import { planOf } from '../flights/flight.js';
 import { blindNoteLinks } from '../tastings/blindNotes.js';
@@ -174,6 +175,11 @@ const DEEDS = {
     return (
       a !== b && device.dispatch(recordsJoined(kindOf('people'), [a.id, b.id], { name: a.name }))
     );
+  },
+  joinDram({ device, among }) {
+    const dram = among(device.shown.bottles.filter(({ owned }) => !owned));
+    const kept = dram && among(joinableWith(device.journal, dram), 3);
+    return kept && device.dispatch(dramJoined(dram, kept));
   },
   bringBack({ device, among }) {
     // `expectedLevels` takes an undone pour to be gone.

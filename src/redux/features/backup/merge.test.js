@@ -24,6 +24,7 @@ import { planOf } from '../flights/flight.js';
 import { blindNoteLinks } from '../tastings/blindNotes.js';
 import { newDramLinks } from '../tastings/drams.js';
 import { linksOf, newNoteLinks } from '../tastings/form.js';
+import { tastingMoved, tastingRemoved } from '../tastings/moving.js';
 
 const HOUR = 3600 * 1000;
 const SHEET =
@@ -489,5 +490,41 @@ describe('two backups that 0.2.0 made', () => {
     expect((await merged({ tastings: copies })).tastings).toMatchObject([
       { bottleId: 'b000001', flightId: 'f000005', rating: 91 },
     ]);
+  });
+});
+
+describe.each([
+  ['moved', (device, note) => tastingMoved(device.state, note, jura)],
+  ['deleted', (device, note) => tastingRemoved(note, obanOn(device))],
+])('a dram that went when its only note was %s', (_, leaving) => {
+  const dram = aBottle({ name: 'Oban 14', owned: false, status: 'sealed' });
+  const note = aTasting(dram);
+
+  /** The tablet lets the dram go after the phone has done something. */
+  async function afterPhone(deed, isErased) {
+    const [phone, tablet] = twoOf(journalOf({ bottles: [dram, jura], tastings: [note] }));
+    deed(phone);
+    later();
+    tablet.dispatch(leaving(tablet, note));
+    if (isErased) tablet.emptyRecentlyDeleted();
+    const { tastings } = await exchanged(phone, tablet);
+    return [obanOn(tablet), tastings.filter(({ bottleId }) => bottleId === dram.id)];
+  }
+
+  test.each([false, true])('stays if it was bought elsewhere, erased: %s', async (isErased) => {
+    function buy(phone) {
+      phone.dispatch(bottleEdited(dram.id, { owned: true, price: 70 }));
+      phone.pour(dram, 70);
+    }
+    expect(await afterPhone(buy, isErased)).toMatchObject([{ price: 70, levelPct: 90 }, []]);
+  });
+
+  test('stays if it has a new note elsewhere', async () => {
+    const taste = (phone) => phone.save(newNoteLinks(dram), { rating: '91' });
+    expect(await afterPhone(taste)).toMatchObject([{ id: dram.id }, [{ rating: 91 }]]);
+  });
+
+  test('goes on both devices otherwise', async () => {
+    expect(await afterPhone(() => {})).toEqual([undefined, []]);
   });
 });

@@ -1,42 +1,38 @@
-import { findRecord } from '../../common/collections.js';
-import { fieldsOf } from '../../records/base/stamps.js';
-import { kindOf, recordsJoined } from '../../records/journal/journal.js';
-import { liveJournal, visibleJournal } from '../../records/journal/visible.js';
-import { bottles } from '../../records/kinds/bottles.js';
+import { fieldsOf, groupOf } from '../../records/base/stamps.js';
+import { batchActions, kindOf, recordsJoined } from '../../records/journal/journal.js';
+import { visibleJournal } from '../../records/journal/visible.js';
+import { bottles, STOCK_GROUPS } from '../../records/kinds/bottles.js';
+import { LABEL_FACTS } from '../../whisky/label.js';
 
 /** @import { Journal } from '../../records/journal/journal.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 
 /** What a dram can tell about its whisky that another record of it may lack. */
-const DETAILS = /** @type {const} */ ([
-  'distillery',
-  'style',
-  'batch',
-  'region',
-  'caskType',
-  'ageYears',
-  'abv',
-  'peatLevel',
-  'bottler',
-  'vintage',
-  'photoName',
-]);
+const DETAILS = /** @type {const} */ ([...LABEL_FACTS, 'photoName']);
 
 /**
  * Makes a tried dram one with another record of the same whisky, which keeps its name and details
  * and gains those that it lacks.
- * @type {(journal: Journal, dram: Bottle, kept: Bottle) => import('@reduxjs/toolkit').UnknownAction}
+ * @type {(dram: Bottle, kept: Bottle) => import('@reduxjs/toolkit').UnknownAction}
  */
-export function dramJoined(journal, dram, kept) {
-  // As it is stored, so that its pours still count from its last reading.
-  const stored = findRecord(liveJournal(journal).bottles, kept.id);
-  const { joinedTo, ...fields } = fieldsOf(kindOf('bottles'), stored);
-  return recordsJoined(bottles, [dram.id, kept.id], {
-    ...fields,
+export function dramJoined(dram, kept) {
+  const kind = kindOf('bottles');
+  // The stock is not written, since that would outrank a level that another device has set.
+  const fields = Object.fromEntries(
+    Object.entries(fieldsOf(kind, kept)).filter(
+      ([path]) => path !== 'joinedTo' && !STOCK_GROUPS.includes(groupOf(kind, path)),
+    ),
+  );
+  const gains = {
     ...Object.fromEntries(DETAILS.map((field) => [field, kept[field] ?? dram[field]])),
     favorite: kept.favorite || dram.favorite,
     notes: [...new Set([kept.notes, dram.notes])].filter(Boolean).join('\n\n'),
-  });
+  };
+  return batchActions(
+    // Written to the kept record itself, they stay if another device deletes the dram.
+    bottles.edited(kept.id, gains),
+    recordsJoined(bottles, [dram.id, kept.id], { ...fields, ...gains }),
+  );
 }
 
 /**

@@ -1,8 +1,13 @@
-import { Device, exchange } from '../../../../test/device.js';
+import { Device, exchange, fakeClock } from '../../../../test/device.js';
 import { aBottle, aFlight, aTasting, journalOf, withoutStamps } from '../../../../test/records.js';
+import { bottleDeleted, levelSet } from '../../records/kinds/bottles.js';
+import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { dramJoined, joinableWith } from './joining.js';
 
 const aDram = (fields) => aBottle({ owned: false, status: 'sealed', abv: null, ...fields });
+
+beforeEach(() => fakeClock(new Date(2026, 0, 1)));
+afterEach(() => jest.useRealTimers());
 
 describe.each([
   ['lower', 'a'],
@@ -22,7 +27,7 @@ describe.each([
   test('gives a bottle its notes and missing details, and leaves its name and level', async () => {
     const [phone, tablet] = [new Device(journal), new Device(journal)];
     phone.pour(kept, 70);
-    phone.dispatch(dramJoined(phone.journal, dram, phone.shown.bottles[0]));
+    phone.dispatch(dramJoined(dram, phone.shown.bottles[0]));
     await exchange(phone, tablet);
     const { bottles, tastings } = tablet.shown;
     expect(bottles).toMatchObject([
@@ -40,11 +45,79 @@ describe.each([
     expect(tastings.map(({ bottleId }) => bottleId)).toEqual([bottles[0].id, bottles[0].id]);
   });
 
+  function afterJoin(start = journal) {
+    const device = new Device(start);
+    device.dispatch(dramJoined(dram, kept));
+    return device;
+  }
+
+  test.each([
+    [true, 2],
+    [false, 1],
+  ])(
+    'is deleted elsewhere, keeping notes: %s, and the bottle loses nothing',
+    async (keepTastings, notes) => {
+      const [phone, tablet] = [afterJoin(), new Device(journal)];
+      phone.pour(phone.shown.bottles[0], 70);
+      jest.setSystemTime(Date.now() + 1000);
+      tablet.dispatch(bottleDeleted({ bottle: dram, keepTastings }));
+      await exchange(phone, tablet);
+      const { bottles, tastings } = phone.shown;
+      expect(bottles).toMatchObject([{ name: 'Oban 14', region: 'Highlands', levelPct: 40 }]);
+      expect(tastings.map(({ bottleId }) => bottleId)).toEqual(Array(notes).fill(kept.id));
+    },
+  );
+
+  test('leaves the level that another device set before the join', async () => {
+    const tablet = new Device(journal);
+    tablet.dispatch(levelSet(kept.id, 20));
+    jest.setSystemTime(Date.now() + 1000);
+    const phone = afterJoin();
+    await exchange(phone, tablet);
+    expect(phone.shown.bottles).toMatchObject([{ owned: true, status: 'open', levelPct: 20 }]);
+  });
+
+  test('stays one whisky when the bottle is deleted and erased, and its notes are kept', () => {
+    const device = afterJoin({ ...journal, tastings: [tastings[0]] });
+    const names = () => [
+      ...selectEveryBottle(device.state).map(({ name }) => name),
+      device.shown.tastings[0].bottleNameSnapshot,
+    ];
+    device.dispatch(bottleDeleted({ bottle: device.shown.bottles[0], keepTastings: true }));
+    expect(names()).toEqual(['Oban 14', 'Oban 14']);
+    device.emptyRecentlyDeleted();
+    expect(names()).toEqual(['Oban 14', 'Oban 14']);
+  });
+
+  test('is one row of Recently deleted, as the bottle that was kept', () => {
+    const device = afterJoin();
+    device.dispatch(bottleDeleted({ bottle: device.shown.bottles[0], keepTastings: false }));
+    expect(device.recentlyDeleted).toMatchObject([
+      { title: 'Oban 14', noun: 'bottle', detail: 'With 2 tastings' },
+    ]);
+    device.bringBack(device.recentlyDeleted[0]);
+    expect(device.shown).toMatchObject({ bottles: [{ name: 'Oban 14' }], tastings: [{}, {}] });
+  });
+
+  test('is one with a dram that another device joined to it', async () => {
+    const other = { ...kept, owned: false };
+    const [phone, tablet] = [1, 2].map(
+      () => new Device(journalOf({ bottles: [dram, other], tastings })),
+    );
+    phone.dispatch(dramJoined(dram, other));
+    tablet.dispatch(dramJoined(other, dram));
+    await exchange(phone, tablet);
+    expect(phone.shown.bottles).toHaveLength(1);
+    expect(tablet.shown.bottles).toMatchObject([{ id: phone.shown.bottles[0].id }]);
+    phone.dispatch(bottleDeleted({ bottle: phone.shown.bottles[0], keepTastings: false }));
+    expect(phone.recentlyDeleted).toMatchObject([{ detail: 'With 2 tastings' }]);
+  });
+
   test('is its own again after Undo', () => {
     const device = new Device(journal);
     device.pour(kept, 70);
     const before = withoutStamps(device.shown);
-    device.dispatch(dramJoined(device.journal, dram, device.shown.bottles[0]))();
+    device.dispatch(dramJoined(dram, device.shown.bottles[0]))();
     expect(withoutStamps(device.shown)).toEqual(before);
   });
 });

@@ -1,11 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { now } from '../../common/dates.js';
 import { compareText } from '../../common/text.js';
-import { nextStamp } from '../../records/journal/clock.js';
-import { marksLifted } from '../../records/journal/deleting.js';
 import { labelOf, nounOf, tally, titleOf, valueInWords } from '../../records/journal/describe.js';
+import { keptIds } from '../../records/journal/joins.js';
 import { kindOf, RECORD_KINDS, recordsOf } from '../../records/journal/journal.js';
 import { keyOf, referencesOf } from '../../records/journal/references.js';
+import { broughtBack } from '../../records/journal/returning.js';
 import { deletionsOf } from '../../records/journal/visible.js';
 import { KEPT_DAYS } from '../../records/kinds/deletions.js';
 import { versionRestored } from './versions.js';
@@ -34,11 +33,11 @@ export const daysLeft = ({ keptSince }) =>
  * @property {Version} [version]
  */
 
-/** @typedef {{key: string, kind: Kind, record: Stored, mark: Deletion}} Marked */
+/** @typedef {{key: string, kind: Kind, record: Stored, mark: Deletion, isDuplicate: boolean}} Marked */
 
 /** @type {(others: Marked[]) => string} */
 function alongWith(others) {
-  const counted = others.filter(({ record }) => !record.joinedTo);
+  const counted = others.filter(({ isDuplicate }) => !isDuplicate);
   return counted.length > 0 ? `With ${tally(counted)}` : '';
 }
 
@@ -52,10 +51,14 @@ export function deletedItems(journal) {
   const marked = new Map();
   for (const kind of RECORD_KINDS) {
     const marks = deletionsOf(journal, kind);
-    for (const record of marks.size > 0 ? recordsOf(journal, kind) : []) {
+    const records = marks.size > 0 ? recordsOf(journal, kind) : [];
+    const kept = keptIds(records);
+    for (const record of records) {
       const key = keyOf(kind, record);
       const mark = marks.get(key);
-      if (mark && !record.labelOnly) marked.set(key, { key, kind, record, mark });
+      if (!mark || record.labelOnly) continue;
+      const isDuplicate = (kept.get(record.id) ?? record.id) !== record.id;
+      marked.set(key, { key, kind, record, mark, isDuplicate });
     }
   }
 
@@ -66,7 +69,7 @@ export function deletedItems(journal) {
       .find(
         (other) =>
           other?.mark.updatedAt === one.mark.updatedAt &&
-          (other.kind !== one.kind || other.key < one.key),
+          (other.kind !== one.kind || one.isDuplicate),
       );
     return parent ? rootOf(parent) : one;
   }
@@ -110,11 +113,6 @@ export const selectRecentlyDeleted = createSelector(
   { memoize: lruMemoize },
 );
 
-/**
- * No link was cut when the records were deleted, so lifting their marks is all that it takes.
- * @type {(journal: Journal, item: DeletedItem) => import('../../records/journal/journal.js').Patch}
- */
+/** @type {(journal: Journal, item: DeletedItem) => import('../../records/journal/journal.js').Patch} */
 export const returnOf = (journal, { version, keys }) =>
-  version
-    ? versionRestored(journal, version)
-    : { put: marksLifted(keys, nextStamp(journal, now())) };
+  version ? versionRestored(journal, version) : broughtBack(journal, keys);

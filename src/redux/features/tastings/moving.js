@@ -2,7 +2,7 @@ import { batchActions, KINDS, recordsOf } from '../../records/journal/journal.js
 import { selectJournal } from '../../records/journal/visible.js';
 import { isSinceReading } from '../../records/kinds/bottleLevel.js';
 import { linkTo } from '../../records/kinds/bottleLink.js';
-import { bottleDeleted } from '../../records/kinds/bottles.js';
+import { bottlesDeleted, isBareDram } from '../../records/kinds/bottles.js';
 import { pourAdded, pourDeleted } from '../../records/kinds/pours.js';
 import { tastingDeleted, tastingEdited } from '../../records/kinds/tastings.js';
 import { selectBottle } from '../../records/selectors/bottles.js';
@@ -23,7 +23,7 @@ import { couldHavePoured } from './level.js';
  */
 export function selectDramOnlyOf(state, tasting) {
   const dram = selectBottle(state, tasting.bottleId);
-  if (!dram || dram.owned || dram.favorite || dram.notes || dram.photoName) return undefined;
+  if (!dram || !isBareDram(dram)) return undefined;
   if (selectRatingsByBottle(state).get(dram.id)?.count !== 1) return undefined;
   const journal = selectJournal(state);
   const isNeeded = KINDS.filter(({ list }) => list !== 'tastings').some((kind) =>
@@ -44,7 +44,7 @@ export function selectDramOnlyOf(state, tasting) {
  * @type {(tasting: Tasting, dram: Bottle | undefined) => UnknownAction}
  */
 export const tastingRemoved = (tasting, dram) =>
-  dram ? bottleDeleted({ bottle: dram, keepTastings: false }) : tastingDeleted(tasting.id);
+  dram ? bottlesDeleted(dram.id, { withLinked: true, unasked: true }) : tastingDeleted(tasting.id);
 
 /**
  * The tasting's pour goes back into its old bottle. It is taken from the new one only if that is
@@ -72,6 +72,6 @@ export function tastingMoved(state, tasting, to) {
     ...(bottle ? [] : [dramAdded(to)]),
     tastingEdited(tasting.id, linkTo(to)),
     ...pourMoved(state, tasting, bottle),
-    ...(left ? [bottleDeleted({ bottle: left, keepTastings: true })] : []),
+    ...(left ? [bottlesDeleted(left.id, { unasked: true })] : []),
   );
 }

@@ -42,6 +42,8 @@ import { hasStamps } from './stamps.js';
  *   the stamps say, below 0 if b's does.
  * @property {(record: T) => string | null} [identity] What two devices' records of one thing share.
  * @property {(a: T, b: T) => boolean} [agree] Whether nothing tells two of one identity apart.
+ * @property {(record: T) => string} [sharedId] The id that any device would add it under. A join
+ *   can make that another than its own, and adding that id then edits it.
  * @property {string[]} [words] The free text and photo that a restore must not drop when it replaces them.
  * @property {string[]} [label] The fields that stay after it is erased, while anything links to it.
  * @property {boolean} [local] It belongs to this device, and is in no backup.
@@ -92,13 +94,13 @@ export function defineKind({ hasShape, ...definition }) {
 
     /**
      * Takes one id or many. `withLinked` takes along the records that may go along. `erase` passes
-     * by Recently deleted.
+     * by Recently deleted. `unasked` is for a record that the app tidies away by itself.
      */
     deleted: createAction(
       `${noun}/deleted`,
       (
         /** @type {string | string[]} */ ids,
-        /** @type {{withLinked?: boolean, erase?: boolean}} */ options = {},
+        /** @type {{withLinked?: boolean, erase?: boolean, unasked?: true}} */ options = {},
       ) => ({ payload: { ids: [ids].flat(), ...options, at: now() } }),
     ),
 

@@ -46,14 +46,17 @@ function cascade(journal, kind, ids, withLinked) {
  * @param {ReturnType<Kind['deleted']>['payload']} payload
  * @returns {Patch}
  */
-export function deletionOf(journal, kind, { ids, withLinked = false, erase, at }) {
+export function deletionOf(journal, kind, { ids, withLinked = false, erase, unasked, at }) {
   const wanted = new Set(ids);
   const live = recordsOf(liveJournal(journal), kind)
     .filter(({ id }) => wanted.has(id))
     .map(({ id }) => id);
   if (live.length === 0) return {};
   const keys = cascade(journal, kind, new Set(live), withLinked);
-  const put = marksPlaced(keys, nextStamp(journal, at), at);
+  const deletions = marksPlaced(keys, nextStamp(journal, at), at).deletions.map((mark) =>
+    unasked && mark.id.startsWith(kind.prefix) ? { ...mark, unasked } : mark,
+  );
+  const put = { deletions };
   return erase ? { put, remove: { [kind.list]: live } } : { put };
 }
 
@@ -85,6 +88,12 @@ export function erasureOf(journal, keys) {
   const needed = going.some(({ kind }) => kind.label)
     ? referencedKeys(journal, new Set(going.map(({ key }) => key)))
     : new Set();
+  // What links to a joined record shows the label of the one that was kept.
+  const byKey = new Map(going.map((one) => [one.key, one]));
+  for (const key of needed) {
+    const one = byKey.get(key);
+    if (one?.kind.label && one.record.joinedTo) needed.add(one.kind.prefix + one.record.joinedTo);
+  }
 
   /** @type {{put: Record<string, any[]>, remove: Record<string, string[]>}} */
   const { put, remove } = { put: {}, remove: {} };

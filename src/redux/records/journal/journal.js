@@ -105,13 +105,12 @@ export function photosIn(lists) {
 }
 
 /**
- * Shows two records of one thing as one, with all that links to either. The kind needs an `identity`.
- * `fields` is what the joined record has where the two differ.
- * @type {<Fields>(kind: {edited: (id: string, fields: Fields) => UnknownAction}, ids: [string, string],
- *   fields: Fields) => UnknownAction}
+ * Shows two records of one thing as one, under the id of the one that is kept, with all that links
+ * to either. The kind needs an `identity`. `fields` is what the joined record has where the two differ.
+ * @type {<Fields>(kind: {edited: (id: string, fields: Fields) => UnknownAction},
+ *   ids: [duplicate: string, kept: string], fields: Fields) => UnknownAction}
  */
-export function recordsJoined(kind, ids, fields) {
-  const [lower, higher] = ids.slice().sort();
-  const join = /** @type {any} */ ({ joinedTo: lower });
-  return batchActions(kind.edited(higher, join), kind.edited(lower, fields));
+export function recordsJoined(kind, [duplicate, kept], fields) {
+  const join = /** @type {any} */ ({ joinedTo: kept });
+  return batchActions(kind.edited(duplicate, join), kind.edited(kept, fields));
 }

@@ -103,7 +103,10 @@ function additionOf(journal, kind, { id, fields, base, isResumed, at }, draft) {
  */
 function saveOf(journal, kind, action) {
   const { id, fields, at } = action.payload;
-  const shown = findRecord(recordsOf(visibleJournal(journal), kind), id);
+  const { sharedId } = kind;
+  const records = recordsOf(visibleJournal(journal), kind);
+  const shown =
+    findRecord(records, id) ?? (sharedId && records.find((one) => sharedId(one) === id));
   const drafts = KINDS.find(({ draftOf }) => draftOf === kind.list);
   const draft = drafts && findRecord(recordsOf(liveJournal(journal), drafts), id);
   const remove = draft && { [drafts.list]: [id] };

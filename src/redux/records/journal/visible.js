@@ -1,8 +1,8 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { addTo, changeRecords, removeRecords } from '../../common/collections.js';
+import { removeRecords } from '../../common/collections.js';
 import { memoizeList, perRecord } from '../../common/memo.js';
-import { compareText } from '../../common/text.js';
-import { lastEditOf, mergeRecords } from '../base/stamps.js';
+import { lastEditOf } from '../base/stamps.js';
+import { aliasesIn, joined, withAliases } from './joins.js';
 import { kindOf, KINDS } from './journal.js';
 import { isPartOf, keyOf } from './references.js';
 
@@ -14,14 +14,13 @@ import { isPartOf, keyOf } from './references.js';
 /** @import { Stored } from '../base/defineKind.js' */
 /** @import { Bottle } from '../kinds/bottles.js' */
 /** @import { Deletion } from '../kinds/deletions.js' */
+/** @import { Aliases } from './joins.js' */
 /** @import { Journal, Kind } from './journal.js' */
 
 /**
  * @typedef {Journal & {deletedBottles: Bottle[]}} VisibleJournal `deletedBottles` are those that
  *   are in Recently deleted, or whose label has been kept.
  */
-
-/** @typedef {Map<string, string>} Aliases For each joined record's id, the id that it shows under. */
 
 /**
  * The marks that are in force, by key. An edit that is as late as its record's mark revives it.
@@ -39,55 +38,6 @@ function marksInForce(kind, marks, records) {
 /** @type {(a: Map<string, unknown>, b: Map<string, unknown>) => boolean} */
 const haveSameEntries = (a, b) =>
   a.size === b.size && [...a].every(([key, value]) => b.get(key) === value);
-
-/**
- * Records that have been joined show as one, under the lowest id among those that are not deleted.
- * @type {(records: Stored[], live: Stored[]) => Aliases}
- */
-function aliasesIn(records, live) {
-  const targets = new Map(
-    records.flatMap(({ id, joinedTo }) => (joinedTo ? [[id, joinedTo]] : [])),
-  );
-  /** @type {Map<string, string[]>} */
-  const groups = new Map();
-  for (const { id } of targets.size > 0 ? live : []) {
-    let root = id;
-    // A join points to a lower id, so this ends.
-    while ((targets.get(root) ?? root) < root) root = String(targets.get(root));
-    addTo(groups, root, id);
-  }
-  return new Map(
-    [...groups.values()].flatMap((ids) => {
-      const [first, ...others] = ids.sort(compareText);
-      return others.map((id) => [id, first]);
-    }),
-  );
-}
-
-/** @type {(kind: Kind, records: Stored[], aliases: Aliases) => Stored[]} */
-function joined(kind, records, aliases) {
-  if (aliases.size === 0) return records;
-  const shown = new Map(records.map((record) => [record.id, record]));
-  for (const [id, target] of aliases) {
-    const [first, other] = /** @type {Stored[]} */ ([shown.get(target), shown.get(id)]);
-    shown.set(target, mergeRecords(kind, first, { ...other, joinedTo: first.joinedTo }));
-    shown.delete(id);
-  }
-  return [...shown.values()].sort(kind.order);
-}
-
-/**
- * Points records at the id that a joined record shows under, in their snapshots too.
- * @type {(records: any[], fields: string[], aliases: Aliases) => any[]}
- */
-const withAliases = (records, fields, aliases) =>
-  aliases.size === 0
-    ? records
-    : changeRecords(
-        records,
-        (record) => fields.flatMap((field) => record[field]).some((id) => aliases.has(id)),
-        (record) => JSON.parse(JSON.stringify(record), (_, value) => aliases.get(value) ?? value),
-      );
 
 /** @type {Aliases} */
 const NO_ALIASES = new Map();
@@ -136,7 +86,7 @@ const stepsFor = perRecord((/** @type {Kind} */ kind) => {
     deletions: (journal) => inForce(kind, marksOf(journal.deletions), journal[kind.list]),
     /** @type {(journal: Journal) => Aliases} */
     aliases: (journal) =>
-      kind.identity ? aliases(journal[kind.list], undeletedIn(journal)) : NO_ALIASES,
+      kind.identity ? aliases(kind, journal[kind.list], undeletedIn(journal)) : NO_ALIASES,
     /** @type {(journal: Journal) => Stored[]} */
     live: (journal) =>
       linkSteps.reduce(
@@ -156,9 +106,11 @@ export const deletionsOf = (journal, kind) => stepsFor(kind).deletions(journal);
 export const aliasesOf = (journal, kind) => stepsFor(kind).aliases(journal);
 
 const deletedAmong = memoizeList(
-  /** @type {(kind: Kind, records: Bottle[], marks: Map<string, Deletion>) => Bottle[]} */
-  (kind, records, marks) =>
-    marks.size > 0 ? records.filter((record) => marks.has(keyOf(kind, record))) : [],
+  /** @type {(kind: Kind, records: Bottle[], marks: Map<string, Deletion>, aliases: Aliases) => Bottle[]} */
+  (kind, records, marks, aliases) =>
+    marks.size > 0
+      ? records.filter((record) => marks.has(keyOf(kind, record)) && !aliases.has(record.id))
+      : [],
 );
 
 /** @type {(journal: Journal, listOf: (kind: Kind) => unknown) => any} */
@@ -175,7 +127,12 @@ export const liveJournal = perRecord((journal) => {
   const bottles = kindOf('bottles');
   return {
     ...mapLists(journal, (kind) => stepsFor(kind).live(journal)),
-    deletedBottles: deletedAmong(bottles, journal.bottles, deletionsOf(journal, bottles)),
+    deletedBottles: deletedAmong(
+      bottles,
+      journal.bottles,
+      deletionsOf(journal, bottles),
+      aliasesOf(journal, bottles),
+    ),
   };
 });
 

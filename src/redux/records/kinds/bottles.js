@@ -3,7 +3,7 @@ import { byName, findRecord } from '../../common/collections.js';
 import { isDayOrNull, isStamp, now, toDay } from '../../common/dates.js';
 import { isFlag, isLine, isLineOrNull, isNote, isWhole, isWithin } from '../../common/shapes.js';
 import { compareText } from '../../common/text.js';
-import { BOTTLE_LIMITS, SPIRIT_TYPES, STATUSES } from '../../whisky/label.js';
+import { BOTTLE_LIMITS, LABEL_FACTS, SPIRIT_TYPES, STATUSES } from '../../whisky/label.js';
 import { areTwins, bottlingKey } from '../../whisky/twins.js';
 import { defineKind } from '../base/defineKind.js';
 import { stampOf } from '../base/stamps.js';
@@ -137,6 +137,19 @@ function editsFor(action, records) {
   return [];
 }
 
+/** The stamps of what means nothing in a dram. */
+export const STOCK_GROUPS = ['owned', 'volumeMl', 'level', 'opening', 'keepSealed'];
+
+/** @type {NonNullable<KindDefinition<Bottle>['outranks']>} */
+function outranks(group, a, b) {
+  // A dram that is joined to a bottle leaves its stock alone.
+  if (a.id !== b.id && a.owned && !b.owned && STOCK_GROUPS.includes(group)) return 1;
+  // A level that came in with a CSV file gives way to the first reading, whose pours may be known.
+  return group === 'level' && !stampOf(a, group) && !stampOf(b, group)
+    ? compareText(b.levelAt ?? '', a.levelAt ?? '')
+    : 0;
+}
+
 export const bottles = defineKind(
   /** @type {KindDefinition<Bottle>} */ ({
     prefix: 'bottle:',
@@ -203,31 +216,12 @@ export const bottles = defineKind(
       opening: ['status', 'openedAt'],
       cost: ['price', 'currency'],
     },
-    // A level that came in with a CSV file gives way to the first reading, whose pours may be known.
-    outranks: (group, a, b) =>
-      group === 'level' && !stampOf(a, group) && !stampOf(b, group)
-        ? compareText(b.levelAt ?? '', a.levelAt ?? '')
-        : 0,
+    outranks,
     // Two bottles of one whisky are two bottles, but a dram that was only tried is one.
     identity: (bottle) => (bottle.owned ? null : bottlingKey(bottle)),
     agree: areTwins,
     words: ['notes', 'photoName'],
-    label: [
-      'name',
-      'owned',
-      'distillery',
-      'spiritType',
-      'style',
-      'batch',
-      'region',
-      'caskType',
-      'ageYears',
-      'abv',
-      'peatLevel',
-      'bottler',
-      'vintage',
-      'createdAt',
-    ],
+    label: ['name', ...LABEL_FACTS, 'owned', 'createdAt', 'joinedTo'],
     derive: (records, { pours, tastings }) => withPours(records, shownPours(pours, tastings)),
     // A level is a new reading, unless it comes with the stamp of an earlier one.
     onEdit: (changes, stamp, given) =>
@@ -250,3 +244,10 @@ export const bottleDeleted = ({ bottle, keepTastings }) =>
  * @param {{owned: boolean}} bottle
  */
 export const bottleNoun = ({ owned }) => (owned ? 'bottle' : 'dram');
+
+/**
+ * Whether it is a dram to which the user has given nothing but a label.
+ * @param {Bottle} bottle
+ */
+export const isBareDram = ({ owned, favorite, notes, photoName }) =>
+  !owned && !favorite && !notes && !photoName;

@@ -11,8 +11,9 @@ export const KEPT_DAYS = 30;
 /**
  * The mark that a record was deleted, or was brought back since. Its id is that record's key. It
  * stays for good, so that no backup brings the record back unasked.
- * @typedef {Stored & {deleted: boolean, keptSince: string}} Deletion `keptSince` is when this
- *   device learned of it, by its own clock.
+ * @typedef {Stored & {deleted: boolean, keptSince: string, unasked?: true}} Deletion `keptSince` is
+ *   when this device learned of it, by its own clock. An `unasked` one is of a dram that went with
+ *   its only note.
  */
 
 export const deletions = defineKind(

@@ -1,8 +1,8 @@
-import { removeRecords } from '../../common/collections.js';
 import { memoizeList } from '../../common/memo.js';
 import { isLine, isWithin } from '../../common/shapes.js';
 import { compareText } from '../../common/text.js';
 import { defineKind } from '../base/defineKind.js';
+import { mergeRecords } from '../base/stamps.js';
 import { hasAnswers, NO_ANSWERS } from '../round/questions.js';
 import { TASTING_LIMITS } from './tastings.js';
 
@@ -38,47 +38,54 @@ const SEAT_LINKS = {
 };
 
 /**
- * Makes a kind's `derive`. Once two people or two drams are joined, one seat may have two records,
- * and the later one stands.
- * @template {Stored & Seat} T
- * @returns {(records: T[]) => T[]}
+ * Once two people or two drams are joined, one seat may have two records. They show as one, with the
+ * later of each answer.
+ * @type {(kind: any, records: (Stored & Seat)[]) => any[]}
  */
-function oneForEachSeat() {
-  const latest = memoizeList((/** @type {T[]} */ records) => {
-    if (records.every((record) => record.id === seatId(record))) return records;
-    /** @type {Map<string, T>} */
-    const bySeat = new Map();
-    for (const record of records) {
-      const other = bySeat.get(seatId(record));
-      if (!other || other.updatedAt < record.updatedAt) bySeat.set(seatId(record), record);
-    }
-    return removeRecords(records, (record) => bySeat.get(seatId(record)) !== record);
-  });
-  return (records) => latest(records);
+function oneForEachSeat(kind, records) {
+  if (records.every((record) => record.id === seatId(record))) return records;
+  /** @type {Map<string, Stored & Seat>} */
+  const bySeat = new Map();
+  for (const record of records) {
+    const first = bySeat.get(seatId(record));
+    bySeat.set(seatId(record), first ? mergeRecords(kind, first, record) : record);
+  }
+  return [...bySeat.values()];
 }
 
-export const scores = defineKind(
-  /** @type {KindDefinition<Score>} */ ({
+/**
+ * A kind that has one record for each seat.
+ * @template {Stored & Seat} T
+ * @param {Omit<KindDefinition<T>, 'order'>} definition
+ */
+function defineSeated(definition) {
+  const shown = memoizeList(oneForEachSeat);
+  return defineKind({
+    ...definition,
+    order: (a, b) => compareText(a.id, b.id),
+    sharedId: seatId,
+    derive: (records) => shown(definition, records),
+  });
+}
+
+export const scores = defineSeated(
+  /** @type {Omit<KindDefinition<Score>, 'order'>} */ ({
     prefix: 'score:',
     noun: 'guest’s score',
     defaults: { ...NO_SEAT, rating: null },
     hasShape: (score) =>
       hasSeat(score) && (score.rating === null || isWithin(score.rating, TASTING_LIMITS.rating)),
-    order: (a, b) => compareText(a.id, b.id),
     links: { ...SEAT_LINKS, pour: { to: 'bottles' } },
-    derive: oneForEachSeat(),
   }),
 );
 
-export const guestGuesses = defineKind(
-  /** @type {KindDefinition<GuestGuess>} */ ({
+export const guestGuesses = defineSeated(
+  /** @type {Omit<KindDefinition<GuestGuess>, 'order'>} */ ({
     prefix: 'guestGuess:',
     noun: 'guest’s guess',
     defaults: { ...NO_SEAT, ...NO_ANSWERS },
     hasShape: (guess) => hasSeat(guess) && hasAnswers(guess),
-    order: (a, b) => compareText(a.id, b.id),
     links: { ...SEAT_LINKS, guessBottleId: { to: 'bottles' } },
-    derive: oneForEachSeat(),
   }),
 );
 

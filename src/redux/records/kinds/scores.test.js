@@ -2,8 +2,8 @@ import { Device, exchange } from '../../../../test/device.js';
 import { aBottle, aFlight, aRecord, journalOf } from '../../../../test/records.js';
 import { recordsJoined } from '../journal/journal.js';
 import { flights } from './flights.js';
-import { people } from './people.js';
-import { scoreChanged } from './scores.js';
+import { people, personAdded } from './people.js';
+import { guestGuessChanged, scoreChanged } from './scores.js';
 
 const pours = [aBottle(), aBottle()];
 const flight = aFlight(pours);
@@ -57,3 +57,42 @@ test('joined guests have the chosen name and one score a pour, until that is und
   expect(device.shown.people.map(({ name }) => name)).toEqual(['Guest 1', 'Guest 2']);
   expect(scoresOn(device)).toHaveLength(3);
 });
+
+test('joined guests have the guesses of both, and a change to one guess keeps the others', () => {
+  const device = aDevice();
+  const guess = ({ id }, answers) =>
+    device.dispatch(guestGuessChanged({ flightId: flight.id, personId: id, pour: 'A' }, answers));
+  guess(two, { guessRegion: 'Islay', guessCask: 'sherry', guessAbvBand: 'from46' });
+  guess(one, { guessAgeBand: 'nas' });
+  device.dispatch(recordsJoined(people, [two.id, one.id], { name: one.name }));
+  guess(one, { guessRegion: 'Speyside' });
+  guess(one, { guessAbvBand: null });
+  expect(device.shown.guestGuesses).toMatchObject([
+    { guessRegion: 'Speyside', guessCask: 'sherry', guessAbvBand: null, guessAgeBand: 'nas' },
+  ]);
+});
+
+test('a score that a guest got by a join can be cleared', () => {
+  const device = aDevice();
+  device.dispatch(scored(two, 0, 85));
+  device.dispatch(recordsJoined(people, [two.id, one.id], { name: one.name }));
+  device.dispatch(scored(one, 0, null));
+  expect(scoresOn(device)).toEqual([[one.id, null]]);
+});
+
+test.each([
+  ['Recently deleted', (device) => device.bringBack(device.recentlyDeleted[0])],
+  ['a backup', (device, backup) => device.restore(backup, [people.prefix + one.id])],
+])(
+  'a guest who is brought back from %s is one with a namesake added since',
+  async (_, bringBack) => {
+    const device = aDevice();
+    device.dispatch(scored(one, 0, 80));
+    const backup = await device.backUp();
+    device.dispatch(people.deleted(one.id));
+    device.dispatch(personAdded({ id: 'again', name: one.name }));
+    await bringBack(device, backup);
+    expect(device.shown.people.map(({ id }) => id)).toEqual(['again', two.id]);
+    expect(scoresOn(device)).toEqual([['again', 80]]);
+  },
+);

@@ -31,7 +31,7 @@ function JoinSheet({ dram, onClose }) {
   /** @param {Bottle} other */
   function join(other) {
     onClose();
-    void save(dramJoined(journal, dram, other), `Joined with ${other.name}`, { undo: true });
+    void save(dramJoined(dram, other), `Joined with ${other.name}`, { undo: true });
   }
   return (
     <Sheet title="Which is the same whisky?" onClose={onClose}>

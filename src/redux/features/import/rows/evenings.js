@@ -45,7 +45,7 @@ export class Evenings {
     const everyone = sheet.pending.shown('people');
     this.flights = byId(sheet.pending.shown('flights'));
     this.staysDeleted = perText((id) => sheet.staysDeleted('flights', String(id)));
-    this.scores = byId(sheet.pending.shown('scores'));
+    this.scores = new Map(sheet.pending.shown('scores').map((score) => [seatId(score), score]));
     /** @type {Map<string, string | null>} By id and by name. Null for one who stays deleted. */
     this.personIds = new Map(
       everyone.flatMap(({ id, name }) => [id, `name ${fold(name)}`].map((key) => [key, id])),

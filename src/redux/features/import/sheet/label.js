@@ -2,7 +2,7 @@ import { lineProblem } from '../../../common/input/fields.js';
 import { isWithin, LINE_LIMIT } from '../../../common/shapes.js';
 import { abvInName } from '../../../whisky/distilleries/numbersInName.js';
 import { readName } from '../../../whisky/distilleries/readName.js';
-import { BOTTLE_LIMITS } from '../../../whisky/label.js';
+import { BOTTLE_LIMITS, LABEL_FACTS } from '../../../whisky/label.js';
 import { isPlace } from '../../../whisky/regions.js';
 import { namesMaker } from '../columns/names.js';
 import { noteLine } from '../rows/cells.js';
@@ -12,20 +12,6 @@ import { readSpirit } from '../values/words.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { ReadRow, RowValues } from '../rows/cells.js' */
-
-export const LABEL_FACTS = /** @type {const} */ ([
-  'distillery',
-  'bottler',
-  'spiritType',
-  'style',
-  'batch',
-  'region',
-  'caskType',
-  'ageYears',
-  'vintage',
-  'peatLevel',
-  'abv',
-]);
 
 /** @typedef {{name: string} & Partial<Pick<Bottle, typeof LABEL_FACTS[number]>>} Label */
 
