@@ -130,10 +130,16 @@ function paintOf(colors) {
   return { text: as('color'), fill: as('backgroundColor') };
 }
 
-const PAINTS = { light: paintOf(light), dark: paintOf(dark) };
+/** @type {Map<typeof light, ReturnType<typeof paintOf>>} Only the palette in use is made. */
+const paints = new Map();
 
 /** For the parts of which a screen holds dozens. */
-export const usePaint = () => PAINTS[useIsDark() ? 'dark' : 'light'];
+export function usePaint() {
+  const colors = useColors();
+  const paint = paints.get(colors) ?? paintOf(colors);
+  paints.set(colors, paint);
+  return paint;
+}
 
 export const useIsDark = () => useColors() === dark;
 

@@ -1,4 +1,4 @@
-import { useEffect, useId, useRef, useState } from 'react';
+import { memo, useEffect, useId, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckIcon } from '../icons';
 import { Text } from '../Text';
@@ -7,6 +7,62 @@ import { Touchable } from '../Touchable';
 
 const MARK = 18;
 const FILLED_IN = 'Filled in';
+
+// A keystroke in the form draws only the step that it fills.
+const Step = memo(
+  /** @param {{title: string, isFilled: boolean, at: number, isCurrent: boolean, isLast: boolean, onChange: (step: number) => void}} props */
+  function Step({ title, isFilled, at, isCurrent, isLast, onChange }) {
+    const colors = useColors();
+    const wide = useIsWide();
+    // Large text needs more room between the titles.
+    const paddingHorizontal = 3 * useWindowDimensions().fontScale ** 2;
+    const id = useId();
+    const trail = (/** @type {boolean} */ isDrawn) => (
+      <View style={[styles.trail, isDrawn && !isCurrent && { backgroundColor: colors.rim }]} />
+    );
+    const ink = isCurrent ? colors.onAccent : colors.accent;
+    return (
+      <Touchable
+        role="tab"
+        aria-label={title}
+        aria-selected={isCurrent}
+        accessibilityHint={isFilled ? FILLED_IN : undefined}
+        aria-describedby={isFilled ? id : undefined}
+        instant
+        onPress={() => onChange(at)}
+        style={[styles.step, isCurrent && { backgroundColor: colors.accent }]}
+      >
+        <View style={styles.stop}>
+          {trail(at > 0)}
+          {isFilled ? (
+            <View
+              id={id}
+              role="img"
+              aria-label={FILLED_IN}
+              style={[styles.tick, { backgroundColor: ink }]}
+            >
+              <CheckIcon
+                size={12}
+                strokeWidth={3.5}
+                color={isCurrent ? colors.accent : colors.onAccent}
+              />
+            </View>
+          ) : (
+            <View style={[styles.ring, { borderColor: isCurrent ? ink : colors.outline }]} />
+          )}
+          {trail(!isLast)}
+        </View>
+        <Text
+          variant="label"
+          tone={isCurrent ? 'onAccent' : isFilled ? 'ink' : 'muted'}
+          style={[{ paddingHorizontal }, !wide && styles.narrowTitle]}
+        >
+          {title}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 /**
  * A form's steps in one row, as stops on a trail. Those with something in them are ticked. Where the
@@ -18,14 +74,13 @@ const FILLED_IN = 'Filled in';
  */
 export function StepBar({ steps, current, onChange }) {
   const colors = useColors();
-  const wide = useIsWide();
-  // Large text needs more room between the titles.
-  const paddingHorizontal = 3 * useWindowDimensions().fontScale ** 2;
-  const id = useId();
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const [widths, setWidths] = useState({ room: 0, row: 0 });
   const x = ((widths.row - widths.room) * current) / (steps.length - 1);
-  useEffect(() => scroller.current?.scrollTo({ x }), [x]);
+  useEffect(() => {
+    // Scrolling makes a browser lay the page out, which a row that fits can do without.
+    if (widths.row > widths.room) scroller.current?.scrollTo({ x });
+  }, [widths, x]);
 
   return (
     <ScrollView
@@ -42,56 +97,16 @@ export function StepBar({ steps, current, onChange }) {
       contentContainerStyle={styles.content}
     >
       <View role="tablist" aria-label="Steps" style={styles.row}>
-        {steps.map(({ title, isFilled }, at) => {
-          const isCurrent = at === current;
-          const trail = (/** @type {boolean} */ isDrawn) => (
-            <View
-              style={[styles.trail, isDrawn && !isCurrent && { backgroundColor: colors.rim }]}
-            />
-          );
-          const ink = isCurrent ? colors.onAccent : colors.accent;
-          return (
-            <Touchable
-              key={title}
-              role="tab"
-              aria-label={title}
-              aria-selected={isCurrent}
-              accessibilityHint={isFilled ? FILLED_IN : undefined}
-              aria-describedby={isFilled ? id + at : undefined}
-              instant
-              onPress={() => onChange(at)}
-              style={[styles.step, isCurrent && { backgroundColor: colors.accent }]}
-            >
-              <View style={styles.stop}>
-                {trail(at > 0)}
-                {isFilled ? (
-                  <View
-                    id={id + at}
-                    role="img"
-                    aria-label={FILLED_IN}
-                    style={[styles.tick, { backgroundColor: ink }]}
-                  >
-                    <CheckIcon
-                      size={12}
-                      strokeWidth={3.5}
-                      color={isCurrent ? colors.accent : colors.onAccent}
-                    />
-                  </View>
-                ) : (
-                  <View style={[styles.ring, { borderColor: isCurrent ? ink : colors.outline }]} />
-                )}
-                {trail(at < steps.length - 1)}
-              </View>
-              <Text
-                variant="label"
-                tone={isCurrent ? 'onAccent' : isFilled ? 'ink' : 'muted'}
-                style={[{ paddingHorizontal }, !wide && styles.narrowTitle]}
-              >
-                {title}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {steps.map((step, at) => (
+          <Step
+            key={step.title}
+            {...step}
+            at={at}
+            isCurrent={at === current}
+            isLast={at === steps.length - 1}
+            onChange={onChange}
+          />
+        ))}
       </View>
     </ScrollView>
   );

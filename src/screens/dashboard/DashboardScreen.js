@@ -8,9 +8,8 @@ import { useIsWide } from '../../components/theme';
 import { today } from '../../redux/common/dates';
 import { plural } from '../../redux/common/text';
 import { selectStock } from '../../redux/features/dashboard/cellar';
-import { selectPalateProfile } from '../../redux/features/dashboard/palate';
 import { selectCoverYear, selectDrams } from '../../redux/features/dashboard/year';
-import { selectBottles } from '../../redux/records/selectors/bottles';
+import { selectCellar } from '../../redux/records/selectors/bottles';
 import { selectTastings } from '../../redux/records/selectors/tastings';
 import { BackupReminder } from '../backup/BackUp';
 import { useAppNavigation } from '../shared/useAppNavigation';
@@ -25,6 +24,9 @@ import { useLists } from './useLists';
 import { useShownState } from '../shared/useShownState';
 
 /** @typedef {{state: import('../../redux/store').State}} Props */
+
+/** With fewer, the cards about the user's taste have little to show. */
+const FEW_TASTINGS = 10;
 
 /** @param {Props} props */
 function YearCover({ state }) {
@@ -113,8 +115,8 @@ export function DashboardScreen({ navigation }) {
   const later = useDeferredValue(/** @type {typeof state | null} */ (state), wide ? state : null);
   const shelf = later && <Shelf state={later} />;
   // On a tablet, the shelf's cards go to the column that would be shorter without them.
-  const isTasteLong = wide && selectPalateProfile(state).all !== null;
-  const isEmpty = selectBottles(state).length + selectTastings(state).length === 0;
+  const isTasteLong = wide && selectTastings(state).length >= FEW_TASTINGS;
+  const isEmpty = selectCellar(state).length + selectTastings(state).length === 0;
   return (
     <Screen>
       <TabTitle title="Dashboard" />

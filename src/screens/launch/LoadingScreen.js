@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +8,9 @@ import { useColors } from '../../components/theme';
 import { selectStorage } from '../../redux/device/storage/status';
 import { useAppSelector } from '../../redux/hooks';
 
+/** Most journals open sooner. Drawing a message for them would only flash, and delay them. */
+const QUIET_MS = 400;
+
 /**
  * Stands in for the whole app until the journal has loaded.
  * @param {{onRetry: () => void, onUseHere?: () => void}} props
@@ -14,6 +18,12 @@ import { useAppSelector } from '../../redux/hooks';
 export function LoadingScreen({ onRetry, onUseHere }) {
   const { accent } = useColors();
   const { phase, loadError } = useAppSelector(selectStorage);
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setIsSlow, QUIET_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  if (phase === 'loading' && !isSlow) return null;
   return (
     <Screen modal>
       {phase === 'failed' ? (

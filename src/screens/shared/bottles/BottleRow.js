@@ -116,7 +116,7 @@ export const BottleRow = memo(
                 <BottleLevel bottle={bottle} />
               ) : (
                 <Text variant="small" tone="muted">
-                  Tried, not owned
+                  Not owned
                 </Text>
               )}
             </View>
