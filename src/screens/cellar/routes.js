@@ -5,8 +5,8 @@
  * @property {undefined} Cellar
  * @property {{id: string}} Bottle
  * @property {{ids?: string[]} | undefined} FillInDetails
- * @property {(FormPurpose & {resumeId?: string}) | undefined} BottleForm `resumeId` is that of an
- *   unfinished bottle.
+ * @property {(FormPurpose & {resumeId?: string, name?: string}) | undefined} BottleForm `resumeId` is that of an
+ *   unfinished bottle, and `name` one to start with.
  */
 
 /** @type {import('../../navigation/routes').FeatureRoutes<Params>} */

@@ -11,8 +11,8 @@ import { labelInUnit } from '../../redux/features/dashboard/groups';
 import { countInWords } from '../../redux/features/cellar/labels';
 import { selectSettings } from '../../redux/records/journal/settings';
 import { selectHasBottles } from '../../redux/records/selectors/bottles';
+import { useShowMore } from '../shared/useShowMore';
 import { useLists } from './useLists';
-import { useShowMore } from './useShowMore';
 
 /** @import { Bottle } from '../../redux/records/kinds/bottles' */
 /** @import { State } from '../../redux/store' */
@@ -45,12 +45,12 @@ function useBars(state, trait, unknownLabel) {
 export function RegionsCard({ state }) {
   const name = 'Bottles by region';
   const { bars, rest } = useBars(state, 'Region', 'No region');
-  const { shown, button } = useShowMore(bars.length, name);
+  const { shown, more } = useShowMore(bars, name);
   if (bars.length === 0) return null;
   return (
     <Card title="Regions" gap="xs">
-      <BarList name={name} bars={[...bars.slice(0, shown), ...rest]} />
-      {button}
+      <BarList name={name} bars={[...shown, ...rest]} />
+      {more}
     </Card>
   );
 }
@@ -77,7 +77,7 @@ export function HealthCard({ state }) {
   const flags = /** @type {const} */ ([
     ['longOpen', 'Open for over two years', ClockIcon, longOpen],
     ['low', `Below ${selectSettings(state).lowLevelPct}%`, DropletIcon, low],
-    ['empty', 'Empty and still listed', BottleWineIcon, selectStock(state).empty],
+    ['empty', 'Empty', BottleWineIcon, selectStock(state).empty],
   ]).filter(([, , , bottles]) => bottles.length > 0);
   return (
     <Card title="Cellar health" gap="xs">

@@ -5,6 +5,7 @@ import { List } from '../../components/frames/List';
 import { Screen } from '../../components/frames/Screen';
 import { Text } from '../../components/Text';
 import { formatPrice } from '../../redux/common/input/prices';
+import { isPriced } from '../../redux/features/cellar/cost';
 import { selectListedBottles } from '../../redux/features/dashboard/lists';
 import { countInWords } from '../../redux/features/cellar/labels';
 import { BottleRow } from '../shared/bottles/BottleRow';
@@ -18,6 +19,16 @@ const priceOf = ({ price, currency }) =>
 
 /** @param {Bottle} bottle */
 const priceSection = ({ price }) => (price === null ? 'No price' : null);
+
+/**
+ * Counts those in the sum apart from the rest, as the figure does.
+ * @param {Bottle[]} bottles
+ */
+function pricedInWords(bottles) {
+  const priced = bottles.filter(isPriced);
+  const rest = bottles.length - priced.length;
+  return countInWords(priced) + (rest ? `, and ${rest} with no price` : '');
+}
 
 /**
  * The bottles behind a figure.
@@ -55,7 +66,9 @@ export function CountedBottlesScreen({ navigation, route }) {
           items={bottles}
           render={render}
           sectionOf={isMoney ? priceSection : undefined}
-          header={<Text tone="muted">{countInWords(bottles)}</Text>}
+          header={
+            <Text tone="muted">{isMoney ? pricedInWords(bottles) : countInWords(bottles)}</Text>
+          }
         />
       )}
     </Screen>

@@ -6,10 +6,11 @@ import { plural } from '../../redux/common/text';
 import { labelInUnit } from '../../redux/features/dashboard/groups';
 import { selectLikedTraits, selectLikes } from '../../redux/features/dashboard/likes';
 import { selectAverageRating } from '../../redux/features/money/ratings';
-import { selectSettings } from '../../redux/records/journal/settings';
+import { selectStrengthUnit } from '../../redux/records/journal/settings';
+import { titleInUnit } from '../../redux/whisky/strengthWords';
+import { useShowMore } from '../shared/useShowMore';
 import { Switcher } from './Switcher';
 import { useLists } from './useLists';
-import { useShowMore } from './useShowMore';
 
 /** @import { TraitName } from '../../redux/features/dashboard/groups' */
 /** @import { State } from '../../redux/store' */
@@ -19,9 +20,9 @@ function TraitChart({ state, trait, mean }) {
   const { showTastings } = useLists();
   const name = `Average rating by ${trait}`;
   const groups = selectLikes(state, trait);
-  const { shown, button } = useShowMore(groups.length, name);
+  const { shown, more } = useShowMore(groups, name);
   const bars = groups.map((group) => {
-    const label = labelInUnit(trait, group.label, selectSettings(state).strengthUnit);
+    const label = labelInUnit(trait, group.label, selectStrengthUnit(state));
     return {
       label,
       note: plural(group.count, 'tasting'),
@@ -32,8 +33,8 @@ function TraitChart({ state, trait, mean }) {
   });
   return (
     <>
-      <DeviationBars name={name} mean={mean} bars={bars} shown={shown} />
-      {button}
+      <DeviationBars name={name} mean={mean} bars={bars} shown={shown.length} />
+      {more}
     </>
   );
 }
@@ -45,14 +46,13 @@ export function LikesCard({ state }) {
   const mean = selectAverageRating(state);
   if (traits.length === 0 || mean === null) return null;
   const trait = traits.includes(chosen) ? chosen : traits[0];
-  const inProof = selectSettings(state).strengthUnit === 'proof';
   return (
     <Card title="What you like" gap="sm">
       <Switcher
         label="Average rating by"
         options={traits.map((value) => ({
           value,
-          title: value === 'ABV' && inProof ? 'Proof' : value,
+          title: titleInUnit(value, selectStrengthUnit(state)),
         }))}
         value={trait}
         onChange={choose}

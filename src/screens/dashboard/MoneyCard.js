@@ -12,10 +12,10 @@ import { selectSpending } from '../../redux/features/money/spending';
 import { selectSettings } from '../../redux/records/journal/settings';
 import { BottlePicture } from '../shared/bottles/BottlePicture';
 import { useAppNavigation } from '../shared/useAppNavigation';
+import { useShowMore } from '../shared/useShowMore';
 import { RankedRow } from './RankedRow';
 import { Switcher } from './Switcher';
 import { useLists } from './useLists';
-import { useShowMore } from './useShowMore';
 
 /** @import { Sum } from '../../redux/features/money/spending' */
 /** @import { State } from '../../redux/store' */
@@ -45,9 +45,9 @@ function Total({ label, sum, currency, onPress }) {
 function Years({ spending: { key, currency, years } }) {
   const { showBottles } = useLists();
   const name = 'Spent by year';
-  const { shown, button } = useShowMore(years.length, name);
+  const { shown, more } = useShowMore(years, name);
   if (years.every(({ year }) => !year)) return null;
-  const bars = years.slice(0, shown).map(({ year, ...sum }) => ({
+  const bars = shown.map(({ year, ...sum }) => ({
     label: year || 'No date',
     note: leftOut(sum),
     value: sum.amount,
@@ -62,7 +62,7 @@ function Years({ spending: { key, currency, years } }) {
   return (
     <>
       <BarList name={name} bars={bars} />
-      {button}
+      {more}
     </>
   );
 }

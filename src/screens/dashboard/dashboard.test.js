@@ -74,7 +74,7 @@ test('every figure opens the list behind it', async () => {
     '55.1–60%: 1': ['Ardbeg'],
     'Open for over two years': ['Oban'],
     'Below 20%': ['Ardbeg'],
-    'Empty and still listed': ['Jura'],
+    Empty: ['Jura'],
     '3 with a wheel': ['Ardbeg', 'Ardbeg', 'Ardbeg'],
     'Islay, 3 tastings: 90, 5 above your average': ['Ardbeg', 'Ardbeg', 'Ardbeg'],
   });
@@ -142,6 +142,9 @@ test('money is shown a currency at a time, and each figure says what it leaves o
     tastings,
   });
   expect(control('Spent')).toHaveTextContent(/€1,443.50.*2 bottles and 1 sample.*1 with no price/s);
+  await tap('Spent');
+  expect(shows('2 bottles and 1 sample, and 1 with no price')).toBe(true);
+  await tap('Back');
   expect(control('Still on the shelf')).toHaveTextContent(/€78.*1 with no price/s);
   expect(shows('€60 a dram')).toBe(true);
   await expectLists({

@@ -51,7 +51,7 @@ const bottleLines = (bottle, unit, strength) => [
         bottle.boughtOn && `bought ${formatDay(bottle.boughtOn)}`,
         bottle.location,
       )
-    : 'Tried, not owned',
+    : 'Not owned',
   inBrief(bottle.notes),
 ];
 

@@ -7,10 +7,10 @@ import { formatDay } from '../../redux/common/dates';
 import { selectAnswer } from '../../redux/features/lookup/answer';
 import { firstWords } from '../../redux/features/tastings/search';
 import { useAppSelector } from '../../redux/hooks';
-import { selectSettings } from '../../redux/records/journal/settings';
 import { distinctNames } from '../../redux/whisky/distinctNames';
 import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
+import { useStrengthUnit } from '../shared/useStrength';
 import { NotTried } from './NotTried';
 
 const STANDINGS = {
@@ -18,6 +18,7 @@ const STANDINGS = {
   finished: 'Finished',
   tried: 'Tried',
   gone: 'Tried',
+  scored: 'Scored by guests',
   wished: 'On your wishlist',
 };
 
@@ -54,8 +55,8 @@ function WhiskyCard({ whisky: { record, standings, lastNote }, name }) {
  * @param {{query: string, rows: {id: string}[]}} props
  */
 export function HaveIHadThis({ query, rows }) {
-  const unit = useAppSelector((state) => selectSettings(state).strengthUnit);
-  const { listed, near, mayBeNew } = useAppSelector((state) => selectAnswer(state, query, rows));
+  const unit = useStrengthUnit();
+  const { listed, near, unmet } = useAppSelector((state) => selectAnswer(state, query, rows));
   const whiskies = listed.length ? listed : near;
   const nameOf = useMemo(
     () =>
@@ -71,7 +72,7 @@ export function HaveIHadThis({ query, rows }) {
       {whiskies.map((whisky) => (
         <WhiskyCard key={whisky.record.id} whisky={whisky} name={nameOf(whisky.record)} />
       ))}
-      {mayBeNew && <NotTried name={query.trim()} isSure={near.length === 0} />}
+      {unmet && <NotTried {...unmet} isSure={near.length === 0} />}
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { control, isOffered, launchWith, shows, tab, tap, type } from '../../../test/app';
+import { aPastEvening, idsOf, peopleNamed, scoresOf } from '../../../test/club';
 import { aBottle, aRecord, aTasting } from '../../../test/records';
 import { bottleDeleted } from '../../redux/records/kinds/bottles';
 
@@ -99,4 +100,60 @@ test('a deleted bottle whose notes were kept has still been had', async () => {
   act(() => void app.store.dispatch(bottleDeleted({ bottle: ardbeg, keepTastings: true })));
   await ask('Ardbeg 10');
   expect([isOffered('lime, soot'), shows('Not tried')]).toEqual([true, false]);
+});
+
+test('a dram that only guests scored is not tried, in the search or on its page', async () => {
+  const brora = dram('Brora 30', 'Brora', 'Highlands', 30);
+  const people = peopleNamed('Ben');
+  const evening = aPastEvening([brora, lagavulin], people);
+  await launchWith({
+    bottles: [brora, lagavulin],
+    people,
+    flights: [evening],
+    scores: scoresOf(evening, people, idsOf([brora, lagavulin]), [[80, 85]]),
+    tastings: [aTasting(lagavulin)],
+  });
+  const said = () => ['Tried elsewhere', 'Scored by guests', 'Not tried'].map(shows);
+  await ask('Lagavulin');
+  expect(said()).toEqual([true, false, false]);
+  await ask('Brora');
+  expect(said()).toEqual([false, true, true]);
+  expect(isOffered('Taste: Brora 30')).toBe(true);
+  await tap('Brora 30');
+  expect(['Not tasted yet', 'Scored by guests, not owned'].map(shows)).toEqual([true, true]);
+});
+
+test.each([
+  ['bourbon', false],
+  ['mezcal', false],
+  ['133', false],
+  ['Campbeltown', false],
+  ['sherry', false],
+  ['garage', true],
+])('"%s" is not said to be untried', async (text, mayBeName) => {
+  await inAShop();
+  await ask(text);
+  expect([shows('Not tried'), shows('Nothing found')]).toEqual([false, true]);
+  expect(isOffered('Want it')).toBe(mayBeName);
+});
+
+test('a note with no words is not repeated under its row', async () => {
+  await inAShop();
+  await ask('Laphroaig 10');
+  expect([isOffered('Laphroaig 10'), shows('Last tasted')]).toEqual([true, false]);
+});
+
+test('kin that share a name are told apart', async () => {
+  const bottles = ['Signatory', 'Cadenhead'].map((bottler) =>
+    aBottle({ name: 'Caol Ila 12', bottler }),
+  );
+  await launchWith({
+    bottles,
+    tastings: bottles.map((bottle, at) => aTasting(bottle, { rating: 80 + 10 * at })),
+  });
+  await ask('Caol Ila 18');
+  expect(['Caol Ila 12 (Signatory): 80.', 'Caol Ila 12 (Cadenhead): 90.'].map(shows)).toEqual([
+    true,
+    true,
+  ]);
 });

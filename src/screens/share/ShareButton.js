@@ -14,7 +14,7 @@ export function ShareButton({ inBar, about, ...sheet }) {
   return (
     <>
       {inBar ? (
-        <IconButton {...button} />
+        <IconButton {...button} label={about ? `Share: ${about}` : 'Share'} />
       ) : (
         <Button {...button} about={about} variant="secondary" />
       )}

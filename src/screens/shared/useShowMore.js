@@ -9,9 +9,9 @@ const STEP = 25;
  * @template T
  * @param {T[]} items
  * @param {string} name The list's, for screen readers.
- * @param {number} atFirst
+ * @param {number} [atFirst]
  */
-export function useShowMore(items, name, atFirst) {
+export function useShowMore(items, name, atFirst = 5) {
   const [most, setMost] = useState(atFirst);
   // A button in place of a single row would save nothing.
   const fits = (/** @type {number} */ limit) => items.length <= limit + 1;

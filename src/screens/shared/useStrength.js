@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { useAppSelector } from '../../redux/hooks';
-import { selectSettings } from '../../redux/records/journal/settings';
+import { selectStrengthUnit } from '../../redux/records/journal/settings';
 import { formatStrength } from '../../redux/whisky/label';
 
-export const useStrengthUnit = () => useAppSelector((state) => selectSettings(state).strengthUnit);
+export const useStrengthUnit = () => useAppSelector(selectStrengthUnit);
 
 /** Gives a function that words a strength in the user's unit. An unknown one gives null. */
 export function useStrength() {

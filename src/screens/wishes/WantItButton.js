@@ -10,7 +10,7 @@ import { useAppNavigation } from '../shared/useAppNavigation';
 import { useSave } from '../shared/useSave';
 
 /**
- * Wishes for a tried dram or an empty bottle, or leads to the wish that is there.
+ * Wishes for a dram or a bottle that is running out, or leads to the wish that is there.
  * @param {{bottle: import('../../redux/records/kinds/bottles').Bottle}} props
  */
 export function WantItButton({ bottle }) {

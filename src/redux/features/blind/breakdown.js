@@ -1,11 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { byId } from '../../common/collections.js';
+import { selectStrengthUnit } from '../../records/journal/settings.js';
 import { guessInWords, QUESTIONS } from '../../records/round/questions.js';
 import { selectBottlesById } from '../../records/selectors/bottles.js';
 import { distinctNames } from '../../whisky/distinctNames.js';
 import { ageInWords } from '../../whisky/label.js';
+import { inStrengthUnit, titleInUnit } from '../../whisky/strengthWords.js';
 import { selectShownResults } from './reveal.js';
-import { selectStrengthUnit } from './selectors.js';
 import { listPlayers } from './players.js';
 import { selectLeaderboard } from './table.js';
 
@@ -13,6 +14,7 @@ import { selectLeaderboard } from './table.js';
 /** @import { BlindFlight } from '../../records/round/round.js' */
 /** @import { Result } from '../../records/round/score.js' */
 /** @import { State } from '../../store.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 /** @import { Standing } from './table.js' */
 
 /** @typedef {Map<string, string>} Names What a reveal calls each bottle, by id. */
@@ -43,11 +45,11 @@ export const selectNames = createSelector(
   { memoize: lruMemoize },
 );
 
-/** @type {Record<QuestionId, (truth: Truth, names: Names) => string | null>} */
+/** @type {Record<QuestionId, (truth: Truth, names: Names, unit: StrengthUnit) => string | null>} */
 const TRUTHS = {
   region: ({ region }) => region,
   cask: ({ caskType }) => caskType,
-  abv: ({ abv }) => (abv === null ? null : `${abv}%`),
+  abv: ({ abv }, _, unit) => (abv === null ? null : inStrengthUnit(`${abv}%`, unit)),
   age: ageInWords,
   bottle: ({ id, name }, names) => names.get(id) ?? name,
 };
@@ -56,18 +58,19 @@ const TRUTHS = {
  * A revealed glass in words: truth, guess and points for each question.
  * @param {Result} result
  * @param {Names} names
+ * @param {StrengthUnit} unit
  */
-export const breakdownOf = (result, names) =>
+export const breakdownOf = (result, names, unit) =>
   QUESTIONS.map(({ id, title, field }) => {
     const guess = result[field];
     return {
       id,
-      title,
-      truth: TRUTHS[id](result.truth, names) || 'unknown',
+      title: titleInUnit(title, unit),
+      truth: TRUTHS[id](result.truth, names, unit) || 'unknown',
       guess:
         id === 'bottle' && guess
           ? (names.get(guess) ?? result.guessBottleName ?? 'a deleted bottle')
-          : guessInWords(field, guess),
+          : guessInWords(field, guess, unit),
       points: result.marks[id],
     };
   });

@@ -8,6 +8,7 @@ import { CASK_FAMILIES } from '../../whisky/casks.js';
 import { distinctNames } from '../../whisky/distinctNames.js';
 import { ABV_BANDS, AGE_BANDS } from '../../whisky/label.js';
 import { COMMON_REGIONS, regionKey } from '../../whisky/regions.js';
+import { inStrengthUnit } from '../../whisky/strengthWords.js';
 import { areTwins, bottlingKey } from '../../whisky/twins.js';
 
 // What a glass can be guessed to be. Nothing here reads a round's key.
@@ -77,7 +78,10 @@ export function choicesFor(round, cellar, bottlesById, unit) {
   return {
     region: optionsOf(regionsOf(all)),
     cask: optionsOf(CASK_FAMILIES),
-    abv: bandOptions(ABV_BANDS),
+    abv: bandOptions(ABV_BANDS).map(({ id, title }) => ({
+      id,
+      title: inStrengthUnit(title, unit),
+    })),
     age: bandOptions(AGE_BANDS),
     bottle: bottleOptions(round.surprise ? all : lineup, unit),
   };

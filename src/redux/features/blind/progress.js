@@ -10,6 +10,7 @@ import { regionKey } from '../../whisky/regions.js';
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
 /** @import { Question, QuestionId } from '../../records/round/questions.js' */
 /** @import { Result } from '../../records/round/score.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 
 /**
  * A wrong guess in words, with the latest glass in which it was made.
@@ -29,8 +30,8 @@ export const accuracyOf = (results) =>
     return scored ? [{ title, right, scored, percent: Math.round((100 * right) / scored) }] : [];
   });
 
-/** @param {string | null} band */
-const strength = (band) => guessInWords('guessAbvBand', band)?.toLowerCase() ?? null;
+/** @type {(band: string | null, unit: StrengthUnit) => string | null} */
+const strength = (band, unit) => guessInWords('guessAbvBand', band, unit)?.toLowerCase() ?? null;
 
 /** @param {string | null} band */
 function age(band) {
@@ -38,21 +39,22 @@ function age(band) {
   return title && band !== 'nas' ? `age ${title.toLowerCase()}` : title;
 }
 
-/** @type {(result: Result, results: Result[]) => (string | null)[]} */
-function bottleNames({ truth, guessBottleId, guessBottleName }, results) {
+/** @type {(result: Result, results: Result[], unit: StrengthUnit) => (string | null)[]} */
+function bottleNames({ truth, guessBottleId, guessBottleName }, results, unit) {
   if (!guessBottleId || fold(guessBottleName) !== fold(truth.name)) {
     return [truth.name, guessBottleName];
   }
   const poured = results.find((other) => other.truth.id === guessBottleId)?.truth;
   const pair = [truth, { ...poured, id: guessBottleId, name: truth.name }];
-  return pair.map(distinctNames(pair));
+  return pair.map(distinctNames(pair, unit));
 }
 
-/** @type {Record<QuestionId, (result: Result, results: Result[]) => (string | null)[]>} Truth and guess, within a sentence. */
+/** @type {Record<QuestionId, (result: Result, results: Result[], unit: StrengthUnit) => (string | null)[]>} Truth and guess, within a sentence. */
 const WORDS = {
   region: ({ truth, guessRegion }) => [truth.region, guessRegion],
   cask: ({ truth, guessCask }) => [listWords(readCask(truth.caskType).families), guessCask],
-  abv: ({ truth, guessAbvBand }) => [abvBandOf(Number(truth.abv)), guessAbvBand].map(strength),
+  abv: ({ truth, guessAbvBand }, _, unit) =>
+    [abvBandOf(Number(truth.abv)), guessAbvBand].map((band) => strength(band, unit)),
   age: ({ truth, guessAgeBand }) => [ageBandOf(truth.ageYears), guessAgeBand].map(age),
   bottle: bottleNames,
 };
@@ -60,15 +62,16 @@ const WORDS = {
 /**
  * The commonest wrong guesses. Spellings of one region count together.
  * @param {Result[]} results Newest first, which settles ties.
+ * @param {StrengthUnit} [unit]
  */
-export function mixUpsOf(results) {
+export function mixUpsOf(results, unit = 'abv') {
   /** @type {Map<string, MixUp>} */
   const found = new Map();
   for (const question of QUESTIONS) {
     const keyOf = question.id === 'region' ? regionKey : fold;
     for (const result of results) {
       if (result.marks[question.id] !== 0) continue;
-      const [truth, guess] = WORDS[question.id](result, results);
+      const [truth, guess] = WORDS[question.id](result, results, unit);
       if (!truth || !guess) continue;
       const id = [question.id, keyOf(truth), keyOf(guess)].join('\n');
       const mixUp = found.get(id);

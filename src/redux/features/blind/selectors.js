@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { findRecord } from '../../common/collections.js';
 import { compareText } from '../../common/text.js';
-import { selectSettings } from '../../records/journal/settings.js';
+import { selectStrengthUnit } from '../../records/journal/settings.js';
 import { selectJournal } from '../../records/journal/visible.js';
 import { answersIn, NO_ANSWERS } from '../../records/round/questions.js';
 import { lineupToday, ownerPlayed } from '../../records/round/round.js';
@@ -22,9 +22,6 @@ const LATEST = { memoize: lruMemoize };
 
 /** @type {(state: State, id: string) => string} */
 const givenId = (_state, id) => id;
-
-/** @param {State} state */
-export const selectStrengthUnit = (state) => selectSettings(state).strengthUnit;
 
 /** Newest first. */
 const selectRounds = createSelector(
@@ -125,10 +122,10 @@ const selectResults = createSelector(
 
 /** Null before the first reveal. */
 export const selectProgress = createSelector(
-  [selectResults],
-  (results) =>
+  [selectResults, selectStrengthUnit],
+  (results, unit) =>
     results.length
-      ? { score: scoreOf(results), accuracy: accuracyOf(results), mixUps: mixUpsOf(results) }
+      ? { score: scoreOf(results), accuracy: accuracyOf(results), mixUps: mixUpsOf(results, unit) }
       : null,
   LATEST,
 );

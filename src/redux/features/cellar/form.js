@@ -5,12 +5,14 @@ import { dayProblem, field, lineField, noteField, numberField } from '../../comm
 import { priceText, readPrice } from '../../common/input/prices.js';
 import { fromMl, POUR_ML } from '../../common/volume.js';
 import { abvText, readAbv, readAge, readBottleVolume, readLevel } from '../../whisky/fields.js';
+import { toldBy } from './nameSuggestion.js';
 import { formToStock, openingDayOf, stockToForm } from './stockForm.js';
 
 /** @import { Reading } from '../../common/input/numbers.js' */
 /** @import { VolumeUnit } from '../../common/volume.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Units } from '../../whisky/label.js' */
+/** @import { FormStart } from './formStart.js' */
 
 /** @typedef {ReturnType<typeof bottleToForm>} BottleForm */
 
@@ -90,15 +92,35 @@ export const bottleToForm = (bottle, { volumeUnit, strengthUnit }) => ({
 });
 
 /**
- * @param {import('./formStart.js').FormStart} start
+ * An import may have brought a bottle with no ABV, and an edit must not force anyone to invent one.
+ * @param {FormStart} start
+ */
+const needsStrength = ({ original, stored }) =>
+  original.owned && !(stored?.owned && stored.abv === null);
+
+/**
+ * A strength that is needed and left blank is the one that the name states, as "Lagavulin 16 43%" does.
+ * @type {(form: BottleForm, start: FormStart, units: Units) => BottleForm}
+ */
+export const withStatedStrength = (form, start, { strengthUnit }) =>
+  needsStrength(start) && !form.abv.trim()
+    ? { ...form, abv: toldBy(form, strengthUnit).abv ?? '' }
+    : form;
+
+/**
+ * @param {FormStart} start
  * @param {Units} units
  */
-export function bottleSchema({ original, stored }, { volumeUnit, strengthUnit }) {
-  // An import may have brought a bottle with no ABV, and an edit must not force anyone to invent one.
-  const required = original.owned && !(stored?.owned && stored.abv === null);
+export function bottleSchema(start, units) {
+  const { original } = start;
+  const { volumeUnit, strengthUnit } = units;
+  const required = needsStrength(start);
   return object({
     name: lineField('Name', `Give the ${original.owned ? 'bottle' : 'dram'} a name.`),
-    abv: numberField((text) => readAbv(text, strengthUnit, { required })),
+    abv: field(
+      (_, form) =>
+        readAbv(withStatedStrength(form, start, units).abv, strengthUnit, { required }).error,
+    ),
     price: numberField((text) => readPrice(text)),
     caskType: lineField('Cask'),
     style: lineField('Style'),

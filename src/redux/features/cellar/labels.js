@@ -2,14 +2,13 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { perRecord, perText } from '../../common/memo.js';
 import { fold, plural } from '../../common/text.js';
-import { selectSettings } from '../../records/journal/settings.js';
+import { selectStrengthUnit } from '../../records/journal/settings.js';
 import { selectBottles } from '../../records/selectors/bottles.js';
 import { selectTastings } from '../../records/selectors/tastings.js';
 import { distinctNames } from '../../whisky/distinctNames.js';
 import { shadeOf } from '../../whisky/terms/descriptors.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
-/** @import { State } from '../../store.js' */
 
 const plainName = perRecord((/** @type {Bottle} */ { name }) => fold(name));
 
@@ -27,7 +26,7 @@ const namesakesIn = (bottles) =>
 
 /** Gives a bottle's name, with what tells it from its namesakes. A dram already looks unlike a bottle. */
 export const selectNameOf = createSelector(
-  [selectBottles, (/** @type {State} */ state) => selectSettings(state).strengthUnit],
+  [selectBottles, selectStrengthUnit],
   (bottles, unit) => {
     const [ofBottle, ofDram] = [true, false].map((owned) =>
       distinctNames(namesakesIn(bottles.filter((bottle) => bottle.owned === owned)), unit),

@@ -56,6 +56,22 @@ const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
   ].join('\n'),
 );
 
+const PROOF = /(\d+(?:[.,]\d+)?)[ -]?(?:proof|pf)\b/i;
+
+/**
+ * {@link matchesWords} for a record with a strength. A number is a proof only where the query says
+ * so, as "101 proof" does, since a bare one is more often an age or a batch.
+ * @param {string} query
+ * @returns {(form: string, abv: number | null) => boolean}
+ */
+export function matchesWordsOrProof(query) {
+  const matches = matchesWords(query);
+  const proof = PROOF.exec(query)?.[1].replace(',', '.');
+  if (!proof) return matches;
+  const matchesRest = matchesWords(query.replace(PROOF, ' '));
+  return (form, abv) => matches(form) || (abv === Number(proof) / 2 && matchesRest(form));
+}
+
 /** @type {(bottle: Bottle, wanted: CellarFilter['status']) => boolean} */
 function hasStatus({ owned, status, sample }, wanted) {
   if (wanted === 'sample') return owned && sample;
@@ -68,11 +84,11 @@ function hasStatus({ owned, status, sample }, wanted) {
  * @param {CellarFilter} filter
  */
 export function filterBottles(bottles, { query, status, region, location, spirit, favorites }) {
-  const matches = matchesWords(query);
+  const matches = matchesWordsOrProof(query);
   const wantedLocation = fold(location);
   /** @param {T} bottle */
   const isFound = (bottle) =>
-    matches(bottleSearchForm(bottle)) ||
+    matches(bottleSearchForm(bottle), bottle.abv) ||
     (bottle.region !== null && isInRegion(bottle.region, query));
   return bottles.filter(
     (bottle) =>

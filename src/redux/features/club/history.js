@@ -1,12 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addTo, byId } from '../../common/collections.js';
 import { selectJournal } from '../../records/journal/visible.js';
-import { resultOfGlass } from '../../records/round/round.js';
 import { selectEveryBottleById } from '../../records/selectors/bottles.js';
 import { selectScores } from '../../records/selectors/people.js';
 import { averageRating } from '../../records/selectors/tastings.js';
 import { latestEveningFirst } from '../flights/company.js';
-import { isSecret } from '../flights/flight.js';
+import { bottleIdOf } from './guestsOnly.js';
 
 // What guests have said over all evenings. A round's scores count once it has been revealed.
 
@@ -23,12 +22,6 @@ const selectFlightsById = createSelector([selectFlights], (flights) => byId(flig
 
 /** @type {(state: State, id: string) => string} */
 const givenId = (_, id) => id;
-
-/** @type {(score: GivenScore, flight: Flight | undefined) => string | undefined} */
-function bottleIdOf({ pour }, flight) {
-  if (!flight || isSecret(flight)) return undefined;
-  return flight.round ? resultOfGlass(flight, pour)?.truth.id : pour;
-}
 
 /**
  * The evenings at which guests scored a bottle, the latest first, and the mean of all those scores.

@@ -11,6 +11,7 @@ import {
   PEAT_NAMES,
 } from '../../whisky/label.js';
 import { regionKey, regionOf } from '../../whisky/regions.js';
+import { inStrengthUnit } from '../../whisky/strengthWords.js';
 import { nameKey } from '../../whisky/twins.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
@@ -51,13 +52,9 @@ const TRAITS = {
 
 export const TRAIT_NAMES = /** @type {TraitName[]} */ (Object.keys(TRAITS));
 
-/** @type {(band: string) => string} "46–55%" is "92–110 proof". */
-const inProof = (band) =>
-  band.replace(/[\d.]+/g, (abv) => String(2 * Number(abv))).replace('%', ' proof');
-
 /** @type {(trait: TraitName, label: string, unit: StrengthUnit) => string} A group's label, as the user reads strength. */
 export const labelInUnit = (trait, label, unit) =>
-  trait === 'ABV' && unit === 'proof' ? inProof(label) : label;
+  trait === 'ABV' ? inStrengthUnit(label, unit) : label;
 
 /** @param {TraitName} name */
 export const hasScale = (name) => 'scale' in TRAITS[name];

@@ -68,8 +68,7 @@ export const planOf = (flight) => ({
 export const poursToday = (pours, bottlesById) =>
   pours.map((pour) => {
     const bottle = bottlesById.get(pour.id);
-    if (bottle)
-      return { ...bottle, abv: bottle.abv ?? pour.abv, cameFrom: bottle.cameFrom ?? pour.cameFrom };
+    if (bottle) return { ...bottle, abv: bottle.abv ?? pour.abv, broughtBy: pour.broughtBy };
     return pour.unsaved ? pour : { ...pour, deleted: true };
   });
 

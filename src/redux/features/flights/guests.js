@@ -18,7 +18,7 @@ export const newGuest = (label) => ({
 });
 
 /**
- * The actions that store what the user told while picking: a guest's new bottle, or the facts that a
+ * The actions that store what the user told while picking: a guest's new bottle, or the ABV that a
  * stored one lacked.
  * @param {Pour[]} pours
  * @param {Map<string, Bottle>} bottlesById
@@ -26,16 +26,12 @@ export const newGuest = (label) => ({
 export const guestsStored = (pours, bottlesById) =>
   pours.flatMap(
     /** @returns {UnknownAction[]} */ (pour) => {
-      const { id, abv, cameFrom } = pour;
+      const { id, abv } = pour;
       const bottle = bottlesById.get(id);
       if (!bottle) {
         const label = Object.entries(pour).filter(([field]) => field in bottles.defaults);
         return pour.unsaved ? [bottleAdded({ ...Object.fromEntries(label), id })] : [];
       }
-      const told = {
-        ...(bottle.abv === null && { abv }),
-        ...(!bottle.cameFrom && cameFrom && { cameFrom }),
-      };
-      return Object.keys(told).length ? [bottleEdited(id, told)] : [];
+      return bottle.abv === null ? [bottleEdited(id, { abv })] : [];
     },
   );

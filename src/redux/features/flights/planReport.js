@@ -7,6 +7,7 @@ import { checklistOf } from './flight.js';
 import { proposalAround, termsOf } from './revise.js';
 
 /** @import { VolumeUnit } from '../../common/volume.js' */
+/** @import { Serving } from '../planner/pour.js' */
 /** @import { Plan } from './flight.js' */
 /** @import { Cellar } from './revise.js' */
 
@@ -17,11 +18,11 @@ import { proposalAround, termsOf } from './revise.js';
  * details are missing, and wishes.
  * @param {Plan} plan
  * @param {Cellar} cellar
- * @param {VolumeUnit} unit
+ * @param {Pick<Serving, 'unit' | 'strengthUnit'>} units
  */
-function shortfallOf(plan, cellar, unit) {
+function shortfallOf(plan, cellar, units) {
   const { pours, theme, size } = plan;
-  const terms = { ...termsOf(plan), kept: pours, unit };
+  const terms = { ...termsOf(plan), kept: pours, ...units };
   const short = theme !== null && pours.length < size;
   const lack = short ? cellarGap(cellar.bottles, theme, size, terms) : undefined;
   return {
@@ -37,11 +38,12 @@ function shortfallOf(plan, cellar, unit) {
  * @param {Plan} plan
  * @param {Cellar} cellar
  * @param {VolumeUnit} unit
+ * @param {Serving['strengthUnit']} [strengthUnit]
  */
-export function reportOnPlan(plan, cellar, unit) {
+export function reportOnPlan(plan, cellar, unit, strengthUnit) {
   const { pours, theme } = plan;
-  const assessment = assessLineup(pours, theme, { ...termsOf(plan), unit });
-  const { lack, ...remedies } = shortfallOf(plan, cellar, unit);
+  const assessment = assessLineup(pours, theme, { ...termsOf(plan), unit, strengthUnit });
+  const { lack, ...remedies } = shortfallOf(plan, cellar, { unit, strengthUnit });
   return {
     ...assessment,
     ...remedies,
@@ -51,7 +53,7 @@ export function reportOnPlan(plan, cellar, unit) {
       ({ result }, at, all) => result !== 'pass' || at < all.length - 1,
     ),
     withoutAbv: theme ? (cellar.withoutAbv ?? []) : [],
-    reasons: reasonsFor(pours, theme),
+    reasons: reasonsFor(pours, theme, strengthUnit),
     notes: notesFor(pours, theme),
     checklist: checklistOf(plan),
   };

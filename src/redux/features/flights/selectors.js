@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addTo, findRecord } from '../../common/collections.js';
 import { compareText } from '../../common/text.js';
-import { selectSettings } from '../../records/journal/settings.js';
+import { selectStrengthUnit } from '../../records/journal/settings.js';
 import { selectJournal } from '../../records/journal/visible.js';
 import {
   selectBottlesById,
@@ -124,9 +124,6 @@ const selectItsTastings = (state, { id }) => selectFlightTastings(state, id);
 /** @type {(state: State, flight: Flight) => {pour: string}[]} */
 const selectItsScores = (state, { id }) => selectScoresOfFlight(state, id);
 
-/** @param {State} state */
-const selectStrengthUnit = (state) => selectSettings(state).strengthUnit;
-
 /**
  * A saved flight's plan. Its pours follow the cellar until it is done, and from then on stay as they
  * were poured.
@@ -137,10 +134,7 @@ export const selectPlanOfFlight = createSelector(
     const plan = planOf(flight);
     const pours =
       flight.status === 'done'
-        ? plan.pours.map((pour) => {
-            const bottle = bottlesById.get(pour.id);
-            return { ...pour, cameFrom: bottle?.cameFrom, deleted: !bottle };
-          })
+        ? plan.pours.map((pour) => ({ ...pour, deleted: !bottlesById.has(pour.id) }))
         : withPoured(poursToday(plan.pours, bottlesById), tastings, scores, flight.lowered);
     return { ...plan, pours: withShownNames(pours, bottlesById, unit) };
   },

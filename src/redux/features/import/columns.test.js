@@ -142,3 +142,10 @@ test('a name tells the spirit where no column does', async () => {
   const { bottles } = await imported('Name\nHampden 8 Jamaican Rum\nBalvenie 14 Rum Cask');
   expect(bottles.map(({ spiritType }) => spiritType)).toEqual(['rum', 'whisky']);
 });
+
+test('"Where" is the shelf in a list of stock, and the place in a log', async () => {
+  const { bottles } = await imported('Name,ABV,Status,Where\nOban 14,43,open,Garage');
+  expect(bottles).toMatchObject([{ location: 'Garage', notes: '' }]);
+  const { tastings } = await imported('Name,Date,Rating,Where\nOban 14,2024-03-04,88,Pub');
+  expect(tastings).toMatchObject([{ place: 'Pub' }]);
+});

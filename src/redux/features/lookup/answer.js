@@ -7,6 +7,8 @@ import { selectBottles } from '../../records/selectors/bottles.js';
 import { selectTastings } from '../../records/selectors/tastings.js';
 import { readMaker } from '../../whisky/distilleries/readName.js';
 import { areTwins } from '../../whisky/twins.js';
+import { selectGuestsOnly } from '../club/guestsOnly.js';
+import { firstWords } from '../tastings/search.js';
 import { selectWishes } from '../wishes/selectors.js';
 import { nearMatches } from './nearMatches.js';
 
@@ -14,8 +16,11 @@ import { nearMatches } from './nearMatches.js';
 /** @import { State } from '../../store.js' */
 /** @import { Bottling } from '../../whisky/twins.js' */
 
-/** In the order in which they answer "Have I had this?". `gone` is known only by its notes. */
-const STANDINGS = /** @type {const} */ (['owned', 'finished', 'tried', 'gone', 'wished']);
+/**
+ * In the order in which they answer "Have I had this?". `gone` is known only by its notes, and
+ * `scored` only by guests.
+ */
+const STANDINGS = /** @type {const} */ (['owned', 'finished', 'tried', 'gone', 'scored', 'wished']);
 
 /**
  * All that the journal has on one whisky.
@@ -24,6 +29,8 @@ const STANDINGS = /** @type {const} */ (['owned', 'finished', 'tried', 'gone', '
  * @property {typeof STANDINGS[number][]} standings
  * @property {Tasting} [lastNote]
  */
+
+/** @typedef {{name: string, isWhisky: boolean}} Unmet Without `isWhisky`, it may be any words. */
 
 /** With more rows than this, the user is browsing or still typing. */
 const MOST_ROWS = 3;
@@ -40,8 +47,8 @@ const labelOfNote = perRecord((/** @type {Tasting} */ note) => ({
 
 /** Every record that names a whisky. */
 const selectKnown = createSelector(
-  [selectBottles, selectDeletedBottles, selectWishes, selectTastings],
-  (bottles, deletedBottles, wishes, tastings) => {
+  [selectBottles, selectDeletedBottles, selectWishes, selectTastings, selectGuestsOnly],
+  (bottles, deletedBottles, wishes, tastings, guestsOnly) => {
     /** @type {Map<string, Tasting>} */
     const lastNotes = new Map();
     for (const note of tastings) {
@@ -56,8 +63,10 @@ const selectKnown = createSelector(
       known.set(record, { record, standings: [standing], lastNote: lastNotes.get(key) });
       lastNotes.delete(key);
     };
-    for (const bottle of bottles)
-      add(bottle, !bottle.owned ? 'tried' : isEmpty(bottle) ? 'finished' : 'owned');
+    for (const bottle of bottles) {
+      if (bottle.owned) add(bottle, isEmpty(bottle) ? 'finished' : 'owned');
+      else add(bottle, guestsOnly.has(bottle.id) ? 'scored' : 'tried');
+    }
     for (const bottle of deletedBottles) if (lastNotes.has(bottle.id)) add(bottle, 'gone');
     for (const [key, note] of lastNotes) add(labelOfNote(note), 'gone', key);
     for (const wish of wishes) add(wish, 'wished');
@@ -96,12 +105,12 @@ const recordsOf = memoizeList((/** @type {Map<Whisky['record'], Whisky>} */ know
 ]);
 const matchesIn = lruMemoize(nearMatches);
 
-const NO_ANSWER = { listed: [], near: [], mayBeNew: false };
+const NO_ANSWER = { listed: [], near: [], unmet: null };
 
 /**
  * What a search of the cellar leaves unsaid: the last notes of the whiskies that it `listed`, those
- * that are `near` if it listed none, and whether the name `mayBeNew` to the user.
- * @type {(state: State, query: string, rows: {id: string}[]) => {listed: Whisky[], near: Whisky[], mayBeNew: boolean}}
+ * that are `near` if it listed none, and the name that is `unmet`, if the user may not have had it.
+ * @type {(state: State, query: string, rows: {id: string}[]) => {listed: Whisky[], near: Whisky[], unmet: Unmet | null}}
  */
 export const selectAnswer = createSelector(
   [
@@ -116,11 +125,23 @@ export const selectAnswer = createSelector(
       joinTwins(some.flatMap(({ record }) => known.get(record) ?? []));
 
     const whole = matches.filter(({ hasAllWords }) => hasAllWords);
-    if (whole.some(({ record }) => rows.some(({ id }) => id === record.id)))
-      return { ...NO_ANSWER, listed: whiskiesOf(whole).filter(({ lastNote }) => lastNote) };
+    const hasRow = (/** @type {string | null} */ id) => rows.some((row) => row.id === id);
+    if (whole.some(({ record }) => hasRow(record.id))) {
+      const whiskies = whiskiesOf(whole);
+      const [{ record, standings }] = whiskies;
+      if (whiskies.length === 1 && standings.every((standing) => standing === 'scored'))
+        return { ...NO_ANSWER, unmet: { name: record.name, isWhisky: true } };
+      // A note with no words says no more than its bottle's row.
+      const listed = whiskies.filter(
+        ({ lastNote }) => lastNote && (firstWords(lastNote) || !hasRow(lastNote.bottleId)),
+      );
+      return { ...NO_ANSWER, listed };
+    }
+    const isWhisky = Boolean(readMaker(query).region);
     // Rows for a text that names no maker were found by their shelf, cask or the like.
-    if (rows.length > 0 && !readMaker(query).region) return NO_ANSWER;
-    return { listed: [], near: whiskiesOf(matches), mayBeNew: whole.length === 0 };
+    if (rows.length > 0 && !isWhisky) return NO_ANSWER;
+    const unmet = whole.length === 0 ? { name: query.trim(), isWhisky } : null;
+    return { listed: [], near: whiskiesOf(matches), unmet };
   },
   { memoize: lruMemoize },
 );

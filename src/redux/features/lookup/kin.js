@@ -2,11 +2,14 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addTo } from '../../common/collections.js';
 import { perRecord } from '../../common/memo.js';
 import { compareText, plural } from '../../common/text.js';
+import { selectStrengthUnit } from '../../records/journal/settings.js';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { meanOf, selectRatingsByBottle } from '../../records/selectors/tastings.js';
 import { readMaker } from '../../whisky/distilleries/readName.js';
+import { distinctNames } from '../../whisky/distinctNames.js';
 import { regionKey, regionOf } from '../../whisky/regions.js';
 import { areTwins, twinFinder } from '../../whisky/twins.js';
+import { selectGuestsOnly } from '../club/guestsOnly.js';
 import { isTypo, knownDistillery, tellingWords } from './nearMatches.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
@@ -82,8 +85,12 @@ export function selectKin(state, label) {
       null,
   );
   const inRegion = byRegion.get(regionKey(region));
+  const nameOf = distinctNames(
+    latest.map(({ bottle }) => bottle),
+    selectStrengthUnit(state),
+  );
   return [
-    ...latest.map(({ bottle, ratings }) => `${bottle.name}: ${ratings.lastRating}.`),
+    ...latest.map(({ bottle, ratings }) => `${nameOf(bottle)}: ${ratings.lastRating}.`),
     ...(inRegion ? [`${region}: ${meanOf(inRegion)} over ${plural(inRegion.count, 'note')}.`] : []),
   ].join(' ');
 }
@@ -96,7 +103,8 @@ const selectTwinFinder = createSelector([selectEveryBottle], twinFinder, { memoi
  */
 export function selectWishHistory(state, wish) {
   const ratings = selectRatingsByBottle(state);
-  const had = selectTwinFinder(state)(wish);
+  const guestsOnly = selectGuestsOnly(state);
+  const had = selectTwinFinder(state)(wish).filter(({ id }) => !guestsOnly.has(id));
   const [last] = had.flatMap(({ id }) => ratings.get(id) ?? []).sort(latestFirst);
   if (last) return `Last rated ${last.lastRating}.`;
   const kin = selectKin(state, wish);

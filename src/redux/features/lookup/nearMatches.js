@@ -1,6 +1,9 @@
 import leven from 'leven';
 import { perRecord, perText } from '../../common/memo.js';
+import { readCask } from '../../whisky/casks.js';
 import { readMaker } from '../../whisky/distilleries/readName.js';
+import { spiritInName } from '../../whisky/distilleries/spiritInName.js';
+import { isPlace } from '../../whisky/regions.js';
 import { bottlingWords } from '../../whisky/twins.js';
 
 /** @import { Bottling } from '../../whisky/twins.js' */
@@ -23,6 +26,20 @@ export function tellingWords(text) {
   const telling = words.filter((word) => !SAYS_NOTHING.has(word));
   return telling.length ? telling : words;
 }
+
+/** @param {string} word */
+const tellsOnlyAKind = (word) =>
+  /^\d+$/.test(word) ||
+  SAYS_NOTHING.has(word) ||
+  Boolean(spiritInName([word]).spiritType) ||
+  readCask(word).families.length > 0;
+
+/**
+ * Whether a text could be one whisky's name, as "bourbon", "Islay", "sherry" and "133" can't.
+ * @param {string} text
+ */
+export const mayBeName = (text) =>
+  Boolean(readMaker(text).region) || !(isPlace(text) || tellingWords(text).every(tellsOnlyAKind));
 
 const wordsOfFact = perText((text) => tellingWords(text ?? ''));
 

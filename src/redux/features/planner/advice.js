@@ -1,18 +1,20 @@
-import { capitalize, fold, listWords, plural } from '../../common/text.js';
+import { capitalize, fold, listWords } from '../../common/text.js';
 import { shownLevel } from '../../records/kinds/bottleLevel.js';
 import { readCask } from '../../whisky/casks.js';
 import { FEWEST_POURS } from '../../whisky/flights.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
+import { formatStrengthStep } from '../../whisky/strengthWords.js';
 import { isGone, isGuest, isSealed, nameOf, namesOf, strengthOf } from './pour.js';
 import { isBold } from './themes.js';
 
 /** @import { ThemeId } from '../../whisky/flights.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 /** @import { Pour, Serving } from './pour.js' */
 
 /** @param {Pour} pour */
 const wantsWater = ({ abv }) => abv > 55;
 
-/** @type {Record<ThemeId, (pour: Pour, before: Pour | undefined) => string>} */
+/** @type {Record<ThemeId, (pour: Pour, before: Pour | undefined, unit: StrengthUnit) => string>} */
 const REASONS = {
   regionContrast: ({ region }) => (region ? '' : 'No region recorded'),
   caskContrast({ caskType }) {
@@ -24,11 +26,11 @@ const REASONS = {
     peatLevel === null
       ? 'No peat level recorded'
       : `${capitalize(PEAT_NAMES[peatLevel])}: peat ${peatLevel} of 4`,
-  proofLadder(pour, before) {
+  proofLadder(pour, before, unit) {
     if (!before) return 'Sets the baseline';
     const step = (strengthOf(pour) - strengthOf(before)) / 100;
     if (step === 0) return 'As strong as the pour before';
-    return `${plural(Math.abs(step), 'point')} ${step > 0 ? 'stronger' : 'weaker'}`;
+    return `${formatStrengthStep(Math.abs(step), unit)} ${step > 0 ? 'stronger' : 'weaker'}`;
   },
   openBottleRescue: (pour) =>
     isGuest(pour)
@@ -48,9 +50,10 @@ const REASONS = {
  * What each pour brings to the theme, where its card does not say so already.
  * @param {Pour[]} pours
  * @param {ThemeId | null} theme
+ * @param {StrengthUnit} [unit]
  */
-export const reasonsFor = (pours, theme) =>
-  pours.map((pour, index) => (theme ? REASONS[theme](pour, pours[index - 1]) : ''));
+export const reasonsFor = (pours, theme, unit = 'abv') =>
+  pours.map((pour, index) => (theme ? REASONS[theme](pour, pours[index - 1], unit) : ''));
 
 /** @type {Record<ThemeId, (first: Pour, last: Pour, pours: Pour[]) => string>} */
 const THEME_NOTES = {
@@ -113,7 +116,7 @@ const THEME_TASKS = {
   regionContrast: 'Label each glass with its region',
   caskContrast: 'Find a white sheet to compare the colors',
   peatLadder: 'Cover the smoky glasses until their turn',
-  proofLadder: 'Label each glass with its ABV',
+  proofLadder: 'Label each glass with its strength',
   openBottleRescue: 'Find small bottles for what is left',
   gentleIntro: 'Put out plain crackers',
 };

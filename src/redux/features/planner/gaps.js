@@ -3,10 +3,12 @@ import { formatVolume } from '../../common/volume.js';
 import { readCask } from '../../whisky/casks.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
 import { regionKey, regionOf } from '../../whisky/regions.js';
+import { inStrengthUnit } from '../../whisky/strengthWords.js';
 import { demandFor } from './pool.js';
 import { mlNeeded } from './pour.js';
 
 /** @import { ThemeId } from '../../whisky/flights.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 /** @import { Terms } from './pool.js' */
 /** @import { Pour } from './pour.js' */
 
@@ -16,7 +18,7 @@ const needsAnother = (noun, have, missing) =>
     ? `Needs ${plural(missing, `more ${noun}`)}: the cellar has only ${listWords(have)}.`
     : `Needs ${plural(missing, noun)}: no bottle that can be poured has one recorded.`;
 
-/** @type {Record<ThemeId, (pool: Pour[], missing: number, size: number) => string>} */
+/** @type {Record<ThemeId, (pool: Pour[], missing: number, size: number, unit: StrengthUnit) => string>} */
 const WHAT_IS_MISSING = {
   regionContrast(pool, missing) {
     const regions = pool.map(({ region }) => String(regionOf(region)));
@@ -44,8 +46,8 @@ const WHAT_IS_MISSING = {
   proofLadder: (_, missing) =>
     `Needs ${plural(missing, 'more bottle')} with something left to pour.`,
   openBottleRescue: (_, missing) => `Needs ${plural(missing, 'more open bottle')}.`,
-  gentleIntro: (_, missing) =>
-    `Needs ${plural(missing, 'more bottle')} at 46% or less with peat 0 or 1.`,
+  gentleIntro: (_pool, missing, _size, unit) =>
+    `Needs ${plural(missing, 'more bottle')} at ${inStrengthUnit('46%', unit)} or less with peat 0 or 1.`,
 };
 
 /**
@@ -63,7 +65,7 @@ export function cellarGap(bottles, theme, size, terms = {}) {
     demandFor(bottles, theme, size, { ...terms, ...eased }).demand.length > demand.length;
   const needed = formatVolume(mlNeeded(terms), terms.unit ?? 'ml');
   return [
-    WHAT_IS_MISSING[theme](pool, missing, size - misfits.length),
+    WHAT_IS_MISSING[theme](pool, missing, size - misfits.length, terms.strengthUnit ?? 'abv'),
     helps({ people: 1 }) && `Bottles with under ${needed} are left out.`,
     helps({ openOnly: false }) && 'Sealed bottles are left out.',
   ]

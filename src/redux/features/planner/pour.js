@@ -3,12 +3,13 @@ import { mlLeft } from '../../records/kinds/bottleLevel.js';
 
 /** @import { VolumeUnit } from '../../common/volume.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 
 /**
  * What the planner needs of a bottle, and what a saved plan keeps of it.
  * @typedef {Pick<Bottle, 'id' | 'name' | 'distillery' | 'region' | 'caskType' | 'peatLevel'
- *   | 'levelPct' | 'status'> & Partial<Pick<Bottle, 'owned' | 'keepSealed' | 'volumeMl' | 'cameFrom' | 'spiritType'>>
- *   & {abv: number} & PourState} Pour
+ *   | 'levelPct' | 'status'> & Partial<Pick<Bottle, 'owned' | 'keepSealed' | 'volumeMl' | 'spiritType'>>
+ *   & {abv: number, broughtBy?: string} & PourState} Pour `broughtBy` is who brought a guest's bottle to this evening.
  */
 
 /**
@@ -20,8 +21,8 @@ import { mlLeft } from '../../records/kinds/bottleLevel.js';
  */
 
 /**
- * Who is served, and the unit in which to speak of it. Left out, it is one person.
- * @typedef {{people?: number, pourMl?: number, unit?: VolumeUnit}} Serving
+ * Who is served, and the units in which to speak of it. Left out, it is one person.
+ * @typedef {{people?: number, pourMl?: number, unit?: VolumeUnit, strengthUnit?: StrengthUnit}} Serving
  */
 
 /** Points off the readiness. */
@@ -98,5 +99,6 @@ export const namesOf = (pours) => pours.map(nameOf);
 export function snapshotOf(pour) {
   const { id, name, distillery, region, caskType, abv, peatLevel, levelPct, status } = pour;
   const snapshot = { id, name, distillery, region, caskType, abv, peatLevel, levelPct, status };
-  return isGuest(pour) ? { ...snapshot, owned: false } : snapshot;
+  if (!isGuest(pour)) return snapshot;
+  return { ...snapshot, owned: false, ...(pour.broughtBy && { broughtBy: pour.broughtBy }) };
 }

@@ -72,7 +72,7 @@ export function assessLineup(pours, theme, serving = {}) {
     const gaps = ['A flight needs at least two pours.'];
     return { readiness: null, status: 'draft', checks: [], gaps, deductions: [] };
   }
-  const themeCheck = theme && THEMES[theme].check(pours);
+  const themeCheck = theme && THEMES[theme].check(pours, serving.strengthUnit ?? 'abv');
   const stockCheck = checkStock(pours);
   const low = pours.filter(mayNotPourFor(serving));
 

@@ -1,12 +1,14 @@
 import { capitalize } from '../../common/text.js';
 import { CASK_FAMILIES, readCask } from '../../whisky/casks.js';
 import { regionKey } from '../../whisky/regions.js';
+import { inStrengthUnit } from '../../whisky/strengthWords.js';
 import { demandFor, isOnOfferFor } from './pool.js';
 import { isGone, isGuest } from './pour.js';
 import { hasKnownPeat, isBold, THEMES } from './themes.js';
 
 /** @import { Wish } from '../../records/kinds/wishes.js' */
 /** @import { ThemeId } from '../../whisky/flights.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 /** @import { Terms } from './pool.js' */
 /** @import { Pour } from './pour.js' */
 
@@ -35,7 +37,7 @@ export function idsToFillIn(bottles, theme, terms) {
   return [...new Set(unknown.map(({ id }) => id))];
 }
 
-/** @type {Record<ThemeId, (pool: Pour[]) => Idea[]>} What to wish for, the likeliest first. */
+/** @type {Record<ThemeId, (pool: Pour[], unit: StrengthUnit) => Idea[]>} What to wish for, the likeliest first. */
 const IDEAS = {
   regionContrast: () =>
     [
@@ -58,13 +60,17 @@ const IDEAS = {
     { name: 'A lightly peated whisky', peatLevel: 1 },
     { name: 'A peaty whisky', peatLevel: 3 },
   ],
-  proofLadder: (pool) =>
+  proofLadder: (pool, unit) =>
     [46, 58, 40, 50, 54, 62]
       .filter((abv) => pool.every((pour) => Math.abs(pour.abv - abv) >= 2))
-      .map((abv) => ({ name: `A whisky at ${abv}%`, abv })),
+      .map((abv) => ({ name: `A whisky at ${inStrengthUnit(`${abv}%`, unit)}`, abv })),
   openBottleRescue: () => [],
-  gentleIntro: () =>
-    [43, 40, 46].map((abv) => ({ name: `An unpeated whisky at ${abv}%`, abv, peatLevel: 0 })),
+  gentleIntro: (_, unit) =>
+    [43, 40, 46].map((abv) => ({
+      name: `An unpeated whisky at ${inStrengthUnit(`${abv}%`, unit)}`,
+      abv,
+      peatLevel: 0,
+    })),
 };
 
 /**
@@ -93,7 +99,7 @@ export function wishesFor(bottles, theme, size, terms) {
     if (theme === 'caskContrast' && !readCask(wish.caskType ?? null).namesWood) return false;
     return isOnOffer(bought(wish)) && admits(bought(wish)) && !(distinct && taken.has(keyOf(wish)));
   }
-  const ideas = IDEAS[theme](pool).filter(closes);
+  const ideas = IDEAS[theme](pool, terms.strengthUnit ?? 'abv').filter(closes);
 
   /** @type {(wishes: Idea[]) => Idea[]} One for each pour that these wishes still leave missing. */
   function ideasBeside(wishes) {

@@ -20,7 +20,7 @@ export function judgeBeside(others, theme) {
   if (!theme) return () => 'pass';
   const { check, judgedBy } = THEMES[theme];
   const harmOf = (/** @type {Pour[]} */ pours) =>
-    RESULTS.indexOf(check(inPourOrder(pours, theme)).result);
+    RESULTS.indexOf(check(inPourOrder(pours, theme), 'abv').result);
   const alone = others.map((other) => harmOf([other]));
   /** @type {Map<unknown, Check['result']>} */
   const results = new Map();

@@ -2,9 +2,11 @@ import { listWords } from '../../common/text.js';
 import { readCask } from '../../whisky/casks.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
 import { regionKey, regionOf } from '../../whisky/regions.js';
+import { formatStrengthStep, inStrengthUnit } from '../../whisky/strengthWords.js';
 import { isGuest, isSealed, nameOf, namesOf, strengthOf } from './pour.js';
 
 /** @import { ThemeId } from '../../whisky/flights.js' */
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 /** @import { Pour } from './pour.js' */
 
 /** @typedef {{result: 'pass' | 'warn' | 'fail', text: string}} Check */
@@ -17,7 +19,7 @@ import { isGuest, isSealed, nameOf, namesOf, strengthOf } from './pour.js';
  * @property {(pour: Pour) => string | number} [distinct] What no two pours may share.
  * @property {(pour: Pour) => unknown} judgedBy All that the check reads of a pour.
  * @property {(a: Pour, b: Pour) => number} order
- * @property {(pours: Pour[]) => Check} check
+ * @property {(pours: Pour[], unit: StrengthUnit) => Check} check
  */
 
 /** Two points of ABV, in hundredths. */
@@ -94,8 +96,8 @@ export const THEMES = {
     title: 'Cask Contrast',
     teaches: 'What each kind of wood brings.',
     ...differentCasks,
-    check(pours) {
-      const check = differentCasks.check(pours);
+    check(pours, unit) {
+      const check = differentCasks.check(pours, unit);
       const unnamed = pours.filter((pour) => !readCask(pour.caskType).namesWood);
       return check.result === 'pass' && unnamed.length
         ? { result: 'warn', text: `No wood is named for ${listWords(namesOf(unnamed))}.` }
@@ -122,11 +124,12 @@ export const THEMES = {
     admits: () => true,
     judgedBy: strengthOf,
     order: byStrength,
-    check(pours) {
+    check(pours, unit) {
+      const least = formatStrengthStep(PROOF_STEP / 100, unit);
       const step = firstStumble(pours, (a, b) => strengthOf(b) - strengthOf(a) >= PROOF_STEP);
       return step
-        ? { result: 'warn', text: `${step.name} is not 2 points stronger than ${step.before}.` }
-        : pass('Each pour is at least 2 points stronger.');
+        ? { result: 'warn', text: `${step.name} is not ${least} stronger than ${step.before}.` }
+        : pass(`Each pour is at least ${least} stronger.`);
     },
   },
   openBottleRescue: {
@@ -148,11 +151,12 @@ export const THEMES = {
     admits: (pour) => hasKnownPeat(pour) && !isBold(pour),
     judgedBy: (pour) => (isBold(pour) ? 'bold' : hasKnownPeat(pour)),
     order: byStrength,
-    check(pours) {
+    check(pours, unit) {
+      const most = inStrengthUnit('46%', unit);
       const bold = pours.filter(isBold);
       return bold.length
-        ? { result: 'fail', text: `Above 46% or peat 1: ${listWords(namesOf(bold))}.` }
-        : passIfPeatIsKnown(pours, 'Nothing is above 46% or peat 1.');
+        ? { result: 'fail', text: `Above ${most} or peat 1: ${listWords(namesOf(bold))}.` }
+        : passIfPeatIsKnown(pours, `Nothing is above ${most} or peat 1.`);
     },
   },
 };

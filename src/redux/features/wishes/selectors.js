@@ -1,7 +1,7 @@
 import { perRecord } from '../../common/memo.js';
-import { matchesWords, searchForm } from '../../common/words.js';
+import { searchForm } from '../../common/words.js';
 import { selectJournal } from '../../records/journal/visible.js';
-import { regionSearchForm } from '../cellar/search.js';
+import { matchesWordsOrProof, regionSearchForm } from '../cellar/search.js';
 
 /** @import { Wish } from '../../records/kinds/wishes.js' */
 /** @import { State } from '../../store.js' */
@@ -19,6 +19,6 @@ const wishSearchForm = perRecord(
  * @param {string} query
  */
 export function filterWishes(wishes, query) {
-  const matches = matchesWords(query);
-  return wishes.filter((wish) => matches(wishSearchForm(wish)));
+  const matches = matchesWordsOrProof(query);
+  return wishes.filter((wish) => matches(wishSearchForm(wish), wish.abv));
 }

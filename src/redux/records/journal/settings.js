@@ -93,6 +93,9 @@ export const selectSettings = (state) => withPourAsShown(state.journal.settings)
 /** @param {State} state */
 export const selectUnit = (state) => selectSettings(state).volumeUnit;
 
+/** @param {State} state */
+export const selectStrengthUnit = (state) => selectSettings(state).strengthUnit;
+
 /** @param {string} text */
 export const readLowLevel = (text) =>
   readNumber(text, {

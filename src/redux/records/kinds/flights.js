@@ -1,7 +1,15 @@
 import { isSame } from '../../common/collections.js';
 import { isDayOrNull } from '../../common/dates.js';
 import { memoizeList } from '../../common/memo.js';
-import { isFlag, isLine, isListOf, isNote, isWhole, isWithin } from '../../common/shapes.js';
+import {
+  isFlag,
+  isLine,
+  isLineOrNull,
+  isListOf,
+  isNote,
+  isWhole,
+  isWithin,
+} from '../../common/shapes.js';
 import { compareText } from '../../common/text.js';
 import { POUR_LIMITS, POUR_ML } from '../../common/volume.js';
 import { MOST_POURS, THEME_IDS, USUAL_POURS } from '../../whisky/flights.js';
@@ -50,7 +58,8 @@ export const FLIGHT_LIMITS = { size: { min: 0, max: MOST_POURS }, people: { min:
 /** @typedef {Stored & FlightFields} Flight */
 
 /** @param {any} pour */
-const isPour = (pour) => hasLabel(pour) && isLine(pour.id) && hasStock(pour);
+const isPour = (pour) =>
+  hasLabel(pour) && isLine(pour.id) && hasStock(pour) && isLineOrNull(pour.broughtBy ?? null);
 
 /**
  * A round never goes back a stage, and of two reveals the first stands.

@@ -2,7 +2,9 @@ import { isLineOrNull } from '../../common/shapes.js';
 import { CASK_FAMILIES, readCask } from '../../whisky/casks.js';
 import { ABV_BANDS, abvBandOf, AGE_BANDS, ageBandOf, isAgeKnown } from '../../whisky/label.js';
 import { isInRegion, regionKey } from '../../whisky/regions.js';
+import { inStrengthUnit } from '../../whisky/strengthWords.js';
 
+/** @import { StrengthUnit } from '../../whisky/label.js' */
 /** @import { Facts } from './facts.js' */
 
 export const POINTS = 2;
@@ -12,9 +14,12 @@ const BANDS = { guessAbvBand: ABV_BANDS, guessAgeBand: AGE_BANDS };
 
 /**
  * A guess as the user gave it, whatever id stands for it.
- * @type {(field: string, guess: string | null) => string | null}
+ * @type {(field: string, guess: string | null, unit?: StrengthUnit) => string | null}
  */
-export const guessInWords = (field, guess) => guess && (BANDS[field]?.[guess] ?? guess);
+export function guessInWords(field, guess, unit = 'abv') {
+  const words = guess && (BANDS[field]?.[guess] ?? guess);
+  return words && field === 'guessAbvBand' ? inStrengthUnit(words, unit) : words;
+}
 
 /** @typedef {'region' | 'cask' | 'abv' | 'age' | 'bottle'} QuestionId */
 

@@ -147,3 +147,15 @@ test('the table has 250 makers or more, no name twice, and each is found by its 
   const regions = new Set(makers.map(({ region }) => region));
   expect(new Set([...regions].map(regionKey)).size).toBe(regions.size);
 });
+
+test.each([
+  ['Eagle Rare 10', 'Bourbon'],
+  ['Maker’s Mark', 'Bourbon'],
+  ['Wild Turkey 101 Rye', 'Rye'],
+  ['Buffalo Trace Thomas H. Handy', _],
+  ['Woodford Reserve Wheat', _],
+  ['Glenlivet 12 Heaven Hill Larceny Cask', _],
+  ['Del Maguey Vida', 'Mezcal'],
+])('the brand in "%s" tells the style %s', (name, style) => {
+  expect(readName(name).style).toBe(style);
+});

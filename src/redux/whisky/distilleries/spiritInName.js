@@ -1,6 +1,15 @@
 /** @import { SpiritType } from '../spirits.js' */
 /** @import { Maker } from './table.js' */
 
+/** Brands that are bourbon unless the name says rye. Model-labelled, as the table of makers is. */
+const BOURBONS =
+  'buffalo trace(?!.*handy)|eagle rare|blantons|weller|stagg|elmer t lee|van winkle|knob creek|' +
+  'bookers|basil haydens?|old grand ?dad|elijah craig|evan williams|larceny|henry mckenna|' +
+  'wild turkey|russells reserve|makers mark|four roses|old forester|old fitzgerald|' +
+  'woodford reserve(?!.*(?:malt|wheat))';
+
+const MEZCALS = 'del maguey|rey campero|real minero|los danzantes|montelobos|alipus';
+
 /**
  * The words that give a spirit away, each with the style that it names. The first that a name has
  * counts. One marked 'style' is used for several spirits, so it tells only the style.
@@ -10,6 +19,7 @@ const WORDS = [
   ['mezcal|mescal', 'agave', 'Mezcal'],
   ['raicilla', 'agave', 'Raicilla'],
   ['bacanora', 'agave', 'Bacanora'],
+  [MEZCALS, 'agave', 'Mezcal', 'style'],
   ['extra anejo', 'agave', 'Extra añejo', 'style'],
   ['anejo', 'agave', 'Añejo', 'style'],
   ['blanco|plata|silver', 'agave', 'Blanco', 'style'],
@@ -41,6 +51,7 @@ const WORDS = [
   ['rye', 'whisky', 'Rye'],
   ['tennessee', 'whisky', 'Tennessee'],
   ['blend|blended', 'whisky', 'Blend', 'style'],
+  [BOURBONS, 'whisky', 'Bourbon', 'style'],
   ['whiske?y|scotch', 'whisky'],
 ];
 

@@ -11,7 +11,8 @@ import { formatDay } from '../../../redux/common/dates';
 import { capitalize } from '../../../redux/common/text';
 import { makerBesideName, selectNameOf } from '../../../redux/features/cellar/labels';
 import { useAppSelector } from '../../../redux/hooks';
-import { isEmpty } from '../../../redux/records/kinds/bottleLevel';
+import { selectSettings } from '../../../redux/records/journal/settings';
+import { isEmpty, isLow } from '../../../redux/records/kinds/bottleLevel';
 import { bottleNoun } from '../../../redux/records/kinds/bottles';
 import { selectBottle } from '../../../redux/records/selectors/bottles';
 import { BottlePairings } from '../../pairings/BottlePairings';
@@ -83,6 +84,7 @@ export const BottleDetail = memo(
     const navigation = useAppNavigation();
     const startTasting = useStartTasting();
     const { twins, own, ofTwins } = useTwins(bottle);
+    const { lowLevelPct } = useAppSelector(selectSettings);
     const { id, owned } = bottle;
     const noun = bottleNoun(bottle);
     const canPour = owned && !isEmpty(bottle);
@@ -134,7 +136,7 @@ export const BottleDetail = memo(
                 <Tried bottle={bottle} twins={twins} />
               )}
             </View>
-            {isEmpty(bottle) && <WantItButton bottle={bottle} />}
+            {(isEmpty(bottle) || isLow(bottle, lowLevelPct)) && <WantItButton bottle={bottle} />}
             <Ratings tastings={own} owned={owned} />
             <LatestTastings bottle={bottle} own={own} ofTwins={ofTwins} />
             <TableVerdict bottleId={id} />

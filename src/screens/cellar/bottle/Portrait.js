@@ -4,6 +4,8 @@ import { Text } from '../../../components/Text';
 import { radius, space, usePaint } from '../../../components/theme';
 import { plural } from '../../../redux/common/text';
 import { latestWords } from '../../../redux/features/cellar/history';
+import { selectGuestsOnly } from '../../../redux/features/club/guestsOnly';
+import { useAppSelector } from '../../../redux/hooks';
 import { averageRating } from '../../../redux/records/selectors/tastings';
 import { PhotoLevel } from '../../shared/bottles/BottleLevel';
 import { BottlePicture } from '../../shared/bottles/BottlePicture';
@@ -42,6 +44,7 @@ function Verdict({ tastings, ofTwins }) {
 export function Portrait({ bottle, tastings, ofTwins }) {
   const { fill } = usePaint();
   const { photoName, owned, sample } = bottle;
+  const isTried = useAppSelector((state) => !owned && !selectGuestsOnly(state).has(bottle.id));
   const isShort = !owned || sample;
   return (
     <View>
@@ -62,7 +65,7 @@ export function Portrait({ bottle, tastings, ofTwins }) {
             <Verdict tastings={tastings} ofTwins={ofTwins} />
           ) : (
             <Text variant="heading" tone="muted">
-              Not tasted yet
+              {isTried ? 'No note yet' : 'Not tasted yet'}
             </Text>
           )}
         </Stack>

@@ -179,3 +179,11 @@ describe('an owned bottle', () => {
     expect(app.journal()).toMatchObject({ bottles: [], pairings: left });
   });
 });
+
+test('a low bottle can be wished for, and deleting it says that its price goes too', async () => {
+  await launchWith({ bottles: [aBottle({ name: 'Oban', levelPct: 10, price: 60 })] });
+  await tap('Oban');
+  expect(isOffered('Want it')).toBe(true);
+  await tap('Delete bottle');
+  expect(shows('Its price will no longer count in what you have spent.')).toBe(true);
+});

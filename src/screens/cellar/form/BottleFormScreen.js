@@ -1,6 +1,7 @@
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/frames/Screen';
 import { capitalize } from '../../../redux/common/text';
+import { withStatedStrength } from '../../../redux/features/cellar/form';
 import { formSaved } from '../../../redux/features/cellar/formStart';
 import { bottleNoun } from '../../../redux/records/kinds/bottles';
 import { DeleteBottles } from '../../shared/bottles/DeleteBottles';
@@ -24,7 +25,8 @@ export function BottleFormScreen({ navigation, route }) {
     const done = isEdit ? `${capitalize(noun)} saved` : 'Bottle added to your cellar';
     const { agreed } = matching;
     const undo = Boolean(agreed.dram ?? agreed.wish);
-    void save(formSaved(form.values, start, units, agreed), done, { undo });
+    const values = withStatedStrength(form.values, start, units);
+    void save(formSaved(values, start, units, agreed), done, { undo });
     leave();
   }
   const toCellar = () =>

@@ -1,5 +1,6 @@
 import { CheckRow } from '../../../components/forms/CheckRow';
 import { plural } from '../../../redux/common/text';
+import { selectGuestsOnly } from '../../../redux/features/club/guestsOnly';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectRatingsByBottle } from '../../../redux/records/selectors/tastings';
 
@@ -11,11 +12,18 @@ export function MatchNotices({ found, agreed, toggle }) {
   const tastings = useAppSelector(
     (state) => (found.dram && selectRatingsByBottle(state).get(found.dram.id)?.count) ?? 0,
   );
+  const isGuestsOnly = useAppSelector(
+    (state) => found.dram && selectGuestsOnly(state).has(found.dram.id),
+  );
   return (
     <>
       {found.dram && (
         <CheckRow
-          label={`You have tried this: bring its ${tastings ? plural(tastings, 'tasting') : 'details'} along`}
+          label={
+            isGuestsOnly
+              ? 'Your guests have scored this: bring their scores along'
+              : `You have tried this: bring its ${tastings ? plural(tastings, 'tasting') : 'details'} along`
+          }
           checked={Boolean(agreed.dram)}
           onToggle={() => toggle('dram')}
         />

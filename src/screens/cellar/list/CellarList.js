@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { plural } from '../../../redux/common/text';
 import { countInWords } from '../../../redux/features/cellar/labels';
+import { mayBeName } from '../../../redux/features/lookup/nearMatches';
 import { lacksDetails } from '../../../redux/records/kinds/bottles';
 import { HaveIHadThis } from '../../lookup/HaveIHadThis';
 import { BottleRow } from '../../shared/bottles/BottleRow';
@@ -57,14 +58,16 @@ export function CellarList({ onOpen, ...list }) {
 
   const total = filter.tried ? plural(tried.length, 'dram') : countInWords(cellar);
   const isWhole = found.length === bottles.length;
-  const isBare = bottles.length === 0 && !filter.query.trim();
+  const query = filter.query.trim();
+  const isBare = bottles.length === 0 && !query;
+  const unfound = query && items.length === 0 && mayBeName(query) ? query : undefined;
 
   function footer() {
     if (isBare) {
       const showTried = () => setFilter({ ...NO_FILTER, tried: true });
       return <EmptyCellar tried={tried.length} onShowTried={showTried} />;
     }
-    if (filter.query.trim() && !isNarrowed(filter) && !ticked) {
+    if (query && !isNarrowed(filter) && !ticked) {
       return <HaveIHadThis query={filter.query} rows={items} />;
     }
     if (items.length === 0) {
@@ -82,7 +85,7 @@ export function CellarList({ onOpen, ...list }) {
     return (
       <>
         <Text variant="small" tone="muted" center>
-          {`Details are missing for ${lacking.length} of ${total}.`}
+          {`Details are missing for ${plural(lacking.length, filter.tried ? 'dram' : 'bottle')}.`}
         </Text>
         <Button label="Fill in details" variant="quiet" icon={WandSparklesIcon} onPress={fillIn} />
       </>
@@ -97,7 +100,7 @@ export function CellarList({ onOpen, ...list }) {
       sectionOf={sectionOf}
       resetKey={JSON.stringify([filter, sort])}
       revealId={revealId}
-      action={!ticked && !isBare && <AddBottleButton />}
+      action={!ticked && !isBare && <AddBottleButton name={unfound} />}
       pinned={
         <>
           {ticked ? (

@@ -11,6 +11,8 @@ import { isByMoney, selectCellarSort } from '../../../redux/features/cellar/sort
 import { useAppSelector } from '../../../redux/hooks';
 import { CELLAR_SORTS, settingsChanged } from '../../../redux/records/journal/settings';
 import { selectCellar } from '../../../redux/records/selectors/bottles';
+import { titleInUnit } from '../../../redux/whisky/strengthWords';
+import { useStrengthUnit } from '../../shared/useStrength';
 
 /** @import { ReactNode } from 'react' */
 
@@ -29,6 +31,7 @@ const TITLES = {
 function SortMenu() {
   const dispatch = useDispatch();
   const sort = useAppSelector(selectCellarSort);
+  const unit = useStrengthUnit();
   const hasPrices = useAppSelector((state) => selectCellar(state).some(isPriced));
   const offered = CELLAR_SORTS.filter((one) => hasPrices || !isByMoney(one) || one === sort);
   return (
@@ -36,7 +39,7 @@ function SortMenu() {
       neutral
       label="Sort"
       icon={ArrowUpDownIcon}
-      options={offered.map((value) => ({ value, title: TITLES[value] }))}
+      options={offered.map((value) => ({ value, title: titleInUnit(TITLES[value], unit) }))}
       value={sort}
       onChange={(cellarSort) => dispatch(settingsChanged({ cellarSort }))}
     />

@@ -5,10 +5,15 @@ import { RestoreButton } from '../../backup/RestoreButton';
 import { ImportButton } from '../../import/ImportButton';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 
-export function AddBottleButton() {
+/** @param {{name?: string}} props The form starts with `name`. */
+export function AddBottleButton({ name }) {
   const navigation = useAppNavigation();
   return (
-    <Button label="Add bottle" icon={PlusIcon} onPress={() => navigation.navigate('BottleForm')} />
+    <Button
+      label="Add bottle"
+      icon={PlusIcon}
+      onPress={() => navigation.navigate('BottleForm', name ? { name } : undefined)}
+    />
   );
 }
 

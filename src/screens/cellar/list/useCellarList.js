@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { filterBottles } from '../../../redux/features/cellar/search';
 import { selectSortedCellar, selectSortedTried } from '../../../redux/features/cellar/sorting';
+import { selectGuestsOnly } from '../../../redux/features/club/guestsOnly';
 import { filterWishes, selectWishes } from '../../../redux/features/wishes/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectTastings } from '../../../redux/records/selectors/tastings';
@@ -19,10 +20,23 @@ export const NO_FILTER = { query: '' };
 /** @type {(filter: Filter) => boolean} Whether any chip is on. */
 export const isNarrowed = ({ query, ...chips }) => Object.values(chips).some(Boolean);
 
+/** The drams that are not owned. Those that only guests have scored come last. */
+function useDrams() {
+  const drams = useAppSelector(selectSortedTried);
+  const guestsOnly = useAppSelector(selectGuestsOnly);
+  return useMemo(
+    () => [
+      ...drams.filter(({ id }) => !guestsOnly.has(id)),
+      ...drams.filter(({ id }) => guestsOnly.has(id)),
+    ],
+    [drams, guestsOnly],
+  );
+}
+
 /** What the cellar's list holds. A search also finds drams that were only tried, and wishes. */
 export function useCellarList() {
   const cellar = useAppSelector(selectSortedCellar);
-  const tried = useAppSelector(selectSortedTried);
+  const tried = useDrams();
   const wishes = useAppSelector(selectWishes);
   const hasTastings = useAppSelector((state) => selectTastings(state).length > 0);
   const selection = useSelection(cellar);

@@ -5,6 +5,7 @@ import { plural } from '../../../redux/common/text';
 import { costPerDram, isPriced } from '../../../redux/features/cellar/cost';
 import { needsHeadings, selectHeadingOf } from '../../../redux/features/cellar/headings';
 import { selectRatingsToSortBy } from '../../../redux/features/cellar/sorting';
+import { selectGuestsOnly } from '../../../redux/features/club/guestsOnly';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectSettings } from '../../../redux/records/journal/settings';
 
@@ -34,15 +35,17 @@ export function useSortedRows({ found, filter }) {
   const { cellarSort: sort, pourMl } = useAppSelector(selectSettings);
   const ratings = useAppSelector(selectRatingsToSortBy);
   const headingOf = useAppSelector(selectHeadingOf);
+  const guestsOnly = useAppSelector(selectGuestsOnly);
   const hasHeadings = needsHeadings(sort, found.length);
 
   const sectionOf = useCallback(
     (/** @type {Item} */ item) => {
       if (!('owned' in item)) return 'On your wishlist';
+      if (guestsOnly.has(item.id)) return 'Scored by guests';
       if (!item.owned && !filter.tried) return 'Tried elsewhere';
       return hasHeadings ? headingOf(item) : null;
     },
-    [filter.tried, hasHeadings, headingOf],
+    [filter.tried, guestsOnly, hasHeadings, headingOf],
   );
 
   const figureOf = useCallback(

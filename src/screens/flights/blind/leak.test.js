@@ -124,7 +124,7 @@ async function allThatShows(journal) {
   }
 
   await open('BlindRound', ROUND);
-  for (const name of ['Pouring', 'Mat and score sheet', 'A mat for each guest', 'Delete round']) {
+  for (const name of ['Pouring', 'Mat and score sheet', 'A mat for each person', 'Delete round']) {
     if (isOffered(name)) await tap(name);
     look(name);
   }

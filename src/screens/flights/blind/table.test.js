@@ -75,7 +75,7 @@ test('a host who pours sees the key, does not play, and gets no score', async ()
   await tap('Pour it blind');
   await tap('I pour', 'radio');
   await tap('Start round');
-  await tap('A mat for each guest');
+  await tap('A mat for each person');
   expect(printer.jobs[0].html).toMatch(/Anna.*Anna.*Ben.*Ben/s);
   expect(printer.jobs[0].html).not.toMatch(/Ardbeg|Glenfarclas/);
   await tap('Open the key');

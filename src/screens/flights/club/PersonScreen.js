@@ -1,12 +1,15 @@
+import { useMemo } from 'react';
 import { Badge } from '../../../components/Badge';
 import { BarList } from '../../../components/charts/BarList';
 import { Screen } from '../../../components/frames/Screen';
 import { Card, Columns, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { findRecord } from '../../../redux/common/collections';
+import { formatDay } from '../../../redux/common/dates';
 import { plural } from '../../../redux/common/text';
+import { formatVolume } from '../../../redux/common/volume';
 import { selectBlindRecord } from '../../../redux/features/blind/table';
-import { selectNameOf } from '../../../redux/features/cellar/labels';
+import { selectGiftsTo } from '../../../redux/features/club/gifts';
 import {
   selectEveningsOf,
   selectFavoritesOf,
@@ -14,21 +17,39 @@ import {
 } from '../../../redux/features/club/history';
 import { dayBesideName } from '../../../redux/features/flights/flight';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectUnit } from '../../../redux/records/journal/settings';
 import { selectBottlesById } from '../../../redux/records/selectors/bottles';
 import { selectPeople } from '../../../redux/records/selectors/people';
+import { distinctNames } from '../../../redux/whisky/distinctNames';
+import { titleInUnit } from '../../../redux/whisky/strengthWords';
 import { joinFacts } from '../../shared/joinFacts';
 import { LinkRow } from '../../shared/LinkRow';
 import { Missing } from '../../shared/Missing';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useStrengthUnit } from '../../shared/useStrength';
 import { ordinal } from '../parts/facts';
 import { useShowMore } from '../../shared/useShowMore';
 import { DeletePerson, JoinPerson, RenamePerson } from './PersonActions';
 
+/** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 /** @import { Flight } from '../../../redux/records/kinds/flights' */
 
 /** @typedef {ReturnType<typeof selectBlindRecord>} BlindRecord */
 
 const AT_FIRST = 3;
+
+/** @param {{bottle: Bottle}[]} entries */
+function useNamesOf(entries) {
+  const unit = useStrengthUnit();
+  return useMemo(
+    () =>
+      distinctNames(
+        entries.map(({ bottle }) => bottle),
+        unit,
+      ),
+    [entries, unit],
+  );
+}
 
 /** @param {{personId: string}} props */
 function Favorites({ personId }) {
@@ -36,7 +57,7 @@ function Favorites({ personId }) {
   const bottlesById = useAppSelector(selectBottlesById);
   const favorites = useAppSelector((state) => selectFavoritesOf(state, personId));
   const { shown, more } = useShowMore(favorites, 'favorites', AT_FIRST);
-  const nameOf = useAppSelector(selectNameOf);
+  const nameOf = useNamesOf(favorites);
   if (favorites.length === 0) return null;
   return (
     <Card title="Favorites" gap="xs">
@@ -50,6 +71,34 @@ function Favorites({ personId }) {
           )}
           after={<Badge small name="scored" value={mean} />}
           onPress={bottlesById.has(id) ? () => navigation.navigate('Bottle', { id }) : undefined}
+        />
+      ))}
+      {more}
+    </Card>
+  );
+}
+
+/** @param {{personId: string}} props */
+function Gifts({ personId }) {
+  const navigation = useAppNavigation();
+  const unit = useAppSelector(selectUnit);
+  const bottlesById = useAppSelector(selectBottlesById);
+  const gifts = useAppSelector((state) => selectGiftsTo(state, personId));
+  const { shown, more } = useShowMore(gifts, 'gifts', AT_FIRST);
+  const nameOf = useNamesOf(gifts);
+  if (gifts.length === 0) return null;
+  return (
+    <Card title="Gifts from you" gap="xs">
+      {shown.map(({ id, day, ml, bottle }) => (
+        <LinkRow
+          key={id}
+          title={nameOf(bottle)}
+          note={joinFacts(formatVolume(ml, unit), day && formatDay(day))}
+          onPress={
+            bottlesById.has(bottle.id)
+              ? () => navigation.navigate('Bottle', { id: bottle.id })
+              : undefined
+          }
         />
       ))}
       {more}
@@ -86,6 +135,7 @@ function Evenings({ evenings, record }) {
 
 /** @param {{record: NonNullable<BlindRecord>}} props */
 function BlindCard({ record: { rounds, wins, score, accuracy } }) {
+  const unit = useStrengthUnit();
   return (
     <Card title="Blind record" gap="sm">
       <Text>
@@ -98,7 +148,7 @@ function BlindCard({ record: { rounds, wins, score, accuracy } }) {
         name="Right guesses"
         max={100}
         bars={accuracy.map(({ title, right, scored, percent }) => ({
-          label: title,
+          label: titleInUnit(title, unit),
           value: percent,
           text: `${right} of ${scored}`,
         }))}
@@ -132,6 +182,7 @@ export function PersonScreen({ navigation, route }) {
         <Stack gap="sm">
           <Favorites personId={id} />
           <Evenings evenings={evenings} record={record} />
+          <Gifts personId={id} />
         </Stack>
         <Stack gap="sm">
           {record && <BlindCard record={record} />}

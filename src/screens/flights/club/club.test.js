@@ -112,7 +112,7 @@ describe('an evening’s people', () => {
     await tap('Add to the flight');
     await tap('Save changes');
     expect(shows('54% ABV · brought by Anna')).toBe(true);
-    expect(app.journal().bottles[1]).toMatchObject({ name: 'Brora 54%', cameFrom: 'Anna' });
+    expect(app.journal().bottles[1]).toMatchObject({ name: 'Brora 54%', cameFrom: null });
   });
 
   test('the mat has a sheet for each person, whose name stays text', () => {

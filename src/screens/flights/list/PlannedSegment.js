@@ -15,6 +15,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectHasBottles } from '../../../redux/records/selectors/bottles';
 import { FEWEST_POURS, USUAL_POURS } from '../../../redux/whisky/flights';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useStrengthUnit } from '../../shared/useStrength';
 import { PourCard } from '../parts/PourCard';
 import { ReportCards, Verdict } from '../parts/ReportCards';
 import { Tiles } from '../parts/Tiles';
@@ -22,7 +23,7 @@ import { SavedPlanRow } from './SavedPlanRow';
 
 /** @import { Flight } from '../../../redux/records/kinds/flights' */
 
-/** @param {{onPick: (theme: import('../../../redux/whisky/flights').ThemeId | null) => void}} props */
+/** @param {{onPick: (theme: import('../../../redux/whisky/flights').ThemeId) => void}} props */
 function ThemeCards({ onPick }) {
   const cards = useAppSelector(selectThemeReach).map(({ theme, pours }) => (
     <LinkCard key={theme} onPress={() => onPick(theme)}>
@@ -39,17 +40,7 @@ function ThemeCards({ onPick }) {
       )}
     </LinkCard>
   ));
-  return (
-    <Stack gap="sm">
-      <LinkCard onPress={() => onPick(null)}>
-        <Text variant="heading">{OWN_LINEUP}</Text>
-        <Text variant="small" tone="muted">
-          Any bottles you like, guests’ too.
-        </Text>
-      </LinkCard>
-      <Tiles>{cards}</Tiles>
-    </Stack>
-  );
+  return <Tiles>{cards}</Tiles>;
 }
 
 /**
@@ -57,7 +48,8 @@ function ThemeCards({ onPick }) {
  * @param {{onAddBottle: () => void}} props
  */
 function SamplePlan({ onAddBottle }) {
-  const report = reportOnPlan(SAMPLE_PLAN, { bottles: [], lastTasted: new Map() }, 'ml');
+  const unit = useStrengthUnit();
+  const report = reportOnPlan(SAMPLE_PLAN, { bottles: [], lastTasted: new Map() }, 'ml', unit);
   return (
     <Columns>
       <Stack gap="sm">
@@ -114,19 +106,23 @@ export function PlannedSegment({ header }) {
       )}
     </>
   );
-  const newPlans = hasBottles ? (
+  const newPlans = (
     <>
       <Heading>Plan a flight</Heading>
-      <ThemeCards
-        onPick={(theme) =>
-          theme
-            ? navigation.navigate('Plan', { id: newId(), theme })
-            : navigation.navigate('NewLineup', { kind: 'planned' })
-        }
-      />
+      <Stack gap="sm">
+        <LinkCard onPress={() => navigation.navigate('NewLineup', { kind: 'planned' })}>
+          <Text variant="heading">{OWN_LINEUP}</Text>
+          <Text variant="small" tone="muted">
+            Any bottles you like, guests’ too.
+          </Text>
+        </LinkCard>
+        {hasBottles ? (
+          <ThemeCards onPick={(theme) => navigation.navigate('Plan', { id: newId(), theme })} />
+        ) : (
+          <SamplePlan onAddBottle={() => navigation.navigate('BottleForm')} />
+        )}
+      </Stack>
     </>
-  ) : (
-    <SamplePlan onAddBottle={() => navigation.navigate('BottleForm')} />
   );
 
   // A list draws in several passes, which only a long one repays.

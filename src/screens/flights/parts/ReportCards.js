@@ -43,6 +43,9 @@ export function ReportCards({
     <Stack gap="sm">
       <Card>
         <Heading>Readiness {readiness}</Heading>
+        {deductions.length + checks.length === 0 && (
+          <Text tone="muted">Nothing is missing for this flight.</Text>
+        )}
         {deductions.length > 0 && (
           <Text variant="small" tone="muted">
             Out of 100. A flight is ready from {READY_FROM}.

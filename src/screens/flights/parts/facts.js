@@ -25,10 +25,10 @@ export function flightFacts({ name, kind, theme, status, date, people }, tasting
   );
 }
 
-/** @param {Pick<Pour, 'owned' | 'deleted' | 'status' | 'levelPct' | 'keepSealed' | 'cameFrom'>} pour */
+/** @param {Pick<Pour, 'owned' | 'deleted' | 'status' | 'levelPct' | 'keepSealed' | 'broughtBy'>} pour */
 export function stockOf(pour) {
   if (pour.deleted) return 'deleted bottle';
-  if (isGuest(pour)) return pour.cameFrom ? `brought by ${pour.cameFrom}` : 'guest’s bottle';
+  if (isGuest(pour)) return pour.broughtBy ? `brought by ${pour.broughtBy}` : 'guest’s bottle';
   if (pour.status === 'open') return `${shownLevel(pour.levelPct)}% left`;
   return pour.keepSealed && pour.status === 'sealed' ? 'kept sealed' : pour.status;
 }

@@ -14,7 +14,7 @@ import { GuestForm } from './GuestForm';
 /** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */
 
 /** @param {Bottle} bottle */
-const sectionOf = (bottle) => (bottle.owned || 'unsaved' in bottle ? null : 'Tried, not owned');
+const sectionOf = (bottle) => (bottle.owned || 'unsaved' in bottle ? null : 'Not owned');
 
 /**
  * Bottles for a flight, with a search and a way to add a guest's. It reaches the bottom of the

@@ -79,7 +79,7 @@ export function BottlePicker({ confirmLabel, onDone, onChange, initial = [], hea
       ...typed.filter((guest) => 'unsaved' in guest),
       ...stored.filter(({ owned, status }) => owned && status !== 'empty'),
       ...stored.filter(isGuest),
-    ].map((bottle) => (bottle.abv === null && told.get(bottle.id)) || bottle);
+    ].map((bottle) => ((bottle.abv === null || isGuest(bottle)) && told.get(bottle.id)) || bottle);
   }, [stored, typed]);
   const nameOf = useAppSelector(selectNameOf);
 

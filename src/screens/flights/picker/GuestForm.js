@@ -57,12 +57,10 @@ export function GuestForm({ guest, others, onAdd, onClose }) {
     if (nameError || abv.error || fromError) return setRefused(true);
     const label = { name: name.trim(), abv: Number(abv.value) };
     const same = stored ?? findTwin(others.filter(isGuest), label);
-    const cameFrom = from.trim() || same?.cameFrom || null;
-    onAdd(
-      same
-        ? { ...same, abv: label.abv, cameFrom }
-        : newGuest({ ...(withDetails && known), ...label, cameFrom }),
-    );
+    const bottle = same
+      ? { ...same, abv: label.abv }
+      : newGuest({ ...(withDetails && known), ...label });
+    onAdd({ ...bottle, ...(from.trim() && { broughtBy: from.trim() }) });
   }
 
   return (
@@ -97,7 +95,7 @@ export function GuestForm({ guest, others, onAdd, onClose }) {
             onToggle={() => setWithDetails(!withDetails)}
           />
         ) : null}
-        {!stored?.owned && !stored?.cameFrom && (
+        {!stored?.owned && (
           <Field
             label="Brought by"
             hint="Optional"

@@ -16,6 +16,7 @@ import { MatButtons } from '../../pdf/PdfButtons';
 import { joinFacts } from '../../shared/joinFacts';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useShowMore } from '../../shared/useShowMore';
+import { useStrengthUnit } from '../../shared/useStrength';
 import { GroupRanking, Opinions } from '../club/GroupResult';
 import { CompareButton } from '../parts/CompareButton';
 import { flightFacts } from '../parts/facts';
@@ -29,16 +30,16 @@ import { DeletePlan } from './DeletePlan';
 /** @import { Flight } from '../../../redux/records/kinds/flights' */
 
 /**
- * The guests' result and the owner's ranking, as far as there are any.
- * @param {{flight: Flight, result: import('../../../redux/features/club/result').Result, isRated: boolean}} props
+ * The guests' result, which has the owner's ratings in it, or else the owner's ranking.
+ * @param {{flight: Flight, result: import('../../../redux/features/club/result').Result}} props
  */
-function Outcome({ flight, result, isRated }) {
+function Outcome({ flight, result }) {
   const isScored = result.ranking.length > 0;
   return (
     <Stack gap="sm">
       {isScored && <GroupRanking flight={flight} result={result} />}
       {isScored && <Opinions result={result} />}
-      {(isRated || !isScored) && <Ranking flight={flight} />}
+      {!isScored && <Ranking flight={flight} />}
       <TableScores flight={flight} besideResult />
     </Stack>
   );
@@ -59,7 +60,7 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
   const isScored = result.ranking.length > 0;
   const round = useAppSelector((state) => selectRoundOfPlan(state, id));
   const { shown, more } = useShowMore(pours, 'pours', 12);
-  const reasons = reasonsFor(shown, theme === 'openBottleRescue' ? null : theme);
+  const reasons = reasonsFor(shown, theme === 'openBottleRescue' ? null : theme, useStrengthUnit());
 
   const mainAction = round ? (
     <Button
@@ -83,9 +84,7 @@ export function FinishedFlight({ flight, onBack, onDeleted }) {
         {joinFacts(round ? 'Poured blind' : 'Done', flightFacts(flight, tastings))}
       </Text>
       <Columns>
-        {(!round || isRated || isScored) && (
-          <Outcome flight={flight} result={result} isRated={isRated} />
-        )}
+        {(!round || isRated || isScored) && <Outcome flight={flight} result={result} />}
         <Stack gap="sm">
           {shown.map((pour, index) => (
             <PourCard key={pour.id} pour={pour} index={index} reason={reasons[index]} past>

@@ -32,10 +32,13 @@ import { useSave } from '../../shared/useSave';
 /** @import { ThemeId } from '../../../redux/whisky/flights' */
 
 /** @param {Plan} plan */
-const comparable = (plan) => ({ ...plan, pours: plan.pours.map(({ id }) => id) });
+const comparable = (plan) => ({
+  ...plan,
+  pours: plan.pours.map(({ id, broughtBy = null }) => [id, broughtBy]),
+});
 
 /**
- * The fields of `after` that differ from `before`. Pours are told apart by their bottles alone.
+ * The fields of `after` that differ from `before`. Pours are told apart by bottle and bringer alone.
  * @type {(before: Plan, after: Plan) => Partial<Plan>}
  */
 function changesTo(before, after) {
@@ -94,11 +97,14 @@ export function usePlan(id, flight, firstTheme) {
   const show = useToast();
   const cellar = useAppSelector(selectPlannerCellar);
   const bottlesById = useAppSelector(selectBottlesById);
-  const { pourMl, volumeUnit } = useAppSelector(selectSettings);
+  const { pourMl, volumeUnit, strengthUnit } = useAppSelector(selectSettings);
   const { plan, edited, edit, forgetEdits } = useWorkingPlan(id, flight, () =>
     revise.withTheme(revise.emptyPlan(USUAL_POURS, pourMl), firstTheme, cellar),
   );
-  const report = useMemo(() => reportOnPlan(plan, cellar, volumeUnit), [plan, cellar, volumeUnit]);
+  const report = useMemo(
+    () => reportOnPlan(plan, cellar, volumeUnit, strengthUnit),
+    [plan, cellar, volumeUnit, strengthUnit],
+  );
   // Each step holds the old values of the fields that it changed.
   const [steps, setSteps] = useState(/** @type {Partial<Plan>[]} */ ([]));
   const [seen, setSeen] = useState(/** @type {Pour[][]} */ ([]));

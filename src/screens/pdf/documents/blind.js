@@ -46,9 +46,9 @@ const LONGEST_DETAIL = 60;
  * so it can't give a bottle away.
  * @param {string} name
  * @param {number} glasses
- * @param {(string | null)[]} [guests]
+ * @param {{unit?: StrengthUnit, guests?: (string | null)[]}} [options]
  */
-export function blindMat(name, glasses, guests = [null]) {
+export function blindMat(name, glasses, { unit = 'abv', guests = [null] } = {}) {
   const letters = lettersOf(glasses);
   const sheets = guests.map((guest) => {
     const top = guest ? { title: guest, detail: shortened(name, LONGEST_DETAIL) } : { title: name };
@@ -57,7 +57,7 @@ export function blindMat(name, glasses, guests = [null]) {
         ${header({ heading: 'Blind tasting', ...top })}${places(letters.map((mark) => ({ mark })))}
       </div>
       <div class="sheet">
-        ${header({ heading: 'Score sheet', ...top })}${scoreSheet(letters, guest !== null)}
+        ${header({ heading: 'Score sheet', ...top })}${scoreSheet(letters, guest !== null, unit)}
       </div>
     `;
   });

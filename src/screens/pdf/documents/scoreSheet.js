@@ -3,9 +3,9 @@ import { html } from '../../../redux/device/printing/html';
 import { POINTS, QUESTIONS } from '../../../redux/records/round/questions';
 import { CASK_FAMILIES } from '../../../redux/whisky/casks';
 import { ABV_BANDS, AGE_BANDS } from '../../../redux/whisky/label';
+import { inStrengthUnit, titleInUnit } from '../../../redux/whisky/strengthWords';
 
-/** @type {Record<string, readonly string[] | undefined>} The guesses that are ticked, not written. */
-const BANDS = { abv: Object.values(ABV_BANDS), age: Object.values(AGE_BANDS) };
+/** @import { StrengthUnit } from '../../../redux/whisky/label' */
 
 export const SCORE_STYLE = html`<style>
   .scores td {
@@ -21,7 +21,9 @@ export const SCORE_STYLE = html`<style>
     width: 12mm;
     padding-left: 0;
   }
-  .scores .abv,
+  .scores .abv {
+    width: 34mm;
+  }
   .scores .age {
     width: 26mm;
   }
@@ -63,15 +65,24 @@ export const SCORE_STYLE = html`<style>
   }
 </style>`;
 
-const GUESS_CELLS = QUESTIONS.map(
-  ({ id }) => html`<td>${BANDS[id]?.map((band) => html`<p class="band small">${band}</p>`)}</td>`,
-);
+/** @param {StrengthUnit} unit */
+function guessCells(unit) {
+  /** @type {Record<string, string[] | undefined>} The guesses that are ticked, not written. */
+  const bands = {
+    abv: Object.values(ABV_BANDS).map((band) => inStrengthUnit(band, unit)),
+    age: Object.values(AGE_BANDS),
+  };
+  return QUESTIONS.map(
+    ({ id }) => html`<td>${bands[id]?.map((band) => html`<p class="band small">${band}</p>`)}</td>`,
+  );
+}
 
 /**
  * @param {string[]} letters
  * @param {boolean} isForGuest The sheet bears a name. The app adds up its points, so it takes ratings.
+ * @param {StrengthUnit} unit
  */
-export const scoreSheet = (letters, isForGuest) => html`
+export const scoreSheet = (letters, isForGuest, unit) => html`
   <p class="fill-in">
     ${!isForGuest && html`<span>Taster <span class="blank wide"></span></span>`}
   </p>
@@ -79,7 +90,7 @@ export const scoreSheet = (letters, isForGuest) => html`
     <thead>
       <tr>
         <th class="glass">Glass</th>
-        ${QUESTIONS.map(({ id, title }) => html`<th class="${id}">${title}</th>`)}
+        ${QUESTIONS.map(({ id, title }) => html`<th class="${id}">${titleInUnit(title, unit)}</th>`)}
         <th class="points">${isForGuest ? 'Rating' : 'Points'}</th>
       </tr>
     </thead>
@@ -87,7 +98,7 @@ export const scoreSheet = (letters, isForGuest) => html`
       (letter) =>
         html`<tr>
           <th class="letter">${letter}</th>
-          ${GUESS_CELLS}
+          ${guessCells(unit)}
           <td></td>
         </tr>`,
     )}

@@ -1,4 +1,5 @@
 import { listWords, plural } from '../../../redux/common/text';
+import { isPriced } from '../../../redux/features/cellar/cost';
 import { countInWords } from '../../../redux/features/cellar/labels';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectJournal } from '../../../redux/records/journal/visible';
@@ -35,6 +36,11 @@ export function DeleteBottles({ bottles, label = `Delete ${bottleNoun(bottles[0]
   const linked = useLinkedInWords(ids);
   const many = bottles.length > 1;
   const what = bottles.length === 1 ? bottles[0].name : countInWords(bottles);
+  const losses = [
+    linked && `${many ? 'They have' : 'It has'} ${linked}.`,
+    bottles.some((bottle) => isPriced(bottle) && bottle.price > 0) &&
+      `${many ? 'Their prices' : 'Its price'} will no longer count in what you have spent.`,
+  ];
 
   /** @type {(label: string, withLinked: boolean) => {label: string, onPress: () => void}} */
   const answer = (label, withLinked) => ({
@@ -50,7 +56,7 @@ export function DeleteBottles({ bottles, label = `Delete ${bottleNoun(bottles[0]
       disabled={bottles.length === 0}
       many={many}
       question={`Delete ${what}?`}
-      message={linked && `${many ? 'They have' : 'It has'} ${linked}.`}
+      message={losses.filter(Boolean).join(' ')}
       answers={
         linked
           ? [answer(`Delete, keep ${linked}`, false), answer(`Delete with ${linked}`, true)]

@@ -1,7 +1,7 @@
 import { isPlace } from '../../../whisky/regions.js';
 import { bareNumber } from '../values/text.js';
 import { findTasters } from './club.js';
-import { columnFor, hasAny, isLog } from './columns.js';
+import { columnFor, hasAny, isLog, isStock } from './columns.js';
 import { FIELDS, SHEET_FIELDS } from './fields.js';
 import { byRank, isOwnFormat, keyOf, meaningsOf, meansNoField, wordsOfHeader } from './headers.js';
 import { settleName } from './names.js';
@@ -91,9 +91,15 @@ function assignByValues(columns) {
  * @param {Column[]} columns
  */
 function readInContext(columns) {
-  const [finish, location] = ['finish', 'location'].map((field) => columnFor(columns, field));
+  const [finish, location, place] = ['finish', 'location', 'place'].map((field) =>
+    columnFor(columns, field),
+  );
   if (finish && !hasAny(columns, ['nose', 'palate']) && !isLog(columns)) finish.field = 'extra';
   if (location && isLog(columns) && !columnFor(columns, 'place')) location.field = 'place';
+  const isShelves =
+    (isStock(columns) || hasAny(columns, ['volumeMl'])) &&
+    !hasAny(columns, ['date', 'nose', 'palate']);
+  if (place && keyOf(place.header) === 'where' && isShelves && !location) place.field = 'location';
 }
 
 /**

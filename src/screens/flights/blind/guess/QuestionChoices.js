@@ -9,7 +9,9 @@ import { useColors } from '../../../../components/theme';
 import { listWords } from '../../../../redux/common/text';
 import { filterOptions } from '../../../../redux/features/blind/choices';
 import { COMMON_REGIONS } from '../../../../redux/whisky/regions';
+import { titleInUnit } from '../../../../redux/whisky/strengthWords';
 import { SearchList } from '../../../shared/SearchList';
+import { useStrengthUnit } from '../../../shared/useStrength';
 
 /** @import { Option } from '../../../../redux/features/blind/choices' */
 /** @import { Answers, Question, QuestionId } from '../../../../redux/records/round/questions' */
@@ -72,7 +74,9 @@ const LAYOUTS = {
  * @param {(fields: Partial<Answers>) => void} props.onGuess
  * @param {(id: string) => string[]} [props.elsewhere] The other glasses with the same guess.
  */
-function Choices({ question: { id, title, field }, options, chosen, onGuess, elsewhere }) {
+function Choices({ question, options, chosen, onGuess, elsewhere }) {
+  const { id, field } = question;
+  const title = titleInUnit(question.title, useStrengthUnit());
   const { accent } = useColors();
   const [searching, setSearching] = useState(false);
   const { perRow, long } = LAYOUTS[id];

@@ -15,8 +15,10 @@ import {
   selectPlayedRounds,
   selectProgress,
 } from '../../../../redux/features/blind/selectors';
+import { selectStrengthUnit } from '../../../../redux/records/journal/settings';
 import { scoreOf } from '../../../../redux/records/round/score';
 import { selectBottlesById } from '../../../../redux/records/selectors/bottles';
+import { titleInUnit } from '../../../../redux/whisky/strengthWords';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { useShownState } from '../../../shared/useShownState';
 
@@ -123,7 +125,7 @@ function Cards({ state }) {
             name="Accuracy"
             max={100}
             bars={accuracy.map(({ title, right, scored, percent }) => ({
-              label: title,
+              label: titleInUnit(title, selectStrengthUnit(state)),
               note: `${right} of ${scored}`,
               value: percent,
               text: `${percent}%`,

@@ -5,6 +5,7 @@ import { Text } from '../../../../components/Text';
 import { space, useColors } from '../../../../components/theme';
 import { breakdownOf, whoWasRight } from '../../../../redux/features/blind/breakdown';
 import { scoreOf } from '../../../../redux/records/round/score';
+import { useStrengthUnit } from '../../../shared/useStrength';
 
 /** @import { Names } from '../../../../redux/features/blind/breakdown' */
 /** @import { Standing } from '../../../../redux/features/blind/table' */
@@ -46,10 +47,11 @@ function Line({ title, truth, remark, figure, spoken, right }) {
  */
 export function PlayerBreakdown({ letter, result, names, who = 'You' }) {
   const { line } = useColors();
+  const unit = useStrengthUnit();
   const score = scoreOf([result]);
   return (
     <>
-      {breakdownOf(result, names).map(({ title, truth, guess, points }) => {
+      {breakdownOf(result, names, unit).map(({ title, truth, guess, points }) => {
         const said = guess === null ? 'No guess' : `${who} said ${guess}`;
         const unscored = points === null ? `${said}, not scored` : null;
         return (
@@ -77,7 +79,8 @@ export function PlayerBreakdown({ letter, result, names, who = 'You' }) {
  * @param {{glass: number, board: Standing[], names: Names}} props
  */
 export function TableBreakdown({ glass, board, names }) {
-  return breakdownOf(board[0].results[glass], names).map(({ id, title, truth, points }) => {
+  const unit = useStrengthUnit();
+  return breakdownOf(board[0].results[glass], names, unit).map(({ id, title, truth, points }) => {
     const { count, who } = whoWasRight(board, glass, id);
     return (
       <Line

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../../redux/hooks';
 import { flightEdited } from '../../../../redux/records/kinds/flights';
 import { selectGuests } from '../../../../redux/records/selectors/people';
 import { PdfButton } from '../../../pdf/PdfButtons';
+import { useStrengthUnit } from '../../../shared/useStrength';
 import { Evening } from '../../parts/Evening';
 import { Shortage } from '../setUp/Shortage';
 
@@ -16,6 +17,7 @@ import { Shortage } from '../setUp/Shortage';
  */
 export function Preparation({ flight }) {
   const dispatch = useDispatch();
+  const unit = useStrengthUnit();
   const pours = useAppSelector((state) => selectPours(state, flight));
   const guests = useAppSelector((state) => selectGuests(state, flight));
   const names = guests.map(({ name }) => name);
@@ -51,12 +53,12 @@ export function Preparation({ flight }) {
       </Card>
       <PdfButton
         label="Mat and score sheet"
-        make={({ blindMat }) => blindMat(flight.name, pours.length)}
+        make={({ blindMat }) => blindMat(flight.name, pours.length, { unit })}
       />
       {names.length > 0 && (
         <PdfButton
-          label="A mat for each guest"
-          make={({ blindMat }) => blindMat(flight.name, pours.length, names)}
+          label="A mat for each person"
+          make={({ blindMat }) => blindMat(flight.name, pours.length, { unit, guests: names })}
         />
       )}
     </Stack>

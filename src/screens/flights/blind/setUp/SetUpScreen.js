@@ -82,6 +82,7 @@ export function SetUpScreen({ navigation, route }) {
       navigation.replace('BlindRound', { id: setUp.id });
     });
   const ready = bottles.length >= FEWEST_POURS;
+  const maySurprise = way !== 'solo' && !surprise;
 
   return (
     <Screen
@@ -115,22 +116,27 @@ export function SetUpScreen({ navigation, route }) {
               onFill={setUp.fillIn}
             />
           )}
-          <Card>
-            <MenuRow
-              icon={BottleWineIcon}
-              title={ready && !surprise ? 'Change bottles' : 'Pick them myself'}
-              note="Two to six, guests’ bottles too"
-              onPress={() => setPicking(true)}
-            />
-            {way !== 'solo' && !surprise && (
-              <MenuRow
-                icon={WandSparklesIcon}
-                title="Surprise me"
-                note="Only the key tells what was chosen"
-                onPress={() => setUp.setUnseen(true)}
-              />
-            )}
-          </Card>
+          {!ready && !surprise && <Text tone="muted">Choose two to six, guests’ bottles too.</Text>}
+          {(ready || maySurprise) && (
+            <Card>
+              {ready && (
+                <MenuRow
+                  icon={BottleWineIcon}
+                  title={surprise ? 'Choose bottles' : 'Change bottles'}
+                  note="Two to six, guests’ bottles too"
+                  onPress={() => setPicking(true)}
+                />
+              )}
+              {maySurprise && (
+                <MenuRow
+                  icon={WandSparklesIcon}
+                  title="Surprise me"
+                  note="Only the key tells what was chosen"
+                  onPress={() => setUp.setUnseen(true)}
+                />
+              )}
+            </Card>
+          )}
         </Stack>
       </Columns>
       {picking && (
