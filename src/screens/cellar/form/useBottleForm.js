@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { isSame } from '../../../redux/common/collections';
 import { saveChange } from '../../../redux/device/storage/save';
 import { bottleSchema } from '../../../redux/features/cellar/form';
@@ -37,12 +37,16 @@ export function useBottleForm(params) {
   const [photoBusy, setPhotoBusy] = useState(false);
   const [isKept, setIsKept] = useState(Boolean(resumed));
   const changed = photoBusy || !isSame(values, initial);
+  // Taking a form up again is no edit of it, so it is written only once it differs.
+  const lastKept = useRef(resumed);
   useEffect(() => {
     if (!isKept) return;
     const { id } = original;
-    dispatch(
-      changed ? unfinishedBottleKept(id, purpose, values, initial) : unfinishedBottleDropped(id),
-    );
+    if (!changed) dispatch(unfinishedBottleDropped(id));
+    else if (!isSame(values, lastKept.current)) {
+      dispatch(unfinishedBottleKept(id, purpose, values, initial));
+    }
+    lastKept.current = changed ? values : undefined;
   }, [changed, dispatch, initial, isKept, original, purpose, values]);
 
   return {
