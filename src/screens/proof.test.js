@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { isOffered, launchWith, shows, tab, tap, type } from '../../test/app';
-import { aBottle, aFlight, journalOf } from '../../test/records';
+import { aBottle, aFlight, aTasting, journalOf } from '../../test/records';
 import { answers, withRound } from '../../test/rounds';
 import { blindMat } from './pdf/printing';
 
@@ -43,4 +43,11 @@ test.each([
   await launchWith({ bottles, settings });
   await type('Search the cellar', query);
   expect(isOffered('Turkey')).toBe(isFound);
+});
+
+test('a note is found by its bottle’s proof', async () => {
+  await launchWith({ bottles, settings, tastings: bottles.map((bottle) => aTasting(bottle)) });
+  await tab('Tastings');
+  await type('Search', '101 proof');
+  expect(['Turkey', 'Dickel'].map(shows)).toEqual([true, false]);
 });

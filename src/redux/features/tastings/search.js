@@ -3,7 +3,7 @@ import { perRecord, perText } from '../../common/memo.js';
 import { capitalize, plural } from '../../common/text.js';
 import { findMatches, matchesWords, queryWords, searchForm } from '../../common/words.js';
 import { readCask } from '../../whisky/casks.js';
-import { labelSearchForm, regionSearchForm } from '../cellar/search.js';
+import { labelSearchForm, matchesWordsOrProof, regionSearchForm } from '../cellar/search.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
@@ -106,10 +106,10 @@ const bottleSearchForm = perRecord(
  * @type {<T extends Tasting | UnfinishedNote>(notes: T[], query: string, bottlesById: Map<string, Bottle>) => T[]}
  */
 export function searchNotes(notes, query, bottlesById) {
-  const matches = matchesWords(query);
+  const matches = matchesWordsOrProof(query);
   return notes.filter((note) => {
     const bottle = bottlesById.get(note.bottleId ?? '');
     const label = bottle ? bottleSearchForm(bottle) : nameSearchForm(note.bottleNameSnapshot);
-    return matches(`${label}\n${noteSearchForm(note)}`);
+    return matches(`${label}\n${noteSearchForm(note)}`, bottle?.abv ?? null);
   });
 }
