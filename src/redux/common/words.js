@@ -138,9 +138,19 @@ function wordFinder(word) {
   });
 }
 
-/** @param {string} word */
-const runFinder = (word) =>
-  finder(word[0], (form, at) => !isLetter(form[at - 1]) && endOfRun(form, word, at));
+/** @type {(word: string) => Finder} A word holds no punctuation, so it is safe in a pattern. */
+function runFinder(word) {
+  const run = new RegExp(word.split('').join(' *'), 'g');
+  return (form, onMatch) => {
+    for (run.lastIndex = 0; ; run.lastIndex += 1) {
+      const at = run.exec(form)?.index;
+      if (at === undefined) return false;
+      const end = !isLetter(form[at - 1]) && endOfRun(form, word, at);
+      if (end && onMatch(at, end)) return true;
+      run.lastIndex = at;
+    }
+  };
+}
 
 /** @type {(word: string, letter: string) => Finder} */
 function letterFinder(word, letter) {
