@@ -199,13 +199,20 @@ const findersOf = (query) =>
 const stop = () => true;
 
 /**
+ * For each word of a query, a test for a {@link searchForm} that holds it.
+ * @type {(query: string) => ((form: string) => boolean)[]}
+ */
+export const wordTests = (query) =>
+  findersOf(query).map((ways) => (form) => ways.some((find) => find(form, stop)));
+
+/**
  * A test for a {@link searchForm} that holds every word of the query. An empty query passes all.
  * @param {string} query
  * @returns {(form: string) => boolean}
  */
 export function matchesWords(query) {
-  const finders = findersOf(query);
-  return (form) => finders.every((ways) => ways.some((find) => find(form, stop)));
+  const tests = wordTests(query);
+  return (form) => tests.every((holds) => holds(form));
 }
 
 /**

@@ -1,6 +1,6 @@
 import { perRecord, perText } from '../../common/memo.js';
 import { compareText, fold } from '../../common/text.js';
-import { matchesWords, searchForm } from '../../common/words.js';
+import { searchForm, wordTests } from '../../common/words.js';
 import { isInRegion, regionKey, regionNames, regionOf } from '../../whisky/regions.js';
 
 /** @import { Bottle, Status } from '../../records/kinds/bottles.js' */
@@ -59,17 +59,20 @@ const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
 const PROOF = /(\d+(?:[.,]\d+)?)[ -]?(?:proof|pf)\b/i;
 
 /**
- * {@link matchesWords} for a record with a strength. A number is a proof only where the query says
- * so, as "101 proof" does, since a bare one is more often an age or a batch.
- * @param {string} query
- * @returns {(form: string, abv: number | null) => boolean}
+ * The {@link wordTests} that a record of a given strength has to pass. A number is a proof only where
+ * the query says so, as "101 proof" does, since a bare one is more often an age or a batch.
+ * @type {(query: string) => (abv: number | null) => ReturnType<typeof wordTests>}
  */
+export function testsByStrength(query) {
+  const proof = Number(PROOF.exec(query)?.[1].replace(',', '.'));
+  const [all, rest] = [query, query.replace(PROOF, ' ')].map(wordTests);
+  return (abv) => (abv === proof / 2 ? rest : all);
+}
+
+/** @type {(query: string) => (form: string, abv: number | null) => boolean} */
 export function matchesWordsOrProof(query) {
-  const matches = matchesWords(query);
-  const proof = PROOF.exec(query)?.[1].replace(',', '.');
-  if (!proof) return matches;
-  const matchesRest = matchesWords(query.replace(PROOF, ' '));
-  return (form, abv) => matches(form) || (abv === Number(proof) / 2 && matchesRest(form));
+  const testsFor = testsByStrength(query);
+  return (form, abv) => testsFor(abv).every((holds) => holds(form));
 }
 
 /** @type {(bottle: Bottle, wanted: CellarFilter['status']) => boolean} */

@@ -3,7 +3,7 @@ import { perRecord, perText } from '../../common/memo.js';
 import { capitalize, plural } from '../../common/text.js';
 import { findMatches, matchesWords, queryWords, searchForm } from '../../common/words.js';
 import { readCask } from '../../whisky/casks.js';
-import { labelSearchForm, matchesWordsOrProof, regionSearchForm } from '../cellar/search.js';
+import { labelSearchForm, regionSearchForm, testsByStrength } from '../cellar/search.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
@@ -106,10 +106,16 @@ const bottleSearchForm = perRecord(
  * @type {<T extends Tasting | UnfinishedNote>(notes: T[], query: string, bottlesById: Map<string, Bottle>) => T[]}
  */
 export function searchNotes(notes, query, bottlesById) {
-  const matches = matchesWordsOrProof(query);
+  const testsFor = testsByStrength(query);
+  // Many notes share one bottle, whose label is read only once.
+  const notOnLabel = perRecord((/** @type {Bottle} */ bottle) =>
+    testsFor(bottle.abv).filter((holds) => !holds(bottleSearchForm(bottle))),
+  );
   return notes.filter((note) => {
     const bottle = bottlesById.get(note.bottleId ?? '');
-    const label = bottle ? bottleSearchForm(bottle) : nameSearchForm(note.bottleNameSnapshot);
-    return matches(`${label}\n${noteSearchForm(note)}`, bottle?.abv ?? null);
+    const tests = bottle
+      ? notOnLabel(bottle)
+      : testsFor(null).filter((holds) => !holds(nameSearchForm(note.bottleNameSnapshot)));
+    return tests.every((holds) => holds(noteSearchForm(note)));
   });
 }
