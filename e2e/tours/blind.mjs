@@ -121,7 +121,7 @@ export async function tour(walk) {
     await visit('blind-set-up');
     await tap('Surprise me');
     await visit('blind-surprise');
-    await tap('Choose bottles');
+    await tap('Pick them myself');
     for (const name of ['Aberlour', 'Adelphi', 'Bunnahabhain']) await tap(name, 'checkbox');
     await tap('Use these');
     await visit('blind-chosen');

@@ -77,7 +77,7 @@ export function HealthCard({ state }) {
   const flags = /** @type {const} */ ([
     ['longOpen', 'Open for over two years', ClockIcon, longOpen],
     ['low', `Below ${selectSettings(state).lowLevelPct}%`, DropletIcon, low],
-    ['empty', 'Empty', BottleWineIcon, selectStock(state).empty],
+    ['empty', 'Empty and still listed', BottleWineIcon, selectStock(state).empty],
   ]).filter(([, , , bottles]) => bottles.length > 0);
   return (
     <Card title="Cellar health" gap="xs">

@@ -74,7 +74,7 @@ test('every figure opens the list behind it', async () => {
     '55.1–60%: 1': ['Ardbeg'],
     'Open for over two years': ['Oban'],
     'Below 20%': ['Ardbeg'],
-    Empty: ['Jura'],
+    'Empty and still listed': ['Jura'],
     '3 with a wheel': ['Ardbeg', 'Ardbeg', 'Ardbeg'],
     'Islay, 3 tastings: 90, 5 above your average': ['Ardbeg', 'Ardbeg', 'Ardbeg'],
   });

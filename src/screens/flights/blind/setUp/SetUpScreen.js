@@ -122,7 +122,7 @@ export function SetUpScreen({ navigation, route }) {
               {ready && (
                 <MenuRow
                   icon={BottleWineIcon}
-                  title={surprise ? 'Choose bottles' : 'Change bottles'}
+                  title={surprise ? 'Pick them myself' : 'Change bottles'}
                   note="Two to six, guests’ bottles too"
                   onPress={() => setPicking(true)}
                 />
