@@ -9,6 +9,7 @@ import { emptyJournal, journalPatched, KINDS } from '../src/redux/records/journa
 import { journalReducer } from '../src/redux/records/journal/reducer.js';
 import { visibleJournal } from '../src/redux/records/journal/visible.js';
 import { linkTo } from '../src/redux/records/kinds/bottleLink.js';
+import { bottlesDeleted } from '../src/redux/records/kinds/bottles.js';
 import { flights } from '../src/redux/records/kinds/flights.js';
 
 const STAMP = '2025-03-01T18:00:00.000Z';
@@ -96,3 +97,7 @@ export const withoutStamps = (value) =>
   );
 
 export const after = (journal, ...actions) => actions.reduce(journalReducer, journal);
+
+/** `keepTastings` also decides over its pairings. */
+export const bottleDeleted = ({ bottle, keepTastings }) =>
+  bottlesDeleted(bottle.id, { withLinked: !keepTastings });

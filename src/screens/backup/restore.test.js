@@ -16,7 +16,7 @@ import { disk, files } from '../../../test/native/expo-file-system';
 import { shareSheet } from '../../../test/native/react-native-share';
 import { zipArchive } from '../../../test/native/react-native-zip-archive';
 import { aPicture } from '../../../test/pictures';
-import { aBottle, aRecord, aTasting, journalOf } from '../../../test/records';
+import { aBottle, aRecord, aTasting, bottleDeleted, journalOf } from '../../../test/records';
 import { answers, withRound } from '../../../test/rounds';
 import { zipOf } from '../../../test/zip';
 import { MIGRATIONS } from '../../redux/device/storage/format';
@@ -24,7 +24,7 @@ import { loadJournal } from '../../redux/device/storage/load';
 import { phoneDatabase } from '../../redux/device/storage/phoneDatabase';
 import { withEdit } from '../../redux/records/base/stamps';
 import { kindOf } from '../../redux/records/journal/journal';
-import { bottleDeleted, bottleEdited } from '../../redux/records/kinds/bottles';
+import { bottleEdited } from '../../redux/records/kinds/bottles';
 
 const LATER = '2025-09-01T00:00:00.000Z';
 const edited = (bottle, fields) => withEdit(kindOf('bottles'), bottle, fields, LATER);

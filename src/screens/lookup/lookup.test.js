@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { control, isOffered, launchWith, shows, tab, tap, type } from '../../../test/app';
 import { aPastEvening, idsOf, peopleNamed, scoresOf } from '../../../test/club';
-import { aBottle, aRecord, aTasting } from '../../../test/records';
-import { bottleDeleted } from '../../redux/records/kinds/bottles';
+import { aBottle, aRecord, aTasting, bottleDeleted } from '../../../test/records';
 
 const dram = (name, distillery, region, ageYears) =>
   aBottle({ name, distillery, region, ageYears, owned: false });

@@ -10,10 +10,9 @@ import {
   TODAY,
   type,
 } from '../../../test/app';
-import { aBottle, journalOf } from '../../../test/records';
+import { aBottle, bottleDeleted, journalOf } from '../../../test/records';
 import { withRound } from '../../../test/rounds';
 import { revealAction } from '../../redux/features/blind/reveal';
-import { bottleDeleted } from '../../redux/records/kinds/bottles';
 import { flightEdited } from '../../redux/records/kinds/flights';
 
 const bottles = ['Oban 14', 'Ardbeg Ten'].map((name) => aBottle({ name }));

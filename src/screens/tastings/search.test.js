@@ -12,9 +12,9 @@ import {
   tap,
   type,
 } from '../../../test/app';
-import { aBottle, aRecord, aTasting } from '../../../test/records';
+import { aBottle, aRecord, aTasting, bottleDeleted } from '../../../test/records';
 import { linkTo } from '../../redux/records/kinds/bottleLink';
-import { bottleDeleted, bottleEdited } from '../../redux/records/kinds/bottles';
+import { bottleEdited } from '../../redux/records/kinds/bottles';
 import { blankTastingForm } from '../../redux/records/kinds/unfinishedNotes';
 
 const oban = aBottle({ name: 'Oban 14', caskType: 'Oloroso butt', bottler: 'Signatory' });

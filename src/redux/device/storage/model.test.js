@@ -1,16 +1,11 @@
 import * as fc from 'fast-check';
 import { freezeRecords, memoryDatabase } from '../../../../test/database.js';
 import formatOne from '../../../../test/fixtures/format-1.json';
-import { aBottle, aFlight, aRecord, aTasting } from '../../../../test/records.js';
+import { aBottle, aFlight, aRecord, aTasting, bottleDeleted } from '../../../../test/records.js';
 import { linksOf } from '../../features/tastings/form.js';
 import { journalPatched, KINDS } from '../../records/journal/journal.js';
 import { settingsChanged } from '../../records/journal/settings.js';
-import {
-  bottleAdded,
-  bottleDeleted,
-  favoriteToggled,
-  levelSet,
-} from '../../records/kinds/bottles.js';
+import { bottleAdded, favoriteToggled, levelSet } from '../../records/kinds/bottles.js';
 import { flightAdded, flightDeleted } from '../../records/kinds/flights.js';
 import { tastingAdded, tastingDeleted } from '../../records/kinds/tastings.js';
 import { unfinishedNoteKept } from '../../records/kinds/unfinishedNotes.js';

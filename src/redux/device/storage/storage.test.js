@@ -1,9 +1,9 @@
 import { memoryDatabase, openOn as open } from '../../../../test/database.js';
-import { aBottle, aTasting, entriesOf, shown } from '../../../../test/records.js';
+import { aBottle, aTasting, bottleDeleted, entriesOf, shown } from '../../../../test/records.js';
 import { newNoteLinks } from '../../features/tastings/form.js';
 import { journalPatched, batchActions } from '../../records/journal/journal.js';
 import { settingsChanged } from '../../records/journal/settings.js';
-import { bottleAdded, bottleDeleted, bottleEdited } from '../../records/kinds/bottles.js';
+import { bottleAdded, bottleEdited } from '../../records/kinds/bottles.js';
 import { tastingDeleted, tastingEdited } from '../../records/kinds/tastings.js';
 import { blankTastingForm, unfinishedNoteKept } from '../../records/kinds/unfinishedNotes.js';
 import { saveChange } from './save.js';

@@ -1,16 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { Device, exchange, fakeClock } from '../../../../test/device.js';
 import { recordsShown } from '../../../../test/mergeModel.js';
-import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../../../test/records.js';
+import {
+  aBottle,
+  aFlight,
+  aRecord,
+  aTasting,
+  bottleDeleted,
+  journalOf,
+} from '../../../../test/records.js';
 import { withRound } from '../../../../test/rounds.js';
 import { DEFAULT_SETTINGS } from '../../records/journal/settings.js';
 import { shownLevel } from '../../records/kinds/bottleLevel.js';
-import {
-  bottleDeleted,
-  bottleEdited,
-  favoriteToggled,
-  levelSet,
-} from '../../records/kinds/bottles.js';
+import { bottleEdited, favoriteToggled, levelSet } from '../../records/kinds/bottles.js';
 import { flightEdited } from '../../records/kinds/flights.js';
 import { guessChanged } from '../../records/kinds/guesses.js';
 import { tastingEdited } from '../../records/kinds/tastings.js';

@@ -1,6 +1,6 @@
 import { Device } from '../../../../test/device.js';
-import { aBottle, journalOf } from '../../../../test/records.js';
-import { bottleDeleted, favoriteToggled } from '../../records/kinds/bottles.js';
+import { aBottle, bottleDeleted, journalOf } from '../../../../test/records.js';
+import { favoriteToggled } from '../../records/kinds/bottles.js';
 import { isBackupDue, selectBackupStatus } from './status.js';
 
 const BACKED_UP = '2026-03-01T12:00:00.000Z';

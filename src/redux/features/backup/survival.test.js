@@ -7,12 +7,12 @@ import {
   after,
   aRecord,
   aTasting,
+  bottleDeleted,
   journalOf,
   shown,
 } from '../../../../test/records.js';
 import { withRound } from '../../../../test/rounds.js';
 import { journalPatched } from '../../records/journal/journal.js';
-import { bottleDeleted } from '../../records/kinds/bottles.js';
 import { journalText, readJournalText } from './journalFile.js';
 import { merge } from './merge.js';
 

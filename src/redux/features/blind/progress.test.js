@@ -1,7 +1,6 @@
-import { aBottle, aTasting, journalOf } from '../../../../test/records.js';
+import { aBottle, aTasting, bottleDeleted, journalOf } from '../../../../test/records.js';
 import { answers, withRound } from '../../../../test/rounds.js';
 import { journalReducer } from '../../records/journal/reducer.js';
-import { bottleDeleted } from '../../records/kinds/bottles.js';
 import { mixUpText } from './progress.js';
 import { selectBlindAgainstOpen, selectPastRounds, selectProgress } from './selectors.js';
 

@@ -1,8 +1,15 @@
 import { Device } from '../../../../test/device.js';
-import { aBottle, aFlight, after, journalOf, shown } from '../../../../test/records.js';
+import {
+  aBottle,
+  aFlight,
+  after,
+  bottleDeleted,
+  journalOf,
+  shown,
+} from '../../../../test/records.js';
 import { afterReveal, answers, withRound } from '../../../../test/rounds.js';
 import { journalPatched, KINDS } from '../../records/journal/journal.js';
-import { bottleDeleted, bottleEdited } from '../../records/kinds/bottles.js';
+import { bottleEdited } from '../../records/kinds/bottles.js';
 import { flightDeleted, flights } from '../../records/kinds/flights.js';
 import { guesses } from '../../records/kinds/guesses.js';
 import { scoreOf } from '../../records/round/score.js';

@@ -1,6 +1,5 @@
 import { openWith } from '../../../../test/database.js';
-import { aBottle, aFlight, after, journalOf } from '../../../../test/records.js';
-import { bottleDeleted } from '../../records/kinds/bottles.js';
+import { aBottle, aFlight, after, bottleDeleted, journalOf } from '../../../../test/records.js';
 import { selectBottlesById } from '../../records/selectors/bottles.js';
 import { newGuest } from '../flights/guests.js';
 import { pickedToday, revealRound, selectSetUpStart, startRound } from './thunks.js';

@@ -1,6 +1,13 @@
 import { Device, exchange, fakeClock } from '../../../../test/device.js';
-import { aBottle, aFlight, aTasting, journalOf, withoutStamps } from '../../../../test/records.js';
-import { bottleDeleted, levelSet } from '../../records/kinds/bottles.js';
+import {
+  aBottle,
+  aFlight,
+  aTasting,
+  bottleDeleted,
+  journalOf,
+  withoutStamps,
+} from '../../../../test/records.js';
+import { levelSet } from '../../records/kinds/bottles.js';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { dramJoined, joinableWith } from './joining.js';
 

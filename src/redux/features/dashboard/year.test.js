@@ -1,6 +1,13 @@
-import { aBottle, after, aRecord, aTasting, journalOf } from '../../../../test/records.js';
+import {
+  aBottle,
+  after,
+  aRecord,
+  aTasting,
+  bottleDeleted,
+  journalOf,
+} from '../../../../test/records.js';
 import { seeded, withRound } from '../../../../test/rounds.js';
-import { bottleDeleted, levelSet } from '../../records/kinds/bottles.js';
+import { levelSet } from '../../records/kinds/bottles.js';
 import { pourAdded } from '../../records/kinds/pours.js';
 import { tastingDeleted } from '../../records/kinds/tastings.js';
 import { toText } from '../share/shareable.js';

@@ -1,10 +1,16 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { idsOf, peopleNamed, scoresOf } from '../../../../test/club.js';
-import { aBottle, aFlight, after, aTasting, journalOf } from '../../../../test/records.js';
+import {
+  aBottle,
+  aFlight,
+  after,
+  aTasting,
+  bottleDeleted,
+  journalOf,
+} from '../../../../test/records.js';
 import { NEVER_STAMPED } from '../../common/dates.js';
 import { CancelledError } from '../../common/jobs.js';
-import { bottleDeleted } from '../../records/kinds/bottles.js';
 import { flightDeleted } from '../../records/kinds/flights.js';
 import { pourAdded } from '../../records/kinds/pours.js';
 import { WHEEL_AXES } from '../../records/kinds/tastings.js';

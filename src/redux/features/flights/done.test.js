@@ -1,5 +1,12 @@
-import { aBottle, aFlight, after, journalOf, shown } from '../../../../test/records.js';
-import { bottleDeleted, bottleEdited } from '../../records/kinds/bottles.js';
+import {
+  aBottle,
+  aFlight,
+  after,
+  bottleDeleted,
+  journalOf,
+  shown,
+} from '../../../../test/records.js';
+import { bottleEdited } from '../../records/kinds/bottles.js';
 import { selectBottlesById } from '../../records/selectors/bottles.js';
 import { dropsFor, flightFinished, flightReopened, idsToLower } from './done.js';
 import { selectPlanOfFlight } from './selectors.js';

@@ -1,8 +1,15 @@
 import { Device } from '../../../../test/device.js';
 import { fixture, imported } from '../../../../test/importing.js';
-import { aBottle, after, aTasting, journalOf, shown } from '../../../../test/records.js';
+import {
+  aBottle,
+  after,
+  aTasting,
+  bottleDeleted,
+  journalOf,
+  shown,
+} from '../../../../test/records.js';
 import { upgrade, upgradeLists } from '../../device/storage/upgrade.js';
-import { bottleDeleted, bottleEdited } from '../../records/kinds/bottles.js';
+import { bottleEdited } from '../../records/kinds/bottles.js';
 import { applyPatch, kindOf } from '../../records/journal/journal.js';
 import { tastingDeleted, tastingEdited } from '../../records/kinds/tastings.js';
 

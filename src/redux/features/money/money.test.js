@@ -1,6 +1,5 @@
-import { aBottle, after, aTasting, journalOf } from '../../../../test/records.js';
+import { aBottle, after, aTasting, bottleDeleted, journalOf } from '../../../../test/records.js';
 import { seeded } from '../../../../test/rounds.js';
-import { bottleDeleted } from '../../records/kinds/bottles.js';
 import { pourAdded } from '../../records/kinds/pours.js';
 import { selectBestBuys } from './bestBuys.js';
 import { selectBuyAgain } from './buyAgain.js';

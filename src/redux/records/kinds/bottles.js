@@ -233,13 +233,6 @@ export const bottles = defineKind(
 export const { added: bottleAdded, edited: bottleEdited, deleted: bottlesDeleted } = bottles;
 
 /**
- * `keepTastings` also decides over its pairings.
- * @param {{bottle: {id: string}, keepTastings: boolean}} choice
- */
-export const bottleDeleted = ({ bottle, keepTastings }) =>
-  bottles.deleted(bottle.id, { withLinked: !keepTastings });
-
-/**
  * What the screens call a record: one that was only tried is no bottle of the user's.
  * @param {{owned: boolean}} bottle
  */

@@ -5,6 +5,7 @@ import {
   after,
   aRecord,
   aTasting,
+  bottleDeleted,
   journalOf,
   shown,
 } from '../../../../test/records.js';
@@ -14,7 +15,7 @@ import { journalPatched, KINDS } from '../journal/journal.js';
 import { rollBack } from '../journal/undo.js';
 import { selectLastTasted } from '../selectors/tastings.js';
 import { linkTo } from './bottleLink.js';
-import { bottleDeleted, bottleEdited } from './bottles.js';
+import { bottleEdited } from './bottles.js';
 import { flightDeleted } from './flights.js';
 import { tastingAdded, tastingEdited } from './tastings.js';
 

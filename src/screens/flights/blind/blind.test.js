@@ -12,9 +12,15 @@ import {
   type,
 } from '../../../../test/app';
 import { printer } from '../../../../test/native/expo-print';
-import { aBottle, aFlight, aTasting, journalOf, realCellar } from '../../../../test/records';
+import {
+  aBottle,
+  aFlight,
+  aTasting,
+  bottleDeleted,
+  journalOf,
+  realCellar,
+} from '../../../../test/records';
 import { answers, withRound } from '../../../../test/rounds';
-import { bottleDeleted } from '../../../redux/records/kinds/bottles';
 
 const ardbeg = aBottle({ name: 'Ardbeg Ten', region: 'Islay', caskType: 'Bourbon', ageYears: 10 });
 const glenfarclas = aBottle({

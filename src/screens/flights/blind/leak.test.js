@@ -2,14 +2,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { isOffered, launchWith, pressBack, settle, tab, tap, type } from '../../../../test/app';
 import { printer } from '../../../../test/native/expo-print';
-import { aBottle, after, aRecord, aTasting, journalOf } from '../../../../test/records';
+import {
+  aBottle,
+  after,
+  aRecord,
+  aTasting,
+  bottleDeleted,
+  journalOf,
+} from '../../../../test/records';
 import { afterReveal, answers, seeded, withRound } from '../../../../test/rounds';
 import { selectRound } from '../../../redux/features/blind/selectors';
 import { nextGlassShown } from '../../../redux/features/blind/steps';
 import { journalToCsv } from '../../../redux/features/export/csv';
 import { blindNoteLinks } from '../../../redux/features/tastings/blindNotes';
 import { journalReducer } from '../../../redux/records/journal/reducer';
-import { bottleDeleted } from '../../../redux/records/kinds/bottles';
 import { scoreChanged } from '../../../redux/records/kinds/scores';
 import { lettersOf } from '../../../redux/whisky/flights';
 
