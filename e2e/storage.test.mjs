@@ -81,6 +81,26 @@ for (const [where, setUp] of Object.entries({
 }
 
 inBrowser(
+  'on plain http, a window that answers late keeps the journal',
+  { entries },
+  async (first) => {
+    await first.context.addInitScript(() => delete Navigator.prototype.locks);
+    await first.page.reload();
+    await first.see('2 bottles');
+    await first.page.evaluate(() => {
+      const { postMessage } = BroadcastChannel.prototype;
+      BroadcastChannel.prototype.postMessage = function late(message) {
+        BroadcastChannel.prototype.postMessage = postMessage;
+        setTimeout(() => this.postMessage(message), 1000);
+      };
+    });
+    const second = await anotherWindow(first);
+    await second.see(ELSEWHERE);
+    await first.see('2 bottles');
+  },
+);
+
+inBrowser(
   'a window with a changed form keeps the journal, until it closes',
   { entries },
   async (first) => {

@@ -80,10 +80,16 @@ function waitForLock(channel, onTurn, onWait) {
  * @type {Wait}
  */
 function waitForWord(channel, onTurn, onWait) {
-  let silence = setTimeout(onTurn, ANSWER_MS);
+  let isUnanswered = false;
+  let silence = setTimeout(() => {
+    isUnanswered = true;
+    onTurn();
+  }, ANSWER_MS);
   let asked = false;
   channel.addEventListener('message', ({ data: { type } }) => {
-    if (type === 'held') {
+    // The other window was only slow to answer, so this one starts again and waits.
+    if (type === 'held' && isUnanswered) location.reload();
+    else if (type === 'held') {
       clearTimeout(silence);
       onWait();
     }
