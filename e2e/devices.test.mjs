@@ -37,6 +37,7 @@ async function importFiles({ page, tap }, files) {
 async function addNoteAndPhoto({ page, tap, type, find, see }) {
   await tap('Oban 14');
   await tap('Edit');
+  await tap('More details');
   await type('Notes', 'From Rab');
   await attach(page, await sidewaysJpeg(page));
   await find('button', 'Remove photo').waitFor();

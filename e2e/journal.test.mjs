@@ -113,13 +113,14 @@ inBrowser(
 );
 
 inBrowser(
-  'closing the window on a changed form asks first',
+  'leaving the page with a changed form asks first',
   { entries: entriesOf() },
   async ({ page, tap, type }) => {
     await tap('Add bottle');
     await type('Name', 'Oban');
     const asked = page.waitForEvent('dialog');
-    await page.close({ runBeforeUnload: true });
+    // Closing asks the same question, but can crash Chromium as the test ends.
+    await page.evaluate(() => void setTimeout(() => location.reload()));
     const question = await asked;
     assert.equal(question.type(), 'beforeunload');
     await question.dismiss();
