@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-// A launch loads only what the cellar's list needs. The other screens follow once that is drawn, so
-// they are there before anyone can tap.
+// A launch loads only what the cellar's list needs. The other screens follow once that is drawn,
+// and a tap that comes sooner waits for them.
 
 /** @typedef {typeof import('./screens')} Screens */
 
@@ -17,15 +17,16 @@ export const loadScreens = async () => (screens ??= await import('./screens'));
 export const later = (name) =>
   function Later(/** @type {any} */ props) {
     const [outcome, setOutcome] = useState(/** @type {{error?: unknown}} */ ({}));
+    const Screen = /** @type {import('react').ComponentType<any> | undefined} */ (screens?.[name]);
     useEffect(() => {
-      if (!screens)
+      // What counts is what was drawn: they may have arrived since.
+      if (!Screen)
         loadScreens().then(
           () => setOutcome({}),
           (error) => setOutcome({ error }),
         );
-    }, []);
+    }, [Screen]);
     // The error boundary's Try again starts afresh.
     if (outcome.error) throw outcome.error;
-    const Screen = /** @type {import('react').ComponentType<any> | undefined} */ (screens?.[name]);
     return Screen ? <Screen {...props} /> : null;
   };
