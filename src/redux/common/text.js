@@ -63,3 +63,9 @@ export const causeOf = (error) => (error instanceof Error ? error.message : Stri
 /** @type {(text: string, length: number) => string} */
 export const shortened = (text, length) =>
   text.length > length ? `${[...text.slice(0, length + 1)].slice(0, -1).join('')}…` : text;
+
+/**
+ * One line of the facts that are there.
+ * @param {...(string | false | null | undefined)} facts
+ */
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');

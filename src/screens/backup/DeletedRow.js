@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { capitalize } from '../../redux/common/text';
-import { joinFacts } from '../shared/joinFacts';
+import { capitalize, joinFacts } from '../../redux/common/text';
 import { Thumbnail } from '../shared/photos/Thumbnail';
 
 /**

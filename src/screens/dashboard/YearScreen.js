@@ -6,7 +6,7 @@ import { Card, Columns, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useIsWide } from '../../components/theme';
 import { formatDay } from '../../redux/common/dates';
-import { capitalize, plural } from '../../redux/common/text';
+import { capitalize, joinFacts, plural } from '../../redux/common/text';
 import {
   selectBestOfYear,
   selectDrams,
@@ -15,7 +15,6 @@ import {
 } from '../../redux/features/dashboard/year';
 import { selectYearFigures, yearToShare } from '../../redux/features/dashboard/yearInWords';
 import { firstWords } from '../../redux/features/tastings/search';
-import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { ShareButton } from '../share/ShareButton';
 import { Cover } from './Cover';

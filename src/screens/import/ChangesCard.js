@@ -2,11 +2,10 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CheckRow } from '../../components/forms/CheckRow';
 import { Text } from '../../components/Text';
-import { shortened } from '../../redux/common/text';
+import { joinFacts, shortened } from '../../redux/common/text';
 import { useAppSelector } from '../../redux/hooks';
 import { changesInWords, titleOf } from '../../redux/records/journal/describe';
 import { kindOf } from '../../redux/records/journal/journal';
-import { joinFacts } from '../shared/joinFacts';
 import { ShortList } from '../shared/ShortList';
 import { counted } from './words';
 

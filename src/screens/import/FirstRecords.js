@@ -4,13 +4,12 @@ import { Card, Row, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../redux/common/dates';
 import { formatPrice } from '../../redux/common/input/prices';
-import { capitalize, shortened } from '../../redux/common/text';
+import { capitalize, joinFacts, shortened } from '../../redux/common/text';
 import { formatVolume } from '../../redux/common/volume';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/records/journal/settings';
 import { shownLevel } from '../../redux/records/kinds/bottleLevel';
 import { PEAT_NAMES } from '../../redux/whisky/label';
-import { joinFacts } from '../shared/joinFacts';
 import { useStrength } from '../shared/useStrength';
 import { counted } from './words';
 

@@ -4,10 +4,10 @@ import { CigaretteIcon, MusicIcon, UtensilsIcon } from '../../components/icons';
 import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { useColors } from '../../components/theme';
+import { joinFacts } from '../../redux/common/text';
 import { selectNameOf } from '../../redux/features/cellar/labels';
 import { useAppSelector } from '../../redux/hooks';
 import { useBottleOf } from '../shared/bottles/useBottleOf';
-import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
 
 const ICONS = { food: UtensilsIcon, cigar: CigaretteIcon, music: MusicIcon };

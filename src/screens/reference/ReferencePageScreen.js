@@ -4,7 +4,7 @@ import { Screen } from '../../components/frames/Screen';
 import { Heading, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { plural } from '../../redux/common/text';
+import { joinFacts, plural } from '../../redux/common/text';
 import {
   selectBottlesByFamily,
   selectRatingsOfFamily,
@@ -14,7 +14,6 @@ import { meanOf } from '../../redux/records/selectors/tastings';
 import { FAMILY_PAGES } from '../../redux/whisky/reference/families';
 import { PAGES } from '../../redux/whisky/reference/pages';
 import { BottleRow } from '../shared/bottles/BottleRow';
-import { joinFacts } from '../shared/joinFacts';
 import { Article } from './Article';
 
 /** @import { ScreenProps } from '../../navigation/routes' */

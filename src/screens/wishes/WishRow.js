@@ -6,9 +6,9 @@ import { LinkCard } from '../../components/LinkCard';
 import { Text } from '../../components/Text';
 import { radius, space, useColors } from '../../components/theme';
 import { formatPrice } from '../../redux/common/input/prices';
+import { joinFacts } from '../../redux/common/text';
 import { selectWishHistory } from '../../redux/features/lookup/kin';
 import { useAppSelector } from '../../redux/hooks';
-import { joinFacts } from '../shared/joinFacts';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useStrength } from '../shared/useStrength';
 

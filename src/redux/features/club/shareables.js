@@ -1,4 +1,4 @@
-import { listWords, plural } from '../../common/text.js';
+import { joinFacts, listWords, plural } from '../../common/text.js';
 import { dayBesideName } from '../flights/flight.js';
 import { nameOf } from '../planner/pour.js';
 
@@ -8,8 +8,7 @@ import { nameOf } from '../planner/pour.js';
 /** @import { Result } from './result.js' */
 
 /** @param {Flight} flight */
-const footnoteOf = (flight) =>
-  [flight.round && 'Tasted blind', dayBesideName(flight)].filter(Boolean).join(' · ');
+const footnoteOf = (flight) => joinFacts(flight.round && 'Tasted blind', dayBesideName(flight));
 
 /** @type {(flight: Flight, ranking: ReturnType<typeof rankingOf>) => Shareable} */
 export const shareableRanking = (flight, ranking) => ({

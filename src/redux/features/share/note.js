@@ -1,6 +1,6 @@
 import { formatDay } from '../../common/dates.js';
 import { formatPrice } from '../../common/input/prices.js';
-import { capitalize, plural } from '../../common/text.js';
+import { capitalize, joinFacts, plural } from '../../common/text.js';
 import { TASTING_LIMITS, WHEEL_AXES } from '../../records/kinds/tastings.js';
 import { formatStrength } from '../../whisky/label.js';
 import { SENSES } from '../../whisky/terms/descriptors.js';
@@ -9,9 +9,6 @@ import { describeWater } from '../tastings/form.js';
 /** @import { Settings } from '../../records/journal/settings.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
-
-/** @param {(string | false | null | undefined)[]} facts */
-const inOneLine = (facts) => facts.filter(Boolean).join(' · ');
 
 /**
  * What a note knows that is nobody's business unless the user says so, by the name of its switch.
@@ -51,13 +48,13 @@ export function noteToShare({ tasting, bottle, settings }, allowed) {
   return {
     heading: 'Tasting note',
     title: bottle?.name ?? tasting.bottleNameSnapshot,
-    detail: inOneLine(label ?? []),
+    detail: joinFacts(...(label ?? [])),
     score: { value: rating, outOf: TASTING_LIMITS.rating.max },
     sections: /** @type {const} */ (['color', ...SENSES, 'comment']).map((field) => ({
       title: capitalize(field),
       text: tasting[field],
     })),
-    footnote: inOneLine(occasion),
+    footnote: joinFacts(...occasion),
     wheel: wheel.some(Boolean) ? WHEEL_AXES.map((name, at) => ({ name, value: wheel[at] })) : null,
     photoName: photoName ?? bottle?.photoName,
   };

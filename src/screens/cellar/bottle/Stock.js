@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { formatDay } from '../../../redux/common/dates';
-import { plural } from '../../../redux/common/text';
+import { joinFacts, plural } from '../../../redux/common/text';
 import { formatVolume } from '../../../redux/common/volume';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
@@ -13,7 +13,6 @@ import { levelSet } from '../../../redux/records/kinds/bottles';
 import { isSpare } from '../../../redux/whisky/twins';
 import { BottleLevel } from '../../shared/bottles/BottleLevel';
 import { LevelDialog } from '../../shared/bottles/LevelDialog';
-import { joinFacts } from '../../shared/joinFacts';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 

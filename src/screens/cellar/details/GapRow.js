@@ -6,9 +6,8 @@ import { Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { radius, space, useColors, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { capitalize } from '../../../redux/common/text';
+import { capitalize, joinFacts } from '../../../redux/common/text';
 import { PEAT_NAMES } from '../../../redux/whisky/label';
-import { joinFacts } from '../../shared/joinFacts';
 import { useStrength } from '../../shared/useStrength';
 
 /** @import { Gap } from '../../../redux/features/cellar/missingDetails' */

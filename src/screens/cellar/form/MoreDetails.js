@@ -2,11 +2,11 @@ import { Disclosure } from '../../../components/Disclosure';
 import { CheckRow } from '../../../components/forms/CheckRow';
 import { Field } from '../../../components/forms/Field';
 import { Columns, Heading, Stack } from '../../../components/layout';
+import { joinFacts } from '../../../redux/common/text';
 import { detailsInWords, isFolded } from '../../../redux/features/cellar/formSummary';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
 import { bottleNoun } from '../../../redux/records/kinds/bottles';
-import { joinFacts } from '../../shared/joinFacts';
 import { LabelFields } from './LabelFields';
 import { StockFields } from './StockFields';
 

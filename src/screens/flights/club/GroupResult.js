@@ -2,14 +2,13 @@ import { Badge } from '../../../components/Badge';
 import { Card, Heading, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { listWords, plural } from '../../../redux/common/text';
+import { joinFacts, listWords, plural } from '../../../redux/common/text';
 import {
   divisionInWords,
   favoriteInWords,
   shareableResult,
 } from '../../../redux/features/club/shareables';
 import { ShareButton } from '../../share/ShareButton';
-import { joinFacts } from '../../shared/joinFacts';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { PlaceRow } from '../parts/PlaceRow';
 import { useShowMore } from '../../shared/useShowMore';

@@ -1,10 +1,10 @@
 import { Screen } from '../../../components/frames/Screen';
 import { Columns, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
+import { joinFacts } from '../../../redux/common/text';
 import { selectResult } from '../../../redux/features/club/result';
 import { selectFlight } from '../../../redux/features/flights/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { joinFacts } from '../../shared/joinFacts';
 import { Missing } from '../../shared/Missing';
 import { flightFacts } from '../parts/facts';
 import { TableScores } from '../parts/TableScores';

@@ -4,6 +4,7 @@ import { Screen } from '../../../components/frames/Screen';
 import { ListChecksIcon } from '../../../components/icons';
 import { Text } from '../../../components/Text';
 import { useScreenOn } from '../../../components/useScreenOn';
+import { joinFacts } from '../../../redux/common/text';
 import { isSecret, tastingOfPour } from '../../../redux/features/flights/flight';
 import {
   selectFlight,
@@ -13,7 +14,6 @@ import {
 } from '../../../redux/features/flights/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { MOST_POURS } from '../../../redux/whisky/flights';
-import { joinFacts } from '../../shared/joinFacts';
 import { Missing } from '../../shared/Missing';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { flightFacts } from '../parts/facts';

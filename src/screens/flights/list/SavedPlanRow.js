@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Badge } from '../../../components/Badge';
 import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
-import { capitalize, listWords } from '../../../redux/common/text';
+import { capitalize, joinFacts, listWords } from '../../../redux/common/text';
 import { selectResult } from '../../../redux/features/club/result';
 import { rankingOf } from '../../../redux/features/flights/done';
 import {
@@ -13,7 +13,6 @@ import {
 import { nameOf, namesOf } from '../../../redux/features/planner/pour';
 import { assessLineup } from '../../../redux/features/planner/readiness';
 import { useAppSelector } from '../../../redux/hooks';
-import { joinFacts } from '../../shared/joinFacts';
 import { flightFacts } from '../parts/facts';
 
 /** @import { Flight } from '../../../redux/records/kinds/flights' */

@@ -6,6 +6,7 @@ import { CalendarIcon } from '../../../components/icons';
 import { MenuRow } from '../../../components/MenuRow';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { formatDay } from '../../../redux/common/dates';
+import { joinFacts } from '../../../redux/common/text';
 import { formatVolume, fromMl } from '../../../redux/common/volume';
 import { headCount, readHeads } from '../../../redux/features/flights/company';
 import { eveningDayProblem } from '../../../redux/features/flights/flight';
@@ -13,7 +14,6 @@ import { mlNeeded } from '../../../redux/features/planner/pour';
 import { useAppSelector } from '../../../redux/hooks';
 import { readPour, selectUnit } from '../../../redux/records/journal/settings';
 import { FLIGHT_LIMITS } from '../../../redux/records/kinds/flights';
-import { joinFacts } from '../../shared/joinFacts';
 import { peopleInWords } from './facts';
 import { GuestNames, useGuestNames } from './GuestNames';
 

@@ -3,8 +3,8 @@ import { Badge } from '../../../components/Badge';
 import { Card, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { radius, usePaint } from '../../../components/theme';
+import { joinFacts } from '../../../redux/common/text';
 import { isGuest, nameOf } from '../../../redux/features/planner/pour';
-import { joinFacts } from '../../shared/joinFacts';
 import { useStrength } from '../../shared/useStrength';
 import { stockOf } from './facts';
 

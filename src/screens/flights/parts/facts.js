@@ -1,8 +1,8 @@
+import { joinFacts } from '../../../redux/common/text';
 import { dayBesideName } from '../../../redux/features/flights/flight';
 import { isGuest } from '../../../redux/features/planner/pour';
 import { titleOf } from '../../../redux/features/planner/themes';
 import { shownLevel } from '../../../redux/records/kinds/bottleLevel';
-import { joinFacts } from '../../shared/joinFacts';
 
 /** @import { Pour } from '../../../redux/features/planner/pour' */
 /** @import { Flight } from '../../../redux/records/kinds/flights' */

@@ -7,7 +7,7 @@ import { useGutter } from '../../../components/frames/Screen';
 import { Card } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { lineProblem } from '../../../redux/common/input/fields';
-import { capitalize, plural } from '../../../redux/common/text';
+import { capitalize, joinFacts, plural } from '../../../redux/common/text';
 import { BLANK, suggestionFor } from '../../../redux/features/cellar/nameSuggestion';
 import { newGuest } from '../../../redux/features/flights/guests';
 import { isGuest } from '../../../redux/features/planner/pour';
@@ -15,7 +15,6 @@ import { readAbv } from '../../../redux/whisky/fields';
 import { PEAT_NAMES } from '../../../redux/whisky/label';
 import { findTwin } from '../../../redux/whisky/twins';
 import { StrengthField } from '../../shared/bottles/StrengthField';
-import { joinFacts } from '../../shared/joinFacts';
 import { useStrengthUnit } from '../../shared/useStrength';
 
 /** @import { Bottle, BottleWithAbv } from '../../../redux/records/kinds/bottles' */

@@ -4,6 +4,7 @@ import { Sheet } from '../../../components/frames/Sheet';
 import { Text } from '../../../components/Text';
 import { radius, space, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { joinFacts } from '../../../redux/common/text';
 import { selectNameOf } from '../../../redux/features/cellar/labels';
 import { termsOf } from '../../../redux/features/flights/revise';
 import { isShared, mayNotPourFor, nameOf } from '../../../redux/features/planner/pour';
@@ -12,7 +13,6 @@ import { judgeBeside, swapChoices } from '../../../redux/features/planner/swaps'
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnit } from '../../../redux/records/journal/settings';
 import { selectBottles } from '../../../redux/records/selectors/bottles';
-import { joinFacts } from '../../shared/joinFacts';
 import { useStrength } from '../../shared/useStrength';
 import { stockOf } from '../parts/facts';
 import { BottleChoices } from '../picker/BottleChoices';

@@ -1,8 +1,7 @@
-import { shortened } from '../../../redux/common/text';
+import { joinFacts, shortened } from '../../../redux/common/text';
 import { html } from '../../../redux/device/printing/html';
 import { lettersOf } from '../../../redux/whisky/flights';
 import { ageInWords, formatStrength } from '../../../redux/whisky/label';
-import { joinFacts } from '../../shared/joinFacts';
 import { MAT_STYLE, places } from './mat';
 import { header, page } from './page';
 import { SCORE_STYLE, scoreSheet } from './scoreSheet';

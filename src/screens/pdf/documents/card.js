@@ -1,12 +1,11 @@
 import { pointOn, radarShape } from '../../../components/charts/radarShape';
 import { formatDay } from '../../../redux/common/dates';
-import { capitalize, plural } from '../../../redux/common/text';
+import { capitalize, joinFacts, plural } from '../../../redux/common/text';
 import { html } from '../../../redux/device/printing/html';
 import { describeWater } from '../../../redux/features/tastings/form';
 import { WHEEL_AXES, WHEEL_MAX } from '../../../redux/records/kinds/tastings';
 import { formatStrength, PEAT_NAMES } from '../../../redux/whisky/label';
 import { SENSES, shadeOf } from '../../../redux/whisky/terms/descriptors';
-import { joinFacts } from '../../shared/joinFacts';
 import { header, page } from './page';
 
 /** @import { VolumeUnit } from '../../../redux/common/volume' */

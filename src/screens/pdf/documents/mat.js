@@ -1,11 +1,10 @@
 import { formatDay } from '../../../redux/common/dates';
-import { capitalize } from '../../../redux/common/text';
+import { capitalize, joinFacts } from '../../../redux/common/text';
 import { html } from '../../../redux/device/printing/html';
 import { nameOf } from '../../../redux/features/planner/pour';
 import { THEMES } from '../../../redux/features/planner/themes';
 import { formatStrength } from '../../../redux/whisky/label';
 import { SENSES } from '../../../redux/whisky/terms/descriptors';
-import { joinFacts } from '../../shared/joinFacts';
 import { header, page } from './page';
 
 /** @import { ThemeId } from '../../../redux/whisky/flights' */

@@ -3,11 +3,11 @@ import { WandSparklesIcon } from '../../../components/icons';
 import { Text } from '../../../components/Text';
 import { radius, space, useColors, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { joinFacts } from '../../../redux/common/text';
 import { labelInWords } from '../../../redux/features/cellar/formSummary';
 import { suggestionFor } from '../../../redux/features/cellar/nameSuggestion';
 import { readAbv } from '../../../redux/whisky/fields';
 import { formatStrength } from '../../../redux/whisky/label';
-import { joinFacts } from '../joinFacts';
 import { useStrengthUnit } from '../useStrength';
 
 /** @import { LabelValues, Suggestion } from '../../../redux/features/cellar/nameSuggestion' */

@@ -1,11 +1,10 @@
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { plural } from '../../../redux/common/text';
+import { joinFacts, plural } from '../../../redux/common/text';
 import { selectVerdictOnBottle } from '../../../redux/features/club/history';
 import { dayBesideName } from '../../../redux/features/flights/flight';
 import { useAppSelector } from '../../../redux/hooks';
-import { joinFacts } from '../joinFacts';
 import { LinkRow } from '../LinkRow';
 import { useAppNavigation } from '../useAppNavigation';
 import { useShowMore } from '../useShowMore';

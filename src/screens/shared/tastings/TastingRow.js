@@ -4,10 +4,10 @@ import { Highlighted } from '../../../components/Highlighted';
 import { LinkCard } from '../../../components/LinkCard';
 import { Text } from '../../../components/Text';
 import { formatDay, yearOf } from '../../../redux/common/dates';
+import { joinFacts } from '../../../redux/common/text';
 import { findMatches } from '../../../redux/common/words';
 import { firstWords, matchingExcerpts } from '../../../redux/features/tastings/search';
 import { useBottleOf } from '../bottles/useBottleOf';
-import { joinFacts } from '../joinFacts';
 import { Thumbnail } from '../photos/Thumbnail';
 
 /** @import { Tasting } from '../../../redux/records/kinds/tastings' */

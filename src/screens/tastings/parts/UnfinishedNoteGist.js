@@ -1,10 +1,10 @@
 import { Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { formatDay, isDay } from '../../../redux/common/dates';
+import { joinFacts } from '../../../redux/common/text';
 import { readRating } from '../../../redux/features/tastings/form';
 import { firstWords } from '../../../redux/features/tastings/search';
 import { useBottleOf } from '../../shared/bottles/useBottleOf';
-import { joinFacts } from '../../shared/joinFacts';
 
 /**
  * Enough of an unfinished note to know it again.

@@ -2,6 +2,7 @@ import { Button } from '../../../../components/Button';
 import { Disclosure } from '../../../../components/Disclosure';
 import { Columns, Stack } from '../../../../components/layout';
 import { Touchable } from '../../../../components/Touchable';
+import { joinFacts } from '../../../../redux/common/text';
 import { optionFor } from '../../../../redux/features/blind/choices';
 import { selectAnswers, selectChoices } from '../../../../redux/features/blind/selectors';
 import {
@@ -12,7 +13,6 @@ import {
 import { useAppSelector } from '../../../../redux/hooks';
 import { countAnswered, QUESTIONS } from '../../../../redux/records/round/questions';
 import { lettersOf } from '../../../../redux/whisky/flights';
-import { joinFacts } from '../../../shared/joinFacts';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { PourCard } from '../../parts/PourCard';
 import { TableScores } from '../../parts/TableScores';
