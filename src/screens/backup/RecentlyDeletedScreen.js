@@ -52,7 +52,7 @@ export function RecentlyDeletedScreen({ navigation }) {
       {items.length === 0 ? (
         <EmptyState
           title="Nothing here"
-          text={`What you delete waits here for ${KEPT_DAYS} days. So do words and photos that a restore replaces.`}
+          text={`What you delete waits here for ${KEPT_DAYS} days. So do words, photos and scores that a restore or a join replaces.`}
         />
       ) : (
         <List

@@ -32,6 +32,8 @@ const changesNothing = ({ patch, newPhotos }) =>
 function explanationOf({ patch, added, changed, deleted, newPhotos }) {
   if (patch.settings) return 'Your journal is empty, so it takes the backup’s settings too.';
   if (added.length + changed.length + deleted.length + newPhotos.length === 0) {
+    if (patch.put.versions)
+      return 'Your records are newer. Where the backup differs, its version goes to Recently deleted.';
     return 'Your records read the same as the backup’s. Restoring only tells this device what was edited and deleted when.';
   }
   const isLosing = deleted.length > 0 || patch.put.versions;

@@ -11,11 +11,13 @@ import {
 } from '../../records/base/stamps.js';
 import { asArrival } from '../../records/journal/clock.js';
 import { erasureOf } from '../../records/journal/deleting.js';
+import { changedPaths } from '../../records/journal/describe.js';
 import { differencesBetween } from '../../records/journal/differences.js';
 import {
   applyPatch,
   countRecords,
   kindOf,
+  RECORD_KINDS,
   recordsById,
   recordsOf,
   SHARED_KINDS,
@@ -23,9 +25,9 @@ import {
 import { reconciled } from '../../records/journal/reducer.js';
 import { keyOf } from '../../records/journal/references.js';
 import { broughtBack, dramsStillNeeded } from '../../records/journal/returning.js';
+import { contentOf, versionOf, versionsBetween } from '../../records/journal/versions.js';
 import { deletionsOf, liveJournal } from '../../records/journal/visible.js';
 import { deletedItems } from '../recentlyDeleted/recentlyDeleted.js';
-import { versionsBetween } from '../recentlyDeleted/versions.js';
 
 /** @import { JobOptions } from '../../common/jobs.js' */
 /** @import { Stored } from '../../records/base/defineKind.js' */
@@ -174,6 +176,38 @@ const withJoin = (record, joinedTo) => ({
 });
 
 /**
+ * The edits in a record that gave way to a copy from format 2. That has one stamp for all its
+ * fields, and may have changed none of these.
+ * @type {(kind: Kind, record: Stored, next: Stored, journal: Journal) => string[]}
+ */
+function overruledIn(kind, record, next, journal) {
+  const rest = next.stamps?.rest;
+  if (!rest || !record.stamps || record === next) return [];
+  return changedPaths(kind, record, next, journal).filter((path) => {
+    const group = groupOf(kind, path);
+    const isSettled = kind.outranks?.(group, next, record);
+    return stampOf(record, group) && stampOf(next, group) === rest && !isSettled;
+  });
+}
+
+/**
+ * What this device loses, and what the backup loses only for want of stamps.
+ * @type {(journal: Journal, backup: Journal, merged: Journal) => Journal['versions']}
+ */
+function earlierVersions(journal, backup, merged) {
+  const own = versionsBetween(journal, merged, (...pair) => overruledIn(...pair, merged));
+  const known = new Set([...journal.versions, ...own].map(contentOf));
+  const theirs = RECORD_KINDS.flatMap((kind) =>
+    recordsOf(backup, kind).flatMap((record) => {
+      const next = record.stamps && recordsById(liveJournal(merged), kind).get(record.id);
+      const paths = next ? overruledIn(kind, record, next, merged) : [];
+      return paths.length > 0 ? versionOf(kind, record, fieldsOf(kind, next), paths) : [];
+    }),
+  );
+  return [...own, ...theirs.filter((version) => !known.has(contentOf(version)))];
+}
+
+/**
  * A fresh install takes the settings. So does a journal that has lost its own.
  * @param {Journal} journal
  * @param {Contents['settings']} theirs
@@ -225,7 +259,7 @@ export async function merge(journal, { lists, settings }, { signal, bringBack = 
     endedDrafts,
     (merged) => erasureOf(merged, stillErased(journal, merged)),
     (merged) => joins(journal, backup, merged),
-    (merged) => ({ put: { versions: versionsBetween(journal, merged) } }),
+    (merged) => ({ put: { versions: earlierVersions(journal, backup, merged) } }),
   ];
   let merged = reconciled(union);
   await inSlices(steps, (step) => (merged = applyPatch(merged, step(merged))), { signal });

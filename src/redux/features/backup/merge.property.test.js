@@ -16,7 +16,7 @@ import {
 import { journalOf } from '../../../../test/records.js';
 import { seeded } from '../../../../test/rounds.js';
 import { fieldsOf } from '../../records/base/stamps.js';
-import { kindOf, RECORD_KINDS, recordsById, recordsJoined } from '../../records/journal/journal.js';
+import { kindOf, RECORD_KINDS, recordsById } from '../../records/journal/journal.js';
 import { keyOf } from '../../records/journal/references.js';
 import { visibleJournal } from '../../records/journal/visible.js';
 import { mlLeft } from '../../records/kinds/bottleLevel.js';
@@ -26,6 +26,7 @@ import { guestGuessChanged, scoreChanged } from '../../records/kinds/scores.js';
 import { revealAction } from '../blind/reveal.js';
 import { glassesPoured, levelsLowered, roundStarted } from '../blind/steps.js';
 import { dramJoined, joinableWith } from '../cellar/joining.js';
+import { peopleJoined } from '../club/people.js';
 import { dropsFor, flightFinished } from '../flights/done.js';
 import { planOf } from '../flights/flight.js';
 import { blindNoteLinks } from '../tastings/blindNotes.js';
@@ -172,9 +173,7 @@ const DEEDS = {
   },
   joinPeople({ device, among }) {
     const [a, b] = [1, 3].map((by) => among(device.shown.people, by));
-    return (
-      a !== b && device.dispatch(recordsJoined(kindOf('people'), [a.id, b.id], { name: a.name }))
-    );
+    return a !== b && device.dispatch(peopleJoined(a, b));
   },
   joinDram({ device, among }) {
     const dram = among(device.shown.bottles.filter(({ owned }) => !owned));

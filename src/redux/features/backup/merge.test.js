@@ -437,13 +437,38 @@ describe('two backups that 0.2.0 made', () => {
   const stored = (key, fields) => ({ ...JSON.parse(fixture[key]), ...fields });
   const [FIRST, EDIT, LAST] = ['04', '05', '06'].map((month) => `2025-${month}-01T00:00:00.000Z`);
 
-  async function merged(...backups) {
+  async function restored(...backups) {
     const device = new Device();
     for (const lists of backups) {
       await device.restore(JSON.stringify({ app: 'whisky-tasting-journal', format: 2, ...lists }));
     }
-    return device.shown;
+    return device;
   }
+
+  const merged = async (...backups) => (await restored(...backups)).shown;
+
+  const edits = { notes: 'Salty', price: 60, currency: 'EUR', levelPct: 20 };
+  const [early, late] = [
+    { ...edits, updatedAt: EDIT },
+    { favorite: true, updatedAt: LAST },
+  ].map((fields) => ({ bottles: [stored('bottle:b000003', fields)] }));
+
+  test.each([
+    ['here', [early, late, late]],
+    ['in the backup', [late, early, early]],
+  ])('keep what gives way to an edit of another field, when it is %s', async (_, backups) => {
+    const device = await restored(...backups);
+    expect(device.recentlyDeleted).toHaveLength(1);
+    device.bringBack(device.recentlyDeleted[0]);
+    expect(device.shown.bottles).toMatchObject([{ ...edits, favorite: true }]);
+    expect(device.recentlyDeleted).toMatchObject([{ detail: 'Level: 33%' }]);
+  });
+
+  test('keep nothing of a copy that was never edited', async () => {
+    const { createdAt } = stored('bottle:b000003');
+    const first = { bottles: [stored('bottle:b000003', { updatedAt: createdAt })] };
+    expect((await restored(first, early, first)).recentlyDeleted).toEqual([]);
+  });
 
   test.each([
     ['its own moment', (at) => at],

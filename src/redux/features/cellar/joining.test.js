@@ -1,4 +1,5 @@
 import { Device, exchange, fakeClock } from '../../../../test/device.js';
+import { recordsShown } from '../../../../test/mergeModel.js';
 import {
   aBottle,
   aFlight,
@@ -7,7 +8,8 @@ import {
   journalOf,
   withoutStamps,
 } from '../../../../test/records.js';
-import { levelSet } from '../../records/kinds/bottles.js';
+import { findRecord } from '../../common/collections.js';
+import { bottleEdited, levelSet } from '../../records/kinds/bottles.js';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { dramJoined, joinableWith } from './joining.js';
 
@@ -84,6 +86,57 @@ describe.each([
     expect(phone.shown.bottles).toMatchObject([{ owned: true, status: 'open', levelPct: 20 }]);
   });
 
+  /** The tablet edits one of the two. Knowing nothing of that, the phone edits the dram and joins. */
+  async function joinedAfter(editedId, fields) {
+    const [phone, tablet] = [new Device(journal), new Device(journal)];
+    tablet.dispatch(bottleEdited(editedId, fields));
+    jest.setSystemTime(Date.now() + 1000);
+    phone.dispatch(bottleEdited(id, { name: 'Obann', abv: 41, price: 9, cameFrom: 'Anna' }));
+    phone.dispatch(dramJoined(findRecord(phone.shown.bottles, id), kept));
+    await exchange(phone, tablet);
+    expect(recordsShown(tablet)).toEqual(recordsShown(phone));
+    return phone.shown.bottles;
+  }
+
+  test('leaves whatever another device had edited in the bottle', async () => {
+    const edits = { name: 'Oban 14 Years', abv: 46, price: 70, cameFrom: 'Ben' };
+    expect(await joinedAfter(kept.id, edits)).toMatchObject([edits]);
+  });
+
+  test('brings along a detail that another device had given it, if the bottle lacks that', async () => {
+    const edits = { photoName: 'bar.jpg', favorite: true, peatLevel: 3, location: 'The bar' };
+    expect(await joinedAfter(id, edits)).toMatchObject([
+      { photoName: 'bar.jpg', favorite: true, peatLevel: 0, location: null, price: null },
+    ]);
+  });
+
+  test('passes on an edit that another device makes after the join', async () => {
+    const [phone, tablet] = [afterJoin(), new Device(journal)];
+    jest.setSystemTime(Date.now() + 1000);
+    tablet.dispatch(bottleEdited(id, { abv: 44 }));
+    await exchange(phone, tablet);
+    expect(phone.shown.bottles).toMatchObject([{ name: 'Oban 14', abv: 44 }]);
+  });
+
+  test('gives way again when the dram that it was joined to is joined to a third', () => {
+    const middle = aDram({ id: 'n', name: 'Oban' });
+    const device = new Device(journalOf({ bottles: [dram, middle, kept] }));
+    const shown = (one) => findRecord(device.shown.bottles, one.id);
+    device.dispatch(dramJoined(dram, middle));
+    device.dispatch(dramJoined(shown(middle), kept));
+    expect(device.shown.bottles).toMatchObject([{ name: 'Oban 14', abv: 43, region: 'Highlands' }]);
+  });
+
+  test('leaves its photo in Recently deleted if the bottle has one', () => {
+    const both = [dram, kept].map((one) => ({ ...one, photoName: `${one.id}.jpg` }));
+    const device = new Device(journalOf({ bottles: both }));
+    device.dispatch(dramJoined(...both));
+    expect(device.recentlyDeleted).toMatchObject([{ photoName: `${id}.jpg` }]);
+    device.bringBack(device.recentlyDeleted[0]);
+    expect(device.shown.bottles).toMatchObject([{ name: 'Oban 14', photoName: `${id}.jpg` }]);
+    expect(device.recentlyDeleted).toMatchObject([{ photoName: 'm.jpg' }]);
+  });
+
   test('stays one whisky when the bottle is deleted and erased, and its notes are kept', () => {
     const device = afterJoin({ ...journal, tastings: [tastings[0]] });
     const names = () => [
@@ -117,7 +170,9 @@ describe.each([
     expect(phone.shown.bottles).toHaveLength(1);
     expect(tablet.shown.bottles).toMatchObject([{ id: phone.shown.bottles[0].id }]);
     phone.dispatch(bottleDeleted({ bottle: phone.shown.bottles[0], keepTastings: false }));
-    expect(phone.recentlyDeleted).toMatchObject([{ detail: 'With 2 tastings' }]);
+    expect(phone.recentlyDeleted.filter(({ version }) => !version)).toMatchObject([
+      { detail: 'With 2 tastings' },
+    ]);
   });
 
   test('is its own again after Undo', () => {

@@ -19,5 +19,4 @@ export function personNameProblem(name, person, everyone) {
  * Makes one person of two, under the name of the one who is `kept`.
  * @type {(duplicate: Person, kept: Person) => import('@reduxjs/toolkit').UnknownAction}
  */
-export const peopleJoined = (duplicate, kept) =>
-  recordsJoined(people, [duplicate.id, kept.id], { name: kept.name });
+export const peopleJoined = (duplicate, kept) => recordsJoined(people, [duplicate.id, kept.id]);

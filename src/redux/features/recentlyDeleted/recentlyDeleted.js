@@ -2,15 +2,15 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { compareText } from '../../common/text.js';
 import { labelOf, nounOf, tally, titleOf, valueInWords } from '../../records/journal/describe.js';
 import { keptIds } from '../../records/journal/joins.js';
-import { kindOf, RECORD_KINDS, recordsOf } from '../../records/journal/journal.js';
+import { applyPatch, kindOf, RECORD_KINDS, recordsOf } from '../../records/journal/journal.js';
 import { keyOf, referencesOf } from '../../records/journal/references.js';
 import { broughtBack } from '../../records/journal/returning.js';
+import { hiddenBetween, versionRestored } from '../../records/journal/versions.js';
 import { deletionsOf } from '../../records/journal/visible.js';
 import { KEPT_DAYS } from '../../records/kinds/deletions.js';
-import { versionRestored } from './versions.js';
 
 /** @import { Stored } from '../../records/base/defineKind.js' */
-/** @import { Journal, Kind } from '../../records/journal/journal.js' */
+/** @import { Journal, Kind, Patch } from '../../records/journal/journal.js' */
 /** @import { Deletion, Version } from '../../records/kinds/deletions.js' */
 /** @import { State } from '../../store.js' */
 
@@ -26,7 +26,7 @@ export const daysLeft = ({ keptSince }) =>
  * @property {string} id
  * @property {string} title
  * @property {string} noun
- * @property {string} detail What went along, or the words that were replaced.
+ * @property {string} detail What went along, or the values that were replaced.
  * @property {string | null} photoName
  * @property {string} keptSince
  * @property {string[]} keys Of its records.
@@ -96,12 +96,14 @@ export function deletedItems(journal) {
 
 /** @type {(version: Version, journal: Journal) => DeletedItem} */
 function itemOf(version, journal) {
-  const { id, list, title, record, paths, photoName, keptSince } = version;
-  const lines = paths.map(
-    (path) => `${labelOf(path)}: ${valueInWords(kindOf(list), record, path, journal)}`,
-  );
-  const noun = 'replaced by a restore';
-  return { id, title, noun, detail: lines.join('\n'), photoName, keptSince, keys: [], version };
+  const { id, list, record, paths, photoName, keptSince } = version;
+  const kind = kindOf(list);
+  const title = titleOf(kind, record, journal);
+  const noun = `${nounOf(kind, record)}, earlier version`;
+  const detail = paths
+    .map((path) => `${labelOf(path)}: ${valueInWords(kind, record, path, journal)}`)
+    .join('\n');
+  return { id, title, noun, detail, photoName, keptSince, keys: [], version };
 }
 
 export const selectRecentlyDeleted = createSelector(
@@ -113,6 +115,9 @@ export const selectRecentlyDeleted = createSelector(
   { memoize: lruMemoize },
 );
 
-/** @type {(journal: Journal, item: DeletedItem) => import('../../records/journal/journal.js').Patch} */
-export const returnOf = (journal, { version, keys }) =>
-  version ? versionRestored(journal, version) : broughtBack(journal, keys);
+/** @type {(journal: Journal, item: DeletedItem) => Patch} */
+export function returnOf(journal, { version, keys }) {
+  const patch = version ? versionRestored(journal, version) : broughtBack(journal, keys);
+  const hidden = hiddenBetween(journal, applyPatch(journal, patch));
+  return { ...patch, put: { ...patch.put, versions: [...(patch.put?.versions ?? []), ...hidden] } };
+}

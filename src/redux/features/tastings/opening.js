@@ -24,12 +24,12 @@ function rebased(note, tasting, saved) {
   const fields = /** @type {(keyof TastingForm)[]} */ (Object.keys(saved));
   const typedAt = (/** @type {string} */ field) =>
     stampOf(note, groupOf(kindOf('unfinishedNotes'), `form.${field}`));
-  // An edit from format 2 may have no later stamp to go by.
-  if (!fields.some((field) => typedAt(field) > tasting.updatedAt)) return note;
-  const typed = fields.filter((field) =>
-    isSame(saved[field], blank[field])
-      ? typedAt(field) !== UNEDITED
-      : typedAt(field) > tasting.updatedAt,
+  // An edit that was brought back, or is from format 2, may have no later stamp to go by.
+  const since = fields.some((field) => typedAt(field) > tasting.updatedAt)
+    ? tasting.updatedAt
+    : UNEDITED;
+  const typed = fields.filter(
+    (field) => typedAt(field) > (isSame(saved[field], blank[field]) ? UNEDITED : since),
   );
   return {
     ...note,

@@ -44,7 +44,7 @@ import { hasStamps } from './stamps.js';
  * @property {(a: T, b: T) => boolean} [agree] Whether nothing tells two of one identity apart.
  * @property {(record: T) => string} [sharedId] The id that any device would add it under. A join
  *   can make that another than its own, and adding that id then edits it.
- * @property {string[]} [words] The free text and photo that a restore must not drop when it replaces them.
+ * @property {string[]} [words] The free text and photo that a restore or a join must not drop.
  * @property {string[]} [label] The fields that stay after it is erased, while anything links to it.
  * @property {boolean} [local] It belongs to this device, and is in no backup.
  * @property {(own: T, other: T) => T} [merge] In place of merging field by field.

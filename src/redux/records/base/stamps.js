@@ -35,6 +35,17 @@ export const lastEditOf = ({ stamps = {} }) => Object.values(stamps).reduce(late
 /** @type {(record: Stored, group: string) => string} For a field that the record has. */
 export const stampOf = ({ stamps }, group) => stamps?.[group] ?? stamps?.rest ?? UNEDITED;
 
+/**
+ * Whether a joined record had this value when the user chose to keep the other.
+ * @type {(duplicate: Stored, group: string) => boolean}
+ */
+export const predatesJoin = (duplicate, group) =>
+  stampOf(duplicate, group) < (duplicate.stamps?.joinedTo ?? UNEDITED);
+
+/** @type {(value: unknown) => boolean} Nothing was given. A level or a peat of 0 is something. */
+export const isUnset = (value) =>
+  Array.isArray(value) ? !value.some(Boolean) : !value && value !== 0;
+
 /** @type {(kind: Kind, path: string) => string} A field that is in no group is its own. */
 export function groupOf({ groups }, path) {
   for (const group in groups) if (groups[group].includes(path)) return group;

@@ -1,6 +1,6 @@
-import { addTo, changeRecords } from '../../common/collections.js';
+import { addTo, byId, changeRecords } from '../../common/collections.js';
 import { compareText } from '../../common/text.js';
-import { mergeRecords } from '../base/stamps.js';
+import { laterOf, mergeRecords, UNEDITED } from '../base/stamps.js';
 
 // Two records of one thing both stay stored. One has `joinedTo`, and screens see them as one.
 
@@ -50,11 +50,22 @@ export function aliasesIn(kind, records, live) {
 /** @type {(kind: Kind, records: Stored[], aliases: Aliases) => Stored[]} */
 export function joined(kind, records, aliases) {
   if (aliases.size === 0) return records;
-  const shown = new Map(records.map((record) => [record.id, record]));
-  for (const [id, target] of aliases) {
+  const shown = byId(records);
+  /** @type {(id: string, path: string[]) => string} When the user last joined it, or what it is joined to. */
+  function joinedAt(id, path) {
+    const { joinedTo, stamps } = shown.get(id) ?? {};
+    if (!joinedTo || !aliases.has(id) || path.includes(id)) return UNEDITED;
+    return laterOf(stamps?.joinedTo ?? UNEDITED, joinedAt(joinedTo, [...path, id]));
+  }
+  // What a restore has joined comes first, since the user saw those as one.
+  const joins = [...aliases]
+    .map(([id, target]) => ({ id, target, at: joinedAt(id, []) }))
+    .sort((a, b) => compareText(a.at, b.at));
+  for (const { id, target, at } of joins) {
     const [first, other] = [shown.get(target), shown.get(id)];
     if (!first || !other) continue;
-    shown.set(target, mergeRecords(kind, first, { ...other, joinedTo: first.joinedTo }));
+    const stamps = { ...other.stamps, joinedTo: at };
+    shown.set(target, mergeRecords(kind, first, { ...other, joinedTo: first.joinedTo, stamps }));
     shown.delete(id);
   }
   return [...shown.values()].sort(kind.order);

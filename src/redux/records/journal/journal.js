@@ -106,11 +106,13 @@ export function photosIn(lists) {
 
 /**
  * Shows two records of one thing as one, under the id of the one that is kept, with all that links
- * to either. The kind needs an `identity`. `fields` is what the joined record has where the two differ.
- * @type {<Fields>(kind: {edited: (id: string, fields: Fields) => UnknownAction},
- *   ids: [duplicate: string, kept: string], fields: Fields) => UnknownAction}
+ * to either. The kind needs an `identity`. `gains` is what the kept one takes from the other.
  */
-export function recordsJoined(kind, [duplicate, kept], fields) {
-  const join = /** @type {any} */ ({ joinedTo: kept });
-  return batchActions(kind.edited(duplicate, join), kind.edited(kept, fields));
-}
+export const recordsJoined = createAction(
+  'journal/joined',
+  /** @type {(kind: {edited: (id: string, fields: any) => UnknownAction},
+   *   ids: [duplicate: string, kept: string], gains?: object) => {payload: UnknownAction}} */
+  (kind, [duplicate, kept], gains = {}) => ({
+    payload: batchActions(kind.edited(kept, gains), kind.edited(duplicate, { joinedTo: kept })),
+  }),
+);

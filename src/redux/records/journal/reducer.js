@@ -1,5 +1,5 @@
 import { byId, changedFields, findRecord, isSame } from '../../common/collections.js';
-import { fieldsOf, groupOf, pathsIn, withEdit } from '../base/stamps.js';
+import { fieldsOf, groupOf, pathsIn, stampOf, withEdit } from '../base/stamps.js';
 import { nextStamp } from './clock.js';
 import { deletionOf, marksLifted } from './deleting.js';
 import {
@@ -7,11 +7,13 @@ import {
   emptyJournal,
   journalPatched,
   KINDS,
+  recordsJoined,
   recordsOf,
   batchActions,
 } from './journal.js';
 import { keyOf } from './references.js';
 import { settingsReducer } from './settings.js';
+import { versionOf, versionsBetween } from './versions.js';
 import { deletionsOf, liveJournal, visibleJournal } from './visible.js';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
@@ -57,6 +59,12 @@ export function editOf(journal, kind, edits, at) {
   return { put: { [kind.list]: put } };
 }
 
+/** @type {(kind: Kind, draft: Stored) => string[]} */
+const typedIn = (kind, draft) =>
+  Object.keys(fieldsOf(kind, draft)).filter(
+    (path) => path.startsWith('form.') && stampOf(draft, groupOf(kind, path)),
+  );
+
 /**
  * When each field of a draft was typed, under the names of the record that it is saved as.
  * @type {(draft: Stored, saved: string) => Record<string, string>}
@@ -79,18 +87,28 @@ function stampsFrom({ stamps = {} }, saved) {
 function additionOf(journal, kind, { id, fields, base, isResumed, at }, draft) {
   const stamp = nextStamp(journal, at);
   const key = keyOf(kind, { id });
-  const wasDeleted = deletionsOf(journal, kind).has(key);
+  const mark = deletionsOf(journal, kind).get(key);
   // Other devices may hold edits of the deleted record, which the new values must outrank.
-  const start = base ?? (wasDeleted ? {} : fields);
+  const start = base ?? (mark ? {} : fields);
   const first = {
     ...kind.create({ ...start, id }, at),
     updatedAt: stamp,
     ...(isResumed && draft && { stamps: stampsFrom(draft, stamp) }),
   };
-  const changes =
-    start === fields ? {} : changedFields(fieldsOf(kind, first), fieldsOf(kind, fields));
+  const wanted = fieldsOf(kind, fields);
+  const changes = start === fields ? {} : changedFields(fieldsOf(kind, first), wanted);
+  // A draft takes the place of a discarded one, so what was typed in that becomes a version.
+  const discarded = mark && kind.draftOf && findRecord(recordsOf(journal, kind), id);
+  const typed = discarded ? typedIn(kind, discarded) : [];
+  for (const path of typed) changes[path] = wanted[path];
   const record = Object.keys(changes).length > 0 ? withEdit(kind, first, changes, stamp) : first;
-  return { put: { [kind.list]: [record], ...(wasDeleted && marksLifted([key], stamp)) } };
+  return {
+    put: {
+      [kind.list]: [record],
+      ...(mark && marksLifted([key], stamp)),
+      ...(discarded && { versions: versionOf(kind, discarded, wanted, typed, mark.keptSince) }),
+    },
+  };
 }
 
 /**
@@ -136,5 +154,9 @@ export const reconciled = (journal) =>
 /** @type {(journal: Journal | undefined, action: UnknownAction) => Journal} */
 export function journalReducer(journal = emptyJournal(), action) {
   if (batchActions.match(action)) return action.payload.reduce(journalReducer, journal);
+  if (recordsJoined.match(action)) {
+    const joined = journalReducer(journal, action.payload);
+    return applyPatch(joined, { put: { versions: versionsBetween(journal, joined) } });
+  }
   return reconciled(applyPatch(journal, patchFor(journal, action)));
 }

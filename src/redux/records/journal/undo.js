@@ -4,7 +4,7 @@ import { fieldsOf, pathsIn, stampOf, withEdit } from '../base/stamps.js';
 import { asArrival, nextStamp } from './clock.js';
 import { marksLifted, marksPlaced } from './deleting.js';
 import { differencesBetween } from './differences.js';
-import { applyPatch, journalPatched, kindOf, KINDS, recordsById } from './journal.js';
+import { applyPatch, journalPatched, kindOf, KINDS, recordsById, SHARED_KINDS } from './journal.js';
 import { keyOf, referencedKeys } from './references.js';
 import { liveJournal } from './visible.js';
 
@@ -83,6 +83,9 @@ const groupsToUndo = (old, edited, today) =>
       stampOf(today, group) === stampOf(edited, group),
   );
 
+/** @param {string} key */
+const isShared = (key) => SHARED_KINDS.some(({ prefix }) => key.startsWith(prefix));
+
 /**
  * Takes back an edit, an addition or a deletion. That is a new change, so it reaches other devices.
  * @type {(before: Journal, after: Journal, current: Journal) => ReturnType<typeof journalPatched>}
@@ -113,7 +116,7 @@ export function undoChange(before, after, current) {
   const toLift = marks?.written.filter(marks.isUntouched).map(({ id }) => id) ?? [];
   const deletions = [
     ...marksLifted(toLift, stamp).deletions,
-    ...marksPlaced(keys, stamp, at).deletions,
+    ...marksPlaced(keys.filter(isShared), stamp, at).deletions,
   ];
   return journalPatched({ put: { ...put, deletions }, remove });
 }

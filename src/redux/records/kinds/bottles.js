@@ -6,7 +6,7 @@ import { compareText } from '../../common/text.js';
 import { BOTTLE_LIMITS, LABEL_FACTS, SPIRIT_TYPES, STATUSES } from '../../whisky/label.js';
 import { areTwins, bottlingKey } from '../../whisky/twins.js';
 import { defineKind } from '../base/defineKind.js';
-import { stampOf } from '../base/stamps.js';
+import { isUnset, predatesJoin, stampOf } from '../base/stamps.js';
 import { withLevel, withPours } from './bottleLevel.js';
 import { shownPours } from './pours.js';
 
@@ -138,12 +138,31 @@ function editsFor(action, records) {
 }
 
 /** The stamps of what means nothing in a dram. */
-export const STOCK_GROUPS = ['owned', 'volumeMl', 'level', 'opening', 'keepSealed'];
+const STOCK_GROUPS = ['owned', 'volumeMl', 'level', 'opening', 'keepSealed'];
+
+/** What is true of the whisky, and not of one bottle of it. */
+export const WHISKY_FIELDS = /** @type {const} */ ([
+  'name',
+  ...LABEL_FACTS,
+  'photoName',
+  'favorite',
+  'notes',
+]);
+
+/**
+ * Whether a kept record's value stands against that of one that is joined to it. It does not where
+ * it has none, nor where another device has bought the dram.
+ * @type {(group: any, kept: any, duplicate: Bottle) => boolean}
+ */
+function survivesJoin(group, kept, duplicate) {
+  if (STOCK_GROUPS.includes(group)) return kept.owned && !duplicate.owned;
+  if (!predatesJoin(duplicate, group)) return false;
+  return WHISKY_FIELDS.includes(group) ? !isUnset(kept[group]) : !duplicate.owned;
+}
 
 /** @type {NonNullable<KindDefinition<Bottle>['outranks']>} */
 function outranks(group, a, b) {
-  // A dram that is joined to a bottle leaves its stock alone.
-  if (a.id !== b.id && a.owned && !b.owned && STOCK_GROUPS.includes(group)) return 1;
+  if (a.id !== b.id && survivesJoin(group, a, b)) return 1;
   // A level that came in with a CSV file gives way to the first reading, whose pours may be known.
   return group === 'level' && !stampOf(a, group) && !stampOf(b, group)
     ? compareText(b.levelAt ?? '', a.levelAt ?? '')

@@ -32,10 +32,9 @@ export const deletions = defineKind(
 );
 
 /**
- * A record as it was before a restore replaced some of its words, or its photo.
+ * A record as it was before a restore, a join or a new draft replaced some of its values.
  * @typedef {object} VersionFields
  * @property {string} list
- * @property {string} title
  * @property {any} record
  * @property {string[]} paths The fields that were replaced.
  * @property {string | null} photoName
@@ -51,15 +50,13 @@ export const versions = defineKind(
     local: true,
     defaults: {
       list: 'bottles',
-      title: '',
       record: { id: '' },
       paths: [],
       photoName: null,
       keptSince: NEVER_STAMPED,
     },
-    hasShape: ({ list, title, record, paths, photoName, keptSince }) =>
+    hasShape: ({ list, record, paths, photoName, keptSince }) =>
       isLine(list) &&
-      typeof title === 'string' &&
       isLine(record?.id) &&
       isListOf(paths, isLine) &&
       isLineOrNull(photoName) &&

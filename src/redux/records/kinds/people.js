@@ -2,6 +2,7 @@ import { byName } from '../../common/collections.js';
 import { isLine } from '../../common/shapes.js';
 import { fold } from '../../common/text.js';
 import { defineKind } from '../base/defineKind.js';
+import { predatesJoin } from '../base/stamps.js';
 
 /** @import { KindDefinition, Stored } from '../base/defineKind.js' */
 
@@ -18,6 +19,7 @@ export const people = defineKind(
     hasShape: ({ name }) => isLine(name),
     order: byName,
     identity: ({ name }) => fold(name),
+    outranks: (group, a, b) => Number(a.id !== b.id && predatesJoin(b, group)),
   }),
 );
 

@@ -39,7 +39,7 @@ function JoinSheet({ dram, onClose }) {
         <ScrollView contentContainerStyle={styles.question}>
           <Heading>{`Join ${dram.name} with ${kept.name}?`}</Heading>
           <Text tone="muted">
-            {`The notes and pairings of both will be under ${kept.name}. Where both have a detail or a photo, that one’s stays.`}
+            {`The notes and pairings of both will be under ${kept.name}. Where both have a detail, that one’s stays. A second photo goes to Recently deleted.`}
           </Text>
           <Button label="Join" icon={MergeIcon} onPress={() => join(kept)} />
           <Button label="Choose another" variant="quiet" onPress={() => setKept(null)} />

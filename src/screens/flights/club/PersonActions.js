@@ -78,7 +78,7 @@ export function JoinPerson({ person, onJoined }) {
       {kept && (
         <Dialog
           title={`Join ${person.name} with ${kept.name}?`}
-          message={`They become one person, ${kept.name}, with the evenings and scores of both. Where both scored one pour, the later score stands.`}
+          message={`They become one person, ${kept.name}, with the evenings and scores of both. Where both scored one pour, the later score stands, and the other goes to Recently deleted.`}
           actions={[{ label: 'Join', onPress: () => join(kept) }]}
           onClose={() => setKept(null)}
         />
