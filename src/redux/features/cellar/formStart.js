@@ -1,5 +1,7 @@
 import { changedFields, findRecord, newId } from '../../common/collections.js';
-import { batchActions } from '../../records/journal/journal.js';
+import { isFlag } from '../../common/shapes.js';
+import { groupOf, isUnset, stampOf } from '../../records/base/stamps.js';
+import { batchActions, kindOf } from '../../records/journal/journal.js';
 import { selectJournal } from '../../records/journal/visible.js';
 import { bottleAdded, bottleEdited, bottles } from '../../records/kinds/bottles.js';
 import { purposeOf, unfinishedBottleDropped } from '../../records/kinds/unfinishedBottles.js';
@@ -8,6 +10,7 @@ import { readName } from '../../whisky/distilleries/readName.js';
 import { areTwins, bottlingKey, findTwin } from '../../whisky/twins.js';
 import { byCurrency } from './cost.js';
 import { bottleToForm, changesIn, formToBottle, labelIn } from './form.js';
+import { stockToForm } from './stockForm.js';
 
 /** @import { Journal } from '../../records/journal/journal.js' */
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
@@ -115,10 +118,28 @@ export function formStartOf(journal, { id, buy, copyOf, wishId }, newId) {
 }
 
 /**
- * What was typed in an edit, laid over today's bottle, which may have been poured from since.
- * @type {(unfinished: UnfinishedBottle, today: BottleForm) => BottleForm}
+ * Format 2 did not note what was typed, so that is every field that has not changed in the bottle
+ * since. With a form unfinished, 0.2.0 could only pour from the bottle, star it and fill its blanks.
+ * @type {(unfinished: UnfinishedBottle, bottle: Bottle, journal: Journal) => string[]}
  */
-const resumedEdit = ({ form, typed = Object.keys(form) }, today) => ({
+function presumedTyped({ form, updatedAt }, bottle, { pours }) {
+  const isNewer = (/** @type {string} */ group) => stampOf(bottle, group) > updatedAt;
+  const isPoured =
+    ['level', 'opening'].some(isNewer) ||
+    pours.some((pour) => pour.bottleId === bottle.id && pour.updatedAt > updatedAt);
+  return Object.entries(form).flatMap(([name, value]) => {
+    if (name in stockToForm(bottle)) return isPoured ? [] : name;
+    const group = groupOf(kindOf('bottles'), name === 'volume' ? 'volumeMl' : name);
+    const mayBeStale = bottle.stamps?.[group] || isUnset(value) || isFlag(value);
+    return isNewer(group) && mayBeStale ? [] : name;
+  });
+}
+
+/**
+ * What was typed in an edit, laid over today's bottle, which may have been poured from since.
+ * @type {(form: BottleForm, typed: string[], today: BottleForm) => BottleForm}
+ */
+const resumedEdit = (form, typed, today) => ({
   ...today,
   ...Object.fromEntries(Object.entries(form).filter(([name]) => typed.includes(name))),
 });
@@ -137,8 +158,9 @@ export function selectBottleFormStart(state, params = {}) {
   if (params.name) initial.name = params.name;
   // The price's label shows it, and it is stored only with a price.
   if (!initial.price) initial.currency ||= byCurrency(journal.bottles)[0]?.currency ?? '';
-  const resumed = unfinished && start.stored ? resumedEdit(unfinished, initial) : unfinished?.form;
-  return { start, initial, purpose, resumed };
+  if (!unfinished || !start.stored) return { start, initial, purpose, resumed: unfinished?.form };
+  const typed = unfinished.typed ?? presumedTyped(unfinished, start.stored, journal);
+  return { start, initial, purpose, resumed: resumedEdit(unfinished.form, typed, initial) };
 }
 
 /**
