@@ -23,7 +23,7 @@ export function StorageNotices({ onRetrySave, onWriteBack }) {
     <Stack gap="sm" style={{ padding: space.sm }}>
       {cleared && (
         <ErrorBanner
-          text="This browser’s copy of your journal has been cleared. This window still has every record, but no photo, until it is closed."
+          text="This browser’s copy of your journal has been cleared. This window still has every record until it is closed. Only a backup has the photos."
           action={{ label: 'Write it back', onPress: onWriteBack }}
         />
       )}
