@@ -3,6 +3,7 @@ import { formatDay, isDay } from '../../common/dates.js';
 import { capitalize, listWords, plural, shortened } from '../../common/text.js';
 import { formatVolume } from '../../common/volume.js';
 import { PEAT_NAMES } from '../../whisky/label.js';
+import { inStrengthUnit } from '../../whisky/strengthWords.js';
 import { fieldsOf } from '../base/stamps.js';
 import { shownLevel } from '../kinds/bottleLevel.js';
 import { bottleNoun } from '../kinds/bottles.js';
@@ -84,7 +85,7 @@ const UNSEEN = new Set(
 /** @type {Record<string, string | undefined>} Where a field's own name won't do. */
 const LABELS = {
   ...Object.fromEntries(QUESTIONS.map(({ field, title }) => [field, title])),
-  abv: 'ABV',
+  abv: 'Strength',
   ageYears: 'Age',
   bottleId: 'Bottle',
   boughtOn: 'Bought',
@@ -92,6 +93,7 @@ const LABELS = {
   caskType: 'Cask',
   estPrice: 'Estimated price',
   flightId: 'Flight',
+  guessAbvBand: 'Strength',
   guestIds: 'Guests',
   levelPct: 'Level',
   openedAt: 'Opened',
@@ -116,7 +118,9 @@ export const labelOf = (path) => LABELS[fieldOf(path)] ?? spelledOut(fieldOf(pat
 
 /** @type {Record<string, ((value: any, record: any, journal: Journal) => string) | undefined>} */
 const VALUES = {
-  abv: (abv) => `${abv}%`,
+  // A draft holds it as it was typed.
+  abv: (abv, _, { settings }) =>
+    typeof abv === 'number' ? inStrengthUnit(`${abv}%`, settings.strengthUnit) : abv,
   checklist: (/** @type {{done: boolean}[]} */ tasks) =>
     `${tasks.filter(({ done }) => done).length} ticked`,
   levelPct: (level) => `${shownLevel(Number(level))}%`,
@@ -143,7 +147,9 @@ export function valueInWords(kind, record, path, journal) {
   if (VALUES[field]) return VALUES[field](value, record, journal) || 'none';
   if (field.endsWith('Ml')) return formatVolume(value, journal.settings.volumeUnit);
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  return isDay(value) ? formatDay(value) : String(guessInWords(field, value));
+  return isDay(value)
+    ? formatDay(value)
+    : String(guessInWords(field, value, journal.settings.strengthUnit));
 }
 
 /**
