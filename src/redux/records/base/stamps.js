@@ -111,7 +111,7 @@ const stampOfValues = (record, group, values) =>
  */
 function versionOf(kind, record, fields, group) {
   const values = pathsIn(kind, group).map((path) => fields[path]);
-  const isErased = Boolean(record.labelOnly) && !kind.label?.includes(group);
+  const isErased = Boolean(record.labelOnly) && !kind.label?.includes(pathsIn(kind, group)[0]);
   return { values, stamp: stampOfValues(record, group, values), isErased };
 }
 

@@ -169,6 +169,9 @@ function outranks(group, a, b) {
     : 0;
 }
 
+/** What was spent on a bottle outlives it. */
+const PURCHASE = ['price', 'currency', 'boughtOn', 'sample'];
+
 export const bottles = defineKind(
   /** @type {KindDefinition<Bottle>} */ ({
     prefix: 'bottle:',
@@ -240,7 +243,7 @@ export const bottles = defineKind(
     identity: (bottle) => (bottle.owned ? null : bottlingKey(bottle)),
     agree: areTwins,
     words: ['notes', 'photoName'],
-    label: ['name', ...LABEL_FACTS, 'owned', 'createdAt', 'joinedTo'],
+    label: ['name', ...LABEL_FACTS, ...PURCHASE, 'owned', 'createdAt', 'joinedTo'],
     derive: (records, { pours, tastings }) => withPours(records, shownPours(pours, tastings)),
     // A level is a new reading, unless it comes with the stamp of an earlier one.
     onEdit: (changes, stamp, given) =>
