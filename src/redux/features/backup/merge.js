@@ -182,7 +182,7 @@ const withJoin = (record, joinedTo) => ({
  */
 function overruledIn(kind, record, next, journal) {
   const rest = next.stamps?.rest;
-  if (!rest || !record.stamps || record === next) return [];
+  if (!rest || !record.stamps || record.stamps.rest === rest) return [];
   return changedPaths(kind, record, next, journal).filter((path) => {
     const group = groupOf(kind, path);
     const isSettled = kind.outranks?.(group, next, record);
