@@ -145,14 +145,15 @@ const resumedEdit = (form, typed, today) => ({
 });
 
 /**
- * What the form opens with, for a purpose or for the unfinished form that is taken up again.
+ * What the form opens with, for a purpose or for the unfinished form that is taken up again. Editing
+ * a bottle takes up its unfinished form too, since Save ends that.
  * @type {(state: State, params?: FormPurpose & {resumeId?: string, name?: string}) =>
  *   {start: FormStart, initial: BottleForm, purpose: FormPurpose, resumed?: BottleForm}}
  */
 export function selectBottleFormStart(state, params = {}) {
   const journal = selectJournal(state);
-  const unfinished = findRecord(journal.unfinishedBottles, params.resumeId);
-  const purpose = unfinished ? purposeOf(unfinished) : params;
+  const unfinished = findRecord(journal.unfinishedBottles, params.resumeId ?? params.id);
+  const purpose = unfinished && params.resumeId ? purposeOf(unfinished) : params;
   const start = formStartOf(journal, purpose, unfinished?.id ?? newId());
   const initial = bottleToForm(start.original, journal.settings);
   if (params.name) initial.name = params.name;

@@ -28,6 +28,17 @@ describe('an edit that is resumed after pours', () => {
     expect(savedAfter({ notes: 'A gift' })).toMatchObject({ notes: 'A gift', levelPct: 30 });
   });
 
+  test('is what Edit opens, too', () => {
+    const device = new Device(journalOf({ bottles: [bottle] }));
+    const open = () => selectBottleFormStart(device.state, { id: bottle.id });
+    const { initial, purpose } = open();
+    device.dispatch(
+      unfinishedBottleKept(bottle.id, purpose, { ...initial, notes: 'A gift' }, initial),
+    );
+    device.pour(bottle, 70);
+    expect(open().resumed).toMatchObject({ notes: 'A gift', levelPct: '40' });
+  });
+
   test('sets a level that was typed', () => {
     expect(savedAfter({ levelPct: '75' })).toMatchObject({ levelPct: 75 });
   });
