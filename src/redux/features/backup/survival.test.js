@@ -1,5 +1,6 @@
 // What users can store beyond a plain bottle and note, through each thing that could lose it.
 import { memoryDatabase, openOn } from '../../../../test/database.js';
+import { Device, exchange, fakeClock } from '../../../../test/device.js';
 import formatTwo from '../../../../test/fixtures/format-2.json';
 import {
   aBottle,
@@ -13,6 +14,12 @@ import {
 } from '../../../../test/records.js';
 import { withRound } from '../../../../test/rounds.js';
 import { journalPatched } from '../../records/journal/journal.js';
+import { favoriteToggled } from '../../records/kinds/bottles.js';
+import { flightEdited } from '../../records/kinds/flights.js';
+import { unfinishedBottleKept } from '../../records/kinds/unfinishedBottles.js';
+import { selectBottleFormStart } from '../cellar/formStart.js';
+import { newNoteLinks } from '../tastings/form.js';
+import { tastingRemoved } from '../tastings/moving.js';
 import { journalText, readJournalText } from './journalFile.js';
 import { merge } from './merge.js';
 
@@ -63,19 +70,58 @@ async function fullJournal() {
   return withRound(journal, [own, guest], { way: 'solo', notes: { A: { nose: 'tar' } } });
 }
 
-test('all of it is there after a restart', async () => {
+async function restarted(journal) {
   const database = memoryDatabase();
-  const journal = await fullJournal();
   const { settings, ...put } = journal;
   await (await openOn(database)).save(journalPatched({ put, settings }));
-  expect((await openOn(database)).journal()).toEqual(journal);
-});
+  return (await openOn(database)).journal();
+}
 
-test('all of it comes back from a backup on a fresh install', async () => {
-  const journal = await fullJournal();
+async function restoredAfresh(journal) {
   const backup = await readJournalText(await journalText(journal, {}));
   const { patch } = await merge(journalOf(), backup);
-  expect(after(journalOf(), journalPatched(patch))).toEqual(journal);
+  return after(journalOf(), journalPatched(patch));
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe.each([
+  ['a restart', restarted],
+  ['a backup on a fresh install', restoredAfresh],
+])('after %s', (_, through) => {
+  test('all of it is there', async () => {
+    const journal = await fullJournal();
+    expect(await through(journal)).toEqual(journal);
+  });
+
+  test('a second device learns who brought a bottle, what was typed, and what went unasked', async () => {
+    fakeClock(new Date(2026, 0, 1));
+    const dram = aBottle({ name: 'Brora 30', owned: false });
+    const note = aTasting(dram);
+    const start = journalOf({
+      bottles: [own, guest, dram],
+      tastings: [note],
+      flights: [comparison],
+    });
+    const [phone, tablet] = [new Device(start), new Device(start)];
+    tablet.save(newNoteLinks(dram), { rating: '91' });
+    tablet.dispatch(favoriteToggled(own.id));
+    jest.setSystemTime(Date.now() + 1000);
+
+    const [first, second] = comparison.bottleSnapshots;
+    const bottleSnapshots = [first, { ...second, broughtBy: 'Rab' }];
+    phone.dispatch(flightEdited(comparison.id, { bottleSnapshots }));
+    const { initial, purpose } = selectBottleFormStart(phone.state, { id: own.id });
+    phone.dispatch(unfinishedBottleKept(own.id, purpose, { ...initial, location: '' }, initial));
+    phone.dispatch(tastingRemoved(note, dram));
+    await exchange(tablet, new Device(await through(phone.journal)));
+
+    expect(tablet.shown.flights[0].bottleSnapshots[1].broughtBy).toBe('Rab');
+    const { resumed } = selectBottleFormStart(tablet.state, { resumeId: own.id });
+    expect(resumed).toMatchObject({ location: '', favorite: true });
+    expect(tablet.shown.bottles).toContainEqual(dram);
+    expect(tablet.shown.tastings).toMatchObject([{ bottleId: dram.id, rating: 91 }]);
+  });
 });
 
 test('of all that refers to a deleted guest’s bottle, only an edit of it goes', async () => {
