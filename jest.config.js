@@ -24,15 +24,16 @@ const STAND_INS = Object.fromEntries(
   ]),
 );
 
+const BABEL = { plugins: [require.resolve('./test/importAsRequire')] };
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transform: {
-    '^.+\\.(m?js|ts|tsx)$': [
-      'babel-jest',
-      { plugins: [require.resolve('./test/importAsRequire')] },
-    ],
+    'node_modules.+\\.(m?js|ts|tsx)$': ['babel-jest', BABEL],
+    // As in the app, so that a component which the React Compiler leaves stale fails its test.
+    '\\.m?js$': ['babel-jest', { ...BABEL, caller: { supportsReactCompiler: true } }],
   },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
   moduleNameMapper: {

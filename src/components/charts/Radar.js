@@ -118,7 +118,7 @@ export function Radar({ name, axes, max, values = [], series, showValues, onChan
             const side = x === 0 ? styles.centered : x > 0 ? styles.right : styles.left;
             const place = {
               top: middle + y - sizes.height / 2,
-              [x > 0 ? 'marginLeft' : 'marginRight']: Math.abs(x),
+              ...(x > 0 ? { marginLeft: x } : { marginRight: -x }),
             };
             return (
               <View key={at} style={[styles.spokeEnd, side, place]}>

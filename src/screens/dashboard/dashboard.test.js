@@ -194,3 +194,12 @@ test('the year opens the list behind each figure, goes to other years, and can b
   await tab('Text');
   expect(shows(/My 2024 in whisky.*1\. Oban: 70/s)).toBe(true);
 });
+
+test('a dashboard that is shown again on a later day counts to that day', async () => {
+  await openDashboard({ bottles: [aBottle({ name: 'Oban', openedAt: '2024-03-20' })] });
+  expect(isOffered('Open for over two years')).toBe(false);
+  await tab('Cellar');
+  jest.setSystemTime(new Date(2026, 2, 25));
+  await tab('Dashboard');
+  expect(isOffered('Open for over two years')).toBe(true);
+});

@@ -34,8 +34,8 @@ export function useLeaveGuard(changed, onDiscard, options = {}) {
   // In an effect, so that the guard is down by the time the screen goes.
   useEffect(() => exit?.go(), [exit]);
 
-  /** Leaves without asking, once however often it is called. */
-  const leave = (go = () => navigation.goBack()) => setExit((first) => first ?? { go });
+  /** @type {(go?: () => void) => void} Leaves without asking, once however often it is called. */
+  const leave = (go) => setExit((first) => first ?? { go: go ?? (() => navigation.goBack()) });
 
   /** @type {Answer} */
   const discard = { label: 'Discard', variant: 'danger', onPress: onDiscard };

@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -32,29 +31,26 @@ export function CellarList({ onOpen, ...list }) {
   const navigation = useAppNavigation();
   const { sort, sectionOf, figureOf } = useSortedRows(list);
   const bottles = filter.tried ? tried : cellar;
-  const lacking = useMemo(() => bottles.filter(lacksDetails), [bottles]);
+  const lacking = bottles.filter(lacksDetails);
   const fillIn = () => navigation.navigate('FillInDetails', { ids: lacking.map(({ id }) => id) });
   const detailId = ticked ? undefined : list.detail?.id;
 
-  const render = useCallback(
-    (/** @type {Item} */ item) =>
-      'owned' in item ? (
-        <BottleRow
-          bottle={item}
-          onPress={ticked ? toggle : onOpen}
-          onLongPress={item.owned ? toggle : undefined}
-          star
-          figure={figureOf(item)}
-          selected={item.id === detailId}
-          checked={ticked?.has(item.id)}
-        />
-      ) : (
-        <View style={styles.wish}>
-          <WishRow wish={item} />
-        </View>
-      ),
-    [detailId, figureOf, onOpen, ticked, toggle],
-  );
+  const render = (/** @type {Item} */ item) =>
+    'owned' in item ? (
+      <BottleRow
+        bottle={item}
+        onPress={ticked ? toggle : onOpen}
+        onLongPress={item.owned ? toggle : undefined}
+        star
+        figure={figureOf(item)}
+        selected={item.id === detailId}
+        checked={ticked?.has(item.id)}
+      />
+    ) : (
+      <View style={styles.wish}>
+        <WishRow wish={item} />
+      </View>
+    );
 
   const total = filter.tried ? plural(tried.length, 'dram') : countInWords(cellar);
   const isWhole = found.length === bottles.length;

@@ -20,7 +20,7 @@ export const NO_FILTER = { query: '' };
 /** @type {(filter: Filter) => boolean} Whether any chip is on. */
 export const isNarrowed = ({ query, ...chips }) => Object.values(chips).some(Boolean);
 
-/** The drams that are not owned. Those that only guests have scored come last. */
+/** The drams that are not owned. Those that were not tried come last. */
 function useDrams() {
   const drams = useAppSelector(selectSortedTried);
   const guestsOnly = useAppSelector(selectGuestsOnly);

@@ -41,7 +41,7 @@ export function useSortedRows({ found, filter }) {
   const sectionOf = useCallback(
     (/** @type {Item} */ item) => {
       if (!('owned' in item)) return 'On your wishlist';
-      if (guestsOnly.has(item.id)) return 'Scored by guests';
+      if (guestsOnly.has(item.id)) return 'Not tasted yet';
       if (!item.owned && !filter.tried) return 'Tried elsewhere';
       return hasHeadings ? headingOf(item) : null;
     },
