@@ -95,20 +95,16 @@ function additionOf(journal, kind, { id, fields, base, isResumed, at }, draft) {
     updatedAt: stamp,
     ...(isResumed && draft && { stamps: stampsFrom(draft, stamp) }),
   };
-  const wanted = fieldsOf(kind, fields);
+  const wanted = { ...fieldsOf(kind, first), ...fieldsOf(kind, fields) };
   const changes = start === fields ? {} : changedFields(fieldsOf(kind, first), wanted);
-  // A draft takes the place of a discarded one, so what was typed in that becomes a version.
-  const discarded = mark && kind.draftOf && findRecord(recordsOf(journal, kind), id);
-  const typed = discarded ? typedIn(kind, discarded) : [];
+  const deleted = mark && findRecord(recordsOf(journal, kind), id);
+  const typed = deleted ? typedIn(kind, deleted) : [];
   for (const path of typed) changes[path] = wanted[path];
   const record = Object.keys(changes).length > 0 ? withEdit(kind, first, changes, stamp) : first;
-  return {
-    put: {
-      [kind.list]: [record],
-      ...(mark && marksLifted([key], stamp)),
-      ...(discarded && { versions: versionOf(kind, discarded, wanted, typed, mark.keptSince) }),
-    },
-  };
+  // It takes the place of the deleted record, so what was written in that becomes a version.
+  const written = kind.draftOf ? typed : (kind.words ?? []);
+  const versions = deleted && versionOf(kind, deleted, wanted, written, mark.keptSince);
+  return { put: { [kind.list]: [record], versions, ...(mark && marksLifted([key], stamp)) } };
 }
 
 /**

@@ -55,6 +55,16 @@ describe('a discarded edit of a note', () => {
     ]);
   });
 
+  test('that is saved after its note was deleted leaves that note’s words', () => {
+    const device = afterDiscard();
+    device.dispatch(tastingEdited(tasting.id, { palate: 'Dates' }));
+    later();
+    device.dispatch(tastingDeleted(tasting.id));
+    device.bringBack(device.recentlyDeleted[1]);
+    device.save(links, {});
+    expect(device.recentlyDeleted).toMatchObject([{ detail: 'Nose: Salt\nPalate: Dates' }]);
+  });
+
   test('takes back no change that the note has had since', () => {
     const device = afterDiscard();
     device.dispatch(tastingEdited(tasting.id, { palate: 'Dates' }));
