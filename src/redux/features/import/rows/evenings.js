@@ -2,6 +2,8 @@ import { byId } from '../../../common/collections.js';
 import { formatDay } from '../../../common/dates.js';
 import { perText } from '../../../common/memo.js';
 import { fold } from '../../../common/text.js';
+import { kindOf } from '../../../records/journal/journal.js';
+import { aliasesOf } from '../../../records/journal/visible.js';
 import { flights, MOST_PAST_POURS } from '../../../records/kinds/flights.js';
 import { people } from '../../../records/kinds/people.js';
 import { scores, seatId } from '../../../records/kinds/scores.js';
@@ -42,13 +44,20 @@ export class Evenings {
   /** @param {Sheet} sheet */
   constructor(sheet) {
     this.sheet = sheet;
-    const everyone = sheet.pending.shown('people');
+    const { journal } = sheet.pending;
+    const aliases = aliasesOf(journal, kindOf('people'));
+    // A file may still know a guest or a dram as it was before a join.
+    const joined = journal.people.filter(({ id }) => aliases.has(id));
+    const everyone = [...joined, ...sheet.pending.shown('people')];
+    this.dramAliases = aliasesOf(journal, kindOf('bottles'));
     this.flights = byId(sheet.pending.shown('flights'));
     this.staysDeleted = perText((id) => sheet.staysDeleted('flights', String(id)));
     this.scores = new Map(sheet.pending.shown('scores').map((score) => [seatId(score), score]));
     /** @type {Map<string, string | null>} By id and by name. Null for one who stays deleted. */
     this.personIds = new Map(
-      everyone.flatMap(({ id, name }) => [id, `name ${fold(name)}`].map((key) => [key, id])),
+      everyone.flatMap(({ id, name }) =>
+        [id, `name ${fold(name)}`].map((key) => [key, aliases.get(id) ?? id]),
+      ),
     );
   }
 
@@ -81,7 +90,8 @@ export class Evenings {
 
   /** @type {(evening: Evening, bottle: Bottle) => void} */
   pour(evening, bottle) {
-    if (!evening.drams.has(bottle.id)) evening.drams.set(bottle.id, bottle);
+    const isPoured = evening.drams.has(this.dramAliases.get(bottle.id) ?? bottle.id);
+    if (!isPoured) evening.drams.set(bottle.id, bottle);
     evening.hasGrown = true;
   }
 
@@ -108,7 +118,7 @@ export class Evenings {
     const { sheet } = this;
     const personId = !evening.isDeleted && this.personIdOf(guest);
     if (!personId) return 'deleted';
-    const seat = { flightId: evening.id, personId, pour };
+    const seat = { flightId: evening.id, personId, pour: this.dramAliases.get(pour) ?? pour };
     const id = seatId(seat);
     if (this.seated.has(id)) return 'repeated';
     this.seated.add(id);
