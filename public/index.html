@@ -14,6 +14,9 @@
     <link rel="manifest" href="manifest.webmanifest" />
     <link rel="icon" href="icon.svg" />
     <link rel="apple-touch-icon" href="icon-180.png" />
+    <!-- Text stays invisible until its font has come. -->
+    <link rel="preload" href="fonts/Cabin-Regular.ttf" as="font" crossorigin />
+    <link rel="preload" href="fonts/Cabin-SemiBold.ttf" as="font" crossorigin />
     <style>
       @font-face {
         font-family: Cabin-Regular;

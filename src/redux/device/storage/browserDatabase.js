@@ -1,4 +1,4 @@
-import { openDB } from 'idb';
+import { openDB, unwrap } from 'idb';
 import { browserName } from './browserName.js';
 import { FORMAT_KEY, StoreClearedError, textOf } from './format.js';
 
@@ -32,6 +32,13 @@ async function readRange(store, query) {
     value: values[at],
   }));
 }
+
+/**
+ * Never settles for a request that fails. That aborts its transaction, which tells the cause.
+ * @type {<T>(request: IDBRequest<T>) => Promise<T>}
+ */
+const answerTo = (request) =>
+  new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
 
 /**
  * The journal's database on IndexedDB, where any change is one transaction.
@@ -80,6 +87,9 @@ export function browserDatabase(onLost) {
     }
   }
 
+  // Opened while the launch still waits for its lock. If that fails, the first read tries again.
+  connected(async () => {}).catch(() => {});
+
   return {
     read: (key) => connected(async (database) => (await database.get(STORE, key)) ?? null),
 
@@ -102,22 +112,29 @@ export function browserDatabase(onLost) {
 
     write: (changes, onProgress) =>
       connected(async (database) => {
-        // "Saved" must hold through a power cut too.
-        const { store, done } = database.transaction(STORE, 'readwrite', { durability: 'strict' });
+        // "Saved" must hold through a power cut too. idb's promise for each write would slow a
+        // large change by a third, so this uses the browser's own calls.
+        const transaction = unwrap(database).transaction(STORE, 'readwrite', {
+          durability: 'strict',
+        });
+        const store = transaction.objectStore(STORE);
+        const done = new Promise((resolve, reject) => {
+          transaction.oncomplete = resolve;
+          transaction.onabort = () =>
+            reject(transaction.error ?? new Error('The save was stopped.'));
+        });
         async function send() {
-          if (inUse && !changes.has(FORMAT_KEY) && !(await store.count(FORMAT_KEY))) {
+          if (inUse && !changes.has(FORMAT_KEY) && !(await answerTo(store.count(FORMAT_KEY)))) {
             throw new StoreClearedError('This site’s data was cleared.');
           }
-          let requests = [];
           let sent = 0;
           for (const [key, value] of changes) {
-            requests.push(value === null ? store.delete(key) : store.put(textOf(value), key));
-            if (requests.length < WRITES_AT_ONCE) continue;
-            await Promise.all(requests);
-            onProgress?.((sent += requests.length) / changes.size);
-            requests = [];
+            const request = value === null ? store.delete(key) : store.put(textOf(value), key);
+            sent += 1;
+            if (sent % WRITES_AT_ONCE > 0) continue;
+            await answerTo(/** @type {IDBRequest} */ (request));
+            onProgress?.(sent / changes.size);
           }
-          await Promise.all(requests);
         }
         await Promise.all([done, send().catch(abort)]);
         inUse ||= changes.has(FORMAT_KEY);
@@ -125,7 +142,7 @@ export function browserDatabase(onLost) {
         /** @param {unknown} error A put that throws would otherwise leave the earlier ones to commit. */
         function abort(error) {
           try {
-            store.transaction.abort();
+            transaction.abort();
           } catch {
             // The browser has aborted it already.
           }
