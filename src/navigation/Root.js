@@ -11,6 +11,7 @@ import { ErrorBoundary } from '../components/frames/ErrorBoundary';
 import { useColors, useIsDark } from '../components/theme';
 import { selectStorage } from '../redux/device/storage/status';
 import { keepSafetyCopy } from '../redux/features/backup/safetyCopy';
+import { readLabelsAhead } from '../redux/features/lookup/readAhead';
 import { useAppSelector } from '../redux/hooks';
 import { selectSettings } from '../redux/records/journal/settings';
 import { SafetyCopyOffer } from '../screens/backup/SafetyCopyOffer';
@@ -51,9 +52,12 @@ export function Root({ journal }) {
   const openWaitingFile = useOpenedFiles(navigation);
   useEffect(() => keepSafetyCopy(journal.store), [journal.store]);
   useEffect(() => {
+    if (!loaded) return;
     // A failure shows when a screen needs them.
-    if (loaded) loadScreens().catch(() => {});
-  }, [loaded]);
+    loadScreens()
+      .then(() => readLabelsAhead(journal.store.getState()))
+      .catch(() => {});
+  }, [journal.store, loaded]);
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } };
 
   return (

@@ -46,7 +46,7 @@ export const labelSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
 );
 
 /** Everything by which a bottle can be found. */
-const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
+export const bottleSearchForm = perRecord((/** @type {Bottle} */ bottle) =>
   [
     labelSearchForm(bottle),
     repeatedSearchForm(bottle.location),

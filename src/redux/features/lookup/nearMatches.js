@@ -71,7 +71,7 @@ const piecesOf = (words) =>
   });
 
 /** A record's words: those of its name, and then those of the facts that people say with it. */
-const wordsOfRecord = perRecord((/** @type {Bottling} */ record) => {
+export const wordsOfRecord = perRecord((/** @type {Bottling} */ record) => {
   const named = tellingWords(record.name);
   const { distillery, bottler, batch, vintage, ageYears } = record;
   const facts = [distillery, bottler, batch, vintage, ageYears?.toString()];
