@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { MOST_POINTS, RatingLine } from '../../../components/charts/RatingLine';
@@ -6,7 +6,7 @@ import { Screen } from '../../../components/frames/Screen';
 import { CopyIcon, NotebookPenIcon, PencilIcon } from '../../../components/icons';
 import { Card, Columns, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { space } from '../../../components/theme';
+import { space, useIsWideWindow } from '../../../components/theme';
 import { formatDay } from '../../../redux/common/dates';
 import { capitalize, joinFacts } from '../../../redux/common/text';
 import { makerBesideName, selectNameOf } from '../../../redux/features/cellar/labels';
@@ -74,72 +74,70 @@ function Ratings({ tastings, owned }) {
   );
 }
 
-export const BottleDetail = memo(
-  /**
-   * A bottle's screen. Without a way back it stands beside the list, and has no bar.
-   * @param {{bottle: Bottle, onBack?: () => void}} props
-   */
-  function BottleDetail({ bottle, onBack }) {
-    const navigation = useAppNavigation();
-    const startTasting = useStartTasting();
-    const { twins, own, ofTwins } = useTwins(bottle);
-    const { lowLevelPct } = useAppSelector(selectSettings);
-    const { id, owned } = bottle;
-    const noun = bottleNoun(bottle);
-    const canPour = owned && !isEmpty(bottle);
+/**
+ * A bottle's screen. Without a way back it stands beside the list, and has no bar.
+ * @param {{bottle: Bottle, onBack?: () => void}} props
+ */
+export function BottleDetail({ bottle, onBack }) {
+  const navigation = useAppNavigation();
+  const startTasting = useStartTasting();
+  const { twins, own, ofTwins } = useTwins(bottle);
+  const { lowLevelPct } = useAppSelector(selectSettings);
+  const { id, owned } = bottle;
+  const noun = bottleNoun(bottle);
+  const canPour = owned && !isEmpty(bottle);
+  // What a phone has room for is drawn first, and the rest in a render that a tap can interrupt.
+  const isWhole = useDeferredValue(true, useIsWideWindow());
 
-    const actions = (
-      <>
-        <FavoriteStar bottle={bottle} />
-        <IconButton
-          label={`Edit ${noun}`}
-          icon={PencilIcon}
-          onPress={() => navigation.navigate('BottleForm', { id })}
-        />
-      </>
-    );
-    return (
-      <Screen
-        title={capitalize(noun)}
-        onBack={onBack}
-        actions={actions}
-        footer={
-          <>
-            {canPour && <PourButtons bottle={bottle} />}
-            <Button
-              label="Start tasting"
-              icon={canPour ? undefined : NotebookPenIcon}
-              grow
-              onPress={() => startTasting(bottle)}
-            />
-          </>
-        }
-      >
-        {!onBack && (
-          <Row gap="xs" style={styles.actions}>
-            {actions}
-          </Row>
-        )}
-        <Title bottle={bottle} />
-        <Columns>
-          <Stack gap="lg">
-            <View>
-              <Portrait
-                bottle={bottle}
-                tastings={own.length ? own : ofTwins}
-                ofTwins={!own.length}
-              />
-              {owned ? (
-                <Stock bottle={bottle} twins={twins} />
-              ) : (
-                <Tried bottle={bottle} twins={twins} />
-              )}
-            </View>
-            {(isEmpty(bottle) || isLow(bottle, lowLevelPct)) && <WantItButton bottle={bottle} />}
-            <Ratings tastings={own} owned={owned} />
-            <LatestTastings bottle={bottle} own={own} ofTwins={ofTwins} />
-            <TableVerdict bottleId={id} />
-          </Stack>
+  const actions = (
+    <>
+      <FavoriteStar bottle={bottle} />
+      <IconButton
+        label={`Edit ${noun}`}
+        icon={PencilIcon}
+        onPress={() => navigation.navigate('BottleForm', { id })}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={capitalize(noun)}
+      onBack={onBack}
+      actions={actions}
+      footer={
+        <>
+          {canPour && <PourButtons bottle={bottle} />}
+          <Button
+            label="Start tasting"
+            icon={canPour ? undefined : NotebookPenIcon}
+            grow
+            onPress={() => startTasting(bottle)}
+          />
+        </>
+      }
+    >
+      {!onBack && (
+        <Row gap="xs" style={styles.actions}>
+          {actions}
+        </Row>
+      )}
+      <Title bottle={bottle} />
+      <Columns>
+        <Stack gap="lg">
+          <View>
+            <Portrait bottle={bottle} tastings={own.length ? own : ofTwins} ofTwins={!own.length} />
+            {owned ? (
+              <Stock bottle={bottle} twins={twins} />
+            ) : (
+              <Tried bottle={bottle} twins={twins} />
+            )}
+          </View>
+          {(isEmpty(bottle) || isLow(bottle, lowLevelPct)) && <WantItButton bottle={bottle} />}
+          <Ratings tastings={own} owned={owned} />
+          {isWhole && <LatestTastings bottle={bottle} own={own} ofTwins={ofTwins} />}
+          {isWhole && <TableVerdict bottleId={id} />}
+        </Stack>
+        {isWhole && (
           <Stack gap="lg">
             {bottle.notes ? (
               <Card title="Notes">
@@ -150,7 +148,9 @@ export const BottleDetail = memo(
             {owned && <History bottle={bottle} tastings={own} />}
             <BottlePairings bottle={bottle} />
           </Stack>
-        </Columns>
+        )}
+      </Columns>
+      {isWhole && (
         <Row wrap style={styles.lastActions}>
           {owned ? (
             <Button
@@ -164,10 +164,10 @@ export const BottleDetail = memo(
           )}
           <DeleteBottles bottles={[bottle]} onDeleted={onBack} />
         </Row>
-      </Screen>
-    );
-  },
-);
+      )}
+    </Screen>
+  );
+}
 
 /** @param {import('../../../navigation/routes').ScreenProps<'Bottle'>} props */
 export function BottleScreen({ navigation, route }) {
