@@ -1,5 +1,5 @@
 import { useFormik, yupToFormErrors } from 'formik';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ValidationError } from 'yup';
 
 /** @import { FormikValues } from 'formik' */
@@ -30,28 +30,27 @@ async function errorsIn(form, schema) {
  * @param {import('yup').AnyObjectSchema} schema Its fields in the order of the screen.
  */
 export function useForm(initialValues, schema) {
-  const formik = useFormik({
-    initialValues,
-    validate: (form) => errorsIn(form, schema),
-    onSubmit: () => {},
-  });
+  // Formik's own object is new at every render, which would draw every field again.
+  const { values, errors, touched, setValues, setFieldValue, setFieldTouched, validateForm } =
+    useFormik({
+      initialValues,
+      validate: (form) => errorsIn(form, schema),
+      onSubmit: () => {},
+    });
   // Kept until the next edit, so that a field on another step hears of it when it mounts.
   const [problem, setProblem] = useState(/** @type {{name: string} | null} */ (null));
   const [refused, setRefused] = useState(false);
-  const { values, errors, touched, setValues } = formik;
 
   /** @typedef {keyof Values & string} Name */
 
-  const change = useCallback(
-    (/** @type {Partial<Values> | ((current: Values) => Partial<Values>)} */ changes) => {
-      setProblem(null);
-      void setValues((current) => ({
-        ...current,
-        ...(typeof changes === 'function' ? changes(current) : changes),
-      }));
-    },
-    [setValues],
-  );
+  /** @param {Partial<Values> | ((current: Values) => Partial<Values>)} changes */
+  function change(changes) {
+    setProblem(null);
+    void setValues((current) => ({
+      ...current,
+      ...(typeof changes === 'function' ? changes(current) : changes),
+    }));
+  }
 
   /**
    * A field is not corrected while it is first typed in, nor for being passed over.
@@ -74,7 +73,7 @@ export function useForm(initialValues, schema) {
   /** @type {(name: Name, text: string) => void} */
   function enter(name, text) {
     setProblem(null);
-    void formik.setFieldValue(name, text);
+    void setFieldValue(name, text);
   }
 
   return {
@@ -88,7 +87,7 @@ export function useForm(initialValues, schema) {
       ...problemProps(name),
       value: /** @type {string} */ (values[name]),
       onChangeText: (/** @type {string} */ text) => enter(name, text),
-      onBlur: () => void setTimeout(() => formik.setFieldTouched(name, true, false), CLICK_MS),
+      onBlur: () => void setTimeout(() => setFieldTouched(name, true, false), CLICK_MS),
     }),
 
     /** @param {Name} name */
@@ -100,7 +99,7 @@ export function useForm(initialValues, schema) {
 
     /** Shows every error, and goes to the first. Resolves to its field, if there is one. */
     async firstProblem() {
-      const found = await formik.validateForm();
+      const found = await validateForm();
       const name = Object.keys(schema.fields).find((key) => found[key]);
       if (name) {
         setRefused(true);

@@ -1,3 +1,4 @@
+import { perRecord } from '../../common/memo.js';
 import { isLineOrNull } from '../../common/shapes.js';
 import { CASK_FAMILIES, readCask } from '../../whisky/casks.js';
 import { ABV_BANDS, abvBandOf, AGE_BANDS, ageBandOf, isAgeKnown } from '../../whisky/label.js';
@@ -96,8 +97,12 @@ export const hasAnswers = (answers) =>
   isLineOrNull(answers.guessBottleId);
 
 /** @type {(record: Answers) => Answers} Without the record's other fields. */
-export const answersIn = (record) =>
-  /** @type {Answers} */ (Object.fromEntries(QUESTIONS.map(({ field }) => [field, record[field]])));
+export const answersIn = perRecord(
+  (record) =>
+    /** @type {Answers} */ (
+      Object.fromEntries(QUESTIONS.map(({ field }) => [field, record[field]]))
+    ),
+);
 
 /** @param {Answers} answers */
 export const countAnswered = (answers) =>

@@ -24,8 +24,40 @@ import { useSortedRows } from './useSortedRows';
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 /** @import { CellarListState, Item } from './useCellarList' */
 
-/** @param {CellarListState & {onOpen: (bottle: Bottle) => void}} props */
-export function CellarList({ onOpen, ...list }) {
+/**
+ * What stands under the rows: the answer to a search, or else what to do next.
+ * @param {{list: CellarListState, bottles: Bottle[], lacking: number, onFillIn: () => void}} props
+ */
+function Footer({ list, bottles, lacking, onFillIn }) {
+  const { tried, items, found, filter, setFilter, selection } = list;
+  const query = filter.query.trim();
+  if (bottles.length === 0 && !query) {
+    const showTried = () => setFilter({ ...NO_FILTER, tried: true });
+    return <EmptyCellar tried={tried.length} onShowTried={showTried} />;
+  }
+  if (query && !isNarrowed(filter) && !selection.ids) {
+    return <HaveIHadThis query={filter.query} rows={items} />;
+  }
+  if (items.length === 0) {
+    return (
+      <EmptyState title={filter.tried ? 'No dram matches' : 'No bottle matches'}>
+        <Button label="Show all bottles" variant="secondary" onPress={() => setFilter(NO_FILTER)} />
+      </EmptyState>
+    );
+  }
+  if (found.length < bottles.length || lacking === 0 || selection.ids) return null;
+  return (
+    <>
+      <Text variant="small" tone="muted" center>
+        {`Details are missing for ${plural(lacking, filter.tried ? 'dram' : 'bottle')}.`}
+      </Text>
+      <Button label="Fill in details" variant="quiet" icon={WandSparklesIcon} onPress={onFillIn} />
+    </>
+  );
+}
+
+/** @param {{list: CellarListState, onOpen: (bottle: Bottle) => void}} props */
+export function CellarList({ list, onOpen }) {
   const { cellar, tried, items, found, filter, setFilter, revealId, selection } = list;
   const { ids: ticked, toggle } = selection;
   const navigation = useAppNavigation();
@@ -57,36 +89,6 @@ export function CellarList({ onOpen, ...list }) {
   const query = filter.query.trim();
   const isBare = bottles.length === 0 && !query;
   const unfound = query && items.length === 0 && mayBeName(query) ? query : undefined;
-
-  function footer() {
-    if (isBare) {
-      const showTried = () => setFilter({ ...NO_FILTER, tried: true });
-      return <EmptyCellar tried={tried.length} onShowTried={showTried} />;
-    }
-    if (query && !isNarrowed(filter) && !ticked) {
-      return <HaveIHadThis query={filter.query} rows={items} />;
-    }
-    if (items.length === 0) {
-      return (
-        <EmptyState title={filter.tried ? 'No dram matches' : 'No bottle matches'}>
-          <Button
-            label="Show all bottles"
-            variant="secondary"
-            onPress={() => setFilter(NO_FILTER)}
-          />
-        </EmptyState>
-      );
-    }
-    if (!isWhole || lacking.length === 0 || ticked) return null;
-    return (
-      <>
-        <Text variant="small" tone="muted" center>
-          {`Details are missing for ${plural(lacking.length, filter.tried ? 'dram' : 'bottle')}.`}
-        </Text>
-        <Button label="Fill in details" variant="quiet" icon={WandSparklesIcon} onPress={fillIn} />
-      </>
-    );
-  }
 
   return (
     <List
@@ -136,7 +138,7 @@ export function CellarList({ onOpen, ...list }) {
           />
         )
       }
-      footer={footer()}
+      footer={<Footer list={list} bottles={bottles} lacking={lacking.length} onFillIn={fillIn} />}
     />
   );
 }

@@ -50,7 +50,7 @@ export function CellarScreen({ navigation, Detail }) {
       scroll={false}
       footer={selection.ids && <BatchButtons bottles={selection.bottles} onDone={selection.stop} />}
     >
-      <CellarList {...state} onOpen={open} />
+      <CellarList list={state} onOpen={open} />
     </Screen>
   );
   if (!wide) return list;
