@@ -62,7 +62,9 @@ export function changesBetween(before, after) {
       const statuses = [before, after].map((journal) => ({
         status: recordsById(visibleJournal(journal), kind).get(id)?.status,
       }));
-      const pairs = [[earlier, record], ...(earlier?.levelAt !== record.levelAt ? [statuses] : [])];
+      // One that comes back is compared as it is stored, since a join may have redirected its links.
+      const latest = isBack && earlier ? storedNow.get(id) : record;
+      const pairs = [[earlier, latest], ...(earlier?.levelAt !== record.levelAt ? [statuses] : [])];
       const paths = earlier ? changedIn(kind, pairs) : typedInto(kind, record, before);
       // A step of a round may revive it, or give way to a copy that is further on.
       const mayGiveWay = old.has(id) && paths.length === 0;

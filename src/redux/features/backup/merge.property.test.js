@@ -314,8 +314,13 @@ class Household {
 
   async importCsv(device, other) {
     const { bottles, tastings } = other.shown;
+    const flights = recordsById(device.journal, kindOf('flights'));
     if (bottles.length + tastings.length > 0)
       device.undo = await device.import(await other.exportCsv(), { changes: 'leave' });
+    // A score for a dram that its evening lacks adds that pour, which is an edit of the evening.
+    for (const flight of device.journal.flights) {
+      if (flight !== (flights.get(flight.id) ?? flight)) this.excused.add(`flight:${flight.id}`);
+    }
   }
 
   undo(device) {
@@ -363,8 +368,11 @@ async function run(script) {
   for (const other of others) await home.restore(first, await home.backUp(other));
   for (const other of others) await home.restore(other, await home.backUp(first));
   // What one device has erased, a second may hold and a third revive, so that takes another turn.
-  if (devices.length > 2 && script.steps.some(({ deed }) => deed === 'empty'))
-    await exchange(...devices);
+  // Save erases a draft.
+  const mayHaveRevived =
+    script.steps.some(({ deed }) => deed === 'empty') ||
+    first.shown.unfinishedNotes.some(({ id }) => home.excused.has(`draft:${id}`));
+  if (devices.length > 2 && mayHaveRevived) await exchange(...devices);
 
   for (const device of devices) {
     expect(recordsShown(device)).toEqual(recordsShown(first));
