@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { Badge } from '../../../components/Badge';
+import { Segments } from '../../../components/forms/Segments';
 import { Card, Heading, Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -11,13 +13,14 @@ import {
 import { ShareButton } from '../../share/ShareButton';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { PlaceRow } from '../parts/PlaceRow';
+import { Ranking } from '../parts/Ranking';
 import { useShowMore } from '../../shared/useShowMore';
 
 /** @import { Result } from '../../../redux/features/club/result' */
 /** @import { Flight } from '../../../redux/records/kinds/flights' */
 
 /** @param {{flight: Flight, result: Result}} props */
-export function GroupRanking({ flight, result }) {
+function GroupRanking({ flight, result }) {
   const { ranking, unscored } = result;
   const { shown, more } = useShowMore(ranking, 'places', 12);
   return (
@@ -52,6 +55,32 @@ export function GroupRanking({ flight, result }) {
         </Text>
       )}
     </Card>
+  );
+}
+
+const WHOSE = [
+  { value: 'guests', title: 'Guests’' },
+  { value: 'own', title: 'Yours' },
+];
+
+/**
+ * The guests' ranking or, at a tap, the owner's own.
+ * @param {{flight: Flight, result: Result}} props
+ */
+export function Rankings({ flight, result }) {
+  const [whose, setWhose] = useState('guests');
+  const hasOwn = result.ownFavorite !== null;
+  return (
+    <Stack gap="sm">
+      {hasOwn && (
+        <Segments label="Whose ranking" options={WHOSE} value={whose} onChange={setWhose} />
+      )}
+      {hasOwn && whose === 'own' ? (
+        <Ranking flight={flight} />
+      ) : (
+        <GroupRanking flight={flight} result={result} />
+      )}
+    </Stack>
   );
 }
 

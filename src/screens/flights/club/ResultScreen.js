@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { Missing } from '../../shared/Missing';
 import { flightFacts } from '../parts/facts';
 import { TableScores } from '../parts/TableScores';
-import { GroupRanking, Opinions } from './GroupResult';
+import { Opinions, Rankings } from './GroupResult';
 
 /** @param {import('../../../navigation/routes').ScreenProps<'Result'>} props */
 export function ResultScreen({ navigation, route }) {
@@ -20,7 +20,7 @@ export function ResultScreen({ navigation, route }) {
     <Screen title="The result" onBack={navigation.goBack}>
       <Text tone="muted">{joinFacts(flight.name, flightFacts(flight, []))}</Text>
       <Columns>
-        {isScored && <GroupRanking flight={flight} result={result} />}
+        {isScored && <Rankings flight={flight} result={result} />}
         <Stack gap="sm">
           {isScored && <Opinions result={result} />}
           <TableScores flight={flight} besideResult />

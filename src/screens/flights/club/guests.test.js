@@ -47,7 +47,7 @@ test('a host who owns no bottles plans with those of the guests', async () => {
   expect(['brought by Anna', 'brought by Ben'].map(shows)).toEqual([true, true]);
 });
 
-test('a finished club night has one ranking, with the owner’s ratings in it', async () => {
+test('a finished club night shows the guests’ ranking, and the owner’s at a tap', async () => {
   const evening = aPastEvening(bottles, people, { name: 'Club night' });
   const tastings = bottles.map((bottle) => aTasting(bottle, { flightId: evening.id, rating: 77 }));
   const scores = scoresOf(evening, people, idsOf(bottles), [[80, 90]]);
@@ -56,6 +56,11 @@ test('a finished club night has one ranking, with the owner’s ratings in it', 
   await tap(evening.name);
   expect([shows('you 77'), screen.queryByText('Ranking')]).toEqual([true, null]);
   expect(screen.getAllByLabelText(/^Share/)).toHaveLength(1);
+
+  await tab('Yours');
+  expect([shows('you 77'), screen.getAllByLabelText('rated 77').length]).toEqual([false, 2]);
+  await tap('Share');
+  expect(shows('My ranking')).toBe(true);
 });
 
 async function openAnna(journal) {

@@ -17,7 +17,7 @@ import { MatButtons } from '../../pdf/PdfButtons';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useShowMore } from '../../shared/useShowMore';
 import { useStrengthUnit } from '../../shared/useStrength';
-import { GroupRanking, Opinions } from '../club/GroupResult';
+import { Opinions, Rankings } from '../club/GroupResult';
 import { CompareButton } from '../parts/CompareButton';
 import { flightFacts } from '../parts/facts';
 import { PourCard } from '../parts/PourCard';
@@ -30,16 +30,15 @@ import { DeletePlan } from './DeletePlan';
 /** @import { Flight } from '../../../redux/records/kinds/flights' */
 
 /**
- * The guests' result, which has the owner's ratings in it, or else the owner's ranking.
+ * The owner's ranking and, if guests have scored, their result.
  * @param {{flight: Flight, result: import('../../../redux/features/club/result').Result}} props
  */
 function Outcome({ flight, result }) {
   const isScored = result.ranking.length > 0;
   return (
     <Stack gap="sm">
-      {isScored && <GroupRanking flight={flight} result={result} />}
+      {isScored ? <Rankings flight={flight} result={result} /> : <Ranking flight={flight} />}
       {isScored && <Opinions result={result} />}
-      {!isScored && <Ranking flight={flight} />}
       <TableScores flight={flight} besideResult />
     </Stack>
   );
