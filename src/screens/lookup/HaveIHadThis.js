@@ -18,7 +18,7 @@ const STANDINGS = {
   finished: 'Finished',
   tried: 'Tried',
   gone: 'Tried',
-  scored: 'Scored by guests',
+  untried: 'Not tasted yet',
   wished: 'On your wishlist',
 };
 

@@ -112,14 +112,26 @@ test('a dram that only guests scored is not tried, in the search or on its page'
     scores: scoresOf(evening, people, idsOf([brora, lagavulin]), [[80, 85]]),
     tastings: [aTasting(lagavulin)],
   });
-  const said = () => ['Tried elsewhere', 'Scored by guests', 'Not tried'].map(shows);
+  const said = () => ['Tried elsewhere', 'Not tasted yet', 'Not tried'].map(shows);
   await ask('Lagavulin');
   expect(said()).toEqual([true, false, false]);
   await ask('Brora');
   expect(said()).toEqual([false, true, true]);
   expect(isOffered('Taste: Brora 30')).toBe(true);
   await tap('Brora 30');
-  expect(['Not tasted yet', 'Scored by guests, not owned'].map(shows)).toEqual([true, true]);
+  expect(['Not tasted yet', 'Tried, not owned'].map(shows)).toEqual([true, false]);
+});
+
+test.each([
+  ['a guest’s bottle that nobody has scored', {}, false],
+  ['a starred dram whose note is gone', { favorite: true }, true],
+  ['an unrated dram of an imported list', { id: 'i-a-b-c-1' }, true],
+])('%s: is it tried?', async (_, fields, isTried) => {
+  await launchWith({ bottles: [{ ...dram('Brora 30', 'Brora', 'Highlands', 30), ...fields }] });
+  await ask('Brora');
+  expect(['Tried elsewhere', 'Not tried'].map(shows)).toEqual([isTried, !isTried]);
+  await tap('Brora 30');
+  expect(shows('Tried, not owned')).toBe(isTried);
 });
 
 test.each([

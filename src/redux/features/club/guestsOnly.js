@@ -1,6 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { byId } from '../../common/collections.js';
 import { selectJournal } from '../../records/journal/visible.js';
+import { isBareDram } from '../../records/kinds/bottles.js';
+import { isImported } from '../../records/kinds/importedFiles.js';
 import { resultOfGlass } from '../../records/round/round.js';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
 import { selectScores } from '../../records/selectors/people.js';
@@ -31,13 +33,17 @@ const selectScoredIds = createSelector(
 /** @type {(a: Set<string>, b: Set<string>) => boolean} */
 const haveSameMembers = (a, b) => a.size === b.size && [...a].every((id) => b.has(id));
 
-/** The ids of the drams that guests have scored and the owner has not. They don't count as tried. */
+/**
+ * The ids of the drams that a guest brought or scored, and the owner has not rated. They don't count
+ * as tried. A bare dram with no note came with a flight, unless an imported list named it.
+ */
 export const selectGuestsOnly = createSelector(
   [selectEveryBottle, selectScoredIds, selectRatingsByBottle],
   (bottles, scored, ratings) =>
     new Set(
       bottles
-        .filter(({ id, owned }) => !owned && scored.has(id) && !ratings.has(id))
+        .filter(({ id, owned }) => !owned && !ratings.has(id))
+        .filter((dram) => scored.has(dram.id) || (isBareDram(dram) && !isImported(dram)))
         .map(({ id }) => id),
     ),
   // A new note seldom changes them, and the cellar's list should then stay as it is.

@@ -18,9 +18,16 @@ import { nearMatches } from './nearMatches.js';
 
 /**
  * In the order in which they answer "Have I had this?". `gone` is known only by its notes, and
- * `scored` only by guests.
+ * `untried` only through guests.
  */
-const STANDINGS = /** @type {const} */ (['owned', 'finished', 'tried', 'gone', 'scored', 'wished']);
+const STANDINGS = /** @type {const} */ ([
+  'owned',
+  'finished',
+  'tried',
+  'gone',
+  'untried',
+  'wished',
+]);
 
 /**
  * All that the journal has on one whisky.
@@ -65,7 +72,7 @@ const selectKnown = createSelector(
     };
     for (const bottle of bottles) {
       if (bottle.owned) add(bottle, isEmpty(bottle) ? 'finished' : 'owned');
-      else add(bottle, guestsOnly.has(bottle.id) ? 'scored' : 'tried');
+      else add(bottle, guestsOnly.has(bottle.id) ? 'untried' : 'tried');
     }
     for (const bottle of deletedBottles) if (lastNotes.has(bottle.id)) add(bottle, 'gone');
     for (const [key, note] of lastNotes) add(labelOfNote(note), 'gone', key);
@@ -129,7 +136,7 @@ export const selectAnswer = createSelector(
     if (whole.some(({ record }) => hasRow(record.id))) {
       const whiskies = whiskiesOf(whole);
       const [{ record, standings }] = whiskies;
-      if (whiskies.length === 1 && standings.every((standing) => standing === 'scored'))
+      if (whiskies.length === 1 && standings.every((standing) => standing === 'untried'))
         return { ...NO_ANSWER, unmet: { name: record.name, isWhisky: true } };
       // A note with no words says no more than its bottle's row.
       const listed = whiskies.filter(

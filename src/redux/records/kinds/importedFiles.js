@@ -18,6 +18,12 @@ import { defineKind } from '../base/defineKind.js';
 
 /** @typedef {Stored & ImportedFileFields} ImportedFile */
 
+/**
+ * Whether an import made this bottle or tasting. Only such ids start with a letter and a dash.
+ * @param {{id: string}} record
+ */
+export const isImported = ({ id }) => /^[itw]-/.test(id);
+
 /** @param {unknown} pair */
 const isPair = (pair) => isListOf(pair, (text) => typeof text === 'string');
 

@@ -22,9 +22,7 @@ export function Tried({ bottle, twins }) {
   const inCellar = twins.filter(({ owned, status }) => owned && status !== 'empty').length;
   return (
     <Stack gap="sm" style={styles.tried}>
-      <Text variant="strong">
-        {isGuestsOnly ? 'Scored by guests, not owned' : 'Tried, not owned'}
-      </Text>
+      <Text variant="strong">{isGuestsOnly ? 'Not owned' : 'Tried, not owned'}</Text>
       {inCellar > 0 && (
         <Text variant="small" tone="muted">
           {`Your cellar has ${plural(inCellar, 'bottle')} like it.`}

@@ -21,7 +21,7 @@ export function MatchNotices({ found, agreed, toggle }) {
         <CheckRow
           label={
             isGuestsOnly
-              ? 'Your guests have scored this: bring their scores along'
+              ? 'Your guests have had this: bring its details and scores along'
               : `You have tried this: bring its ${tastings ? plural(tastings, 'tasting') : 'details'} along`
           }
           checked={Boolean(agreed.dram)}

@@ -1,9 +1,9 @@
 import { noteProblem } from '../../../common/input/fields.js';
 import { NOTE_LIMIT } from '../../../common/shapes.js';
 import { fold } from '../../../common/text.js';
+import { isImported } from '../../../records/kinds/importedFiles.js';
 import { readMaker } from '../../../whisky/distilleries/readName.js';
 import { blankBottle } from '../rows/blanks.js';
-import { partsOf } from '../rows/identity.js';
 import { offerUpdate } from '../rows/updates.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
@@ -63,7 +63,7 @@ function saidOf(whisky, old, { joins }) {
 
 /** @type {(whisky: Whisky, old: Bottle, isSameList: boolean, sheet: Sheet) => Bottle} */
 function updated(whisky, old, isSameList, sheet) {
-  const origin = { isImported: Boolean(partsOf(old.id).what) };
+  const origin = { isImported: isImported(old) };
   const isEdited = (/** @type {string} */ field) => sheet.isEdited('bottles', old, field, origin);
   const said = saidOf(whisky, old, sheet);
   for (const [field, value] of Object.entries(said)) {

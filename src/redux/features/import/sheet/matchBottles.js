@@ -1,6 +1,7 @@
 import { addTo } from '../../../common/collections.js';
 import { perRecord } from '../../../common/memo.js';
 import { fold } from '../../../common/text.js';
+import { isImported } from '../../../records/kinds/importedFiles.js';
 import { bottlingKey, factsAgree } from '../../../whisky/twins.js';
 import { nameDigest, partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
@@ -40,8 +41,7 @@ function waysInList(index, { isEdited }) {
       !bottle.boughtOn ||
       !cells.boughtOn?.value ||
       [cells.boughtOn.value, cells.boughtOn.key].includes(bottle.boughtOn) ||
-      (Boolean(partsOf(bottle.id).what) &&
-        isEdited('bottles', bottle, 'boughtOn', { isImported: true }));
+      (isImported(bottle) && isEdited('bottles', bottle, 'boughtOn', { isImported: true }));
   /** @type {(whisky: Whisky) => (bottle: Bottle) => boolean} Two numbers at Whiskybase are two bottles. */
   const isTwin = (whisky) => (bottle) =>
     !(partsOf(whisky.id).source === 'w' && partsOf(bottle.id).source === 'w') &&

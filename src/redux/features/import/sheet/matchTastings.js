@@ -1,4 +1,5 @@
 import { byId } from '../../../common/collections.js';
+import { isImported } from '../../../records/kinds/importedFiles.js';
 import { bottlingKey, factsAgree, nameKey } from '../../../whisky/twins.js';
 import { digest, idMaker, partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
@@ -17,9 +18,6 @@ const LABELLED = /^[^:\n]{1,60}: .*$/gm;
 
 /** @type {(bottleId: string | null, day: string) => string} A list's row has one tasting a day. */
 const listId = (bottleId, day) => `t-${digest(`${bottleId} ${day}`)}`;
-
-/** @param {Tasting} tasting */
-export const isImported = ({ id }) => /^[it]-/.test(id);
 
 /**
  * Whether its row had no day. An earlier version then gave it one.

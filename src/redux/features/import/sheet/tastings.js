@@ -1,11 +1,11 @@
 import { fold } from '../../../common/text.js';
 import { linkTo } from '../../../records/kinds/bottleLink.js';
+import { isImported } from '../../../records/kinds/importedFiles.js';
 import { LABEL_FACTS } from '../../../whisky/label.js';
 import { blankTasting } from '../rows/blanks.js';
 import { noteLine } from '../rows/cells.js';
 import { offerUpdate } from '../rows/updates.js';
 import { joinLines } from '../values/text.js';
-import { isImported } from './matchTastings.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../../records/kinds/tastings.js' */
