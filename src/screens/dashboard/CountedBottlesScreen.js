@@ -3,11 +3,15 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/frames/List';
 import { Screen } from '../../components/frames/Screen';
+import { Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
 import { formatPrice } from '../../redux/common/input/prices';
+import { joinFacts } from '../../redux/common/text';
 import { isPriced } from '../../redux/features/cellar/cost';
 import { selectListedBottles } from '../../redux/features/dashboard/lists';
 import { countInWords } from '../../redux/features/cellar/labels';
+import { selectBottlesById } from '../../redux/records/selectors/bottles';
 import { BottleRow } from '../shared/bottles/BottleRow';
 import { useShownState } from '../shared/useShownState';
 
@@ -31,6 +35,23 @@ function pricedInWords(bottles) {
 }
 
 /**
+ * Its price still counts, but it has no page.
+ * @param {{bottle: Bottle}} props
+ */
+function DeletedRow({ bottle }) {
+  return (
+    <Stack accessible style={{ gap: 0, paddingVertical: space.sm }}>
+      <Text variant="strong" tone="muted">
+        {bottle.name}
+      </Text>
+      <Text variant="small" tone="muted">
+        {joinFacts(priceOf(bottle), 'Deleted bottle')}
+      </Text>
+    </Stack>
+  );
+}
+
+/**
  * The bottles behind a figure.
  * @param {import('../../navigation/routes').ScreenProps<'CountedBottles'>} props
  */
@@ -39,20 +60,24 @@ export function CountedBottlesScreen({ navigation, route }) {
   const state = useShownState();
   const bottles = useMemo(() => selectListedBottles(state, query), [query, state]);
   const isMoney = 'currency' in query;
+  const present = selectBottlesById(state);
   const open = useCallback(
     (/** @type {Bottle} */ { id }) => navigation.push('Bottle', { id }),
     [navigation],
   );
   const render = useCallback(
-    (/** @type {Bottle} */ bottle) => (
-      <BottleRow
-        bottle={bottle}
-        onPress={open}
-        figure={isMoney ? priceOf(bottle) : undefined}
-        star
-      />
-    ),
-    [isMoney, open],
+    (/** @type {Bottle} */ bottle) =>
+      present.has(bottle.id) ? (
+        <BottleRow
+          bottle={bottle}
+          onPress={open}
+          figure={isMoney ? priceOf(bottle) : undefined}
+          star
+        />
+      ) : (
+        <DeletedRow bottle={bottle} />
+      ),
+    [isMoney, open, present],
   );
   return (
     <Screen title={title} onBack={navigation.goBack} scroll={bottles.length === 0}>

@@ -1,3 +1,4 @@
+import { Device } from '../../../../test/device.js';
 import { aBottle, after, aTasting, bottleDeleted, journalOf } from '../../../../test/records.js';
 import { seeded } from '../../../../test/rounds.js';
 import { pourAdded } from '../../records/kinds/pours.js';
@@ -46,6 +47,26 @@ test('twins and samples are paid for one by one, and pours lower what the shelf 
     ['', 9.9, 1, 1],
   ]);
   expect([pounds.currency, ...figure(pounds.spent)]).toEqual(['£', 45, 1, 2]);
+});
+
+test('a deleted bottle whose tastings are kept was still paid for, also once it is erased', () => {
+  const bought = { price: 70, currency: '€', boughtOn: '2025-12-31', rating: 90 };
+  const { journal } = stateOf(
+    [
+      { id: 'drunk', ...bought },
+      { id: 'mistake', ...bought },
+    ],
+    bottleDeleted({ bottle: { id: 'drunk' }, keepTastings: true }),
+    bottleDeleted({ bottle: { id: 'mistake' }, keepTastings: false }),
+  );
+  const erased = new Device(journal);
+  erased.emptyRecentlyDeleted();
+  for (const state of [{ journal }, erased.state]) {
+    const [{ currency, spent, years, onShelf }] = selectSpending(state);
+    expect([currency, ...figure(spent), years[0].year]).toEqual(['€', 70, 1, 0, '2025']);
+    expect(figure(onShelf)).toEqual([0, 0, 0]);
+    expect(selectBestBuys(state, spent.priced)).toEqual([]);
+  }
 });
 
 test.each([1, 2, 3])('every figure of a mixed cellar equals its sum in cents (seed %i)', (seed) => {

@@ -1,10 +1,15 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addTo } from '../../common/collections.js';
+import { memoizeList } from '../../common/memo.js';
 import { compareText } from '../../common/text.js';
+import { selectJournal } from '../../records/journal/visible.js';
 import { selectCellar } from '../../records/selectors/bottles.js';
+import { selectRatingsByBottle } from '../../records/selectors/tastings.js';
 import { byCurrency, isPriced } from '../cellar/cost.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
+/** @import { Ratings } from '../../records/selectors/tastings.js' */
+/** @import { State } from '../../store.js' */
 /** @import { PricedBottle } from '../cellar/cost.js' */
 
 /**
@@ -14,9 +19,6 @@ import { byCurrency, isPriced } from '../cellar/cost.js';
 
 /** @type {(bottle: Bottle) => string} Empty if the day is unknown. */
 const yearBought = ({ boughtOn }) => boughtOn?.slice(0, 4) ?? '';
-
-/** @param {Bottle} bottle */
-const isInStock = ({ status }) => status !== 'empty';
 
 /** @type {(priced: PricedBottle[], unpriced: Bottle[], costOf?: (bottle: PricedBottle) => number) => Sum} */
 const sumOf = (priced, unpriced, costOf = ({ price }) => price) => ({
@@ -41,13 +43,27 @@ function sumsByYear(priced, unpriced) {
     }));
 }
 
+const pricedAndRated = memoizeList(
+  /** @type {(bottles: Bottle[], ratings: Map<string | null, Ratings>) => Bottle[]} */
+  (bottles, ratings) => bottles.filter((bottle) => isPriced(bottle) && ratings.has(bottle.id)),
+);
+
+/**
+ * A deleted bottle whose tastings were kept has been drunk. Any other may have been a mistake.
+ * @param {State} state
+ */
+const selectDrunk = (state) =>
+  pricedAndRated(selectJournal(state).deletedBottles, selectRatingsByBottle(state));
+
 /** What was spent in each currency, the commonest first. Without prices it is empty. */
 export const selectSpending = createSelector(
-  [selectCellar],
-  (cellar) => {
+  [selectCellar, selectDrunk],
+  (cellar, drunk) => {
+    const gone = new Set(drunk);
+    const isInStock = (/** @type {Bottle} */ one) => one.status !== 'empty' && !gone.has(one);
     // Most samples are gifts, so none is missed for its price.
     const unpriced = cellar.filter((bottle) => !isPriced(bottle) && !bottle.sample);
-    return byCurrency(cellar).map(({ key, currency, bottles }) => ({
+    return byCurrency(cellar.concat(drunk)).map(({ key, currency, bottles }) => ({
       key,
       currency,
       spent: sumOf(bottles, unpriced),

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { input, isOffered, launchWith, shows, tap, type } from '../../../../test/app';
+import { input, isOffered, launchWith, shows, tab, tap, type } from '../../../../test/app';
 import { aBottle, aRecord, aTasting } from '../../../../test/records';
 import { linkTo } from '../../../redux/records/kinds/bottleLink';
 
@@ -186,4 +186,16 @@ test('a low bottle can be wished for, and deleting it says that its price goes t
   expect(isOffered('Want it')).toBe(true);
   await tap('Delete bottle');
   expect(shows('Its price will no longer count in what you have spent.')).toBe(true);
+});
+
+test('a bottle that is deleted without its tastings stays in what was spent', async () => {
+  const oban = aBottle({ name: 'Oban', levelPct: 0, price: 60, currency: '€' });
+  await launchWith({ bottles: [oban], tastings: [aTasting(oban)] });
+  await tap('Oban');
+  await tap('Delete bottle');
+  expect(shows('A price stays in what you have spent only with its tastings.')).toBe(true);
+  await tap('Delete, keep 1 tasting');
+  await tab('Dashboard');
+  await tap('Spent');
+  expect([shows('€60 · Deleted bottle'), isOffered('Oban')]).toEqual([true, false]);
 });

@@ -36,10 +36,14 @@ export function DeleteBottles({ bottles, label = `Delete ${bottleNoun(bottles[0]
   const linked = useLinkedInWords(ids);
   const many = bottles.length > 1;
   const what = bottles.length === 1 ? bottles[0].name : countInWords(bottles);
+  const ratings = useAppSelector(selectRatingsByBottle);
+  const paid = bottles.filter((bottle) => isPriced(bottle) && bottle.price > 0);
   const losses = [
     linked && `${many ? 'They have' : 'It has'} ${linked}.`,
-    bottles.some((bottle) => isPriced(bottle) && bottle.price > 0) &&
-      `${many ? 'Their prices' : 'Its price'} will no longer count in what you have spent.`,
+    paid.some(({ id }) => ratings.has(id))
+      ? 'A price stays in what you have spent only with its tastings.'
+      : paid.length > 0 &&
+        `${many ? 'Their prices' : 'Its price'} will no longer count in what you have spent.`,
   ];
 
   /** @type {(label: string, withLinked: boolean) => {label: string, onPress: () => void}} */
