@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { isOffered, launchWith, shows, tab, tap, type } from '../../test/app';
 import { aBottle, aFlight, aTasting, journalOf } from '../../test/records';
 import { answers, withRound } from '../../test/rounds';
+import { changesInWords } from '../redux/records/journal/describe';
+import { kindOf } from '../redux/records/journal/journal';
 import { blindMat } from './pdf/printing';
 
 const bottles = [aBottle({ name: 'Dickel', abv: 42 }), aBottle({ name: 'Turkey', abv: 50.5 })];
@@ -50,4 +52,26 @@ test('a note is found by its bottle’s proof', async () => {
   await tab('Tastings');
   await type('Search', '101 proof');
   expect(['Turkey', 'Dickel'].map(shows)).toEqual([true, false]);
+});
+
+test('a bottle whose strength is missing lacks its proof', async () => {
+  const unknown = aBottle({ name: 'Stagg', abv: null });
+  const flights = [aFlight(bottles, { theme: 'proofLadder', size: 3 })];
+  await launchWith({ bottles: [...bottles, unknown], settings, flights });
+  await tab('Dashboard');
+  expect(screen.queryAllByLabelText(/ABV/)).toEqual([]);
+  await tab('Flights');
+  await tap('Burns Night');
+  expect(shows('1 bottle with no proof')).toBe(true);
+  await tap('Fill in details');
+  expect(shows('Proof unknown')).toBe(true);
+  expect(screen.queryAllByText(/ABV/)).toEqual([]);
+});
+
+test('a change of strength is listed in proof', () => {
+  const [old] = bottles;
+  const journal = journalOf({ settings });
+  expect(changesInWords(kindOf('bottles'), old, { ...old, abv: 45 }, journal)).toEqual([
+    { label: 'Strength', from: '84 proof', to: '90 proof' },
+  ]);
 });

@@ -15,6 +15,9 @@ export const inStrengthUnit = (words, unit) =>
 /** @type {(title: string, unit: StrengthUnit) => string} Of a fact's titles, only "ABV" changes. */
 export const titleInUnit = (title, unit) => (title === 'ABV' && unit === 'proof' ? 'Proof' : title);
 
+/** @type {(unit: StrengthUnit) => string} What a sentence calls a strength. */
+export const strengthNoun = (unit) => (unit === 'proof' ? 'proof' : 'ABV');
+
 /** @type {(points: number, unit: StrengthUnit) => string} A gap in ABV: "2 points", or "4 proof". */
 export const formatStrengthStep = (points, unit) =>
   unit === 'proof' ? formatStrength(points, unit) : plural(points, 'point');

@@ -26,7 +26,7 @@ const inBrief = (...texts) => shortened(joinFacts(...texts).replace(/\n+/g, ' ·
 /** @type {(bottle: Bottle, unit: VolumeUnit, strength: string | null) => string[]} */
 const bottleLines = (bottle, unit, strength) => [
   joinFacts(
-    strength ?? (bottle.owned && 'ABV unknown'),
+    strength ?? (bottle.owned && 'Strength unknown'),
     bottle.spiritType !== 'whisky' && capitalize(bottle.spiritType),
     bottle.style,
     bottle.batch && `batch or barrel ${bottle.batch}`,

@@ -5,6 +5,7 @@ import { lineProblem } from '../../../redux/common/input/fields';
 import { plural } from '../../../redux/common/text';
 import { filledByHand } from '../../../redux/features/cellar/missingDetails';
 import { abvText, readAbv } from '../../../redux/whisky/fields';
+import { strengthNoun } from '../../../redux/whisky/strengthWords';
 import { PeatChoice } from '../../shared/bottles/PeatChoice';
 import { StrengthField } from '../../shared/bottles/StrengthField';
 import { SuggestField } from '../../shared/bottles/SuggestField';
@@ -72,7 +73,7 @@ export function DetailsDialog({ gap, gaps, onSave, onClose }) {
       {lacks.peatLevel && <PeatChoice value={peatLevel} onChange={setPeatLevel} />}
       {siblings.length > 0 && (
         <CheckRow
-          label={`Also for ${plural(siblings.length, 'other bottle')} of ${distillery}${lacks.abv ? ', except the ABV' : ''}`}
+          label={`Also for ${plural(siblings.length, 'other bottle')} of ${distillery}${lacks.abv ? `, except the ${strengthNoun(unit)}` : ''}`}
           checked={forAll}
           onToggle={() => setForAll(!forAll)}
         />

@@ -80,7 +80,10 @@ export function FillInDetailsScreen({ navigation, route }) {
   if (gaps.length === 0) {
     return (
       <Screen {...bar} footer={footer}>
-        <EmptyState title="Nothing to fill in" text="Every bottle has its ABV, region and peat." />
+        <EmptyState
+          title="Nothing to fill in"
+          text="Every bottle has its strength, region and peat."
+        />
       </Screen>
     );
   }

@@ -8,7 +8,8 @@ import { radius, space, useColors, usePaint } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { capitalize, joinFacts } from '../../../redux/common/text';
 import { PEAT_NAMES } from '../../../redux/whisky/label';
-import { useStrength } from '../../shared/useStrength';
+import { strengthNoun } from '../../../redux/whisky/strengthWords';
+import { useStrength, useStrengthUnit } from '../../shared/useStrength';
 
 /** @import { Gap } from '../../../redux/features/cellar/missingDetails' */
 
@@ -18,6 +19,7 @@ export const GapRow = memo(
     const { accent } = useColors();
     const { fill } = usePaint();
     const strength = useStrength();
+    const noun = strengthNoun(useStrengthUnit());
     const { bottle, lacks, suggestion } = gap;
     const { abv = null, region, peatLevel } = suggestion ?? {};
     const offered = joinFacts(
@@ -26,7 +28,7 @@ export const GapRow = memo(
       typeof peatLevel === 'number' && PEAT_NAMES[peatLevel],
     );
     const unknown = joinFacts(
-      lacks.abv && !abv && 'ABV unknown',
+      lacks.abv && !abv && `${noun} unknown`,
       lacks.region && !region && 'region unknown',
       lacks.peatLevel && peatLevel === undefined && 'peat unknown',
     );

@@ -4,7 +4,9 @@ import { Card } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { listWords, plural } from '../../../redux/common/text';
 import { namesOf } from '../../../redux/features/planner/pour';
+import { strengthNoun } from '../../../redux/whisky/strengthWords';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useStrengthUnit } from '../../shared/useStrength';
 import { GapWishes } from '../../wishes/GapWishes';
 
 /**
@@ -13,6 +15,7 @@ import { GapWishes } from '../../wishes/GapWishes';
  */
 export function Gaps({ planning: { plan, report, fillUp } }) {
   const navigation = useAppNavigation();
+  const noun = strengthNoun(useStrengthUnit());
   const { gaps, offered, toFillIn, withoutAbv, wishes } = report;
   const unknown = [...toFillIn, ...withoutAbv];
   if (gaps.length + offered.length + unknown.length === 0) return null;
@@ -41,7 +44,9 @@ export function Gaps({ planning: { plan, report, fillUp } }) {
         </Text>
       )}
       {withoutAbv.length > 0 && (
-        <Text>The planner leaves out {plural(withoutAbv.length, 'bottle')} with no ABV.</Text>
+        <Text>
+          The planner leaves out {plural(withoutAbv.length, 'bottle')} with no {noun}.
+        </Text>
       )}
       {unknown.length > 0 && (
         <Button
