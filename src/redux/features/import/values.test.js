@@ -113,6 +113,19 @@ test.each([
   expect((await imported(text)).bottles[0].name).toBe(name);
 });
 
+test.each([
+  ['Name,Brand\nOban 14,Oban\nJura 10,Jura\nBaker’s,Jim Beam', 'Baker’s', 'Brand: Jim Beam'],
+  ['Name,Brand\nOban 14,Oban\nJura 10,Jura\n12 years,Aberlour', 'Aberlour 12 years', ''],
+  ['Name,Brand\nOban 14,Oban\nTen,Jura\nUigeadail,Ardbeg', 'Ardbeg Uigeadail', ''],
+  ['Brand,Name\nOban,Oban 14\nJura,Jura 10\nArdbeg,Uigeadail', 'Ardbeg Uigeadail', ''],
+])('a brand goes before a name unless the names are whole: %j', async (text, name, notes) => {
+  const { bottles } = await imported(text);
+  expect([bottles[0], bottles[2]]).toMatchObject([
+    { name: 'Oban 14', notes: '' },
+    { name, notes },
+  ]);
+});
+
 describe('questions', () => {
   test.each([
     ['Date', ['3/4/2019', '25/4/2019'], { dateOrder: 'day' }],

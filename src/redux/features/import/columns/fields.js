@@ -44,6 +44,7 @@ export const SHEET_FIELDS = {
     nombre, nome, namn, navn`,
   ),
   brand: label('Start of the name', is.short, 'brand, marke, marque, merk'),
+  maker: label('Brand, apart from the name'),
   series: label(
     'End of the name',
     is.short,

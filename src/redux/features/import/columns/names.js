@@ -32,14 +32,29 @@ const saysName = ({ header }) => meaningsOf(header).some(({ field }) => field ==
 /** @param {Column} column */
 export const varietyOf = ({ values }) => new Set(values).size / values.length;
 
+/** @type {(name: Column, maker: Column, rows: Row[]) => string[][]} Of some rows that have both. */
+const pairsOf = (name, maker, rows) =>
+  sampleOf(rows, 60)
+    .map(({ cells }) => [valueOf(cells[name.at]), valueOf(cells[maker.at])])
+    .filter((pair) => pair.every(Boolean));
+
+/**
+ * Whether the names are whole without the brand, which then is only the maker of the few that don't
+ * name it. That takes more evidence where the brand comes first.
+ * @type {(name: Column, brand: Column, rows: Row[]) => boolean}
+ */
+function isWhole(name, brand, rows) {
+  const pairs = pairsOf(name, brand, rows);
+  const whole = pairs.filter(([own, maker]) => namesMaker(own, maker));
+  return whole.length > pairs.length * (brand.at < name.at ? 0.8 : 0.5);
+}
+
 /**
  * Whether a column holds only what follows the distillery, such as "Uigeadail" or "12".
  * @type {(name: Column, distillery: Column, rows: Row[]) => boolean}
  */
 function isPartial(name, distillery, rows) {
-  const pairs = sampleOf(rows, 60)
-    .map(({ cells }) => [valueOf(cells[name.at]), valueOf(cells[distillery.at])])
-    .filter(([own, maker]) => own && maker);
+  const pairs = pairsOf(name, distillery, rows);
   const whole = pairs.filter(([own, maker]) => namesMaker(own, maker) || is.knownWhisky(own));
   const startsWithAge = is.mostly(name.values, (value) => /^\d\d?\b/.test(value), 0.1);
   return whole.length < pairs.length / 3 && (distillery.at < name.at || startsWithAge);
@@ -53,7 +68,9 @@ function isPartial(name, distillery, rows) {
  * @returns {Naming | undefined} If no header tells.
  */
 export function settleName(columns, rows, answer) {
-  const [name, distillery] = ['name', 'distillery'].map((field) => columnFor(columns, field));
+  const [name, brand, distillery] = ['name', 'brand', 'distillery'].map((field) =>
+    columnFor(columns, field),
+  );
   const free = columns.filter(
     ({ field, header, values }) =>
       field === 'extra' && !meansNoField(header) && is.mostly(values, is.wordy, 0.3),
@@ -63,7 +80,8 @@ export function settleName(columns, rows, answer) {
   if (name || columnFor(columns, 'series')) {
     const isBare = name && is.mostly(name.values, isBareMaker);
     for (const column of isBare ? free : named) column.mayName = true;
-    if (!name || hasAny(columns, ['series', 'brand'])) return undefined;
+    if (name && brand && isWhole(name, brand, rows)) brand.field = 'maker';
+    if (!name || brand || columnFor(columns, 'series')) return undefined;
     if (isBare && named[0] && varietyOf(named[0]) > 0.3) named[0].field = 'series';
     else if (distillery && isPartial(name, distillery, rows)) name.field = 'series';
     return undefined;

@@ -131,6 +131,9 @@ export function entryOf(read, sheet, namesOf) {
 
   const row = new RowValues(cells);
   const label = labelOf(name, row);
+  // Ids are made of the name with its brand, wherever that goes.
+  const branded = cells.maker ? nameOf({ ...cells, brand: cells.maker }) : name;
+  if (branded !== name) row.keepInNotes(cells.maker);
   const { stock, assumed, copies } = stockOf(label.name, row, sheet);
   if (stock.owned) assumed.ageYears = impliedAge(label, row);
 
@@ -156,7 +159,10 @@ export function entryOf(read, sheet, namesOf) {
     row: number,
     cells,
     texts,
-    name: namesOf(label.name),
+    name:
+      branded === name
+        ? namesOf(label.name)
+        : { ...namesOf(label.name), digest: namesOf(branded).digest },
     variant,
     label,
     stock,

@@ -19,16 +19,20 @@ const ONLY_AN_AGE = /^\d\d?[ -]?(y|yo|yrs?|years?)?([ -]old)?$/i;
 const ONLY_MARKS = /^[ -/:-@[-`{-~]*(csv)?$/;
 
 /** @type {(cells: ReadRow['cells']) => boolean} Such a row belongs to the distillery above it. */
-export const isOnlyAnAge = ({ brand, name, series, distillery }) =>
-  !brand && !distillery && !(name && series) && ONLY_AN_AGE.test((name ?? series)?.text ?? '');
+export const isOnlyAnAge = ({ brand, maker, name, series, distillery }) =>
+  !brand &&
+  !maker &&
+  !distillery &&
+  !(name && series) &&
+  ONLY_AN_AGE.test((name ?? series)?.text ?? '');
 
 /**
- * Brand, name and series in one. The distillery stands in where they would name no whisky.
+ * Brand, name and series in one. The maker or the distillery stands in where they would name no whisky.
  * @param {ReadRow['cells']} cells
  */
-export function nameOf({ brand, name, series, distillery, ageYears }) {
+export function nameOf({ brand, maker: apart, name, series, distillery, ageYears }) {
   const own = name && !ONLY_MARKS.test(name.text) ? name.text : '';
-  const maker = brand?.text ?? ((!own || ONLY_AN_AGE.test(own)) && distillery?.text);
+  const maker = brand?.text ?? ((!own || ONLY_AN_AGE.test(own)) && (apart ?? distillery)?.text);
   const rest = own && series ? `${own} ${series.text}` : own || (series?.text ?? '');
   if (!maker) return rest;
   if (!rest) return ageYears?.value ? `${maker} ${ageYears.value}` : maker;
