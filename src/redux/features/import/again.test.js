@@ -8,6 +8,7 @@ import {
   journalOf,
   shown,
 } from '../../../../test/records.js';
+import { byId } from '../../common/collections.js';
 import { upgrade, upgradeLists } from '../../device/storage/upgrade.js';
 import { bottleEdited } from '../../records/kinds/bottles.js';
 import { applyPatch, kindOf } from '../../records/journal/journal.js';
@@ -240,6 +241,14 @@ test("a log's rows share what they know, and an ABV tells namesakes apart", asyn
   expect(tastings[0].comment).toBe('first');
 });
 
+test('an undated tasting takes the day of one row, and keeps it against the next', async () => {
+  let { journal } = await imported('Name,Rating\nOban,85');
+  for (const day of ['2020-01-01', '2021-01-01']) {
+    ({ journal } = await imported(`Name,Date,Rating\nOban,${day},85`, { journal, name: day }));
+  }
+  expect(journal.tastings.map(({ date }) => date)).toEqual(['2021-01-01', '2020-01-01']);
+});
+
 test('ids stay the same in every version, or old files would come in again', async () => {
   const { bottles, tastings } = await imported('Name,ABV,Rating\nOban 14,43,85');
   const log = await imported('Name,Date,Rating\nOban 14,2020-01-01,85');
@@ -267,16 +276,27 @@ test('a dram that becomes a bottle keeps its own age, or gains the one in its na
 
 test.each(JSON.parse(fixture('imported-0.2.0.json')))(
   'a sheet that 0.2.0 imported adds no second copy: $shape',
-  async ({ text, bottles, tastings }) => {
+  // `more` counts the bottles that 0.2.0 joined with another, or left out.
+  async ({ text, bottles, tastings, answers, more = 0 }) => {
     const upgraded = (list, records) => records.map((one) => upgrade(one, kindOf(list), 2));
     const put = { bottles: upgraded('bottles', bottles), tastings: upgraded('tastings', tastings) };
     const stored = applyPatch(journalOf(), { put });
     const journal = applyPatch(stored, { put: upgradeLists(stored, 2) });
 
-    const again = await imported(text, { journal });
-    expect(again).toMatchObject({ bottles: [], tastings: [], scores: [], leftOut: [] });
-    const owned = (lists) => lists.bottles.map((bottle) => bottle.owned);
-    expect(owned(again.journal)).toEqual(owned(journal));
+    const again = await imported(text, { journal, answers });
+    expect(again).toMatchObject({
+      bottles: { length: more },
+      tastings: [],
+      scores: [],
+      leftOut: [],
+    });
+    const updated = byId(again.journal.bottles);
+    for (const { id, owned, distillery, ageYears } of journal.bottles) {
+      const facts = Object.entries({ owned, distillery, ageYears }).filter(
+        ([, fact]) => fact !== null,
+      );
+      expect(updated.get(id)).toMatchObject(Object.fromEntries(facts));
+    }
     expect((await imported(text, { journal: again.journal })).journal).toBe(again.journal);
   },
 );

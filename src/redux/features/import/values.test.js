@@ -126,6 +126,14 @@ test.each([
   ]);
 });
 
+test('whole names that are alike stay apart under different brands', async () => {
+  const rows = ['Oban 14,Oban', 'Jura 10,Jura', 'Arran 10,Arran', 'Rye,Bulleit', 'Rye,Sazerac'];
+  const { bottles } = await imported(`Name,Brand\n${rows.join('\n')}`, {
+    answers: { holds: 'tried' },
+  });
+  expect(bottles.slice(3).map(({ notes }) => notes)).toEqual(['Brand: Bulleit', 'Brand: Sazerac']);
+});
+
 describe('questions', () => {
   test.each([
     ['Date', ['3/4/2019', '25/4/2019'], { dateOrder: 'day' }],

@@ -163,7 +163,7 @@ export function entryOf(read, sheet, namesOf) {
       branded === name
         ? namesOf(label.name)
         : { ...namesOf(label.name), digest: namesOf(branded).digest },
-    variant,
+    variant: branded === name ? variant : variant + fold(branded),
     label,
     stock,
     assumed,

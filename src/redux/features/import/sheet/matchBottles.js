@@ -1,10 +1,8 @@
-import { addTo } from '../../../common/collections.js';
-import { perRecord } from '../../../common/memo.js';
-import { fold } from '../../../common/text.js';
 import { isImported } from '../../../records/kinds/importedFiles.js';
-import { bottlingKey, factsAgree } from '../../../whisky/twins.js';
-import { nameDigest, partsOf } from '../rows/identity.js';
+import { bottlingKey } from '../../../whisky/twins.js';
+import { partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
+import { agree, formerNames, misnamedFinder } from './earlier.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { Sheet } from '../planFile.js' */
@@ -25,12 +23,8 @@ const namesOf = ({ entries: [{ name }] }) => [name.key, name.digest];
 /** @type {(whisky: Whisky) => string} */
 const whatOf = ({ id }) => partsOf(id).what ?? '';
 
-/** @type {(whisky: Whisky, bottle: Bottle) => boolean} 0.2.0 took an age under "Year" for a vintage. */
-const agree = ({ label }, bottle) =>
-  factsAgree(
-    bottle.vintage === String(label.ageYears) ? { ...label, ageYears: null } : label,
-    bottle,
-  );
+/** @type {(whisky: Whisky) => number} One with few facts fits any namesake, so it chooses last. */
+const factCount = ({ label, isSpare }) => (isSpare ? 0 : Object.keys(label).length);
 
 /** @type {(index: Index, sheet: Sheet) => Way[]} */
 function waysInList(index, { isEdited }) {
@@ -98,30 +92,13 @@ const waysInLog = (index) => [
 ];
 
 /**
- * Finds the bottle that an import made of a row while it took another column for the name. All of
- * today's name is then in that record somewhere: in its name, its distillery or a line of its notes.
- * @type {(index: Index, sheet: Sheet) => Way[1]}
+ * Finds the bottle that an import made of a row while it took another column for the name.
+ * @type {(index: Index, isMisnamed: ReturnType<typeof misnamedFinder>, sheet: Sheet) => Way[1]}
  */
-function underFormerName(index, { pending, joins }) {
-  /** @type {Map<string | null, string[]>} */
-  const comments = new Map();
-  for (const { bottleId, comment } of pending.shown('tastings')) addTo(comments, bottleId, comment);
-  const textsOf = perRecord((/** @type {Bottle} */ { id, name, distillery, notes }) => {
-    const lines = [notes, ...(comments.get(id) ?? [])].join('\n').split('\n');
-    const values = lines.map((line) => line.slice(line.indexOf(': ') + 1));
-    return new Set([name, distillery, ...values].map((text) => fold(text?.trim())));
-  });
-  return ({ id, label, entries: [{ cells, texts }] }) => {
-    const parts = [cells.brand, cells.name, cells.series].flatMap((cell) => cell?.text ?? []);
-    const withAge = [label.distillery, label.ageYears].join(' ');
-    const names = [...parts, parts.join(' '), withAge, ...texts.slice(0, 12)];
-    const keys = names.filter((name) => name && name.length < 200).map(nameDigest);
-    const needed = parts.concat(label.distillery ?? []).map(fold);
-    /** @param {Bottle} bottle */
-    const fits = (bottle) =>
-      parts.length > 0 &&
-      fold(bottle.name) !== fold(label.name) &&
-      needed.every((text) => textsOf(bottle).has(text));
+function underFormerName(index, isMisnamed, { joins }) {
+  return ({ id, entries: [entry] }) => {
+    const keys = formerNames(entry);
+    const fits = (/** @type {Bottle} */ bottle) => isMisnamed(entry, bottle);
     const inSameState = keys.map((key) => `${key}-${partsOf(id).state}`);
     // A dram may have been made of many rows.
     return (
@@ -150,15 +127,17 @@ export async function matchBottles(whiskies, sheet) {
     index.add(bottle, [bottle.id, bottlingKey(bottle), ...ofImport]);
   });
 
+  const inTurn = whiskies.slice().sort((a, b) => factCount(b) - factCount(a));
   /** @param {Way} way */
   const match = ([how, find]) =>
-    each(whiskies, (whisky) => {
+    each(inTurn, (whisky) => {
       if (!whisky.found && (whisky.found = find(whisky))) whisky.how = how;
     });
   await match(['self', ({ id }) => index.take([id])]);
   const isSameList = sheet.isRemembered || index.taken.size > whiskies.length / 2;
   for (const way of joins ? waysInLog(index) : waysInList(index, sheet)) await match(way);
-  if (whiskies.some(({ found }) => !found)) await match(['shared', underFormerName(index, sheet)]);
+  const isMisnamed = misnamedFinder(sheet);
+  await match(['shared', underFormerName(index, isMisnamed, sheet)]);
 
   const shared = new Set(whiskies.flatMap(({ how, found }) => (how === 'shared' ? found : [])));
   await each(whiskies, (whisky) => {
@@ -166,7 +145,8 @@ export async function matchBottles(whiskies, sheet) {
     // A row of another list may well be another bottle of the same whisky.
     const isSure = joins || found?.id === id || how === 'shared' || (how === 'self' && isSameList);
     if (found?.owned && !isSure && sheet.ask('twins') === 'new') whisky.found = undefined;
-    else if (shared.has(found)) whisky.how = 'shared';
+    else if (shared.has(found) || (found && how === 'twin' && isMisnamed(whisky.entries[0], found)))
+      whisky.how = 'shared';
     const [{ row, cells }] = whisky.entries;
     if (!joins && cells.quantity && index.find(whatOf(whisky), (one) => one.status !== 'empty')) {
       outcome.remark(row, [['Your cellar has more bottles than a row says. They all stay.']]);

@@ -1,9 +1,11 @@
 import { byId } from '../../../common/collections.js';
+import { fold } from '../../../common/text.js';
 import { isImported } from '../../../records/kinds/importedFiles.js';
-import { bottlingKey, factsAgree, nameKey } from '../../../whisky/twins.js';
+import { bottlingKey, nameKey } from '../../../whisky/twins.js';
 import { digest, idMaker, partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
 import { unscaledPoints } from '../values/amounts.js';
+import { agree, formerNames, misnamedFinder, valueInLine } from './earlier.js';
 
 /** @import { Tasting } from '../../../records/kinds/tastings.js' */
 /** @import { Sheet } from '../planFile.js' */
@@ -34,9 +36,9 @@ function hadNoDay({ id, date, bottleId }) {
  * A log's tasting is known by its whisky and its day, and by all its words if it has no day.
  * @type {(entry: Entry, makeId: ReturnType<typeof idMaker>) => string}
  */
-function logId({ name, ownDay, cells, tasting }, makeId) {
-  const { place, nose, palate, finish } = tasting ?? {};
-  const state = digest(`${cells.rating?.text}|${place}|${nose}|${palate}|${finish}`);
+function logId({ name, ownDay, cells }, makeId) {
+  const words = [cells.nose, cells.palate, cells.finish].map((cell) => cell?.value).join('|');
+  const state = digest(`${cells.rating?.text}|${cells.place?.value ?? null}|${words}`);
   return makeId(name.digest, digest(`${name.digest}|${ownDay || state}`), state);
 }
 
@@ -57,20 +59,27 @@ export async function tastingMatcher(all, sheet) {
   const notes = all.filter(({ entry }) => entry.tasting);
   const bottles = byId(pending.shown('bottles'));
   const index = /** @type {RecordIndex<Tasting>} */ (new RecordIndex());
+  /** @type {(tasting: Tasting, field: string) => boolean} */
+  const isRewritten = (tasting, field) =>
+    isImported(tasting) && isEdited('tastings', tasting, field, { isImported: true });
+  /** @type {(tasting: Tasting) => boolean} No row has given it one yet. */
+  const lacksDay = (tasting) =>
+    isImported(tasting) &&
+    hadNoDay(tasting) &&
+    (!tasting.stamps?.date || isRewritten(tasting, 'date'));
   const isNeeded = all.some(({ entry }) => entry.tasting || entry.guests.length > 0);
   await each(isNeeded ? pending.shown('tastings') : [], (tasting) => {
     const bottle = bottles.get(tasting.bottleId ?? '');
     const name = bottle ? bottlingKey(bottle) : nameKey(tasting.bottleNameSnapshot);
-    const days = [tasting.date, isImported(tasting) && hadNoDay(tasting) ? '' : null];
-    const keys = days.flatMap((day) =>
-      day === null ? [] : [`${name}|${day}`, `${name}|${day}|${tasting.rating}`],
-    );
-    index.add(tasting, [tasting.id, partsOf(tasting.id).what, ...keys]);
+    const days = [tasting.date, lacksDay(tasting) ? '' : null];
+    const { name: named, what, state } = partsOf(tasting.id);
+    index.add(tasting, [tasting.id, what]);
+    for (const day of days.filter((one) => one !== null)) {
+      index.add(tasting, [`${name}|${day}`, `${name}|${day}|${tasting.rating}`]);
+      if (state) index.add(tasting, [`${state}@${day}`, `${named}-${state}@${day}`]);
+    }
   });
 
-  /** @type {(tasting: Tasting, field: string) => boolean} */
-  const isRewritten = (tasting, field) =>
-    isImported(tasting) && isEdited('tastings', tasting, field, { isImported: true });
   /**
    * Whether a row and a tasting have words in common. It is undefined if either has none.
    * @type {(entry: Entry, tasting: Tasting) => boolean | undefined}
@@ -85,21 +94,53 @@ export async function tastingMatcher(all, sheet) {
   }
 
   const makeId = idMaker();
-  await each(joins || index.queues.size > 0 ? notes : [], (note) => {
-    note.id = logId(note.entry, makeId);
+  await each(joins || index.queues.size > 0 ? all : [], (note) => {
+    // Guests' rows count among the equal ones, since 0.2.0 made tastings of them too.
+    const id = logId(note.entry, makeId);
+    if (!note.entry.tasting) return;
+    note.id = id;
     note.found = index.take([note.id], (tasting) => shareWords(note.entry, tasting) !== false);
-    note.whisky.tastedFrom ??= note.found?.bottleId;
   });
   const isSameLog = sheet.isRemembered || index.taken.size > notes.length / 2;
+
+  const isMisnamed = misnamedFinder(sheet);
+  /**
+   * The tasting that was made of this very row while its name or its day was read otherwise.
+   * @type {(note: Note, day: string) => Tasting | undefined}
+   */
+  function takeMisread({ id, entry, whisky }, day) {
+    const key = `${partsOf(id ?? '').state}@${day}`;
+    if (!index.find(key)) return undefined;
+    const keys = [entry.name.digest, ...formerNames(entry)].map((name) => `${name}-${key}`);
+    return index.take(keys, (tasting) => {
+      const bottle = bottles.get(tasting.bottleId ?? '');
+      if (!bottle || !agree(whisky, bottle)) return false;
+      const row = fold(entry.texts.join('\n'));
+      return (
+        (partsOf(tasting.id).name === entry.name.digest || isMisnamed(entry, bottle)) &&
+        tasting.comment.includes(entry.cells.comment?.text ?? '') &&
+        tasting.comment.split('\n').every((line) => row.includes(valueInLine(line)))
+      );
+    });
+  }
+  const misread = index.queues.size > 0 ? notes : [];
+  await each(misread, (note) => {
+    note.found ??= takeMisread(note, note.entry.tasting?.date ?? '');
+  });
+  await each(misread, (note) => {
+    note.found ??= takeMisread(note, '');
+    note.whisky.tastedFrom ??= note.found?.bottleId;
+  });
 
   /** @type {(note: Note) => string} */
   const nameOf = ({ entry, whisky }) => (whisky.found ? bottlingKey(whisky.found) : entry.name.key);
   /** @type {(note: Note, tasting: Tasting) => boolean} */
-  function isOfItsWhisky({ whisky: { found, label } }, { bottleId }) {
+  function isOfItsWhisky({ whisky }, { bottleId }) {
+    const { found } = whisky;
     const bottle = bottles.get(bottleId ?? '');
     if (!bottle) return joins;
     // A new bottle on the shelf has its own tasting, whatever its twins were given.
-    return bottle === found || ((Boolean(found) || !bottle.owned) && factsAgree(label, bottle));
+    return bottle === found || ((Boolean(found) || !bottle.owned) && agree(whisky, bottle));
   }
   /** @type {(note: Note, day: string, fits?: (tasting: Tasting) => boolean) => Tasting | undefined} */
   const takeEqual = (note, day) =>

@@ -31,10 +31,18 @@ function commentFor({ label, stock, cells }, comment, bottle) {
   return text;
 }
 
-/** @type {(impressions: Impressions, old: Tasting) => Record<string, unknown>} */
-function saidOf({ comment, ...impressions }, old) {
+/**
+ * A new comment keeps the lines that an earlier import made of the row's other cells, such as a
+ * name that it did not recognize.
+ * @type {(impressions: Impressions, cells: Entry['cells'], old: Tasting) => Record<string, unknown>}
+ */
+function saidOf({ comment: own, ...impressions }, cells, old) {
   const lines = new Set(old.comment.split('\n'));
-  const saysMore = comment && comment.split('\n').some((line) => !lines.has(line));
+  const saysMore = own && own.split('\n').some((line) => !lines.has(line));
+  const kept = (saysMore ? Object.values(cells) : [])
+    .flatMap((cell) => (cell ? noteLine(cell.column.header, cell.text) : []))
+    .filter((line) => lines.has(line) && !own.includes(line));
+  const comment = joinLines(own, ...kept);
   const given = Object.entries(impressions).filter(([, value]) => value !== null && value !== '');
   return { ...Object.fromEntries(given), ...(saysMore && { comment }) };
 }
@@ -52,7 +60,7 @@ export function addTasting({ entry, id, found: old }, bottle, flightId, sheet) {
   if (tasting && old) {
     const origin = { isImported: isImported(old) };
     const isUsers = (/** @type {string} */ field) => sheet.isEdited('tastings', old, field, origin);
-    offerUpdate(sheet, { row, list: 'tastings', old }, saidOf(tasting, old), isUsers);
+    offerUpdate(sheet, { row, list: 'tastings', old }, saidOf(tasting, entry.cells, old), isUsers);
   }
   if (!tasting || old || !id) return false;
   const made = { id, flightId, updatedAt: sheet.at };

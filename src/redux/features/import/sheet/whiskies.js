@@ -73,7 +73,8 @@ function lister(whiskies) {
     const what = number ? digest(`#${number}`) : bottlingDigest({ label, entries });
     const state = stateDigest(entry);
     for (let copy = 0; copy < copies; copy += 1) {
-      const id = makeId(name.digest, what, state, number ? 'w' : 'i');
+      // A spare must not take the id of an equal row below.
+      const id = makeId(name.digest, what, copy > 0 ? digest(state) : state, number ? 'w' : 'i');
       whiskies.push({ id, label, entries, isSpare: copy > 0 });
     }
     if (whiskies.length > MOST_ROWS) {

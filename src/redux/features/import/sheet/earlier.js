@@ -1,0 +1,69 @@
+import { addTo } from '../../../common/collections.js';
+import { perRecord } from '../../../common/memo.js';
+import { fold } from '../../../common/text.js';
+import { factsAgree } from '../../../whisky/twins.js';
+import { nameDigest } from '../rows/identity.js';
+
+// An earlier import may have read a row otherwise: 0.2.0 knew fewer headers, and the user may have
+// chosen other columns.
+
+/** @import { Bottle } from '../../../records/kinds/bottles.js' */
+/** @import { Sheet } from '../planFile.js' */
+/** @import { Entry } from './entry.js' */
+/** @import { Whisky } from './whiskies.js' */
+
+/**
+ * 0.2.0 took an age under "Year" for a vintage, and listed a dram's batches in its notes.
+ * @type {(whisky: Whisky, bottle: Bottle) => boolean}
+ */
+export function agree({ label, entries: [{ cells }] }, bottle) {
+  const year =
+    !cells.vintage && /^\d\d?$/.test(bottle.vintage ?? '') ? Number(bottle.vintage) : null;
+  // An owned bottle may have taken another age from its name.
+  const ageYears = bottle.owned && year === label.ageYears ? year : (bottle.ageYears ?? year);
+  const isListed = label.batch && `${bottle.notes}\n`.includes(`: ${label.batch}\n`);
+  const batch = isListed ? null : bottle.batch;
+  return factsAgree(label, { ...bottle, ageYears, batch });
+}
+
+/** @type {(entry: Entry) => string[]} Without any, the name is the distillery and the age. */
+function partsOfName({ cells: { brand, name, series, ageYears } }) {
+  const parts = brand || name || series ? [brand, name, series] : [ageYears];
+  return parts.flatMap((cell) => cell?.text ?? []);
+}
+
+/** The digests of what may have been taken for a row's name. */
+export const formerNames = perRecord((/** @type {Entry} */ entry) => {
+  const { label, cells, texts } = entry;
+  const parts = partsOfName(entry);
+  const withAge = [cells.brand?.text ?? label.distillery, label.ageYears].join(' ');
+  const names = [...parts, parts.join(' '), withAge, ...texts.slice(0, 12)];
+  return names.filter((name) => name && name.length < 200).map(nameDigest);
+});
+
+/** @type {(line: string) => string} Without the header that an import wrote before it. */
+export const valueInLine = (line) => fold(line.slice(line.indexOf(': ') + 1).trim());
+
+/**
+ * Tells whether a bottle has another name than a row, and yet all of the row's name somewhere: in
+ * its label or in a line of its notes.
+ * @type {(sheet: Sheet) => (entry: Entry, bottle: Bottle) => boolean}
+ */
+export function misnamedFinder({ pending }) {
+  /** @type {Map<string | null, string[]>} */
+  const comments = new Map();
+  for (const { bottleId, comment } of pending.shown('tastings')) addTo(comments, bottleId, comment);
+  const textsOf = perRecord((/** @type {Bottle} */ { id, name, distillery, vintage, notes }) => {
+    const lines = [notes, ...(comments.get(id) ?? [])].join('\n').split('\n');
+    const label = [name, name.replace(/ \d+$/, ''), distillery, vintage];
+    return new Set([...label.map(fold), ...lines.map(valueInLine)]);
+  });
+  return (entry, bottle) => {
+    const parts = partsOfName(entry);
+    return (
+      parts.length > 0 &&
+      fold(bottle.name) !== fold(entry.label.name) &&
+      parts.concat(entry.label.distillery ?? []).every((text) => textsOf(bottle).has(fold(text)))
+    );
+  };
+}
