@@ -61,6 +61,31 @@ inBrowser('a workbook’s reader is fetched only when one is picked', empty, asy
   await stored(page, '"boughtOn":"2024-03-04"');
 });
 
+inBrowser('a spinner is on screen before a workbook holds the thread', empty, async (user) => {
+  const { page, tap, see } = user;
+  const open = async () => {
+    await pickFiles(page, 'Import', fixture('cellar.ods'));
+    await see('5 bottles and 2 tastings');
+  };
+  // The second time, the reader's code is there at once.
+  await open();
+  await tap('Cancel');
+  await page.evaluate(() => {
+    window.framesWithSpinner = 0;
+    requestAnimationFrame(function count() {
+      if (document.querySelector('[aria-label="Opening the file"]')) window.framesWithSpinner += 1;
+      requestAnimationFrame(count);
+    });
+    const { decode } = TextDecoder.prototype;
+    TextDecoder.prototype.decode = function (...bytes) {
+      window.framesBeforeReading ??= window.framesWithSpinner;
+      return decode.apply(this, bytes);
+    };
+  });
+  await open();
+  assert.ok((await page.evaluate(() => window.framesBeforeReading)) >= 2);
+});
+
 inBrowser('an answer given while 50,000 rows are checked counts', empty, async (user) => {
   const { page, tap, see } = user;
   const rows = Array.from({ length: 50000 }, (_, at) => `Cask no ${at},46`);

@@ -64,6 +64,8 @@ export async function tour(walk) {
     await tap('Names', 'checkbox');
     await visit('club-share');
     await tap('Cancel');
+    await tab('Yours');
+    await visit('club-own-ranking');
     await find('button', 'Gus').scrollIntoViewIfNeeded();
     await visit('club-favorites');
     await tap('Back');

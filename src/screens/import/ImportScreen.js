@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +8,7 @@ import { Screen } from '../../components/frames/Screen';
 import { Stack } from '../../components/layout';
 import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
+import { useColors } from '../../components/theme';
 import { yieldToUi } from '../../redux/common/jobs';
 import { capitalize, listWords } from '../../redux/common/text';
 import { commitImport } from '../../redux/features/import/thunks';
@@ -30,6 +32,7 @@ import { additions } from './words';
 function ImportFlow({ files, onPickAgain }) {
   const navigation = useAppNavigation();
   const { plan, error, isReading, percent, choices, choose } = usePlan(files);
+  const { accent } = useColors();
   const dispatch = useAppDispatch();
   const [saving, setSaving] = useState(
     /** @type {{busy?: boolean, error?: string, undo?: Thunk<Promise<boolean>>}} */ ({}),
@@ -77,7 +80,12 @@ function ImportFlow({ files, onPickAgain }) {
     return (
       <Screen {...frame}>
         <EmptyState title="One moment" text={names}>
-          <ProgressBar label="Reading" percent={percent} />
+          {/* A spinner keeps turning while a workbook holds the thread, and a bar would not. */}
+          {percent === 0 ? (
+            <ActivityIndicator aria-label="Opening the file" size="large" color={accent} />
+          ) : (
+            <ProgressBar label="Reading" percent={percent} />
+          )}
         </EmptyState>
       </Screen>
     );

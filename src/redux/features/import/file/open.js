@@ -1,4 +1,4 @@
-import { inSlices, splitProgress, yieldToUi } from '../../../common/jobs.js';
+import { inSlices, splitProgress } from '../../../common/jobs.js';
 import { eachCsvRow } from './csv.js';
 import { spellingsOf, textIn, unicodeOf } from './decode.js';
 import { MOST_MEGABYTES, Refusal } from './refusal.js';
@@ -69,11 +69,19 @@ function openText(bytes) {
 const likelihoodOf = (name, { headerScore, rows }) =>
   (headerScore + 0.1) * Math.log(1 + rows.length) * (/wish|want|to buy/i.test(name) ? 0.1 : 1);
 
+/**
+ * A frame has been painted once the next one begins. Node has no frames.
+ * @type {() => Promise<unknown>}
+ */
+const afterPaint = async () =>
+  typeof requestAnimationFrame === 'function' &&
+  new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+
 /** @type {(bytes: Uint8Array, job: JobOptions) => Promise<OpenFile>} */
 async function openWorkbook(bytes, job) {
   const { readWorkbook } = await import('./workbook.js');
   // The library holds the thread, so the screen is drawn first.
-  await yieldToUi();
+  await afterPaint();
   const sheets = await readWorkbook(bytes);
   const jobs = splitProgress(
     job,
