@@ -9,8 +9,9 @@ import { today } from '../../redux/common/dates';
 import { selectFading, selectSpread, selectStock } from '../../redux/features/dashboard/cellar';
 import { labelInUnit } from '../../redux/features/dashboard/groups';
 import { countInWords } from '../../redux/features/cellar/labels';
-import { selectSettings } from '../../redux/records/journal/settings';
+import { selectSettings, selectStrengthUnit } from '../../redux/records/journal/settings';
 import { selectHasBottles } from '../../redux/records/selectors/bottles';
+import { strengthNoun } from '../../redux/whisky/strengthWords';
 import { useShowMore } from '../shared/useShowMore';
 import { useLists } from './useLists';
 
@@ -61,7 +62,7 @@ export function StrengthCard({ state }) {
   if (bars.every(({ value }) => value === 0)) return null;
   return (
     <Card title="Strength" gap="xs">
-      <ColumnChart name="Bottles by ABV" columns={bars} />
+      <ColumnChart name={`Bottles by ${strengthNoun(selectStrengthUnit(state))}`} columns={bars} />
       {rest.map(({ label, value, onPress }) => (
         <Button key={label} label={`${label}: ${value}`} variant="quiet" onPress={onPress} />
       ))}
