@@ -81,3 +81,20 @@ inBrowser(
     assert.ok(await isLeft(page));
   },
 );
+
+inBrowser(
+  'Back closes a selection’s dialog, then the selection, and then leaves the app',
+  { entries: entriesOf({ bottles: [aBottle({ name: 'Oban 14' }), aBottle({ name: 'Jura' })] }) },
+  async ({ page, find, tap, see }) => {
+    await tap('Select');
+    await tap('Select all');
+    await tap('Move');
+    await back(page);
+    assert.equal(await find('textbox', 'Location').count(), 0);
+    await see('2 selected');
+    await back(page);
+    await find('button', 'Add bottle').waitFor();
+    await back(page);
+    assert.ok(await isLeft(page));
+  },
+);

@@ -2,7 +2,7 @@ let count = 0;
 /** @type {Set<() => void>} */
 const listeners = new Set();
 
-/** How many dialogs and sheets cover the window. */
+/** How many dialogs, sheets and modes Back has to close before it leaves a screen. */
 export const openLayers = () => count;
 
 /** @param {() => void} listener */

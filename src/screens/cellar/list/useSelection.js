@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { interceptBack } from '../../../components/overlays/interceptBack';
 
 /** @import { Bottle } from '../../../redux/records/kinds/bottles' */
 
@@ -23,16 +23,7 @@ export function useSelection(cellar) {
   }, []);
 
   const isOn = ids !== null;
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOn || Platform.OS === 'web') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIds(null);
-        return true;
-      });
-      return () => listener.remove();
-    }, [isOn]),
-  );
+  useFocusEffect(useCallback(() => (isOn ? interceptBack(() => setIds(null)) : undefined), [isOn]));
 
   return {
     /** Null while nothing is being selected. */
