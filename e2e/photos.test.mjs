@@ -177,7 +177,8 @@ inBrowser(
     await last.waitFor();
     await page.waitForFunction(() => {
       const { made, revoked } = window.addresses;
-      return made > 150 && made - revoked < 80;
+      const drawn = document.querySelectorAll('[data-testid=photo-thumb]').length;
+      return revoked > 0 && drawn > 0 && made - revoked === drawn;
     });
   },
 );
