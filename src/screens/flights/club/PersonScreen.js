@@ -3,6 +3,7 @@ import { Badge } from '../../../components/Badge';
 import { BarList } from '../../../components/charts/BarList';
 import { Screen } from '../../../components/frames/Screen';
 import { Card, Columns, Stack } from '../../../components/layout';
+import { MenuRow } from '../../../components/MenuRow';
 import { Text } from '../../../components/Text';
 import { findRecord } from '../../../redux/common/collections';
 import { formatDay } from '../../../redux/common/dates';
@@ -22,7 +23,6 @@ import { selectBottlesById } from '../../../redux/records/selectors/bottles';
 import { selectPeople } from '../../../redux/records/selectors/people';
 import { distinctNames } from '../../../redux/whisky/distinctNames';
 import { titleInUnit } from '../../../redux/whisky/strengthWords';
-import { LinkRow } from '../../shared/LinkRow';
 import { Missing } from '../../shared/Missing';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useStrengthUnit } from '../../shared/useStrength';
@@ -61,7 +61,7 @@ function Favorites({ personId }) {
   return (
     <Card title="Favorites" gap="xs">
       {shown.map(({ id, bottle, mean, count }) => (
-        <LinkRow
+        <MenuRow
           key={id}
           title={nameOf(bottle)}
           note={joinFacts(
@@ -89,7 +89,7 @@ function Gifts({ personId }) {
   return (
     <Card title="Gifts from you" gap="xs">
       {shown.map(({ id, day, ml, bottle }) => (
-        <LinkRow
+        <MenuRow
           key={id}
           title={nameOf(bottle)}
           note={joinFacts(formatVolume(ml, unit), day && formatDay(day))}
@@ -115,7 +115,7 @@ function Evenings({ evenings, record }) {
       {shown.map(({ id, name, date, round }) => {
         const played = record?.rounds.find(({ flight }) => flight.id === id);
         return (
-          <LinkRow
+          <MenuRow
             key={id}
             title={name}
             note={joinFacts(

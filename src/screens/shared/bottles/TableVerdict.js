@@ -1,11 +1,11 @@
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/layout';
+import { MenuRow } from '../../../components/MenuRow';
 import { Text } from '../../../components/Text';
 import { joinFacts, plural } from '../../../redux/common/text';
 import { selectVerdictOnBottle } from '../../../redux/features/club/history';
 import { dayBesideName } from '../../../redux/features/flights/flight';
 import { useAppSelector } from '../../../redux/hooks';
-import { LinkRow } from '../LinkRow';
 import { useAppNavigation } from '../useAppNavigation';
 import { useShowMore } from '../useShowMore';
 
@@ -23,7 +23,7 @@ export function TableVerdict({ bottleId }) {
     <Card title="What the table gave it" gap="xs">
       {evenings.length > 1 && <Text>{`${mean} on average, from ${plural(count, 'score')}`}</Text>}
       {shown.map(({ flight: { id, name, date }, ...evening }) => (
-        <LinkRow
+        <MenuRow
           key={id}
           title={name}
           note={joinFacts(dayBesideName({ name, date }), plural(evening.count, 'score'))}
