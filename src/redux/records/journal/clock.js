@@ -24,10 +24,11 @@ export function nextStamp(journal, at) {
 
 /**
  * A record as an import or a restore stores it. If its stamps are older than the last backup,
- * `arrivedAfter` tells that it is not in it.
+ * `arrivedAfter` tells that it is not in it. Another device's tells nothing here.
  * @type {<T extends Stored>(record: T, settings: Journal['settings']) => T}
  */
-export const asArrival = (record, { backedUpTo }) =>
-  backedUpTo !== null && record.updatedAt < backedUpTo
-    ? { ...record, arrivedAfter: backedUpTo }
-    : record;
+export function asArrival(record, { backedUpTo }) {
+  const arrivedAfter =
+    backedUpTo !== null && record.updatedAt < backedUpTo ? backedUpTo : undefined;
+  return record.arrivedAfter === arrivedAfter ? record : { ...record, arrivedAfter };
+}
