@@ -249,6 +249,19 @@ test('an undated tasting takes the day of one row, and keeps it against the next
   expect(journal.tastings.map(({ date }) => date)).toEqual(['2021-01-01', '2020-01-01']);
 });
 
+test('namesakes that were typed in each keep their own row’s notes', async () => {
+  const bottles = ['from Anna', 'from Ben'].map((notes) =>
+    aBottle({ name: 'Oban', abv: 43, notes }),
+  );
+  const journal = journalOf({ bottles });
+  for (const rows of [
+    'Oban,open,from Anna\nOban,open,from Ben',
+    'Oban,open,from Ben\nOban,open,from Anna',
+  ]) {
+    expect(await imported(`Name,Status,Notes\n${rows}`, { journal })).toMatchObject(NOTHING);
+  }
+});
+
 test('ids stay the same in every version, or old files would come in again', async () => {
   const { bottles, tastings } = await imported('Name,ABV,Rating\nOban 14,43,85');
   const log = await imported('Name,Date,Rating\nOban 14,2020-01-01,85');

@@ -43,11 +43,13 @@ function waysInList(index, { isEdited }) {
     boughtAlike(whisky)(bottle);
   /** @type {(whisky: Whisky) => Bottle | undefined} */
   function twinOf(whisky) {
-    const { stock, assumed } = whisky.entries[0];
+    const { stock, assumed, notes } = whisky.entries[0];
     const status = whisky.isSpare ? 'sealed' : (stock.status ?? assumed.status);
     const fits = isTwin(whisky);
+    const isAlike = (/** @type {Bottle} */ one) => stateOf(one) === status && fits(one);
     return (
-      index.take(namesOf(whisky), (one) => stateOf(one) === status && fits(one)) ??
+      index.take(namesOf(whisky), (one) => one.notes.includes(notes) && isAlike(one)) ??
+      index.take(namesOf(whisky), isAlike) ??
       index.take(namesOf(whisky), (one) => one.owned && fits(one)) ??
       index.take(namesOf(whisky), fits)
     );
