@@ -1,11 +1,12 @@
 import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/frames/List';
 import { Screen } from '../../components/frames/Screen';
 import { Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { space, useColors } from '../../components/theme';
 import { formatPrice } from '../../redux/common/input/prices';
 import { joinFacts } from '../../redux/common/text';
 import { isPriced } from '../../redux/features/cellar/cost';
@@ -39,8 +40,9 @@ function pricedInWords(bottles) {
  * @param {{bottle: Bottle}} props
  */
 function DeletedRow({ bottle }) {
+  const { rim } = useColors();
   return (
-    <Stack accessible style={{ gap: 0, paddingVertical: space.sm }}>
+    <Stack accessible style={[styles.deleted, { borderColor: rim }]}>
       <Text variant="strong" tone="muted">
         {bottle.name}
       </Text>
@@ -99,3 +101,14 @@ export function CountedBottlesScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // In line with the names of the rows that have a picture.
+  deleted: {
+    flexGrow: 1,
+    gap: 0,
+    paddingVertical: space.sm,
+    paddingLeft: 48,
+    borderBottomWidth: 1,
+  },
+});
