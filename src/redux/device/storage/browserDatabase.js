@@ -17,21 +17,11 @@ const WRITES_AT_ONCE = 250;
 const CLEARING_MS = 500;
 
 /**
- * @param {any} store TypeScript does not know `getAllRecords` yet, and nor do older browsers.
+ * @param {import('idb').IDBPObjectStore<unknown, [string], string>} store
  * @param {IDBKeyRange | null} query
- * @returns {Promise<{key: string, value: unknown}[]>}
  */
-async function readRange(store, query) {
-  if (store.getAllRecords) return store.getAllRecords({ query, count: RANGE_SIZE });
-  const [keys, values] = await Promise.all([
-    store.getAllKeys(query, RANGE_SIZE),
-    store.getAll(query, RANGE_SIZE),
-  ]);
-  return keys.map((/** @type {string} */ key, /** @type {number} */ at) => ({
-    key,
-    value: values[at],
-  }));
-}
+const readRange = (store, query) =>
+  Promise.all([store.getAllKeys(query, RANGE_SIZE), store.getAll(query, RANGE_SIZE)]);
 
 /**
  * Never settles for a request that fails. That aborts its transaction, which tells the cause.
@@ -97,15 +87,12 @@ export function browserDatabase(onLost) {
       connected(async (database) => {
         const { store } = database.transaction(STORE);
         for (let next = readRange(store, null); ;) {
-          const entries = await next;
-          const more = entries.length === RANGE_SIZE;
+          const [keys, values] = await next;
+          const more = keys.length === RANGE_SIZE;
           // The browser reads the next range while this one is parsed.
-          if (more)
-            next = readRange(store, IDBKeyRange.lowerBound(entries[RANGE_SIZE - 1].key, true));
-          for (const { key, value } of entries) {
-            inUse ||= key === FORMAT_KEY;
-            visit(key, String(value));
-          }
+          if (more) next = readRange(store, IDBKeyRange.lowerBound(keys[RANGE_SIZE - 1], true));
+          inUse ||= keys.includes(FORMAT_KEY);
+          keys.forEach((key, at) => visit(String(key), String(values[at])));
           if (!more) return;
         }
       }),
