@@ -19,12 +19,19 @@ export const seedPhotos = (page, names, side = 400) =>
       request.onupgradeneeded = () =>
         Object.keys(sizes).forEach((size) => request.result.createObjectStore(size));
       await new Promise((resolve) => (request.onsuccess = resolve));
-      const batch = request.result.transaction(Object.keys(sizes), 'readwrite');
-      for (const [size, blob] of Object.entries(sizes)) {
-        // Decoders ignore what follows a JPEG's end, and it makes each file differ.
-        for (const name of names) batch.objectStore(size).put(new Blob([blob, name], blob), name);
+      // On disk, one transaction of many thousand photos never ends.
+      for (let at = 0; at < names.length; at += 200) {
+        const batch = request.result.transaction(Object.keys(sizes), 'readwrite');
+        for (const [size, blob] of Object.entries(sizes)) {
+          // Decoders ignore what follows a JPEG's end, and it makes each file differ.
+          for (const name of names.slice(at, at + 200))
+            batch.objectStore(size).put(new Blob([blob, name], blob), name);
+        }
+        await new Promise((resolve, reject) => {
+          batch.oncomplete = resolve;
+          batch.onabort = () => reject(batch.error);
+        });
       }
-      await new Promise((resolve) => (batch.oncomplete = resolve));
       request.result.close();
     },
     [names, side],
