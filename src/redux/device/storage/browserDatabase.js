@@ -17,7 +17,7 @@ const WRITES_AT_ONCE = 250;
 const CLEARING_MS = 500;
 
 /**
- * @param {import('idb').IDBPObjectStore<unknown, [string], string>} store
+ * @param {import('idb').IDBPObjectStore<unknown, ['entries'], 'entries'>} store
  * @param {IDBKeyRange | null} query
  */
 const readRange = (store, query) =>
