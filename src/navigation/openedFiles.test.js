@@ -60,6 +60,8 @@ describe.each(['ios', 'android'])('on %s', (system) => {
 test.each(['[Content_Types].xml', 'mimetype'])('a zip with %s goes to Import', async (name) => {
   await launchWith();
   await open(handOver('Cellar', zipOf([{ name, content: 'x' }])));
+  // Once drawn, the screen lets its spinner be painted before it opens a workbook.
+  await settle();
   expect(shows('Nothing was imported')).toBe(true);
 });
 
