@@ -18,8 +18,11 @@ const HALF_GAP = space.xs;
 const NO_ANCHORING = { disabled: true };
 /** A screenful at once: each pass of FlashList's first draw costs a layout, and it takes two rows. */
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
-/** In a browser it would also draw another screenful unseen, which can wait for the first scroll. */
-const DRAW_DISTANCE = Platform.select({ web: { atRest: 0, scrolled: 500 } });
+/**
+ * In a browser it would also draw another screenful unseen, which can wait for the first scroll. A
+ * little is drawn, so that the Tab key always finds a next row.
+ */
+const DRAW_DISTANCE = Platform.select({ web: { atRest: 60, scrolled: 500 } });
 const keyOf = (/** @type {{id: string}} */ { id }) => id;
 const typeOf = (/** @type {object} */ row) => (row instanceof SectionTitle ? 'title' : 'item');
 
