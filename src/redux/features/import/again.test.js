@@ -289,8 +289,9 @@ test('a dram that becomes a bottle keeps its own age, or gains the one in its na
 
 test.each(JSON.parse(fixture('imported-0.2.0.json')))(
   'a sheet that 0.2.0 imported adds no second copy: $shape',
-  // `more` counts the bottles that 0.2.0 joined with another, or left out.
-  async ({ text, bottles, tastings, answers, more = 0 }) => {
+  // `more` counts the bottles that 0.2.0 joined with another or left out, and `moreTastings` their tastings.
+  // `misread` names a field that it got wrong, which the row puts right.
+  async ({ text, bottles, tastings, answers, more = 0, moreTastings = 0, misread }) => {
     const upgraded = (list, records) => records.map((one) => upgrade(one, kindOf(list), 2));
     const put = { bottles: upgraded('bottles', bottles), tastings: upgraded('tastings', tastings) };
     const stored = applyPatch(journalOf(), { put });
@@ -299,14 +300,14 @@ test.each(JSON.parse(fixture('imported-0.2.0.json')))(
     const again = await imported(text, { journal, answers });
     expect(again).toMatchObject({
       bottles: { length: more },
-      tastings: [],
+      tastings: { length: moreTastings },
       scores: [],
       leftOut: [],
     });
     const updated = byId(again.journal.bottles);
     for (const { id, owned, distillery, ageYears } of journal.bottles) {
       const facts = Object.entries({ owned, distillery, ageYears }).filter(
-        ([, fact]) => fact !== null,
+        ([field, fact]) => fact !== null && field !== misread,
       );
       expect(updated.get(id)).toMatchObject(Object.fromEntries(facts));
     }

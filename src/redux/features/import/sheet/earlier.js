@@ -1,7 +1,8 @@
 import { addTo } from '../../../common/collections.js';
-import { perRecord } from '../../../common/memo.js';
+import { perRecord, perText } from '../../../common/memo.js';
 import { fold } from '../../../common/text.js';
 import { factsAgree } from '../../../whisky/twins.js';
+import { meaningsOf } from '../columns/headers.js';
 import { nameDigest } from '../rows/identity.js';
 
 // An earlier import may have read a row otherwise: 0.2.0 knew fewer headers, and the user may have
@@ -10,21 +11,31 @@ import { nameDigest } from '../rows/identity.js';
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { Sheet } from '../planFile.js' */
 /** @import { Entry } from './entry.js' */
+/** @import { Label } from './label.js' */
 /** @import { Whisky } from './whiskies.js' */
 
+const meansVintage = perText((header) => meaningsOf(String(header))[0]?.field === 'vintage');
+
 /**
- * 0.2.0 took an age under "Year" for a vintage, and listed a dram's batches in its notes.
- * @type {(whisky: Whisky, bottle: Bottle) => boolean}
+ * Whether a bottle may be what a row is about. 0.2.0 took an age under "Year" for a vintage, and
+ * listed a dram's batches in its notes.
+ * @param {Entry} entry
+ * @param {Bottle} bottle
+ * @param {Label} [label] What all rows of its whisky say between them.
  */
-export function agree({ label, entries: [{ cells }] }, bottle) {
+export function rowAgrees({ cells, label: own }, bottle, label = own) {
   const year =
     !cells.vintage && /^\d\d?$/.test(bottle.vintage ?? '') ? Number(bottle.vintage) : null;
-  // An owned bottle may have taken another age from its name.
-  const ageYears = bottle.owned && year === label.ageYears ? year : (bottle.ageYears ?? year);
+  // Beside such a vintage, the bottle may have taken another age from its name.
+  const isYear = year !== null && meansVintage(cells.ageYears?.column.header ?? '');
+  const ageYears = isYear && !bottle.stamps?.ageYears ? year : (bottle.ageYears ?? year);
   const isListed = label.batch && `${bottle.notes}\n`.includes(`: ${label.batch}\n`);
   const batch = isListed ? null : bottle.batch;
   return factsAgree(label, { ...bottle, ageYears, batch });
 }
+
+/** @type {(whisky: Whisky, bottle: Bottle) => boolean} */
+export const agree = ({ label, entries }, bottle) => rowAgrees(entries[0], bottle, label);
 
 /** @type {(entry: Entry) => string[]} Without any, the name is the distillery and the age. */
 function partsOfName({ cells: { brand, name, series, ageYears } }) {

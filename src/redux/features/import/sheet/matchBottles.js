@@ -2,10 +2,12 @@ import { isImported } from '../../../records/kinds/importedFiles.js';
 import { bottlingKey } from '../../../whisky/twins.js';
 import { partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
-import { agree, formerNames, misnamedFinder } from './earlier.js';
+import { agree, formerNames, misnamedFinder, rowAgrees } from './earlier.js';
+import { mostFactsFirst } from './whiskies.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { Sheet } from '../planFile.js' */
+/** @import { Entry } from './entry.js' */
 /** @import { Whisky } from './whiskies.js' */
 
 /** @typedef {RecordIndex<Bottle>} Index */
@@ -22,9 +24,6 @@ const namesOf = ({ entries: [{ name }] }) => [name.key, name.digest];
 
 /** @type {(whisky: Whisky) => string} */
 const whatOf = ({ id }) => partsOf(id).what ?? '';
-
-/** @type {(whisky: Whisky) => number} One with few facts fits any namesake, so it chooses last. */
-const factCount = ({ label, isSpare }) => (isSpare ? 0 : Object.keys(label).length);
 
 /** @type {(index: Index, sheet: Sheet) => Way[]} */
 function waysInList(index, { isEdited }) {
@@ -95,19 +94,31 @@ const waysInLog = (index) => [
 
 /**
  * Finds the bottle that an import made of a row while it took another column for the name.
- * @type {(index: Index, isMisnamed: ReturnType<typeof misnamedFinder>, sheet: Sheet) => Way[1]}
+ * @type {(index: Index, isMisnamed: ReturnType<typeof misnamedFinder>, sheet: Sheet) => Way[1][]}
  */
 function underFormerName(index, isMisnamed, { joins }) {
-  return ({ id, entries: [entry] }) => {
+  /** @type {(whisky: Whisky, entry: Entry, isStrict?: boolean) => Bottle | undefined} */
+  function find({ id }, entry, isStrict) {
     const keys = formerNames(entry);
     const fits = (/** @type {Bottle} */ bottle) => isMisnamed(entry, bottle);
     const inSameState = keys.map((key) => `${key}-${partsOf(id).state}`);
+    if (isStrict) return index.take(inSameState, (one) => one.abv === entry.label.abv && fits(one));
     // A dram may have been made of many rows.
-    return (
-      index.take([...inSameState, ...keys], fits) ??
-      keys.flatMap((key) => index.under(key)).find((one) => (joins || !one.owned) && fits(one))
-    );
-  };
+    const among = (/** @type {typeof fits} */ test) =>
+      index.take([...inSameState, ...keys], test) ??
+      keys.flatMap((key) => index.under(key)).find((one) => (joins || !one.owned) && test(one));
+    return among((one) => rowAgrees(entry, one) && fits(one)) ?? among(fits);
+  }
+  // 0.2.0 left out a list's rows that had no ABV. Such a row must not take a namesake's bottle, and
+  // may be the first of its whisky.
+  return [
+    (whisky) => find(whisky, whisky.entries[0], true),
+    (whisky) => find(whisky, whisky.entries[0]),
+    (whisky) => {
+      const rated = whisky.entries.find(({ label }) => label.abv);
+      return rated && find(whisky, rated);
+    },
+  ];
 }
 
 /**
@@ -129,7 +140,7 @@ export async function matchBottles(whiskies, sheet) {
     index.add(bottle, [bottle.id, bottlingKey(bottle), ...ofImport]);
   });
 
-  const inTurn = whiskies.slice().sort((a, b) => factCount(b) - factCount(a));
+  const inTurn = mostFactsFirst(whiskies, (whisky) => whisky);
   /** @param {Way} way */
   const match = ([how, find]) =>
     each(inTurn, (whisky) => {
@@ -139,7 +150,7 @@ export async function matchBottles(whiskies, sheet) {
   const isSameList = sheet.isRemembered || index.taken.size > whiskies.length / 2;
   for (const way of joins ? waysInLog(index) : waysInList(index, sheet)) await match(way);
   const isMisnamed = misnamedFinder(sheet);
-  await match(['shared', underFormerName(index, isMisnamed, sheet)]);
+  for (const find of underFormerName(index, isMisnamed, sheet)) await match(['shared', find]);
 
   const shared = new Set(whiskies.flatMap(({ how, found }) => (how === 'shared' ? found : [])));
   await each(whiskies, (whisky) => {

@@ -5,7 +5,8 @@ import { bottlingKey, nameKey } from '../../../whisky/twins.js';
 import { digest, idMaker, partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
 import { unscaledPoints } from '../values/amounts.js';
-import { agree, formerNames, misnamedFinder, valueInLine } from './earlier.js';
+import { agree, formerNames, misnamedFinder, rowAgrees, valueInLine } from './earlier.js';
+import { mostFactsFirst } from './whiskies.js';
 
 /** @import { Tasting } from '../../../records/kinds/tastings.js' */
 /** @import { Sheet } from '../planFile.js' */
@@ -48,6 +49,10 @@ const ratingsOf = ({ tasting, cells }) => [
   Math.round(unscaledPoints(cells.rating?.text ?? '')),
 ];
 
+/** @type {(entry: Entry, tasting: Tasting) => boolean} */
+const hasAllWords = ({ cells }, tasting) =>
+  WORDS.every((field) => tasting[field].includes(cells[field]?.text ?? ''));
+
 /**
  * Finds the rows' tastings in the journal. It does so at once for those whose id is there, and for
  * the rest when their bottles have been found.
@@ -73,10 +78,13 @@ export async function tastingMatcher(all, sheet) {
     const name = bottle ? bottlingKey(bottle) : nameKey(tasting.bottleNameSnapshot);
     const days = [tasting.date, lacksDay(tasting) ? '' : null];
     const { name: named, what, state } = partsOf(tasting.id);
+    const madeAs = partsOf(tasting.bottleId ?? '').name;
     index.add(tasting, [tasting.id, what]);
     for (const day of days.filter((one) => one !== null)) {
       index.add(tasting, [`${name}|${day}`, `${name}|${day}|${tasting.rating}`]);
       if (state) index.add(tasting, [`${state}@${day}`, `${named}-${state}@${day}`]);
+      const rated = `${day}|${tasting.rating}`;
+      if (madeAs && isImported(tasting)) index.add(tasting, [rated, `${madeAs}|${rated}`]);
     }
   });
 
@@ -123,11 +131,11 @@ export async function tastingMatcher(all, sheet) {
       );
     });
   }
-  const misread = index.queues.size > 0 ? notes : [];
-  await each(misread, (note) => {
+  const inTurn = index.queues.size > 0 ? mostFactsFirst(notes, ({ entry }) => entry) : [];
+  await each(inTurn, (note) => {
     note.found ??= takeMisread(note, note.entry.tasting?.date ?? '');
   });
-  await each(misread, (note) => {
+  await each(inTurn, (note) => {
     note.found ??= takeMisread(note, '');
     note.whisky.tastedFrom ??= note.found?.bottleId;
   });
@@ -142,12 +150,35 @@ export async function tastingMatcher(all, sheet) {
     // A new bottle on the shelf has its own tasting, whatever its twins were given.
     return bottle === found || ((Boolean(found) || !bottle.owned) && agree(whisky, bottle));
   }
-  /** @type {(note: Note, day: string, fits?: (tasting: Tasting) => boolean) => Tasting | undefined} */
-  const takeEqual = (note, day) =>
-    index.take(
-      ratingsOf(note.entry).map((rating) => `${nameOf(note)}|${day}|${rating}`),
-      (tasting) => isOfItsWhisky(note, tasting) && shareWords(note.entry, tasting) !== false,
+  /**
+   * An earlier import may have put a row with another bottle than the one that its whisky has today.
+   * @type {(note: Note, tasting: Tasting) => boolean}
+   */
+  function isOfItsFormerBottle({ entry, whisky }, tasting) {
+    const bottle = bottles.get(tasting.bottleId ?? '');
+    if (!bottle || !isImported(tasting) || !rowAgrees(entry, bottle)) return false;
+    const isFromLog = Boolean(partsOf(tasting.id).what);
+    // A list's row had a bottle to itself, with its ABV.
+    if (!isFromLog && !((joins || whisky.found) && bottle.abv === entry.label.abv)) return false;
+    return isMisnamed(entry, bottle) || (joins && bottlingKey(bottle) === entry.name.key);
+  }
+  /** @type {(note: Note, day: string) => Tasting | undefined} */
+  function takeEqual(note, day) {
+    const { entry, whisky } = note;
+    const rated = ratingsOf(entry).map((rating) => `${day}|${rating}`);
+    // Former names are costly, and a long log's whiskies are mostly there under their own.
+    const hasItsName = joins && whisky.found && whisky.how !== 'shared';
+    const former = !hasItsName && rated.some((key) => index.find(key)) ? formerNames(entry) : [];
+    const keys = [...new Set([...former, nameOf(note), entry.name.key])].flatMap((name) =>
+      rated.map((key) => `${name}|${key}`),
     );
+    /** @param {Tasting} one */
+    const isIts = (one) => isOfItsWhisky(note, one) || isOfItsFormerBottle(note, one);
+    return (
+      index.take(keys, (one) => hasAllWords(entry, one) && isIts(one)) ??
+      index.take(keys, (one) => shareWords(entry, one) !== false && isIts(one))
+    );
+  }
   /**
    * The same note, though its rating or its words have changed. If both have, it is a second note.
    * @type {(note: Note, tasting: Tasting) => boolean}
@@ -176,9 +207,7 @@ export async function tastingMatcher(all, sheet) {
 
   return {
     async matchTheRest() {
-      for (const way of index.queues.size > 0 ? ways : []) {
-        await each(notes, (note) => void (note.found ??= way(note)));
-      }
+      for (const way of ways) await each(inTurn, (note) => void (note.found ??= way(note)));
       await each(notes, (note) => {
         const { entry, whisky, found } = note;
         if (found) return;

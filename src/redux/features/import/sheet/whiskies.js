@@ -44,6 +44,21 @@ const factsOf = ({ abv, ageYears, distillery, bottler, vintage, batch }) =>
   `${abv}|${ageYears}|${fold(distillery)}|${fold(bottler)}|${fold(vintage)}` +
   (batch ? `|${fold(batch)}` : '');
 
+/** @typedef {Pick<Whisky, 'label' | 'isSpare'>} Labeled A whisky or a row. */
+
+/** @type {(one: Labeled) => number} */
+const factCount = ({ label, isSpare }) => (isSpare ? 0 : Object.keys(label).length);
+
+/**
+ * The order in which to look for their records. One with few facts fits any namesake, so it chooses last.
+ * @type {<T>(items: T[], labeled: (item: T) => Labeled) => T[]}
+ */
+export const mostFactsFirst = (items, labeled) =>
+  items
+    .map((item) => ({ item, facts: factCount(labeled(item)) }))
+    .sort((a, b) => b.facts - a.facts)
+    .map(({ item }) => item);
+
 /** @type {(whisky: Pick<Whisky, 'label' | 'entries'>) => string} */
 const bottlingDigest = ({ label, entries }) =>
   digest(`${entries[0].name.digest}|${factsOf(label)}`);
