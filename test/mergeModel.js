@@ -170,6 +170,12 @@ export function unreachable(device) {
 export const invalidRecords = ({ journal }) =>
   KINDS.flatMap(({ list, isValid }) => journal[list].filter((record) => !isValid(record)));
 
+/** The flights that show a guest twice, or a pour outside a round's glasses. */
+export const flightsWithRepeats = ({ shown }) =>
+  shown.flights.filter(({ round, bottleIds, guestIds }) =>
+    [round ? [] : bottleIds, guestIds].some((ids) => new Set(ids).size < ids.length),
+  );
+
 /** What a device shows, without what it notes for itself or takes from its own Recently deleted. */
 export const recordsShown = ({ shown }) =>
   RECORD_KINDS.map(({ list }) =>

@@ -7,6 +7,7 @@ import {
   changesBetween,
   countMissing,
   draftsOvertaken,
+  flightsWithRepeats,
   invalidRecords,
   lostChanges,
   recordsShown,
@@ -304,6 +305,7 @@ class Household {
     }
 
     expect([invalidRecords(device), unreachable(device)]).toEqual([[], []]);
+    expect(flightsWithRepeats(device)).toEqual([]);
     if (device.backedUp?.settings === device.journal.settings) {
       expect(selectBackupStatus(device.state).changes).toBe(
         countMissing(device.journal, device.backedUp),

@@ -10,7 +10,9 @@ import {
 } from '../../../../test/records.js';
 import { findRecord } from '../../common/collections.js';
 import { bottleEdited, levelSet } from '../../records/kinds/bottles.js';
+import { flightAdded } from '../../records/kinds/flights.js';
 import { selectEveryBottle } from '../../records/selectors/bottles.js';
+import { planOf } from '../flights/flight.js';
 import { dramJoined, joinableWith } from './joining.js';
 
 const aDram = (fields) => aBottle({ owned: false, status: 'sealed', abv: null, ...fields });
@@ -194,4 +196,19 @@ test('drams are offered before bottles, and never one from the same flight', () 
     flights: [aFlight([dram, beside])],
   });
   expect(joinableWith(journal, dram)).toEqual([other, bottle]);
+});
+
+test('two pours that another device has joined are one, in the place of the first', async () => {
+  const [a, b, c] = ['a', 'b', 'c'].map((id) => aDram({ id, name: id, abv: 46 }));
+  const start = journalOf({ bottles: [a, b, c] });
+  const [phone, tablet] = [new Device(start), new Device(start)];
+  phone.dispatch(flightAdded({ ...aFlight([c, b, a]), handPicked: ['a', 'c'] }));
+  tablet.dispatch(dramJoined(c, a));
+  await exchange(phone, tablet);
+
+  for (const { shown } of [phone, tablet]) {
+    const [flight] = shown.flights;
+    expect(flight).toMatchObject({ bottleIds: ['a', 'b'], handPicked: ['a'] });
+    expect(planOf(flight).pours).toMatchObject([{ id: 'a', name: 'a' }, { id: 'b' }]);
+  }
 });

@@ -1,4 +1,3 @@
-import { byId } from '../../common/collections.js';
 import { formatDay, isDay } from '../../common/dates.js';
 import { lineProblem } from '../../common/input/fields.js';
 import { compareText } from '../../common/text.js';
@@ -34,15 +33,6 @@ export const dayBesideName = ({ name, date }) =>
   date && !name.includes(formatDay(date)) ? formatDay(date) : null;
 
 /**
- * The pours in their order. Two that have been joined since are one, except in a round's glasses.
- * @param {Flight} flight
- */
-function lineupOf({ kind, pourOrder, bottleSnapshots }) {
-  const pours = pourOrder.map((index) => bottleSnapshots[index]);
-  return kind === 'blind' ? pours : [...byId(pours).values()];
-}
-
-/**
  * @param {Flight} flight
  * @returns {Plan}
  */
@@ -55,7 +45,7 @@ export const planOf = (flight) => ({
   pourMl: flight.pourMl,
   openOnly: flight.openOnly,
   handPicked: flight.handPicked,
-  pours: lineupOf(flight),
+  pours: flight.pourOrder.map((index) => flight.bottleSnapshots[index]),
   ticked: flight.checklist.filter(({ done }) => done).map(({ id }) => id),
 });
 

@@ -30,3 +30,30 @@ describe.each([
     expect(device.shown).toMatchObject({ scores, people, flights });
   });
 });
+
+const ONE_EVENING = `Date,Whisky,Member,Score
+2025-02-07,Harbor malt,Benn,70
+2025-02-07,Jura 10,Ben,80`;
+
+test('two names of one guest at an evening are one head once they are joined', async () => {
+  const device = new Device();
+  await device.import(ONE_EVENING, { taster: 'Me' });
+  const [benn, ben] = ['Benn', 'Ben'].map((name) => named(device.shown.people, name));
+  device.dispatch(peopleJoined(benn, ben));
+  expect(device.shown.flights).toMatchObject([{ guestIds: [ben.id], people: 2 }]);
+});
+
+test('an evening lists a joined dram once, after scores and then a backup, and still grows', async () => {
+  const phone = new Device(journalOf({ bottles: [oban] }));
+  await phone.import(ONE_EVENING, { taster: 'Me' });
+  const tablet = new Device(phone.journal);
+  tablet.dispatch(dramJoined(named(tablet.shown.bottles, 'Harbor malt'), oban));
+  await phone.import(await tablet.exportCsv());
+  await phone.restore(await tablet.backUp());
+  await phone.import(`${ONE_EVENING}\n2025-02-07,Arran 10,Ben,85`, { taster: 'Me' });
+
+  const bottles = ['Oban 14', 'Jura 10', 'Arran 10'].map((one) => named(phone.shown.bottles, one));
+  const [{ bottleIds, pourOrder }] = phone.shown.flights;
+  expect(pourOrder.map((at) => bottleIds[at])).toEqual(bottles.map(({ id }) => id));
+  expect(phone.shown.scores.map(({ rating }) => rating).sort()).toEqual([70, 80, 85]);
+});

@@ -1,4 +1,4 @@
-import { isSame } from '../../common/collections.js';
+import { changeRecords, isSame } from '../../common/collections.js';
 import { isDayOrNull } from '../../common/dates.js';
 import { memoizeList } from '../../common/memo.js';
 import {
@@ -71,6 +71,42 @@ function compareRounds(a, b) {
   const isRevealed = a.round.stage === 'revealed';
   return lead || (isRevealed ? compareText(stampOf(b, 'lineup'), stampOf(a, 'lineup')) : 0);
 }
+
+/** @type {(ids: string[]) => string[]} */
+const distinct = (ids) => [...new Set(ids)];
+
+/** @param {string[]} ids */
+const hasRepeats = (ids) => new Set(ids).size < ids.length;
+
+/** @type {(flight: Flight) => Partial<Flight>} The one that was poured first keeps its place. */
+function eachPourOnce({ bottleIds: all, bottleSnapshots, pourOrder, handPicked }) {
+  const bottleIds = distinct(all);
+  return {
+    bottleIds,
+    bottleSnapshots: bottleIds.map((id) => bottleSnapshots[all.indexOf(id)]),
+    pourOrder: distinct(pourOrder.map((at) => all[at])).map((id) => bottleIds.indexOf(id)),
+    handPicked: distinct(handPicked),
+  };
+}
+
+/** @type {(flight: Flight) => Partial<Flight>} A head count that the names gave follows them. */
+function eachGuestOnce({ guestIds: all, people }) {
+  const guestIds = distinct(all);
+  return { guestIds, people: people === all.length + 1 ? guestIds.length + 1 : people };
+}
+
+/** Two drams or two guests that have been joined since are one. A round keeps its glasses. */
+const withoutRepeats = memoizeList((/** @type {Flight[]} */ records) =>
+  changeRecords(
+    records,
+    ({ round, bottleIds, guestIds }) => (!round && hasRepeats(bottleIds)) || hasRepeats(guestIds),
+    (flight) => ({
+      ...flight,
+      ...(!flight.round && eachPourOnce(flight)),
+      ...eachGuestOnce(flight),
+    }),
+  ),
+);
 
 /** A flight shows a deleted bottle as it last was, as its tastings do. */
 const withLastLabels = memoizeList(
@@ -146,7 +182,8 @@ export const flights = defineKind(
       lineup: ['bottleIds', 'bottleSnapshots', 'pourOrder', 'handPicked', 'theme', 'size', 'round'],
     },
     outranks: (group, a, b) => (group === 'lineup' ? compareRounds(a, b) : 0),
-    derive: (records, live) => withLastLabels(records, live.deletedBottles, live.deletions),
+    derive: (records, live) =>
+      withLastLabels(withoutRepeats(records), live.deletedBottles, live.deletions),
   }),
 );
 
