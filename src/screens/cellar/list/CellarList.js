@@ -26,16 +26,19 @@ import { useSortedRows } from './useSortedRows';
 
 /**
  * What stands under the rows: the answer to a search, or else what to do next.
- * @param {{list: CellarListState, bottles: Bottle[], lacking: number, onFillIn: () => void}} props
+ * @param {object} props
+ * @param {CellarListState} props.list
+ * @param {boolean} props.isBare There is nothing to list, and no search.
+ * @param {number} props.lacking How many of the rows to offer details for.
+ * @param {() => void} props.onFillIn
  */
-function Footer({ list, bottles, lacking, onFillIn }) {
-  const { tried, items, found, filter, setFilter, selection } = list;
-  const query = filter.query.trim();
-  if (bottles.length === 0 && !query) {
+function Footer({ list, isBare, lacking, onFillIn }) {
+  const { tried, items, filter, setFilter, selection } = list;
+  if (isBare) {
     const showTried = () => setFilter({ ...NO_FILTER, tried: true });
     return <EmptyCellar tried={tried.length} onShowTried={showTried} />;
   }
-  if (query && !isNarrowed(filter) && !selection.ids) {
+  if (filter.query.trim() && !isNarrowed(filter) && !selection.ids) {
     return <HaveIHadThis query={filter.query} rows={items} />;
   }
   if (items.length === 0) {
@@ -45,7 +48,7 @@ function Footer({ list, bottles, lacking, onFillIn }) {
       </EmptyState>
     );
   }
-  if (found.length < bottles.length || lacking === 0 || selection.ids) return null;
+  if (lacking === 0 || selection.ids) return null;
   return (
     <>
       <Text variant="small" tone="muted" center>
@@ -138,7 +141,14 @@ export function CellarList({ list, onOpen }) {
           />
         )
       }
-      footer={<Footer list={list} bottles={bottles} lacking={lacking.length} onFillIn={fillIn} />}
+      footer={
+        <Footer
+          list={list}
+          isBare={isBare}
+          lacking={isWhole ? lacking.length : 0}
+          onFillIn={fillIn}
+        />
+      }
     />
   );
 }
