@@ -36,18 +36,18 @@ function pricedInWords(bottles) {
 }
 
 /**
- * Its price still counts, but it has no page.
- * @param {{bottle: Bottle}} props
+ * It still counts, but has no page.
+ * @param {{name: string, figure?: string}} props
  */
-function DeletedRow({ bottle }) {
+function DeletedRow({ name, figure }) {
   const { rim } = useColors();
   return (
     <Stack accessible style={[styles.deleted, { borderColor: rim }]}>
       <Text variant="strong" tone="muted">
-        {bottle.name}
+        {name}
       </Text>
       <Text variant="small" tone="muted">
-        {joinFacts(priceOf(bottle), 'Deleted bottle')}
+        {joinFacts(figure, 'Deleted bottle')}
       </Text>
     </Stack>
   );
@@ -68,17 +68,11 @@ export function CountedBottlesScreen({ navigation, route }) {
     [navigation],
   );
   const render = useCallback(
-    (/** @type {Bottle} */ bottle) =>
-      present.has(bottle.id) ? (
-        <BottleRow
-          bottle={bottle}
-          onPress={open}
-          figure={isMoney ? priceOf(bottle) : undefined}
-          star
-        />
-      ) : (
-        <DeletedRow bottle={bottle} />
-      ),
+    (/** @type {Bottle} */ bottle) => {
+      const figure = isMoney ? priceOf(bottle) : undefined;
+      if (!present.has(bottle.id)) return <DeletedRow name={bottle.name} figure={figure} />;
+      return <BottleRow bottle={bottle} onPress={open} figure={figure} star />;
+    },
     [isMoney, open, present],
   );
   return (

@@ -1,10 +1,8 @@
 import { byId } from '../../common/collections.js';
-import { toDay } from '../../common/dates.js';
 import { formatPrice } from '../../common/input/prices.js';
 import { capitalize, compareText, shortened } from '../../common/text.js';
 import { formatVolume } from '../../common/volume.js';
-import { laterOf } from '../../records/base/stamps.js';
-import { isSinceReading } from '../../records/kinds/bottleLevel.js';
+import { finishedOn } from '../../records/kinds/bottleDays.js';
 
 /** @import { Day } from '../../common/dates.js' */
 /** @import { VolumeUnit } from '../../common/volume.js' */
@@ -30,18 +28,6 @@ function arrivalOf({ boughtOn, price, currency, cameFrom }) {
     ? `Bought${from} for ${formatPrice(price, currency)}`
     : `${cameFrom ? 'Came' : 'Bought'}${from}`;
   return [{ id: 'bought', day: boughtOn, text }];
-}
-
-/**
- * For an empty bottle and its pours: the day of the last pour, or on which it was set to empty. One that was added or
- * imported empty has none.
- * @type {(bottle: Bottle, pours: PourRecord[]) => Day | null}
- */
-export function finishedOn(bottle, pours) {
-  const lastPoured = pours.map(({ day }) => day).reduce(laterOf, '');
-  if (pours.some((pour) => isSinceReading(pour, bottle))) return lastPoured;
-  if (!bottle.levelAt || !bottle.stamps?.level) return null;
-  return laterOf(lastPoured, toDay(new Date(bottle.levelAt)));
 }
 
 /**

@@ -3,7 +3,8 @@ import { aBottle, aFlight, aRecord, aTasting, journalOf } from '../../../../test
 import { today } from '../../common/dates.js';
 import { levelSet } from '../../records/kinds/bottles.js';
 import { tastingAdded, tastingEdited } from '../../records/kinds/tastings.js';
-import { finishedOn, historyOf } from './history.js';
+import { finishedOn } from '../../records/kinds/bottleDays.js';
+import { historyOf } from './history.js';
 import { selectHasLoosePour } from './pouring.js';
 
 const linesOf = ({ shown }) =>

@@ -1,13 +1,18 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { addTo } from '../../common/collections.js';
 import { yearOf } from '../../common/dates.js';
 import { compareText } from '../../common/text.js';
+import { kindOf } from '../../records/journal/journal.js';
+import { keyOf } from '../../records/journal/references.js';
 import { selectSettings } from '../../records/journal/settings.js';
-import { selectJournal } from '../../records/journal/visible.js';
-import { selectCellar, selectEveryBottleById } from '../../records/selectors/bottles.js';
+import { deletionsOf, selectJournal } from '../../records/journal/visible.js';
+import { daysOf } from '../../records/kinds/bottleDays.js';
+import {
+  selectCellar,
+  selectDrunk,
+  selectEveryBottleById,
+} from '../../records/selectors/bottles.js';
 import { averageRating, selectTastings } from '../../records/selectors/tastings.js';
 import { distinctNames } from '../../whisky/distinctNames.js';
-import { finishedOn } from '../cellar/history.js';
 import { withPlaces } from '../flights/done.js';
 import { onePerWhisky } from '../money/ratings.js';
 import { selectTermsOfNote } from '../vocabulary/usage.js';
@@ -15,7 +20,6 @@ import { spellingKey } from './groups.js';
 import { commonWords } from './words.js';
 
 /** @import { Day } from '../../common/dates.js' */
-/** @import { PourRecord } from '../../records/kinds/pours.js' */
 /** @import { Tasting } from '../../records/kinds/tastings.js' */
 /** @import { State } from '../../store.js' */
 
@@ -61,21 +65,22 @@ export const selectDrams = createSelector(
   memoized,
 );
 
+const BOTTLES = kindOf('bottles');
+
 /** Each bottle with the days on which it was opened and finished, where they are known. */
 const selectBottleDays = createSelector(
-  [selectCellar, (/** @type {State} */ state) => selectJournal(state).pours],
-  (cellar, pours) => {
-    /** @type {Map<string, PourRecord[]>} */
-    const poursOf = new Map();
-    for (const pour of pours) addTo(poursOf, pour.bottleId, pour);
-    return cellar
-      .filter(({ sample, status }) => !sample && status !== 'sealed')
-      .map((bottle) => ({
-        bottle,
-        opened: bottle.openedAt,
-        finished:
-          bottle.status === 'empty' ? finishedOn(bottle, poursOf.get(bottle.id) ?? []) : null,
-      }));
+  [
+    selectCellar,
+    (/** @type {State} */ state) => selectJournal(state).pours,
+    selectDrunk,
+    (/** @type {State} */ state) => deletionsOf(state.journal, BOTTLES),
+  ],
+  (cellar, pours, drunk, marks) => {
+    const ofCellar = daysOf(cellar, pours);
+    return cellar.concat(drunk).flatMap((bottle) => {
+      const days = ofCellar.get(bottle.id) ?? marks.get(keyOf(BOTTLES, bottle))?.days;
+      return days && !bottle.sample ? { bottle, ...days } : [];
+    });
   },
   memoized,
 );

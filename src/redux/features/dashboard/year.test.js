@@ -1,3 +1,4 @@
+import { Device, fakeClock } from '../../../../test/device.js';
 import {
   aBottle,
   after,
@@ -80,7 +81,7 @@ test.each([1, 2, 3])('each figure of a year equals a count of the records (seed 
     expect(makersOf(listed('newDistilleries')).sort()).toEqual([...fresh].sort());
 
     const opened = bottles
-      .slice(8)
+      .filter(({ id }, at) => at >= 8 || live.some(({ bottleId }) => bottleId === id))
       .filter(({ owned, sample, openedAt }) => owned && !sample && openedAt?.startsWith(year));
     expect(ids(selectListedBottles(state, { list: 'opened', year })).sort()).toEqual(ids(opened));
 
@@ -116,6 +117,33 @@ test('a bottle is finished in the year of its last pour or reading, and otherwis
   };
   const finished = (year) => ids(selectListedBottles(state, { list: 'finished', year }));
   expect([finished('2025'), finished('2026')]).toEqual([['poured'], ['set']]);
+});
+
+test('a deleted bottle stays in its years with its tastings, erased or on another device', async () => {
+  fakeClock(new Date(2026, 2, 14));
+  const bottles = ['kept', 'not kept', 'untasted'].map((name) =>
+    named(name, { status: 'sealed', levelPct: 100, openedAt: null }),
+  );
+  const tastings = bottles.slice(0, 2).map((bottle) => aTasting(bottle, { date: '2026-01-01' }));
+  const [phone, tablet] = [0, 1].map(() => new Device(journalOf({ bottles, tastings })));
+  for (const bottle of bottles) {
+    phone.dispatch(pourAdded({ bottleId: bottle.id, day: '2024-05-01', ml: 30 }));
+    phone.dispatch(pourAdded({ bottleId: bottle.id, day: '2025-06-01', ml: 700 }));
+    phone.dispatch(bottleDeleted({ bottle, keepTastings: bottle.id !== 'not kept' }));
+  }
+  const figuresOf = ({ state }) => ({
+    years: selectYears(state),
+    opened: ids(selectListedBottles(state, { list: 'opened', year: '2024' })),
+    finished: ids(selectListedBottles(state, { list: 'finished', year: '2025' })),
+  });
+  const figures = { years: ['2026', '2025', '2024'], opened: ['kept'], finished: ['kept'] };
+  expect(figuresOf(phone)).toEqual(figures);
+
+  // The tablet never learns of the pours, and its backup has the bottle sealed.
+  phone.emptyRecentlyDeleted();
+  await phone.restore(await tablet.backUp());
+  await tablet.restore(await phone.backUp());
+  expect([figuresOf(phone), figuresOf(tablet)]).toEqual([figures, figures]);
 });
 
 test('the dashboard opens with the latest year, but in January with the one that has ended', () => {

@@ -1,15 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addTo } from '../../common/collections.js';
-import { memoizeList } from '../../common/memo.js';
 import { compareText } from '../../common/text.js';
-import { selectJournal } from '../../records/journal/visible.js';
-import { selectCellar } from '../../records/selectors/bottles.js';
-import { selectRatingsByBottle } from '../../records/selectors/tastings.js';
+import { selectCellar, selectDrunk } from '../../records/selectors/bottles.js';
 import { byCurrency, isPriced } from '../cellar/cost.js';
 
 /** @import { Bottle } from '../../records/kinds/bottles.js' */
-/** @import { Ratings } from '../../records/selectors/tastings.js' */
-/** @import { State } from '../../store.js' */
 /** @import { PricedBottle } from '../cellar/cost.js' */
 
 /**
@@ -42,18 +37,6 @@ function sumsByYear(priced, unpriced) {
       ),
     }));
 }
-
-const pricedAndRated = memoizeList(
-  /** @type {(bottles: Bottle[], ratings: Map<string | null, Ratings>) => Bottle[]} */
-  (bottles, ratings) => bottles.filter((bottle) => isPriced(bottle) && ratings.has(bottle.id)),
-);
-
-/**
- * A deleted bottle whose tastings were kept has been drunk. Any other may have been a mistake.
- * @param {State} state
- */
-const selectDrunk = (state) =>
-  pricedAndRated(selectJournal(state).deletedBottles, selectRatingsByBottle(state));
 
 /** What was spent in each currency, the commonest first. Without prices it is empty. */
 export const selectSpending = createSelector(

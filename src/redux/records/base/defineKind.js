@@ -53,6 +53,8 @@ import { hasStamps } from './stamps.js';
  *   with what has happened to other records.
  * @property {(changes: Partial<T>, stamp: string, given: Partial<T>) => Partial<T>} [onEdit] Adds
  *   to an edit. `changes` has whole groups, and `given` only what the action carried.
+ * @property {(records: T[], shown: any) => (id: string) => object | undefined} [onDelete] Adds to the
+ *   marks of records whose linked ones stay.
  * @property {(action: any, records: T[]) => [T, Partial<T>][]} [editsFor] What its own actions,
  *   beyond adding, editing and deleting, do to the records as screens see them.
  */

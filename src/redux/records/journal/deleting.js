@@ -2,7 +2,7 @@ import { NEVER_STAMPED } from '../../common/dates.js';
 import { nextStamp } from './clock.js';
 import { KINDS, recordsOf } from './journal.js';
 import { isPartOf, keyOf, referencedKeys } from './references.js';
-import { aliasesOf, liveJournal } from './visible.js';
+import { aliasesOf, liveJournal, visibleJournal } from './visible.js';
 
 // Deleting marks a record, and leaves it and all links to it as they are. Erasing removes it.
 
@@ -48,13 +48,18 @@ function cascade(journal, kind, ids, withLinked) {
  */
 export function deletionOf(journal, kind, { ids, withLinked = false, erase, unasked, at }) {
   const wanted = new Set(ids);
+  const isWanted = (/** @type {Stored} */ { id }) => wanted.has(id);
   const live = recordsOf(liveJournal(journal), kind)
-    .filter(({ id }) => wanted.has(id))
+    .filter(isWanted)
     .map(({ id }) => id);
   if (live.length === 0) return {};
   const keys = cascade(journal, kind, new Set(live), withLinked);
+  const shown = visibleJournal(journal);
+  const kept = withLinked ? null : kind.onDelete?.(recordsOf(shown, kind).filter(isWanted), shown);
   const deletions = marksPlaced(keys, nextStamp(journal, at), at).deletions.map((mark) =>
-    unasked && mark.id.startsWith(kind.prefix) ? { ...mark, unasked } : mark,
+    mark.id.startsWith(kind.prefix)
+      ? { ...mark, ...(unasked && { unasked }), ...kept?.(mark.id.slice(kind.prefix.length)) }
+      : mark,
   );
   const put = { deletions };
   return erase ? { put, remove: { [kind.list]: live } } : { put };

@@ -82,6 +82,14 @@ function afterPours(bottle, pours) {
   return { ...bottle, levelPct, status, keepSealed, openedAt, updatedAt };
 }
 
+/** @param {PourRecord[]} pours */
+export function poursByBottle(pours) {
+  /** @type {Map<string, PourRecord[]>} */
+  const byBottle = new Map();
+  for (const pour of pours) addTo(byBottle, pour.bottleId, pour);
+  return byBottle;
+}
+
 /** @type {PourRecord[]} */
 const NO_POURS = [];
 
@@ -91,9 +99,7 @@ const lastShown = new WeakMap();
 export const withPours = memoizeList(
   /** @type {(bottles: Bottle[], allPours: PourRecord[]) => Bottle[]} */
   (bottles, allPours) => {
-    /** @type {Map<string, PourRecord[]>} */
-    const byBottle = new Map();
-    for (const pour of allPours) addTo(byBottle, pour.bottleId, pour);
+    const byBottle = poursByBottle(allPours);
     return bottles.map((bottle) => {
       const pours = byBottle.get(bottle.id) ?? NO_POURS;
       const last = lastShown.get(bottle);

@@ -7,6 +7,7 @@ import { BOTTLE_LIMITS, LABEL_FACTS, SPIRIT_TYPES, STATUSES } from '../../whisky
 import { areTwins, bottlingKey } from '../../whisky/twins.js';
 import { defineKind } from '../base/defineKind.js';
 import { isUnset, predatesJoin, stampOf } from '../base/stamps.js';
+import { daysOf } from './bottleDays.js';
 import { withLevel, withPours } from './bottleLevel.js';
 import { shownPours } from './pours.js';
 
@@ -248,6 +249,10 @@ export const bottles = defineKind(
     // A level is a new reading, unless it comes with the stamp of an earlier one.
     onEdit: (changes, stamp, given) =>
       'levelPct' in changes && !('levelAt' in given) ? { ...changes, levelAt: stamp } : changes,
+    onDelete(records, { pours }) {
+      const days = daysOf(records, pours);
+      return (id) => (days.has(id) ? { days: days.get(id) } : undefined);
+    },
     editsFor,
   }),
 );

@@ -1,9 +1,10 @@
-import { isStamp, NEVER_STAMPED } from '../../common/dates.js';
+import { isDayOrNull, isStamp, NEVER_STAMPED } from '../../common/dates.js';
 import { isFlag, isLine, isLineOrNull, isListOf } from '../../common/shapes.js';
 import { compareText } from '../../common/text.js';
 import { defineKind } from '../base/defineKind.js';
 
 /** @import { KindDefinition, Stored } from '../base/defineKind.js' */
+/** @import { BottleDays } from './bottleDays.js' */
 
 /** How long Recently deleted keeps something. */
 export const KEPT_DAYS = 30;
@@ -11,9 +12,15 @@ export const KEPT_DAYS = 30;
 /**
  * The mark that a record was deleted, or was brought back since. Its id is that record's key. It
  * stays for good, so that no backup brings the record back unasked.
- * @typedef {Stored & {deleted: boolean, keptSince: string, unasked?: true}} Deletion `keptSince` is
- *   when this device learned of it, by its own clock. An `unasked` one is of a dram that went with
- *   its only note.
+ * @typedef {Stored & MarkFields} Deletion
+ */
+
+/**
+ * @typedef {object} MarkFields
+ * @property {boolean} deleted
+ * @property {string} keptSince When this device learned of it, by its own clock.
+ * @property {true} [unasked] It is of a dram that went with its only note.
+ * @property {BottleDays} [days] It is of a bottle, whose pours go with it and can't tell these.
  */
 
 export const deletions = defineKind(
@@ -21,7 +28,10 @@ export const deletions = defineKind(
     prefix: 'deletion:',
     noun: 'deletion',
     defaults: { deleted: true, keptSince: NEVER_STAMPED },
-    hasShape: ({ deleted, keptSince }) => isFlag(deleted) && isStamp(keptSince),
+    hasShape: ({ deleted, keptSince, days }) =>
+      isFlag(deleted) &&
+      isStamp(keptSince) &&
+      (days === undefined || (isDayOrNull(days?.opened) && isDayOrNull(days.finished))),
     order: (a, b) => compareText(a.id, b.id),
     merge: (own, other) =>
       (compareText(other.updatedAt, own.updatedAt) || Number(own.deleted) - Number(other.deleted)) >

@@ -1,11 +1,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { byId } from '../../common/collections.js';
+import { memoizeList } from '../../common/memo.js';
 import { kindOf } from '../journal/journal.js';
 import { aliasesOf, selectJournal } from '../journal/visible.js';
 import { bottles as bottleKind } from '../kinds/bottles.js';
+import { selectRatingsByBottle } from './tastings.js';
 
 /** @import { State } from '../../store.js' */
-/** @import { BottleWithAbv } from '../kinds/bottles.js' */
+/** @import { Bottle, BottleWithAbv } from '../kinds/bottles.js' */
+/** @import { Ratings } from './tastings.js' */
 
 /** @param {State} state */
 export const selectBottles = (state) => selectJournal(state).bottles;
@@ -42,6 +45,18 @@ export const selectCellar = createSelector(
   (bottles) => bottles.filter(({ owned }) => owned),
   { memoize: lruMemoize },
 );
+
+const ownedAndRated = memoizeList(
+  /** @type {(bottles: Bottle[], ratings: Map<string, Ratings>) => Bottle[]} */
+  (bottles, ratings) => bottles.filter(({ id, owned }) => owned && ratings.has(id)),
+);
+
+/**
+ * A deleted bottle whose tastings were kept has been drunk. Any other may have been a mistake.
+ * @param {State} state
+ */
+export const selectDrunk = (state) =>
+  ownedAndRated(selectJournal(state).deletedBottles, selectRatingsByBottle(state));
 
 /** The cellar without the bottles whose ABV is unknown, which no flight can pour. */
 export const selectCellarWithAbv = createSelector(
