@@ -75,10 +75,16 @@ function waysInList(index, { isEdited }) {
   ];
 }
 
+/** @type {(index: Index, fits: (whisky: Whisky, bottle: Bottle) => boolean) => Way[]} */
+const waysByTasting = (index, fits) => [
+  ['twin', (whisky) => index.take([whisky.tastedFrom ?? ''], (one) => fits(whisky, one))],
+  ['shared', (whisky) => index.under(whisky.tastedFrom ?? '').find((one) => fits(whisky, one))],
+];
+
 /** @type {(index: Index) => Way[]} */
 const waysInLog = (index) => [
-  ['twin', ({ tastedFrom }) => index.take([tastedFrom ?? ''])],
-  ['shared', ({ tastedFrom }) => index.under(tastedFrom ?? '')[0]],
+  // A row with few facts may once have been put with a namesake, so that bottle waits for its own rows.
+  ...waysByTasting(index, agree),
   [
     'twin',
     (whisky) =>
@@ -90,6 +96,7 @@ const waysInLog = (index) => [
       ),
   ],
   ['self', (whisky) => index.take([whatOf(whisky)])],
+  ...waysByTasting(index, () => true),
 ];
 
 /**
