@@ -188,14 +188,21 @@ test('a low bottle can be wished for, and deleting it says that its price goes t
   expect(shows('Its price will no longer count in what you have spent.')).toBe(true);
 });
 
-test('a bottle that is deleted without its tastings stays in what was spent', async () => {
-  const oban = aBottle({ name: 'Oban', levelPct: 0, price: 60, currency: '€' });
-  await launchWith({ bottles: [oban], tastings: [aTasting(oban)] });
+test('a bottle that is deleted without its tastings stays in what was spent, and in its year', async () => {
+  const openedAt = '2025-01-02';
+  const oban = aBottle({ name: 'Oban', levelPct: 0, price: 60, currency: '€', openedAt });
+  await launchWith({ bottles: [oban], tastings: [aTasting(oban, { date: openedAt })] });
   await tap('Oban');
   await tap('Delete bottle');
-  expect(shows('A price stays in what you have spent only with its tastings.')).toBe(true);
+  expect(shows('Its price will count in what you have spent only if you keep the tastings.')).toBe(
+    true,
+  );
   await tap('Delete, keep 1 tasting');
   await tab('Dashboard');
   await tap('Spent');
   expect([shows('€60 · Deleted bottle'), isOffered('Oban')]).toEqual([true, false]);
+  await tap('Back');
+  await tap('2025 in whisky');
+  await tap('bottle opened');
+  expect([shows('Oban'), shows('Deleted bottle'), shows(/€60/)]).toEqual([true, true, false]);
 });

@@ -38,12 +38,12 @@ export function DeleteBottles({ bottles, label = `Delete ${bottleNoun(bottles[0]
   const what = bottles.length === 1 ? bottles[0].name : countInWords(bottles);
   const ratings = useAppSelector(selectRatingsByBottle);
   const paid = bottles.filter((bottle) => isPriced(bottle) && bottle.price > 0);
+  const price = many ? 'Their prices' : 'Its price';
   const losses = [
     linked && `${many ? 'They have' : 'It has'} ${linked}.`,
     paid.some(({ id }) => ratings.has(id))
-      ? 'A price stays in what you have spent only with its tastings.'
-      : paid.length > 0 &&
-        `${many ? 'Their prices' : 'Its price'} will no longer count in what you have spent.`,
+      ? `${price} will count in what you have spent only if you keep the tastings.`
+      : paid.length > 0 && `${price} will no longer count in what you have spent.`,
   ];
 
   /** @type {(label: string, withLinked: boolean) => {label: string, onPress: () => void}} */
