@@ -175,10 +175,11 @@ inBrowser(
       await page.waitForTimeout(50);
     }
     await last.waitFor();
-    await page.waitForFunction(() => {
+    // How many rows a fast scroll leaves drawn depends on the machine, but never half of them.
+    await page.waitForFunction((most) => {
       const { made, revoked } = window.addresses;
       const drawn = document.querySelectorAll('[data-testid=photo-thumb]').length;
-      return revoked > 0 && drawn > 0 && made - revoked === drawn;
-    });
+      return revoked > 0 && drawn > 0 && drawn < most && made - revoked === drawn;
+    }, LONG_LIST.length / 2);
   },
 );

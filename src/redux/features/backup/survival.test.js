@@ -14,8 +14,9 @@ import {
 } from '../../../../test/records.js';
 import { withRound } from '../../../../test/rounds.js';
 import { journalPatched } from '../../records/journal/journal.js';
-import { favoriteToggled } from '../../records/kinds/bottles.js';
+import { bottlesDeleted, favoriteToggled } from '../../records/kinds/bottles.js';
 import { flightEdited } from '../../records/kinds/flights.js';
+import { pourAdded } from '../../records/kinds/pours.js';
 import { unfinishedBottleKept } from '../../records/kinds/unfinishedBottles.js';
 import { selectBottleFormStart } from '../cellar/formStart.js';
 import { newNoteLinks } from '../tastings/form.js';
@@ -92,6 +93,17 @@ describe.each([
   test('all of it is there', async () => {
     const journal = await fullJournal();
     expect(await through(journal)).toEqual(journal);
+  });
+
+  test('a deleted bottle has its days', async () => {
+    const bottle = aBottle({ openedAt: '2024-03-04' });
+    const journal = after(
+      journalOf({ bottles: [bottle], tastings: [aTasting(bottle)] }),
+      pourAdded({ bottleId: bottle.id, day: '2025-06-07', ml: 700 }),
+      bottlesDeleted(bottle.id),
+    );
+    const days = { opened: '2024-03-04', finished: '2025-06-07' };
+    expect((await through(journal)).deletions).toMatchObject([{ days }]);
   });
 
   test('a second device learns who brought a bottle, what was typed, and what went unasked', async () => {
