@@ -1,5 +1,6 @@
 import { Device } from '../../../../test/device.js';
 import { aBottle, journalOf } from '../../../../test/records.js';
+import { flightEdited } from '../../records/kinds/flights.js';
 import { scoreChanged } from '../../records/kinds/scores.js';
 import { dramJoined } from '../cellar/joining.js';
 import { peopleJoined } from '../club/people.js';
@@ -41,6 +42,8 @@ test('two names of one guest at an evening are one head once they are joined', a
   const [benn, ben] = ['Benn', 'Ben'].map((name) => named(device.shown.people, name));
   device.dispatch(peopleJoined(benn, ben));
   expect(device.shown.flights).toMatchObject([{ guestIds: [ben.id], people: 2 }]);
+  device.dispatch(flightEdited(device.shown.flights[0].id, { people: 3 }));
+  expect(device.shown.flights).toMatchObject([{ guestIds: [ben.id], people: 3 }]);
 });
 
 test('an evening lists a joined dram once, after scores and then a backup, and still grows', async () => {

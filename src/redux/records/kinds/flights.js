@@ -90,9 +90,12 @@ function eachPourOnce({ bottleIds: all, bottleSnapshots, pourOrder, handPicked }
 }
 
 /** @type {(flight: Flight) => Partial<Flight>} A head count that the names gave follows them. */
-function eachGuestOnce({ guestIds: all, people }) {
-  const guestIds = distinct(all);
-  return { guestIds, people: people === all.length + 1 ? guestIds.length + 1 : people };
+function eachGuestOnce(flight) {
+  const guestIds = distinct(flight.guestIds);
+  const isByNames =
+    flight.people === flight.guestIds.length + 1 &&
+    stampOf(flight, 'people') <= stampOf(flight, 'guestIds');
+  return { guestIds, people: isByNames ? guestIds.length + 1 : flight.people };
 }
 
 /** Two drams or two guests that have been joined since are one. A round keeps its glasses. */
