@@ -86,16 +86,19 @@ const agesAgree = (a, b) => typeof a !== 'number' || typeof b !== 'number' || a 
 /** @type {(a?: string | null, b?: string | null) => boolean} */
 const textsAgree = (a, b) => !a || !b || labelKey(a) === labelKey(b);
 
+const TELLING_TEXTS = /** @type {const} */ (['distillery', 'bottler', 'vintage', 'batch']);
+
+/** @type {(label: Bottling) => number} How many of the facts that tell namesakes apart it gives. */
+export const countTellingFacts = (label) =>
+  [label.ageYears, label.abv, ...TELLING_TEXTS.map((fact) => label[fact])].filter(Boolean).length;
+
 /**
  * Whether no fact that both labels give tells them apart.
  * @type {(a: Bottling, b: Bottling) => boolean}
  */
 export const factsAgree = (a, b) =>
   agesAgree(a.ageYears, b.ageYears) &&
-  textsAgree(a.distillery, b.distillery) &&
-  textsAgree(a.bottler, b.bottler) &&
-  textsAgree(a.vintage, b.vintage) &&
-  textsAgree(a.batch, b.batch) &&
+  TELLING_TEXTS.every((fact) => textsAgree(a[fact], b[fact])) &&
   strengthsAgree(a, b);
 
 /**

@@ -173,10 +173,13 @@ export async function tastingMatcher(all, sheet) {
       rated.map((key) => `${name}|${key}`),
     );
     /** @param {Tasting} one */
+    const isSaid = (one) => shareWords(entry, one) !== false;
+    /** @param {Tasting} one */
     const isIts = (one) => isOfItsWhisky(note, one) || isOfItsFormerBottle(note, one);
     return (
+      index.take(keys, (one) => !joins && one.bottleId === whisky.found?.id && isSaid(one)) ??
       index.take(keys, (one) => hasAllWords(entry, one) && isIts(one)) ??
-      index.take(keys, (one) => shareWords(entry, one) !== false && isIts(one))
+      index.take(keys, (one) => isSaid(one) && isIts(one))
     );
   }
   /**

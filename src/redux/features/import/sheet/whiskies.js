@@ -1,6 +1,6 @@
 import { addTo } from '../../../common/collections.js';
 import { fold } from '../../../common/text.js';
-import { factsAgree } from '../../../whisky/twins.js';
+import { countTellingFacts, factsAgree } from '../../../whisky/twins.js';
 import { grouped, MOST_ROWS, Refusal } from '../file/refusal.js';
 import { digest, idMaker } from '../rows/identity.js';
 
@@ -47,7 +47,7 @@ const factsOf = ({ abv, ageYears, distillery, bottler, vintage, batch }) =>
 /** @typedef {Pick<Whisky, 'label' | 'isSpare'>} Labeled A whisky or a row. */
 
 /** @type {(one: Labeled) => number} */
-const factCount = ({ label, isSpare }) => (isSpare ? 0 : Object.keys(label).length);
+const factCount = ({ label, isSpare }) => (isSpare ? -1 : countTellingFacts(label));
 
 /**
  * The order in which to look for their records. One with few facts fits any namesake, so it chooses last.
