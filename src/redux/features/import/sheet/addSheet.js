@@ -52,9 +52,9 @@ export async function addSheet(sheet) {
 
   const { whiskies, notes } = await whiskiesOf(entries, sheet);
   // A tasting that is known by its id tells which bottle it is of, and the bottle finds the others.
-  const tastings = await tastingMatcher(notes, sheet);
+  const matchOtherTastings = await tastingMatcher(notes, sheet);
   const isSameList = await matchBottles(whiskies, sheet);
-  await tastings.matchTheRest();
+  await matchOtherTastings();
   await each(whiskies, (whisky) => settleBottle(whisky, isSameList, sheet));
 
   const guests = guestSeater(entries, sheet);
@@ -68,7 +68,7 @@ export async function addSheet(sheet) {
     if (problem && isAllNotes) return outcome.leaveOut(row, label.name, problem);
     if (problem) outcome.remark(row, [[`Some of a row's words are left out. ${problem}`]]);
 
-    const seated = guests.seat(note, bottle, tastings);
+    const seated = guests.seat(note, bottle);
     const isTasted = addTasting(note, bottle, seated.flightId, sheet);
     if (seated.problem && !isTasted) return outcome.leaveOut(row, label.name, seated.problem);
     const adds = isTasted || seated.adds;

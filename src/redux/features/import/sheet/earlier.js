@@ -3,6 +3,7 @@ import { perRecord, perText } from '../../../common/memo.js';
 import { fold } from '../../../common/text.js';
 import { factsAgree } from '../../../whisky/twins.js';
 import { meaningsOf } from '../columns/headers.js';
+import { noteLine } from '../rows/cells.js';
 import { nameDigest } from '../rows/identity.js';
 
 // An earlier import may have read a row otherwise: 0.2.0 knew fewer headers, and the user may have
@@ -77,4 +78,20 @@ export function misnamedFinder({ pending }) {
       parts.concat(entry.label.distillery ?? []).every((text) => textsOf(bottle).has(fold(text)))
     );
   };
+}
+
+const linesOf = perRecord((/** @type {Bottle} */ { notes }) => notes.split('\n').filter(Boolean));
+
+/**
+ * Tells whether a bottle has a row's ABV, and notes that all come from that row. An import keeps
+ * there the cells that it can't place, so they tell twins apart.
+ * @type {(sheet: Sheet, entry: Entry) => (bottle: Bottle) => boolean}
+ */
+export function notedFrom({ headers }, { texts, label, notes }) {
+  const cells = texts.map((text, at) => noteLine(headers?.[at] ?? '', text.trim()));
+  const lines = new Set([notes, ...cells].join('\n').split('\n'));
+  return (bottle) =>
+    bottle.abv === (label.abv ?? null) &&
+    bottle.notes !== '' &&
+    linesOf(bottle).every((line) => lines.has(line));
 }

@@ -1,11 +1,9 @@
 import { findPerson } from '../../../records/kinds/people.js';
-import { noteLine } from '../rows/cells.js';
 import { Evenings, NO_SCORE } from '../rows/evenings.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { Sheet } from '../planFile.js' */
 /** @import { Entry } from './entry.js' */
-/** @import { TastingMatcher } from './matchTastings.js' */
 /** @import { Note } from './whiskies.js' */
 
 /**
@@ -40,19 +38,12 @@ export function guestSeater(entries, sheet) {
 
   const isAlsoGuest = findPerson(sheet.pending.shown('people'), sheet.answers.taster);
 
-  /** @type {(note: Note, bottle: Bottle, tastings: TastingMatcher) => Seated} */
-  function seat(note, bottle, tastings) {
-    const { row, cells, guests, tasting } = note.entry;
+  /** @type {(note: Note, bottle: Bottle) => Seated} */
+  function seat(note, bottle) {
+    const { row, guests, tasting } = note.entry;
     const date = dayOf(note.entry);
     if (!evenings || !days.has(date)) return ALONE;
-    const { taster } = cells;
-    if (
-      taster &&
-      guests.length &&
-      tastings.hasAsOwn(note, noteLine(taster.column.header, taster.text))
-    ) {
-      return { ...ALONE, known: AS_OWN };
-    }
+    if (note.isHeldAsOwn) return { ...ALONE, known: AS_OWN };
 
     const evening = evenings.eveningOf({ id: `e-${date ?? 'undated'}`, date }, bottle.id);
     const results = guests.map((guest) => evenings.score(row, evening, guest, bottle.id));

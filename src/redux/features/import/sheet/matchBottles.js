@@ -2,7 +2,7 @@ import { isImported } from '../../../records/kinds/importedFiles.js';
 import { bottlingKey } from '../../../whisky/twins.js';
 import { partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
-import { agree, formerNames, misnamedFinder, rowAgrees } from './earlier.js';
+import { agree, formerNames, misnamedFinder, notedFrom } from './earlier.js';
 import { mostFactsFirst } from './whiskies.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
@@ -26,7 +26,8 @@ const namesOf = ({ entries: [{ name }] }) => [name.key, name.digest];
 const whatOf = ({ id }) => partsOf(id).what ?? '';
 
 /** @type {(index: Index, sheet: Sheet) => Way[]} */
-function waysInList(index, { isEdited }) {
+function waysInList(index, sheet) {
+  const { isEdited } = sheet;
   /** @type {(whisky: Whisky) => (bottle: Bottle) => boolean} One bought on another day is another. */
   const boughtAlike =
     ({ entries: [{ cells }] }) =>
@@ -53,6 +54,17 @@ function waysInList(index, { isEdited }) {
       index.take(namesOf(whisky), fits)
     );
   }
+  /** @type {(whisky: Whisky) => Bottle | undefined} Of several, the one that kept most. */
+  function madeOfItsRow(whisky) {
+    const [entry] = whisky.entries;
+    if (whisky.isSpare || !index.find(entry.name.digest)) return undefined;
+    const [isNoted, fits] = [notedFrom(sheet, entry), isTwin(whisky)];
+    const made = index
+      .under(entry.name.digest)
+      .filter((one) => isNoted(one) && fits(one))
+      .sort((a, b) => b.notes.length - a.notes.length);
+    return index.take(made.map(({ id }) => id));
+  }
   return [
     [
       'self',
@@ -63,6 +75,7 @@ function waysInList(index, { isEdited }) {
         return index.take([`${name}-${state}`], isTwin(whisky));
       },
     ],
+    ['self', madeOfItsRow],
     [
       'self',
       (whisky) =>
@@ -103,28 +116,43 @@ const waysInLog = (index) => [
  * Finds the bottle that an import made of a row while it took another column for the name.
  * @type {(index: Index, isMisnamed: ReturnType<typeof misnamedFinder>, sheet: Sheet) => Way[1][]}
  */
-function underFormerName(index, isMisnamed, { joins }) {
-  /** @type {(whisky: Whisky, entry: Entry, isStrict?: boolean) => Bottle | undefined} */
-  function find({ id }, entry, isStrict) {
-    const keys = formerNames(entry);
-    const fits = (/** @type {Bottle} */ bottle) => isMisnamed(entry, bottle);
-    const inSameState = keys.map((key) => `${key}-${partsOf(id).state}`);
-    if (isStrict) return index.take(inSameState, (one) => one.abv === entry.label.abv && fits(one));
-    // A dram may have been made of many rows.
-    const among = (/** @type {typeof fits} */ test) =>
-      index.take([...inSameState, ...keys], test) ??
-      keys.flatMap((key) => index.under(key)).find((one) => (joins || !one.owned) && test(one));
-    return among((one) => rowAgrees(entry, one) && fits(one)) ?? among(fits);
+function underFormerName(index, isMisnamed, sheet) {
+  const { joins } = sheet;
+  /** @type {(whisky: Whisky, entry: Entry) => string[]} */
+  const inSameState = ({ id }, entry) =>
+    formerNames(entry).map((name) => `${name}-${partsOf(id).state}`);
+
+  /** @type {Way[1]} 0.2.0 left out a list's rows that had no ABV, so those must wait their turn. */
+  function surely(whisky) {
+    const [entry] = whisky.entries;
+    const isNoted = notedFrom(sheet, entry);
+    const hasAbv = (/** @type {Bottle} */ { abv }) => abv === entry.label.abv;
+    return (
+      index.take(inSameState(whisky, entry), (one) => hasAbv(one) && isMisnamed(entry, one)) ??
+      index.take(formerNames(entry), (one) => isNoted(one) && isMisnamed(entry, one))
+    );
   }
-  // 0.2.0 left out a list's rows that had no ABV. Such a row must not take a namesake's bottle, and
-  // may be the first of its whisky.
+  /** @type {(whisky: Whisky, entry?: Entry) => Bottle | undefined} */
+  function byRow(whisky, entry) {
+    if (!entry) return undefined;
+    const names = formerNames(entry);
+    // A dram may have been made of many rows.
+    const among = (/** @type {(bottle: Bottle) => boolean} */ fits) =>
+      index.take([...inSameState(whisky, entry), ...names], fits) ??
+      names.flatMap((name) => index.under(name)).find((one) => (joins || !one.owned) && fits(one));
+    return (
+      among((one) => agree(whisky, one) && isMisnamed(entry, one)) ??
+      among((one) => isMisnamed(entry, one))
+    );
+  }
   return [
-    (whisky) => find(whisky, whisky.entries[0], true),
-    (whisky) => find(whisky, whisky.entries[0]),
-    (whisky) => {
-      const rated = whisky.entries.find(({ label }) => label.abv);
-      return rated && find(whisky, rated);
-    },
+    surely,
+    (whisky) => byRow(whisky, whisky.entries[0]),
+    (whisky) =>
+      byRow(
+        whisky,
+        whisky.entries.find(({ label }, at) => at > 0 && label.abv),
+      ),
   ];
 }
 

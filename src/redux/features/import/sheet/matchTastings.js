@@ -2,6 +2,7 @@ import { byId } from '../../../common/collections.js';
 import { fold } from '../../../common/text.js';
 import { isImported } from '../../../records/kinds/importedFiles.js';
 import { bottlingKey, nameKey } from '../../../whisky/twins.js';
+import { noteLine } from '../rows/cells.js';
 import { digest, idMaker, partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
 import { unscaledPoints } from '../values/amounts.js';
@@ -12,8 +13,6 @@ import { mostFactsFirst } from './whiskies.js';
 /** @import { Sheet } from '../planFile.js' */
 /** @import { Entry } from './entry.js' */
 /** @import { Note } from './whiskies.js' */
-
-/** @typedef {Awaited<ReturnType<typeof tastingMatcher>>} TastingMatcher */
 
 const WORDS = /** @type {const} */ (['nose', 'palate', 'finish', 'comment']);
 /** A line that an import wrote under a column's name. */
@@ -54,8 +53,8 @@ const hasAllWords = ({ cells }, tasting) =>
   WORDS.every((field) => tasting[field].includes(cells[field]?.text ?? ''));
 
 /**
- * Finds the rows' tastings in the journal. It does so at once for those whose id is there, and for
- * the rest when their bottles have been found.
+ * Finds the rows' tastings in the journal. It does so at once for those whose id is there. The
+ * function that it returns finds the rest, once their bottles have been found.
  * @param {Note[]} all
  * @param {Sheet} sheet
  */
@@ -131,7 +130,8 @@ export async function tastingMatcher(all, sheet) {
       );
     });
   }
-  const inTurn = index.queues.size > 0 ? mostFactsFirst(notes, ({ entry }) => entry) : [];
+  const allInTurn = index.queues.size > 0 ? mostFactsFirst(all, ({ entry }) => entry) : [];
+  const inTurn = allInTurn.filter(({ entry }) => entry.tasting);
   await each(inTurn, (note) => {
     note.found ??= takeMisread(note, note.entry.tasting?.date ?? '');
   });
@@ -160,7 +160,9 @@ export async function tastingMatcher(all, sheet) {
     const isFromLog = Boolean(partsOf(tasting.id).what);
     // A list's row had a bottle to itself, with its ABV.
     if (!isFromLog && !((joins || whisky.found) && bottle.abv === entry.label.abv)) return false;
-    return isMisnamed(entry, bottle) || (joins && bottlingKey(bottle) === entry.name.key);
+    return (
+      isMisnamed(entry, bottle) || ((joins || isFromLog) && bottlingKey(bottle) === entry.name.key)
+    );
   }
   /** @type {(note: Note, day: string) => Tasting | undefined} */
   function takeEqual(note, day) {
@@ -208,41 +210,42 @@ export async function tastingMatcher(all, sheet) {
     (note) => takeEqual(note, ''),
   ];
 
-  return {
-    async matchTheRest() {
-      for (const way of ways) await each(inTurn, (note) => void (note.found ??= way(note)));
-      await each(notes, (note) => {
-        const { entry, whisky, found } = note;
-        if (found) return;
-        if (!joins) note.id = listId(whisky.found?.id ?? whisky.id, entry.ownDay);
-        // A second note of one day may differ only in what its id leaves out.
-        while (joins && index.queues.has(String(note.id))) note.id = logId(entry, makeId);
-        const isDeleted = staysDeleted('tastings', String(note.id));
-        if (isDeleted) [note.id, note.isDeleted] = [undefined, joins];
-        else whisky.isTasted = true;
-      });
-    },
+  /**
+   * The tasting of the user's that an earlier version made of a guest's row.
+   * @type {(note: Note) => Tasting | undefined}
+   */
+  function takeGuests(note) {
+    const { entry } = note;
+    const { date, rating, taster } = entry.cells;
+    if (!taster || entry.guests.length === 0) return undefined;
+    const ratings = [rating?.value, ...ratingsOf(entry)];
+    const line = `\n${noteLine(taster.column.header, taster.text)}\n`;
+    /** @param {Tasting} tasting */
+    const fits = (tasting) =>
+      isImported(tasting) &&
+      ratings.includes(tasting.rating) &&
+      isOfItsWhisky(note, tasting) &&
+      `\n${tasting.comment}\n${bottles.get(tasting.bottleId ?? '')?.notes}\n`.includes(line);
+    // No row gives a guest's tasting its day, so one that still lacks it is the likelier.
+    const keys = ['', date?.value ?? ''].map((day) => `${nameOf(note)}|${day}`);
+    return (
+      index.take(keys, (one) => fits(one) && hasAllWords(entry, one)) ?? index.take(keys, fits)
+    );
+  }
 
-    /**
-     * Whether an earlier version took this guest's row for a tasting of the user's.
-     * @type {(note: Note, line: string) => boolean}
-     */
-    hasAsOwn(note, line) {
-      const { date, rating } = note.entry.cells;
-      const ratings = [rating?.value, ...ratingsOf(note.entry)];
-      /** @param {Tasting} tasting */
-      const fits = (tasting) =>
-        isImported(tasting) &&
-        ratings.includes(tasting.rating) &&
-        `\n${tasting.comment}\n${bottles.get(tasting.bottleId ?? '')?.notes}\n`.includes(
-          `\n${line}\n`,
-        );
-      return Boolean(
-        index.take(
-          [date?.value ?? '', ''].map((day) => `${nameOf(note)}|${day}`),
-          fits,
-        ),
-      );
-    },
+  return async function matchTheRest() {
+    // Guests first, or one of the user's own rows could write over what a guest said.
+    await each(allInTurn, (note) => void (note.isHeldAsOwn = Boolean(takeGuests(note))));
+    for (const way of ways) await each(inTurn, (note) => void (note.found ??= way(note)));
+    await each(notes, (note) => {
+      const { entry, whisky, found } = note;
+      if (found) return;
+      if (!joins) note.id = listId(whisky.found?.id ?? whisky.id, entry.ownDay);
+      // A second note of one day may differ only in what its id leaves out.
+      while (joins && index.queues.has(String(note.id))) note.id = logId(entry, makeId);
+      const isDeleted = staysDeleted('tastings', String(note.id));
+      if (isDeleted) [note.id, note.isDeleted] = [undefined, joins];
+      else whisky.isTasted = true;
+    });
   };
 }

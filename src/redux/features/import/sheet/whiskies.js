@@ -34,6 +34,7 @@ import { digest, idMaker } from '../rows/identity.js';
  * @property {string} [id] What its tasting has if it is new. In a list, the bottle settles it.
  * @property {Tasting} [found] In the journal.
  * @property {boolean} [isDeleted]
+ * @property {boolean} [isHeldAsOwn] It is a guest's, of which an earlier version made a tasting.
  */
 
 /** Bounds the work for one row, however many bottlings share its name. */
