@@ -9,6 +9,7 @@ import { unscaledPoints } from '../values/amounts.js';
 import { agree, formerNames, misnamedFinder, rowAgrees, valueInLine } from './earlier.js';
 import { mostFactsFirst } from './whiskies.js';
 
+/** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../../records/kinds/tastings.js' */
 /** @import { Sheet } from '../planFile.js' */
 /** @import { Entry } from './entry.js' */
@@ -48,9 +49,23 @@ const ratingsOf = ({ tasting, cells }) => [
   Math.round(unscaledPoints(cells.rating?.text ?? '')),
 ];
 
+/** @type {(text: string) => string} */
+const ownWords = (text) => text.replace(LABELLED, '').trim();
+
+/** @type {(entry: Entry, tasting: Tasting) => boolean} */
+const hasSameWords = ({ tasting: own }, tasting) =>
+  WORDS.every((field) => ownWords(own?.[field] ?? '') === ownWords(tasting[field]));
+
 /** @type {(entry: Entry, tasting: Tasting) => boolean} */
 const hasAllWords = ({ cells }, tasting) =>
   WORDS.every((field) => tasting[field].includes(cells[field]?.text ?? ''));
+
+/**
+ * 0.2.0 listed a dram's other batches in its tastings, as well as in its notes.
+ * @type {(bottle: Bottle, tasting: Tasting) => Bottle}
+ */
+const asTasted = (bottle, { comment }) =>
+  bottle.batch ? { ...bottle, notes: `${bottle.notes}\n${comment}` } : bottle;
 
 /**
  * Finds the rows' tastings in the journal. It does so at once for those whose id is there. The
@@ -96,8 +111,9 @@ export async function tastingMatcher(all, sheet) {
     const text = WORDS.map((field) => tasting[field]).join('\n');
     if (!own || said.length === 0) return undefined;
     if (said.some((words) => text.includes(words))) return true;
-    const isSilent = !text.replace(LABELLED, '').trim();
-    return isSilent || WORDS.some((field) => isRewritten(tasting, field)) ? undefined : false;
+    return !ownWords(text) || WORDS.some((field) => isRewritten(tasting, field))
+      ? undefined
+      : false;
   }
 
   const makeId = idMaker();
@@ -143,12 +159,15 @@ export async function tastingMatcher(all, sheet) {
   /** @type {(note: Note) => string} */
   const nameOf = ({ entry, whisky }) => (whisky.found ? bottlingKey(whisky.found) : entry.name.key);
   /** @type {(note: Note, tasting: Tasting) => boolean} */
-  function isOfItsWhisky({ whisky }, { bottleId }) {
+  function isOfItsWhisky({ whisky }, tasting) {
     const { found } = whisky;
-    const bottle = bottles.get(bottleId ?? '');
+    const bottle = bottles.get(tasting.bottleId ?? '');
     if (!bottle) return joins;
     // A new bottle on the shelf has its own tasting, whatever its twins were given.
-    return bottle === found || ((Boolean(found) || !bottle.owned) && agree(whisky, bottle));
+    return (
+      bottle === found ||
+      ((Boolean(found) || !bottle.owned) && agree(whisky, asTasted(bottle, tasting)))
+    );
   }
   /**
    * An earlier import may have put a row with another bottle than the one that its whisky has today.
@@ -180,6 +199,7 @@ export async function tastingMatcher(all, sheet) {
     const isIts = (one) => isOfItsWhisky(note, one) || isOfItsFormerBottle(note, one);
     return (
       index.take(keys, (one) => !joins && one.bottleId === whisky.found?.id && isSaid(one)) ??
+      index.take(keys, (one) => hasSameWords(entry, one) && isIts(one)) ??
       index.take(keys, (one) => hasAllWords(entry, one) && isIts(one)) ??
       index.take(keys, (one) => isSaid(one) && isIts(one))
     );
