@@ -38,6 +38,13 @@ export function rowAgrees({ cells, label: own }, bottle, label = own) {
 /** @type {(whisky: Whisky, bottle: Bottle) => boolean} */
 export const agree = ({ label, entries }, bottle) => rowAgrees(entries[0], bottle, label);
 
+/**
+ * A bottle as {@link agree} should see it for one tasting, whose comment may list a batch too.
+ * @type {(bottle: Bottle, tasting: {comment: string}) => Bottle}
+ */
+export const asTasted = (bottle, { comment }) =>
+  bottle.batch ? { ...bottle, notes: `${bottle.notes}\n${comment}` } : bottle;
+
 /** @type {(entry: Entry) => string[]} Without any, the name is the distillery and the age. */
 function partsOfName({ cells: { brand, name, series, ageYears } }) {
   const parts = brand || name || series ? [brand, name, series] : [ageYears];

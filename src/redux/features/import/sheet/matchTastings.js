@@ -6,18 +6,14 @@ import { noteLine } from '../rows/cells.js';
 import { digest, idMaker, partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
 import { unscaledPoints } from '../values/amounts.js';
-import { agree, formerNames, misnamedFinder, rowAgrees, valueInLine } from './earlier.js';
+import { agree, asTasted, formerNames, misnamedFinder, rowAgrees, valueInLine } from './earlier.js';
 import { mostFactsFirst } from './whiskies.js';
+import { hasAllWords, hasSameWords, sharedWordsFinder } from './words.js';
 
-/** @import { Bottle } from '../../../records/kinds/bottles.js' */
 /** @import { Tasting } from '../../../records/kinds/tastings.js' */
 /** @import { Sheet } from '../planFile.js' */
 /** @import { Entry } from './entry.js' */
 /** @import { Note } from './whiskies.js' */
-
-const WORDS = /** @type {const} */ (['nose', 'palate', 'finish', 'comment']);
-/** A line that an import wrote under a column's name. */
-const LABELLED = /^[^:\n]{1,60}: .*$/gm;
 
 /** @type {(bottleId: string | null, day: string) => string} A list's row has one tasting a day. */
 const listId = (bottleId, day) => `t-${digest(`${bottleId} ${day}`)}`;
@@ -48,24 +44,6 @@ const ratingsOf = ({ tasting, cells }) => [
   tasting?.rating,
   Math.round(unscaledPoints(cells.rating?.text ?? '')),
 ];
-
-/** @type {(text: string) => string} */
-const ownWords = (text) => text.replace(LABELLED, '').trim();
-
-/** @type {(entry: Entry, tasting: Tasting) => boolean} */
-const hasSameWords = ({ tasting: own }, tasting) =>
-  WORDS.every((field) => ownWords(own?.[field] ?? '') === ownWords(tasting[field]));
-
-/** @type {(entry: Entry, tasting: Tasting) => boolean} */
-const hasAllWords = ({ cells }, tasting) =>
-  WORDS.every((field) => tasting[field].includes(cells[field]?.text ?? ''));
-
-/**
- * 0.2.0 listed a dram's other batches in its tastings, as well as in its notes.
- * @type {(bottle: Bottle, tasting: Tasting) => Bottle}
- */
-const asTasted = (bottle, { comment }) =>
-  bottle.batch ? { ...bottle, notes: `${bottle.notes}\n${comment}` } : bottle;
 
 /**
  * Finds the rows' tastings in the journal. It does so at once for those whose id is there. The
@@ -102,20 +80,7 @@ export async function tastingMatcher(all, sheet) {
     }
   });
 
-  /**
-   * Whether a row and a tasting have words in common. It is undefined if either has none.
-   * @type {(entry: Entry, tasting: Tasting) => boolean | undefined}
-   */
-  function shareWords({ cells, tasting: own }, tasting) {
-    const said = [...WORDS, 'notes'].flatMap((field) => cells[field]?.text ?? []);
-    const text = WORDS.map((field) => tasting[field]).join('\n');
-    if (!own || said.length === 0) return undefined;
-    if (said.some((words) => text.includes(words))) return true;
-    return !ownWords(text) || WORDS.some((field) => isRewritten(tasting, field))
-      ? undefined
-      : false;
-  }
-
+  const shareWords = sharedWordsFinder(isRewritten);
   const makeId = idMaker();
   await each(joins || index.queues.size > 0 ? all : [], (note) => {
     // Guests' rows count among the equal ones, since 0.2.0 made tastings of them too.
@@ -194,14 +159,14 @@ export async function tastingMatcher(all, sheet) {
       rated.map((key) => `${name}|${key}`),
     );
     /** @param {Tasting} one */
-    const isSaid = (one) => shareWords(entry, one) !== false;
+    const mayHaveWords = (one) => shareWords(entry, one) !== false;
     /** @param {Tasting} one */
     const isIts = (one) => isOfItsWhisky(note, one) || isOfItsFormerBottle(note, one);
     return (
-      index.take(keys, (one) => !joins && one.bottleId === whisky.found?.id && isSaid(one)) ??
+      index.take(keys, (one) => !joins && one.bottleId === whisky.found?.id && mayHaveWords(one)) ??
       index.take(keys, (one) => hasSameWords(entry, one) && isIts(one)) ??
       index.take(keys, (one) => hasAllWords(entry, one) && isIts(one)) ??
-      index.take(keys, (one) => isSaid(one) && isIts(one))
+      index.take(keys, (one) => mayHaveWords(one) && isIts(one))
     );
   }
   /**
