@@ -19,6 +19,10 @@ const POURED_FROM = ['open', 'empty', 'dram', 'sealed'];
 /** @param {Bottle} bottle */
 const stateOf = ({ owned, status }) => (owned ? status : 'dram');
 
+/** @type {(whisky: Whisky, bottle: Bottle) => boolean} */
+const hasItsState = ({ isSpare, entries: [{ stock, assumed }] }, bottle) =>
+  stateOf(bottle) === (isSpare ? 'sealed' : (stock.status ?? assumed.status));
+
 /** @type {(whisky: Whisky) => string[]} Its name as it is spelled today, and as an id keeps it. */
 const namesOf = ({ entries: [{ name }] }) => [name.key, name.digest];
 
@@ -43,10 +47,9 @@ function waysInList(index, sheet) {
     boughtAlike(whisky)(bottle);
   /** @type {(whisky: Whisky) => Bottle | undefined} */
   function twinOf(whisky) {
-    const { stock, assumed, notes } = whisky.entries[0];
-    const status = whisky.isSpare ? 'sealed' : (stock.status ?? assumed.status);
+    const { notes } = whisky.entries[0];
     const fits = isTwin(whisky);
-    const isAlike = (/** @type {Bottle} */ one) => stateOf(one) === status && fits(one);
+    const isAlike = (/** @type {Bottle} */ one) => hasItsState(whisky, one) && fits(one);
     return (
       index.take(namesOf(whisky), (one) => one.notes.includes(notes) && isAlike(one)) ??
       index.take(namesOf(whisky), isAlike) ??
@@ -63,7 +66,8 @@ function waysInList(index, sheet) {
       .under(entry.name.digest)
       .filter((one) => isNoted(one) && fits(one))
       .sort((a, b) => b.notes.length - a.notes.length);
-    return index.take(made.map(({ id }) => id));
+    const ids = made.map(({ id }) => id);
+    return index.take(ids, (one) => hasItsState(whisky, one)) ?? index.take(ids);
   }
   return [
     [
@@ -126,10 +130,10 @@ function underFormerName(index, isMisnamed, sheet) {
   function surely(whisky) {
     const [entry] = whisky.entries;
     const isNoted = notedFrom(sheet, entry);
-    const hasAbv = (/** @type {Bottle} */ { abv }) => abv === entry.label.abv;
+    const fits = (/** @type {Bottle} */ one) => agree(whisky, one) && isMisnamed(entry, one);
     return (
-      index.take(inSameState(whisky, entry), (one) => hasAbv(one) && isMisnamed(entry, one)) ??
-      index.take(formerNames(entry), (one) => isNoted(one) && isMisnamed(entry, one))
+      index.take(inSameState(whisky, entry), (one) => one.abv === entry.label.abv && fits(one)) ??
+      index.take(formerNames(entry), (one) => isNoted(one) && fits(one))
     );
   }
   /** @type {(whisky: Whisky, entry?: Entry) => Bottle | undefined} */
