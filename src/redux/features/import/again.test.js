@@ -290,8 +290,8 @@ test('a dram that becomes a bottle keeps its own age, or gains the one in its na
 test.each(JSON.parse(fixture('imported-0.2.0.json')))(
   'a sheet that 0.2.0 imported adds no second copy: $shape',
   // `more` counts the bottles that 0.2.0 joined with another or left out, and `moreTastings` their tastings.
-  // `misread` names a field that it got wrong, which the row puts right.
-  async ({ text, bottles, tastings, answers, more = 0, moreTastings = 0, misread }) => {
+  // `misread` names a field that it got wrong, which the row puts right. `days` are its tastings' true ones.
+  async ({ text, bottles, tastings, answers, more = 0, moreTastings = 0, misread, days = [] }) => {
     const upgraded = (list, records) => records.map((one) => upgrade(one, kindOf(list), 2));
     const put = { bottles: upgraded('bottles', bottles), tastings: upgraded('tastings', tastings) };
     const stored = applyPatch(journalOf(), { put });
@@ -311,6 +311,8 @@ test.each(JSON.parse(fixture('imported-0.2.0.json')))(
       );
       expect(updated.get(id)).toMatchObject(Object.fromEntries(facts));
     }
+    const tasted = byId(again.journal.tastings);
+    expect(days.map((_, at) => tasted.get(tastings[at].id).date)).toEqual(days);
     expect((await imported(text, { journal: again.journal })).journal).toBe(again.journal);
   },
 );

@@ -49,6 +49,23 @@ export class RecordIndex {
     }
     return undefined;
   }
+
+  /**
+   * As {@link take}, but of those that fit under one key, the first with the highest score.
+   * @type {(keys: string[], fits: (record: T) => boolean, scoreOf: (record: T) => number) => T | undefined}
+   */
+  takeBest(keys, fits, scoreOf) {
+    for (const key of keys) {
+      const first = this.find(key, fits);
+      if (!first) continue;
+      let best = first;
+      /** @param {T} one */
+      const isBetter = (one) => one !== best && scoreOf(one) > scoreOf(best) && fits(one);
+      for (let next = this.find(key, isBetter); next; next = this.find(key, isBetter)) best = next;
+      return (this.taken.add(best), best);
+    }
+    return undefined;
+  }
 }
 
 /**

@@ -10,6 +10,7 @@ import { nameDigest } from '../rows/identity.js';
 // chosen other columns.
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
+/** @import { Tasting } from '../../../records/kinds/tastings.js' */
 /** @import { Sheet } from '../planFile.js' */
 /** @import { Entry } from './entry.js' */
 /** @import { Label } from './label.js' */
@@ -56,7 +57,7 @@ export const formerNames = perRecord((/** @type {Entry} */ entry) => {
   const { label, cells, texts } = entry;
   const parts = partsOfName(entry);
   const withAge = [cells.brand?.text ?? label.distillery, label.ageYears].join(' ');
-  const names = [...parts, parts.join(' '), withAge, ...texts.slice(0, 12)];
+  const names = [...parts, parts.join(' '), withAge, label.distillery ?? '', ...texts.slice(0, 12)];
   return names.filter((name) => name && name.length < 200).map(nameDigest);
 });
 
@@ -64,28 +65,52 @@ export const formerNames = perRecord((/** @type {Entry} */ entry) => {
 export const valueInLine = (line) => fold(line.slice(line.indexOf(': ') + 1).trim());
 
 /**
- * Tells whether a bottle has another name than a row, and yet all of the row's name somewhere: in
- * its label or in a line of its notes.
- * @type {(sheet: Sheet) => (entry: Entry, bottle: Bottle) => boolean}
+ * Gives the cells that an import may have left with a bottle: in its label, or in a line of its
+ * notes or of its tastings' comments.
+ * @type {(sheet: Sheet) => (bottle: Bottle) => Set<string>}
  */
-export function misnamedFinder({ pending }) {
+const keptCellsFinder = perRecord((/** @type {Sheet} */ { pending }) => {
   /** @type {Map<string | null, string[]>} */
   const comments = new Map();
   for (const { bottleId, comment } of pending.shown('tastings')) addTo(comments, bottleId, comment);
-  const textsOf = perRecord((/** @type {Bottle} */ { id, name, distillery, vintage, notes }) => {
+  return perRecord((/** @type {Bottle} */ { id, name, distillery, vintage, notes }) => {
     const lines = [notes, ...(comments.get(id) ?? [])].join('\n').split('\n');
     const label = [name, name.replace(/ \d+$/, ''), distillery, vintage];
     return new Set([...label.map(fold), ...lines.map(valueInLine)]);
   });
-  return (entry, bottle) => {
-    const parts = partsOfName(entry);
-    return (
-      parts.length > 0 &&
-      fold(bottle.name) !== fold(entry.label.name) &&
-      parts.concat(entry.label.distillery ?? []).every((text) => textsOf(bottle).has(fold(text)))
-    );
-  };
+});
+
+/**
+ * Whether a bottle has another name than a row, and yet has kept all of the row's name somewhere.
+ * @type {(sheet: Sheet, entry: Entry, bottle: Bottle) => boolean}
+ */
+export function isMisnamed(sheet, entry, bottle) {
+  const parts = partsOfName(entry);
+  if (parts.length === 0 || fold(bottle.name) === fold(entry.label.name)) return false;
+  const kept = keptCellsFinder(sheet)(bottle);
+  return parts.concat(entry.label.distillery ?? []).every((text) => kept.has(fold(text)));
 }
+
+const filledCellsOf = perRecord((/** @type {Entry} */ { texts }) =>
+  texts.map((text) => fold(text.trim())).filter(Boolean),
+);
+
+/** @type {(entry: Entry, kept: Set<string>) => number} */
+const countAmong = (entry, kept) => filledCellsOf(entry).filter((text) => kept.has(text)).length;
+
+/**
+ * How many of a row's cells a bottle has kept. Of namesakes, the one made of that row has most.
+ * @type {(sheet: Sheet, entry: Entry, bottle: Bottle) => number}
+ */
+export const cellsInBottle = (sheet, entry, bottle) =>
+  countAmong(entry, keptCellsFinder(sheet)(bottle));
+
+const commentedCellsOf = perRecord(
+  (/** @type {Tasting} */ { comment }) => new Set(comment.split('\n').map(valueInLine)),
+);
+
+/** @type {(entry: Entry, tasting: Tasting) => number} */
+export const cellsInComment = (entry, tasting) => countAmong(entry, commentedCellsOf(tasting));
 
 const linesOf = perRecord((/** @type {Bottle} */ { notes }) => notes.split('\n').filter(Boolean));
 

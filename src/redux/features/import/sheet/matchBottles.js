@@ -2,7 +2,7 @@ import { isImported } from '../../../records/kinds/importedFiles.js';
 import { bottlingKey } from '../../../whisky/twins.js';
 import { partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
-import { agree, formerNames, misnamedFinder, notedFrom } from './earlier.js';
+import { agree, cellsInBottle, formerNames, isMisnamed, notedFrom } from './earlier.js';
 import { mostFactsFirst } from './whiskies.js';
 
 /** @import { Bottle } from '../../../records/kinds/bottles.js' */
@@ -28,6 +28,13 @@ const namesOf = ({ entries: [{ name }] }) => [name.key, name.digest];
 
 /** @type {(whisky: Whisky) => string} */
 const whatOf = ({ id }) => partsOf(id).what ?? '';
+
+/**
+ * Of several bottles that fit a row, takes the one that has kept most of its cells.
+ * @type {(index: Index, sheet: Sheet, entry: Entry) => (keys: string[], fits: (bottle: Bottle) => boolean) => Bottle | undefined}
+ */
+const closestTaker = (index, sheet, entry) => (keys, fits) =>
+  index.takeBest(keys, fits, (bottle) => cellsInBottle(sheet, entry, bottle));
 
 /** @type {(index: Index, sheet: Sheet) => Way[]} */
 function waysInList(index, sheet) {
@@ -57,17 +64,18 @@ function waysInList(index, sheet) {
       index.take(namesOf(whisky), fits)
     );
   }
-  /** @type {(whisky: Whisky) => Bottle | undefined} Of several, the one that kept most. */
+  /** @type {(whisky: Whisky) => Bottle | undefined} */
   function madeOfItsRow(whisky) {
     const [entry] = whisky.entries;
     if (whisky.isSpare || !index.find(entry.name.digest)) return undefined;
     const [isNoted, fits] = [notedFrom(sheet, entry), isTwin(whisky)];
-    const made = index
-      .under(entry.name.digest)
-      .filter((one) => isNoted(one) && fits(one))
-      .sort((a, b) => b.notes.length - a.notes.length);
-    const ids = made.map(({ id }) => id);
-    return index.take(ids, (one) => hasItsState(whisky, one)) ?? index.take(ids);
+    /** @param {Bottle} one */
+    const isMade = (one) => isNoted(one) && fits(one);
+    const take = closestTaker(index, sheet, entry);
+    return (
+      take([entry.name.digest], (one) => hasItsState(whisky, one) && isMade(one)) ??
+      take([entry.name.digest], isMade)
+    );
   }
   return [
     [
@@ -118,9 +126,9 @@ const waysInLog = (index) => [
 
 /**
  * Finds the bottle that an import made of a row while it took another column for the name.
- * @type {(index: Index, isMisnamed: ReturnType<typeof misnamedFinder>, sheet: Sheet) => Way[1][]}
+ * @type {(index: Index, sheet: Sheet) => Way[1][]}
  */
-function underFormerName(index, isMisnamed, sheet) {
+function underFormerName(index, sheet) {
   const { joins } = sheet;
   /** @type {(whisky: Whisky, entry: Entry) => string[]} */
   const inSameState = ({ id }, entry) =>
@@ -130,23 +138,25 @@ function underFormerName(index, isMisnamed, sheet) {
   function surely(whisky) {
     const [entry] = whisky.entries;
     const isNoted = notedFrom(sheet, entry);
-    const fits = (/** @type {Bottle} */ one) => agree(whisky, one) && isMisnamed(entry, one);
+    const fits = (/** @type {Bottle} */ one) => agree(whisky, one) && isMisnamed(sheet, entry, one);
+    const take = closestTaker(index, sheet, entry);
     return (
-      index.take(inSameState(whisky, entry), (one) => one.abv === entry.label.abv && fits(one)) ??
-      index.take(formerNames(entry), (one) => isNoted(one) && fits(one))
+      take(inSameState(whisky, entry), (one) => one.abv === entry.label.abv && fits(one)) ??
+      take(formerNames(entry), (one) => isNoted(one) && fits(one))
     );
   }
   /** @type {(whisky: Whisky, entry?: Entry) => Bottle | undefined} */
   function byRow(whisky, entry) {
     if (!entry) return undefined;
     const names = formerNames(entry);
+    const take = closestTaker(index, sheet, entry);
     // A dram may have been made of many rows.
     const among = (/** @type {(bottle: Bottle) => boolean} */ fits) =>
-      index.take([...inSameState(whisky, entry), ...names], fits) ??
+      take([...inSameState(whisky, entry), ...names], fits) ??
       names.flatMap((name) => index.under(name)).find((one) => (joins || !one.owned) && fits(one));
     return (
-      among((one) => agree(whisky, one) && isMisnamed(entry, one)) ??
-      among((one) => isMisnamed(entry, one))
+      among((one) => agree(whisky, one) && isMisnamed(sheet, entry, one)) ??
+      among((one) => isMisnamed(sheet, entry, one))
     );
   }
   return [
@@ -188,8 +198,7 @@ export async function matchBottles(whiskies, sheet) {
   await match(['self', ({ id }) => index.take([id])]);
   const isSameList = sheet.isRemembered || index.taken.size > whiskies.length / 2;
   for (const way of joins ? waysInLog(index) : waysInList(index, sheet)) await match(way);
-  const isMisnamed = misnamedFinder(sheet);
-  for (const find of underFormerName(index, isMisnamed, sheet)) await match(['shared', find]);
+  for (const find of underFormerName(index, sheet)) await match(['shared', find]);
 
   const shared = new Set(whiskies.flatMap(({ how, found }) => (how === 'shared' ? found : [])));
   await each(whiskies, (whisky) => {
@@ -197,7 +206,10 @@ export async function matchBottles(whiskies, sheet) {
     // A row of another list may well be another bottle of the same whisky.
     const isSure = joins || found?.id === id || how === 'shared' || (how === 'self' && isSameList);
     if (found?.owned && !isSure && sheet.ask('twins') === 'new') whisky.found = undefined;
-    else if (shared.has(found) || (found && how === 'twin' && isMisnamed(whisky.entries[0], found)))
+    else if (
+      shared.has(found) ||
+      (found && how === 'twin' && isMisnamed(sheet, whisky.entries[0], found))
+    )
       whisky.how = 'shared';
     const [{ row, cells }] = whisky.entries;
     if (!joins && cells.quantity && index.find(whatOf(whisky), (one) => one.status !== 'empty')) {

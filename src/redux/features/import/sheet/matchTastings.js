@@ -6,7 +6,16 @@ import { noteLine } from '../rows/cells.js';
 import { digest, idMaker, partsOf } from '../rows/identity.js';
 import { RecordIndex } from '../rows/recordIndex.js';
 import { unscaledPoints } from '../values/amounts.js';
-import { agree, asTasted, formerNames, misnamedFinder, rowAgrees, valueInLine } from './earlier.js';
+import {
+  agree,
+  asTasted,
+  cellsInBottle,
+  cellsInComment,
+  formerNames,
+  isMisnamed,
+  rowAgrees,
+  valueInLine,
+} from './earlier.js';
 import { mostFactsFirst } from './whiskies.js';
 import { hasAllWords, hasSameWords, sharedWordsFinder } from './words.js';
 
@@ -91,21 +100,29 @@ export async function tastingMatcher(all, sheet) {
   });
   const isSameLog = sheet.isRemembered || index.taken.size > notes.length / 2;
 
-  const isMisnamed = misnamedFinder(sheet);
+  /**
+   * Namesakes may have equal tastings, and a row's own has kept most of its cells.
+   * @type {(entry: Entry, keys: string[], fits: (tasting: Tasting) => boolean) => Tasting | undefined}
+   */
+  const takeClosest = (entry, keys, fits) =>
+    index.takeBest(keys, fits, (tasting) => {
+      const bottle = bottles.get(tasting.bottleId ?? '');
+      return cellsInComment(entry, tasting) + (bottle ? cellsInBottle(sheet, entry, bottle) : 0);
+    });
   /**
    * The tasting that was made of this very row while its name or its day was read otherwise.
    * @type {(note: Note, day: string) => Tasting | undefined}
    */
-  function takeMisread({ id, entry, whisky }, day) {
+  function takeMisread({ id, entry }, day) {
     const key = `${partsOf(id ?? '').state}@${day}`;
     if (!index.find(key)) return undefined;
     const keys = [entry.name.digest, ...formerNames(entry)].map((name) => `${name}-${key}`);
-    return index.take(keys, (tasting) => {
+    return takeClosest(entry, keys, (tasting) => {
       const bottle = bottles.get(tasting.bottleId ?? '');
-      if (!bottle || !agree(whisky, bottle)) return false;
+      if (!bottle || !rowAgrees(entry, bottle)) return false;
       const row = fold(entry.texts.join('\n'));
       return (
-        (partsOf(tasting.id).name === entry.name.digest || isMisnamed(entry, bottle)) &&
+        (partsOf(tasting.id).name === entry.name.digest || isMisnamed(sheet, entry, bottle)) &&
         tasting.comment.includes(entry.cells.comment?.text ?? '') &&
         tasting.comment.split('\n').every((line) => row.includes(valueInLine(line)))
       );
@@ -140,12 +157,14 @@ export async function tastingMatcher(all, sheet) {
    */
   function isOfItsFormerBottle({ entry, whisky }, tasting) {
     const bottle = bottles.get(tasting.bottleId ?? '');
-    if (!bottle || !isImported(tasting) || !rowAgrees(entry, bottle)) return false;
+    if (!bottle || !isImported(tasting)) return false;
+    if (!rowAgrees(entry, asTasted(bottle, tasting))) return false;
     const isFromLog = Boolean(partsOf(tasting.id).what);
     // A list's row had a bottle to itself, with its ABV.
     if (!isFromLog && !((joins || whisky.found) && bottle.abv === entry.label.abv)) return false;
     return (
-      isMisnamed(entry, bottle) || ((joins || isFromLog) && bottlingKey(bottle) === entry.name.key)
+      isMisnamed(sheet, entry, bottle) ||
+      ((joins || isFromLog) && bottlingKey(bottle) === entry.name.key)
     );
   }
   /** @type {(note: Note, day: string) => Tasting | undefined} */
@@ -163,10 +182,14 @@ export async function tastingMatcher(all, sheet) {
     /** @param {Tasting} one */
     const isIts = (one) => isOfItsWhisky(note, one) || isOfItsFormerBottle(note, one);
     return (
-      index.take(keys, (one) => !joins && one.bottleId === whisky.found?.id && mayHaveWords(one)) ??
-      index.take(keys, (one) => hasSameWords(entry, one) && isIts(one)) ??
-      index.take(keys, (one) => hasAllWords(entry, one) && isIts(one)) ??
-      index.take(keys, (one) => mayHaveWords(one) && isIts(one))
+      takeClosest(
+        entry,
+        keys,
+        (one) => !joins && one.bottleId === whisky.found?.id && mayHaveWords(one),
+      ) ??
+      takeClosest(entry, keys, (one) => hasSameWords(entry, one) && isIts(one)) ??
+      takeClosest(entry, keys, (one) => hasAllWords(entry, one) && isIts(one)) ??
+      takeClosest(entry, keys, (one) => mayHaveWords(one) && isIts(one))
     );
   }
   /**
@@ -209,12 +232,13 @@ export async function tastingMatcher(all, sheet) {
     const fits = (tasting) =>
       isImported(tasting) &&
       ratings.includes(tasting.rating) &&
-      isOfItsWhisky(note, tasting) &&
+      (isOfItsWhisky(note, tasting) || isOfItsFormerBottle(note, tasting)) &&
       `\n${tasting.comment}\n${bottles.get(tasting.bottleId ?? '')?.notes}\n`.includes(line);
     // No row gives a guest's tasting its day, so one that still lacks it is the likelier.
     const keys = ['', date?.value ?? ''].map((day) => `${nameOf(note)}|${day}`);
     return (
-      index.take(keys, (one) => fits(one) && hasAllWords(entry, one)) ?? index.take(keys, fits)
+      takeClosest(entry, keys, (one) => fits(one) && hasAllWords(entry, one)) ??
+      takeClosest(entry, keys, fits)
     );
   }
 

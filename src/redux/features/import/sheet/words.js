@@ -10,8 +10,9 @@ const LABELLED = /^[^:\n]{1,60}: .*$/gm;
 /** @type {(text: string) => string} */
 const ownWords = (text) => text.replace(LABELLED, '').trim();
 
-/** @type {(entry: Entry, tasting: Tasting) => boolean} */
+/** @type {(entry: Entry, tasting: Tasting) => boolean} Its place too, if it has one. */
 export const hasSameWords = ({ tasting: own }, tasting) =>
+  (!tasting.place || tasting.place === own?.place) &&
   WORDS.every((field) => ownWords(own?.[field] ?? '') === ownWords(tasting[field]));
 
 /** @type {(entry: Entry, tasting: Tasting) => boolean} */
