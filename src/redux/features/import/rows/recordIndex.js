@@ -41,30 +41,24 @@ export class RecordIndex {
     return undefined;
   }
 
-  /** @type {(keys: string[], fits?: (record: T) => boolean) => T | undefined} */
-  take(keys, fits) {
+  /**
+   * Takes one that fits, under the first key that has any: the first, or the one that scores highest.
+   * @type {(keys: string[], fits?: (record: T) => boolean, scoreOf?: (record: T) => number) => T | undefined}
+   */
+  take(keys, fits = () => true, scoreOf) {
     for (const key of keys) {
-      const record = this.find(key, fits);
-      if (record) return (this.taken.add(record), record);
+      const first = this.find(key, fits);
+      if (!first) continue;
+      const record = scoreOf ? this.bestFrom(first, key, fits, scoreOf) : first;
+      return (this.taken.add(record), record);
     }
     return undefined;
   }
 
-  /**
-   * As {@link take}, but of those that fit under one key, the first with the highest score.
-   * @type {(keys: string[], fits: (record: T) => boolean, scoreOf: (record: T) => number) => T | undefined}
-   */
-  takeBest(keys, fits, scoreOf) {
-    for (const key of keys) {
-      const first = this.find(key, fits);
-      if (!first) continue;
-      let best = first;
-      /** @param {T} one */
-      const isBetter = (one) => one !== best && scoreOf(one) > scoreOf(best) && fits(one);
-      for (let next = this.find(key, isBetter); next; next = this.find(key, isBetter)) best = next;
-      return (this.taken.add(best), best);
-    }
-    return undefined;
+  /** @type {(best: T, key: string, fits: (record: T) => boolean, scoreOf: (record: T) => number) => T} */
+  bestFrom(best, key, fits, scoreOf) {
+    const next = this.find(key, (one) => one !== best && scoreOf(one) > scoreOf(best) && fits(one));
+    return next ? this.bestFrom(next, key, fits, scoreOf) : best;
   }
 }
 

@@ -100,9 +100,9 @@ const countAmong = (entry, kept) => filledCellsOf(entry).filter((text) => kept.h
 
 /**
  * How many of a row's cells a bottle has kept. Of namesakes, the one made of that row has most.
- * @type {(sheet: Sheet, entry: Entry, bottle: Bottle) => number}
+ * @type {(sheet: Sheet, entry: Entry) => (bottle: Bottle) => number}
  */
-export const cellsInBottle = (sheet, entry, bottle) =>
+export const cellsInBottle = (sheet, entry) => (bottle) =>
   countAmong(entry, keptCellsFinder(sheet)(bottle));
 
 const commentedCellsOf = perRecord(

@@ -29,13 +29,6 @@ const namesOf = ({ entries: [{ name }] }) => [name.key, name.digest];
 /** @type {(whisky: Whisky) => string} */
 const whatOf = ({ id }) => partsOf(id).what ?? '';
 
-/**
- * Of several bottles that fit a row, takes the one that has kept most of its cells.
- * @type {(index: Index, sheet: Sheet, entry: Entry) => (keys: string[], fits: (bottle: Bottle) => boolean) => Bottle | undefined}
- */
-const closestTaker = (index, sheet, entry) => (keys, fits) =>
-  index.takeBest(keys, fits, (bottle) => cellsInBottle(sheet, entry, bottle));
-
 /** @type {(index: Index, sheet: Sheet) => Way[]} */
 function waysInList(index, sheet) {
   const { isEdited } = sheet;
@@ -71,10 +64,10 @@ function waysInList(index, sheet) {
     const [isNoted, fits] = [notedFrom(sheet, entry), isTwin(whisky)];
     /** @param {Bottle} one */
     const isMade = (one) => isNoted(one) && fits(one);
-    const take = closestTaker(index, sheet, entry);
+    const kept = cellsInBottle(sheet, entry);
     return (
-      take([entry.name.digest], (one) => hasItsState(whisky, one) && isMade(one)) ??
-      take([entry.name.digest], isMade)
+      index.take([entry.name.digest], (one) => hasItsState(whisky, one) && isMade(one), kept) ??
+      index.take([entry.name.digest], isMade, kept)
     );
   }
   return [
@@ -139,20 +132,23 @@ function underFormerName(index, sheet) {
     const [entry] = whisky.entries;
     const isNoted = notedFrom(sheet, entry);
     const fits = (/** @type {Bottle} */ one) => agree(whisky, one) && isMisnamed(sheet, entry, one);
-    const take = closestTaker(index, sheet, entry);
+    const kept = cellsInBottle(sheet, entry);
     return (
-      take(inSameState(whisky, entry), (one) => one.abv === entry.label.abv && fits(one)) ??
-      take(formerNames(entry), (one) => isNoted(one) && fits(one))
+      index.take(
+        inSameState(whisky, entry),
+        (one) => one.abv === entry.label.abv && fits(one),
+        kept,
+      ) ?? index.take(formerNames(entry), (one) => isNoted(one) && fits(one), kept)
     );
   }
   /** @type {(whisky: Whisky, entry?: Entry) => Bottle | undefined} */
   function byRow(whisky, entry) {
     if (!entry) return undefined;
     const names = formerNames(entry);
-    const take = closestTaker(index, sheet, entry);
+    const kept = cellsInBottle(sheet, entry);
     // A dram may have been made of many rows.
     const among = (/** @type {(bottle: Bottle) => boolean} */ fits) =>
-      take([...inSameState(whisky, entry), ...names], fits) ??
+      index.take([...inSameState(whisky, entry), ...names], fits, kept) ??
       names.flatMap((name) => index.under(name)).find((one) => (joins || !one.owned) && fits(one));
     return (
       among((one) => agree(whisky, one) && isMisnamed(sheet, entry, one)) ??

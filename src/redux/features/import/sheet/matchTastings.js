@@ -105,9 +105,9 @@ export async function tastingMatcher(all, sheet) {
    * @type {(entry: Entry, keys: string[], fits: (tasting: Tasting) => boolean) => Tasting | undefined}
    */
   const takeClosest = (entry, keys, fits) =>
-    index.takeBest(keys, fits, (tasting) => {
+    index.take(keys, fits, (tasting) => {
       const bottle = bottles.get(tasting.bottleId ?? '');
-      return cellsInComment(entry, tasting) + (bottle ? cellsInBottle(sheet, entry, bottle) : 0);
+      return cellsInComment(entry, tasting) + (bottle ? cellsInBottle(sheet, entry)(bottle) : 0);
     });
   /**
    * The tasting that was made of this very row while its name or its day was read otherwise.
@@ -167,6 +167,9 @@ export async function tastingMatcher(all, sheet) {
       ((joins || isFromLog) && bottlingKey(bottle) === entry.name.key)
     );
   }
+  /** @type {(note: Note, tasting: Tasting) => boolean} */
+  const isIts = (note, tasting) =>
+    isOfItsWhisky(note, tasting) || isOfItsFormerBottle(note, tasting);
   /** @type {(note: Note, day: string) => Tasting | undefined} */
   function takeEqual(note, day) {
     const { entry, whisky } = note;
@@ -179,17 +182,15 @@ export async function tastingMatcher(all, sheet) {
     );
     /** @param {Tasting} one */
     const mayHaveWords = (one) => shareWords(entry, one) !== false;
-    /** @param {Tasting} one */
-    const isIts = (one) => isOfItsWhisky(note, one) || isOfItsFormerBottle(note, one);
     return (
       takeClosest(
         entry,
         keys,
         (one) => !joins && one.bottleId === whisky.found?.id && mayHaveWords(one),
       ) ??
-      takeClosest(entry, keys, (one) => hasSameWords(entry, one) && isIts(one)) ??
-      takeClosest(entry, keys, (one) => hasAllWords(entry, one) && isIts(one)) ??
-      takeClosest(entry, keys, (one) => mayHaveWords(one) && isIts(one))
+      takeClosest(entry, keys, (one) => hasSameWords(entry, one) && isIts(note, one)) ??
+      takeClosest(entry, keys, (one) => hasAllWords(entry, one) && isIts(note, one)) ??
+      takeClosest(entry, keys, (one) => mayHaveWords(one) && isIts(note, one))
     );
   }
   /**
@@ -232,7 +233,7 @@ export async function tastingMatcher(all, sheet) {
     const fits = (tasting) =>
       isImported(tasting) &&
       ratings.includes(tasting.rating) &&
-      (isOfItsWhisky(note, tasting) || isOfItsFormerBottle(note, tasting)) &&
+      isIts(note, tasting) &&
       `\n${tasting.comment}\n${bottles.get(tasting.bottleId ?? '')?.notes}\n`.includes(line);
     // No row gives a guest's tasting its day, so one that still lacks it is the likelier.
     const keys = ['', date?.value ?? ''].map((day) => `${nameOf(note)}|${day}`);
