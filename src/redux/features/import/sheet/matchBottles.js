@@ -47,14 +47,15 @@ function waysInList(index, sheet) {
     boughtAlike(whisky)(bottle);
   /** @type {(whisky: Whisky) => Bottle | undefined} */
   function twinOf(whisky) {
-    const { notes } = whisky.entries[0];
+    const [entry] = whisky.entries;
     const fits = isTwin(whisky);
     const isAlike = (/** @type {Bottle} */ one) => hasItsState(whisky, one) && fits(one);
+    const [names, kept] = [namesOf(whisky), cellsInBottle(sheet, entry)];
     return (
-      index.take(namesOf(whisky), (one) => one.notes.includes(notes) && isAlike(one)) ??
-      index.take(namesOf(whisky), isAlike) ??
-      index.take(namesOf(whisky), (one) => one.owned && fits(one)) ??
-      index.take(namesOf(whisky), fits)
+      index.take(names, (one) => one.notes.includes(entry.notes) && isAlike(one), kept) ??
+      index.take(names, isAlike, kept) ??
+      index.take(names, (one) => one.owned && fits(one), kept) ??
+      index.take(names, fits, kept)
     );
   }
   /** @type {(whisky: Whisky) => Bottle | undefined} */
@@ -77,7 +78,11 @@ function waysInList(index, sheet) {
         const { source, name, state } = partsOf(whisky.id);
         if (source === 'w') return index.take([whatOf(whisky)]);
         // The same row, of which more is read today, such as its barrel.
-        return index.take([`${name}-${state}`], isTwin(whisky));
+        return index.take(
+          [`${name}-${state}`],
+          isTwin(whisky),
+          cellsInBottle(sheet, whisky.entries[0]),
+        );
       },
     ],
     ['self', madeOfItsRow],
